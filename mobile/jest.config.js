@@ -1,0 +1,33 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@formatjs',
+  '@reduxjs',
+  '@shopify',
+  'emoji-regex',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const sharedConfig = {
+  transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  setupFiles: ['<rootDir>/test/setupPropertyTests.ts'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'domain',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src/domain', '<rootDir>/src/data'],
+    },
+  ],
+};
