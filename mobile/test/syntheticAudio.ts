@@ -1,0 +1,21 @@
+import type { TimeRange } from '../src/domain/reels/reelProject';
+import { SAMPLE_RATE, SAMPLES_PER_MS } from '../src/domain/reels/wav';
+
+export interface Tone extends TimeRange {
+  /** A fraction of full scale. */
+  amplitude?: number;
+}
+
+const TONE_FREQUENCY = 440;
+
+/** Returns `durationMs` of digital silence with a sine wave in each of `tones`. */
+export function synthesizeTones(durationMs: number, tones: readonly Tone[]): Int16Array {
+  const samples = new Int16Array(durationMs * SAMPLES_PER_MS);
+  for (const { startMs, endMs, amplitude = 0.3 } of tones) {
+    for (let index = startMs * SAMPLES_PER_MS; index < endMs * SAMPLES_PER_MS; index++) {
+      const phase = (2 * Math.PI * TONE_FREQUENCY * index) / SAMPLE_RATE;
+      samples[index] = Math.round(32767 * amplitude * Math.sin(phase));
+    }
+  }
+  return samples;
+}
