@@ -1,8 +1,5 @@
-import type {
-  PendingReminder,
-  ReminderPermission,
-  ReminderService,
-} from '../src/services/ReminderService';
+import type { PendingReminder } from '../src/domain/planning/reminders';
+import type { ReminderPermission, ReminderService } from '../src/services/ReminderService';
 
 /** Records calls, and delivers reminders on demand. */
 export class FakeReminders implements ReminderService {

@@ -1,11 +1,6 @@
-export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
+import type { PendingReminder } from '../domain/planning/reminders';
 
-export interface PendingReminder {
-  id: string;
-  postId: string;
-  at: Date;
-  text: string;
-}
+export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Local notifications. */
 export interface ReminderService {

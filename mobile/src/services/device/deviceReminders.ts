@@ -16,7 +16,12 @@ import type { KeyValueStore } from '../KeyValueStore';
 import type { ReminderPermission, ReminderService } from '../ReminderService';
 
 // The only channel carries the app's name, which needs no translation.
-const CHANNEL = { id: 'reminders', name: 'Hookline', importance: AndroidImportance.HIGH };
+const CHANNEL = {
+  id: 'reminders',
+  name: 'Hookline',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
 const HAS_PROMPTED_KEY = 'reminders.hasPrompted';
 const LAUNCH_REMINDER_ID_KEY = 'reminders.launchReminderId';
 
