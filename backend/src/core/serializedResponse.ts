@@ -1,0 +1,20 @@
+import { hashText } from './text.ts';
+
+/** A JSON response that is encoded once and sent many times. */
+export interface SerializedResponse {
+  body: Uint8Array<ArrayBuffer>;
+  headers: { 'content-type': string; 'cache-control': string; etag: string };
+}
+
+export function serializeResponse(value: unknown, maxAgeSeconds: number): SerializedResponse {
+  const json = JSON.stringify(value);
+  return {
+    body: new TextEncoder().encode(json),
+    headers: {
+      'content-type': 'application/json; charset=utf-8',
+      'cache-control': `public, max-age=${maxAgeSeconds}, stale-if-error=86400`,
+      // Derived from the content, so that every replica sends the same ETag.
+      etag: `"${hashText(json)}"`,
+    },
+  };
+}

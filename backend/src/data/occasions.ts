@@ -1,0 +1,368 @@
+import type { Language } from '../schemas/language.ts';
+
+/** A known happy or sales occasion. Only these key dates are tagged as fit for promotion. */
+export interface Occasion {
+  id: string;
+  tags: ('celebration' | 'commercial')[];
+  titles: Record<Language, string>;
+  /** Further English titles under which `date-holidays` lists the occasion. */
+  aliases?: string[];
+  /**
+   * Dates for countries where `date-holidays` lacks the occasion, in that library's grammar. The
+   * first rule that lists the country applies; a rule without `countries` applies everywhere.
+   */
+  rules: { rule: string; countries?: string }[];
+}
+
+export const OCCASIONS: Occasion[] = [
+  {
+    id: 'newYear',
+    tags: ['celebration'],
+    titles: {
+      en: 'New Year’s Day',
+      es: 'Año Nuevo',
+      pt: 'Ano-Novo',
+      fr: 'Jour de l’An',
+      de: 'Neujahr',
+      it: 'Capodanno',
+      nl: 'Nieuwjaarsdag',
+    },
+    rules: [{ rule: '01-01' }],
+  },
+  {
+    id: 'lunarNewYear',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Lunar New Year',
+      es: 'Año Nuevo Lunar',
+      pt: 'Ano-Novo Lunar',
+      fr: 'Nouvel An lunaire',
+      de: 'Mondneujahr',
+      it: 'Capodanno lunare',
+      nl: 'Chinees Nieuwjaar',
+    },
+    aliases: ['Chinese New Year', 'Spring Festival', 'Korean New Year', 'Vietnamese New Year'],
+    rules: [],
+  },
+  {
+    id: 'carnival',
+    tags: ['celebration'],
+    titles: {
+      en: 'Carnival',
+      es: 'Carnaval',
+      pt: 'Carnaval',
+      fr: 'Carnaval',
+      de: 'Karneval',
+      it: 'Carnevale',
+      nl: 'Carnaval',
+    },
+    rules: [
+      { rule: 'easter -47', countries: 'ES FR IT' },
+      { rule: 'easter -49', countries: 'BE NL' },
+    ],
+  },
+  {
+    id: 'pancakeDay',
+    tags: ['celebration'],
+    titles: {
+      en: 'Pancake Day',
+      es: 'Día de las Tortitas',
+      pt: 'Dia da Panqueca',
+      fr: 'Jour des crêpes',
+      de: 'Pfannkuchentag',
+      it: 'Giorno dei pancake',
+      nl: 'Pannenkoekendag',
+    },
+    rules: [{ rule: 'easter -47', countries: 'GB GG IE IM JE' }],
+  },
+  {
+    id: 'valentines',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Valentine’s Day',
+      es: 'San Valentín',
+      pt: 'Dia dos Namorados',
+      fr: 'Saint-Valentin',
+      de: 'Valentinstag',
+      it: 'San Valentino',
+      nl: 'Valentijnsdag',
+    },
+    aliases: ['Lovers’ Day'],
+    rules: [{ rule: '02-14' }],
+  },
+  {
+    id: 'womensDay',
+    tags: ['celebration'],
+    titles: {
+      en: 'International Women’s Day',
+      es: 'Día Internacional de la Mujer',
+      pt: 'Dia Internacional da Mulher',
+      fr: 'Journée internationale des droits des femmes',
+      de: 'Weltfrauentag',
+      it: 'Giornata internazionale della donna',
+      nl: 'Internationale Vrouwendag',
+    },
+    rules: [{ rule: '03-08' }],
+  },
+  {
+    id: 'stPatricksDay',
+    tags: ['celebration'],
+    titles: {
+      en: 'St. Patrick’s Day',
+      es: 'Día de San Patricio',
+      pt: 'Dia de São Patrício',
+      fr: 'Saint-Patrick',
+      de: 'St. Patrick’s Day',
+      it: 'Festa di San Patrizio',
+      nl: 'St. Patrick’s Day',
+    },
+    rules: [{ rule: '03-17', countries: 'AU GB NZ' }],
+  },
+  {
+    id: 'easter',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Easter Sunday',
+      es: 'Domingo de Pascua',
+      pt: 'Páscoa',
+      fr: 'Pâques',
+      de: 'Ostersonntag',
+      it: 'Pasqua',
+      nl: 'Eerste paasdag',
+    },
+    aliases: ['Orthodox Easter'],
+    rules: [
+      { rule: 'easter', countries: 'AR BL CA CL FR GF GP LU MC MF MQ MX NC NZ PF PM RE UY WF YT' },
+    ],
+  },
+  {
+    id: 'earthDay',
+    tags: ['celebration'],
+    titles: {
+      en: 'Earth Day',
+      es: 'Día de la Tierra',
+      pt: 'Dia da Terra',
+      fr: 'Jour de la Terre',
+      de: 'Tag der Erde',
+      it: 'Giornata della Terra',
+      nl: 'Dag van de Aarde',
+    },
+    aliases: ['International Mother Earth Day'],
+    rules: [{ rule: '04-22' }],
+  },
+  {
+    id: 'mothersDay',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Mother’s Day',
+      es: 'Día de la Madre',
+      pt: 'Dia das Mães',
+      fr: 'Fête des Mères',
+      de: 'Muttertag',
+      it: 'Festa della mamma',
+      nl: 'Moederdag',
+    },
+    rules: [
+      {
+        rule: '2nd sunday in May',
+        countries: 'CL CN CO CU EC GH HK HN IN JM JP KE MY NZ PE PH PK SG SR TR TT UA UY VE',
+      },
+      { rule: '3rd sunday in October', countries: 'AR' },
+      { rule: 'sunday before 06-01', countries: 'DO DZ MA TN' },
+      { rule: '05-15', countries: 'PY' },
+      { rule: '03-21', countries: 'AE BH EG JO KW LB OM QA SA' },
+    ],
+  },
+  {
+    id: 'fathersDay',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Father’s Day',
+      es: 'Día del Padre',
+      pt: 'Dia dos Pais',
+      fr: 'Fête des Pères',
+      de: 'Vatertag',
+      it: 'Festa del papà',
+      nl: 'Vaderdag',
+    },
+    rules: [
+      {
+        rule: '3rd sunday in June',
+        countries:
+          'AR CL CO CR CU CZ EC FR GF GP GR HK HU IN JM JP KE MQ MX MY NG PA PE PH PK PY RE SG SK TR TT VE',
+      },
+      { rule: '03-19', countries: 'AD AO ES IT LI MZ PT SM' },
+      { rule: 'easter 39', countries: 'DE' },
+      { rule: '2nd sunday in June', countries: 'AT BE' },
+      { rule: '1st sunday in June', countries: 'CH' },
+      { rule: '2nd sunday in July', countries: 'UY' },
+      { rule: '1st sunday in September', countries: 'NZ' },
+      { rule: '2nd sunday in November', countries: 'IS SE' },
+      { rule: '06-05', countries: 'DK' },
+    ],
+  },
+  {
+    id: 'halloween',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Halloween',
+      es: 'Halloween',
+      pt: 'Halloween',
+      fr: 'Halloween',
+      de: 'Halloween',
+      it: 'Halloween',
+      nl: 'Halloween',
+    },
+    rules: [{ rule: '10-31' }],
+  },
+  {
+    id: 'diwali',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Diwali',
+      es: 'Diwali',
+      pt: 'Diwali',
+      fr: 'Diwali',
+      de: 'Diwali',
+      it: 'Diwali',
+      nl: 'Divali',
+    },
+    aliases: ['Deepavali'],
+    rules: [],
+  },
+  {
+    id: 'singlesDay',
+    tags: ['commercial'],
+    titles: {
+      en: 'Singles’ Day',
+      es: 'Día del Soltero',
+      pt: 'Dia dos Solteiros',
+      fr: 'Journée des célibataires',
+      de: 'Singles’ Day',
+      it: 'Giornata dei single',
+      nl: 'Singles’ Day',
+    },
+    // Not where 11 November commemorates the war dead.
+    rules: [
+      { rule: '11-11', countries: 'AT BR CH CN DE DK ES HK ID IT MY NL NO PH PT SE SG TH TW VN' },
+    ],
+  },
+  {
+    id: 'thanksgiving',
+    tags: ['celebration'],
+    titles: {
+      en: 'Thanksgiving',
+      es: 'Día de Acción de Gracias',
+      pt: 'Dia de Ação de Graças',
+      fr: 'Action de grâce',
+      de: 'Thanksgiving',
+      it: 'Giorno del Ringraziamento',
+      nl: 'Thanksgiving',
+    },
+    aliases: ['Thanksgiving Day'],
+    rules: [{ rule: '2nd monday in October', countries: 'CA' }],
+  },
+  {
+    id: 'blackFriday',
+    tags: ['commercial'],
+    titles: {
+      en: 'Black Friday',
+      es: 'Black Friday',
+      pt: 'Black Friday',
+      fr: 'Black Friday',
+      de: 'Black Friday',
+      it: 'Black Friday',
+      nl: 'Black Friday',
+    },
+    aliases: ['Day after Thanksgiving Day'],
+    rules: [{ rule: 'friday after 4th thursday in November' }],
+  },
+  {
+    id: 'smallBusinessSaturday',
+    tags: ['commercial'],
+    titles: {
+      en: 'Small Business Saturday',
+      es: 'Sábado del Pequeño Comercio',
+      pt: 'Sábado dos Pequenos Negócios',
+      fr: 'Samedi des petits commerces',
+      de: 'Samstag der kleinen Läden',
+      it: 'Sabato delle piccole imprese',
+      nl: 'Zaterdag van de kleine ondernemer',
+    },
+    rules: [
+      { rule: 'saturday after 4th thursday in November', countries: 'US' },
+      { rule: '1st saturday in December', countries: 'GB' },
+    ],
+  },
+  {
+    id: 'cyberMonday',
+    tags: ['commercial'],
+    titles: {
+      en: 'Cyber Monday',
+      es: 'Cyber Monday',
+      pt: 'Cyber Monday',
+      fr: 'Cyber Monday',
+      de: 'Cyber Monday',
+      it: 'Cyber Monday',
+      nl: 'Cyber Monday',
+    },
+    rules: [{ rule: 'monday after 4th thursday in November' }],
+  },
+  {
+    id: 'stNicholas',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Saint Nicholas',
+      es: 'San Nicolás',
+      pt: 'Dia de São Nicolau',
+      fr: 'Saint-Nicolas',
+      de: 'Nikolaus',
+      it: 'San Nicola',
+      nl: 'Sinterklaas',
+    },
+    aliases: ['St Nicholas’ Eve'],
+    rules: [{ rule: '12-06', countries: 'AT CH DE LU' }],
+  },
+  {
+    id: 'christmasEve',
+    tags: ['celebration'],
+    titles: {
+      en: 'Christmas Eve',
+      es: 'Nochebuena',
+      pt: 'Véspera de Natal',
+      fr: 'Réveillon de Noël',
+      de: 'Heiligabend',
+      it: 'Vigilia di Natale',
+      nl: 'Kerstavond',
+    },
+    rules: [{ rule: '12-24', countries: 'AU BE CA ES FR GB IE IT MX NL NZ' }],
+  },
+  {
+    id: 'christmas',
+    tags: ['celebration', 'commercial'],
+    titles: {
+      en: 'Christmas Day',
+      es: 'Navidad',
+      pt: 'Natal',
+      fr: 'Noël',
+      de: 'Weihnachten',
+      it: 'Natale',
+      nl: 'Kerstmis',
+    },
+    rules: [],
+  },
+  {
+    id: 'newYearsEve',
+    tags: ['celebration'],
+    titles: {
+      en: 'New Year’s Eve',
+      es: 'Nochevieja',
+      pt: 'Véspera de Ano-Novo',
+      fr: 'Saint-Sylvestre',
+      de: 'Silvester',
+      it: 'San Silvestro',
+      nl: 'Oudejaarsavond',
+    },
+    rules: [{ rule: '12-31' }],
+  },
+];
