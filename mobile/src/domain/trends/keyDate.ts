@@ -6,7 +6,7 @@ export interface KeyDate {
   country: string;
   /** The English title. */
   title: string;
-  /** A language is absent when its title is the same as `title`. */
+  /** A language can be absent; `getKeyDateTitle` then falls back to `title`. */
   titles: Partial<Record<Language, string>>;
   /** `holiday`, `celebration`, `commercial` and `solemn` as they apply, and the occasion's id. */
   tags: string[];
