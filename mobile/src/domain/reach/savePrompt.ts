@@ -1,0 +1,34 @@
+import { SAVE_PROMPT_RULES } from '../../data/savePrompts';
+import type { Language } from '../language';
+import { foldText } from '../text/fold';
+import { replaceRanges } from '../text/ranges';
+import { findUrls } from '../text/urls';
+
+const HASHTAG_OR_MENTION = /[#@]\w+/g;
+
+const patternsByLanguage = new Map<Language, { verb: RegExp; otherMeaning: RegExp }>();
+
+function compileWordPattern(alternatives: RegExp[], flags?: string): RegExp {
+  return new RegExp(`\\b(?:${alternatives.map(({ source }) => source).join('|')})\\b`, flags);
+}
+
+function getPatterns(language: Language) {
+  const { verbs, otherMeanings } = SAVE_PROMPT_RULES[language];
+  const patterns = patternsByLanguage.get(language) ?? {
+    verb: compileWordPattern(verbs),
+    otherMeaning: compileWordPattern(otherMeanings, 'g'),
+  };
+  patternsByLanguage.set(language, patterns);
+  return patterns;
+}
+
+/** Whether `cta` asks the reader to save or share the post in one of `languages`. */
+export function hasSaveOrSharePrompt(cta: string, languages: readonly Language[]): boolean {
+  const words = foldText(replaceRanges(cta, findUrls(cta), () => ' '))
+    .replace(HASHTAG_OR_MENTION, ' ')
+    .replace(/[^\S\n]+/g, ' ');
+  return languages.some(language => {
+    const { verb, otherMeaning } = getPatterns(language);
+    return verb.test(words.replace(otherMeaning, ' '));
+  });
+}
