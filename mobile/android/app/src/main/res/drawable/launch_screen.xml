@@ -1,0 +1,6 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/app_background" />
+    <item
+        android:drawable="@drawable/launch_logo"
+        android:gravity="center" />
+</layer-list>

@@ -1,0 +1,3 @@
+<paths>
+    <files-path name="data" path="data/" />
+</paths>
