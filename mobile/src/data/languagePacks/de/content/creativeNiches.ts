@@ -454,7 +454,7 @@ export const creativeNiches = {
       'Abzüge',
     ],
     hashtags: {
-      large: ['fotoshooting', 'fotograf', 'fotografieren', 'shooting', 'fotografin'],
+      large: ['fotoshooting', 'fotograf', 'fotografieren', 'shooting', 'photographer'],
       medium: ['fotoliebe', 'fotografieliebe', 'momentaufnahme', 'fototipps', 'momentefesthalten'],
       small: [
         'hinterderkamera',

@@ -38,13 +38,7 @@ export const homeNiches = {
     ],
     hashtags: {
       large: ['interiordesign', 'einrichtung', 'wohnen', 'wohnideen', 'einrichtungsideen'],
-      medium: [
-        'inneneinrichtung',
-        'wohninspiration',
-        'raumgestaltung',
-        'wohnkonfetti',
-        'einrichten',
-      ],
+      medium: ['inneneinrichtung', 'wohninspiration', 'raumgestaltung', 'wohnstil', 'einrichten'],
       small: ['einrichtungstipps', 'wohngefühl', 'wohnliebe', 'wohntipps', 'wohnenmitstil'],
     },
     angles: [
