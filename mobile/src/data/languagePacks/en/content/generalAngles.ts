@@ -125,8 +125,8 @@ export const generalAngles: Angle[] = [
     postType: 'teach',
     hook: 'A question worth asking any expert',
     lines: [
-      'Try “what would you do in my position?” and then ask why.',
-      "The reasoning often brings up something you didn't know to ask about.",
+      'Try “what do people most often overlook?” and then just listen.',
+      "The answer often brings up something you didn't know to ask about.",
     ],
   },
   {
