@@ -3,7 +3,7 @@ import { getPostInstant, type Post } from '../posts/post';
 import type { KeyDate } from '../trends/keyDate';
 import { findBestTime, type PlanningContext } from './bestTime';
 import { formatLocalDate, getWeekDays, getWeekRange, isInRange } from './calendar';
-import { getSectionId, sortSectionPosts } from './postOrder';
+import { DRAFTS_SECTION_ID, listSectionPosts } from './postOrder';
 
 export interface AgendaDay {
   localDate: string;
@@ -35,9 +35,9 @@ export function buildAgenda(date: Date, context: AgendaContext): Agenda {
       localDate,
       isPast: localDate < today,
       keyDates: context.keyDates.filter(keyDate => keyDate.date === localDate),
-      posts: sortSectionPosts(weekPosts.filter(post => getSectionId(post) === localDate)),
+      posts: listSectionPosts(weekPosts, localDate),
       bestTime: findBestTime(context.network, localDate, { ...context, posts: weekPosts }),
     })),
-    drafts: sortSectionPosts(context.posts.filter(post => post.status === 'draft')),
+    drafts: listSectionPosts(context.posts, DRAFTS_SECTION_ID),
   };
 }

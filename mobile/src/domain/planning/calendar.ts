@@ -41,12 +41,15 @@ export interface InstantRange {
   end: string;
 }
 
-export function getWeekRange(date: Date): InstantRange {
-  const monday = formatLocalDate(startOfISOWeek(date));
+export function getDayRange(firstLocalDate: string, dayCount: number): InstantRange {
   return {
-    start: parseLocalDate(monday).toISOString(),
-    end: parseLocalDate(addLocalDays(monday, DAYS_PER_WEEK)).toISOString(),
+    start: parseLocalDate(firstLocalDate).toISOString(),
+    end: parseLocalDate(addLocalDays(firstLocalDate, dayCount)).toISOString(),
   };
+}
+
+export function getWeekRange(date: Date): InstantRange {
+  return getDayRange(formatLocalDate(startOfISOWeek(date)), DAYS_PER_WEEK);
 }
 
 export function isInRange(instant: string | null, { start, end }: InstantRange): boolean {

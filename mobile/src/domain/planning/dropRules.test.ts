@@ -7,7 +7,7 @@ import {
   TIME_ZONES,
 } from '../../../test/planningFixtures';
 import { resolveDrop } from './dropRules';
-import { sortSectionPosts } from './postOrder';
+import { listSectionPosts } from './postOrder';
 
 function dropPost(post, target, { otherPosts = [], now = '2027-02-09T10:00' } = {}) {
   return resolveDrop(post, target, {
@@ -83,7 +83,7 @@ it('orders a section like an array after any sequence of reorders', () => {
       let posts = expectedIds.map(id => buildDraft(id));
       for (const [sourceIndex, index] of moves) {
         const context = { posts, postingHours: {}, now: new Date('2027-02-09T10:00') };
-        const movedPost = sortSectionPosts(posts)[sourceIndex];
+        const movedPost = listSectionPosts(posts, 'drafts')[sourceIndex];
         const { changedPosts = [] } = resolveDrop(
           movedPost,
           { sectionId: 'drafts', index },
@@ -92,7 +92,7 @@ it('orders a section like an array after any sequence of reorders', () => {
         posts = posts.map(post => changedPosts.find(({ id }) => id === post.id) ?? post);
         expectedIds.splice(index, 0, ...expectedIds.splice(sourceIndex, 1));
       }
-      expect(sortSectionPosts(posts).map(post => post.id)).toEqual(expectedIds);
+      expect(listSectionPosts(posts, 'drafts').map(post => post.id)).toEqual(expectedIds);
     }),
   );
 });

@@ -1,7 +1,7 @@
 import type { Post } from '../posts/post';
 import { excludePost, isTimeTaken, suggestBestTime, type PlanningContext } from './bestTime';
-import { formatLocalDate, moveDateToDay } from './calendar';
-import { DRAFTS_SECTION_ID, getSectionId, insertPostAt, sortSectionPosts } from './postOrder';
+import { DAYS_PER_WEEK, formatLocalDate, listLocalDates, moveDateToDay } from './calendar';
+import { DRAFTS_SECTION_ID, getSectionId, insertPostAt, listSectionPosts } from './postOrder';
 import { transitionPost } from './postStatus';
 
 export interface DropTarget {
@@ -36,7 +36,7 @@ export function resolveDrop(
   const isDrafts = sectionId === DRAFTS_SECTION_ID;
   if (post.status === 'published') return { outcome: 'published' };
 
-  const sectionPosts = sortSectionPosts(posts.filter(other => getSectionId(other) === sectionId));
+  const sectionPosts = listSectionPosts(posts, sectionId);
   const currentIndex = sectionPosts.findIndex(other => other.id === post.id);
   const isSameSection = currentIndex !== -1;
   if (isSameSection && (index ?? currentIndex) === currentIndex) return { outcome: 'unchanged' };
@@ -56,4 +56,19 @@ export function resolveDrop(
   return formatLocalDate(at) === sectionId
     ? { outcome: 'scheduled', changedPosts: insertPost(scheduledPost), at }
     : { outcome: 'deferred', changedPosts: [scheduledPost], at };
+}
+
+/** The next seven other days that have a slot, and the positions next to the post's own. */
+export function listMoveOptions(post: Post, context: PlanningContext) {
+  const sectionId = getSectionId(post);
+  const sectionPosts = listSectionPosts(context.posts, sectionId);
+  const index = sectionPosts.findIndex(other => other.id === post.id);
+  return {
+    days: listLocalDates(formatLocalDate(context.now), DAYS_PER_WEEK + 2)
+      .map(localDate => ({ sectionId: localDate, at: findMoveTime(post, localDate, context) }))
+      .filter(day => day.sectionId !== sectionId && formatLocalDate(day.at) === day.sectionId)
+      .slice(0, DAYS_PER_WEEK),
+    upTarget: index > 0 ? { sectionId, index: index - 1 } : null,
+    downTarget: index < sectionPosts.length - 1 ? { sectionId, index: index + 1 } : null,
+  };
 }

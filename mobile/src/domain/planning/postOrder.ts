@@ -1,5 +1,5 @@
 import { getPostInstant, type Post } from '../posts/post';
-import { formatLocalDate } from './calendar';
+import { formatLocalDate, getDayRange, isInRange } from './calendar';
 
 export const DRAFTS_SECTION_ID = 'drafts';
 
@@ -19,8 +19,12 @@ function getSortKey(post: Post): number {
   return instant ? Date.parse(instant) : -Date.parse(post.createdAt);
 }
 
-export function sortSectionPosts(posts: readonly Post[]): Post[] {
+export function listSectionPosts(posts: readonly Post[], sectionId: string): Post[] {
+  const dayRange = sectionId === DRAFTS_SECTION_ID ? null : getDayRange(sectionId, 1);
   return posts
+    .filter(post =>
+      dayRange ? isInRange(getPostInstant(post), dayRange) : post.status === 'draft',
+    )
     .map(post => ({ post, sortKey: getSortKey(post) }))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ post }) => post);

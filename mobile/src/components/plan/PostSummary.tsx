@@ -1,0 +1,82 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getPostInstant, type Post } from '../../domain/posts/post';
+import { colors, tones } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import { StatusBadge } from '../schedule/StatusBadge';
+import { Icon } from '../ui/Icon';
+import { NetworkLogo } from '../ui/NetworkLogo';
+import { Photo } from '../ui/Photo';
+import { Text } from '../ui/Text';
+
+const POST_TYPE_THUMBNAILS = {
+  engage: { icon: MessageCircle, ...tones.hashtag },
+  soft_sell: { icon: ShoppingBag, ...tones.success },
+  story: { icon: BookOpen, ...tones.warning },
+  teach: { icon: GraduationCap, ...tones.accent },
+};
+
+export interface PostSummaryProps {
+  post: Post;
+  formatInstant: (date: Date) => string;
+}
+
+export function usePostLabels({ post, formatInstant }: PostSummaryProps) {
+  const { t } = useTranslation();
+  const instant = getPostInstant(post);
+  return {
+    title: post.hook || post.caption || t('plan.untitled'),
+    time: instant ? formatInstant(new Date(instant)) : t('plan.agenda.noTime'),
+  };
+}
+
+/** A post's thumbnail, network, time, status and hook. */
+export function PostSummary({ post, formatInstant }: PostSummaryProps) {
+  const { title, time } = usePostLabels({ post, formatInstant });
+  const { icon, foreground, background } = POST_TYPE_THUMBNAILS[post.postType];
+  return (
+    <View style={styles.summary}>
+      {post.photoPath ? (
+        <Photo path={post.photoPath} style={styles.thumbnail} />
+      ) : (
+        <View style={[styles.thumbnail, { backgroundColor: colors[background] }]}>
+          <Icon icon={post.videoPath ? Clapperboard : icon} size={24} color={foreground} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <View style={styles.details}>
+          <NetworkLogo network={post.network} size={20} />
+          <Text variant="label" maxFontSizeMultiplier={1.4}>
+            {time}
+          </Text>
+          <StatusBadge status={post.status} />
+        </View>
+        <Text numberOfLines={2}>{title}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  text: { flex: 1, gap: spacing.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+});
