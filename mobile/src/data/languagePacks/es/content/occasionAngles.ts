@@ -202,7 +202,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
   other: [
     {
       postType: 'engage',
-      hook: '{occasion}: ¿cómo lo [vives tú|vive usted]?',
+      hook: '{occasion}: ¿cómo [vives|vive] este día?',
       lines: [
         'Hay quien lo marca en el calendario y quien se entera el mismo día. ¿Cuál es [tu|su] caso?',
         '<Me|Nos> encantará leerlo.',
