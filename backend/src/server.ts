@@ -15,15 +15,13 @@ import { createKeyDateCache } from './services/keyDateCache.ts';
 import { serializeTagList } from './services/tagList.ts';
 import { TrendCache } from './services/trendCache.ts';
 import { createTrendService } from './services/trendService.ts';
-import type { TrendSources } from './sources/trendSource.ts';
-import type { FetchUpstream } from './sources/upstreamClient.ts';
+import type { Upstream } from './sources/trendSource.ts';
 
 const EVERY_MINUTE = '* * * * *';
 
 interface ServerOptions {
   config: Config;
-  sources: TrendSources;
-  fetchUpstream: FetchUpstream;
+  upstream: Upstream;
   logger: Logger;
   middleware?: MiddlewareHandler[];
   clock?: Clock;
@@ -33,8 +31,14 @@ interface ServerOptions {
 
 /** Migrates the database, serves the API and polls the sources until `stop` is called. */
 export async function startServer(options: ServerOptions) {
-  const { config, sources, fetchUpstream, logger } = options;
-  const { middleware = [], clock = Date.now, pollSchedule = EVERY_MINUTE } = options;
+  const { sources, fetchUpstream } = options.upstream;
+  const {
+    config,
+    logger,
+    middleware = [],
+    clock = Date.now,
+    pollSchedule = EVERY_MINUTE,
+  } = options;
 
   const shutdown = new AbortController();
   const database = new Database(config.DATABASE_URL);

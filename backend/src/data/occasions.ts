@@ -185,6 +185,7 @@ export const OCCASIONS: Occasion[] = [
       it: 'Festa del papà',
       nl: 'Vaderdag',
     },
+    aliases: ['Vätertag'],
     rules: [
       {
         rule: '3rd sunday in June',
@@ -194,7 +195,6 @@ export const OCCASIONS: Occasion[] = [
       { rule: '03-19', countries: 'AD AO ES IT LI MZ PT SM' },
       { rule: 'easter 39', countries: 'DE' },
       { rule: '2nd sunday in June', countries: 'AT BE' },
-      { rule: '1st sunday in June', countries: 'CH' },
       { rule: '2nd sunday in July', countries: 'UY' },
       { rule: '1st sunday in September', countries: 'NZ' },
       { rule: '2nd sunday in November', countries: 'IS SE' },
@@ -236,7 +236,7 @@ export const OCCASIONS: Occasion[] = [
     titles: {
       en: 'Singles’ Day',
       es: 'Día del Soltero',
-      pt: 'Dia dos Solteiros',
+      pt: 'Dia dos Solteiros (11.11)',
       fr: 'Journée des célibataires',
       de: 'Singles’ Day',
       it: 'Giornata dei single',

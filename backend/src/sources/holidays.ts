@@ -19,12 +19,13 @@ export function listHolidays(country: string, year: number): Holiday[] {
   const rules = rulesSchema.parse(calendar.getRules());
   const namesByRule = new Map(rules.map(({ rule, name }) => [rule, name]));
   const entries = calendar.getHolidays(year, 'en');
-  const originalRules = new Set(entries.filter(entry => !entry.substitute).map(({ rule }) => rule));
+  const names = new Set(entries.map(entry => entry.name));
 
-  return entries.flatMap(({ date, name, rule, substitute, type }) => {
+  return entries.flatMap(({ date, name: entryName, rule, type }) => {
+    const name = entryName.replace(' (substitute day)', '');
     const correctedTitle = HOLIDAY_CORRECTIONS[country]?.[name];
     // A substitute day would list its occasion a second time, on a date that is not the occasion's.
-    if (correctedTitle === null || (substitute && originalRules.has(rule))) return [];
+    if (correctedTitle === null || (name !== entryName && names.has(name))) return [];
 
     const title = correctedTitle ?? name;
     const translations: KeyDate['titles'] = {

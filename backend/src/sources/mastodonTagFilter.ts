@@ -4,7 +4,7 @@ const FLAGGED_TAGS = new Set(listFlaggedTags().map(entry => entry.tag));
 
 const EXCLUDED_PATTERNS = [
   // About Mastodon itself, or customs that exist only there.
-  /masto|fediver|^fedi|activitypub|pixelfed|^toot(s|er|ing)?$|tr(ö|oe)t|pouet/,
+  /masto|fediver|^fedi|activitypub|pixelfed|^toot(s|er|ing)?$|^tr(ö|oe)t|^pouet/,
   /^(introductions?|newhere|neuhier|nieuwhier|alttext|alt4me|followfriday|monsterdon)$/,
   // Word games, such as #RuinAFilmInOneWord and #CakeASongOrPoem.
   /hashtaggame|wordle|fivelist|jukeboxfriday|wordweavers|writerscoffeeclub|^(vss|wss)36\d$/,

@@ -1,4 +1,5 @@
 import type { Trend, TrendKind } from '../schemas/trend.ts';
+import type { FetchUpstream } from './upstreamClient.ts';
 
 /** One upstream URL that is polled. Several countries can share a feed. */
 export interface Feed {
@@ -34,3 +35,9 @@ export interface TrendSource {
 }
 
 export type TrendSources = Record<TrendKind, TrendSource>;
+
+/** What an entry point passes to the server: the live sources or their stand-ins. */
+export interface Upstream {
+  sources: TrendSources;
+  fetchUpstream: FetchUpstream;
+}

@@ -49,7 +49,7 @@ export function createUpstreamClient(options: UpstreamClientOptions): FetchUpstr
   };
 }
 
-function parseResetTime(headers: AxiosResponse['headers'], now: number): number | undefined {
+export function parseResetTime(headers: AxiosResponse['headers'], now: number): number | undefined {
   return [
     now + Number(headers['retry-after']) * 1000,
     Date.parse(String(headers['retry-after'])),
