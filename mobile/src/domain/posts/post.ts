@@ -19,6 +19,8 @@ export interface PostContent {
   hashtags: string[];
 }
 
+export type PostTextField = 'hook' | 'caption' | 'cta';
+
 /** Instants are ISO 8601 strings in UTC. Paths are relative to the data directory. */
 export interface Post extends PostContent {
   id: string;
@@ -31,6 +33,8 @@ export interface Post extends PostContent {
   network: NetworkId;
   format: PostFormat;
   language: Language;
+  /** The hashtags that the user added, which a fix removes last. */
+  userHashtags: string[];
   alternativeHooks: string[];
   /** The writer's patterns and angles behind this post, which later posts avoid. */
   patternIds: string[];
@@ -52,6 +56,7 @@ export function createDraft(fields: RequiredPostFields & Partial<Post>, now: Dat
     photoPath: null,
     photoTopics: [],
     videoPath: null,
+    userHashtags: [],
     alternativeHooks: [],
     patternIds: [],
     ...fields,

@@ -1,0 +1,83 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { NETWORK_NAMES, type NetworkId } from '../../domain/networks/network';
+import { useRequestAccess } from '../../hooks/useRequestAccess';
+import { composerChanged, selectComposerTarget } from '../../store/composerSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectNetworkOptions } from '../../store/networkSelectors';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import { Icon } from '../ui/Icon';
+import { NetworkLogo } from '../ui/NetworkLogo';
+import { Section } from '../ui/Section';
+import { Selectable } from '../ui/Selectable';
+
+export function NetworkPicker() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestAccess = useRequestAccess();
+  const options = useAppSelector(selectNetworkOptions);
+  const selectedNetwork = useAppSelector(selectComposerTarget).network;
+
+  function chooseNetwork(network: NetworkId) {
+    if (requestAccess({ kind: 'network', network })) dispatch(composerChanged({ network }));
+  }
+
+  return (
+    <Section title={t('create.network')}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+      >
+        <View role="radiogroup" aria-label={t('create.network')} style={styles.row}>
+          {options.map(({ network, isLocked }) => {
+            const name = NETWORK_NAMES[network];
+            return (
+              <Selectable
+                key={network}
+                role="radio"
+                label={isLocked ? t('create.lockedNetwork', { network: name }) : name}
+                isSelected={network === selectedNetwork}
+                onPress={() => chooseNetwork(network)}
+                style={[styles.option, network === selectedNetwork && styles.selected]}
+              >
+                <View style={isLocked && styles.lockedLogo}>
+                  <NetworkLogo network={network} size={42} />
+                </View>
+                {isLocked && (
+                  <View style={styles.lock}>
+                    <Icon icon={Lock} size={11} />
+                  </View>
+                )}
+              </Selectable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  option: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radii.capsule,
+    borderColor: colors.transparent,
+  },
+  selected: { borderColor: colors.text },
+  lockedLogo: { opacity: 0.45 },
+  lock: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    padding: spacing.xs,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.border,
+  },
+});

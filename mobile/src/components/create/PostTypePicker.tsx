@@ -1,0 +1,68 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { POST_TYPES } from '../../domain/posts/post';
+import { composerChanged, selectComposer } from '../../store/composerSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { colors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { Icon } from '../ui/Icon';
+import { Section } from '../ui/Section';
+import { Selectable } from '../ui/Selectable';
+import { Text } from '../ui/Text';
+
+const POST_TYPE_ICONS = {
+  engage: MessageCircle,
+  soft_sell: ShoppingBag,
+  story: BookOpen,
+  teach: GraduationCap,
+};
+
+export function PostTypePicker() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const selectedType = useAppSelector(state => selectComposer(state).postType);
+
+  return (
+    <Section title={t('create.postType')}>
+      <View role="radiogroup" aria-label={t('create.postType')} style={styles.grid}>
+        {POST_TYPES.map(postType => (
+          <Selectable
+            key={postType}
+            role="radio"
+            label={t(`common.postType.${postType}`)}
+            isSelected={postType === selectedType}
+            onPress={() => dispatch(composerChanged({ postType }))}
+            style={[styles.option, postType === selectedType && styles.selected]}
+          >
+            <Icon icon={POST_TYPE_ICONS[postType]} size={18} />
+            <Text variant="bodyStrong" style={styles.label}>
+              {t(`common.postType.${postType}`)}
+            </Text>
+          </Selectable>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: '48%',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+});

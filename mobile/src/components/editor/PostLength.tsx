@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { NETWORK_RULES } from '../../data/networkRules';
+import { getPostLimits } from '../../domain/networks/limits';
+import type { Post } from '../../domain/posts/post';
+import { countPostLength } from '../../domain/reach/checkReach';
+import { Counter } from '../ui/Counter';
+import { FieldHeader } from './FieldHeader';
+
+export function PostLength({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  return (
+    <FieldHeader label={t(`editor.length.${NETWORK_RULES[post.network].lengthUnit}`)}>
+      <Counter
+        count={countPostLength(post, post.network)}
+        limit={getPostLimits(post.network, post.format).captionMax}
+      />
+    </FieldHeader>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '../services/ServicesContext';
+import { useRequestAccess } from './useRequestAccess';
+
+export interface Generation {
+  status: 'idle' | 'running' | 'failed';
+  startGeneration: () => Promise<void>;
+  cancelGeneration: () => void;
+}
+
+/** Runs one `generate` call at a time, or opens the paywall when the daily quota is used up. */
+export function useGeneration(generate: (signal: AbortSignal) => Promise<void>): Generation {
+  const { system } = useServices();
+  const requestAccess = useRequestAccess();
+  const [status, setStatus] = useState<Generation['status']>('idle');
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function finishGeneration(finalStatus: Generation['status']) {
+    controllerRef.current = null;
+    setStatus(finalStatus);
+  }
+
+  async function startGeneration() {
+    if (controllerRef.current) return;
+    Keyboard.dismiss();
+    if (!requestAccess({ kind: 'postsGenerated' })) return;
+
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    setStatus('running');
+    try {
+      await generate(controller.signal);
+      system.playHaptic('success');
+      finishGeneration('idle');
+    } catch {
+      if (!controller.signal.aborted) finishGeneration('failed');
+    }
+  }
+
+  function cancelGeneration() {
+    controllerRef.current?.abort();
+    finishGeneration('idle');
+  }
+
+  return { status, startGeneration, cancelGeneration };
+}
