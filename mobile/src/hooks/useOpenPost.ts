@@ -4,15 +4,17 @@ import { useAppStore } from '../store/hooks';
 import { selectPost } from '../store/postsSlice';
 import { loadArchivedPosts } from '../store/storageThunks';
 
-/** Opens a post from outside the app, also an archived one. A deleted post opens Today. */
-export function useOpenPost(): (postId: string) => Promise<void> {
+/** Opens a post above Today, also an archived one. Resolves to false for a deleted post. */
+export function useOpenPost(): (postId: string) => Promise<boolean> {
   const navigation = useRootNavigation();
   const store = useAppStore();
   return useCallback(
     async postId => {
-      if (!selectPost(store.getState(), postId)) await store.dispatch(loadArchivedPosts());
-      if (selectPost(store.getState(), postId)) navigation.navigate('Editor', { postId });
-      else openTab(navigation, 'Today');
+      const hasPost = () => selectPost(store.getState(), postId) !== undefined;
+      if (!hasPost()) await store.dispatch(loadArchivedPosts());
+      openTab(navigation, 'Today');
+      if (hasPost()) navigation.navigate('Editor', { postId });
+      return hasPost();
     },
     [navigation, store],
   );

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { PlanningContext } from '../domain/planning/bestTime';
+import { getAutopilotAllowance } from '../domain/quota/access';
+import { selectAccess } from './accessSelectors';
 import { selectNow } from './clockSlice';
 import { selectPosts } from './postsSlice';
 import type { RootState } from './rootReducer';
@@ -20,3 +22,7 @@ export const selectReminderFingerprint = createSelector([selectPosts, selectNow]
       .map(({ id, scheduledAt, hook }) => [id, scheduledAt, hook]),
   ),
 );
+
+export function selectAutopilotAllowance(state: RootState): number {
+  return getAutopilotAllowance(selectAccess(state), selectPosts(state), selectNow(state));
+}

@@ -10,7 +10,7 @@ import type { AppThunk } from './createStore';
 import { selectPlanningContext } from './planSelectors';
 import { postSaved, postsSaved, selectPost, selectPosts } from './postsSlice';
 
-const COPIED_POST_ID_KEY = 'copiedPostId';
+export const COPIED_POST_ID_KEY = 'copiedPostId';
 
 /** Returns false, and changes nothing, when the transition is not allowed. */
 export function changePostStatus(postId: string, change: StatusChange): AppThunk<boolean> {

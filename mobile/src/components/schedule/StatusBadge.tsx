@@ -3,7 +3,7 @@ import type { PostStatus } from '../../domain/posts/post';
 import type { Tone } from '../../theme/colors';
 import { Badge } from '../ui/Badge';
 
-export const STATUS_TONES: Record<PostStatus, Tone> = {
+const STATUS_TONES: Record<PostStatus, Tone> = {
   draft: 'neutral',
   scheduled: 'accent',
   published: 'success',

@@ -7,12 +7,13 @@ import {
   TIME_ZONES,
 } from '../../../test/planningFixtures';
 import { buildAgenda } from './agenda';
+import { groupPostsBySection } from './postOrder';
 
-function buildWeek(fields) {
+function buildWeek({ posts = [], ...fields }) {
   const now = new Date('2027-02-09T10:00');
   return buildAgenda(now, {
     now,
-    posts: [],
+    postsBySection: groupPostsBySection(posts),
     keyDates: [],
     postingHours: {},
     network: 'instagram',

@@ -1,16 +1,16 @@
 import type { NetworkId } from '../networks/network';
-import { getPostInstant, type Post } from '../posts/post';
+import type { Post } from '../posts/post';
 import type { KeyDate } from '../trends/keyDate';
 import { findBestTime, type PlanningContext } from './bestTime';
-import { formatLocalDate, getWeekDays, getWeekRange, isInRange } from './calendar';
-import { DRAFTS_SECTION_ID, listSectionPosts } from './postOrder';
+import { addLocalDays, formatLocalDate, getWeekDays } from './calendar';
+import { DRAFTS_SECTION_ID } from './postOrder';
 
 export interface AgendaDay {
   localDate: string;
   isPast: boolean;
   keyDates: KeyDate[];
   posts: Post[];
-  /** Null when the day has no slot left. */
+  /** On the next day when this one has no slot left. Null for a past day. */
   bestTime: Date | null;
 }
 
@@ -19,7 +19,9 @@ export interface Agenda {
   drafts: Post[];
 }
 
-interface AgendaContext extends PlanningContext {
+interface AgendaContext extends Omit<PlanningContext, 'posts'> {
+  /** From `groupPostsBySection`, so that the cost of a week does not grow with the history. */
+  postsBySection: ReadonlyMap<string, Post[]>;
   keyDates: readonly KeyDate[];
   /** The network whose best time an empty day offers. */
   network: NetworkId;
@@ -27,17 +29,21 @@ interface AgendaContext extends PlanningContext {
 
 /** Builds Monday to Sunday of the week that contains `date`, and the list of drafts. */
 export function buildAgenda(date: Date, context: AgendaContext): Agenda {
-  const weekRange = getWeekRange(date);
-  const weekPosts = context.posts.filter(post => isInRange(getPostInstant(post), weekRange));
   const today = formatLocalDate(context.now);
+  const listPosts = (sectionId: string) => context.postsBySection.get(sectionId) ?? [];
+  const findSlot = (localDate: string) =>
+    findBestTime(context.network, localDate, { ...context, posts: listPosts(localDate) });
   return {
-    days: getWeekDays(date).map(localDate => ({
-      localDate,
-      isPast: localDate < today,
-      keyDates: context.keyDates.filter(keyDate => keyDate.date === localDate),
-      posts: listSectionPosts(weekPosts, localDate),
-      bestTime: findBestTime(context.network, localDate, { ...context, posts: weekPosts }),
-    })),
-    drafts: listSectionPosts(context.posts, DRAFTS_SECTION_ID),
+    days: getWeekDays(date).map(localDate => {
+      const isPast = localDate < today;
+      return {
+        localDate,
+        isPast,
+        keyDates: context.keyDates.filter(keyDate => keyDate.date === localDate),
+        posts: listPosts(localDate),
+        bestTime: isPast ? null : (findSlot(localDate) ?? findSlot(addLocalDays(localDate, 1))),
+      };
+    }),
+    drafts: listPosts(DRAFTS_SECTION_ID),
   };
 }

@@ -30,9 +30,14 @@ export function listLocalDates(firstLocalDate: string, dayCount: number): string
   return Array.from({ length: dayCount }, (_, index) => addLocalDays(firstLocalDate, index));
 }
 
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: Date): string {
+  return formatLocalDate(startOfISOWeek(date));
+}
+
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function getWeekDays(date: Date): string[] {
-  return listLocalDates(formatLocalDate(startOfISOWeek(date)), DAYS_PER_WEEK);
+  return listLocalDates(getWeekStart(date), DAYS_PER_WEEK);
 }
 
 /** Half-open, as ISO 8601 strings in UTC, which compare in time order. */
@@ -41,15 +46,12 @@ export interface InstantRange {
   end: string;
 }
 
-export function getDayRange(firstLocalDate: string, dayCount: number): InstantRange {
-  return {
-    start: parseLocalDate(firstLocalDate).toISOString(),
-    end: parseLocalDate(addLocalDays(firstLocalDate, dayCount)).toISOString(),
-  };
-}
-
 export function getWeekRange(date: Date): InstantRange {
-  return getDayRange(formatLocalDate(startOfISOWeek(date)), DAYS_PER_WEEK);
+  const monday = getWeekStart(date);
+  return {
+    start: parseLocalDate(monday).toISOString(),
+    end: parseLocalDate(addLocalDays(monday, DAYS_PER_WEEK)).toISOString(),
+  };
 }
 
 export function isInRange(instant: string | null, { start, end }: InstantRange): boolean {

@@ -1,5 +1,5 @@
 import { getPostInstant, type Post } from '../posts/post';
-import { formatLocalDate, getDayRange, isInRange } from './calendar';
+import { formatLocalDate } from './calendar';
 
 export const DRAFTS_SECTION_ID = 'drafts';
 
@@ -19,15 +19,23 @@ function getSortKey(post: Post): number {
   return instant ? Date.parse(instant) : -Date.parse(post.createdAt);
 }
 
+/** Maps each section id to its posts in display order. */
+export function groupPostsBySection(posts: readonly Post[]): ReadonlyMap<string, Post[]> {
+  const postsBySection = new Map<string, Post[]>();
+  for (const post of posts) {
+    const sectionId = getSectionId(post);
+    const sectionPosts = postsBySection.get(sectionId) ?? [];
+    sectionPosts.push(post);
+    postsBySection.set(sectionId, sectionPosts);
+  }
+  for (const sectionPosts of postsBySection.values()) {
+    sectionPosts.sort((first, second) => getSortKey(first) - getSortKey(second));
+  }
+  return postsBySection;
+}
+
 export function listSectionPosts(posts: readonly Post[], sectionId: string): Post[] {
-  const dayRange = sectionId === DRAFTS_SECTION_ID ? null : getDayRange(sectionId, 1);
-  return posts
-    .filter(post =>
-      dayRange ? isInRange(getPostInstant(post), dayRange) : post.status === 'draft',
-    )
-    .map(post => ({ post, sortKey: getSortKey(post) }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ post }) => post);
+  return groupPostsBySection(posts).get(sectionId) ?? [];
 }
 
 /** Inserts `post` at `index` of `sortedPosts`. Returns the posts whose `sortIndex` changes. */

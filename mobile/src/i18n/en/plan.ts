@@ -21,7 +21,7 @@ export const plan = {
     noDrafts: 'Posts without a time wait here.',
     noTime: 'No time yet',
     dragHint: 'Hold a card to drag it to another day.',
-    postOptions: 'Options for {{hook}}',
+    postOptions: 'Post options',
   },
   actions: {
     schedule: 'Schedule',
@@ -90,7 +90,7 @@ export const plan = {
   history: {
     title: 'Past posts',
     search: 'Search past posts',
-    reuse: 'Reuse {{hook}}',
+    reuse: 'Reuse',
     emptyTitle: 'No past posts yet',
     emptyMessage: 'Posts you publish appear here, ready to use again.',
     create: 'Create a post',
@@ -101,7 +101,6 @@ export const plan = {
     title: 'Posting hours',
     intro:
       'Hookline suggests the first free hour of a day. The defaults are general advice, so pick the hours when your own audience is online.',
-    custom: 'Custom',
     reset: 'Use the default hours',
     keepOne: 'Keep at least one hour.',
   },

@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+import type { NetworkId } from '../../domain/networks/network';
+import {
+  planAutopilot,
+  replaceAutopilotItem,
+  type AutopilotRequest,
+} from '../../domain/planning/autopilot';
+import type { AutopilotItem } from '../../domain/planning/autopilotAngles';
+import { loadAutopilotRequest } from '../../store/autopilotThunks';
+import { useAppDispatch } from '../../store/hooks';
+
+type Preview =
+  | { status: 'loading' | 'failed' }
+  | { status: 'ready'; request: AutopilotRequest; items: AutopilotItem[]; hasFreeDays: boolean };
+
+/** Plans unsaved posts, again whenever `postCount` or `networks` changes. */
+export function useAutopilotPreview(postCount: number, networks: readonly NetworkId[]) {
+  const dispatch = useAppDispatch();
+  const [preview, setPreview] = useState<Preview>({ status: 'loading' });
+  const [seed, setSeed] = useState(Date.now);
+  const rejectedAngleIds = useRef<string[]>([]).current;
+
+  useEffect(() => {
+    let isCurrent = true;
+    void dispatch(loadAutopilotRequest({ postCount, networks, seed, rejectedAngleIds }))
+      .then((request): Preview => {
+        const items = planAutopilot(request);
+        return { status: 'ready', request, items, hasFreeDays: items.length > 0 };
+      })
+      .catch((): Preview => ({ status: 'failed' }))
+      .then(nextPreview => isCurrent && setPreview(nextPreview));
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, postCount, networks, seed, rejectedAngleIds]);
+
+  function replaceItem(item: AutopilotItem) {
+    if (preview.status !== 'ready') return;
+    rejectedAngleIds.push(item.angleId);
+    setPreview({ ...preview, items: replaceAutopilotItem(item, preview.items, preview.request) });
+  }
+
+  function removeItem(item: AutopilotItem) {
+    if (preview.status !== 'ready') return;
+    rejectedAngleIds.push(item.angleId);
+    setPreview({ ...preview, items: preview.items.filter(other => other !== item) });
+  }
+
+  return { preview, replaceItem, removeItem, planAgain: () => setSeed(seed + 1) };
+}

@@ -1,0 +1,45 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Post } from '../../domain/posts/post';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { spacing } from '../../theme/metrics';
+import { IconButton } from '../ui/IconButton';
+import type { AgendaRow } from './agendaRows';
+import { ROW_PADDING } from './dragGeometry';
+import { PostCard } from './PostCard';
+import { DayRow, DraftsRow } from './SectionRows';
+
+const AgendaCard = memo(function AgendaCard({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const navigation = useRootNavigation();
+  return (
+    <PostCard post={post} formatInstant={formatTime}>
+      <IconButton
+        icon={EllipsisVertical}
+        iconSize={20}
+        color="textSecondary"
+        label={t('plan.agenda.postOptions')}
+        onPress={() => navigation.navigate('PostActions', { postId: post.id })}
+      />
+    </PostCard>
+  );
+});
+
+export function AgendaRowView({ row, isDragged }: { row: AgendaRow; isDragged: boolean }) {
+  return (
+    <View style={[styles.row, isDragged && styles.dragged]}>
+      {row.type === 'day' && <DayRow day={row.day} />}
+      {row.type === 'drafts' && <DraftsRow postCount={row.postCount} />}
+      {row.type === 'post' && <AgendaCard post={row.post} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: ROW_PADDING },
+  dragged: { opacity: 0.25, pointerEvents: 'none' },
+});

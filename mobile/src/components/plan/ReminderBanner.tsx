@@ -1,0 +1,44 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { reminderRetryRequested, selectReminderProblem } from '../../store/planSlice';
+import { spacing } from '../../theme/metrics';
+import { Banner } from '../ui/Banner';
+
+export function ReminderBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { reminders, system } = useServices();
+  const problem = useAppSelector(selectReminderProblem);
+  if (!problem) return null;
+
+  const retryReminders = () => dispatch(reminderRetryRequested());
+  const actions = {
+    denied: { label: t('common.openSettings'), onPress: () => system.openAppSettings() },
+    undetermined: {
+      label: t('plan.reminders.turnOn'),
+      onPress: () => reminders.requestPermission().then(retryReminders),
+    },
+    inexact: {
+      label: t('plan.reminders.allow'),
+      onPress: () => reminders.openExactAlarmSettings(),
+    },
+    failed: { label: t('common.retry'), onPress: retryReminders },
+  };
+  return (
+    <View style={styles.container}>
+      <Banner
+        icon={problem === 'inexact' ? AlarmClock : BellOff}
+        message={t(`plan.reminders.${problem}`)}
+        action={actions[problem]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg },
+});

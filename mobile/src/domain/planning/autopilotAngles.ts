@@ -1,0 +1,148 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+import { getPostInstant, type Post, type PostType } from '../posts/post';
+import { getKeyDateTitle, isPromotionalKeyDate, type KeyDate } from '../trends/keyDate';
+import type { Trend } from '../trends/trend';
+import {
+  findAnglesByTopic,
+  listAngles,
+  listOccasionAngles,
+  type IdentifiedAngle,
+} from '../writing/angles';
+import { isNicheMatch } from '../writing/niches';
+import type { WritingContext } from '../writing/writingRequest';
+import { DAYS_PER_WEEK, formatLocalDate } from './calendar';
+
+const MIN_REPEAT_INTERVAL_MS = 5 * millisecondsInWeek;
+const MAX_SELLING_POSTS_IN_SEVEN = 2;
+const MAX_TRENDS_PER_RUN = 2;
+const POST_TYPE_ORDER: PostType[] = ['teach', 'engage', 'story', 'soft_sell'];
+
+export type AutopilotReason =
+  { kind: 'keyDate'; title: string } | { kind: 'trend'; trend: Trend } | { kind: 'niche' };
+
+export interface AngleCandidate {
+  angle: IdentifiedAngle;
+  reason: AutopilotReason;
+}
+
+export interface AngleSources extends Omit<WritingContext, 'trends'> {
+  keyDates: readonly KeyDate[];
+  trends: readonly Trend[];
+}
+
+export function listKeyDateCandidates(
+  at: Date,
+  { keyDates, language }: AngleSources,
+): AngleCandidate[] {
+  const localDate = formatLocalDate(at);
+  return keyDates
+    .filter(keyDate => keyDate.date === localDate && isPromotionalKeyDate(keyDate))
+    .flatMap(keyDate => {
+      const title = getKeyDateTitle(keyDate, language);
+      const reason: AutopilotReason = { kind: 'keyDate', title };
+      return listOccasionAngles({ title, tags: keyDate.tags }, language).map(angle => ({
+        angle,
+        reason,
+      }));
+    });
+}
+
+/** Candidates that suit any day: one per matching trend, then the niche's, then general ones. */
+export function listUndatedCandidates({
+  trends,
+  niche,
+  language,
+  seed,
+}: AngleSources): AngleCandidate[] {
+  const trendCandidates = trends
+    .filter(trend => trend.kind !== 'format' && isNicheMatch(trend.label, niche, language))
+    .sort((first, second) => second.score - first.score)
+    .flatMap<AngleCandidate>(trend => {
+      const [angle] = findAnglesByTopic(trend.label, niche, language);
+      return angle ? { angle, reason: { kind: 'trend', trend } } : [];
+    });
+  const { nicheAngles, generalAngles } = listAngles(niche, language);
+  const nicheCandidates = [nicheAngles, generalAngles]
+    .flatMap(angles => [
+      ...angles.slice(seed % angles.length),
+      ...angles.slice(0, seed % angles.length),
+    ])
+    .map<AngleCandidate>(angle => ({ angle, reason: { kind: 'niche' } }));
+  return [...trendCandidates, ...nicheCandidates];
+}
+
+export interface AutopilotItem {
+  post: Post;
+  at: Date;
+  angleId: string;
+  reason: AutopilotReason;
+}
+
+interface SelectionContext {
+  at: Date;
+  /** Saved posts. */
+  posts: readonly Post[];
+  /** The other posts of this run. */
+  items: readonly AutopilotItem[];
+  rejectedAngleIds: readonly string[];
+}
+
+function getPostTime(post: Post): number {
+  return Date.parse(getPostInstant(post) ?? post.createdAt);
+}
+
+/** Every post that shares a sequence of seven with a post at `at`. */
+function listAdjacentPosts(sortedPosts: readonly Post[], at: Date): Post[] {
+  const datedPosts = sortedPosts.filter(post => post.status !== 'draft');
+  const index = datedPosts.filter(post => getPostTime(post) < at.getTime()).length;
+  return datedPosts.slice(Math.max(0, index - DAYS_PER_WEEK + 1), index + DAYS_PER_WEEK - 1);
+}
+
+function countPostType(posts: readonly Post[], postType: PostType): number {
+  return posts.filter(post => post.postType === postType).length;
+}
+
+function compareRanks(first: number[], second: number[]): number {
+  return first.map((value, index) => value - (second[index] ?? 0)).find(Boolean) ?? 0;
+}
+
+/** Returns the candidate with the lowest rank; ties keep the order of `candidates`. */
+export function selectCandidate(
+  candidates: readonly AngleCandidate[],
+  { at, posts, items, rejectedAngleIds }: SelectionContext,
+): AngleCandidate {
+  const runPosts = items.map(item => item.post);
+  const sortedPosts = [...posts, ...runPosts].sort(
+    (first, second) => getPostTime(first) - getPostTime(second),
+  );
+  const lastUseTimes = new Map(
+    sortedPosts.flatMap(post => post.patternIds.map(id => [id, getPostTime(post)] as const)),
+  );
+  const adjacentPosts = listAdjacentPosts(sortedPosts, at);
+  const canSell = countPostType(adjacentPosts, 'soft_sell') < MAX_SELLING_POSTS_IN_SEVEN;
+  const canUseTrend =
+    items.filter(item => item.reason.kind === 'trend').length < MAX_TRENDS_PER_RUN;
+
+  function getRank({ angle, reason }: AngleCandidate): number[] {
+    const lastUseTime = lastUseTimes.get(angle.id) ?? 0;
+    const isRepeat = at.getTime() - lastUseTime < MIN_REPEAT_INTERVAL_MS;
+    // A selling post counts twice, so that it comes up half as often as each other type.
+    const typeWeight = angle.postType === 'soft_sell' ? 2 : 1;
+    return [
+      isRepeat ? 1 : 0,
+      rejectedAngleIds.lastIndexOf(angle.id),
+      isRepeat ? lastUseTime : 0,
+      ['keyDate', 'trend', 'niche'].indexOf(reason.kind),
+      typeWeight * countPostType(runPosts, angle.postType),
+      typeWeight * countPostType(adjacentPosts, angle.postType),
+      POST_TYPE_ORDER.indexOf(angle.postType),
+      lastUseTime,
+    ];
+  }
+
+  return candidates
+    .filter(({ angle }) => canSell || angle.postType !== 'soft_sell')
+    .filter(({ reason }) => canUseTrend || reason.kind !== 'trend')
+    .map(candidate => ({ candidate, rank: getRank(candidate) }))
+    .reduce((best, next) => (compareRanks(next.rank, best.rank) < 0 ? next : best)).candidate;
+}

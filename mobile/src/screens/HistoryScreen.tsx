@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import History from 'lucide-react-native/icons/history';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HistoryCard } from '../components/plan/HistoryCard';
+import { Banner } from '../components/ui/Banner';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { SearchField } from '../components/ui/SearchField';
+import { Skeleton } from '../components/ui/Skeleton';
+import { StackHeader } from '../components/ui/StackHeader';
+import { listPastPosts, searchPosts } from '../domain/planning/history';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useOpenCreate } from '../hooks/useOpenCreate';
+import { useAppDispatch } from '../store/hooks';
+import { selectPosts } from '../store/postsSlice';
+import { loadArchivedPosts } from '../store/storageThunks';
+import { radii, spacing } from '../theme/metrics';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const openCreate = useOpenCreate();
+  const bottomInset = useBottomInset();
+  const posts = useFocusedSelector(selectPosts);
+  const [archiveStatus, setArchiveStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const pastPosts = useMemo(() => listPastPosts(posts), [posts]);
+  const matches = useMemo(() => searchPosts(pastPosts, deferredQuery), [pastPosts, deferredQuery]);
+
+  useEffect(() => {
+    if (archiveStatus !== 'loading') return;
+    void dispatch(loadArchivedPosts()).then(isLoaded =>
+      setArchiveStatus(isLoaded ? 'loaded' : 'failed'),
+    );
+  }, [dispatch, archiveStatus]);
+
+  const emptyState =
+    pastPosts.length > 0 ? (
+      <EmptyState
+        icon={SearchX}
+        title={t('plan.history.noMatches')}
+        action={{ label: t('common.clearSearch'), onPress: () => setQuery('') }}
+      />
+    ) : (
+      <EmptyState
+        icon={History}
+        title={t('plan.history.emptyTitle')}
+        message={t('plan.history.emptyMessage')}
+        action={{ label: t('plan.history.create'), onPress: openCreate }}
+      />
+    );
+
+  return (
+    <Screen isScrollable={false} header={<StackHeader title={t('plan.history.title')} />}>
+      <View style={styles.controls}>
+        {pastPosts.length > 0 && (
+          <SearchField label={t('plan.history.search')} value={query} onChangeText={setQuery} />
+        )}
+        {archiveStatus === 'failed' && (
+          <Banner
+            icon={CircleAlert}
+            message={t('plan.history.loadFailed')}
+            action={{ label: t('common.retry'), onPress: () => setArchiveStatus('loading') }}
+          />
+        )}
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={post => post.id}
+        renderItem={({ item }) => <HistoryCard post={item} />}
+        ListEmptyComponent={archiveStatus === 'loaded' ? emptyState : null}
+        ListFooterComponent={
+          archiveStatus === 'loading' ? <Skeleton height={80} borderRadius={radii.card} /> : null
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

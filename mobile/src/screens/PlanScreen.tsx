@@ -1,0 +1,57 @@
+import History from 'lucide-react-native/icons/history';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AgendaBoard } from '../components/plan/AgendaBoard';
+import { ReminderBanner } from '../components/plan/ReminderBanner';
+import { useAgenda } from '../components/plan/useAgenda';
+import { WeekNavigator } from '../components/plan/WeekNavigator';
+import { Button } from '../components/ui/Button';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen } from '../components/ui/Screen';
+import { TabHeader } from '../components/ui/TabHeader';
+import { getWeekStart, parseLocalDate } from '../domain/planning/calendar';
+import { useOpenAutopilot } from '../hooks/useOpenAutopilot';
+import { useRootNavigation } from '../navigation/useRootNavigation';
+import { selectToday } from '../store/clockSlice';
+import { useAppSelector } from '../store/hooks';
+
+export function PlanScreen() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const openAutopilot = useOpenAutopilot();
+  const today = useAppSelector(selectToday);
+  // Null follows today across midnight.
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const selectedDate = pickedDate ?? today;
+  const weekStart = getWeekStart(parseLocalDate(selectedDate));
+  const agenda = useAgenda(weekStart);
+  const selectDate = (localDate: string) => setPickedDate(localDate === today ? null : localDate);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader title={t('common.tabs.Plan')}>
+          <IconButton
+            isFilled
+            icon={History}
+            iconSize={20}
+            label={t('plan.history.title')}
+            onPress={() => navigation.navigate('History')}
+          />
+          <Button
+            size="capsule"
+            icon={Zap}
+            label={t('plan.autopilot.name')}
+            onPress={openAutopilot}
+          />
+        </TabHeader>
+      }
+    >
+      <ReminderBanner />
+      <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
+      <AgendaBoard agenda={agenda} selectedDate={selectedDate} onSelect={selectDate} />
+    </Screen>
+  );
+}

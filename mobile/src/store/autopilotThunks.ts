@@ -1,0 +1,51 @@
+import { getCachedKeyDates } from '../api/keyDates';
+import { getCachedTagList } from '../api/tagList';
+import { getCachedTrends } from '../api/trends';
+import {
+  getAutopilotHistoryStart,
+  refreshAutopilotTimes,
+  type AutopilotRequest,
+} from '../domain/planning/autopilot';
+import type { Post } from '../domain/posts/post';
+import type { AppThunk } from './createStore';
+import { selectPlanningContext } from './planSelectors';
+import { selectPreferences } from './preferencesSlice';
+import { selectProfile } from './profileSlice';
+import { addPostsAtomically, loadArchivedPosts } from './storageThunks';
+
+/** Reads only stored and cached data, so it works offline. */
+export function loadAutopilotRequest(
+  options: Pick<AutopilotRequest, 'postCount' | 'networks' | 'seed' | 'rejectedAngleIds'>,
+): AppThunk<Promise<AutopilotRequest>> {
+  return async (dispatch, getState, { services, queryClient }) => {
+    const now = new Date();
+    await dispatch(
+      loadArchivedPosts({
+        start: getAutopilotHistoryStart(now).toISOString(),
+        end: now.toISOString(),
+      }),
+    );
+    const { language, niche, voiceSamples, country } = selectProfile(getState());
+    return {
+      ...options,
+      ...selectPlanningContext(getState()),
+      now,
+      language,
+      niche,
+      voiceSamples,
+      businessDetails: selectPreferences(getState()).businessDetails,
+      keyDates: getCachedKeyDates(queryClient, country),
+      trends: getCachedTrends(queryClient, country),
+      tagList: getCachedTagList(queryClient),
+      createId: () => services.system.createUuid(),
+    };
+  };
+}
+
+/** Saves all of `posts`, or rejects and saves none. */
+export function saveAutopilotPosts(posts: readonly Post[]): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const context = { ...selectPlanningContext(getState()), now: new Date() };
+    return dispatch(addPostsAtomically(refreshAutopilotTimes(posts, context)));
+  };
+}
