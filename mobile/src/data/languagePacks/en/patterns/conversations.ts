@@ -1,0 +1,217 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const tip: IntentPatterns = {
+  leadHooks: [
+    'Worth knowing: {lead}',
+    'Good to know: {lead}',
+    'Keep this handy: {lead}',
+    'One to remember: {lead}',
+    'Take note: {lead}',
+    'A quick lesson: {lead}',
+    'In case nobody told you: {lead}',
+    'In case you need it today: {lead}',
+    'A little know-how: {lead}',
+    'Simple but useful: {lead}',
+    'For next time: {lead}',
+    'From <my|our> notes: {lead}',
+    'Back to basics: {lead}',
+    'A quick refresher: {lead}',
+    '~{lead}. Thank <me|us> later.',
+    '<My|Our> advice: {lead}',
+    'File this away: {lead}',
+    '~FYI: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: good to know',
+    '{topic}: a little know-how',
+    'Quick advice: {topic}',
+    'This is worth knowing',
+    'A little know-how for you',
+    'One to remember',
+    'Some advice worth keeping',
+  ],
+  closings: {
+    engage: [
+      'What would you add? Tell <me|us> below.',
+      'Did you know this already, or is it new to you?',
+      "What's worked for you? Tell <me|us> in the comments.",
+    ],
+    soft_sell: [
+      'Want advice that fits your situation? Send <me|us> a message.',
+      "If you'd like a hand with this, <I'm|we're> happy to help.",
+    ],
+    story: [
+      "It's the kind of thing <I|we> wish more people knew, so <I'm|we're> passing it on.",
+      "If this helps even one person, <I'll|we'll> be glad <I|we> posted it.",
+    ],
+    teach: [
+      'Keep it in mind next time and see what difference it makes.',
+      'Small things like this add up.',
+      "Anything unclear? Ask below and <I'll|we'll> explain.",
+    ],
+  },
+  ctas: {
+    save: [
+      'Save this for when you need it.',
+      "Save this so it's easy to find again.",
+      'Save this for future reference.',
+    ],
+    share: [
+      "Share this with someone who'd find it useful.",
+      'Know someone who needs this? Share it with them.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** These lead hooks also frame an opening question of any other intent. */
+export const question: IntentPatterns = {
+  leadHooks: [
+    'Quick question: {lead}',
+    '~Be honest: {lead}',
+    'Tell <me|us>: {lead}',
+    "<I'm|We're> curious: {lead}",
+    'Question for you: {lead}',
+    '<I|We> have to ask: {lead}',
+    'Just wondering: {lead}',
+    "Today's question: {lead}",
+    "Let's hear it: {lead}",
+    'One for you: {lead}',
+    '~Okay, real question: {lead}',
+    '~Before you scroll on: {lead}',
+    'Got a second? {lead}',
+    'Over to you: {lead}',
+    '<I|We> want to know: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: a question for you',
+    'A quick question for you',
+    "<I'd|We'd> love your take on this",
+    'Got a second?',
+    'Your opinion, please',
+  ],
+  closings: {
+    engage: [
+      'Drop your answer in the comments.',
+      'Tell <me|us> below. Bonus points if you say why.',
+      'There are no wrong answers here.',
+    ],
+    soft_sell: [
+      "Your answers help shape what <I|we> do next, so don't be shy.",
+      'Let <me|us> know below. It helps <me|us> bring you more of what you like.',
+    ],
+    story: [
+      "It's been on <my mind|our minds>, and <I'd|we'd> rather ask you than guess.",
+      'Hearing how you see things is one of the best parts of being here.',
+    ],
+    teach: [
+      'Add the reason behind your answer, so we can all learn something.',
+      'Say why, too. Your answer might help someone else.',
+    ],
+  },
+  ctas: {
+    save: ['Save this and check back for the answers.'],
+    share: [
+      "Share this with a friend who'll have an opinion.",
+      'Share this with a friend and compare answers.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** `{topic}` is any noun phrase, singular or plural, with or without an article. */
+export const topic: IntentPatterns = {
+  leadHooks: [],
+  standaloneHooks: [
+    "Today's subject: {topic}",
+    'In the spotlight: {topic}',
+    'On <my mind|our minds> today: {topic}',
+    'In focus: {topic}',
+    "{topic}: let's talk about it",
+    'A closer look: {topic}',
+    'Worth a moment: {topic}',
+    "Today's pick: {topic}",
+    '~{topic}, anyone?',
+    '~Currently: {topic}',
+    'For your feed today: {topic}',
+    'Up today: {topic}',
+    'One thing today: {topic}',
+    'Worth its own post: {topic}',
+    '~Pause the scroll: {topic}',
+    'From <my|our> world: {topic}',
+    '{topic}',
+  ],
+  closings: {
+    engage: [
+      "What's the first thing that comes to mind for you? Tell <me|us> in the comments.",
+      "Is this your kind of thing? <I'd|We'd> love to hear why, or why not.",
+    ],
+    soft_sell: [
+      "If this is your kind of thing, you're in the right place. Message <me|us> to find out more.",
+      "Caught your eye? Send <me|us> a message and <I'll|we'll> tell you more.",
+    ],
+    story: [
+      "Some things don't need a big announcement, just a moment of attention. For <me|us>, this is one of them.",
+      'The days go by quickly, so <I|we> wanted to stop and give this one a moment.',
+    ],
+    teach: [
+      "What have you always wanted to know about this? Ask below and <I'll|we'll> answer.",
+      'New to this? Ask <me|us> anything. No question is too basic.',
+    ],
+  },
+  ctas: {
+    save: ['Save this for later.', 'Save this to come back to.'],
+    share: ["Share this with someone who'd enjoy it."],
+  },
+  hashtags: [],
+};
+
+/** The engine cannot supply the missing content, so the post asks the audience and promises none. */
+export const openTopic: IntentPatterns = {
+  leadHooks: [
+    "Let's compare notes: {lead}",
+    'Open thread: {lead}',
+    'Up for discussion: {lead}',
+    "Today's conversation: {lead}",
+    'Questions welcome: {lead}',
+    'Ask <me|us> anything: {lead}',
+    "Let's discuss: {lead}",
+    'The floor is yours: {lead}',
+    'Q&A: {lead}',
+    'Join the conversation: {lead}',
+    "{lead}. Let's talk.",
+    '{lead}. Ask away.',
+    '{lead}. Bring your questions.',
+    'One for the comments: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: ask <me|us> anything',
+    "Let's compare notes",
+    'Up for discussion today',
+    'Bring your questions',
+    'The floor is yours',
+  ],
+  closings: {
+    engage: [
+      "What's your experience with this? Tell <me|us> below and <I'll|we'll> add <my|our> take.",
+      'You go first: what would you say, and what are you still wondering about?',
+    ],
+    soft_sell: [
+      "Everyone's situation is a little different. Message <me|us> with yours and <I'll|we'll> talk it through with you.",
+      "Tell <me|us> what you'd like to know and <I'll|we'll> give you a personal answer.",
+    ],
+    story: [
+      "It's a subject <I|we> could talk about for hours, so tell <me|us> where you'd like to start.",
+      "This has been on <my mind|our minds>, and <I'd|we'd> love to hear your side first.",
+    ],
+    teach: [
+      "What would you most like to know? Leave your question below and <I'll|we'll> answer it.",
+      "Tell <me|us> which part you're curious about and <I'll|we'll> break it down in the comments.",
+    ],
+  },
+  ctas: {
+    save: ['Save this and check back for the answers.'],
+    share: ["Share this with someone who'd want to join in."],
+  },
+  hashtags: [],
+};

@@ -1,0 +1,53 @@
+import type { Patterns } from '../../../../domain/writing/patterns';
+import { openTopic, question, tip, topic } from './conversations';
+import { apology, notice, setback, somber } from './notices';
+import { booking, event, giveaway, hiring, launch, offer } from './promotions';
+import { behindTheScenes, milestone, showcase, thanks, update } from './stories';
+
+export const patterns: Patterns = {
+  intents: {
+    offer,
+    giveaway,
+    launch,
+    event,
+    booking,
+    hiring,
+    showcase,
+    milestone,
+    thanks,
+    tip,
+    behindTheScenes,
+    question,
+    update,
+    topic,
+    openTopic,
+    notice,
+    apology,
+    setback,
+    somber,
+  },
+  defaultAddress: { social: 'informal', professional: 'formal' },
+  shortCtas: {
+    save: ['Save this for later.', 'Save this post.'],
+    share: ['Feel free to share.', 'Please share.'],
+  },
+  professionalCtas: {
+    save: ['Save this post for future reference.'],
+    share: [
+      'Feel free to share this with your network.',
+      'If someone in your network should see this, please share it.',
+    ],
+  },
+  linkLines: ['More here: {link}', 'Find out more: {link}'],
+  locationLines: ['Find <me|us> here: {location}', 'Where to find <me|us>: {location}'],
+  nicheHashtags: ['{niche}life', '{niche}community'],
+  fallbackHashtags: [
+    'smallbusiness',
+    'supportlocal',
+    'supportsmallbusiness',
+    'localbusiness',
+    'independentbusiness',
+    'smallbusinessowner',
+    'shoplocal',
+  ],
+};

@@ -1,0 +1,171 @@
+import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/patterns';
+
+const NOTICE_HOOKS = [
+  'Please note: {lead}',
+  'Update: {lead}',
+  'A quick update: {lead}',
+  'Just so you know: {lead}',
+  'Heads up: {lead}',
+  'Important: {lead}',
+  'A note from <me|us>: {lead}',
+  'In case this affects you: {lead}',
+  'To keep you in the loop: {lead}',
+  'Please read: {lead}',
+  'For your information: {lead}',
+  '<I|We> wanted to let you know: {lead}',
+  'Keeping you posted: {lead}',
+  'Please be aware: {lead}',
+  'Notice: {lead}',
+];
+
+const NOTICE_TITLES = [
+  'An update from <me|us>',
+  'Please take a moment to read this',
+  'An important update',
+  'Something you should know',
+];
+
+const NOTICE_CTAS: CtaPatterns = {
+  save: ['Save this post so you have the details.', 'Save this for reference.'],
+  share: [
+    'Please share this with anyone who needs to know.',
+    'Please share this with anyone it may affect.',
+  ],
+};
+
+export const notice: IntentPatterns = {
+  leadHooks: NOTICE_HOOKS,
+  standaloneHooks: NOTICE_TITLES,
+  closings: {
+    engage: [
+      "Any questions? Leave them below and <I'll|we'll> get back to you.",
+      'If anything is unclear, ask in the comments.',
+    ],
+    soft_sell: [
+      'If you have any questions, just send <me|us> a message.',
+      'Thank you, as always, for your support.',
+    ],
+    story: [
+      '<I|We> wanted you to hear it from <me|us> directly.',
+      'Thank you for understanding, and for sticking with <me|us>.',
+    ],
+    teach: [
+      'Please keep this in mind when you make your plans.',
+      "It's worth making a note now so it doesn't catch you out.",
+    ],
+  },
+  ctas: NOTICE_CTAS,
+  hashtags: [],
+};
+
+export const apology: IntentPatterns = {
+  leadHooks: NOTICE_HOOKS,
+  standaloneHooks: NOTICE_TITLES,
+  closings: {
+    engage: [
+      "If you have any questions, leave them below and <I'll|we'll> get back to you.",
+      'If anything is unclear, please ask.',
+    ],
+    soft_sell: [
+      'If this affects you, please send <me|us> a message.',
+      'Thank you for bearing with <me|us>.',
+    ],
+    story: [
+      "It's not the update <I|we> wanted to post, and your patience means a lot.",
+      'Thank you for your patience and understanding.',
+    ],
+    teach: [
+      "If you're not sure whether this affects you, please ask.",
+      'Thank you for understanding.',
+    ],
+  },
+  ctas: NOTICE_CTAS,
+  hashtags: [],
+};
+
+export const setback: IntentPatterns = {
+  leadHooks: [
+    'Honestly: {lead}',
+    'An honest moment: {lead}',
+    '~Real talk: {lead}',
+    '~Keeping it real: {lead}',
+    'No filter today: {lead}',
+    'The unpolished version: {lead}',
+    'Truth be told: {lead}',
+    'Being open with you: {lead}',
+    'Not one for the highlight reel: {lead}',
+    'Checking in: {lead}',
+    'Telling it like it is: {lead}',
+    'Saying it out loud: {lead}',
+    'Real life: {lead}',
+    'No sugarcoating: {lead}',
+  ],
+  standaloneHooks: [
+    'An honest moment',
+    'Not one for the highlight reel',
+    'No filter today',
+    'Being open with you',
+  ],
+  closings: {
+    engage: ['Have you been there too?', "If you can relate, <I'd|we'd> like to hear from you."],
+    soft_sell: [
+      'Your support means a lot, on the good days and the hard ones.',
+      'Thank you for sticking around for all of it.',
+    ],
+    story: [
+      "<I'd|We'd> rather show the real picture than only the good parts.",
+      'This is part of the story too.',
+    ],
+    teach: [
+      "If you've been there too, you're not the only one.",
+      "A reminder that nobody's feed shows the whole picture.",
+    ],
+  },
+  ctas: {
+    save: ['Save this for a day when you need to hear it.'],
+    share: ['Share this with someone who might relate.'],
+  },
+  hashtags: [],
+};
+
+const SOMBER_CLOSINGS = [
+  'Thank you for taking a moment to read this.',
+  'Your kindness means a great deal.',
+];
+
+/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
+export const somber: IntentPatterns = {
+  leadHooks: [
+    'A note from <me|us>: {lead}',
+    'A personal note: {lead}',
+    '<I|We> wanted you to know: {lead}',
+    'Something <I|we> need to share: {lead}',
+    'A few words today: {lead}',
+    'On a serious note: {lead}',
+    'A different kind of post today: {lead}',
+    'From the heart: {lead}',
+    'To <my|our> community: {lead}',
+    'A message from <me|us>: {lead}',
+    'Something personal: {lead}',
+    'A quieter post today: {lead}',
+    'To all of you: {lead}',
+    'If you have a moment: {lead}',
+  ],
+  standaloneHooks: [
+    'A note from <me|us>',
+    'A personal note',
+    'A few words today',
+    'To <my|our> community',
+  ],
+  closings: {
+    engage: SOMBER_CLOSINGS,
+    soft_sell: SOMBER_CLOSINGS,
+    story: SOMBER_CLOSINGS,
+    teach: SOMBER_CLOSINGS,
+  },
+  ctas: {
+    save: ["Save this post if you'd like to come back to it."],
+    share: ['Please share this with anyone who would want to know.'],
+  },
+  hashtags: [],
+};

@@ -1,0 +1,310 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+const NEWS_HOOKS = [
+  'Good news: {lead}',
+  'In case you missed it: {lead}',
+  "It's official: {lead}",
+  '~Heads up: {lead}',
+  '~Psst… {lead}',
+  'News from <me|us>: {lead}',
+  '~You heard it here first: {lead}',
+  '{lead}. Spread the word.',
+];
+
+export const offer: IntentPatterns = {
+  leadHooks: [
+    ...NEWS_HOOKS,
+    '{when}: {what}',
+    '~{lead}. Yes, really.',
+    '~{lead}. You read that right.',
+    "{lead}. Now's the time.",
+    '{lead}. Make the most of it.',
+    '~{lead}. Consider this your sign.',
+    "Here's the deal: {lead}",
+    "Don't miss this: {lead}",
+    '~Need an excuse? {lead}',
+    'Been waiting for the right moment? {lead}',
+    'A little something for you: {lead}',
+    'Still thinking it over? {lead}',
+    'Offer: {lead}',
+    "It's on: {lead}",
+  ],
+  standaloneHooks: [
+    'On offer: {topic}',
+    "{topic}: here's the deal",
+    'An offer worth a look',
+    "Here's the deal",
+    'A little something for you',
+    'Been waiting for an offer?',
+  ],
+  closings: {
+    engage: [
+      "Who's been waiting for this one?",
+      'Tempted? Tell <me|us> in the comments.',
+      "Who's taking <me|us> up on it?",
+      "Who's the first person you're telling?",
+    ],
+    soft_sell: [
+      "If you've been thinking about it, this is a good time.",
+      "Not sure what's right for you? Message <me|us> and <I'll|we'll> help.",
+      "First time or regular, <I'd|we'd> love you to make the most of it.",
+    ],
+    story: [
+      'Think of it as <my|our> way of saying thanks for being here.',
+      '<I|We> wanted to give you something to look forward to, so here it is.',
+      'Your support keeps this going, and it feels good to give a little back.',
+    ],
+    teach: [
+      "Not sure how it works? Ask below and <I'll|we'll> walk you through it.",
+      "Want to check what's included? Just ask.",
+    ],
+  },
+  ctas: {
+    save: ["Save this so you don't miss out.", 'Save this post to keep the details handy.'],
+    share: [
+      'Share this with a friend who loves a good deal.',
+      "Share this with someone who'd want in.",
+    ],
+  },
+  hashtags: ['specialoffer'],
+};
+
+export const giveaway: IntentPatterns = {
+  leadHooks: [
+    ...NEWS_HOOKS,
+    'Feeling lucky? {lead}',
+    '{lead}. Good luck!',
+    '~{lead}. Yes, really.',
+    'This could be your lucky day: {lead}',
+    "Don't miss this: {lead}",
+    'A little something for you: {lead}',
+    "It's on: {lead}",
+  ],
+  standaloneHooks: [
+    "It's giveaway time",
+    'Feeling lucky?',
+    "Here's your chance to win",
+    'This one could be yours',
+  ],
+  closings: {
+    engage: ["Who's in?", "Who's got their fingers crossed?"],
+    soft_sell: [
+      "While you're here, have a look at what else <I|we> do.",
+      'Somebody has to win, and it could be you.',
+    ],
+    story: [
+      "It's <my|our> way of saying thanks for being here.",
+      "<I|We> can't wait to make someone's day.",
+    ],
+    teach: ['Not sure how to enter? Just ask.', 'Any questions about the rules? Ask away.'],
+  },
+  ctas: {
+    save: ['Save this so you remember to enter.'],
+    share: ["Share this with someone who'd love to win."],
+  },
+  hashtags: ['giveawaytime'],
+};
+
+export const launch: IntentPatterns = {
+  leadHooks: [
+    ...NEWS_HOOKS,
+    '{when}: {what}',
+    'Big news: {lead}',
+    '~Guess what? {lead}',
+    "The secret's out: {lead}",
+    'Happy to share this one: {lead}',
+    "Here's the latest: {lead}",
+    'One for your list: {lead}',
+    '~Ready for this? {lead}',
+    "~{lead}. Yes, <I'm|we're> excited.",
+    "{lead}. <I|We> couldn't wait to tell you.",
+    'Put this on your radar: {lead}',
+    'Have you heard? {lead}',
+    'Just in: {lead}',
+  ],
+  standaloneHooks: [
+    'The latest: {topic}',
+    '{topic}: the details',
+    'In the spotlight: {topic}',
+    "<I've|We've> got news",
+    "Here's the latest from <me|us>",
+    'One for your radar',
+    'Have you heard?',
+  ],
+  closings: {
+    engage: [
+      'What do you think? Tell <me|us> in the comments.',
+      "Who's as excited as <I am|we are>?",
+      'Is this your kind of thing? Let <me|us> know below.',
+      "First impressions? <I'd|We'd> love to hear them.",
+    ],
+    soft_sell: [
+      'Sound like your kind of thing? Message <me|us> to find out more.',
+      "If it's caught your eye, <I'm|we're> only a message away.",
+      "If you've been waiting for something like this, here's your chance.",
+    ],
+    story: [
+      "<I've|We've> been looking forward to sharing this, and now it's over to you.",
+      'Getting to share news like this is one of the best parts of what <I|we> do.',
+      "<I'm|We're> really pleased about this one and hope you will be too.",
+    ],
+    teach: [
+      "Want to know more? Ask below and <I'll|we'll> fill you in.",
+      "Curious about the details? Ask away, <I'm|we're> happy to explain.",
+    ],
+  },
+  ctas: {
+    save: ["Save this so you don't forget.", 'Save this post as your reminder.'],
+    share: [
+      "Share this with someone who'd love it.",
+      'Share this with a friend who needs to know.',
+    ],
+  },
+  hashtags: [],
+};
+
+export const event: IntentPatterns = {
+  leadHooks: [
+    '{when}: {what}',
+    'Mark your calendar: {lead}',
+    'One for the calendar: {lead}',
+    'Coming up: {lead}',
+    "You're invited: {lead}",
+    'Join <me|us>: {lead}',
+    'Need plans? {lead}',
+    "Here's the plan: {lead}",
+    "It's happening: {lead}",
+    "Don't miss this: {lead}",
+    'Something to look forward to: {lead}',
+    "What's on: {lead}",
+    '{lead}. See you there?',
+    '{lead}. Come along!',
+    '{lead}. Put it in your calendar.',
+    '{lead}. Spread the word.',
+    'In case you missed it: {lead}',
+    'Make a note: {lead}',
+  ],
+  standaloneHooks: [
+    'Coming up: {topic}',
+    "{topic}: you're invited",
+    '{topic}: the details',
+    'One for your calendar',
+    "You're invited",
+    "Here's what's coming up",
+    'Something to look forward to',
+  ],
+  closings: {
+    engage: [
+      "Who's coming? Let <me|us> know in the comments.",
+      'Who would you bring along?',
+      'Can you make it? Tell <me|us> below.',
+    ],
+    soft_sell: [
+      "Like the sound of it? <I'd|We'd> love to have you there.",
+      'Thinking of coming? Message <me|us> with any questions.',
+      "If you've been meaning to join <me|us>, make it this one.",
+    ],
+    story: [
+      "It's the people who make these things, so <I|we> hope you'll be one of them.",
+      "<I'm|We're> already looking forward to it, and it'll be even better with you there.",
+    ],
+    teach: [
+      "First time? Ask below and <I'll|we'll> tell you what to expect.",
+      "If there's anything you'd like to know beforehand, just ask.",
+    ],
+  },
+  ctas: {
+    save: ['Save this so you have the details on the day.', 'Save this post as your reminder.'],
+    share: [
+      "Share this with someone who'd love to come.",
+      'Share this with a friend and make a plan.',
+    ],
+  },
+  hashtags: [],
+};
+
+export const booking: IntentPatterns = {
+  leadHooks: [
+    '{when}: {what}',
+    'In case you missed it: {lead}',
+    '~Heads up: {lead}',
+    '~Psst… {lead}',
+    'Been meaning to book? {lead}',
+    "Here's your chance: {lead}",
+    'Availability update: {lead}',
+    'Check your calendar: {lead}',
+    '{lead}. Interested?',
+    "{lead}. Now's the time.",
+    '~{lead}. Consider this your sign.',
+    '{lead}. Spread the word.',
+    'Good timing: {lead}',
+    'Been waiting for the right moment? {lead}',
+    'Just so you know: {lead}',
+  ],
+  standaloneHooks: [
+    'Now booking: {topic}',
+    'Been meaning to book?',
+    'An availability update',
+    "Here's your chance to book",
+    'Check your calendar',
+  ],
+  closings: {
+    engage: ["Who's in? Let <me|us> know below.", "Who's been waiting for this?"],
+    soft_sell: [
+      "Send <me|us> a message and <I'll|we'll> get you booked in.",
+      "If you've been putting it off, this is your nudge.",
+    ],
+    story: [
+      "New face or familiar one, <I'd|we'd> love to hear from you.",
+      "<I|We> always look forward to seeing who's next in the calendar.",
+    ],
+    teach: [
+      "Never booked before? Ask and <I'll|we'll> explain how it works.",
+      "If there's anything you'd like to know first, just ask.",
+    ],
+  },
+  ctas: {
+    save: ['Save this as your reminder to book.'],
+    share: ["Share this with someone who's been meaning to book."],
+  },
+  hashtags: ['nowbooking'],
+};
+
+export const hiring: IntentPatterns = {
+  leadHooks: [
+    ...NEWS_HOOKS,
+    '{lead}. Could it be you?',
+    '{lead}. Know anyone?',
+    '{lead}. Interested?',
+    'Work with <me|us>: {lead}',
+    'Job alert: {lead}',
+    'Ready for something new? {lead}',
+    'Your next role? {lead}',
+  ],
+  standaloneHooks: [
+    "<I'm|We're> hiring",
+    'Come and work with <me|us>',
+    'Ready for a new role?',
+    'This could be your next job',
+  ],
+  closings: {
+    engage: ['Who comes to mind?', 'Sound like you, or someone you know?'],
+    soft_sell: [
+      "If that sounds like you, <I'd|we'd> love to hear from you.",
+      'Interested? Send <me|us> a message.',
+    ],
+    story: [
+      "People make this place what it is, and <I|we> can't wait to meet whoever's next.",
+      "<I'm|We're> looking forward to welcoming someone new.",
+    ],
+    teach: [
+      'Want to know more about the role first? Just ask.',
+      'Questions about the job are very welcome.',
+    ],
+  },
+  ctas: {
+    save: ["Save this if you're thinking of applying."],
+    share: ["Share this with someone who'd be a great fit."],
+  },
+  hashtags: ['nowhiring'],
+};

@@ -1,0 +1,256 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const showcase: IntentPatterns = {
+  leadHooks: [
+    'Take a look: {lead}',
+    'Proud of this one: {lead}',
+    'Here it is: {lead}',
+    'The reveal: {lead}',
+    '<My|Our> latest: {lead}',
+    '~Had to show you: {lead}',
+    'Show and tell: {lead}',
+    'Worth a closer look: {lead}',
+    'A moment for this one: {lead}',
+    'In the spotlight: {lead}',
+    '{lead}. Take a look.',
+    '{lead}. So pleased with this one.',
+    '{lead}. This one deserved its own post.',
+    '~{lead}. Still smiling about it.',
+  ],
+  standaloneHooks: [
+    '{topic}: take a look',
+    'In the spotlight: {topic}',
+    'Proud of this one',
+    'Take a look at this',
+    'This one deserved its own post',
+    'Time for show and tell',
+  ],
+  closings: {
+    engage: [
+      'What do you think of the result?',
+      'What stands out to you most? Tell <me|us> below.',
+    ],
+    soft_sell: [
+      'Have something similar in mind? Send <me|us> a message.',
+      "If this has given you ideas, <I'd|we'd> love to hear them.",
+    ],
+    story: [
+      'Seeing it all come together never gets old.',
+      'Results like this remind <me|us> why <I|we> do it.',
+    ],
+    teach: [
+      "Curious what went into it? Ask below and <I'll|we'll> talk you through it.",
+      'Want to know how it came together? Just ask.',
+    ],
+  },
+  ctas: {
+    save: ['Save this for inspiration.', 'Save this for the next time you need ideas.'],
+    share: ["Share this with someone who'd love it."],
+  },
+  hashtags: [],
+};
+
+export const milestone: IntentPatterns = {
+  leadHooks: [
+    "It's official: {lead}",
+    'A moment to celebrate: {lead}',
+    'Proud moment: {lead}',
+    'Milestone: {lead}',
+    '~Pinch <me|us>: {lead}',
+    'Happy news: {lead}',
+    'One to remember: {lead}',
+    'This one means a lot: {lead}',
+    'Worth celebrating: {lead}',
+    '{lead}. What a feeling.',
+    '{lead}. Still letting that sink in.',
+    '~{lead}. Yes, really!',
+    '{lead}. That calls for a celebration.',
+    '~Wow. {lead}',
+    'Can you believe it? {lead}',
+  ],
+  standaloneHooks: [
+    'A moment worth celebrating',
+    'This one means a lot',
+    'A proud moment',
+    'One to remember',
+  ],
+  closings: {
+    engage: [
+      'How long have you been following along? Tell <me|us> below.',
+      "How did you first find <me|us>? <I'd|We'd> love to know.",
+      "What's a win you're celebrating lately?",
+    ],
+    soft_sell: [
+      "New here? It's a great time to see what <I|we> do.",
+      "There's more to come, and <I'd|we'd> love you to be part of it.",
+    ],
+    story: [
+      "It's easy to rush on to the next thing, so <I'm|we're> stopping to enjoy this one.",
+      'Moments like this make all the work worth it.',
+      'Thank you for being part of the story so far.',
+    ],
+    teach: [
+      "If you're working on something of your own, keep going. Small steps add up.",
+      'A good reminder that big moments are built from lots of ordinary days.',
+    ],
+  },
+  ctas: {
+    save: ['Save this for a day when you need some good news.'],
+    share: [
+      'Share this and celebrate with <me|us>.',
+      "Share this with someone who'd be happy to hear it.",
+    ],
+  },
+  hashtags: ['milestone'],
+};
+
+export const thanks: IntentPatterns = {
+  leadHooks: [
+    'From the heart: {lead}',
+    'It has to be said: {lead}',
+    'A moment of appreciation: {lead}',
+    '<I|We> just want to say: {lead}',
+    'Before anything else: {lead}',
+    "<I|We> can't say it enough: {lead}",
+    'Feeling grateful: {lead}',
+    "Credit where it's due: {lead}",
+    'This deserves its own post: {lead}',
+    '{lead}. Truly.',
+    '{lead}. It means a lot.',
+    '{lead}. <I|We> mean it.',
+    'Simply put: {lead}',
+    'A little note to say: {lead}',
+  ],
+  standaloneHooks: [
+    'A big thank you',
+    'Feeling grateful',
+    'A moment of appreciation',
+    'This deserves its own post',
+  ],
+  closings: {
+    engage: [
+      'Help <me|us> show some love in the comments.',
+      "Who's made your week a little better?",
+    ],
+    soft_sell: [
+      'Support like this is what lets <me|us> keep doing what <I|we> love.',
+      "There's more to come, and <I'd|we'd> love you to be part of it.",
+    ],
+    story: [
+      "It's the people who make all of this worthwhile.",
+      "<I|We> don't take any of it for granted.",
+    ],
+    teach: [
+      'A good reminder that a little support goes a long way.',
+      'Never underestimate the difference it makes when people show up.',
+    ],
+  },
+  ctas: {
+    save: ['Save this for a day when you need a lift.'],
+    share: ['Share this to pass the good feeling on.'],
+  },
+  hashtags: ['thankyou'],
+};
+
+export const behindTheScenes: IntentPatterns = {
+  leadHooks: [
+    'Behind the scenes: {lead}',
+    "The part you don't usually see: {lead}",
+    'A peek at the process: {lead}',
+    'Meanwhile, over here: {lead}',
+    'What the work really looks like: {lead}',
+    'From <my|our> side of things: {lead}',
+    'A look inside: {lead}',
+    'Lately: {lead}',
+    'Real life, unpolished: {lead}',
+    'A slice of <my|our> day: {lead}',
+    '{lead}. All part of the process.',
+    "{lead}. All in a day's work.",
+    '~{lead}. Welcome to <my|our> world.',
+    'Ever wonder what <I|we> get up to? {lead}',
+  ],
+  standaloneHooks: [
+    'Behind the scenes: {topic}',
+    'A look behind the scenes',
+    "The part you don't usually see",
+    'A peek at the process',
+    'What the work really looks like',
+  ],
+  closings: {
+    engage: [
+      'Which part of the process would you like to see next?',
+      'Want to see more of this side of things? Tell <me|us> below.',
+    ],
+    soft_sell: [
+      "This is the care that goes into what <I|we> do. Message <me|us> if you'd like to know more.",
+      'If you like seeing the process, stick around for the results.',
+    ],
+    story: [
+      "It's not always glamorous, but <I|we> wouldn't swap it.",
+      'Most of the work happens in moments like this, long before anyone sees the result.',
+    ],
+    teach: [
+      "Curious about any of the steps? Ask below and <I'll|we'll> explain.",
+      "There's always more to it than the finished result shows.",
+    ],
+  },
+  ctas: {
+    save: ['Save this if you like seeing how things get done.'],
+    share: ['Share this with someone who loves seeing how things get done.'],
+  },
+  hashtags: ['behindthescenes'],
+};
+
+/** The statement may be news, an opinion, a mood or a photo caption, and it may be unhappy. */
+export const update: IntentPatterns = {
+  leadHooks: [
+    'A quick one: {lead}',
+    'Just wanted to share: {lead}',
+    'From <me|us> to you: {lead}',
+    'For your feed today: {lead}',
+    "While you're here: {lead}",
+    'Meanwhile, over here: {lead}',
+    'Worth a mention: {lead}',
+    'Checking in: {lead}',
+    'On <my mind|our minds>: {lead}',
+    '~Just popping in with this: {lead}',
+    '~Before you scroll on: {lead}',
+    '~Leaving this here: {lead}',
+    '~So… {lead}',
+    'From <my|our> corner: {lead}',
+    'Had to share: {lead}',
+    'One thing today: {lead}',
+  ],
+  standaloneHooks: [
+    'A quick word: {topic}',
+    'On <my mind|our minds>: {topic}',
+    'A quick one from <me|us>',
+    'Something <I|we> wanted to share',
+    'The latest from <me|us>',
+    'Worth a minute of your day',
+  ],
+  closings: {
+    engage: [
+      "Thoughts? <I'd|We'd> love to hear them.",
+      'What do you think? Tell <me|us> below.',
+      'Over to you: what do you think?',
+    ],
+    soft_sell: [
+      'Want to know more about what <I|we> do? Send <me|us> a message.',
+      "If you'd like to know more, <I'm|we're> only a message away.",
+    ],
+    story: [
+      "Thanks for following along. It's good to have you here.",
+      'Just a little piece of <my|our> world that felt worth passing on.',
+    ],
+    teach: [
+      "Any questions? Ask below and <I'll|we'll> answer.",
+      "If you'd like more detail, just ask.",
+    ],
+  },
+  ctas: {
+    save: ['Save this to come back to.', 'Save this for later.'],
+    share: ["Share this with someone who'd appreciate it.", 'Share this if someone came to mind.'],
+  },
+  hashtags: [],
+};

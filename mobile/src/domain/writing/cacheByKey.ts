@@ -1,0 +1,11 @@
+/** Memoises `compute` by the identity of its argument, for indexes derived from language packs. */
+export function cacheByKey<Key extends object, Value>(compute: (key: Key) => Value) {
+  const values = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    const cachedValue = values.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = compute(key);
+    values.set(key, value);
+    return value;
+  };
+}

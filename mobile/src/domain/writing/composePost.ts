@@ -1,0 +1,39 @@
+import { getLanguagePack } from '../../data/languagePacks';
+import { MAX_IDEA_LENGTH } from '../posts/post';
+import { countGraphemes } from '../text/graphemes';
+import { applyVoice } from './applyVoice';
+import { classifyIntent } from './classifyIntent';
+import { fitPost } from './fitPost';
+import { INTENT_TONES } from './intent';
+import { parseIdea } from './parseIdea';
+import { planStatementPost, planTopicPost } from './planPost';
+import { createStyle } from './style';
+import type { WritingRequest, WrittenPost } from './writingRequest';
+
+/** Runs the stages that the local engine and the system model share. */
+export function analyzeRequest(request: WritingRequest) {
+  if (countGraphemes(request.idea) > MAX_IDEA_LENGTH) {
+    throw new RangeError(`idea must have at most ${MAX_IDEA_LENGTH} graphemes`);
+  }
+  if ([request.idea, ...(request.photoTopics ?? [])].every(text => text.trim() === '')) {
+    throw new RangeError('idea and photoTopics must not both be empty');
+  }
+  const { lexicon } = getLanguagePack(request.language);
+  const idea = parseIdea(request.idea, lexicon);
+  const intent = classifyIntent(idea, lexicon);
+  const ideaText = idea.statements.map(({ text }) => text).join('\n');
+  return { idea, intent, style: createStyle(request, INTENT_TONES[intent], ideaText) };
+}
+
+/**
+ * The local engine. The same request gives the same post.
+ * @throws RangeError if `idea` is too long, or if both it and `photoTopics` are empty.
+ */
+export function composePost(request: WritingRequest): WrittenPost {
+  const { idea, intent, style } = analyzeRequest(request);
+  const plan =
+    intent === 'topic'
+      ? planTopicPost(request, idea, style)
+      : planStatementPost(request, idea, intent, style);
+  return fitPost(applyVoice(plan, style), style);
+}

@@ -1,0 +1,52 @@
+import { foldText } from '../text/fold';
+import { cacheByKey } from './cacheByKey';
+import type { Cues } from './lexicon';
+
+// Folded cues are ASCII but for a few letters, and an explicit class is far faster than `\p{L}`.
+const NON_CUE_CHARACTERS = /[^a-z0-9%ßæœø]+/g;
+
+function normalizeCueText(text: string): string {
+  return foldText(text)
+    .replace(/\d+/g, '0')
+    .replace(/%/g, ' % ')
+    .replace(NON_CUE_CHARACTERS, ' ')
+    .trim();
+}
+
+/** Returns the form of a statement that `hasCue` searches. Results can be concatenated. */
+export function toSearchText(text: string): string {
+  return ` ^ ${normalizeCueText(text)} $ `;
+}
+
+const CUE_PREFIXES: Record<string, string> = { '^': ' ^ ', '*': '' };
+const CUE_SUFFIXES: Record<string, string> = { $: ' $ ', '*': '' };
+
+const compileCues = cacheByKey((cues: Cues) =>
+  cues.map(cue => {
+    const prefix = CUE_PREFIXES[cue.charAt(0)] ?? ' ';
+    const suffix = CUE_SUFFIXES[cue.slice(-1)] ?? ' ';
+    return prefix + normalizeCueText(cue) + suffix;
+  }),
+);
+
+export function hasCue(searchText: string, cues: Cues): boolean {
+  for (const cue of compileCues(cues)) {
+    if (searchText.includes(cue)) return true;
+  }
+  return false;
+}
+
+const removeAnchors = cacheByKey((cues: Cues) => cues.map(cue => cue.replace('^', '')));
+
+/** `hasCue`, ignoring each cue's `^` anchor. */
+export function hasCueAnywhere(searchText: string, cues: Cues): boolean {
+  return hasCue(searchText, removeAnchors(cues));
+}
+
+export function countCues(searchText: string, cues: Cues): number {
+  return compileCues(cues).reduce((count, cue) => count + searchText.split(cue).length - 1, 0);
+}
+
+export function removeCues(searchText: string, cues: Cues): string {
+  return compileCues(cues).reduce((text, cue) => text.replaceAll(cue, ' _ '), searchText);
+}

@@ -1,0 +1,108 @@
+import type { CueIntent } from './intent';
+
+/**
+ * Words or phrases that match whole words, ignoring case, accents and punctuation. A number
+ * matches any number, `*` at either end matches the rest of a word, a leading `^` matches the
+ * start of a statement and a trailing `$` its end: `^how to`, `10 years`, `cancel*`, `*rabatt`.
+ */
+export type Cues = readonly string[];
+
+/** The arguments of `String.prototype.replace`. */
+export type Replacement = readonly [pattern: RegExp, replacement: string];
+
+export interface Spelling {
+  /** Lower case, without the final period. That period ends no sentence: `approx`, `z.b`. */
+  abbreviations: readonly string[];
+  /** True when a number with a period is an ordinal, as in "3. März". */
+  hasOrdinalPeriod: boolean;
+  /** Whole words, keyed in lower case: missing accents and apostrophes, shorthand, typos. */
+  wordRepairs: Readonly<Record<string, string>>;
+  /** Repairs that need context, with the `g` flag. They run after `wordRepairs`. */
+  phraseRepairs: readonly Replacement[];
+  /** Words that are never lower case, correctly spelled: names, acronyms, German nouns. */
+  capitalizedWords: readonly string[];
+  /** Endings that identify a capitalised word, such as `ung` and `kuchen` in German. */
+  capitalizedSuffixes: readonly string[];
+  /** Each word of a match is capitalised: street names, names of several words. `g` flag. */
+  namePatterns: readonly RegExp[];
+  /** Matches an instruction or label at the start of an idea, which is not part of the post. */
+  preamble: RegExp;
+  /** Turns a fragment into a sentence. The first match applies; it may use template variants. */
+  fragmentRewrites: readonly Replacement[];
+  /** Opening marks, as in Spanish, and closing marks with any space before them, as in French. */
+  questionMarks: readonly [opening: string, closing: string];
+  exclamationMarks: readonly [opening: string, closing: string];
+  /** With any space before it. */
+  colon: string;
+  /** True when a statement after a colon keeps its capital, as in German. */
+  capitalizesAfterColon: boolean;
+}
+
+export interface Grammar {
+  /** Articles, prepositions, pronouns, conjunctions and auxiliaries, as single words. */
+  stopWords: readonly string[];
+  /** What starts a main clause after a comma: subject pronouns, common imperatives. Use `^`. */
+  sentenceOpeners: Cues;
+  /** What starts a new sentence even with no punctuation before it: `^dm to`, `^link in bio`. */
+  runOnOpeners: Cues;
+  /** What continues a sentence after a comma or a line break: `^but`, `^which`, `^with`. */
+  continuations: Cues;
+  /** What starts a clause that cannot stand alone: `^if`, `^when`, `^after`, `^due to`. */
+  subordinators: Cues;
+  /** Common conjugated verbs, which tell a clause from a noun phrase. */
+  finiteVerbs: Cues;
+  /** What marks a question even without a question mark. */
+  questionOpeners: Cues;
+  /** The words for "or". */
+  choiceWords: Cues;
+  negations: Cues;
+  /** Endings that are ignored when nouns are compared, longest first: `es`, `s`, `e`. */
+  nounSuffixes: readonly string[];
+}
+
+export interface Calendar {
+  /** Weekdays, months and words such as "tomorrow" and "weekend". */
+  dateWords: Cues;
+  /** Single words that start or connect a date phrase: "this", "on", "until", "at". */
+  dateConnectors: readonly string[];
+  /** Matches a time of day. No `g` flag. */
+  timePattern: RegExp;
+}
+
+export interface Signals {
+  intents: Record<CueIntent, Cues>;
+  /** Phrases that contain an intent cue or a negation without meaning it: "don't miss". */
+  idioms: Cues;
+  /** What shows that an event is over, so that nobody is invited to it. */
+  pastMarkers: Cues;
+  /** A closing line is skipped when it and the idea match the same group. */
+  themes: Record<'contact' | 'comment' | 'thanks' | 'apology', Cues>;
+  /** Currency names; symbols are built in. */
+  currencyWords: Cues;
+  /** Group 1 is a noun phrase that is certainly the topic of the statement. No `g` flag. */
+  topicPatterns: readonly RegExp[];
+  /** Harmless words that may accompany a niche term in a trend: "recipe", "ideas", "easy". */
+  trendModifiers: readonly string[];
+  /** Niche synonyms that mean something else in a longer phrase: "craft beer", "nail artist". */
+  ambiguousNicheTerms: readonly string[];
+}
+
+export interface VoiceMarkers {
+  singular: Cues;
+  plural: Cues;
+  informal: Cues;
+  /** Case-sensitive, because German "Sie" differs from "sie" only by case. Null in English. */
+  formal: RegExp | null;
+  greetings: Cues;
+  signOffs: Cues;
+}
+
+export interface Lexicon {
+  spelling: Spelling;
+  grammar: Grammar;
+  calendar: Calendar;
+  signals: Signals;
+  voiceMarkers: VoiceMarkers;
+  /** Unambiguous nouns and phrases that make a good hashtag whenever an idea mentions them. */
+  hashtagSubjects: readonly string[];
+}

@@ -1,0 +1,50 @@
+import type { PostType } from '../posts/post';
+import type { Intent } from './intent';
+import type { Address } from './voice';
+
+/**
+ * Text with variants and slots.
+ * - `<I am|We are>` selects by person and `[du|Sie]` by address. Either may contain the other.
+ * - `{slot}` inserts user text. A template is skipped when one of its slots has no value.
+ * - A leading `~` marks it as casual: it is skipped on LinkedIn and when the samples are formal.
+ */
+export type Template = string;
+
+export interface CtaPatterns {
+  save: readonly Template[];
+  /** Never used on Facebook, which demotes posts that ask for shares. */
+  share: readonly Template[];
+}
+
+export interface IntentPatterns {
+  /**
+   * Hooks that contain the idea's first statement, which the caption then omits. Each has `{lead}`
+   * (a sentence or a noun phrase), or both `{when}` and `{what}` (its closing date and the rest).
+   */
+  leadHooks: readonly Template[];
+  /** Hooks for when the first statement is too long. They may use `{topic}`. */
+  standaloneHooks: readonly Template[];
+  /** The sentence that follows the idea's own statements. It may use `{topic}`. */
+  closings: Record<PostType, readonly Template[]>;
+  ctas: CtaPatterns;
+  /** Hashtags that suit every post of this intent. */
+  hashtags: readonly string[];
+}
+
+export interface Patterns {
+  intents: Record<Intent, IntentPatterns>;
+  /** When neither the idea nor the samples show one. `professional` applies on LinkedIn. */
+  defaultAddress: Record<'social' | 'professional', Address>;
+  /** At most 20 characters, and neutral enough for bad news. */
+  shortCtas: CtaPatterns;
+  /** For LinkedIn, except after serious news. */
+  professionalCtas: CtaPatterns;
+  /** With `{link}`, at the end. */
+  linkLines: readonly Template[];
+  /** With `{location}`, at the end. */
+  locationLines: readonly Template[];
+  /** Hashtags derived from an unlisted niche, with `{niche}`. */
+  nicheHashtags: readonly Template[];
+  /** Hashtags that suit any account, used last. */
+  fallbackHashtags: readonly string[];
+}

@@ -1,0 +1,107 @@
+import { hasCue, hasCueAnywhere, toSearchText } from './cues';
+import { findFactKinds, isDateOrTime } from './facts';
+import type { Lexicon } from './lexicon';
+import { countWords, isStopWord } from './words';
+
+const MIN_CLAUSE_WORDS = 3;
+
+function isSentenceEnd(word: string, nextWord: string, { spelling }: Lexicon): boolean {
+  if (!/[.!?]$/.test(word) || !/^[\wÀ-ž¿¡"“„«$€£@]/.test(nextWord)) return false;
+  if (!word.endsWith('.')) return true;
+  const stem = word.slice(0, -1).replace(/^\(/, '').toLowerCase();
+  const isOrdinal = spelling.hasOrdinalPeriod && /^(?:\d{1,2}\.[-–]?)*\d{1,2}$/.test(stem);
+  return !isOrdinal && !spelling.abbreviations.includes(stem) && !/^[a-z](?:\.[a-z])+$/.test(stem);
+}
+
+/** Splits `text` before each word at which `isBoundary` holds, given the words since the last. */
+function splitWords(
+  text: string,
+  isBoundary: (words: string[], index: number, startIndex: number) => boolean,
+): string[] {
+  const words = text.split(' ');
+  const parts: string[] = [];
+  let startIndex = 0;
+  for (let index = 1; index <= words.length; index += 1) {
+    if (index === words.length || isBoundary(words, index, startIndex)) {
+      parts.push(words.slice(startIndex, index).join(' '));
+      startIndex = index;
+    }
+  }
+  return parts;
+}
+
+/** Splits one line at its punctuation. "7.30am", "z.B." and "3. März" end no sentence. */
+export function splitSentences(line: string, lexicon: Lexicon): string[] {
+  return splitWords(line, (words, index) =>
+    isSentenceEnd(words[index - 1] ?? '', words[index] ?? '', lexicon),
+  );
+}
+
+/** Splits at spaced dashes, bullets and bars, but not inside a range such as "9 - 5". */
+export function splitAtDashes(text: string, lexicon: Lexicon): string[] {
+  const isRange = (from: string, to: string) =>
+    (/\d/.test(from) && /^[$€£]?\d/.test(to) && /[$€£]/.test(from) === /[$€£]/.test(to)) ||
+    (!/\d/.test(from + to) && isDateOrTime(from, lexicon) && isDateOrTime(to, lexicon));
+  return splitWords(
+    text,
+    (words, index) =>
+      /^[-–—•|]$/.test(words[index] ?? '') &&
+      !isRange(words[index - 1] ?? '', words[index + 1] ?? ''),
+  ).map(part => part.replace(/^[-–—•|](?: |$)/, ''));
+}
+
+function hasOpenBracket(text: string): boolean {
+  return text.lastIndexOf('(') > text.lastIndexOf(')') || text.split(/["“”„«»]/).length % 2 === 0;
+}
+
+/** A comma that is kept is never wrong, so it becomes a sentence end only on clear evidence. */
+function isCommaSplice(left: string, right: string, lexicon: Lexicon): boolean {
+  const { grammar } = lexicon;
+  if (countWords(left) < 2 || hasOpenBracket(left)) return false;
+  const leftText = toSearchText(left);
+  if (!left.includes(', ') && hasCue(leftText, grammar.subordinators)) return false;
+
+  const rightText = toSearchText(right);
+  if (hasCue(rightText, grammar.runOnOpeners)) return true;
+  if (hasCue(rightText, grammar.continuations)) return false;
+  if (countWords(left) < MIN_CLAUSE_WORDS && isStopWord(left.split(' ')[0] ?? '', grammar))
+    return false;
+  return (
+    hasCue(rightText, grammar.sentenceOpeners) ||
+    hasCue(rightText, grammar.questionOpeners) ||
+    (countWords(right) >= MIN_CLAUSE_WORDS && hasCue(rightText, grammar.finiteVerbs)) ||
+    findFactKinds(right, rightText, lexicon).some(
+      kind => kind !== 'quantity' || !left.includes(', '),
+    )
+  );
+}
+
+function splitRunOn(text: string, { grammar }: Lexicon): string[] {
+  if (!hasCueAnywhere(toSearchText(text), grammar.runOnOpeners)) return [text];
+  return splitWords(text, (words, index, startIndex) => {
+    const previousWord = words[index - 1] ?? '';
+    return (
+      index - startIndex >= MIN_CLAUSE_WORDS &&
+      !/['’,:&+]/.test(previousWord) &&
+      !isStopWord(previousWord, grammar) &&
+      hasCue(toSearchText(words.slice(index, index + 4).join(' ')), grammar.runOnOpeners) &&
+      !hasCue(toSearchText(words.slice(startIndex, index).join(' ')), grammar.subordinators)
+    );
+  });
+}
+
+/** Splits a sentence that strings several statements together with commas or with nothing. */
+export function splitClauses(sentence: string, lexicon: Lexicon): string[] {
+  const [firstSegment = '', ...segments] = sentence.split(/[,;] /);
+  const clauses: string[] = [];
+  let clause = firstSegment;
+  for (const segment of segments) {
+    if (isCommaSplice(clause, segment, lexicon)) {
+      clauses.push(clause);
+      clause = segment;
+    } else {
+      clause += `, ${segment}`;
+    }
+  }
+  return [...clauses, clause].flatMap(text => splitRunOn(text, lexicon));
+}

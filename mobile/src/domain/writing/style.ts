@@ -1,0 +1,72 @@
+import { getLanguagePack } from '../../data/languagePacks';
+import { getPostLimits } from '../networks/limits';
+import type { PostLimits } from '../networks/networkRule';
+import { toSearchText } from './cues';
+import type { Tone } from './intent';
+import type { LanguagePack } from './languagePack';
+import type { NicheId } from './nicheContent';
+import { findNiche } from './niches';
+import { hashText } from './rotation';
+import type { Address, Person, Voice } from './voice';
+import { detectAddress, detectPerson, measureVoice } from './voice';
+import type { PostTarget } from './writingRequest';
+
+/** `overlay` is one line on a story, `compact` one paragraph, `short` a reel's caption. */
+type Layout = 'full' | 'short' | 'compact' | 'overlay';
+
+/** What every stage after parsing needs to know about the writer and the destination. */
+export interface Style {
+  target: PostTarget;
+  pack: LanguagePack;
+  limits: PostLimits;
+  layout: Layout;
+  tone: Tone;
+  voice: Voice;
+  person: Person;
+  address: Address;
+  isProfessional: boolean;
+  /** A non-negative integer that depends on the request's seed and text. */
+  seed: number;
+}
+
+/** Peers disagree on how Threads counts its 500 characters. */
+const THREADS_SAFE_LENGTH = 450;
+const COMPACT_CAPTION_MAX = 280;
+const TEAM_NICHE_IDS: readonly NicheId[] = ['bakery', 'cafe', 'restaurant'];
+
+function selectLayout({ format }: PostTarget, { captionMax }: PostLimits): Layout {
+  if (format === 'story') return 'overlay';
+  if (captionMax <= COMPACT_CAPTION_MAX) return 'compact';
+  return format === 'reel' ? 'short' : 'full';
+}
+
+function getDefaultPerson({ niche, language }: PostTarget): Person {
+  const listedNiche = findNiche(niche, language);
+  return listedNiche && TEAM_NICHE_IDS.includes(listedNiche.id) ? 'plural' : 'singular';
+}
+
+/** The person and address in `userText` override the voice, so that a post never mixes them. */
+export function createStyle(target: PostTarget, tone: Tone, userText: string): Style {
+  const pack = getLanguagePack(target.language);
+  const markers = pack.lexicon.voiceMarkers;
+  const voice = measureVoice(target.voiceSamples, target.language);
+  const searchText = toSearchText(userText);
+  const limits = getPostLimits(target.network, target.format);
+  const isProfessional = target.network === 'linkedin';
+  const { defaultAddress } = pack.patterns;
+  return {
+    target,
+    pack,
+    limits: target.network === 'threads' ? { ...limits, captionMax: THREADS_SAFE_LENGTH } : limits,
+    layout: selectLayout(target, limits),
+    tone,
+    voice,
+    person: detectPerson(searchText, markers) ?? voice.person ?? getDefaultPerson(target),
+    address:
+      detectAddress(userText, searchText, markers) ??
+      voice.address ??
+      defaultAddress[isProfessional ? 'professional' : 'social'],
+    isProfessional,
+    seed: hashText(userText) + Math.abs(Math.trunc(target.seed)),
+  };
+}

@@ -1,0 +1,178 @@
+import { BUNDLED_TAG_LIST } from '../../data/generated/tagList';
+import { getLanguagePack } from '../../data/languagePacks';
+import type { NetworkId } from '../networks/network';
+import { findTagListEntry } from '../reach/tagFlags';
+import { deduplicateHashtags, parseHashtagInput } from '../text/hashtags';
+import { cacheByKey } from './cacheByKey';
+import type { LanguagePack } from './languagePack';
+import type { Grammar } from './lexicon';
+import type { Niche } from './nicheContent';
+import { findNiche, isNicheMatch } from './niches';
+import type { PostPlan } from './postPlan';
+import { rotateItems } from './rotation';
+import type { Style } from './style';
+import { countWords, findPhrases, isStopWord, toStemText } from './words';
+import type { WritingContext } from './writingRequest';
+
+interface HashtagRequest extends Pick<
+  WritingContext,
+  'niche' | 'language' | 'trends' | 'tagList' | 'businessDetails'
+> {
+  text: string;
+  seed?: number;
+  /** Noun phrases that are known to be what the post is about. */
+  topics?: readonly string[];
+  intentHashtags?: readonly string[];
+}
+
+/** What each network's users expect, which is often fewer than its limit. */
+const HASHTAG_COUNTS: Record<NetworkId, number> = {
+  instagram: 5,
+  tiktok: 4,
+  youtube: 3,
+  x: 2,
+  linkedin: 3,
+  threads: 1,
+  facebook: 2,
+  pinterest: 4,
+  snapchat: 2,
+};
+
+const MAX_TAG_WORDS = 3;
+const MAX_TAG_LENGTH = 25;
+const MAX_SUBJECT_COUNT = 2;
+
+/** Joins a short phrase into one tag. A long one, or one with a stop word, gives none. */
+function toHashtags(phrase: string, grammar: Grammar): string[] {
+  const words = phrase.toLowerCase().trim().split(/\s+/);
+  const hasLooseEnd = [words[0], words.at(-1)].some(word => isStopWord(word ?? '', grammar));
+  if (hasLooseEnd || words.length > MAX_TAG_WORDS) return [];
+  return parseHashtagInput(words.join('')).filter(
+    tag => tag.length > 2 && tag.length <= MAX_TAG_LENGTH,
+  );
+}
+
+/** "vegan bakery in Leeds" gives `veganbakery` and `leeds`. */
+function listOwnNicheTags(niche: string, grammar: Grammar): string[] {
+  return niche.split(/[,/&+|]/).flatMap(part => {
+    if (countWords(part) <= MAX_TAG_WORDS && toHashtags(part, grammar).length > 0)
+      return toHashtags(part, grammar);
+    const phrases = part
+      .replace(/\S+/g, word => (isStopWord(word, grammar) ? ',' : word))
+      .split(',');
+    return phrases.flatMap(phrase => toHashtags(phrase, grammar));
+  });
+}
+
+/** A niche topic such as "table" or "light" makes a poor tag, unless photos are labelled with it. */
+const getSubjectLister = cacheByKey(({ lexicon, photoTopics }: LanguagePack) => {
+  const photoStems = new Set(
+    Object.values(photoTopics).map(topic => toStemText(topic, lexicon.grammar)),
+  );
+  const isTagWorthy = (topic: string) =>
+    topic.includes(' ') || photoStems.has(toStemText(topic, lexicon.grammar));
+  return cacheByKey(({ topics }: Niche) => [
+    ...lexicon.hashtagSubjects,
+    ...topics.filter(isTagWorthy),
+  ]);
+});
+
+/** Alternates the sizes, so that any first few tags mix broad and narrow audiences. */
+function listNicheTags({ hashtags }: Niche, seed: number): string[] {
+  const columns = [hashtags.medium, hashtags.large, hashtags.small].map(tags =>
+    rotateItems(tags, seed),
+  );
+  return hashtags.medium.flatMap((_, index) => columns.flatMap(tags => tags[index] ?? []));
+}
+
+/** Returns unflagged hashtags for `text`, best first, without `#`. */
+export function suggestHashtags(request: HashtagRequest): string[] {
+  const {
+    text,
+    niche,
+    language,
+    seed = 0,
+    topics = [],
+    trends = [],
+    tagList = BUNDLED_TAG_LIST,
+  } = request;
+  const pack = getLanguagePack(language);
+  const { grammar, hashtagSubjects } = pack.lexicon;
+  const listedNiche = findNiche(niche, language);
+
+  const subjects = findPhrases(
+    toStemText(text, grammar),
+    listedNiche ? getSubjectLister(pack)(listedNiche) : hashtagSubjects,
+    grammar,
+  );
+  const ownTags = listOwnNicheTags(niche, grammar);
+  const tagsByStem = new Map(
+    [...topics, ...subjects]
+      .flatMap(subject => toHashtags(subject, grammar))
+      .map(tag => [toStemText(tag, grammar), tag]),
+  );
+  for (const tag of ownTags) tagsByStem.delete(toStemText(tag, grammar));
+  const subjectTags = [...tagsByStem.values()];
+  const nicheTags = listedNiche
+    ? listNicheTags(listedNiche, Math.abs(seed))
+    : ownTags
+        .slice(0, 1)
+        .flatMap(tag =>
+          pack.patterns.nicheHashtags.flatMap(template =>
+            toHashtags(template.replace('{niche}', tag), grammar),
+          ),
+        );
+
+  // A trend of the niche may still be about something other than this post.
+  const isRelevant = (tag: string) =>
+    nicheTags.includes(tag) || [...subjectTags, ...ownTags].some(ownTag => tag.includes(ownTag));
+  const trendTags = trends
+    .filter(
+      ({ kind, label }) =>
+        kind === 'hashtag' &&
+        isRelevant(label.replace('#', '').toLowerCase()) &&
+        isNicheMatch(label, niche, language),
+    )
+    .sort((a, b) => b.score - a.score)
+    .flatMap(({ label }) => parseHashtagInput(label));
+
+  return deduplicateHashtags([
+    ...subjectTags.slice(0, 1),
+    ...ownTags.slice(0, 1),
+    ...parseHashtagInput(request.businessDetails?.hashtags.join(' ') ?? ''),
+    ...subjectTags.slice(1, MAX_SUBJECT_COUNT),
+    ...trendTags.slice(0, 1),
+    ...ownTags.slice(1),
+    ...nicheTags.slice(0, 1),
+    ...(request.intentHashtags ?? []),
+    ...nicheTags,
+    ...subjectTags.slice(MAX_SUBJECT_COUNT),
+    ...pack.patterns.fallbackHashtags,
+  ]).filter(tag => !findTagListEntry(tag, tagList));
+}
+
+/** Selects a post's hashtags: the user's unflagged ones, then suggestions up to the usual count. */
+export function planHashtags(
+  {
+    typedHashtags = [],
+    ...source
+  }: Pick<HashtagRequest, 'text' | 'topics' | 'intentHashtags'> & {
+    typedHashtags?: readonly string[];
+  },
+  { target, limits, layout, seed }: Style,
+): Pick<PostPlan, 'hashtags' | 'userHashtags'> {
+  const { tagList = BUNDLED_TAG_LIST, extraHashtags = [] } = target;
+  const userHashtags = parseHashtagInput([...typedHashtags, ...extraHashtags].join(' '));
+  const allowedTags = userHashtags.filter(tag => !findTagListEntry(tag, tagList));
+  const usualCount = layout === 'overlay' ? 0 : HASHTAG_COUNTS[target.network];
+  const suggestedTags =
+    allowedTags.length < usualCount ? suggestHashtags({ ...target, ...source, seed }) : [];
+  const count = Math.min(Math.max(usualCount, allowedTags.length), limits.hashtagMax);
+  return {
+    hashtags: deduplicateHashtags([...allowedTags, ...suggestedTags.slice(0, count)]).slice(
+      0,
+      count,
+    ),
+    userHashtags,
+  };
+}

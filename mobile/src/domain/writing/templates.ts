@@ -1,0 +1,77 @@
+import { cacheByKey } from './cacheByKey';
+import type { Template } from './patterns';
+import { capitalizeText, hasTerminator } from './prose';
+import { createPatternId, orderByFreshness } from './rotation';
+import type { Style } from './style';
+
+/** Text with the id of the pattern that produced it; the user's own text has none. */
+export interface Phrase {
+  text: string;
+  id?: string;
+}
+
+export type Slots = Readonly<Record<string, string | undefined>>;
+
+const PERSON_VARIANT = /<([^<>[\]|]*)\|([^<>[\]|]*)>/g;
+const ADDRESS_VARIANT = /\[([^<>[\]|]*)\|([^<>[\]|]*)\]/g;
+const SLOT = /\{(\w+)\}(\.?)/g;
+const SENTENCE_START = /(?:^|[.!?] )[¿¡]?$/;
+
+export function resolveVariants(
+  template: Template,
+  { person, address }: Pick<Style, 'person' | 'address'>,
+): string {
+  if (!template.includes('|')) return template;
+  const personGroup = person === 'singular' ? '$1' : '$2';
+  // The person is resolved twice, because either kind of variant may contain the other.
+  return template
+    .replace(PERSON_VARIANT, personGroup)
+    .replace(ADDRESS_VARIANT, address === 'informal' ? '$1' : '$2')
+    .replace(PERSON_VARIANT, personGroup);
+}
+
+/** Inserts all values in one pass, so that `{x}` and `$1` in a value stay literal. */
+function fillSlots(template: string, slots: Slots): string {
+  return template.replace(SLOT, (_, name: string, period: string, index: number) => {
+    const value = slots[name] ?? '';
+    const casedValue = SENTENCE_START.test(template.slice(0, index))
+      ? capitalizeText(value)
+      : value;
+    return hasTerminator(value) ? casedValue : casedValue + period;
+  });
+}
+
+const compileTemplates = cacheByKey((templates: readonly Template[]) =>
+  templates.map(template => ({
+    id: createPatternId(template),
+    isCasual: template.startsWith('~'),
+    source: template.replace(/^~/, ''),
+    slotNames: [...template.matchAll(SLOT)].map(match => match[1] ?? ''),
+  })),
+);
+
+export interface RenderedTemplate extends Required<Phrase> {
+  /** With its variants resolved and its slots still empty. */
+  frame: string;
+}
+
+/** Renders the `templates` that suit `style` and `slots` and pass `isAccepted`, freshest first. */
+export function renderTemplates(
+  templates: readonly Template[],
+  slots: Slots,
+  style: Style,
+  isAccepted: (candidate: RenderedTemplate) => boolean = () => true,
+): RenderedTemplate[] {
+  const allowsCasual = !style.isProfessional && style.voice.address !== 'formal';
+  const candidates = compileTemplates(templates)
+    .filter(
+      ({ isCasual, slotNames }) =>
+        (allowsCasual || !isCasual) && slotNames.every(name => slots[name]),
+    )
+    .map(({ id, source }) => {
+      const frame = resolveVariants(source, style);
+      return { id, frame, text: fillSlots(frame, slots) };
+    })
+    .filter(isAccepted);
+  return orderByFreshness(candidates, style.seed, style.target.recentPatternIds ?? []);
+}

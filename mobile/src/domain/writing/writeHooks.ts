@@ -1,0 +1,117 @@
+import { isHookWithinLimits } from '../networks/limits';
+import { cacheByKey } from './cacheByKey';
+import { selectHookIntent } from './classifyIntent';
+import { repairWord } from './cleanText';
+import { hasCue } from './cues';
+import { splitClosingDate } from './facts';
+import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
+import type { Intent } from './intent';
+import type { LanguagePack } from './languagePack';
+import type { Grammar } from './lexicon';
+import type { Statement } from './parseIdea';
+import type { Template } from './patterns';
+import { capitalizeText } from './prose';
+import type { Style } from './style';
+import type { Phrase, RenderedTemplate } from './templates';
+import { renderTemplates, resolveVariants } from './templates';
+import { listContentWords, splitFoldedWords, stemWord } from './words';
+
+const BARE_LEAD = '{statement}';
+
+const addBareLead = cacheByKey((templates: readonly Template[]) => [BARE_LEAD, ...templates]);
+
+const getCommonWords = cacheByKey(({ lexicon: { grammar, signals }, content }: LanguagePack) => {
+  const topics = Object.values(content.niches).flatMap(niche => niche.topics);
+  const phrases = [
+    grammar.stopWords,
+    grammar.sentenceOpeners,
+    topics,
+    ...Object.values(signals.intents),
+  ];
+  return new Set(splitFoldedWords(phrases.flat().join(' ')));
+});
+
+/** Prepares `text` to follow a colon. An unknown first word may be a name and keeps its capital. */
+function toInlineCase(text: string, { pack }: Style): string {
+  const { spelling } = pack.lexicon;
+  if (spelling.capitalizesAfterColon) return capitalizeText(text);
+  return text.replace(
+    /^([¿¡]?)([A-ZÀ-Þ][a-zà-ÿ]*)(?=['’]| [^A-ZÀ-Þ]|$)/,
+    (match, opening: string, word: string) =>
+      getCommonWords(pack).has(splitFoldedWords(word).join(''))
+        ? opening + repairWord(word.toLowerCase(), spelling)
+        : match,
+  );
+}
+
+function listStems(text: string, grammar: Grammar): string[] {
+  return listContentWords(text, grammar).map(word => stemWord(word, grammar));
+}
+
+/** Returns hooks that all state `lead`, best first. The plain statement is always among them. */
+export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): Phrase[] {
+  const { lexicon, patterns } = style.pack;
+  const statement = lead.text.replace(/\s?:$/, '');
+  const inlineLead = toInlineCase(statement, style);
+  const dateSplit = lead.isNegated ? null : splitClosingDate(inlineLead, lexicon);
+  const slots = { statement, lead: inlineLead.replace(/\s?: /, ' – '), ...dateSplit };
+  const leadStems = listStems(statement, lexicon.grammar);
+  const isGreeting = hasCue(lead.searchText, lexicon.voiceMarkers.greetings);
+
+  const isAccepted = ({ frame, text }: RenderedTemplate) =>
+    frame === BARE_LEAD ||
+    (isHookWithinLimits(text, style.limits) &&
+      (!statement.endsWith('…') || frame.endsWith('{lead}')) &&
+      (!isGreeting || frame.startsWith('{lead}')) &&
+      !listStems(frame.replace(/\{\w+\}/g, ''), lexicon.grammar).some(stem =>
+        leadStems.includes(stem),
+      ));
+
+  const { leadHooks } = patterns.intents[selectHookIntent(lead, intent, lexicon)];
+  const hooks = renderTemplates(addBareLead(leadHooks), slots, style, isAccepted);
+  const plainHooks = hooks.filter(({ frame }) => frame === BARE_LEAD);
+  return [...new Set([...hooks.slice(0, 1), ...plainHooks, ...hooks])].slice(
+    0,
+    1 + ALTERNATIVE_HOOK_COUNT,
+  );
+}
+
+/** Returns hooks that state nothing but `topic`, which they name whenever it fits. */
+export function writeStandaloneHooks(
+  topic: string | undefined,
+  intent: Intent,
+  style: Style,
+): Phrase[] {
+  const { intents } = style.pack.patterns;
+  const slots = { topic: topic && toInlineCase(topic, style) };
+  const renderHooks = (templates: readonly Template[], hasTopic: boolean) =>
+    renderTemplates(
+      templates,
+      slots,
+      style,
+      ({ frame, text }) =>
+        frame.includes('{topic}') === hasTopic && isHookWithinLimits(text, style.limits),
+    );
+  return [
+    ...renderHooks(intents[intent].standaloneHooks, true),
+    ...renderHooks(intents[intent === 'topic' ? 'update' : intent].standaloneHooks, false),
+  ].slice(0, 1 + ALTERNATIVE_HOOK_COUNT);
+}
+
+/** Returns the user's statement inside a `hook` that a lead pattern produced, otherwise `hook`. */
+export function removeHookFrame(hook: string, style: Style): string {
+  const lowerCaseHook = hook.toLowerCase();
+  const templates = Object.values(style.pack.patterns.intents).flatMap(
+    ({ leadHooks }) => leadHooks,
+  );
+  for (const template of templates) {
+    const [prefix = '', suffix] = resolveVariants(template.replace('~', ''), style)
+      .toLowerCase()
+      .split('{lead}');
+    if (suffix === undefined || !lowerCaseHook.startsWith(prefix)) continue;
+    // The voice may have replaced the final period with an exclamation mark or an emoji.
+    const endIndex = lowerCaseHook.lastIndexOf(suffix.slice(0, -1));
+    if (endIndex > prefix.length) return capitalizeText(hook.slice(prefix.length, endIndex));
+  }
+  return hook;
+}
