@@ -29,5 +29,14 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/src/domain', '<rootDir>/src/data'],
     },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/setupApp.ts'],
+      testMatch: ['<rootDir>/{src,test,scripts}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/src/(domain|data)/'],
+    },
   ],
 };

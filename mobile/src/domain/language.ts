@@ -11,3 +11,13 @@ export function selectLanguage(languageTags: readonly string[]): Language {
   }
   return 'en';
 }
+
+export const LANGUAGE_ENDONYMS: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  pt: 'Português',
+  fr: 'Français',
+  de: 'Deutsch',
+  it: 'Italiano',
+  nl: 'Nederlands',
+};

@@ -1,0 +1,20 @@
+// The entry point of the browser preview. `?scenario=<name>` starts from a scenario's data.
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { SCENARIOS } from '../scenarios';
+import { createPreviewServices } from './createPreviewServices';
+import { persistAcrossReloads } from './persistAcrossReloads';
+
+const services = createPreviewServices();
+const scenarioName = new URLSearchParams(location.search).get('scenario');
+
+if (scenarioName === null) {
+  services.apiBaseUrl = process.env.EXPO_PUBLIC_API_URL ?? services.apiBaseUrl;
+  await persistAcrossReloads(services);
+} else {
+  const scenario = SCENARIOS[scenarioName];
+  if (!scenario) throw new Error(`scenario must be one of: ${Object.keys(SCENARIOS).join(', ')}.`);
+  await scenario.prepare?.(services);
+}
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

@@ -1,0 +1,32 @@
+@import '@fontsource-variable/inter/opsz.css';
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  background: #2c2b31;
+  color-scheme: dark;
+}
+
+#root {
+  display: flex;
+  max-width: 430px;
+  height: 100%;
+  margin: auto;
+  overflow: hidden;
+}
+
+/* Inter stands in for the phones' system fonts. */
+#root * {
+  font-family: 'Inter Variable', 'Noto Color Emoji', sans-serif;
+  scrollbar-width: none;
+}
+
+/* As on a phone, an input has no focus ring, and a multiline one grows with its text. */
+#root :is(input, textarea) {
+  outline: none;
+}
+
+#root textarea {
+  field-sizing: content;
+}

@@ -1,0 +1,52 @@
+import { buildPost, getSampleInstant, getSamplePhotoPath, seedUser } from '../sampleData';
+import type { Scenarios } from './scenario';
+
+function buildPublishedPosts(postCount: number) {
+  return Array.from({ length: postCount }, (_, index) =>
+    buildPost({ status: 'published', publishedAt: getSampleInstant(-1, 8 + index) }),
+  );
+}
+
+export const todayScenarios: Scenarios = {
+  'today-empty': { prepare: seedUser },
+  'today-planned': {
+    prepare: services =>
+      seedUser(services, {
+        usage: { postsGenerated: 1 },
+        posts: [
+          ...buildPublishedPosts(3),
+          buildPost({
+            status: 'scheduled',
+            scheduledAt: getSampleInstant(0, 18),
+            photoPath: getSamplePhotoPath('bread'),
+          }),
+        ],
+      }),
+  },
+  'today-due-premium': {
+    prepare: services =>
+      seedUser(services, {
+        isPremium: true,
+        profile: { weeklyGoal: 12 },
+        posts: [
+          ...buildPublishedPosts(12),
+          buildPost({
+            status: 'scheduled',
+            scheduledAt: getSampleInstant(0, 9),
+            network: 'tiktok',
+          }),
+        ],
+      }),
+  },
+  'today-unreadable-record': {
+    async prepare(services) {
+      await seedUser(services);
+      await services.keyValueStore.setItem('composer', '{');
+    },
+  },
+  'launch-failed': {
+    prepare(services) {
+      services.keyValueStore.getItem = () => Promise.reject(new Error('SQLITE_FULL'));
+    },
+  },
+};

@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { colors, type ColorName } from '../../theme/colors';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the enclosing control carries the accessibility label. */
+export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={size < 16 ? 2.6 : 2} />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { Icon } from './Icon';
+import { Selectable } from './Selectable';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Darkens the track, for use on a card or sheet. */
+  isSunken?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isSunken,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, isSunken && styles.sunken]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'textSecondary';
+        return (
+          <Selectable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {option.icon && <Icon icon={option.icon} size={14} color={color} />}
+              <Text
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Selectable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.capsule, backgroundColor: colors.surface },
+  sunken: { backgroundColor: colors.surfaceSunken },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.capsule,
+  },
+  selected: { backgroundColor: colors.border },
+  label: { flexShrink: 1 },
+});

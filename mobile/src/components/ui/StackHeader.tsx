@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/metrics';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StackHeaderProps {
+  title?: string;
+  dismissal?: 'back' | 'close';
+  /** Defaults to going back. */
+  onDismiss?: () => void;
+  /** Controls on the right. */
+  children?: ReactNode;
+}
+
+export function StackHeader({ title, dismissal = 'back', onDismiss, children }: StackHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
+  return (
+    <View style={styles.header}>
+      <View style={[styles.dismissal, { width: actionsWidth }]}>
+        <IconButton
+          icon={dismissal === 'back' ? ArrowLeft : X}
+          iconSize={24}
+          label={t(`common.${dismissal}`)}
+          onPress={onDismiss ?? navigation.goBack}
+        />
+      </View>
+      <View style={styles.title}>
+        {title ? (
+          <Text
+            role="heading"
+            variant="headline"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View
+        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        style={styles.actions}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+  },
+  // As wide as the actions, which centres the title; it shrinks first when the title is long.
+  dismissal: { flexShrink: 1000, minWidth: sizes.touchTarget },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minWidth: sizes.touchTarget,
+  },
+});

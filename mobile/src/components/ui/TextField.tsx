@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
+
+interface TextFieldProps extends TextInputProps {
+  error?: string;
+  hint?: string;
+  /** Shown opposite the label, such as `12/40`. */
+  counter?: string;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  counter,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
+        {counter ? (
+          <Text variant="footnote" color="textSecondary">
+            {counter}
+          </Text>
+        ) : null}
+      </View>
+      <TextInput
+        label={label}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="footnote" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  input: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1.5,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  multiline: { minHeight: 112 },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+});

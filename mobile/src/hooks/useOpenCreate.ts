@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+import type { ComposerPrefill } from '../domain/posts/composer';
+import { openTab, useRootNavigation } from '../navigation/useRootNavigation';
+import { composerPrefilled } from '../store/composerSlice';
+import { useAppDispatch } from '../store/hooks';
+
+export function useOpenCreate(): (prefill?: ComposerPrefill) => void {
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
+
+  return useCallback(
+    prefill => {
+      if (prefill) dispatch(composerPrefilled(prefill));
+      openTab(navigation, 'Create');
+    },
+    [dispatch, navigation],
+  );
+}

@@ -1,0 +1,45 @@
+import { COUNTRY_NAMES } from '../data/countryNames';
+import type { Language } from '../domain/language';
+
+const DATE_STYLES = {
+  narrowWeekday: { weekday: 'narrow' },
+  shortWeekday: { weekday: 'short' },
+  weekday: { weekday: 'long' },
+  shortDate: { day: 'numeric', month: 'short' },
+  date: { day: 'numeric', month: 'long' },
+  shortWeekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayDate: { weekday: 'long', day: 'numeric', month: 'long' },
+  dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthWithYear: { month: 'long', year: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+export function createFormatters(language: Language, country: string, uses24HourClock: boolean) {
+  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+  // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
+  const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+
+  function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    const format =
+      formatCache.get(options) ??
+      new Intl.DateTimeFormat([`${language}-${country}`, language], options);
+    formatCache.set(options, format);
+    return format;
+  }
+
+  return {
+    formatTime: (date: Date) => getDateFormat(timeOptions).format(date),
+    formatDate: (date: Date, style: keyof typeof DATE_STYLES) =>
+      getDateFormat(DATE_STYLES[style]).format(date),
+    formatCountry: (countryCode: string) => COUNTRY_NAMES[language][countryCode] ?? countryCode,
+  };
+}
+
+/** Returns `m:ss`. */
+export function formatDuration(durationMs: number): string {
+  const secondCount = Math.round(durationMs / 1000);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,86 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { getPostInstant, type Post } from '../domain/posts/post';
+import type { FileStore } from '../services/FileStore';
+import { FileRepository } from './FileRepository';
+import { postBatchFormat, postFormat, type PostBatch } from './formats/postFormat';
+
+const ACTIVE_DIRECTORY = 'posts/active';
+const ARCHIVE_DIRECTORY = 'posts/archive';
+const BATCH_DIRECTORY = 'posts/batches';
+
+/** Longer than a week, so that the weekly goal never needs the archive. */
+const ARCHIVE_AGE_MS = 8 * millisecondsInDay;
+
+function getUtcDate(instant: string): string {
+  return instant.slice(0, 10);
+}
+
+/**
+ * Launch reads only the active directory. Older published and missed posts move to one archive
+ * directory per UTC date and load on demand, so launch time does not grow with the history.
+ */
+export class PostRepository extends FileRepository<Post> {
+  private readonly batches: FileRepository<PostBatch>;
+  private unloadedArchiveDates: Set<string> | null = null;
+
+  constructor(fileStore: FileStore) {
+    super(fileStore, postFormat, ACTIVE_DIRECTORY);
+    this.batches = new FileRepository(fileStore, postBatchFormat, BATCH_DIRECTORY);
+  }
+
+  /** Returns archived posts that are not loaded yet: those on the dates of `range`, or all. */
+  async loadArchive(range?: { start: string; end: string }): Promise<Post[]> {
+    this.unloadedArchiveDates ??= new Set(await this.fileStore.listDirectory(ARCHIVE_DIRECTORY));
+    const posts: Post[] = [];
+    for (const date of this.unloadedArchiveDates) {
+      if (range && (date < getUtcDate(range.start) || date > getUtcDate(range.end))) continue;
+      const directory = `${ARCHIVE_DIRECTORY}/${date}`;
+      try {
+        posts.push(...(await this.load(directory)));
+        this.unloadedArchiveDates.delete(date);
+        this.unreadablePaths.delete(directory);
+      } catch {
+        this.unreadablePaths.add(directory);
+      }
+    }
+    return posts;
+  }
+
+  async archiveOldPosts(posts: readonly Post[], now: Date): Promise<void> {
+    const cutoff = new Date(now.getTime() - ARCHIVE_AGE_MS).toISOString();
+    for (const post of posts) {
+      const instant = getPostInstant(post);
+      const isSettled = post.status === 'published' || post.status === 'missed';
+      if (isSettled && instant !== null && instant < cutoff && this.isStored(post)) {
+        await this.move(post.id, `${ARCHIVE_DIRECTORY}/${getUtcDate(instant)}`);
+      }
+    }
+  }
+
+  /** Saves all of the new `posts` or none. Deleting the batch record commits them. */
+  async saveBatch(batchId: string, posts: readonly Post[]): Promise<void> {
+    const batch = { id: batchId, postIds: posts.map(post => post.id) };
+    await this.batches.save(batch);
+    try {
+      for (const post of posts) await this.save(post);
+      await this.batches.delete(batch.id);
+    } catch (error) {
+      await this.rollBackBatch(batch);
+      throw error;
+    }
+  }
+
+  /** Returns the active posts, without those of a batch that was interrupted. */
+  async loadActive(): Promise<Post[]> {
+    const [posts, interruptedBatches] = await Promise.all([this.load(), this.batches.load()]);
+    const uncommittedIds = new Set(interruptedBatches.flatMap(batch => batch.postIds));
+    // A rollback that fails is repeated at the next launch.
+    await Promise.allSettled(interruptedBatches.map(batch => this.rollBackBatch(batch)));
+    return posts.filter(post => !uncommittedIds.has(post.id));
+  }
+
+  private async rollBackBatch(batch: PostBatch): Promise<void> {
+    for (const postId of batch.postIds) await this.delete(postId);
+    await this.batches.delete(batch.id);
+  }
+}

@@ -1,0 +1,50 @@
+import type { StoreEntitlement } from '../services/BillingService';
+import { selectIsPremium } from './accessSelectors';
+import type { AppThunk } from './createStore';
+import { entitlementChecked } from './entitlementSlice';
+
+export type BillingOutcome =
+  | 'purchased'
+  | 'pending'
+  | 'cancelled'
+  | 'failed'
+  | 'restored'
+  | 'nothingToRestore'
+  | 'restoreFailed';
+
+function storeEntitlement({ isPremium, expiresAt }: StoreEntitlement) {
+  return entitlementChecked({ isPremium, expiresAt, lastCheckedAt: new Date().toISOString() });
+}
+
+export function refreshEntitlement(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      dispatch(storeEntitlement(await services.billing.getEntitlement()));
+    } catch {
+      // The store is unreachable, so the last entitlement holds until it expires.
+    }
+  };
+}
+
+export function purchasePremium(productId: string): AppThunk<Promise<BillingOutcome>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      const result = await services.billing.purchase(productId);
+      if (result.status === 'purchased') dispatch(storeEntitlement(result));
+      return result.status;
+    } catch {
+      return 'failed';
+    }
+  };
+}
+
+export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
+  return async (dispatch, getState, { services }) => {
+    try {
+      dispatch(storeEntitlement(await services.billing.restore()));
+      return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
+    } catch {
+      return 'restoreFailed';
+    }
+  };
+}

@@ -1,0 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { countPublishedInWeek, findNextPost } from '../domain/planning/progress';
+import { selectNow } from './clockSlice';
+import { selectPosts } from './postsSlice';
+
+export const selectNextPost = createSelector([selectPosts, selectNow], findNextPost);
+
+export const selectWeeklyPublishedCount = createSelector(
+  [selectPosts, selectNow],
+  countPublishedInWeek,
+);

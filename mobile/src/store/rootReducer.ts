@@ -1,0 +1,32 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { clockSlice } from './clockSlice';
+import { composerSlice } from './composerSlice';
+import { editorSlice } from './editorSlice';
+import { entitlementSlice } from './entitlementSlice';
+import { onboardingDraftSlice } from './onboardingDraftSlice';
+import { planSlice } from './planSlice';
+import { postsSlice } from './postsSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { profileSlice } from './profileSlice';
+import { reelsSlice } from './reelsSlice';
+import { storageStatusSlice } from './storageStatusSlice';
+import { toolsSlice } from './toolsSlice';
+import { usageSlice } from './usageSlice';
+
+export const rootReducer = combineSlices(
+  clockSlice,
+  composerSlice,
+  editorSlice,
+  entitlementSlice,
+  onboardingDraftSlice,
+  planSlice,
+  postsSlice,
+  preferencesSlice,
+  profileSlice,
+  reelsSlice,
+  storageStatusSlice,
+  toolsSlice,
+  usageSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,49 @@
+import type { Post } from '../domain/posts/post';
+import type { AppThunk } from './createStore';
+import { postsLoaded, selectPosts } from './postsSlice';
+import { unreadableRecordsCounted } from './storageStatusSlice';
+
+/** Writes pending changes without the usual delay. Returns false when a write failed. */
+export function saveChanges(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { storage }) => storage.queue.flushWrites();
+}
+
+/** Adds all of the new `posts`, or rejects and adds none. */
+export function addPostsAtomically(posts: Post[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, storage }) => {
+    await storage.queue.runOperation(() =>
+      storage.posts.saveBatch(services.system.createUuid(), posts),
+    );
+    dispatch(postsLoaded(posts));
+  };
+}
+
+/**
+ * Adds the archived posts of `range` (ISO instants), or of all time, to the store. Returns false
+ * when the archive could not be listed.
+ */
+export function loadArchivedPosts(range?: {
+  start: string;
+  end: string;
+}): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { storage }) => {
+    const posts = await storage.queue
+      .runOperation(() => storage.posts.loadArchive(range))
+      .catch(() => null);
+    if (posts && posts.length > 0) dispatch(postsLoaded(posts));
+    dispatch(unreadableRecordsCounted(storage.countUnreadableRecords()));
+    return posts !== null;
+  };
+}
+
+export function archiveOldPosts(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { storage }) => {
+    try {
+      await storage.queue.runOperation(() =>
+        storage.posts.archiveOldPosts(selectPosts(getState()), new Date()),
+      );
+    } catch {
+      // A post that was not moved stays active, and the next launch moves it.
+    }
+  };
+}
