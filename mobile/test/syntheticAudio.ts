@@ -19,3 +19,12 @@ export function synthesizeTones(durationMs: number, tones: readonly Tone[]): Int
   }
   return samples;
 }
+
+/** Adds repeatable white noise whose peak is `amplitude` of full scale. */
+export function addNoise(samples: Int16Array, amplitude: number): Int16Array {
+  let state = 1;
+  return samples.map(sample => {
+    state = (Math.imul(state, 1_664_525) + 1_013_904_223) | 0;
+    return sample + amplitude * (state >> 16);
+  });
+}

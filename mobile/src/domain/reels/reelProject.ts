@@ -67,7 +67,7 @@ export interface ReelProject extends ReelEdits {
 
 type ImportedClip = Pick<
   ReelProject,
-  'id' | 'video' | 'sourcePath' | 'thumbnailPath' | 'audioPath' | 'analysisPath' | 'cuts'
+  'id' | 'video' | 'sourcePath' | 'thumbnailPath' | 'audioPath' | 'analysisPath'
 >;
 
 export function createReelProject(clip: ImportedClip, now: Date): ReelProject {
@@ -77,6 +77,7 @@ export function createReelProject(clip: ImportedClip, now: Date): ReelProject {
     trimsSilences: true,
     thresholdOffset: 0,
     keptRanges: [],
+    cuts: [],
     showsSubtitles: false,
     subtitleStyleId: 'highlight',
     words: [],
