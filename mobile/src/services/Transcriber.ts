@@ -11,6 +11,7 @@ export interface TranscriptionRequest {
 }
 
 export type Transcription =
+  /** `words` are sorted, disjoint and inside the clip. */
   | { status: 'recognized'; words: Word[] }
   /** The phone has no on-device recognition with word times for the language. */
   | { status: 'unavailable' }
