@@ -19,18 +19,18 @@ export function useDeepLinks(): void {
   const openPost = useOpenPost();
   const showToast = useShowToast();
 
-  function showLinkError(error: InvalidLink['error']) {
+  function showLinkError(error: InvalidLink['error'] | 'post_not_found') {
     const message = t(`widget.linkError.${error}`, { maxLength: MAX_IDEA_LENGTH });
     showToast({ message, isError: true });
   }
 
-  const openLink = useEffectEvent((url: string) => {
+  const openLink = useEffectEvent(async (url: string) => {
     const link = parseLink(url);
     if ('error' in link) showLinkError(link.error);
     else if (link.screen === 'create') openCreate({ idea: link.idea });
-    else if (link.screen === 'post') void openPost(link.postId);
-    else openTab(navigation, TAB_NAMES[link.screen]);
+    else if (link.screen !== 'post') openTab(navigation, TAB_NAMES[link.screen]);
+    else if (!(await openPost(link.postId))) showLinkError('post_not_found');
   });
 
-  useEffect(() => system.subscribeToLinks(url => openLink(url)), [system]);
+  useEffect(() => system.subscribeToLinks(url => void openLink(url)), [system]);
 }

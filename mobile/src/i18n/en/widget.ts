@@ -12,5 +12,6 @@ export const widget = {
   linkError: {
     unknown_link: 'Hookline can’t open that link.',
     idea_too_long: 'That idea is longer than {{maxLength}} characters. Try a shorter one.',
+    post_not_found: 'That post isn’t on this phone.',
   },
 };
