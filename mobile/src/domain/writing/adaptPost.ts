@@ -53,6 +53,7 @@ export function adaptPost(content: PostContent, target: PostTarget): WrittenPost
   const text = `${hook.text}\n${caption.text}`;
   const intent = classifyIntent(
     { statements: text.split(/\n+/).map(toStatement), preamble: '', hashtags: [] },
+    'engage',
     lexicon,
   );
   const style = createStyle(

@@ -1,3 +1,4 @@
+import type { PostType } from '../posts/post';
 import { hasCue, toSearchText } from './cues';
 import type { CueIntent, Intent } from './intent';
 import type { Lexicon } from './lexicon';
@@ -13,28 +14,37 @@ const POSITIVE_INTENTS: CueIntent[] = [
   'thanks',
   'offer',
   'booking',
+  'behindTheScenes',
   'event',
+  'introduction',
   'launch',
   'showcase',
-  'behindTheScenes',
+  'product',
+  'wishes',
 ];
+/** The intents whose cues are reliable even after the first statement. */
+const SALES_INTENTS: CueIntent[] = ['giveaway', 'hiring', 'offer', 'booking', 'product'];
 
 const MAX_TOPIC_WORDS = 4;
+const MAX_TEASER_WORDS = 3;
 
-function findPositiveIntent(
-  statements: Statement[],
-  allStatements: Statement[],
-  { signals }: Lexicon,
-): Intent | undefined {
-  const searchText = joinSearchTexts(
-    statements.filter(({ isNegated, isQuestion }) => !isNegated && !isQuestion),
-  );
+function findPositiveIntent(statements: Statement[], { signals }: Lexicon): Intent | undefined {
   const isUpcoming = () =>
-    allStatements.some(
-      ({ factKinds }) => factKinds.includes('date') || factKinds.includes('time'),
-    ) && !hasCue(joinSearchTexts(allStatements), signals.pastMarkers);
-  return POSITIVE_INTENTS.find(
-    intent => hasCue(searchText, signals.intents[intent]) && (intent !== 'event' || isUpcoming()),
+    statements.some(({ factKinds }) => factKinds.includes('date') || factKinds.includes('time')) &&
+    !hasCue(joinSearchTexts(statements), signals.pastMarkers);
+  const findIntent = (intents: CueIntent[], candidates: Statement[]) => {
+    const searchText = joinSearchTexts(
+      candidates.filter(({ isNegated, isQuestion }) => !isNegated && !isQuestion),
+    );
+    return intents.find(
+      intent => hasCue(searchText, signals.intents[intent]) && (intent !== 'event' || isUpcoming()),
+    );
+  };
+  const [lead] = statements;
+  const isTeaser = lead && (lead.isQuestion || countWords(lead.text) <= MAX_TEASER_WORDS);
+  return (
+    findIntent(POSITIVE_INTENTS, statements.slice(0, isTeaser ? 2 : 1)) ??
+    findIntent(SALES_INTENTS, statements)
   );
 }
 
@@ -57,8 +67,31 @@ function isNounPhrase(
   );
 }
 
+/** Without a cue, the tense and the user's choice of post type are the best evidence left. */
+function classifyByPostType(
+  statements: Statement[],
+  postType: PostType,
+  { signals, voiceMarkers }: Lexicon,
+): Intent {
+  const leadText = joinSearchTexts(statements.slice(0, 1));
+  const factKinds = statements.flatMap(statement => statement.factKinds);
+  if (hasCue(leadText, signals.pastMarkers)) return 'anecdote';
+
+  const isPersonal =
+    hasCue(leadText, voiceMarkers.singular) || hasCue(leadText, voiceMarkers.plural);
+  const hasPrice = factKinds.includes('price');
+  const isTimeless = !factKinds.includes('date') || statements.some(({ listStyle }) => listStyle);
+  if (postType === 'teach' && !isPersonal && !hasPrice && isTimeless) return 'tip';
+  const isForSale = postType === 'soft_sell' || (hasPrice && postType === 'engage' && !isPersonal);
+  return isForSale && !statements[0]?.isNegated ? 'product' : 'update';
+}
+
 /** Bad news anywhere in the idea overrides good news: a flat post is better than a tactless one. */
-export function classifyIntent({ statements, preamble }: ParsedIdea, lexicon: Lexicon): Intent {
+export function classifyIntent(
+  { statements, preamble }: ParsedIdea,
+  postType: PostType,
+  lexicon: Lexicon,
+): Intent {
   const [lead] = statements;
   if (!lead) return 'topic';
   const cues = lexicon.signals.intents;
@@ -72,10 +105,8 @@ export function classifyIntent({ statements, preamble }: ParsedIdea, lexicon: Le
   if (isTitle && isTip) return 'tip';
   if (hasCue(searchText, cues.apology)) return 'apology';
 
-  const positiveIntent =
-    findPositiveIntent([lead], statements, lexicon) ??
-    findPositiveIntent(statements, statements, lexicon);
-  if (isTip && positiveIntent !== 'offer' && positiveIntent !== 'event') return 'tip';
+  const positiveIntent = findPositiveIntent(statements, lexicon);
+  if (isTip && !positiveIntent) return 'tip';
   if (hasCue(searchText, cues.notice) && !(isAlone && lead.isQuestion)) return 'notice';
   if (hasCue(searchText, cues.setback) && !lead.isQuestion) {
     return positiveIntent && positiveIntent !== 'behindTheScenes' ? 'update' : 'setback';
@@ -83,7 +114,9 @@ export function classifyIntent({ statements, preamble }: ParsedIdea, lexicon: Le
   if (positiveIntent) return positiveIntent;
   if (statements.at(-1)?.isQuestion) return 'question';
   if (lead.isQuestion && hasCue(searchText, lexicon.signals.themes.comment)) return 'question';
-  return isAlone && isNounPhrase(lead, lexicon) ? 'topic' : 'update';
+  return isAlone && isNounPhrase(lead, lexicon)
+    ? 'topic'
+    : classifyByPostType(statements, postType, lexicon);
 }
 
 /**
@@ -93,6 +126,7 @@ export function classifyIntent({ statements, preamble }: ParsedIdea, lexicon: Le
 export function selectHookIntent(lead: Statement, intent: Intent, { signals }: Lexicon): Intent {
   if (lead.isQuestion && intent !== 'somber') return 'question';
   if (intent === 'question') return 'update';
+  if (intent === 'product') return intent;
   const positiveIntent = POSITIVE_INTENTS.find(candidate => candidate === intent);
   return positiveIntent && !hasCue(lead.searchText, signals.intents[positiveIntent])
     ? 'update'

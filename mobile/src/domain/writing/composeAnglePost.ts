@@ -4,6 +4,7 @@ import type { IdentifiedAngle } from './angles';
 import { applyVoice } from './applyVoice';
 import { fitPost } from './fitPost';
 import type { Intent } from './intent';
+import { createStatement } from './parseIdea';
 import type { Block } from './postPlan';
 import { toSentence } from './prose';
 import { hashText } from './rotation';
@@ -13,7 +14,7 @@ import { createStyle } from './style';
 import { planHashtags } from './suggestHashtags';
 import { resolveVariants } from './templates';
 import { getParagraphSeparator, writeBusinessLines } from './writeCaption';
-import { writeStandaloneHooks } from './writeHooks';
+import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
 import type { PostTarget, WrittenPost } from './writingRequest';
 
 /** The intent whose CTAs and standalone hooks suit an angle of each post type. */
@@ -48,7 +49,16 @@ export function composeAnglePost(angle: IdentifiedAngle, target: PostTarget): Wr
   const hook = { id: angle.id, text: resolveVariants(angle.hook, style) };
   const isHookUsable = isHookWithinLimits(hook.text, style.limits);
   const plan = {
-    hooks: isHookUsable ? [hook] : writeStandaloneHooks(angle.keywords?.[0], intent, style),
+    hooks: isHookUsable
+      ? [
+          hook,
+          ...writeLeadHooks(
+            createStatement({ text: hook.text, listStyle: null }, style.pack.lexicon),
+            intent,
+            style,
+          ),
+        ]
+      : writeStandaloneHooks(angle.keywords?.[0], intent, style),
     blocks: [
       ...layOutAngle(angle, !isHookUsable, style),
       ...writeBusinessLines({ intent, postType, statements: [] }, style),

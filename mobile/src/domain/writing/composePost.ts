@@ -4,9 +4,14 @@ import { countGraphemes } from '../text/graphemes';
 import { applyVoice } from './applyVoice';
 import { classifyIntent } from './classifyIntent';
 import { fitPost } from './fitPost';
+import type { Intent } from './intent';
 import { INTENT_TONES } from './intent';
+import type { ParsedIdea } from './parseIdea';
 import { parseIdea } from './parseIdea';
-import { planStatementPost, planTopicPost } from './planPost';
+import { planStatementPost } from './planStatementPost';
+import { planOpenTopicPost, planTopicPost } from './planTopicPost';
+import type { PostPlan } from './postPlan';
+import type { Style } from './style';
 import { createStyle } from './style';
 import type { WritingRequest, WrittenPost } from './writingRequest';
 
@@ -20,9 +25,20 @@ export function analyzeRequest(request: WritingRequest) {
   }
   const { lexicon } = getLanguagePack(request.language);
   const idea = parseIdea(request.idea, lexicon);
-  const intent = classifyIntent(idea, lexicon);
+  const intent = classifyIntent(idea, request.postType, lexicon);
   const ideaText = idea.statements.map(({ text }) => text).join('\n');
   return { idea, intent, style: createStyle(request, INTENT_TONES[intent], ideaText) };
+}
+
+function planPost(
+  request: WritingRequest,
+  idea: ParsedIdea,
+  intent: Intent,
+  style: Style,
+): PostPlan {
+  if (intent === 'topic') return planTopicPost(request, idea, style);
+  if (intent === 'openTopic') return planOpenTopicPost(request, idea, style);
+  return planStatementPost(request, idea, intent, style);
 }
 
 /**
@@ -31,9 +47,6 @@ export function analyzeRequest(request: WritingRequest) {
  */
 export function composePost(request: WritingRequest): WrittenPost {
   const { idea, intent, style } = analyzeRequest(request);
-  const plan =
-    intent === 'topic'
-      ? planTopicPost(request, idea, style)
-      : planStatementPost(request, idea, intent, style);
+  const plan = planPost(request, idea, intent, style);
   return fitPost(applyVoice(plan, style), style);
 }

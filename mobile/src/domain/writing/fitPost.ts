@@ -108,7 +108,11 @@ export function fitPost(plan: PostPlan, { target, limits }: Style): WrittenPost 
   );
 
   const alternativeHooks = plan.hooks
-    .filter(candidate => candidate.text !== hook && isWithinLimit({ ...draft, hook: candidate }))
+    .filter(
+      candidate =>
+        candidate.text !== hook &&
+        isWithinLimit({ ...draft, hook: candidate, cta: { text: cta }, hashtags }),
+    )
     .map(({ text }) => text);
   return {
     hook,

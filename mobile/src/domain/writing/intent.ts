@@ -9,11 +9,19 @@ export const INTENT_TONES = {
   event: 'bright',
   booking: 'bright',
   hiring: 'bright',
+  /** Something for sale that is neither new nor reduced. */
+  product: 'bright',
   showcase: 'bright',
   milestone: 'bright',
   thanks: 'bright',
+  /** A new colleague, pet or other newcomer. */
+  introduction: 'bright',
+  /** Good wishes, such as "happy Friday". */
+  wishes: 'bright',
   tip: 'plain',
   behindTheScenes: 'plain',
+  /** Something that happened, which may be good, bad or funny. */
+  anecdote: 'plain',
   question: 'plain',
   /** Any statement that no other intent matches. */
   update: 'plain',
@@ -32,4 +40,4 @@ export type Intent = keyof typeof INTENT_TONES;
 export type Tone = (typeof INTENT_TONES)[Intent];
 
 /** The other intents are recognised by the idea's structure. */
-export type CueIntent = Exclude<Intent, 'question' | 'update' | 'topic'>;
+export type CueIntent = Exclude<Intent, 'anecdote' | 'question' | 'update' | 'topic'>;

@@ -27,7 +27,7 @@ export interface Spelling {
   namePatterns: readonly RegExp[];
   /** Matches an instruction or label at the start of an idea, which is not part of the post. */
   preamble: RegExp;
-  /** Turns a fragment into a sentence. The first match applies; it may use template variants. */
+  /** Turns a fragment into a sentence. Its first letter is lower case. May use template variants. */
   fragmentRewrites: readonly Replacement[];
   /** Opening marks, as in Spanish, and closing marks with any space before them, as in French. */
   questionMarks: readonly [opening: string, closing: string];
@@ -41,7 +41,9 @@ export interface Spelling {
 export interface Grammar {
   /** Articles, prepositions, pronouns, conjunctions and auxiliaries, as single words. */
   stopWords: readonly string[];
-  /** What starts a main clause after a comma: subject pronouns, common imperatives. Use `^`. */
+  /** What starts a clause that has its own subject: `^we`, `^it`, `^then we`. */
+  subjectOpeners: Cues;
+  /** What starts a main clause after a comma: `subjectOpeners` and common imperatives. */
   sentenceOpeners: Cues;
   /** What starts a new sentence even with no punctuation before it: `^dm to`, `^link in bio`. */
   runOnOpeners: Cues;
@@ -53,6 +55,10 @@ export interface Grammar {
   finiteVerbs: Cues;
   /** What marks a question even without a question mark. */
   questionOpeners: Cues;
+  /** The words for "and", which end a list and are dropped where a rambling sentence is split. */
+  andWords: readonly string[];
+  /** The words for "but" and "so", before which a rambling sentence may be split. */
+  butWords: readonly string[];
   /** The words for "or". */
   choiceWords: Cues;
   negations: Cues;
@@ -73,10 +79,12 @@ export interface Signals {
   intents: Record<CueIntent, Cues>;
   /** Phrases that contain an intent cue or a negation without meaning it: "don't miss". */
   idioms: Cues;
-  /** What shows that an event is over, so that nobody is invited to it. */
+  /** Past-tense verbs and adverbs. They mark an anecdote, and an event that is already over. */
   pastMarkers: Cues;
   /** A closing line is skipped when it and the idea match the same group. */
   themes: Record<'contact' | 'comment' | 'thanks' | 'apology', Cues>;
+  /** Matches the count that starts a title, with any article: "5 ", "my top 5 ". */
+  titleCount: RegExp;
   /** Currency names; symbols are built in. */
   currencyWords: Cues;
   /** Group 1 is a noun phrase that is certainly the topic of the statement. No `g` flag. */
@@ -90,6 +98,8 @@ export interface Signals {
 export interface VoiceMarkers {
   singular: Cues;
   plural: Cues;
+  /** Niches that say "we" when nothing shows otherwise: "bakery", "salon", "agency". */
+  pluralNiches: Cues;
   informal: Cues;
   /** Case-sensitive, because German "Sie" differs from "sie" only by case. Null in English. */
   formal: RegExp | null;

@@ -35,7 +35,7 @@ export interface Patterns {
   intents: Record<Intent, IntentPatterns>;
   /** When neither the idea nor the samples show one. `professional` applies on LinkedIn. */
   defaultAddress: Record<'social' | 'professional', Address>;
-  /** At most 20 characters, and neutral enough for bad news. */
+  /** At most 24 characters, and neutral enough for bad news. */
   shortCtas: CtaPatterns;
   /** For LinkedIn, except after serious news. */
   professionalCtas: CtaPatterns;

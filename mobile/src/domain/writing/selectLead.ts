@@ -23,35 +23,54 @@ const FRAME_LENGTH = 22;
 /** A longer hook reads as a paragraph, even where the network shows all of it. */
 const MAX_LEAD_LENGTH = 100;
 
-/** Cuts after which both parts stand alone: at a colon, a comma or a closing date. */
-function listCleanCuts(
-  { text, searchText, isQuestion, isNegated }: Statement,
-  { pack: { lexicon }, tone }: Style,
-): Cut[] {
-  const { continuations, subordinators } = lexicon.grammar;
-  if (isQuestion || hasCue(searchText, subordinators)) return [];
-  const cuts: Cut[] = [];
-  // "We're closed" without its date would be a different statement.
-  const dateSplit = tone === 'bright' && !isNegated ? splitClosingDate(text, lexicon) : null;
-  if (dateSplit) cuts.push([dateSplit.what, dateSplit.when]);
-  const [, start = '', mark, rest = ''] = /^([^("]+?) ?([,:]) (.+)$/.exec(text) ?? [];
-  const isEnumeration = mark === ',' && countWords(rest.split(', ')[0] ?? '') < MIN_LEAD_WORDS;
-  if (
-    countWords(start) >= MAX_LABEL_WORDS &&
-    !isEnumeration &&
-    !hasCue(toSearchText(rest), continuations)
-  )
-    cuts.push([start, rest]);
-  return cuts;
+/** The cut at the first comma or colon, if both parts can stand alone. */
+function findPunctuationCut(
+  { text, searchText, isQuestion }: Statement,
+  { pack }: Style,
+): Cut | undefined {
+  const { continuations, subordinators } = pack.lexicon.grammar;
+  const [, start = '', mark, rest = ''] = /^([^("]+?)\s?([,:]) (.+)$/.exec(text) ?? [];
+  const isEnumeration =
+    mark === ',' &&
+    (rest.includes(', ') ||
+      rest.split(' ', 4).some(word => pack.lexicon.grammar.andWords.includes(word)));
+  const isDependent =
+    isQuestion || hasCue(searchText, subordinators) || hasCue(toSearchText(rest), continuations);
+  return countWords(start) >= MAX_LABEL_WORDS && !isEnumeration && !isDependent
+    ? [start, rest]
+    : undefined;
 }
 
-/** The longest cut before a conjunction, where the hook trails off and the caption continues. */
+/** The cut before a closing date or price. Not in a notice: "we're closed" needs its date. */
+function findDetailCut(
+  { text, isNegated, isQuestion }: Statement,
+  { pack: { lexicon }, tone }: Style,
+): Cut | undefined {
+  if (tone !== 'bright' || isNegated || isQuestion) return undefined;
+  const dateSplit = splitClosingDate(text, lexicon);
+  const [, subject = dateSplit?.what, detail = dateSplit?.when] =
+    /^([^,:$€£]+) ([$€£]\d[\d.,]*|\d[\d.,]*\s?€)$/.exec(text) ?? [];
+  if (!subject || !detail) return undefined;
+  const isComplete =
+    !isStopWord(subject.split(' ').at(-1) ?? '', lexicon.grammar) &&
+    !hasCue(toSearchText(subject), lexicon.grammar.finiteVerbs);
+  return isComplete ? [subject, detail] : undefined;
+}
+
+/** The longest cut before a conjunction or preposition, where the hook can trail off. */
 function findTrailingCut({ text }: Statement, maxLength: number, { pack }: Style): Cut | undefined {
-  const { grammar } = pack.lexicon;
+  const { grammar, calendar } = pack.lexicon;
   const words = text.split(' ');
-  for (let index = countWords(text.slice(0, maxLength)) - 1; index > MIN_LEAD_WORDS; index -= 1) {
+  for (let index = countWords(text.slice(0, maxLength)) - 1; index >= MIN_LEAD_WORDS; index -= 1) {
     const nextWords = toSearchText(words.slice(index, index + 2).join(' '));
-    if (!isStopWord(words[index - 1] ?? '', grammar) && hasCue(nextWords, grammar.continuations)) {
+    const startsPhrase =
+      hasCue(nextWords, grammar.continuations) ||
+      calendar.dateConnectors.includes(words[index] ?? '');
+    if (
+      startsPhrase &&
+      !isStopWord(words[index - 1] ?? '', grammar) &&
+      !/\d$/.test(words[index - 1] ?? '')
+    ) {
       return [
         `${words.slice(0, index).join(' ').replace(/,$/, '')}…`,
         `…${words.slice(index).join(' ')}`,
@@ -78,6 +97,10 @@ export function selectLead(statements: Statement[], style: Style): LeadSplit {
   const [first, ...rest] = statements;
   if (!first || first.listStyle) return { lead: null, body: statements };
   const toStatement = (text: string) => createStatement({ text, listStyle: null }, pack.lexicon);
+  const applyCut = ([lead, remainder]: Cut) => ({
+    lead: toStatement(lead),
+    body: [toStatement(remainder), ...rest],
+  });
   const preferredLength = Math.min(limits.hookVisibleChars - FRAME_LENGTH, MAX_LEAD_LENGTH);
 
   const [second] = rest;
@@ -85,15 +108,18 @@ export function selectLead(statements: Statement[], style: Style): LeadSplit {
     const text = joinLabel(first, second, style);
     if (text.length <= preferredLength) return { lead: toStatement(text), body: rest.slice(1) };
   }
-  if (first.text.length <= preferredLength) return { lead: first, body: rest };
-
   const isWithinLimit = isHookWithinLimits(first.text, limits);
-  if (isWithinLimit && first.text.length <= MAX_LEAD_LENGTH) return { lead: first, body: rest };
+  if (isWithinLimit && first.text.length <= MAX_LEAD_LENGTH) {
+    // A lone sentence is divided at its comma, so that the caption has some of its substance.
+    const cut = rest.length === 0 ? findPunctuationCut(first, style) : undefined;
+    return cut?.every(part => countWords(part) >= MIN_LEAD_WORDS)
+      ? applyCut(cut)
+      : { lead: first, body: rest };
+  }
   const cut =
-    listCleanCuts(first, style).find(([lead]) => isHookWithinLimits(lead, limits)) ??
-    (limits.titleMax
-      ? undefined
-      : findTrailingCut(first, Math.min(limits.hookVisibleChars, MAX_LEAD_LENGTH), style));
-  if (cut) return { lead: toStatement(cut[0]), body: [toStatement(cut[1]), ...rest] };
+    [findDetailCut(first, style), findPunctuationCut(first, style)].find(
+      candidate => candidate && isHookWithinLimits(candidate[0], limits),
+    ) ?? findTrailingCut(first, Math.min(limits.hookVisibleChars, MAX_LEAD_LENGTH), style);
+  if (cut) return applyCut(cut);
   return isWithinLimit ? { lead: first, body: rest } : { lead: null, body: statements };
 }

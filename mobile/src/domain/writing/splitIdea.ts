@@ -21,6 +21,23 @@ function toProse(text: string, lexicon: Lexicon): Segment[] {
   return toItems(splitClauses(text, lexicon), null);
 }
 
+function isTitle(text: string, { signals }: Lexicon): boolean {
+  return hasCue(toSearchText(text), signals.intents.openTopic);
+}
+
+/** The last "and" separates items only after a comma, or when `heading` announces one more item. */
+function splitItems(text: string, heading: string, { grammar }: Lexicon): string[] {
+  const items = text.split(/[,;] /);
+  const words = items.pop()?.split(' ') ?? [];
+  const andIndex = words.findIndex(word => grammar.andWords.includes(word));
+  const isAnnounced = Number(/\d+/.exec(heading)?.[0]) === items.length + 2;
+  const lastItems =
+    andIndex === 0 || (andIndex > 0 && isAnnounced)
+      ? [words.slice(0, andIndex), words.slice(andIndex + 1)]
+      : [words];
+  return [...items, ...lastItems.map(itemWords => itemWords.join(' '))].filter(Boolean);
+}
+
 /** A closing request ("DM to order") follows the list instead of being its last item. */
 function toInlineList(heading: string, items: string[], lexicon: Lexicon): Segment[] | null {
   const { continuations, runOnOpeners, subordinators } = lexicon.grammar;
@@ -28,7 +45,9 @@ function toInlineList(heading: string, items: string[], lexicon: Lexicon): Segme
   const requestIndex = searchTexts.findIndex(text => hasCue(text, runOnOpeners));
   const itemCount = requestIndex === -1 ? items.length : requestIndex;
   const itemsText = searchTexts.slice(0, itemCount).join('');
-  const isSentence = hasCue(itemsText, continuations) || hasCue(itemsText, subordinators);
+  const isSentence =
+    !isTitle(heading, lexicon) &&
+    (hasCue(itemsText, continuations) || hasCue(itemsText, subordinators));
   if (itemCount < MIN_INLINE_ITEMS || isSentence || items.at(-1)?.endsWith('?')) return null;
   return [
     ...toProse(heading, lexicon),
@@ -41,9 +60,8 @@ function findCommaList(sentence: string, lexicon: Lexicon): Segment[] | null {
   if (!sentence.includes(', ') && !sentence.includes('; ')) return null;
   const [, heading = '', separator = '', rest = ''] =
     /^(.+?)( ?: | [-–—] |, )(.+)$/.exec(sentence) ?? [];
-  const isHeading =
-    separator.includes(':') || hasCue(toSearchText(heading), lexicon.signals.intents.openTopic);
-  return isHeading ? toInlineList(heading, rest.split(/[,;] /), lexicon) : null;
+  const isHeading = separator !== ', ' || isTitle(heading, lexicon);
+  return isHeading ? toInlineList(heading, splitItems(rest, heading, lexicon), lexicon) : null;
 }
 
 function splitSentence(sentence: string, lexicon: Lexicon): Segment[] {

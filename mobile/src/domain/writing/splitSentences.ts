@@ -3,7 +3,10 @@ import { findFactKinds, isDateOrTime } from './facts';
 import type { Lexicon } from './lexicon';
 import { countWords, isStopWord } from './words';
 
+const DASH = /^[-–—•|](?: |$)/;
 const MIN_CLAUSE_WORDS = 3;
+const MIN_RAMBLE_WORDS = 24;
+const MIN_RAMBLE_PART_WORDS = 8;
 
 function isSentenceEnd(word: string, nextWord: string, { spelling }: Lexicon): boolean {
   if (!/[.!?]$/.test(word) || !/^[\wÀ-ž¿¡"“„«$€£@]/.test(nextWord)) return false;
@@ -37,17 +40,24 @@ export function splitSentences(line: string, lexicon: Lexicon): string[] {
   );
 }
 
-/** Splits at spaced dashes, bullets and bars, but not inside a range such as "9 - 5". */
+/** True in "9 - 5" and "Monday - Friday", but not in "starts May 6 - 3 classes - £40". */
+function isRangeDash(words: string[], index: number, lexicon: Lexicon): boolean {
+  const [from = '', , to = '', unit = '-'] = words.slice(index - 1, index + 3);
+  if (!/\d/.test(from + to)) return isDateOrTime(from, lexicon) && isDateOrTime(to, lexicon);
+  const isNumeric =
+    /\d/.test(from) && /^[$€£]?\d/.test(to) && /[$€£]/.test(from) === /[$€£]/.test(to);
+  const isOnlyDash = words.filter(word => DASH.test(word)).length === 1;
+  return isNumeric && (isOnlyDash || DASH.test(unit) || isDateOrTime(`${to} ${unit}`, lexicon));
+}
+
+/** Splits at spaced dashes, bullets and bars. */
 export function splitAtDashes(text: string, lexicon: Lexicon): string[] {
-  const isRange = (from: string, to: string) =>
-    (/\d/.test(from) && /^[$€£]?\d/.test(to) && /[$€£]/.test(from) === /[$€£]/.test(to)) ||
-    (!/\d/.test(from + to) && isDateOrTime(from, lexicon) && isDateOrTime(to, lexicon));
-  return splitWords(
+  if (!/ [-–—•|] /.test(text)) return [text];
+  const parts = splitWords(
     text,
-    (words, index) =>
-      /^[-–—•|]$/.test(words[index] ?? '') &&
-      !isRange(words[index - 1] ?? '', words[index + 1] ?? ''),
-  ).map(part => part.replace(/^[-–—•|](?: |$)/, ''));
+    (words, index) => DASH.test(words[index] ?? '') && !isRangeDash(words, index, lexicon),
+  );
+  return parts.map(part => part.replace(DASH, ''));
 }
 
 function hasOpenBracket(text: string): boolean {
@@ -57,7 +67,7 @@ function hasOpenBracket(text: string): boolean {
 /** A comma that is kept is never wrong, so it becomes a sentence end only on clear evidence. */
 function isCommaSplice(left: string, right: string, lexicon: Lexicon): boolean {
   const { grammar } = lexicon;
-  if (countWords(left) < 2 || hasOpenBracket(left)) return false;
+  if ((countWords(left) < 2 && !/\d/.test(left)) || hasOpenBracket(left)) return false;
   const leftText = toSearchText(left);
   if (!left.includes(', ') && hasCue(leftText, grammar.subordinators)) return false;
 
@@ -81,13 +91,33 @@ function splitRunOn(text: string, { grammar }: Lexicon): string[] {
   return splitWords(text, (words, index, startIndex) => {
     const previousWord = words[index - 1] ?? '';
     return (
-      index - startIndex >= MIN_CLAUSE_WORDS &&
+      index - startIndex >= 2 &&
       !/['’,:&+]/.test(previousWord) &&
       !isStopWord(previousWord, grammar) &&
       hasCue(toSearchText(words.slice(index, index + 4).join(' ')), grammar.runOnOpeners) &&
       !hasCue(toSearchText(words.slice(startIndex, index).join(' ')), grammar.subordinators)
     );
   });
+}
+
+/** Splits a very long sentence at conjunctions that start a main clause. */
+function splitRamble(text: string, { grammar }: Lexicon): string[] {
+  if (countWords(text) < MIN_RAMBLE_WORDS) return [text];
+  const conjunctions = [...grammar.andWords, ...grammar.butWords];
+  const parts = splitWords(text, (words, index, startIndex) => {
+    if (index - startIndex < MIN_RAMBLE_PART_WORDS || !conjunctions.includes(words[index] ?? ''))
+      return false;
+    const getNextWords = (offset: number) =>
+      toSearchText(words.slice(index + offset, index + 6).join(' '));
+    const hasSubject =
+      isStopWord(words[index + 1] ?? '', grammar) && hasCue(getNextWords(3), grammar.finiteVerbs);
+    return hasSubject || hasCue(getNextWords(1), grammar.subjectOpeners);
+  });
+  return parts.map(part =>
+    part.replace(/^(\S+) /, (match, word: string) =>
+      grammar.andWords.includes(word) ? '' : match,
+    ),
+  );
 }
 
 /** Splits a sentence that strings several statements together with commas or with nothing. */
@@ -103,5 +133,7 @@ export function splitClauses(sentence: string, lexicon: Lexicon): string[] {
       clause += `, ${segment}`;
     }
   }
-  return [...clauses, clause].flatMap(text => splitRunOn(text, lexicon));
+  return [...clauses, clause]
+    .flatMap(text => splitRunOn(text, lexicon))
+    .flatMap(text => splitRamble(text, lexicon));
 }

@@ -1,11 +1,9 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import { getPostLimits } from '../networks/limits';
 import type { PostLimits } from '../networks/networkRule';
-import { toSearchText } from './cues';
+import { hasCue, toSearchText } from './cues';
 import type { Tone } from './intent';
 import type { LanguagePack } from './languagePack';
-import type { NicheId } from './nicheContent';
-import { findNiche } from './niches';
 import { hashText } from './rotation';
 import type { Address, Person, Voice } from './voice';
 import { detectAddress, detectPerson, measureVoice } from './voice';
@@ -32,17 +30,11 @@ export interface Style {
 /** Peers disagree on how Threads counts its 500 characters. */
 const THREADS_SAFE_LENGTH = 450;
 const COMPACT_CAPTION_MAX = 280;
-const TEAM_NICHE_IDS: readonly NicheId[] = ['bakery', 'cafe', 'restaurant'];
 
 function selectLayout({ format }: PostTarget, { captionMax }: PostLimits): Layout {
   if (format === 'story') return 'overlay';
   if (captionMax <= COMPACT_CAPTION_MAX) return 'compact';
   return format === 'reel' ? 'short' : 'full';
-}
-
-function getDefaultPerson({ niche, language }: PostTarget): Person {
-  const listedNiche = findNiche(niche, language);
-  return listedNiche && TEAM_NICHE_IDS.includes(listedNiche.id) ? 'plural' : 'singular';
 }
 
 /** The person and address in `userText` override the voice, so that a post never mixes them. */
@@ -53,6 +45,9 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
   const searchText = toSearchText(userText);
   const limits = getPostLimits(target.network, target.format);
   const isProfessional = target.network === 'linkedin';
+  const defaultPerson = hasCue(toSearchText(target.niche), markers.pluralNiches)
+    ? 'plural'
+    : 'singular';
   const { defaultAddress } = pack.patterns;
   return {
     target,
@@ -61,7 +56,7 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
     layout: selectLayout(target, limits),
     tone,
     voice,
-    person: detectPerson(searchText, markers) ?? voice.person ?? getDefaultPerson(target),
+    person: detectPerson(searchText, markers) ?? voice.person ?? defaultPerson,
     address:
       detectAddress(userText, searchText, markers) ??
       voice.address ??

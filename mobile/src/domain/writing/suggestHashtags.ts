@@ -101,7 +101,7 @@ export function suggestHashtags(request: HashtagRequest): string[] {
   const listedNiche = findNiche(niche, language);
 
   const subjects = findPhrases(
-    toStemText(text, grammar),
+    toStemText(listedNiche ? text : `${text} ${niche}`, grammar),
     listedNiche ? getSubjectLister(pack)(listedNiche) : hashtagSubjects,
     grammar,
   );
@@ -112,15 +112,17 @@ export function suggestHashtags(request: HashtagRequest): string[] {
       .map(tag => [toStemText(tag, grammar), tag]),
   );
   for (const tag of ownTags) tagsByStem.delete(toStemText(tag, grammar));
-  const subjectTags = [...tagsByStem.values()];
+  const subjectTags = [...tagsByStem.values()].filter(
+    (tag, _, tags) => !tags.some(other => other !== tag && other.includes(tag)),
+  );
   const nicheTags = listedNiche
     ? listNicheTags(listedNiche, Math.abs(seed))
     : ownTags
         .slice(0, 1)
         .flatMap(tag =>
-          pack.patterns.nicheHashtags.flatMap(template =>
-            toHashtags(template.replace('{niche}', tag), grammar),
-          ),
+          pack.patterns.nicheHashtags
+            .slice(0, countWords(niche) > 1 ? 1 : undefined)
+            .flatMap(template => toHashtags(template.replace('{niche}', tag), grammar)),
         );
 
   // A trend of the niche may still be about something other than this post.

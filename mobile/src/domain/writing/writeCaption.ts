@@ -13,6 +13,7 @@ import { renderTemplates } from './templates';
 import { countWords } from './words';
 
 const MAX_DETAIL_WORDS = 7;
+const MAX_OVERLAY_CLOSING_LENGTH = 60;
 const TERSE_WORDS_PER_SENTENCE = 6;
 const PARAGRAPH_SEPARATORS = { none: ' ', single: '\n', double: '\n\n' } as const;
 /** Sentences per paragraph: a story flows, while a lesson takes one point at a time. */
@@ -128,6 +129,14 @@ interface ClosingRequest {
   isRequired: boolean;
 }
 
+/** A story has little room and no comments. */
+function suitsOverlay(text: string, { pack }: Style): boolean {
+  return (
+    text.length <= MAX_OVERLAY_CLOSING_LENGTH &&
+    !hasCue(toSearchText(text), pack.lexicon.signals.themes.comment)
+  );
+}
+
 /** Returns the post type's closing sentence, unless the idea already says the same. */
 export function writeClosing(
   { intent, postType, statements, topic, isRequired }: ClosingRequest,
@@ -135,12 +144,22 @@ export function writeClosing(
 ): Block[] {
   const { lexicon, patterns } = style.pack;
   const endsWithQuestion = statements.at(-1)?.isQuestion ?? false;
-  if (!isRequired && (style.layout === 'overlay' || (endsWithQuestion && intent !== 'question')))
-    return [];
+  const isOverlay = style.layout === 'overlay';
+  // Nothing apt can be added to a story whose subject is unknown.
+  const isComplete =
+    isOverlay ||
+    (endsWithQuestion && intent !== 'question') ||
+    (intent === 'update' && postType === 'story');
+  if (isComplete && !isRequired) return [];
 
   const searchText = joinSearchTexts(statements);
   const ideaThemes = Object.values(lexicon.signals.themes).filter(cues => hasCue(searchText, cues));
-  const closings = renderTemplates(patterns.intents[intent].closings[postType], { topic }, style);
+  const closings = renderTemplates(
+    patterns.intents[intent].closings[postType],
+    { topic },
+    style,
+    ({ text }) => !isOverlay || suitsOverlay(text, style),
+  );
   const newClosings = closings.filter(
     ({ frame }) => !ideaThemes.some(cues => hasCue(toSearchText(frame), cues)),
   );

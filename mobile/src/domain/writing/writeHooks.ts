@@ -10,15 +10,15 @@ import type { LanguagePack } from './languagePack';
 import type { Grammar } from './lexicon';
 import type { Statement } from './parseIdea';
 import type { Template } from './patterns';
-import { capitalizeText } from './prose';
+import { capitalizeText, toSentence } from './prose';
+import { createPatternId } from './rotation';
 import type { Style } from './style';
 import type { Phrase, RenderedTemplate } from './templates';
 import { renderTemplates, resolveVariants } from './templates';
 import { listContentWords, splitFoldedWords, stemWord } from './words';
 
-const BARE_LEAD = '{statement}';
-
-const addBareLead = cacheByKey((templates: readonly Template[]) => [BARE_LEAD, ...templates]);
+/** The user's statement often needs no frame, so every third seed leaves it plain. */
+const PLAIN_HOOK_PERIOD = 3;
 
 const getCommonWords = cacheByKey(({ lexicon: { grammar, signals }, content }: LanguagePack) => {
   const topics = Object.values(content.niches).flatMap(niche => niche.topics);
@@ -32,7 +32,7 @@ const getCommonWords = cacheByKey(({ lexicon: { grammar, signals }, content }: L
 });
 
 /** Prepares `text` to follow a colon. An unknown first word may be a name and keeps its capital. */
-function toInlineCase(text: string, { pack }: Style): string {
+export function toInlineCase(text: string, { pack }: Style): string {
   const { spelling } = pack.lexicon;
   if (spelling.capitalizesAfterColon) return capitalizeText(text);
   return text.replace(
@@ -48,32 +48,44 @@ function listStems(text: string, grammar: Grammar): string[] {
   return listContentWords(text, grammar).map(word => stemWord(word, grammar));
 }
 
-/** Returns hooks that all state `lead`, best first. The plain statement is always among them. */
+/** Returns hooks that all state `lead`, best first.  */
 export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): Phrase[] {
   const { lexicon, patterns } = style.pack;
   const statement = lead.text.replace(/\s?:$/, '');
   const inlineLead = toInlineCase(statement, style);
   const dateSplit = lead.isNegated ? null : splitClosingDate(inlineLead, lexicon);
-  const slots = { statement, lead: inlineLead.replace(/\s?: /, ' – '), ...dateSplit };
+  const slots = { lead: inlineLead.replace(/\s?: /, ' – '), ...dateSplit };
   const leadStems = listStems(statement, lexicon.grammar);
   const isGreeting = hasCue(lead.searchText, lexicon.voiceMarkers.greetings);
 
   const isAccepted = ({ frame, text }: RenderedTemplate) =>
-    frame === BARE_LEAD ||
-    (isHookWithinLimits(text, style.limits) &&
-      (!statement.endsWith('…') || frame.endsWith('{lead}')) &&
-      (!isGreeting || frame.startsWith('{lead}')) &&
-      !listStems(frame.replace(/\{\w+\}/g, ''), lexicon.grammar).some(stem =>
-        leadStems.includes(stem),
-      ));
+    isHookWithinLimits(text, style.limits) &&
+    (!statement.endsWith('…') || frame.endsWith('{lead}')) &&
+    (!isGreeting || frame.startsWith('{lead}')) &&
+    !listStems(frame.replace(/\{\w+\}/g, ''), lexicon.grammar).some(stem =>
+      leadStems.includes(stem),
+    );
 
   const { leadHooks } = patterns.intents[selectHookIntent(lead, intent, lexicon)];
-  const hooks = renderTemplates(addBareLead(leadHooks), slots, style, isAccepted);
-  const plainHooks = hooks.filter(({ frame }) => frame === BARE_LEAD);
-  return [...new Set([...hooks.slice(0, 1), ...plainHooks, ...hooks])].slice(
+  // Skipping the plain seeds keeps the rotation consecutive, so that it reaches every pattern.
+  const seed = style.seed - Math.floor(style.seed / PLAIN_HOOK_PERIOD);
+  const hooks: Phrase[] = renderTemplates(leadHooks, slots, { ...style, seed }, isAccepted).slice(
     0,
-    1 + ALTERNATIVE_HOOK_COUNT,
+    ALTERNATIVE_HOOK_COUNT,
   );
+  // Alone, an open topic's title would promise content that the caption lacks.
+  if (intent === 'openTopic') return hooks;
+
+  const sentence = toSentence(statement);
+  const needsPeriod = /[.!?] /.test(statement) && isHookWithinLimits(sentence, style.limits);
+  const plainHook = {
+    id: createPatternId(statement),
+    text: needsPeriod ? sentence : capitalizeText(statement),
+  };
+  const isPlainFirst =
+    style.seed % PLAIN_HOOK_PERIOD === 0 && !style.target.recentPatternIds?.includes(plainHook.id);
+  hooks.splice(isPlainFirst ? 0 : 1, 0, plainHook);
+  return hooks;
 }
 
 /** Returns hooks that state nothing but `topic`, which they name whenever it fits. */

@@ -1,6 +1,10 @@
 import type { Calendar, Grammar, VoiceMarkers } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
 
+const subjectOpeners = splitList(`
+  ^i, ^we, ^you, ^he, ^she, ^it, ^they, ^there, ^that's, ^here's, ^this is, ^now i, ^now we, ^now it,
+  ^now she, ^now he, ^then i, ^then we, ^today i, ^today we, ^today she, ^today he, ^honestly`);
+
 export const grammar: Grammar = {
   stopWords: splitList(`
     a, an, the, this, that, these, those, some, any, all, each, every, my, our, your, his, her, its,
@@ -9,8 +13,11 @@ export const grammar: Grammar = {
     is, are, am, was, were, be, been, have, has, had, do, does, did, will, would, can, could, should,
     not, no, very, really, just, also, too, what, which, who, how, why, where, please, s, t, re, ve,
     ll, m, d, big, huge, massive, say, special, truly, many, more, most`),
-  sentenceOpeners: splitList(`
-    ^i, ^we, ^you, ^he, ^she, ^it, ^they, ^there, ^that's, ^here's, ^this is, ^let's, ^please, ^sorry,
+  subjectOpeners,
+  sentenceOpeners: [
+    ...subjectOpeners,
+    ...splitList(`
+    ^let's, ^please, ^sorry,
     ^so sorry, ^really sorry, ^apologies, ^thanks, ^thank you, ^huge thanks, ^big thanks, ^dm,
     ^message, ^call, ^email, ^text, ^book, ^order, ^preorder, ^pre order, ^reserve, ^sign up, ^apply,
     ^come, ^pop in, ^pop by, ^drop, ^stop by, ^swing by, ^join, ^bring, ^grab, ^use, ^try, ^tag, ^follow,
@@ -18,19 +25,21 @@ export const grammar: Grammar = {
     ^can't, ^couldn't, ^didn't, ^link in, ^first come, ^back on, ^back to normal, ^back open, ^reopen*,
     ^took, ^takes, ^so proud, ^so happy, ^so excited, ^so grateful, ^no experience, ^no booking,
     ^no need, ^beginners welcome, ^all levels, ^all welcome, ^everyone, ^limited, ^available, ^tickets,
-    ^free entry, ^walk ins, ^winner, ^ends, ^starts, ^keep, ^make sure, ^ask, ^vote, ^help, ^wait,
+    ^free, ^includes, ^walk ins, ^winner, ^ends, ^starts, ^keep, ^make sure, ^ask, ^vote, ^help, ^wait,
     ^turns out, ^never, ^always, ^will, ^hope, ^should be, ^otherwise, ^put, ^add, ^give, ^take, ^get,
     ^start, ^aim, ^avoid, ^go, ^find us, ^find me, ^swipe`),
+  ],
   runOnOpeners: splitList(`
     ^dm to, ^dm me, ^dm us, ^dm for, ^message me, ^message us, ^link in bio, ^book now, ^book online,
     ^book via, ^order now, ^use code, ^sorry, ^so sorry, ^thank you, ^thanks to everyone, ^come say,
     ^come and, ^come try, ^come get, ^come grab, ^come see, ^see you there, ^can't wait, ^first come,
     ^let me know, ^let us know, ^so proud, ^so excited, ^all levels welcome, ^beginners welcome,
-    ^no experience needed, ^bring your own, ^what do you think`),
+    ^no experience needed, ^bring your own, ^cash only, ^card only, ^walk ins, ^limited spots, ^limited stock, ^no booking,
+    ^free entry, ^tag a friend, ^what do you think`),
   continuations: splitList(`
     ^and, ^or, ^but, ^so, ^because, ^which, ^who, ^where, ^with, ^without, ^plus, ^including, ^especially,
     ^not, ^then, ^than, ^although, ^though, ^unless, ^except, ^like, ^such as, ^due to, ^as, ^even, ^to,
-    ^for, ^of, ^instead, ^rather, ^while, ^first served`),
+    ^for,   ^instead, ^rather, ^while, ^first served`),
   subordinators: splitList(`
     ^if, ^when, ^whenever, ^after, ^before you, ^before i, ^before we, ^because, ^since, ^although,
     ^while, ^unless, ^once, ^due to, ^as of, ^as a, ^to celebrate, ^to say, ^whether, ^even though,
@@ -46,9 +55,11 @@ export const grammar: Grammar = {
     ^what would, ^what was your, ^which, ^who's, ^who else, ^who wants, ^how do you, ^how often do,
     ^how often should, ^how many, ^how much do, ^where do, ^where should, ^where's, ^when do, ^why do,
     ^why is, ^why does, ^do you, ^did you, ^does anyone, ^have you, ^are you, ^would you, ^can you,
-    ^could you, ^will you, ^should i, ^should we, ^shall we, ^is it, ^is there, ^anyone else, ^any tips,
+    ^could you, ^will you, ^should i, ^should we, ^shall we, ^is it, ^is there, ^anyone else*, ^any tips,
     ^any ideas, ^any recommendations, ^any suggestions, ^would anyone, ^thoughts$, should we, should i,
     do you prefer, what do you think$`),
+  andWords: ['and', '&'],
+  butWords: ['but', 'so'],
   choiceWords: ['or'],
   negations: splitList(`
     no, not, never, cannot, can't, won't, isn't, aren't, wasn't, weren't, don't, doesn't, didn't,
@@ -62,13 +73,16 @@ export const calendar: Calendar = {
     thu, thurs, fri, january, february, march, april, may 1, may 1st, may 4th, 1 may, 1st may, 4th may,
     in may, june, july, august, september, october, november, december, jan, feb, apr, aug, sep, sept,
     oct, nov, dec, today, tonight, tomorrow, weekend, next week`),
-  dateConnectors: splitList('this, next, every, on, from, until, till, at'),
+  dateConnectors: splitList('this, next, every, on, from, until, till, at, in'),
   timePattern: /\d ?[ap]\.?m\b|\b\d{1,2}:\d\d\b|\b(?:noon|midday|midnight)\b/i,
 };
 
 export const voiceMarkers: VoiceMarkers = {
   singular: splitList('i, im, ive, me, my, mine, myself'),
   plural: splitList('we, weve, us, our, ours, ourselves'),
+  pluralNiches: splitList(`
+    *shop, *store, *bakery, cafe, restaurant, bistro, pizzeria, bar, pub, salon, studio, gym, boutique,
+    agency, clinic, brewery, roast*, farm, hotel, school, company, truck, rescue, centre, center`),
   informal: [],
   formal: null,
   greetings: splitList(`

@@ -45,8 +45,8 @@ export const tip: IntentPatterns = {
       "If this helps even one person, <I'll|we'll> be glad <I|we> posted it.",
     ],
     teach: [
-      'Keep it in mind next time and see what difference it makes.',
-      'Small things like this add up.',
+      "It's easy to overlook, and it makes a real difference.",
+      'Questions about any of this? Ask away.',
       "Anything unclear? Ask below and <I'll|we'll> explain.",
     ],
   },
@@ -151,7 +151,7 @@ export const topic: IntentPatterns = {
       "Caught your eye? Send <me|us> a message and <I'll|we'll> tell you more.",
     ],
     story: [
-      "Some things don't need a big announcement, just a moment of attention. For <me|us>, this is one of them.",
+      "Some things never get old, however often they're part of <my|our> day. This is one of them.",
       'The days go by quickly, so <I|we> wanted to stop and give this one a moment.',
     ],
     teach: [

@@ -1,8 +1,17 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
 import { openTopic, question, tip, topic } from './conversations';
 import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer } from './promotions';
-import { behindTheScenes, milestone, showcase, thanks, update } from './stories';
+import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
+import {
+  anecdote,
+  behindTheScenes,
+  introduction,
+  milestone,
+  showcase,
+  thanks,
+  update,
+  wishes,
+} from './stories';
 
 export const patterns: Patterns = {
   intents: {
@@ -12,11 +21,15 @@ export const patterns: Patterns = {
     event,
     booking,
     hiring,
+    product,
     showcase,
     milestone,
     thanks,
+    introduction,
+    wishes,
     tip,
     behindTheScenes,
+    anecdote,
     question,
     update,
     topic,
@@ -29,7 +42,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Save this for later.', 'Save this post.'],
-    share: ['Feel free to share.', 'Please share.'],
+    share: ['Feel free to share.', 'Pass it on.'],
   },
   professionalCtas: {
     save: ['Save this post for future reference.'],

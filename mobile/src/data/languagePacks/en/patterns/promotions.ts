@@ -116,7 +116,7 @@ export const launch: IntentPatterns = {
     "Here's the latest: {lead}",
     'One for your list: {lead}',
     '~Ready for this? {lead}',
-    "~{lead}. Yes, <I'm|we're> excited.",
+    '~Drumroll, please: {lead}',
     "{lead}. <I|We> couldn't wait to tell you.",
     'Put this on your radar: {lead}',
     'Have you heard? {lead}',
@@ -202,7 +202,7 @@ export const event: IntentPatterns = {
     soft_sell: [
       "Like the sound of it? <I'd|We'd> love to have you there.",
       'Thinking of coming? Message <me|us> with any questions.',
-      "If you've been meaning to join <me|us>, make it this one.",
+      "If you're curious, come and see for yourself.",
     ],
     story: [
       "It's the people who make these things, so <I|we> hope you'll be one of them.",
@@ -216,7 +216,7 @@ export const event: IntentPatterns = {
   ctas: {
     save: ['Save this so you have the details on the day.', 'Save this post as your reminder.'],
     share: [
-      "Share this with someone who'd love to come.",
+      'Share this with someone who should be there.',
       'Share this with a friend and make a plan.',
     ],
   },
@@ -307,4 +307,54 @@ export const hiring: IntentPatterns = {
     share: ["Share this with someone who'd be a great fit."],
   },
   hashtags: ['nowhiring'],
+};
+
+export const product: IntentPatterns = {
+  leadHooks: [
+    "In case you didn't know: {lead}",
+    'In case you missed it: {lead}',
+    'Worth a look: {lead}',
+    'One for your list: {lead}',
+    'A little reminder: {lead}',
+    'Good to know: {lead}',
+    'Keep this in mind: {lead}',
+    'In the spotlight: {lead}',
+    'Just so you know: {lead}',
+    'This might be for you: {lead}',
+    'Put this on your radar: {lead}',
+    '~Psst… {lead}',
+    '~Just leaving this here: {lead}',
+    '{lead}. Interested?',
+    '~{lead}. Tempted?',
+  ],
+  standaloneHooks: [
+    'In the spotlight: {topic}',
+    '{topic}: the details',
+    'Worth a look: {topic}',
+    'This might be for you',
+    'One for your list',
+    'Worth a closer look',
+    "In case you didn't know",
+  ],
+  closings: {
+    engage: ['Is this your kind of thing? Tell <me|us> below.', 'Who does this make you think of?'],
+    soft_sell: [
+      "Like the sound of it? Send <me|us> a message and <I'll|we'll> take it from there.",
+      "If you've been looking for something like this, <I'd|we'd> love to help.",
+      'Any questions before you decide? Just message <me|us>.',
+    ],
+    story: [
+      "It's one of those things <I|we> love being able to offer.",
+      "<I|We> don't mention it often enough, so today it gets its own post.",
+    ],
+    teach: [
+      "Not sure if it's right for you? Ask below and <I'll|we'll> give you an honest answer.",
+      'Want more detail before you decide? Just ask.',
+    ],
+  },
+  ctas: {
+    save: ["Save this for when you're ready.", 'Save this post to keep the details handy.'],
+    share: ["Share this with someone who's been looking."],
+  },
+  hashtags: [],
 };

@@ -152,6 +152,90 @@ export const thanks: IntentPatterns = {
   hashtags: ['thankyou'],
 };
 
+export const introduction: IntentPatterns = {
+  leadHooks: [
+    'Time for an introduction: {lead}',
+    'Introductions first: {lead}',
+    'A proper introduction: {lead}',
+    'In the spotlight: {lead}',
+    'Happy news: {lead}',
+    "It's official: {lead}",
+    'News from <me|us>: {lead}',
+    'In case you missed it: {lead}',
+    'The star of the day: {lead}',
+    'Without further ado: {lead}',
+    '~Drumroll, please: {lead}',
+    '~Gather round: {lead}',
+    'Happy to share this one: {lead}',
+    "{lead}. <I|We> couldn't be happier.",
+  ],
+  standaloneHooks: [
+    'Time for an introduction',
+    'A proper introduction',
+    'In the spotlight today',
+    'Have you two met?',
+  ],
+  closings: {
+    engage: ['Leave a warm welcome in the comments.', 'Show some love below.'],
+    soft_sell: ['Come and get acquainted soon.', "<I|We> think you're going to get along."],
+    story: [
+      "<I've|We've> been looking forward to making this introduction.",
+      'Introductions like this are the best kind of post to write.',
+    ],
+    teach: ["Anything you'd like to know? Ask away.", 'Questions are very welcome.'],
+  },
+  ctas: {
+    save: ['Save this so you remember the name.'],
+    share: ['Share this to help with the introductions.'],
+  },
+  hashtags: [],
+};
+
+export const wishes: IntentPatterns = {
+  leadHooks: [
+    'From <me|us> to you: {lead}',
+    'Just stopping by to say: {lead}',
+    'First things first: {lead}',
+    'Before you scroll on: {lead}',
+    'Wherever you are today: {lead}',
+    'In case nobody has said it yet: {lead}',
+    'A little note to say: {lead}',
+    'To all of you: {lead}',
+    'With love: {lead}',
+    'From the heart: {lead}',
+    'Short and sweet: {lead}',
+    'Only one thing to say today: {lead}',
+    '{lead}. Make it a good one.',
+    '{lead}. Enjoy every minute.',
+  ],
+  standaloneHooks: [
+    'From <me|us> to you',
+    'A little note for you',
+    'Warm wishes',
+    'Just stopping by',
+  ],
+  closings: {
+    engage: ['What are your plans? Tell <me|us> below.', 'What are you most looking forward to?'],
+    soft_sell: [
+      'Thank you for your support. <I|We> hope to see you soon.',
+      'Treat yourself to something nice.',
+    ],
+    story: [
+      "However you're spending it, <I|we> hope it's a good one.",
+      "<I'm|We're> so glad to have you here.",
+    ],
+    teach: [
+      'A small reminder to slow down and enjoy it.',
+      'Take a few minutes for yourself if you can.',
+    ],
+  },
+  ctas: {
+    save: ['Save this for when you need a smile.'],
+    share: ["Share this with someone you're thinking of."],
+  },
+  hashtags: [],
+};
+
 export const behindTheScenes: IntentPatterns = {
   leadHooks: [
     'Behind the scenes: {lead}',
@@ -201,13 +285,62 @@ export const behindTheScenes: IntentPatterns = {
   hashtags: ['behindthescenes'],
 };
 
+export const anecdote: IntentPatterns = {
+  leadHooks: [
+    'True story: {lead}',
+    'Story time: {lead}',
+    'A little story: {lead}',
+    'This happened: {lead}',
+    'Real life: {lead}',
+    'For the record: {lead}',
+    'One for the diary: {lead}',
+    'Still thinking about this: {lead}',
+    'A quick story: {lead}',
+    '<I|We> have to tell you: {lead}',
+    'Had to share: {lead}',
+    'Picture this: {lead}',
+    'A moment worth sharing: {lead}',
+    '~So… {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: a true story',
+    'A little story for you',
+    'Story time',
+    'Still thinking about this one',
+    'A moment worth sharing',
+  ],
+  closings: {
+    engage: ['Got a story like this? Tell <me|us> below.', 'Can anyone relate?'],
+    soft_sell: [
+      "Curious about what <I|we> do? Send <me|us> a message, <I'm|we're> always happy to chat.",
+      "If you'd like to be part of the next story, you know where to find <me|us>.",
+    ],
+    story: [
+      "It's moments like this that stay with you.",
+      'Some things are worth writing down, and this felt like one of them.',
+    ],
+    teach: [
+      "There's always something to learn along the way.",
+      "Want to know more about it? Ask below and <I'll|we'll> fill you in.",
+    ],
+  },
+  ctas: {
+    save: ['Save this one to look back on.'],
+    share: [
+      "Share this with someone who'd get it.",
+      'Share this with someone who likes a good story.',
+    ],
+  },
+  hashtags: [],
+};
+
 /** The statement may be news, an opinion, a mood or a photo caption, and it may be unhappy. */
 export const update: IntentPatterns = {
   leadHooks: [
     'A quick one: {lead}',
     'Just wanted to share: {lead}',
-    'From <me|us> to you: {lead}',
-    'For your feed today: {lead}',
+    'By the way: {lead}',
+    'For the record: {lead}',
     "While you're here: {lead}",
     'Meanwhile, over here: {lead}',
     'Worth a mention: {lead}',
@@ -217,9 +350,9 @@ export const update: IntentPatterns = {
     '~Before you scroll on: {lead}',
     '~Leaving this here: {lead}',
     '~So… {lead}',
-    'From <my|our> corner: {lead}',
+    'Putting it out there: {lead}',
     'Had to share: {lead}',
-    'One thing today: {lead}',
+    'A little note: {lead}',
   ],
   standaloneHooks: [
     'A quick word: {topic}',

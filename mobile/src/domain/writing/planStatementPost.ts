@@ -1,0 +1,85 @@
+import { cleanText } from './cleanText';
+import { findTopic } from './findTopic';
+import type { Intent } from './intent';
+import type { ParsedIdea, Statement } from './parseIdea';
+import { createStatement } from './parseIdea';
+import type { PostPlan } from './postPlan';
+import { writeCtas } from './saveShareCta';
+import { selectLead } from './selectLead';
+import type { Style } from './style';
+import { planHashtags } from './suggestHashtags';
+import { resolveVariants } from './templates';
+import {
+  appendParagraph,
+  layOutStatements,
+  writeBusinessLines,
+  writeClosing,
+} from './writeCaption';
+import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import type { WritingRequest } from './writingRequest';
+
+function completeFragment(statement: Statement, style: Style): Statement {
+  if (statement.listStyle || statement.isQuestion) return statement;
+  const { lexicon } = style.pack;
+  const text = statement.text.charAt(0).toLowerCase() + statement.text.slice(1);
+  const rewrite = lexicon.spelling.fragmentRewrites.find(([pattern]) => pattern.test(text));
+  if (!rewrite) return statement;
+  return createStatement(
+    { text: text.replace(rewrite[0], resolveVariants(rewrite[1], style)), listStyle: null },
+    lexicon,
+  );
+}
+
+/** In notes that are all bullets, the first bullet is the news, unless they are parallel tips. */
+function promoteFirstBullet(statements: Statement[], intent: Intent): Statement[] {
+  const [first, ...rest] = statements;
+  return first?.listStyle === 'bullet' && intent !== 'tip' && intent !== 'update'
+    ? [{ ...first, listStyle: null }, ...rest]
+    : statements;
+}
+
+/** Plans a post around the user's own statements: the first in the hook, the rest in the caption. */
+export function planStatementPost(
+  { postType, photoTopics = [] }: WritingRequest,
+  idea: ParsedIdea,
+  intent: Intent,
+  style: Style,
+): PostPlan {
+  const { lexicon, patterns } = style.pack;
+  const statements = promoteFirstBullet(idea.statements, intent).map(statement =>
+    completeFragment(statement, style),
+  );
+  const leadSplit = selectLead(statements, style);
+  const leadHooks = leadSplit.lead ? writeLeadHooks(leadSplit.lead, intent, style) : [];
+  const body = leadHooks.length > 0 ? leadSplit.body : statements;
+  const foundTopic = statements[0] && findTopic(statements[0], lexicon);
+  const topic = foundTopic && cleanText(foundTopic, lexicon.spelling);
+  const closing = writeClosing(
+    { intent, postType, statements, topic, isRequired: body.length === 0 },
+    style,
+  );
+  // "Not vegan" must not be tagged #vegan, and bad news needs no tags beyond the niche's.
+  const taggedStatements =
+    style.tone === 'serious'
+      ? []
+      : statements.filter(
+          ({ isNegated, isQuestion }) => !isNegated || isQuestion || intent === 'tip',
+        );
+  return {
+    hooks: leadHooks.length > 0 ? leadHooks : writeStandaloneHooks(topic, intent, style),
+    blocks: [
+      ...appendParagraph(layOutStatements(body, postType, style), closing, style),
+      ...writeBusinessLines({ intent, postType, statements }, style),
+    ],
+    ctas: writeCtas(intent, style),
+    ...planHashtags(
+      {
+        text: taggedStatements.map(({ text }) => text).join('\n'),
+        topics: topic && style.tone === 'bright' ? [topic, ...photoTopics] : photoTopics,
+        intentHashtags: patterns.intents[intent].hashtags,
+        typedHashtags: idea.hashtags,
+      },
+      style,
+    ),
+  };
+}

@@ -1,0 +1,113 @@
+import { isHookWithinLimits } from '../networks/limits';
+import type { IdentifiedAngle } from './angles';
+import { findAnglesByTopic } from './angles';
+import { cleanText, separateHashtags } from './cleanText';
+import { ANGLE_INTENTS, layOutAngle } from './composeAnglePost';
+import { hasCue, toSearchText } from './cues';
+import type { ParsedIdea, Statement } from './parseIdea';
+import { createStatement } from './parseIdea';
+import { planStatementPost } from './planStatementPost';
+import type { PostPlan } from './postPlan';
+import { orderByFreshness } from './rotation';
+import { writeCtas } from './saveShareCta';
+import type { Style } from './style';
+import { planHashtags } from './suggestHashtags';
+import { resolveVariants } from './templates';
+import { listContentWords, toStemText } from './words';
+import { writeBusinessLines, writeClosing } from './writeCaption';
+import { toInlineCase, writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import type { WritingRequest } from './writingRequest';
+
+/** Below this limit a topic and an angle do not fit together. */
+const MIN_ANGLE_CAPTION_MAX = 280;
+
+function listUsableAngles(
+  topic: string,
+  { target, layout, limits, seed }: Style,
+): IdentifiedAngle[] {
+  if (layout === 'overlay' || limits.captionMax < MIN_ANGLE_CAPTION_MAX) return [];
+  return orderByFreshness(
+    findAnglesByTopic(topic, target.niche, target.language),
+    seed,
+    target.recentPatternIds ?? [],
+  );
+}
+
+/** Returns the angle's hook, preceded by `topic` unless it names it, or null if that is too long. */
+function createAngleLead(angle: IdentifiedAngle, topic: string, style: Style): Statement | null {
+  const { lexicon } = style.pack;
+  const hook = resolveVariants(angle.hook, style);
+  const namesTopic = toStemText(hook, lexicon.grammar).includes(toStemText(topic, lexicon.grammar));
+  const text = namesTopic ? hook : `${topic}${lexicon.spelling.colon} ${toInlineCase(hook, style)}`;
+  const isUsable = isHookWithinLimits(text, style.limits) && (namesTopic || !hook.includes(':'));
+  return isUsable ? createStatement({ text, listStyle: null }, lexicon) : null;
+}
+
+/** Plans a post for a bare topic or a photo, drawing on a niche angle about it if there is one. */
+export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: Style): PostPlan {
+  const { postType, photoTopics = [] } = request;
+  const cleanTopic = (text: string) =>
+    cleanText(separateHashtags(text.replace(/^#/, '')).text, style.pack.lexicon.spelling);
+  const topics = [
+    ...idea.statements.map(({ text }) => text),
+    ...photoTopics.map(cleanTopic),
+  ].filter(Boolean);
+  const topic = topics[0] ?? idea.hashtags[0] ?? '';
+
+  const angles = listUsableAngles(topic, style);
+  // A lesson also starts a conversation, but it is no story and sells nothing.
+  const angle =
+    angles.find(candidate => candidate.postType === postType) ??
+    angles.find(candidate => candidate.postType === 'teach' && postType === 'engage');
+  const lead = angle && createAngleLead(angle, topic, style);
+  const intent = angle ? ANGLE_INTENTS[angle.postType] : 'topic';
+  const closingRequest = {
+    intent,
+    postType,
+    statements: [],
+    topic: toInlineCase(topic, style),
+    isRequired: true,
+  };
+  return {
+    hooks: lead ? writeLeadHooks(lead, intent, style) : writeStandaloneHooks(topic, 'topic', style),
+    blocks: [
+      ...(angle ? layOutAngle(angle, !lead, style) : []),
+      ...(angle?.postType === postType ? [] : writeClosing(closingRequest, style)),
+      ...writeBusinessLines(closingRequest, style),
+    ],
+    ctas: writeCtas(intent, style),
+    ...planHashtags({ text: topics.join('\n'), topics, typedHashtags: idea.hashtags }, style),
+  };
+}
+
+/** Finds a lesson that mentions most of the words of `title`, not merely its subject. */
+function findAnswer(title: string, style: Style): IdentifiedAngle | undefined {
+  const { grammar, signals } = style.pack.lexicon;
+  const words = listContentWords(title, grammar).filter(
+    word => !hasCue(toSearchText(word), signals.trendModifiers),
+  );
+  return listUsableAngles(title, style).find(({ postType, hook, lines, keywords = [] }) => {
+    const angleStems = toStemText([hook, ...lines, ...keywords].join(' '), grammar);
+    const sharedWords = words.filter(word =>
+      angleStems.includes(toStemText(word, grammar).trimEnd()),
+    );
+    return postType === 'teach' && sharedWords.length > words.length / 2;
+  });
+}
+
+/** Plans a post for a title with no content. "5 tips" loses its count, which nothing delivers. */
+export function planOpenTopicPost(
+  request: WritingRequest,
+  idea: ParsedIdea,
+  style: Style,
+): PostPlan {
+  const { lexicon } = style.pack;
+  const title = idea.statements[0]?.text.replace(lexicon.signals.titleCount, '') ?? '';
+  const titleIdea = {
+    ...idea,
+    statements: [createStatement({ text: title, listStyle: null }, lexicon)],
+  };
+  const answer = findAnswer(title, style);
+  const plan = planStatementPost(request, titleIdea, answer ? 'tip' : 'openTopic', style);
+  return answer ? { ...plan, blocks: [...layOutAngle(answer, true, style), ...plan.blocks] } : plan;
+}
