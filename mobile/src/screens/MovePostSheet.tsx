@@ -85,7 +85,7 @@ export function MovePostSheet({ navigation, route }: ScreenProps<'MovePost'>) {
           />
         )}
       </ListGroup>
-      {isPickerOpen && <SchedulePicker post={post} onClose={handlePickerClose} />}
+      {isPickerOpen && <SchedulePicker postId={postId} onClose={handlePickerClose} />}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AgendaBoard } from '../components/plan/AgendaBoard';
 import { ReminderBanner } from '../components/plan/ReminderBanner';
 import { useAgenda } from '../components/plan/useAgenda';
@@ -15,6 +16,7 @@ import { useOpenAutopilot } from '../hooks/useOpenAutopilot';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { selectToday } from '../store/clockSlice';
 import { useAppSelector } from '../store/hooks';
+import { spacing } from '../theme/metrics';
 
 export function PlanScreen() {
   const { t } = useTranslation();
@@ -49,9 +51,15 @@ export function PlanScreen() {
         </TabHeader>
       }
     >
-      <ReminderBanner />
+      <View style={styles.banner}>
+        <ReminderBanner />
+      </View>
       <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
       <AgendaBoard agenda={agenda} selectedDate={selectedDate} onSelect={selectDate} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg },
+});

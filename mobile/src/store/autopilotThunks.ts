@@ -1,5 +1,4 @@
 import { getCachedKeyDates } from '../api/keyDates';
-import { getCachedTagList } from '../api/tagList';
 import { getCachedTrends } from '../api/trends';
 import {
   getAutopilotHistoryStart,
@@ -9,9 +8,9 @@ import {
 import type { Post } from '../domain/posts/post';
 import type { AppThunk } from './createStore';
 import { selectPlanningContext } from './planSelectors';
-import { selectPreferences } from './preferencesSlice';
 import { selectProfile } from './profileSlice';
 import { addPostsAtomically, loadArchivedPosts } from './storageThunks';
+import { getWritingContext } from './writingContext';
 
 /** Reads only stored and cached data, so it works offline. */
 export function loadAutopilotRequest(
@@ -25,18 +24,14 @@ export function loadAutopilotRequest(
         end: now.toISOString(),
       }),
     );
-    const { language, niche, voiceSamples, country } = selectProfile(getState());
+    const { country } = selectProfile(getState());
     return {
+      ...dispatch(getWritingContext()),
       ...options,
       ...selectPlanningContext(getState()),
       now,
-      language,
-      niche,
-      voiceSamples,
-      businessDetails: selectPreferences(getState()).businessDetails,
       keyDates: getCachedKeyDates(queryClient, country),
       trends: getCachedTrends(queryClient, country),
-      tagList: getCachedTagList(queryClient),
       createId: () => services.system.createUuid(),
     };
   };

@@ -1,8 +1,4 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPostInstant, type Post } from '../../domain/posts/post';
@@ -12,13 +8,14 @@ import { StatusBadge } from '../schedule/StatusBadge';
 import { Icon } from '../ui/Icon';
 import { NetworkLogo } from '../ui/NetworkLogo';
 import { Photo } from '../ui/Photo';
+import { POST_TYPE_ICONS } from '../ui/postTypeIcons';
 import { Text } from '../ui/Text';
 
-const POST_TYPE_THUMBNAILS = {
-  engage: { icon: MessageCircle, ...tones.hashtag },
-  soft_sell: { icon: ShoppingBag, ...tones.success },
-  story: { icon: BookOpen, ...tones.warning },
-  teach: { icon: GraduationCap, ...tones.accent },
+const POST_TYPE_TONES = {
+  engage: tones.hashtag,
+  soft_sell: tones.success,
+  story: tones.warning,
+  teach: tones.accent,
 };
 
 export interface PostSummaryProps {
@@ -38,14 +35,18 @@ export function usePostLabels({ post, formatInstant }: PostSummaryProps) {
 /** A post's thumbnail, network, time, status and hook. */
 export function PostSummary({ post, formatInstant }: PostSummaryProps) {
   const { title, time } = usePostLabels({ post, formatInstant });
-  const { icon, foreground, background } = POST_TYPE_THUMBNAILS[post.postType];
+  const { foreground, background } = POST_TYPE_TONES[post.postType];
   return (
     <View style={styles.summary}>
       {post.photoPath ? (
         <Photo path={post.photoPath} style={styles.thumbnail} />
       ) : (
         <View style={[styles.thumbnail, { backgroundColor: colors[background] }]}>
-          <Icon icon={post.videoPath ? Clapperboard : icon} size={24} color={foreground} />
+          <Icon
+            icon={post.videoPath ? Clapperboard : POST_TYPE_ICONS[post.postType]}
+            size={24}
+            color={foreground}
+          />
         </View>
       )}
       <View style={styles.text}>

@@ -1,11 +1,9 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reminderRetryRequested, selectReminderProblem } from '../../store/planSlice';
-import { spacing } from '../../theme/metrics';
 import { Banner } from '../ui/Banner';
 
 export function ReminderBanner() {
@@ -29,16 +27,10 @@ export function ReminderBanner() {
     failed: { label: t('common.retry'), onPress: retryReminders },
   };
   return (
-    <View style={styles.container}>
-      <Banner
-        icon={problem === 'inexact' ? AlarmClock : BellOff}
-        message={t(`plan.reminders.${problem}`)}
-        action={actions[problem]}
-      />
-    </View>
+    <Banner
+      icon={problem === 'inexact' ? AlarmClock : BellOff}
+      message={t(`plan.reminders.${problem}`)}
+      action={actions[problem]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg },
-});

@@ -17,16 +17,19 @@ export function PostStatusRow({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const formatDateTime = useFormatDateTime();
   const { clearTime, markPublished } = usePostActions();
-  const post = useAppSelector(state => selectPost(state, postId));
-  const instant = post && getPostInstant(post);
-  if (!instant) return null;
+  const status = useAppSelector(state => selectPost(state, postId)?.status);
+  const instant = useAppSelector(state => {
+    const post = selectPost(state, postId);
+    return post && getPostInstant(post);
+  });
+  if (!status || !instant) return null;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <Text variant="bodyStrong">{formatDateTime(new Date(instant))}</Text>
-        <StatusBadge status={post.status} />
+        <StatusBadge status={status} />
       </View>
-      {post.status !== 'published' && (
+      {status !== 'published' && (
         <>
           <Separator />
           <View style={[styles.row, styles.actions]}>

@@ -14,20 +14,20 @@ interface ScheduleButtonProps {
 
 export function ScheduleButton({ postId, style }: ScheduleButtonProps) {
   const { t } = useTranslation();
-  const post = useAppSelector(state => selectPost(state, postId));
+  const status = useAppSelector(state => selectPost(state, postId)?.status);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  if (!post || post.status === 'published') return null;
+  if (!status || status === 'published') return null;
   return (
     <>
       <Button
-        label={t(post.status === 'draft' ? 'plan.actions.schedule' : 'plan.actions.reschedule')}
+        label={t(status === 'draft' ? 'plan.actions.schedule' : 'plan.actions.reschedule')}
         icon={CalendarClock}
         variant="secondary"
         size="compact"
         onPress={() => setIsPickerOpen(true)}
         style={style}
       />
-      {isPickerOpen && <SchedulePicker post={post} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && <SchedulePicker postId={postId} onClose={() => setIsPickerOpen(false)} />}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { suggestBestTime, type PlanningContext } from '../../domain/planning/bestTime';
 import { formatLocalDate } from '../../domain/planning/calendar';
-import type { Post } from '../../domain/posts/post';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlanningContext } from '../../store/planSelectors';
@@ -11,12 +10,14 @@ import { selectProfile } from '../../store/profileSlice';
 import { usePostActions } from './usePostActions';
 
 interface SchedulePickerProps {
-  post: Post;
+  postId: string;
   onClose: (isScheduled: boolean) => void;
 }
 
-function suggestTime(post: Post, context: PlanningContext) {
-  const { now } = context;
+function suggestTime(postId: string, context: PlanningContext) {
+  const { now, posts } = context;
+  const post = posts.find(({ id }) => id === postId);
+  if (!post) return null;
   if (post.scheduledAt && new Date(post.scheduledAt) > now) {
     return { now, at: new Date(post.scheduledAt), isDeferred: false };
   }
@@ -25,19 +26,20 @@ function suggestTime(post: Post, context: PlanningContext) {
 }
 
 /** Opens on the post's upcoming time, otherwise on the best time. */
-export function SchedulePicker({ post, onClose }: SchedulePickerProps) {
+export function SchedulePicker({ postId, onClose }: SchedulePickerProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { schedulePost } = usePostActions();
   const { language, country } = useAppSelector(selectProfile);
   const context = useAppSelector(selectPlanningContext);
   // Fixed on mount, because new props would reset the selection in the native picker.
-  const [suggestion] = useState(() => suggestTime(post, context));
+  const [suggestion] = useState(() => suggestTime(postId, context));
+  if (!suggestion) return null;
 
   function handleConfirm(date: Date) {
     const at = startOfMinute(date);
-    const isDeferred = suggestion.isDeferred && at.getTime() === suggestion.at.getTime();
-    onClose(schedulePost(post.id, at, isDeferred ? 'deferred' : 'scheduled'));
+    const isDeferred = suggestion?.isDeferred && at.getTime() === suggestion.at.getTime();
+    onClose(schedulePost(postId, at, isDeferred ? 'deferred' : 'scheduled'));
   }
 
   return (

@@ -6,7 +6,7 @@ import { getLanguagePack } from '../../data/languagePacks';
 import { LANGUAGES } from '../language';
 import { NETWORK_IDS } from '../networks/network';
 import { POST_TYPES } from '../posts/post';
-import { planAutopilot, replaceAutopilotItem } from './autopilot';
+import { planAutopilot, refreshAutopilotTimes, replaceAutopilotItem } from './autopilot';
 
 const UNLISTED_NICHES = {
   en: 'beekeeping',
@@ -50,7 +50,7 @@ function planWeeks(start, fields) {
       posts: weeks.flat(),
       seed: index * 31,
     });
-    weeks.push(planAutopilot(request).map(item => item.post));
+    weeks.push(planAutopilot(request).map(({ post, angleId }) => ({ ...post, angleId })));
   }
   return weeks;
 }
@@ -70,6 +70,7 @@ describe.each(LANGUAGES)('four weeks in %s', language => {
 
     it('repeat no hook or angle', () => {
       expect(new Set(weeks.flat().map(post => post.hook)).size).toBe(28);
+      expect(new Set(weeks.flat().map(post => post.angleId)).size).toBe(28);
     });
 
     it('mix all four post types every week', () => {
@@ -150,4 +151,17 @@ it('replaces a post with a new angle in the same slot each time', () => {
   }
   expect(new Set([...rejectedAngleIds, ...items.map(item => item.angleId)]).size).toBe(17);
   expect(items.map(item => item.post.scheduledAt)).toEqual(expectedTimes);
+});
+
+it('moves only a time that passed while the preview was open', () => {
+  const request = buildRequest({ postCount: 2 });
+  const posts = planAutopilot(request).map(item => item.post);
+  const refreshedPosts = refreshAutopilotTimes(posts, {
+    ...request,
+    now: new Date('2027-02-08T09:01'),
+  });
+  expect(refreshedPosts.map(post => post.scheduledAt)).toEqual([
+    new Date('2027-02-08T12:00').toISOString(),
+    posts[1].scheduledAt,
+  ]);
 });

@@ -1,14 +1,16 @@
 import { subWeeks } from 'date-fns/subWeeks';
-import { resolveFormat } from '../networks/limits';
+import { getPostLimits, resolveFormat } from '../networks/limits';
 import { createDraft, getPostInstant, type Post } from '../posts/post';
 import { checkReach } from '../reach/checkReach';
 import type { TagListEntry } from '../trends/tagList';
 import { getTrendHashtag } from '../trends/trend';
 import { composeAnglePost } from '../writing/composeAnglePost';
+import type { PostTarget } from '../writing/writingRequest';
 import {
   listKeyDateCandidates,
+  listRecentPosts,
   listUndatedCandidates,
-  selectCandidate,
+  rankCandidates,
   type AngleCandidate,
   type AngleSources,
   type AutopilotItem,
@@ -37,26 +39,49 @@ function dropOldPosts(request: AutopilotRequest): AutopilotRequest {
   return { ...request, posts: request.posts.filter(isRecent) };
 }
 
+function getSlotLimits({ network }: AutopilotSlot) {
+  return getPostLimits(network, resolveFormat(network, 'feed'));
+}
+
+/** Writes the best candidate whose hook no recent post has, or the best one if all repeat. */
+function composeBestCandidate(
+  candidates: readonly AngleCandidate[],
+  target: PostTarget,
+  recentPosts: readonly Post[],
+) {
+  let fallback;
+  for (const { angle, reason } of candidates) {
+    const isHashtagTrend = reason.kind === 'trend' && reason.trend.kind === 'hashtag';
+    const extraHashtags = isHashtagTrend ? [getTrendHashtag(reason.trend)] : [];
+    const result = { ...composeAnglePost(angle, { ...target, extraHashtags }), angle, reason };
+    if (!recentPosts.some(post => post.hook === result.hook)) return result;
+    fallback ??= result;
+  }
+  if (!fallback) throw new RangeError('candidates must not be empty.');
+  return fallback;
+}
+
 function writeItem(
-  { at, network }: AutopilotSlot,
-  { angle, reason }: AngleCandidate,
+  slot: AutopilotSlot,
+  candidates: readonly AngleCandidate[],
   items: readonly AutopilotItem[],
   request: AutopilotRequest,
 ): AutopilotItem {
+  const { at, network } = slot;
   const { language, tagList, now } = request;
   const format = resolveFormat(network, 'feed');
-  const recentPosts = [...request.posts, ...items.map(item => item.post)]
-    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
-    .reverse();
-  const isHashtagTrend = reason.kind === 'trend' && reason.trend.kind === 'hashtag';
-  const { hook, caption, cta, hashtags, alternativeHooks, patternIds } = composeAnglePost(angle, {
-    ...request,
-    network,
-    format,
-    seed: request.seed + at.getDate(),
-    extraHashtags: isHashtagTrend ? [getTrendHashtag(reason.trend)] : [],
-    recentPatternIds: recentPosts.flatMap(post => post.patternIds),
-  });
+  const recentPosts = listRecentPosts([...request.posts, ...items.map(item => item.post)], at);
+  const { angle, reason, hook, caption, cta, hashtags, alternativeHooks, patternIds } =
+    composeBestCandidate(
+      rankCandidates(candidates, { ...request, at, items, limits: getSlotLimits(slot) }),
+      {
+        ...request,
+        network,
+        format,
+        recentPatternIds: recentPosts.flatMap(post => post.patternIds),
+      },
+      recentPosts,
+    );
   const content = { hook, caption, cta, hashtags, network, format, language };
   const draft = createDraft(
     {
@@ -70,12 +95,8 @@ function writeItem(
     },
     now,
   );
-  return {
-    post: transitionPost(draft, { status: 'scheduled', at }, now),
-    at,
-    angleId: angle.id,
-    reason,
-  };
+  const post = transitionPost(draft, { status: 'scheduled', at }, now);
+  return { post, at, angleId: angle.id, reason };
 }
 
 /** Writes up to `postCount` scheduled posts, in time order. Nothing is saved. */
@@ -84,13 +105,15 @@ export function planAutopilot(fullRequest: AutopilotRequest): AutopilotItem[] {
   const undatedCandidates = listUndatedCandidates(request);
   const datedSlots = findAutopilotSlots(request)
     .map(slot => ({ slot, keyDateCandidates: listKeyDateCandidates(slot.at, request) }))
-    // Key dates offer few post types, so they choose first and the other days balance the mix.
-    .sort((first, second) => second.keyDateCandidates.length - first.keyDateCandidates.length);
+    // Slots with the fewest suitable angles choose first, and the others balance the post types.
+    .sort(
+      (first, second) =>
+        second.keyDateCandidates.length - first.keyDateCandidates.length ||
+        getSlotLimits(first.slot).hookVisibleChars - getSlotLimits(second.slot).hookVisibleChars,
+    );
   const items: AutopilotItem[] = [];
   for (const { slot, keyDateCandidates } of datedSlots) {
-    const context = { ...request, at: slot.at, items };
-    const candidate = selectCandidate([...keyDateCandidates, ...undatedCandidates], context);
-    items.push(writeItem(slot, candidate, items, request));
+    items.push(writeItem(slot, [...keyDateCandidates, ...undatedCandidates], items, request));
   }
   return items.sort((first, second) => first.at.getTime() - second.at.getTime());
 }
@@ -105,8 +128,7 @@ export function replaceAutopilotItem(
   const { at, post } = item;
   const otherItems = items.filter(other => other !== item);
   const candidates = [...listKeyDateCandidates(at, request), ...listUndatedCandidates(request)];
-  const candidate = selectCandidate(candidates, { ...request, at, items: otherItems });
-  const replacement = writeItem({ at, network: post.network }, candidate, otherItems, request);
+  const replacement = writeItem({ at, network: post.network }, candidates, otherItems, request);
   return items.map(other => (other === item ? replacement : other));
 }
 

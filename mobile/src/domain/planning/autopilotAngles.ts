@@ -1,4 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import { isHookWithinLimits } from '../networks/limits';
+import type { PostLimits } from '../networks/networkRule';
 import { getPostInstant, type Post, type PostType } from '../posts/post';
 import { getKeyDateTitle, isPromotionalKeyDate, type KeyDate } from '../trends/keyDate';
 import type { Trend } from '../trends/trend';
@@ -9,6 +11,7 @@ import {
   type IdentifiedAngle,
 } from '../writing/angles';
 import { isNicheMatch } from '../writing/niches';
+import { rotateItems } from '../writing/rotation';
 import type { WritingContext } from '../writing/writingRequest';
 import { DAYS_PER_WEEK, formatLocalDate } from './calendar';
 
@@ -63,10 +66,7 @@ export function listUndatedCandidates({
     });
   const { nicheAngles, generalAngles } = listAngles(niche, language);
   const nicheCandidates = [nicheAngles, generalAngles]
-    .flatMap(angles => [
-      ...angles.slice(seed % angles.length),
-      ...angles.slice(0, seed % angles.length),
-    ])
+    .flatMap(angles => rotateItems(angles, seed))
     .map<AngleCandidate>(angle => ({ angle, reason: { kind: 'niche' } }));
   return [...trendCandidates, ...nicheCandidates];
 }
@@ -78,8 +78,9 @@ export interface AutopilotItem {
   reason: AutopilotReason;
 }
 
-interface SelectionContext {
+interface RankingContext {
   at: Date;
+  limits: PostLimits;
   /** Saved posts. */
   posts: readonly Post[];
   /** The other posts of this run. */
@@ -89,6 +90,13 @@ interface SelectionContext {
 
 function getPostTime(post: Post): number {
   return Date.parse(getPostInstant(post) ?? post.createdAt);
+}
+
+/** The posts that a post at `at` must not repeat, newest first. */
+export function listRecentPosts(posts: readonly Post[], at: Date): Post[] {
+  return posts
+    .filter(post => at.getTime() - getPostTime(post) < MIN_REPEAT_INTERVAL_MS)
+    .sort((first, second) => getPostTime(second) - getPostTime(first));
 }
 
 /** Every post that shares a sequence of seven with a post at `at`. */
@@ -106,11 +114,11 @@ function compareRanks(first: number[], second: number[]): number {
   return first.map((value, index) => value - (second[index] ?? 0)).find(Boolean) ?? 0;
 }
 
-/** Returns the candidate with the lowest rank; ties keep the order of `candidates`. */
-export function selectCandidate(
+/** Returns the allowed candidates, best first. Ties keep the order of `candidates`. */
+export function rankCandidates(
   candidates: readonly AngleCandidate[],
-  { at, posts, items, rejectedAngleIds }: SelectionContext,
-): AngleCandidate {
+  { at, limits, posts, items, rejectedAngleIds }: RankingContext,
+): AngleCandidate[] {
   const runPosts = items.map(item => item.post);
   const sortedPosts = [...posts, ...runPosts].sort(
     (first, second) => getPostTime(first) - getPostTime(second),
@@ -134,6 +142,8 @@ export function selectCandidate(
       isRepeat ? lastUseTime : 0,
       ['keyDate', 'trend', 'niche'].indexOf(reason.kind),
       typeWeight * countPostType(runPosts, angle.postType),
+      // The writer replaces a hook that is too long for the network with a weaker one.
+      isHookWithinLimits(angle.hook, limits) ? 0 : 1,
       typeWeight * countPostType(adjacentPosts, angle.postType),
       POST_TYPE_ORDER.indexOf(angle.postType),
       lastUseTime,
@@ -144,5 +154,6 @@ export function selectCandidate(
     .filter(({ angle }) => canSell || angle.postType !== 'soft_sell')
     .filter(({ reason }) => canUseTrend || reason.kind !== 'trend')
     .map(candidate => ({ candidate, rank: getRank(candidate) }))
-    .reduce((best, next) => (compareRanks(next.rank, best.rank) < 0 ? next : best)).candidate;
+    .sort((first, second) => compareRanks(first.rank, second.rank))
+    .map(({ candidate }) => candidate);
 }
