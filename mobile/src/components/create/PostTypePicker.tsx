@@ -1,7 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { POST_TYPES } from '../../domain/posts/post';
@@ -10,16 +6,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
+import { POST_TYPE_ICONS } from '../ui/postTypeIcons';
 import { Section } from '../ui/Section';
 import { Selectable } from '../ui/Selectable';
 import { Text } from '../ui/Text';
-
-const POST_TYPE_ICONS = {
-  engage: MessageCircle,
-  soft_sell: ShoppingBag,
-  story: BookOpen,
-  teach: GraduationCap,
-};
 
 export function PostTypePicker() {
   const { t } = useTranslation();

@@ -12,11 +12,11 @@ function removeFromLine(line: string, keys: ReadonlySet<string>, network: Networ
   if (removals.length === 0) return line;
 
   const maskedLine = replaceRanges(line, hashtags, ({ start, end }) => '#'.repeat(end - start));
+  const proseEnd = maskedLine.replace(/#/g, ' ').trimEnd().length;
   const edits = removals.map(({ tag, start, end }) => {
     const before = maskedLine.slice(0, start);
     const after = maskedLine.slice(end);
-    const isInSentence =
-      MID_SENTENCE_CHARACTER.test(before.trimEnd().slice(-1)) || /[^#\s]/.test(after);
+    const isInSentence = MID_SENTENCE_CHARACTER.test(before.trimEnd().slice(-1)) || end < proseEnd;
     if (!isInSentence) {
       return { start, end: line.length - after.trimStart().length, replacement: '' };
     }

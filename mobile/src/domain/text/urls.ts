@@ -11,8 +11,9 @@ const INTERNATIONAL_HOST = /[\p{L}\p{M}\p{N}._-]*/uy;
 const LATIN_HOST = /[\w.\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u024F-]*/y;
 const LATIN_HOST_CHARACTER = /[\w.\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u024F-]/;
 const PORT = /:\d+/y;
-const PATH = /[/?][\p{Script=Latin}\p{Script=Cyrillic}\d_!?*';:=+,.$/%#[\]()~@|&\u2013-]*/uy;
-const TRAILING_PUNCTUATION = "!?*';:,.$%[](~@|\u2013";
+const PATH_CHARACTER = "[\\p{Script=Latin}\\p{Script=Cyrillic}\\w!?*';:=+,.$/%#[\\]~@|&\\u2013-]";
+const PATH_SEGMENT = new RegExp(`${PATH_CHARACTER}+|\\(${PATH_CHARACTER}+\\)`, 'uy');
+const TRAILING_PUNCTUATION = "!?*';:,.$%[]~@|\u2013";
 const NON_URL_PREFIX = /[@$#/＠＃]/;
 
 function matchAt(stickyPattern: RegExp, text: string, index: number): string {
@@ -39,17 +40,14 @@ function measureDomain(host: string): number {
   return domainLength;
 }
 
-/** Returns the length of `path` without the punctuation of the surrounding sentence. */
-function measurePath(path: string): number {
-  let pathLength = 0;
-  let parenthesisDepth = 0;
-  for (let index = 0; index < path.length && parenthesisDepth >= 0; index += 1) {
-    const character = path.charAt(index);
-    if (character === '(') parenthesisDepth += 1;
-    if (character === ')') parenthesisDepth -= 1;
-    if (parenthesisDepth === 0 && !TRAILING_PUNCTUATION.includes(character)) pathLength = index + 1;
-  }
-  return pathLength;
+/** Excludes unbalanced parentheses and final punctuation, which belong to the sentence. */
+function findPathEnd(text: string, pathStart: number): number {
+  if (text[pathStart] !== '/' && text[pathStart] !== '?') return pathStart;
+  let end = pathStart;
+  PATH_SEGMENT.lastIndex = pathStart;
+  while (PATH_SEGMENT.test(text)) end = PATH_SEGMENT.lastIndex;
+  while (end > pathStart && TRAILING_PUNCTUATION.includes(text.charAt(end - 1))) end -= 1;
+  return end;
 }
 
 function findUrlEnd(text: string, hostStart: number, host: string): number | null {
@@ -57,8 +55,7 @@ function findUrlEnd(text: string, hostStart: number, host: string): number | nul
   const isEmailLocalPart = text[hostStart + host.length] === '@';
   if (domainLength === 0 || isEmailLocalPart) return null;
   const domainEnd = hostStart + domainLength;
-  const pathStart = domainEnd + matchAt(PORT, text, domainEnd).length;
-  return pathStart + measurePath(matchAt(PATH, text, pathStart));
+  return findPathEnd(text, domainEnd + matchAt(PORT, text, domainEnd).length);
 }
 
 function findHostStart(text: string, dotIndex: number, minIndex: number): number {
