@@ -32,12 +32,13 @@ export class FakeReelProcessor implements ReelProcessor {
     return this.video;
   }
 
-  async createThumbnail(_videoPath: string, thumbnailPath: string) {
-    await this.files.writeText(thumbnailPath, 'thumbnail');
+  /** The fake library's videos are drawings, so each is its own thumbnail. */
+  async createThumbnail(videoPath: string, thumbnailPath: string) {
+    await this.files.writeText(thumbnailPath, await this.files.readText(videoPath));
   }
 
   async extractAudio(_videoPath: string, audioPath: string) {
-    const samples = synthesizeTones(this.video.durationMs, this.tones);
+    const samples = await this.decodeSamples();
     await this.files.appendBytes(audioPath, new Uint8Array(WAV_HEADER_BYTE_COUNT));
     await this.files.appendBytes(audioPath, new Uint8Array(samples.buffer));
   }
@@ -52,5 +53,9 @@ export class FakeReelProcessor implements ReelProcessor {
     request.onProgress(0.4);
     if (this.exportBehavior === 'fail') throw new Error('Simulated encoder failure');
     if (this.exportBehavior === 'hang') await waitUntilAborted(request.signal);
+  }
+
+  protected async decodeSamples(): Promise<Int16Array> {
+    return synthesizeTones(this.video.durationMs, this.tones);
   }
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createReelProject, type ReelProject } from '../src/domain/reels/reelProject';
+import type { TimeRange } from '../src/domain/reels/reelProject';
 
 export function createRange(startMs: number, endMs: number) {
   return { startMs, endMs };
@@ -7,24 +7,6 @@ export function createRange(startMs: number, endMs: number) {
 
 export function createWord(text: string, startMs: number, endMs: number) {
   return { text, startMs, endMs };
-}
-
-export function buildReelProject(durationMs: number, fields: Partial<ReelProject> = {}) {
-  const clip = {
-    id: 'reel-1',
-    video: {
-      durationMs,
-      encodedWidth: 1920,
-      encodedHeight: 1080,
-      rotationDegrees: 90,
-      hasAudio: true,
-    },
-    sourcePath: 'media/source.mp4',
-    thumbnailPath: 'media/thumbnail.jpg',
-    audioPath: 'media/audio.wav',
-    analysisPath: 'media/analysis.bin',
-  };
-  return { ...createReelProject(clip, new Date('2027-02-09T09:41:00Z')), ...fields };
 }
 
 /** Sorted, disjoint ranges within `durationMs`; some are adjacent. */
@@ -37,7 +19,7 @@ export function createRangesArbitrary(durationMs: number) {
     );
 }
 
-export function expectOrderedWithin(ranges: ReelProject['cuts'], bounds: ReelProject['trim']) {
+export function expectOrderedWithin(ranges: TimeRange[], bounds: TimeRange) {
   let previousEndMs = bounds.startMs;
   for (const { startMs, endMs } of ranges) {
     expect(startMs).toBeGreaterThanOrEqual(previousEndMs);

@@ -42,3 +42,7 @@ export function getCropRect(frame: Size, aspect: AspectRatio, cropPosition: numb
     height,
   };
 }
+
+export function scaleSize({ width, height }: Size, scale: number): Size {
+  return { width: width * scale, height: height * scale };
+}

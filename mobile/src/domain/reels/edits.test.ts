@@ -1,4 +1,5 @@
-import { buildReelProject, createRange, createWord } from '../../../test/reelFixtures';
+import { buildReelProject } from '../../../test/buildReelProject';
+import { createRange, createWord } from '../../../test/reelFixtures';
 import { synthesizeTones } from '../../../test/syntheticAudio';
 import { computeCuts, moveTrimEdge, toggleKeptRange } from './edits';
 import { analyzeAudio } from './silence';

@@ -1,4 +1,5 @@
-import { buildReelProject, createRange, createWord } from '../../../test/reelFixtures';
+import { buildReelProject } from '../../../test/buildReelProject';
+import { createRange, createWord } from '../../../test/reelFixtures';
 import { subtitleColors } from '../../theme/subtitleColors';
 import { buildExportPlan } from './exportPlan';
 import { ASPECT_RATIOS } from './reelProject';

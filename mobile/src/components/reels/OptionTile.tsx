@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { Selectable } from '../ui/Selectable';
+
+interface OptionTileProps {
+  label: string;
+  isSelected: boolean;
+  onSelect: () => void;
+  children: ReactNode;
+}
+
+/** One of a row of equally wide radio buttons that show a sample. */
+export function OptionTile({ label, isSelected, onSelect, children }: OptionTileProps) {
+  return (
+    <Selectable
+      role="radio"
+      label={label}
+      isSelected={isSelected}
+      onPress={() => isSelected || onSelect()}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      {children}
+    </Selectable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderRadius: radii.control,
+    backgroundColor: colors.control,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
+});

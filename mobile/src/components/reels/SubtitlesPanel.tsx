@@ -1,0 +1,149 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CaptionsOff from 'lucide-react-native/icons/captions-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SUBTITLE_STYLE_IDS, type SubtitleStyleId } from '../../domain/reels/reelProject';
+import { getSubtitleLayout, SUBTITLE_PRESETS } from '../../domain/reels/subtitleStyles';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/metrics';
+import { subtitleColors } from '../../theme/subtitleColors';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { SwitchRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { OptionTile } from './OptionTile';
+import { SubtitleLine } from './SubtitleLine';
+import type { ReelEditing } from './useReelEditing';
+import type { TranscriptionTask } from './useTranscription';
+
+const SAMPLE_SCALE = 0.17;
+const SAMPLE_MAX_WIDTH = 54;
+
+function StyleSample({ styleId }: { styleId: SubtitleStyleId }) {
+  const { t } = useTranslation();
+  const { isUppercase, maxWordCount } = SUBTITLE_PRESETS[styleId];
+  const words = [t('reels.subtitles.sampleFirstWord'), t('reels.subtitles.sampleSecondWord')]
+    .slice(-maxWordCount)
+    .map(word => (isUppercase ? word.toUpperCase() : word));
+  return (
+    <View aria-hidden style={styles.sample}>
+      <SubtitleLine
+        cue={{ words, activeWordIndex: words.length - 1 }}
+        layout={{
+          ...getSubtitleLayout(styleId, '9:16'),
+          maxWidth: SAMPLE_MAX_WIDTH / SAMPLE_SCALE,
+        }}
+        colors={subtitleColors[styleId]}
+        scale={SAMPLE_SCALE}
+      />
+    </View>
+  );
+}
+
+function TranscriptionNotice({ transcription }: { transcription: TranscriptionTask }) {
+  const { isRunning, error, startTranscription, cancelTranscription } = transcription;
+  const { t } = useTranslation();
+  const { system } = useServices();
+  if (isRunning) {
+    return (
+      <Banner
+        tone="accent"
+        icon={AudioLines}
+        message={t('reels.subtitles.transcribing')}
+        action={{ label: t('common.cancel'), onPress: cancelTranscription }}
+      />
+    );
+  }
+  if (!error) return null;
+
+  const actions = {
+    unavailable: undefined,
+    noSpeech: undefined,
+    failed: { label: t('common.retry'), onPress: startTranscription },
+    permissionDenied: { label: t('common.openSettings'), onPress: () => system.openAppSettings() },
+  };
+  return (
+    <Banner
+      icon={CaptionsOff}
+      message={t(`reels.subtitles.error.${error}`)}
+      action={actions[error]}
+    />
+  );
+}
+
+interface SubtitlesPanelProps {
+  editing: ReelEditing;
+  transcription: TranscriptionTask;
+}
+
+export function SubtitlesPanel({
+  editing: { project, applyEdit },
+  transcription,
+}: SubtitlesPanelProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const hasWords = project.words.length > 0;
+
+  function toggleSubtitles(showsSubtitles: boolean) {
+    applyEdit({ showsSubtitles });
+    if (showsSubtitles && !hasWords) transcription.startTranscription();
+    else transcription.cancelTranscription();
+  }
+
+  function openWords() {
+    // A recognition that finished later would replace the typed words.
+    transcription.cancelTranscription();
+    navigation.navigate('ReelWords', { projectId: project.id });
+  }
+
+  return (
+    <>
+      {project.showsSubtitles && !hasWords && <TranscriptionNotice transcription={transcription} />}
+      <Card style={styles.card}>
+        <SwitchRow
+          label={t('reels.subtitles.toggle')}
+          description={project.showsSubtitles ? undefined : t('reels.subtitles.privacy')}
+          value={project.showsSubtitles}
+          onChange={toggleSubtitles}
+        />
+        {project.showsSubtitles && hasWords && (
+          <View role="radiogroup" aria-label={t('reels.subtitles.styles')} style={styles.options}>
+            {SUBTITLE_STYLE_IDS.map(styleId => (
+              <OptionTile
+                key={styleId}
+                label={t(`reels.subtitles.style.${styleId}`)}
+                isSelected={styleId === project.subtitleStyleId}
+                onSelect={() => applyEdit({ subtitleStyleId: styleId })}
+              >
+                <StyleSample styleId={styleId} />
+                <Text variant="badge" color="textMuted" align="center" maxFontSizeMultiplier={1.1}>
+                  {t(`reels.subtitles.style.${styleId}`)}
+                </Text>
+              </OptionTile>
+            ))}
+          </View>
+        )}
+        {project.showsSubtitles && (
+          <Button
+            variant="secondary"
+            size="compact"
+            icon={PenLine}
+            label={t(hasWords ? 'reels.subtitles.editWords' : 'reels.subtitles.typeWords')}
+            onPress={openWords}
+            style={styles.wordsButton}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xs },
+  options: { flexDirection: 'row', gap: 6, marginBottom: spacing.sm },
+  sample: { alignSelf: 'stretch', justifyContent: 'center', height: 26 },
+  wordsButton: { marginBottom: spacing.md },
+});
