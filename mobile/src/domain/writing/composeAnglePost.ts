@@ -1,6 +1,7 @@
 import { isHookWithinLimits } from '../networks/limits';
 import type { PostType } from '../posts/post';
 import type { IdentifiedAngle } from './angles';
+import { listAngles } from './angles';
 import { applyVoice } from './applyVoice';
 import { fitPost } from './fitPost';
 import type { Intent } from './intent';
@@ -9,11 +10,12 @@ import type { Block } from './postPlan';
 import { toSentence } from './prose';
 import { hashText } from './rotation';
 import { writeCtas } from './saveShareCta';
+import { selectLead } from './selectLead';
 import type { Style } from './style';
 import { createStyle } from './style';
 import { planHashtags } from './suggestHashtags';
 import { resolveVariants } from './templates';
-import { getParagraphSeparator, writeBusinessLines } from './writeCaption';
+import { getParagraphSeparator, layOutStatements, writeBusinessLines } from './writeCaption';
 import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
 import type { PostTarget, WrittenPost } from './writingRequest';
 
@@ -22,7 +24,7 @@ export const ANGLE_INTENTS: Record<PostType, Intent> = {
   teach: 'tip',
   engage: 'question',
   story: 'update',
-  soft_sell: 'update',
+  soft_sell: 'product',
 };
 
 /** Only the first line of an angle is essential. `includesHook` puts its hook before that line. */
@@ -46,25 +48,30 @@ export function composeAnglePost(angle: IdentifiedAngle, target: PostTarget): Wr
   const style = createStyle({ ...target, seed: target.seed + hashText(angle.id) }, 'plain', '');
   const { postType } = angle;
   const intent = ANGLE_INTENTS[postType];
-  const hook = { id: angle.id, text: resolveVariants(angle.hook, style) };
-  const isHookUsable = isHookWithinLimits(hook.text, style.limits);
+  const hookText = resolveVariants(angle.hook, style);
+  const hookStatement = createStatement({ text: hookText, listStyle: null }, style.pack.lexicon);
+  const { lead, body } = isHookWithinLimits(hookText, style.limits)
+    ? { lead: hookStatement, body: [] }
+    : selectLead([hookStatement], style);
+  const overflow = layOutStatements(body, postType, style).map(block => ({
+    ...block,
+    id: angle.id,
+  }));
+  // The subject of a general angle says nothing about the account.
+  const isGeneral = listAngles(target.niche, target.language).generalAngles.some(
+    ({ id }) => id === angle.id,
+  );
   const plan = {
-    hooks: isHookUsable
-      ? [
-          hook,
-          ...writeLeadHooks(
-            createStatement({ text: hook.text, listStyle: null }, style.pack.lexicon),
-            intent,
-            style,
-          ),
-        ]
+    hooks: lead
+      ? [{ id: angle.id, text: lead.text }, ...writeLeadHooks(lead, intent, style)]
       : writeStandaloneHooks(angle.keywords?.[0], intent, style),
     blocks: [
-      ...layOutAngle(angle, !isHookUsable, style),
+      ...overflow,
+      ...layOutAngle(angle, false, style),
       ...writeBusinessLines({ intent, postType, statements: [] }, style),
     ],
     ctas: writeCtas(intent, style),
-    ...planHashtags({ text: `${hook.text} ${angle.keywords?.[0] ?? ''}` }, style),
+    ...planHashtags({ text: isGeneral ? '' : `${hookText} ${angle.keywords?.[0] ?? ''}` }, style),
   };
   return fitPost(applyVoice(plan, style), style);
 }

@@ -1,6 +1,6 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import { MAX_IDEA_LENGTH } from '../posts/post';
-import { countGraphemes } from '../text/graphemes';
+import { sliceGraphemes } from '../text/graphemes';
 import { applyVoice } from './applyVoice';
 import { classifyIntent } from './classifyIntent';
 import { fitPost } from './fitPost';
@@ -17,7 +17,7 @@ import type { WritingRequest, WrittenPost } from './writingRequest';
 
 /** Runs the stages that the local engine and the system model share. */
 export function analyzeRequest(request: WritingRequest) {
-  if (countGraphemes(request.idea) > MAX_IDEA_LENGTH) {
+  if (sliceGraphemes(request.idea, MAX_IDEA_LENGTH) !== request.idea) {
     throw new RangeError(`idea must have at most ${MAX_IDEA_LENGTH} graphemes`);
   }
   if ([request.idea, ...(request.photoTopics ?? [])].every(text => text.trim() === '')) {

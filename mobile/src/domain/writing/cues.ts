@@ -29,11 +29,25 @@ const compileCues = cacheByKey((cues: Cues) =>
   }),
 );
 
-export function hasCue(searchText: string, cues: Cues): boolean {
+/** Groups cues by their first word, so that a search costs little more for a longer list. */
+const indexCues = cacheByKey((cues: Cues) => {
+  const cuesByWord = new Map<string, string[]>();
+  const wildcardCues: string[] = [];
   for (const cue of compileCues(cues)) {
-    if (searchText.includes(cue)) return true;
+    const word = / ([^ ^$]+) /.exec(cue)?.[1];
+    if (word) cuesByWord.set(word, [...(cuesByWord.get(word) ?? []), cue]);
+    else wildcardCues.push(cue);
   }
-  return false;
+  return { cuesByWord, wildcardCues };
+});
+
+export function hasCue(searchText: string, cues: Cues): boolean {
+  const { cuesByWord, wildcardCues } = indexCues(cues);
+  const isPresent = (cue: string) => searchText.includes(cue);
+  return (
+    wildcardCues.some(isPresent) ||
+    searchText.split(' ').some(word => cuesByWord.get(word)?.some(isPresent))
+  );
 }
 
 const removeAnchors = cacheByKey((cues: Cues) => cues.map(cue => cue.replace('^', '')));

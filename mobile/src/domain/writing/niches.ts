@@ -7,7 +7,7 @@ import type { Niche, NicheId } from './nicheContent';
 import { NICHE_IDS } from './nicheContent';
 import { listContentWords, toStemText } from './words';
 
-export type IdentifiedNiche = Niche & { id: NicheId };
+type IdentifiedNiche = Niche & { id: NicheId };
 
 /** Longest first, so that "makeup artist" is found before "artist". */
 const getNicheTerms = cacheByKey(({ content, lexicon: { grammar, signals } }: LanguagePack) => {

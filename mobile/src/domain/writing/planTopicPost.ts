@@ -20,6 +20,8 @@ import type { WritingRequest } from './writingRequest';
 
 /** Below this limit a topic and an angle do not fit together. */
 const MIN_ANGLE_CAPTION_MAX = 280;
+/** A longer topic is too specific for an angle that shares one keyword with it. */
+const MAX_ANGLE_TOPIC_WORDS = 2;
 
 function listUsableAngles(
   topic: string,
@@ -54,7 +56,10 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
   ].filter(Boolean);
   const topic = topics[0] ?? idea.hashtags[0] ?? '';
 
-  const angles = listUsableAngles(topic, style);
+  const angles =
+    listContentWords(topic, style.pack.lexicon.grammar).length <= MAX_ANGLE_TOPIC_WORDS
+      ? listUsableAngles(topic, style)
+      : [];
   // A lesson also starts a conversation, but it is no story and sells nothing.
   const angle =
     angles.find(candidate => candidate.postType === postType) ??
@@ -80,7 +85,7 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
   };
 }
 
-/** Finds a lesson that mentions most of the words of `title`, not merely its subject. */
+/** Finds a lesson that mentions every word of `title`, not merely its subject. */
 function findAnswer(title: string, style: Style): IdentifiedAngle | undefined {
   const { grammar, signals } = style.pack.lexicon;
   const words = listContentWords(title, grammar).filter(
@@ -88,10 +93,10 @@ function findAnswer(title: string, style: Style): IdentifiedAngle | undefined {
   );
   return listUsableAngles(title, style).find(({ postType, hook, lines, keywords = [] }) => {
     const angleStems = toStemText([hook, ...lines, ...keywords].join(' '), grammar);
-    const sharedWords = words.filter(word =>
-      angleStems.includes(toStemText(word, grammar).trimEnd()),
+    return (
+      postType === 'teach' &&
+      words.every(word => angleStems.includes(toStemText(word, grammar).trimEnd()))
     );
-    return postType === 'teach' && sharedWords.length > words.length / 2;
   });
 }
 

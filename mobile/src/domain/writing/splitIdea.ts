@@ -40,6 +40,7 @@ function splitItems(text: string, heading: string, { grammar }: Lexicon): string
 
 /** A closing request ("DM to order") follows the list instead of being its last item. */
 function toInlineList(heading: string, items: string[], lexicon: Lexicon): Segment[] | null {
+  if (items.length < MIN_INLINE_ITEMS) return null;
   const { continuations, runOnOpeners, subordinators } = lexicon.grammar;
   const searchTexts = items.map(toSearchText);
   const requestIndex = searchTexts.findIndex(text => hasCue(text, runOnOpeners));

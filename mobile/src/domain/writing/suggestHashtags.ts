@@ -149,7 +149,7 @@ export function suggestHashtags(request: HashtagRequest): string[] {
     ...(request.intentHashtags ?? []),
     ...nicheTags,
     ...subjectTags.slice(MAX_SUBJECT_COUNT),
-    ...pack.patterns.fallbackHashtags,
+    ...rotateItems(pack.patterns.fallbackHashtags, seed),
   ]).filter(tag => !findTagListEntry(tag, tagList));
 }
 

@@ -41,7 +41,7 @@ const NEUTRAL_VOICE: Voice = {
   signOff: null,
 };
 
-const SENTENCE_BOUNDARY = /(?<=[.!?…\u2600-\u27BF\uFE0F\uDC00-\uDFFF]) +(?=[A-Za-zÀ-ž¿¡])|\n+/;
+const SENTENCE_BOUNDARY = /(?<=[\uFE0F.!?…\u2600-\u27BF\uDC00-\uDFFF]) +(?=[A-Za-zÀ-ž¿¡])|\n+/;
 const MAX_EMOJI_COUNT = 5;
 const MAX_GREETING_WORDS = 3;
 const MAX_SIGN_OFF_WORDS = 5;

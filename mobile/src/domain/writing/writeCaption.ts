@@ -13,7 +13,7 @@ import { renderTemplates } from './templates';
 import { countWords } from './words';
 
 const MAX_DETAIL_WORDS = 7;
-const MAX_OVERLAY_CLOSING_LENGTH = 60;
+const MAX_OVERLAY_CLOSING_LENGTH = 48;
 const TERSE_WORDS_PER_SENTENCE = 6;
 const PARAGRAPH_SEPARATORS = { none: ' ', single: '\n', double: '\n\n' } as const;
 /** Sentences per paragraph: a story flows, while a lesson takes one point at a time. */
@@ -149,7 +149,7 @@ export function writeClosing(
   const isComplete =
     isOverlay ||
     (endsWithQuestion && intent !== 'question') ||
-    (intent === 'update' && postType === 'story');
+    (postType === 'story' && (intent === 'update' || intent === 'anecdote'));
   if (isComplete && !isRequired) return [];
 
   const searchText = joinSearchTexts(statements);

@@ -39,7 +39,7 @@ export const grammar: Grammar = {
   continuations: splitList(`
     ^and, ^or, ^but, ^so, ^because, ^which, ^who, ^where, ^with, ^without, ^plus, ^including, ^especially,
     ^not, ^then, ^than, ^although, ^though, ^unless, ^except, ^like, ^such as, ^due to, ^as, ^even, ^to,
-    ^for,   ^instead, ^rather, ^while, ^first served`),
+    ^for,   ^instead, ^rather, ^until, ^till, ^while, ^first served`),
   subordinators: splitList(`
     ^if, ^when, ^whenever, ^after, ^before you, ^before i, ^before we, ^because, ^since, ^although,
     ^while, ^unless, ^once, ^due to, ^as of, ^as a, ^to celebrate, ^to say, ^whether, ^even though,

@@ -40,7 +40,8 @@ export const signals: Signals = {
       hard week, hard month, hard year, bad day, bad week, bad review, one star, slow month, quiet month,
       struggling, struggled, burnout, burnt out, burned out, exhausted, overwhelmed, anxious, anxiety,
       sad, upset, gutted, disappoint*, frustrat*, angry, annoyed, rude, lonely, tired, failed, disaster,
-      ruined, went wrong, worst, awful, terrible, horrible, injured, injury, broke my, broke down, broke$,
+      ruined, went wrong, worst, awful, terrible, horrible, injured, injury, broke my, broke our, broke in, broken, smashed, damaged, destroyed, leak, leaking, went missing,
+      is missing, attacked, abuse*, harass*, bullied, hurt, sick, poorly, no home, divorce, broke down, broke$,
       cracked, burnt the, burned the, burnt a, burned a, reject*, cried, crying, scared, stress*, laid off, redundant, lost a, lost my, lost our,
       stolen, stole, copied, ghosted, not okay, not ok, giving up, nobody came, nobody showed,
       no one came, no one showed, didn't get, didn't sell, flopped, flood*, complain*, feeling low,
@@ -85,7 +86,7 @@ export const signals: Signals = {
     offer: splitList(`
       % off, 5 off, half price, half off, discount*, ^sale, flash sale, summer sale, winter sale,
       spring sale, january sale, sample sale, friday sale, studio sale, seconds sale, sale starts,
-      sale ends, sale on, sale this, clearance, promo, coupon, use code, with code, 2 for 1, two for one,
+      sale ends, sale on, sale this, clearance, reduced to, promo, coupon, use code, with code, 2 for 1, two for one,
       buy one, buy 1, bogo*, special offer, intro offer, meal deal, lunch deal, happy hour, early bird,
       free shipping, free delivery, free trial, get a free, class free, class is free, session free,
       month free, free with, ^free coffee, bundle`),
@@ -93,7 +94,7 @@ export const signals: Signals = {
       slot, slots, appointments available, appointments left, availability, a cancellation,
       minute cancellation, now booking, taking bookings, bookings open, bookings are open, books open,
       books are open, commissions open, commissions are open, taking on, new clients, mini sessions,
-      tables left, openings, spots open, spaces open, taking orders`),
+      tables left, openings, spots open, spaces open, few spaces, spaces available, spaces left, taking orders`),
     event: splitList(`
       workshop, masterclass, webinar, event, pop up, popup, farmers market, makers market, christmas market, craft market, night market, street market,
       market this, market on, market sat*, market sun*, market tomorrow, at the market, craft fair, book fair,
@@ -103,7 +104,7 @@ export const signals: Signals = {
       comedy night, wine night, pizza night, taco night, story time, storytime, yoga in the, sunrise yoga, sound bath, author talk, stall, seminar, open evening, challenge starts`),
     launch: splitList(`
       ^new, ^brand new, ^our new, ^my new, launch*, introducing, now available, available now, out now,
-      just landed, just arrived, just dropped, just in$, just listed, back in stock, restock*, is back,
+      just landed, just arrived, just dropped, just in$, just listed, price reduced, back in stock, restock*, is back,
       are back, coming soon, preorder*, pre order*, now offering, now serving, now open, grand opening,
       is live, comes out, on the menu, new menu, new collection, shop update`),
     product: splitList(`
@@ -111,7 +112,7 @@ export const signals: Signals = {
       gift vouchers, to order, in the shop, on etsy, we offer, i offer, we deliver, special$, specials`),
     showcase: splitList(`
       before and after, before after, transformation, makeover, finished this, finished these, finished a, finished my, finally finished,
-      just sold, client win, commission, ^custom, turned out, made this, made these,
+      just sold, finally done, client win, commission, ^custom, turned out, made this, made these,
       for a client, latest piece, latest project`),
     behindTheScenes: splitList(`
       behind the scenes, sneak peek, work in progress, wip, day in the life, day in my life, working on,
@@ -120,14 +121,14 @@ export const signals: Signals = {
   },
   idioms: splitList(`
     don't miss, don't forget, can't wait, can't believe, couldn't be, couldn't have, never thought,
-    stop by, sorry not sorry, death by chocolate, no experience, no booking, no bake, no knead, tired of, stress free, stress relief, de stress, happy tears,
+    stop by, sorry not sorry, death by chocolate, no experience, no booking, no bake, no knead, tired of, sick of, used to hate, love it or hate it, stress free, stress relief, de stress, happy tears,
     closing day, closed on their, closed on a, closed on this, meet us, meet me, starter died, plant died, battery died,
     phone died, tree surgery, vet surgery, a fire pit, by the fire, lost our minds, lost my mind`),
   pastMarkers: splitList(`
     yesterday*, last night*, last week*, last saturday*, last sunday*, was, were, had, came, went, loved,
     what a, recap, throwback, photos from, highlights from, finished, got, found, told, asked, said, saw, met,
     tried, spent, took, made my, i made, we made, ate, brought, walked in, started, left my, quit, ago,
-    so proud, my client, used to, did, didn't, finally, ran, visited, learned, learnt, realised, realized, decided`),
+    so proud, raised my, hired, bought, forgot, dropped my, my client, used to, did, didn't, finally, ran, visited, learned, learnt, realised, realized, decided`),
   titleCount: /^(?:(?:my|our|the) )?(?:top )?\d+ /i,
   themes: {
     contact: splitList(`

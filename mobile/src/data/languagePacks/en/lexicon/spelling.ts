@@ -115,6 +115,7 @@ export const spelling: Spelling = {
     valentines: "Valentine's",
   },
   phraseRepairs: [
+    // Shorthand and missing apostrophes.
     [/\bw\/o(?= )/gi, 'without'],
     [/\bw\/ ?/gi, 'with '],
     [/ w (?=[a-z])/g, ' with '],
@@ -137,6 +138,7 @@ export const spelling: Spelling = {
     [/\bvalentine's day\b/gi, "Valentine's Day"],
     [/\bnew year'?s eve\b/gi, "New Year's Eve"],
     [/\b(today|tonight|tomorrow|yesterday|this (?:week|month|year|morning))s\b/gi, "$1's"],
+    // Months and weekdays that are also ordinary words.
     [
       /(\d(?:st|nd|rd|th)? |\b(?:in|of|until|from|since|for|early|late|mid) )may\b|\bmay(?= \d)/g,
       '$1May',
@@ -150,6 +152,7 @@ export const spelling: Spelling = {
     [/\b(Mon|Tues?|Weds?|Thu|Thurs|Fri)( ?- ?| to | and )sat(?:urday)?\b/gi, '$1$2Sat'],
     [/\b(Mon|Tues?|Weds?|Thu|Thurs|Fri|Sat)( ?- ?| to )sun(?:day)?\b/gi, '$1$2Sun'],
     [/(\w)- (Sat|Sun)\b/g, '$1-$2'],
+    // Missing punctuation between details or clauses.
     [
       /([£$€][\d.,]*\d) (?=(?!(?:off|for|per|each|or|and|to|instead|now|with|when|if|on|a|down|plus|but|until|in|at)\b)(?:[a-z]+ ){1,3}[£$€]\d|open house)/g,
       '$1, ',
@@ -165,21 +168,40 @@ export const spelling: Spelling = {
     ],
     [
       new RegExp(
-        `(?<=\\w \\w+ )(?<!\\b(?:that|because|if|when|but|and|so) (?:on |this |next |from )?)(${WEEKDAY}|today|tomorrow|tonight|\\d+[ap]m|\\d+-\\d+(?:pm)?) (?=(?:we|I|it's|they|she|he|come|bring)\\b)`,
+        ` (?=(?:we|I|it's|they|she|he|come|bring)\\b)(?<=\\w \\w+ (?<!\\b(?:that|because|if|when|but|and|so) (?:on |this |next |from |at )?)(?:${WEEKDAY}|today|tomorrow|tonight|\\d+[ap]m|\\d+-\\d+(?:pm)?) )`,
         'g',
       ),
-      '$1, ',
+      ', ',
     ],
     [/\b(first|minutes|hours|seconds) then\b/g, '$1, then'],
     [/\b(part|full) time (?=[a-z])/g, '$1-time '],
     [/(\d{3}) ?c\b/g, '$1°C'],
     [/(\d{3}) ?f\b/g, '$1°F'],
-    [/([£$€][\d.,]*\d(?: each| ?pp)?) (?=includes|including|free |limited|only \d)/g, '$1, '],
+    [
+      /([£$€][\d.,]*\d(?: each| entry| per person| ?pp)?) (?=new clients|max \d|includes|including|free |limited|only \d)/g,
+      '$1, ',
+    ],
     [/^((?:meet|say hi to|say hello to) (?!the )\w+) (?=our |my )/gi, '$1, '],
     [/^((?:meet|say hi to|say hello to) [^.!]{3,50}?\w)(?<! and) (?=s?he(?:'s)? )/gi, '$1. '],
-    [/(\w) (yes or no|yay or nay)\b/g, '$1: $2'],
+    [/\b (yes or no|yay or nay)\b/g, ': $1'],
     [/^(which [^,:?]+ (?:next|first|better|prefer|best|favou?rite)) (?=[^,:?]+ or )/gi, '$1: '],
-    [/([a-z]{4}) (?=buy (?:\d+|one|two) get)/g, '$1: '],
+    [/ (?=buy (?:\d+|one|two) get)(?<=[a-z]{4} )/g, ': '],
+    [/(\d[ap]m) (?=[£$€]\d)/g, '$1, '],
+    [
+      /^(intro offer|special offer|flash sale|just listed|today's special|lunch deal) (?=[£$€]?\d)/gi,
+      '$1: ',
+    ],
+    [/\b(used to [a-z ]{3,30}[a-z])(?<! (?:and|but)) now\b/g, '$1, now'],
+    [
+      /\b((?:this|last|next|for|from) \w+day)s (?!(?:and|or|only|at|from|in|to|until|now)\b)(?=[a-z])/g,
+      "$1's ",
+    ],
+    [/^rip (?=to )/g, 'RIP '],
+    [
+      /^(if your? [^,.:!?]{10,80}?[a-z])(?<! (?:to|and|or|you|not|don't|can't|never|can|a|the|they|should|will)) (?=(?:try|use|spread|add|put|check|give|move|keep|switch|bend) (?:a|an|the|your|it|them|to)\b)/gi,
+      '$1, ',
+    ],
+    // Hyphens, units and chat filler.
     [/\b(walk|drop) (ins)\b/gi, '$1-$2'],
     [/\b(\d+) (year|month|week) old\b/g, '$1-$2-old'],
     [/\b(gluten|dairy|sugar|nut) free\b/g, '$1-free'],
@@ -195,7 +217,7 @@ export const spelling: Spelling = {
     Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, Snapchat, WhatsApp, Google, Etsy,
     Amazon, Shopify, Airbnb, Canva, Lightroom, Photoshop, Spotify, Deliveroo, DoorDash, Eventbrite,
     PayPal, iPhone, iPad, ChatGPT, Michelin, Pilates, Zumba, CrossFit, IKEA, Tripadvisor,
-    DM, DMs, RSVP, FAQ, DIY, SEO, AI, CEO, CV, PT, PB, HIIT, BBQ, SPF, UV, TV, VIP, ASAP, VAT,
+    DM, DMs, Dr, Mr, Mrs, OK, ATM, GMT, NHS, WiFi, RSVP, FAQ, DIY, SEO, AI, CEO, CV, PT, PB, HIIT, BBQ, SPF, UV, TV, VIP, ASAP, VAT,
     PDF, CRM, ROI, CTA, B2B, BOGO, BOGOF, BYOB, DJ, IPA, MOT, BIAB, TBR, A3, A4, A5, V60,
     UK, USA, EU, NYC, America, American, Australia, Brazil, Britain, British, Canada, Colombia,
     Colombian, England, English, Ethiopia, Ethiopian, Europe, France, French, Germany, German,

@@ -110,7 +110,11 @@ export const question: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Save this and check back for the answers.'],
+    save: [
+      'Save this and check back for the answers.',
+      'Need time to think? Save this and come back to it.',
+      'Save this to see what everyone else says.',
+    ],
     share: [
       "Share this with a friend who'll have an opinion.",
       'Share this with a friend and compare answers.',

@@ -56,11 +56,9 @@ export const patterns: Patterns = {
   nicheHashtags: ['{niche}life', '{niche}community'],
   fallbackHashtags: [
     'smallbusiness',
+    'lovewhatyoudo',
     'supportlocal',
-    'supportsmallbusiness',
-    'localbusiness',
     'independentbusiness',
-    'smallbusinessowner',
-    'shoplocal',
+    'community',
   ],
 };

@@ -47,7 +47,7 @@ export const offer: IntentPatterns = {
     soft_sell: [
       "If you've been thinking about it, this is a good time.",
       "Not sure what's right for you? Message <me|us> and <I'll|we'll> help.",
-      "First time or regular, <I'd|we'd> love you to make the most of it.",
+      'Any questions first? Just send <me|us> a message.',
     ],
     story: [
       'Think of it as <my|our> way of saying thanks for being here.',
@@ -202,7 +202,7 @@ export const event: IntentPatterns = {
     soft_sell: [
       "Like the sound of it? <I'd|We'd> love to have you there.",
       'Thinking of coming? Message <me|us> with any questions.',
-      "If you're curious, come and see for yourself.",
+      'If it sounds like your thing, <I|we> hope you can make it.',
     ],
     story: [
       "It's the people who make these things, so <I|we> hope you'll be one of them.",
@@ -353,7 +353,11 @@ export const product: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ["Save this for when you're ready.", 'Save this post to keep the details handy.'],
+    save: [
+      "Save this for when you're ready.",
+      'Save this as a reminder.',
+      'Save this post to keep the details handy.',
+    ],
     share: ["Share this with someone who's been looking."],
   },
   hashtags: [],

@@ -299,7 +299,7 @@ export const anecdote: IntentPatterns = {
     '<I|We> have to tell you: {lead}',
     'Had to share: {lead}',
     'Picture this: {lead}',
-    'A moment worth sharing: {lead}',
+    'Catching you up: {lead}',
     '~So… {lead}',
   ],
   standaloneHooks: [
@@ -326,10 +326,7 @@ export const anecdote: IntentPatterns = {
   },
   ctas: {
     save: ['Save this one to look back on.'],
-    share: [
-      "Share this with someone who'd get it.",
-      'Share this with someone who likes a good story.',
-    ],
+    share: ["Share this with someone who'd get it.", 'Share this if someone came to mind.'],
   },
   hashtags: [],
 };
@@ -342,7 +339,7 @@ export const update: IntentPatterns = {
     'By the way: {lead}',
     'For the record: {lead}',
     "While you're here: {lead}",
-    'Meanwhile, over here: {lead}',
+    '~Meanwhile, over here: {lead}',
     'Worth a mention: {lead}',
     'Checking in: {lead}',
     'On <my mind|our minds>: {lead}',
@@ -374,7 +371,7 @@ export const update: IntentPatterns = {
     ],
     story: [
       "Thanks for following along. It's good to have you here.",
-      'Just a little piece of <my|our> world that felt worth passing on.',
+      "That's the latest from <me|us>. Thanks for being here.",
     ],
     teach: [
       "Any questions? Ask below and <I'll|we'll> answer.",
@@ -382,7 +379,11 @@ export const update: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Save this to come back to.', 'Save this for later.'],
+    save: [
+      'Save this to come back to.',
+      'Save this for later.',
+      "Save this so it's easy to find again.",
+    ],
     share: ["Share this with someone who'd appreciate it.", 'Share this if someone came to mind.'],
   },
   hashtags: [],
