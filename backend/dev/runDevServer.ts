@@ -1,4 +1,3 @@
-import { cors } from 'hono/cors';
 import { pino } from 'pino';
 import { type Config, parseConfig } from '../src/core/config.ts';
 import { runUntilSignal } from '../src/core/process.ts';
@@ -19,7 +18,8 @@ export function runDevServer(
       upstream: createUpstream(config),
       logger: pino({ level: config.LOG_LEVEL }),
       // The browser preview calls the API from another origin.
-      middleware: [cors()],
+      wrapListener: listener => (request, response) =>
+        listener(request, response.setHeader('Access-Control-Allow-Origin', '*')),
     });
     console.log(`Backend (${dataName} data): http://localhost:${server.port}`);
     return server;

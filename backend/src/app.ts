@@ -1,9 +1,8 @@
 import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
-import type { MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
 import { healthRoute, keyDatesRoute, tagListRoute, trendsRoute } from './api/routes.ts';
-import { sendResponse } from './api/sendResponse.ts';
+import { sendResponse } from './api/cachedResponses.ts';
 import { describeError, formatIssues, UnavailableError } from './core/errors.ts';
 import type { SerializedResponse } from './core/serializedResponse.ts';
 import { createErrorBody } from './schemas/error.ts';
@@ -15,19 +14,17 @@ interface AppDependencies {
   getKeyDates(country: string): SerializedResponse;
   tagList: SerializedResponse;
   getHealth(): Promise<Health>;
-  middleware: MiddlewareHandler[];
   logger: Logger;
 }
 
 export function createApp(dependencies: AppDependencies) {
-  const { getTrends, getKeyDates, tagList, getHealth, middleware, logger } = dependencies;
+  const { getTrends, getKeyDates, tagList, getHealth, logger } = dependencies;
   const app = new OpenAPIHono<{ Bindings: HttpBindings }>({
     defaultHook(result, context) {
       if (result.success) return;
       return context.json(createErrorBody('invalid_parameter', formatIssues(result.error)), 400);
     },
   });
-  for (const handler of middleware) app.use(handler);
 
   app.openapi(trendsRoute, async context => {
     const { country, kind } = context.req.valid('query');

@@ -1,7 +1,8 @@
+import type { RequestListener } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { Cron } from 'croner';
-import type { MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
+import { serveCachedTrends } from './api/cachedResponses.ts';
 import { createApp } from './app.ts';
 import type { Config } from './core/config.ts';
 import { describeError } from './core/errors.ts';
@@ -23,7 +24,8 @@ interface ServerOptions {
   config: Config;
   upstream: Upstream;
   logger: Logger;
-  middleware?: MiddlewareHandler[];
+  /** Wraps every request, including the cache hits that do not reach Hono. */
+  wrapListener?(listener: RequestListener): RequestListener;
   clock?: Clock;
   /** A cron pattern for how often due feeds are looked for. */
   pollSchedule?: string;
@@ -32,13 +34,7 @@ interface ServerOptions {
 /** Migrates the database, serves the API and polls the sources until `stop` is called. */
 export async function startServer(options: ServerOptions) {
   const { sources, fetchUpstream } = options.upstream;
-  const {
-    config,
-    logger,
-    middleware = [],
-    clock = Date.now,
-    pollSchedule = EVERY_MINUTE,
-  } = options;
+  const { config, logger, wrapListener, clock = Date.now, pollSchedule = EVERY_MINUTE } = options;
 
   const shutdown = new AbortController();
   const database = new Database(config.DATABASE_URL);
@@ -58,13 +54,15 @@ export async function startServer(options: ServerOptions) {
     getKeyDates: createKeyDateCache(clock),
     tagList: serializeTagList(),
     getHealth: () => checkHealth(database, cache),
-    middleware,
     logger,
   });
+  const listener = serveCachedTrends(trendService.getCachedTrends, getRequestListener(app.fetch));
 
   const httpServer = await database
     .applyMigrations()
-    .then(() => startHttpServer(getRequestListener(app.fetch), config.PORT, config.LISTEN_HOST))
+    .then(() =>
+      startHttpServer(wrapListener?.(listener) ?? listener, config.PORT, config.LISTEN_HOST),
+    )
     .catch(async (error: unknown) => {
       await database.close();
       throw error;

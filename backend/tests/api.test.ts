@@ -38,6 +38,16 @@ describe('GET /trends', () => {
     expect(await replica.getTrends('DE', 'search')).toEqual(trends);
   });
 
+  test('sends the same bytes and headers for a cache hit as for a routed request', async () => {
+    const replica = await startReplica();
+    async function readResponse(path) {
+      const response = await replica.request(path);
+      return { ...Object.fromEntries(response.headers), date: '', body: await response.text() };
+    }
+    const routed = await readResponse('/trends?kind=search&country=gb');
+    expect(await readResponse('/trends?country=GB&kind=search')).toEqual(routed);
+  });
+
   test('returns an empty list for a country without a feed, with no upstream request', async () => {
     const { google, startReplica } = await createTestEnvironment();
     const replica = await startReplica();

@@ -141,6 +141,16 @@ describe('schedule', () => {
     expect(environment.google.requests).toHaveLength(2);
   });
 
+  test('a request for a cached list keeps its country polled', async () => {
+    const environment = await createTestEnvironment();
+    const replica = await startPollingReplica(environment);
+    await replica.pollAfter(5 * DAY_MS);
+    await replica.getTrends('GB', 'search');
+    await replica.pollAfter(MINUTE_MS);
+    await replica.pollAfter(5 * DAY_MS);
+    expect(environment.google.requests).toHaveLength(3);
+  });
+
   test('stops polling a country a week after its last request, until the next one', async () => {
     const environment = await createTestEnvironment();
     const replica = await startPollingReplica(environment);

@@ -65,6 +65,12 @@ export function createTrendService(dependencies: Dependencies) {
   }
 
   return {
+    getCachedTrends(country: string, kind: TrendKind): SerializedResponse | undefined {
+      const response = cache.getResponse(country, kind);
+      if (response) requestedCountries.add(country);
+      return response;
+    },
+
     getTrends(country: string, kind: TrendKind): SerializedResponse | Promise<SerializedResponse> {
       requestedCountries.add(country);
       return (

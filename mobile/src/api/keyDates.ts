@@ -5,10 +5,11 @@ import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/hooks';
 import { selectProfile } from '../store/profileSlice';
 import { fetchResource } from './client';
+import { API_QUERY_KEY } from './queryClient';
 import { keyDatesSchema } from './responseSchemas';
 
 function getQueryKey(country: string) {
-  return ['keyDates', country];
+  return [API_QUERY_KEY, 'keyDates', country];
 }
 
 /** Returns the key dates of the profile's country, sorted by date. */

@@ -3,9 +3,10 @@ import { BUNDLED_TAG_LIST } from '../data/generated/tagList';
 import type { TagListEntry } from '../domain/trends/tagList';
 import { useServices } from '../services/ServicesContext';
 import { fetchResource } from './client';
+import { API_QUERY_KEY } from './queryClient';
 import { tagListSchema } from './responseSchemas';
 
-const QUERY_KEY = ['tagList'];
+const QUERY_KEY = [API_QUERY_KEY, 'tagList'];
 
 export function useTagList(): readonly TagListEntry[] {
   const { apiBaseUrl: baseUrl } = useServices();

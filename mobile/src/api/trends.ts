@@ -5,10 +5,11 @@ import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/hooks';
 import { selectProfile } from '../store/profileSlice';
 import { fetchResource } from './client';
+import { API_QUERY_KEY } from './queryClient';
 import { trendsSchema } from './responseSchemas';
 
 export function getTrendsQueryKey(country: string, kind: TrendKind) {
-  return ['trends', country, kind];
+  return [API_QUERY_KEY, 'trends', country, kind];
 }
 
 /** Queries one list for the profile's country, highest score first. */

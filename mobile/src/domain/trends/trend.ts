@@ -1,13 +1,14 @@
 export const TREND_KINDS = ['search', 'hashtag', 'format'] as const;
 export const TREND_SOURCES = ['google_trends', 'mastodon', 'bluesky', 'sample'] as const;
 export const TREND_SCOPES = ['country', 'language', 'global'] as const;
+export const TREND_FORMATS = ['text', 'link', 'photo', 'carousel', 'video'] as const;
 
 export type TrendKind = (typeof TREND_KINDS)[number];
 
 export interface Trend {
   id: string;
   kind: TrendKind;
-  /** A search query, a hashtag with its `#`, or a `TrendFormat` code. */
+  /** A search query, a hashtag with its `#`, or one of `TREND_FORMATS`. */
   label: string;
   country: string;
   /** 0 to 100. */
