@@ -50,14 +50,17 @@ export function ShadowbanResultScreen() {
           </TagGroup>
         );
       })}
-      <TagGroup status="fine" tagCount={report.fineTags.length}>
-        <Card>
-          <Text variant="bodyStrong">{formatHashtags(report.fineTags)}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {t('tools.shadowban.fineReason')}
-          </Text>
-        </Card>
-      </TagGroup>
+      {/* Without flagged tags, this group would repeat the cleaned set. */}
+      {report.flaggedTags.length > 0 && (
+        <TagGroup status="fine" tagCount={report.fineTags.length}>
+          <Card>
+            <Text variant="bodyStrong">{formatHashtags(report.fineTags)}</Text>
+            <Text variant="footnote" color="textSecondary">
+              {t('tools.shadowban.fineReason')}
+            </Text>
+          </Card>
+        </TagGroup>
+      )}
       <CleanedTagsCard tags={cleanedTags} network={network} />
       <TagListNote />
     </Screen>

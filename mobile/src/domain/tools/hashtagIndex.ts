@@ -54,3 +54,8 @@ const buildIndex = cacheByKey(({ niches }: NicheContent) => {
 export function getHashtagIndex(language: Language): ReadonlyMap<string, IndexedHashtag> {
   return buildIndex(getLanguagePack(language).content);
 }
+
+/** Looks up a tag or a phrase, ignoring letter case and spaces. */
+export function findIndexedHashtag(text: string, language: Language): IndexedHashtag | undefined {
+  return getHashtagIndex(language).get(normalizeHashtag(text.replace(/\s/g, '')));
+}

@@ -8,6 +8,8 @@ test.each([
   'rye, love; f4f.',
   'rye\r\nlove\r\n\r\nf4f',
   '#rye, love, f4f',
+  'rye, #love, f4f',
+  'rye·love-f4f',
   '＃rye、＃love、＃f4f',
   '1. rye\n2. love\n3. f4f',
   '- rye\n- love\n- f4f',

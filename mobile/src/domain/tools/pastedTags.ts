@@ -16,16 +16,21 @@ export interface PastedTags {
 }
 
 const LIST_SEPARATOR = /[\n\r\t,;|/•，、；]/;
+const LIST_START = /^[^\s,;|]+ *[,;|] *[^\s,;|]+ *[,;|]/;
 const BARE_TAG = /^[\p{L}\p{M}\p{Nd}_]*$/u;
 const SENTENCE_END = /\p{L} +[\p{L}\p{Nd}]+[.!?…]/u;
 const MIN_PROSE_STOP_WORD_COUNT = 2;
 
+function isTagItem(item: string): boolean {
+  if (!item.startsWith('#')) return BARE_TAG.test(item);
+  return item.split('#').every(tag => BARE_TAG.test(tag.trimEnd()));
+}
+
 /** Whether `text` is a list such as `#rye, bread`, in which only some tags have their `#`. */
 function isMixedList(text: string): boolean {
-  const isTagItem = (item: string) =>
-    BARE_TAG.test(item) ||
-    item.split(/\s+/).every(word => word.startsWith('#') && BARE_TAG.test(word.slice(1)));
-  return text.startsWith('#') && text.split(LIST_SEPARATOR).every(item => isTagItem(item.trim()));
+  // `Yum, #rye` is a caption, but `rye, #crust, bread` is a list.
+  const startsAsList = text.startsWith('#') || LIST_START.test(text);
+  return startsAsList && text.split(LIST_SEPARATOR).every(item => isTagItem(item.trim()));
 }
 
 function isProse(text: string, language: Language): boolean {
@@ -46,7 +51,8 @@ function extractTags(pastedText: string, language: Language): string[] {
     .trim();
   if (isMixedList(text)) return parseHashtagInput(text);
   const hashtags = deduplicateHashtags(extractHashtags(text));
-  return hashtags.length > 0 || isProse(text, language) ? hashtags : parseHashtagInput(text);
+  if (hashtags.length > 0 || isProse(text, language)) return hashtags;
+  return parseHashtagInput(text.replace(/[.:·+&–—-]/g, ' '));
 }
 
 /** Parses a list of tags, with or without `#`, or a caption, in which only hashtags count. */

@@ -69,7 +69,8 @@ test.each(LANGUAGES)('a niche that the skill names ranks first in %s', language 
 test.each([
   ['I am a dog trainer', 'care'],
   ['Pottery', 'craft'],
-  ['plumbing', undefined],
+  ['nail art', 'style'],
+  ['table tennis', undefined],
   ['', undefined],
 ])('infers the area of %j', (skill, expectedArea) => {
   expect(inferSkillArea(skill, 'en')).toBe(expectedArea);

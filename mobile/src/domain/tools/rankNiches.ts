@@ -1,9 +1,10 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import { NICHE_FIT, NICHES_BY_SKILL_AREA } from '../../data/nicheFit';
 import type { Language } from '../language';
-import { NICHE_IDS, type NicheId } from '../writing/nicheContent';
+import type { NicheId } from '../writing/nicheContent';
 import { findNiche } from '../writing/niches';
 import { findPhrases, toStemText } from '../writing/words';
+import { findIndexedHashtag } from './hashtagIndex';
 import { SKILL_AREAS, type NicheAnswers, type SkillArea } from './nicheQuestions';
 
 /** Audience and goal add 0 to 3 points each, so together they can outweigh all but `named`. */
@@ -22,13 +23,14 @@ export interface RankedNiche {
 
 /** A niche that `skill` names comes first. */
 function matchSkillText(skill: string, language: Language): Map<NicheId, SkillMatch> {
-  const { content, lexicon } = getLanguagePack(language);
-  const stemText = toStemText(skill, lexicon.grammar);
+  const { grammar, hashtagSubjects } = getLanguagePack(language).lexicon;
+  const stemText = toStemText(skill, grammar);
   const namedNiche = findNiche(skill, language);
   const matches = new Map<NicheId, SkillMatch>(namedNiche ? [[namedNiche.id, 'named']] : []);
-  for (const id of NICHE_IDS) {
-    const topics = findPhrases(stemText, content.niches[id].topics, lexicon.grammar);
-    if (topics.length > 0 && !matches.has(id)) matches.set(id, 'topic');
+  // Only distinctive subjects count inside a phrase: "table tennis" is not about restaurants.
+  for (const topic of [skill, ...findPhrases(stemText, hashtagSubjects, grammar)]) {
+    const id = findIndexedHashtag(topic, language)?.nicheId;
+    if (id && !matches.has(id)) matches.set(id, 'topic');
   }
   return matches;
 }

@@ -4,7 +4,7 @@ import { normalizeHashtag } from '../text/hashtags';
 import { TAG_FLAGS, type TagListEntry } from '../trends/tagList';
 import { findNiche } from '../writing/niches';
 import { suggestHashtags } from '../writing/suggestHashtags';
-import { getHashtagIndex } from './hashtagIndex';
+import { findIndexedHashtag } from './hashtagIndex';
 import type { ToolContext } from './toolContext';
 
 const MAX_REPLACEMENT_COUNT = 2;
@@ -29,8 +29,7 @@ export type ReplacementSelection = ReadonlyMap<string, string | undefined>;
 
 /** Returns the profile's niche, unless the known `tags` all belong to other niches. */
 function inferNiche(tags: readonly string[], { niche, language }: ToolContext): string {
-  const index = getHashtagIndex(language);
-  const nicheIds = tags.flatMap(tag => index.get(normalizeHashtag(tag))?.nicheId ?? []);
+  const nicheIds = tags.flatMap(tag => findIndexedHashtag(tag, language)?.nicheId ?? []);
   const profileNiche = findNiche(niche, language);
   if (profileNiche && nicheIds.includes(profileNiche.id)) return niche;
   // One tag, such as `#smallbusiness`, is too little evidence of another subject.

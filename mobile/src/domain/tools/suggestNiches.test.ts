@@ -56,7 +56,7 @@ test('an unlisted skill is the first suggestion, with its own tag', () => {
   expect(suggestion?.starterTags[0]).toBe('urbanbeekeeping');
 });
 
-test.each(['I fix bikes', 'repairing all sorts of bikes', 'x', 'houseplants'])(
+test.each(['I fix bikes', 'repairing all sorts of bikes', 'x', '123', 'self harm', 'houseplants'])(
   '%j does not become a custom niche',
   skill => {
     const skillMatches = suggestNiches({ ...answers, skill }, context).map(
@@ -75,4 +75,12 @@ test.each([
   const [suggestion] = suggestNiches({ ...answers, goal }, context);
 
   expect(suggestion?.postIdeas.map(({ postType }) => postType)).toEqual(expectedPostTypes);
+});
+
+test('a skill that is a known tag leads the starter tags of its niche only', () => {
+  const suggestions = suggestNiches({ ...answers, skill: 'Pottery' }, context);
+
+  expect(suggestions.filter(({ starterTags }) => starterTags[0] === 'pottery')).toMatchObject([
+    { name: 'Handmade goods' },
+  ]);
 });

@@ -3,12 +3,15 @@ import type { Language } from '../language';
 import type { PostType } from '../posts/post';
 import { profileInputSchema } from '../profile/profileInput';
 import { findTagListEntry } from '../reach/tagFlags';
-import type { Angle, Niche } from '../writing/nicheContent';
+import { deduplicateHashtags } from '../text/hashtags';
+import type { Angle, NicheId } from '../writing/nicheContent';
 import { findNiche } from '../writing/niches';
 import { capitalizeText } from '../writing/prose';
 import { suggestHashtags } from '../writing/suggestHashtags';
 import { resolveVariants } from '../writing/templates';
 import { isStopWord, splitFoldedWords } from '../writing/words';
+import { findIndexedHashtag } from './hashtagIndex';
+import { parseHashtagQuery } from './hashtagInsights';
 import type { Goal, NicheAnswers } from './nicheQuestions';
 import { rankNiches, type RankedNiche } from './rankNiches';
 import type { ToolContext } from './toolContext';
@@ -70,14 +73,22 @@ function listPostIdeas(angles: readonly Angle[], goal: Goal, language: Language)
     }));
 }
 
-function listStarterTags({ hashtags }: Niche, { tagList }: ToolContext): string[] {
+/** Returns a mix of sizes, led by the skill itself when it is a known tag of the niche. */
+function listStarterTags(
+  nicheId: NicheId,
+  skill: string,
+  { language, tagList }: ToolContext,
+): string[] {
+  const { large, medium, small } = getLanguagePack(language).content.niches[nicheId].hashtags;
+  const skillTag = findIndexedHashtag(skill, language);
   const takeUnflagged = (tags: string[], count: number) =>
     tags.filter(tag => !findTagListEntry(tag, tagList)).slice(0, count);
-  return [
-    ...takeUnflagged(hashtags.large, 1),
-    ...takeUnflagged(hashtags.medium, 2),
-    ...takeUnflagged(hashtags.small, 2),
-  ];
+  return deduplicateHashtags([
+    ...takeUnflagged(skillTag?.nicheId === nicheId ? [skillTag.tag] : [], 1),
+    ...takeUnflagged(large, 1),
+    ...takeUnflagged(medium, 2),
+    ...takeUnflagged(small, 2),
+  ]).slice(0, STARTER_TAG_COUNT);
 }
 
 /** A short, unlisted skill such as "beekeeping" is a niche itself; a sentence is not. */
@@ -95,6 +106,8 @@ function suggestCustomNiche(
     !isStopWord(firstWord, lexicon.grammar) &&
     words.length <= MAX_CUSTOM_NICHE_WORD_COUNT;
   if (!niche || !isNounPhrase || findNiche(niche, language)) return null;
+  const { tag } = parseHashtagQuery(niche);
+  if (!tag || findTagListEntry(tag, context.tagList)) return null;
   return {
     name: capitalizeText(niche),
     skillMatch: 'custom',
@@ -112,7 +125,7 @@ export function suggestNiches(answers: NicheAnswers, context: ToolContext): Nich
   const listedNiches = rankNiches(answers, context.language).map(({ id, ...matches }) => ({
     ...matches,
     name: niches[id].name,
-    starterTags: listStarterTags(niches[id], context),
+    starterTags: listStarterTags(id, answers.skill, context),
     postIdeas: listPostIdeas(niches[id].angles, answers.goal, context.language),
   }));
   return (customNiche ? [customNiche, ...listedNiches] : listedNiches).slice(0, SUGGESTION_COUNT);
