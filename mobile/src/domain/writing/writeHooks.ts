@@ -51,7 +51,7 @@ function listStems(text: string, grammar: Grammar): string[] {
 /** Returns hooks that all state `lead`, best first.  */
 export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): Phrase[] {
   const { lexicon, patterns } = style.pack;
-  const statement = lead.text.replace(/\s?:$/, '');
+  const statement = lead.text.replace(/\s?:$/, '') || lead.text;
   const inlineLead = toInlineCase(statement, style);
   const dateSplit = lead.isNegated ? null : splitClosingDate(inlineLead, lexicon);
   const slots = { lead: inlineLead.replace(/\s?: /, ' – '), ...dateSplit };
@@ -71,7 +71,7 @@ export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): P
   const seed = style.seed - Math.floor(style.seed / PLAIN_HOOK_PERIOD);
   const hooks: Phrase[] = renderTemplates(leadHooks, slots, { ...style, seed }, isAccepted).slice(
     0,
-    ALTERNATIVE_HOOK_COUNT,
+    1 + ALTERNATIVE_HOOK_COUNT,
   );
   // Alone, an open topic's title would promise content that the caption lacks.
   if (intent === 'openTopic') return hooks;
