@@ -65,6 +65,15 @@ test('an earlier week shows its archived posts, and Today returns', async () => 
   expect(screen.getByRole('radio', { name: /9 February/ })).toBeChecked();
 });
 
+test('an archived missed post that is moved to a new day keeps its reminder after a relaunch', async () => {
+  const services = await launchPlan({
+    posts: [buildScheduledPost('old', '2027-01-26T08:00', { status: 'missed' })],
+  });
+  await tapControls('Previous week', 'Previous week', 'Post options', 'Move to…', /^Thursday/);
+  await relaunchApp(services);
+  expect(services.reminders.pendingReminders).toMatchObject([{ at: new Date('2027-02-11T08:00') }]);
+});
+
 test('the week advances at midnight on Sunday', async () => {
   jest.setSystemTime(new Date('2027-02-14T23:59'));
   await launchPlan();

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HistoryCard } from '../components/plan/HistoryCard';
@@ -13,6 +13,7 @@ import { SearchField } from '../components/ui/SearchField';
 import { Skeleton } from '../components/ui/Skeleton';
 import { StackHeader } from '../components/ui/StackHeader';
 import { listPastPosts, searchPosts } from '../domain/planning/history';
+import type { Post } from '../domain/posts/post';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useOpenCreate } from '../hooks/useOpenCreate';
@@ -29,9 +30,9 @@ export function HistoryScreen() {
   const posts = useFocusedSelector(selectPosts);
   const [archiveStatus, setArchiveStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const listRef = useRef<FlashListRef<Post>>(null);
   const pastPosts = useMemo(() => listPastPosts(posts), [posts]);
-  const matches = useMemo(() => searchPosts(pastPosts, deferredQuery), [pastPosts, deferredQuery]);
+  const matches = useMemo(() => searchPosts(pastPosts, query), [pastPosts, query]);
 
   useEffect(() => {
     if (archiveStatus !== 'loading') return;
@@ -39,6 +40,8 @@ export function HistoryScreen() {
       setArchiveStatus(isLoaded ? 'loaded' : 'failed'),
     );
   }, [dispatch, archiveStatus]);
+
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   const emptyState =
     pastPosts.length > 0 ? (
@@ -71,6 +74,7 @@ export function HistoryScreen() {
         )}
       </View>
       <FlashList
+        ref={listRef}
         data={matches}
         keyExtractor={post => post.id}
         renderItem={({ item }) => <HistoryCard post={item} />}

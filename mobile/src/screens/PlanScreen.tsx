@@ -55,7 +55,12 @@ export function PlanScreen() {
         <ReminderBanner />
       </View>
       <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
-      <AgendaBoard agenda={agenda} selectedDate={selectedDate} onSelect={selectDate} />
+      <AgendaBoard
+        key={weekStart}
+        agenda={agenda}
+        selectedDate={selectedDate}
+        onSelect={selectDate}
+      />
     </Screen>
   );
 }

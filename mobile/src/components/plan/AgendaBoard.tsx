@@ -20,7 +20,7 @@ interface AgendaBoardProps {
   onSelect: (localDate: string) => void;
 }
 
-/** The week strip and the agenda, which share one drag gesture. */
+/** The week strip and the agenda, which share one drag gesture. Mount one per week. */
 export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps) {
   const bottomInset = useBottomInset();
   const { movePost } = usePostActions();
@@ -65,13 +65,6 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
 
   const handleStripResize = useEffectEvent(publishLayout);
   useEffect(() => handleStripResize(), [stripHeight]);
-
-  const weekStart = agenda.days[0]?.localDate;
-  const handleWeekChange = useEffectEvent(() => {
-    if (scrollRef.current)
-      void listRef.current?.scrollToIndex({ index: findInitialRowIndex(rows) });
-  });
-  useEffect(() => handleWeekChange(), [weekStart]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -11,19 +11,27 @@ import type { AgendaRow } from './agendaRows';
 import { ROW_PADDING } from './dragGeometry';
 import { PostCard } from './PostCard';
 import { DayRow, DraftsRow } from './SectionRows';
+import { LONG_PRESS_DURATION_MS } from './useAgendaDrag';
 
 const AgendaCard = memo(function AgendaCard({ post }: { post: Post }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const navigation = useRootNavigation();
+  const openActions = () => navigation.navigate('PostActions', { postId: post.id });
   return (
-    <PostCard post={post} formatInstant={formatTime}>
+    <PostCard
+      post={post}
+      formatInstant={formatTime}
+      // A long press never opens the editor: it lifts the card, or offers a published post's actions.
+      delayLongPress={LONG_PRESS_DURATION_MS - 50}
+      onLongPress={() => post.status === 'published' && openActions()}
+    >
       <IconButton
         icon={EllipsisVertical}
         iconSize={20}
         color="textSecondary"
         label={t('plan.agenda.postOptions')}
-        onPress={() => navigation.navigate('PostActions', { postId: post.id })}
+        onPress={openActions}
       />
     </PostCard>
   );

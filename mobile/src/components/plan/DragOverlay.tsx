@@ -34,7 +34,7 @@ export function DragOverlay({ post, stripHeight, drag, dropZone }: DragOverlayPr
     const state = drag.get();
     if (!state) return { opacity: 0 };
     return {
-      opacity: 0.94,
+      opacity: 1,
       transform: [
         { translateX: (state.pointer.x - state.start.x) / 4 },
         // The card stays below the strip, so that the highlighted day remains visible.

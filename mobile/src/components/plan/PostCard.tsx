@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type PressableProps } from 'react-native';
 import { NETWORK_NAMES } from '../../domain/networks/network';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
 import { PostSummary, usePostLabels, type PostSummaryProps } from './PostSummary';
 
-interface PostCardProps extends PostSummaryProps {
+interface PostCardProps
+  extends PostSummaryProps, Pick<PressableProps, 'onLongPress' | 'delayLongPress'> {
   /** The control on the right. */
   children: ReactNode;
 }
 
 /** Opens the post in the editor. */
-export function PostCard({ post, formatInstant, children }: PostCardProps) {
+export function PostCard({ post, formatInstant, children, ...pressProps }: PostCardProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { title, time } = usePostLabels({ post, formatInstant });
@@ -28,6 +29,7 @@ export function PostCard({ post, formatInstant, children }: PostCardProps) {
         ].join(', ')}
         onPress={() => navigation.navigate('Editor', { postId: post.id })}
         style={styles.content}
+        {...pressProps}
       >
         <PostSummary post={post} formatInstant={formatInstant} />
       </Touchable>

@@ -40,12 +40,12 @@ export function listAgendaRows({ days, drafts }: Agenda): AgendaRow[] {
   ];
 }
 
-/** The first day that is still ahead or has an unpublished post. */
+/** A past week starts on Monday. Any other skips the past days that have nothing left to do. */
 export function findInitialRowIndex(rows: readonly AgendaRow[]): number {
-  const index = rows.findIndex(
+  if (!rows.some(row => row.type === 'day' && !row.isPast)) return 0;
+  return rows.findIndex(
     row =>
       row.type === 'day' &&
       (!row.isPast || row.day.posts.some(post => post.status !== 'published')),
   );
-  return Math.max(0, index);
 }

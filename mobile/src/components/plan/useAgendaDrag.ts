@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { usePanGesture } from 'react-native-gesture-handler';
+import { GestureStateManager, usePanGesture } from 'react-native-gesture-handler';
 import {
   clamp,
   scrollTo,
@@ -23,7 +23,7 @@ import {
   type RowFrame,
 } from './dragGeometry';
 
-const LONG_PRESS_DURATION_MS = 350;
+export const LONG_PRESS_DURATION_MS = 350;
 /** A card that is lifted near an edge scrolls the list only once it has moved this far. */
 const MIN_AUTO_SCROLL_DISTANCE = 16;
 
@@ -76,6 +76,13 @@ export function useAgendaDrag({ layout, scrollRef, scrollOffset, onDrop }: Agend
   const gesture = usePanGesture({
     testID: 'agenda-drag',
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    onTouchesDown: ({ allTouches: [touch], handlerTag }) => {
+      const boardLayout = layout.get();
+      if (!boardLayout || !touch || drag.get()) return;
+      // Otherwise a slow tap or scroll that starts outside a card would activate the gesture.
+      const row = findRow(boardLayout, touch.y, scrollOffset.get());
+      if (!row?.draggablePostId) GestureStateManager.fail(handlerTag);
+    },
     onActivate: ({ x, y }) => {
       const boardLayout = layout.get();
       const source = boardLayout && findRow(boardLayout, y, scrollOffset.get());
