@@ -1,8 +1,10 @@
+import './installXmlHttpRequest';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPost, getSampleInstant } from '../dev/sampleData';
 import { createFakeServices } from '../dev/standIns/createFakeServices';
 import { getCatalog } from '../src/i18n/catalogs';
 import { changeAppState, fillField, launchApp, launchAsUser, tapControl } from './launchApp';
+import { setUpOnlinePhone } from './onlinePhone';
 
 const MID_OCTOBER = new Date(new Date().getFullYear() + 1, 9, 15, 18).toISOString();
 
@@ -92,4 +94,14 @@ test('Delete all data clears the widget, and it stays clear', async () => {
   await changeAppState(services, 'background');
 
   expect(services.widget.entries).toEqual([]);
+});
+
+describe('online', () => {
+  const phone = setUpOnlinePhone();
+
+  test('the widget shows the top trend once it is fetched', async () => {
+    await launchAsUser({}, phone.services);
+
+    await waitForEntry(phone.services, { trend: { text: 'sourdough starter' } });
+  });
 });

@@ -58,7 +58,10 @@ export function checkModuleInterfaces(): string {
     const declarations = readText(`${directory}/index.ts`);
     for (const path of PLATFORMS.flatMap(platform => listModuleClassPaths(directory, platform))) {
       assert(hasFile(path), `${directory} registers a class without the source file ${path}`);
-      const names = listCaptures(readText(path), /\b(?:Name|Events|(?:Async)?Function)\("(\w+)"/g);
+      const source = readText(path);
+      // `ktlint --format` removes the arrow from `Coroutine { ->`, which makes the call ambiguous.
+      assert(!/ Coroutine \{\n(?!\s*\w+: )/.test(source), `${path} needs .Coroutine<Result> { }`);
+      const names = listCaptures(source, /\b(?:Name|Events|(?:Async)?Function)\("(\w+)"/g);
       for (const name of names) {
         const isDeclared = new RegExp(`\\b${name}['(:]`).test(declarations);
         assert(isDeclared, `${path} defines ${name}, which index.ts does not declare`);

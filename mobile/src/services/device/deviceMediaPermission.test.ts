@@ -60,6 +60,15 @@ test.each([
   );
 });
 
+test('a request under partial access opens no dialog', async () => {
+  setAndroidApiLevel(34);
+  checkMultiple.mockResolvedValueOnce({
+    'android.permission.READ_MEDIA_VISUAL_USER_SELECTED': 'granted',
+  });
+  expect(await requestMediaPermission()).toBe('limited');
+  expect(requestMultiple).not.toHaveBeenCalled();
+});
+
 test('iOS edits a limited selection in the system picker', async () => {
   await editLimitedSelection();
   expect(openPhotoPicker).toHaveBeenCalledTimes(1);

@@ -17,12 +17,13 @@ export async function getMediaPermission(): Promise<MediaPermission> {
 }
 
 export async function requestMediaPermission(): Promise<MediaPermission> {
+  // With partial access, a request would open Android's selection dialog.
+  if ((await getMediaPermission()) === 'limited') return 'limited';
   return combineStatuses(await requestMultiple(listPermissions()));
 }
 
 export async function editLimitedSelection(): Promise<void> {
-  // Android shows its selection dialog when the permissions are requested again.
-  await (Platform.OS === 'ios' ? openPhotoPicker() : requestMediaPermission());
+  await (Platform.OS === 'ios' ? openPhotoPicker() : requestMultiple(listPermissions()));
 }
 
 function listFullAccessPermissions(): Permission[] {
