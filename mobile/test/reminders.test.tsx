@@ -113,7 +113,7 @@ test('granting permission from the banner schedules the reminders', async () => 
 
 test('allowing exact alarms in Settings removes the banner', async () => {
   const services = await launchPlan({}, createServices({ areExactAlarmsAllowed: false }));
-  await tapControl('Allow');
+  await tapControl('Allow alarms');
   expect(services.reminders.calls).toEqual(['openExactAlarmSettings']);
   services.reminders.areExactAlarmsAllowed = true;
   await changeAppState(services, 'foreground');

@@ -18,6 +18,7 @@ import { selectToday } from '../store/clockSlice';
 import { useAppSelector } from '../store/hooks';
 import { selectPlanningContext } from '../store/planSelectors';
 import { selectPost } from '../store/postsSlice';
+import { TRANSITION_DURATION_MS } from '../theme/metrics';
 
 /** Offers every drop target of the agenda as a button. */
 export function MovePostSheet({ navigation, route }: ScreenProps<'MovePost'>) {
@@ -38,7 +39,9 @@ export function MovePostSheet({ navigation, route }: ScreenProps<'MovePost'>) {
 
   function handlePickerClose(isScheduled: boolean) {
     setIsPickerOpen(false);
-    if (isScheduled) navigation.goBack();
+    if (!isScheduled) return;
+    // iOS cannot dismiss this sheet while it is still dismissing the picker's modal.
+    setTimeout(() => navigation.isFocused() && navigation.goBack(), TRANSITION_DURATION_MS);
   }
 
   const { days, upTarget, downTarget } = listMoveOptions(post, context);

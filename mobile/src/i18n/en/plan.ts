@@ -59,12 +59,12 @@ export const plan = {
   },
   reminders: {
     text: 'Time to post: {{hook}}',
-    denied: 'Reminders are off. Your posts are still scheduled.',
-    undetermined: 'Get a reminder when it’s time to post.',
-    inexact: 'Reminders may be late. Allow alarms to get them on time.',
+    denied: 'Reminders are off.',
+    undetermined: 'Get posting reminders.',
+    inexact: 'Reminders may be late.',
     failed: 'Some reminders couldn’t be set.',
     turnOn: 'Turn on',
-    allow: 'Allow',
+    allow: 'Allow alarms',
   },
   autopilot: {
     name: 'Autopilot',

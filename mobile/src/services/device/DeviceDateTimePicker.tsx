@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import type { DateTimePickerProps } from '../DateTimePicker';
@@ -15,8 +16,13 @@ export function DeviceDateTimePicker(props: DateTimePickerProps) {
       is24Hour={uses24HourClock()}
       confirmTextIOS={props.confirmLabel}
       cancelTextIOS={props.cancelLabel}
+      pickerStyleIOS={styles.picker}
       onConfirm={props.onConfirm}
       onCancel={props.onCancel}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { alignItems: 'center' },
+});

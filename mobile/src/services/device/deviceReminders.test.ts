@@ -57,3 +57,13 @@ test('ignores a launch tap that Android replays from Recents', async () => {
   await subscribeAfterLaunch(keyValueStore);
   expect(await subscribeAfterLaunch(keyValueStore)).not.toHaveBeenCalled();
 });
+
+test('sets Android alarms again once per launch', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  notifyKit.getTriggerNotifications.mockResolvedValue([{ notification }]);
+  notifyKit.createTriggerNotification.mockClear();
+  const reminders = createDeviceReminders(new MemoryKeyValueStore());
+  await reminders.listPending();
+  await reminders.listPending();
+  expect(notifyKit.createTriggerNotification).toHaveBeenCalledTimes(1);
+});

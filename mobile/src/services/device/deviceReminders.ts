@@ -12,6 +12,7 @@ import notifyKit, {
   type Notification,
 } from 'react-native-notify-kit';
 import { z } from 'zod';
+import type { PendingReminder } from '../../domain/planning/reminders';
 import type { KeyValueStore } from '../KeyValueStore';
 import type { ReminderPermission, ReminderService } from '../ReminderService';
 
@@ -38,6 +39,37 @@ function formatTriggerTime(at: Date): string {
 /** The library parses an Android notification body as HTML. */
 function formatBody(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+async function scheduleReminder(postId: string, at: Date, text: string): Promise<string> {
+  await notifyKit.createChannel(CHANNEL);
+  return notifyKit.createTriggerNotification(
+    {
+      id: `${postId}-${at.getTime()}`,
+      body: formatBody(text),
+      data: { postId, text, firesAt: formatTriggerTime(at) },
+      android: {
+        channelId: CHANNEL.id,
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default', launchActivity: 'default' },
+      },
+      ios: { sound: 'default' },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: at.getTime(),
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    },
+  );
+}
+
+async function readPendingReminders(): Promise<PendingReminder[]> {
+  const triggerNotifications = await notifyKit.getTriggerNotifications();
+  return triggerNotifications.flatMap(({ notification: { id, data } }) => {
+    const reminder = reminderDataSchema.safeParse(data).data;
+    if (!id || !reminder) return [];
+    return { id, postId: reminder.postId, text: reminder.text, at: parseISO(reminder.firesAt) };
+  });
 }
 
 function createTapSubscriber(keyValueStore: KeyValueStore): ReminderService['subscribeToTaps'] {
@@ -84,6 +116,9 @@ function createTapSubscriber(keyValueStore: KeyValueStore): ReminderService['sub
 
 /** Call once from the entry point: Android delivers events before any component is mounted. */
 export function createDeviceReminders(keyValueStore: KeyValueStore): ReminderService {
+  // An Android force stop cancels the alarms but keeps the library's records of them.
+  let areAlarmsRestored = Platform.OS !== 'android';
+
   async function getPermission(): Promise<ReminderPermission> {
     const { authorizationStatus } = await notifyKit.getNotificationSettings();
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
@@ -96,27 +131,7 @@ export function createDeviceReminders(keyValueStore: KeyValueStore): ReminderSer
   }
 
   return {
-    async schedule(postId, at, text) {
-      await notifyKit.createChannel(CHANNEL);
-      return notifyKit.createTriggerNotification(
-        {
-          id: `${postId}-${at.getTime()}`,
-          body: formatBody(text),
-          data: { postId, text, firesAt: formatTriggerTime(at) },
-          android: {
-            channelId: CHANNEL.id,
-            smallIcon: 'ic_notification',
-            pressAction: { id: 'default', launchActivity: 'default' },
-          },
-          ios: { sound: 'default' },
-        },
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: at.getTime(),
-          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-        },
-      );
-    },
+    schedule: scheduleReminder,
     cancel: id => notifyKit.cancelTriggerNotification(id),
     cancelAll: () => notifyKit.cancelAllNotifications(),
     permission: getPermission,
@@ -126,12 +141,15 @@ export function createDeviceReminders(keyValueStore: KeyValueStore): ReminderSer
       return getPermission();
     },
     async listPending() {
-      const triggerNotifications = await notifyKit.getTriggerNotifications();
-      return triggerNotifications.flatMap(({ notification: { id, data } }) => {
-        const reminder = reminderDataSchema.safeParse(data).data;
-        if (!id || !reminder) return [];
-        return { id, postId: reminder.postId, text: reminder.text, at: parseISO(reminder.firesAt) };
-      });
+      const reminders = await readPendingReminders();
+      if (!areAlarmsRestored) {
+        areAlarmsRestored = true;
+        // The same id replaces its record. A past time rejects and leaves the record unchanged.
+        await Promise.allSettled(
+          reminders.map(({ postId, at, text }) => scheduleReminder(postId, at, text)),
+        );
+      }
+      return reminders;
     },
     async canScheduleExactly() {
       const { android } = await notifyKit.getNotificationSettings();
