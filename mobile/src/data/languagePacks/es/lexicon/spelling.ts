@@ -1,0 +1,179 @@
+import { foldText } from '../../../../domain/text/fold';
+import type { Replacement, Spelling } from '../../../../domain/writing/lexicon';
+import { splitList } from '../../splitList';
+import { accentedWords, properNouns } from './words';
+
+/** Replaces `\b`, which treats an accented letter as a boundary. */
+const WORD_END = '(?![a-zà-ÿ])';
+const WEEKDAY = '(?:lunes|martes|miércoles|jueves|viernes|sábados?|domingos?)';
+const CLAUSE_START = '(^|[¿¡\\n]|[.,:!?] |\\by (?:tú|vos|ustedes|vosotros|a ti) )';
+
+const PREAMBLES = [
+  '(?:(?:escribe|escríbeme|haz|hazme|crea|hacer|necesito|quiero) )?(?:una? )?(?:post|publicación|texto) (?:sobre|para (?:anunciar|decir|avisar|promocionar)(?: de)?(?: que)?|(?:diciendo|anunciando|avisando)(?: que)?) ',
+  '(?:quiero )?(?:avisar|decir|recordar|contar|anunciar|comunicar)(?:les?)? (?:a (?:la gente|todos|(?:los|mis|las) (?:client[ea]s|seguidores)) )?(?:de )?que ',
+  '(?:quiero )?(?:anunciar|promocionar|hablar (?:de|sobre)) ',
+  '(?:tip|consejo|truco|pregunta|encuesta|aviso|recordatorio|importante|atención|ojo)(?: importante| rápid[oa]| del día)?\\s*[:,!–-]\\s+',
+  '¡?(?:buenas noticias|gran noticia|notición)\\s*[:,!–-]+\\s*',
+  '(?:bueno pues|pues nada|oigan|uf+),? ',
+];
+
+function createRepair(source: string, replacement: string): Replacement {
+  return [new RegExp(source, 'gi'), replacement];
+}
+
+const SUFFIX_REPAIRS = [
+  createRepair(`ion${WORD_END}(?<=[a-zñ][csxngtmv]ion)`, 'ión'),
+  createRepair(
+    `eria(s?)${WORD_END}(?<!(?:f|\\bs|mat|bact|art|mis|val|hist|nig|ib)erias?)`,
+    'ería$1',
+  ),
+  createRepair(`isim([oa]s?)${WORD_END}`, 'ísim$1'),
+];
+
+/** Words that take an accent or a tilde in only one of their meanings. */
+const HOMOGRAPH_REPAIRS = [
+  createRepair(
+    `\\b(e)sta(?= (?:en|de|a|al|el|la|lo|por|para|con|sin|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|genial|increíble|feliz|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|buenísim|riquísim|terminad|pensad)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
+    '$1stá',
+  ),
+  createRepair(
+    `\\b(ya|no|se|me|nos|te|le) esta${WORD_END}(?! (?:semana|tarde|noche|mañana|vez))`,
+    '$1 está',
+  ),
+  createRepair(
+    `${CLAUSE_START}(q)ue(?= (?:[a-zà-ÿ]+ )?(?:prefier[a-z]+|preferís|opin[a-zá]+|(?:te|os|les) (?:gusta[a-zí]*|parece[n]?|apetece)|(?:me|nos) recom[a-zá]+|quieres|quieren|queréis|tal|ganas|ilusión|alegría|emoción|orgullo|bonit[oa]|locura|hacer|ver en|estás leyendo)${WORD_END})`,
+    '$1$2ué',
+  ),
+  createRepair('(^|¿)(q)ue(?= [^.!\\n]*\\?)', '$1$2ué'),
+  createRepair(
+    `${CLAUSE_START}(c)omo(?= (?:[a-zñ]+(?:ar|er|ir)(?:te|se|l[oa]s?)?|hago|hacemos|empecé|se hace)${WORD_END}| [^.,!\\n]*\\?)`,
+    '$1$2ómo',
+  ),
+  createRepair(`\\b(sobre|mira|miren|aprende|enseño|explico|sabes) como `, '$1 cómo '),
+  createRepair(`${CLAUSE_START}(c)ual(es)?(?= )`, '$1$2uál$3'),
+  createRepair(
+    `${CLAUSE_START}(q)uien(?= (?:se (?:apunta|anima|suma|viene)|viene|más|quiere)${WORD_END}| [^.!\\n]*\\?)`,
+    '$1$2uién',
+  ),
+  createRepair(
+    `${CLAUSE_START}((?:a |de )?d)onde(?= [^.,!\\n]*\\?| [a-z]+(?:ar|er|ir) )`,
+    '$1$2ónde',
+  ),
+  createRepair(`${CLAUSE_START}(c)uando(?= [^.,!\\n]*\\?)`, '$1$2uándo'),
+  createRepair(`${CLAUSE_START}((?:cada )?c)uant([oa]s?)(?= (?!más|menos|antes))`, '$1$2uánt$3'),
+  createRepair('(^|¿)(p)or ?que ', '$1$2or qué '),
+  createRepair('\\b(y) tu(?=[,?]| (?:qu[eé]|c[oó]mo|cu[aá]l|eres|ya) |$)', '$1 tú'),
+  createRepair('\\b(y tú,? )que ', '$1qué '),
+  createRepair('\\b(y tú,? )cual ', '$1cuál '),
+  createRepair('\\b(para|a|de|en|por) mi(?=[,.!?]|$| (?:me|es) )', '$1 mí'),
+  createRepair('\\b(s)i(?= o no\\b)', '$1í'),
+  createRepair(
+    '\\b(el|un|de|del|o|y) te(?=[,.?]|$| (?:verde|negro|matcha|chai|por|para|con|y|o) )',
+    '$1 té',
+  ),
+  createRepair('\\b(a)un(?= (?:no|hay|quedan?|tengo|tenemos|estás|puedes) )', '$1ún'),
+  createRepair('\\b(no) se(?= (?:si|qu[eé]|c[oó]mo|cu[aá]l) )', '$1 sé'),
+  createRepair('\\b(mi|tu|su|para) papa\\b', '$1 papá'),
+  createRepair('\\b(las|tus|mis|sus) unas\\b', '$1 uñas'),
+  createRepair('\\b(u)nas(?= (?:acrílicas|de gel|semipermanentes|esculpidas))', '$1ñas'),
+  createRepair(
+    `\\b(se (?:me |nos |le )?(?:agot|acab|quem|qued|olvid|estrope|averi|cancel|retras|termin|dañ|llev|escap))o${WORD_END}`,
+    '$1ó',
+  ),
+  createRepair(
+    `((?:^|\\b(?:ya|por fin|hoy|ayer|nos|me) )lleg|\\b(?:así|cómo) qued|\\b(?:me|nos|le) encant|\\bnos (?:dej|visit|cont|mand|regal|llam))o${WORD_END}`,
+    '$1ó',
+  ),
+  createRepair(
+    `((?:^|\\b(?:hoy|ayer|por fin|ya|años?) )(?:termin|dej|logr|entregu|pint|gan|llegu))e(?= (?:mi|el|la|est[ea]|una?|a|los) )`,
+    '$1é',
+  ),
+];
+
+const PUNCTUATION_REPAIRS: Replacement[] = [
+  [/ x (?=[a-zà-ÿ])(?<!\d x )/gi, ' por '],
+  [/ d (?=[a-zà-ÿ])(?<!vitamina d )/g, ' de '],
+  [/% (?:dto|desc|dcto|descuento)\b(?:\.(?= [a-z]))?/g, '% de descuento'],
+  [/,? \b(?:(?:ja){2,}j?|(?:je){2,}|xd|lol)\b/g, ''],
+  [
+    /(\d ?€|\$\d[\d.,]*(?<![.,])|\d (?:euros|pesos|soles)) (?=incluye|plazas|cupos?|máximo|solo |reserva|material)/g,
+    '$1, ',
+  ],
+  [/(\d ?(?:hs?|[ap]m)|\d:\d\d) (?=\$\d|\d+ ?(?:€|euros|pesos))/g, '$1, '],
+  [
+    /^(¿?(?:qué|cuál) (?:[a-zà-ÿ]+ )?(?:prefieres|prefieren|preferís|(?:te|os|les) gusta más)),? (?!para |de |en |por )(?=[^,:?]+ o )/gi,
+    '$1: ',
+  ],
+  [
+    /^((?:(?:te|os|les) present(?:o|amos)|conoce|conozcan) a (?!mi |la |nuestr)[a-zà-ÿ]+) (?=nuestr|mi |la |el )/gi,
+    '$1, ',
+  ],
+];
+
+export const spelling: Spelling = {
+  abbreviations: splitList(`
+    aprox, av, avda, col, cra, dr, dra, dto, dpto, ej, p.ej, lic, núm, pág, prof, pza, sr, sra, srta,
+    sta, tel, ud, uds, vs, a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
+  hasOrdinalPeriod: false,
+  wordRepairs: {
+    ...Object.fromEntries([...accentedWords, ...properNouns].map(word => [foldText(word), word])),
+    q: 'que',
+    ke: 'que',
+    xq: 'porque',
+    pq: 'porque',
+    porq: 'porque',
+    xk: 'porque',
+    xa: 'para',
+    pa: 'para',
+    tb: 'también',
+    tmb: 'también',
+    tbn: 'también',
+    xfa: 'por favor',
+    porfa: 'por favor',
+    porfavor: 'por favor',
+    finde: 'fin de semana',
+    findes: 'fines de semana',
+    mñn: 'mañana',
+    dnd: 'donde',
+    msj: 'mensaje',
+    grax: 'gracias',
+    grasias: 'gracias',
+    wsp: 'WhatsApp',
+    wpp: 'WhatsApp',
+    whats: 'WhatsApp',
+    wasap: 'WhatsApp',
+    whatsap: 'WhatsApp',
+    insta: 'Instagram',
+    aveces: 'a veces',
+    osea: 'o sea',
+    enserio: 'en serio',
+    sobretodo: 'sobre todo',
+    atravez: 'a través',
+    nose: 'no sé',
+    haci: 'así',
+    oy: 'hoy',
+    aki: 'aquí',
+    m2: 'm²',
+  },
+  phraseRepairs: [...SUFFIX_REPAIRS, ...HOMOGRAPH_REPAIRS, ...PUNCTUATION_REPAIRS],
+  capitalizedWords: properNouns,
+  capitalizedSuffixes: [],
+  namePatterns: [
+    /\b(?:black friday|cyber monday|hot sale|semana santa|san (?:valent[ií]n|[A-Z][a-zà-ÿ]+)|año nuevo|reyes magos|buenos aires|nueva york|costa rica|puerto rico|plaza mayor)(?![a-zà-ÿ])/g,
+    /\b(?:reyes|muertos|madres?|padre|mujer)\b(?<=(?:[Dd]ía|[Rr]osc(?:a|as|ón|ones)) (?:de|del|de las?) \w+)/g,
+    /día(?= (?:de|del|de las?) (?:Muertos|Madre|Padre|Mujer))/g,
+    /\b(?:argentina|chile|lima|granada)\b(?<=\b(?:en|a|tod[oa]|desde) \w+)/g,
+    / (?<=(?:present(?:o|amos) a|se llama|me llamo|bienvenida a) )(?!(?:mis?|l[oa]s?|el|una?|nuestr[oa]s?|tod[oa]s|est[ea]|quien) )[a-zà-ÿ]+/g,
+    / (?<=\b(?:calle|avenida|av\.?) )(?!(?:de|del|el|a|con|por|desde|hasta|en) )[a-zà-ÿ]+(?= \d)/g,
+  ],
+  preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
+  fragmentRewrites: [
+    [new RegExp(`^cerrados? (?=${WEEKDAY})`), '<cierro|cerramos> el '],
+    [/^cerrados? (?=el |del |este |hoy|mañana|hasta )/, '<cierro|cerramos> '],
+    [/^(link|enlace) en bio\b/, '$1 en la bio'],
+  ],
+  questionMarks: ['¿', '?'],
+  exclamationMarks: ['¡', '!'],
+  colon: ':',
+  capitalizesAfterColon: false,
+};

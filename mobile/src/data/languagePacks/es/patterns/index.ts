@@ -1,0 +1,62 @@
+import type { Patterns } from '../../../../domain/writing/patterns';
+import { openTopic, question, tip, topic } from './conversations';
+import { apology, notice, setback, somber } from './notices';
+import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
+import {
+  anecdote,
+  behindTheScenes,
+  introduction,
+  milestone,
+  showcase,
+  thanks,
+  update,
+  wishes,
+} from './stories';
+
+export const patterns: Patterns = {
+  intents: {
+    offer,
+    giveaway,
+    launch,
+    event,
+    booking,
+    hiring,
+    product,
+    showcase,
+    milestone,
+    thanks,
+    introduction,
+    wishes,
+    tip,
+    behindTheScenes,
+    anecdote,
+    question,
+    update,
+    topic,
+    openTopic,
+    notice,
+    apology,
+    setback,
+    somber,
+  },
+  // Spanish posts use "tú" on LinkedIn too.
+  defaultAddress: { social: 'informal', professional: 'informal' },
+  shortCtas: {
+    save: ['[Guárdalo|Guárdelo] para después.', '[Guarda|Guarde] este post.'],
+    share: ['[Puedes|Puede] compartirlo.', '[Comparte|Comparta] este post.'],
+  },
+  professionalCtas: {
+    save: ['[Guarda|Guarde] esta publicación para consultarla más adelante.'],
+    share: [
+      'Si [te|le] parece útil, [compártelo|compártalo] con [tu|su] red.',
+      'Si puede interesar a alguien de [tu|su] red, [compártelo|compártalo].',
+    ],
+  },
+  linkLines: ['Más información: {link}', 'Todos los detalles: {link}'],
+  locationLines: [
+    'Dónde <estoy|estamos>: {location}',
+    '<Me|Nos> [encuentras|encuentra] aquí: {location}',
+  ],
+  nicheHashtags: ['mundo{niche}', 'comunidad{niche}'],
+  fallbackHashtags: ['emprendimiento', 'negociolocal', 'apoyalocal', 'emprendedores', 'comunidad'],
+};

@@ -1,0 +1,178 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+const NOTICE_HOOKS = [
+  'Aviso: {lead}',
+  'Importante: {lead}',
+  'Un aviso rápido: {lead}',
+  'Para que lo [sepas|sepa]: {lead}',
+  'Atención: {lead}',
+  'Aviso importante: {lead}',
+  'Por si [te|le] afecta: {lead}',
+  'Para que [estés|esté] al tanto: {lead}',
+  'Para tener en cuenta: {lead}',
+  'Información importante: {lead}',
+  '<Quería|Queríamos> avisar[te|le]: {lead}',
+  'Una nota breve: {lead}',
+  'Un momento, por favor: {lead}',
+  'Comunicado: {lead}',
+];
+
+const NOTICE_TITLES = [
+  'Un aviso importante',
+  'Un momento, por favor',
+  'Información importante',
+  'Para que [estés|esté] al tanto',
+];
+
+const NOTICE_SAVE_CTAS = [
+  '[Guarda|Guarde] este post para tener la información a mano.',
+  '[Guarda|Guarde] este aviso por si lo [necesitas|necesita].',
+];
+
+const NOTICE_SHARE_CTAS = [
+  '[Compártelo|Compártalo] con quien necesite saberlo.',
+  'Por favor, [compártelo|compártalo] con las personas a las que pueda afectar.',
+];
+
+const SOMBER_CLOSINGS = ['Gracias por dedicar un momento a leer esto.', 'Gracias por estar ahí.'];
+
+export const notice: IntentPatterns = {
+  leadHooks: NOTICE_HOOKS,
+  standaloneHooks: NOTICE_TITLES,
+  closings: {
+    engage: [
+      '¿Alguna duda? [Déjala|Déjela] en los comentarios y [te|le] <respondo|respondemos>.',
+      'Si algo no queda claro, [pregunta|pregunte] en los comentarios.',
+    ],
+    soft_sell: [
+      'Para cualquier duda, [escríbe|escríba]<me|nos>.',
+      'Gracias, como siempre, por la confianza.',
+    ],
+    story: [
+      '<Quería|Queríamos> contár[te|se]lo de primera mano.',
+      'Gracias por la comprensión y por seguir ahí.',
+    ],
+    teach: [
+      '[Tenlo|Téngalo] en cuenta al organizar[te|se].',
+      'Conviene anotarlo para evitar sorpresas.',
+    ],
+  },
+  ctas: {
+    save: NOTICE_SAVE_CTAS,
+    share: NOTICE_SHARE_CTAS,
+  },
+  hashtags: [],
+};
+
+export const apology: IntentPatterns = {
+  leadHooks: NOTICE_HOOKS,
+  standaloneHooks: NOTICE_TITLES,
+  closings: {
+    engage: [
+      'Si [tienes|tiene] alguna duda, [déjala|déjela] en los comentarios y [te|le] <respondo|respondemos>.',
+      'Si algo no queda claro, [pregunta|pregunte] con confianza.',
+    ],
+    soft_sell: [
+      'Si esto [te|le] afecta, [escríbe|escríba]<me|nos>, por favor.',
+      'Gracias por la paciencia.',
+    ],
+    story: [
+      'No es la noticia que <quería|queríamos> dar, y [tu|su] paciencia significa mucho.',
+      'Gracias por la paciencia y la comprensión.',
+    ],
+    teach: [
+      'Si no [sabes|sabe] si esto [te|le] afecta, [pregúnta|pregúnte]<me|nos>.',
+      'Gracias por la comprensión.',
+    ],
+  },
+  ctas: {
+    save: NOTICE_SAVE_CTAS,
+    share: NOTICE_SHARE_CTAS,
+  },
+  hashtags: [],
+};
+
+export const setback: IntentPatterns = {
+  leadHooks: [
+    'Con sinceridad: {lead}',
+    'Un momento de sinceridad: {lead}',
+    'Hablando claro: {lead}',
+    'Hoy, sin filtros: {lead}',
+    'La versión sin retoques: {lead}',
+    'La verdad: {lead}',
+    'Con toda franqueza: {lead}',
+    'Esto también pasa: {lead}',
+    'Lo que no suele contarse: {lead}',
+    'Las cosas como son: {lead}',
+    'Lo <digo|decimos> en voz alta: {lead}',
+    'La vida real: {lead}',
+    'Sin adornos: {lead}',
+    'La otra cara: {lead}',
+  ],
+  standaloneHooks: [
+    'Un momento de sinceridad',
+    'Lo que no suele contarse',
+    'Hoy, sin filtros',
+    'Esto también pasa',
+  ],
+  closings: {
+    engage: [
+      '¿[Te|Le] ha pasado algo parecido?',
+      'Si [te|le] resulta familiar, <me|nos> gustaría leer [tu|su] experiencia.',
+    ],
+    soft_sell: [
+      '[Tu|Su] apoyo significa mucho, en los días buenos y en los difíciles.',
+      'Gracias por estar también en estos momentos.',
+    ],
+    story: [
+      '<Prefiero|Preferimos> mostrar la realidad, y no solo la parte bonita.',
+      'Esto también forma parte de la historia.',
+    ],
+    teach: [
+      'Si también [te|le] ha pasado, no [eres|es] la única persona.',
+      'Ningún perfil cuenta la historia completa.',
+    ],
+  },
+  ctas: {
+    save: ['[Guárdalo|Guárdelo] por si algún día [necesitas|necesita] leerlo.'],
+    share: ['[Compártelo|Compártalo] con alguien que pueda entenderlo.'],
+  },
+  hashtags: [],
+};
+
+/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
+export const somber: IntentPatterns = {
+  leadHooks: [
+    'Unas palabras: {lead}',
+    'Una nota personal: {lead}',
+    '<Quería|Queríamos> que lo [supieras|supiera]: {lead}',
+    'Algo que <necesito|necesitamos> decir: {lead}',
+    'Hoy, solo unas líneas: {lead}',
+    'Con todo respeto: {lead}',
+    'Hoy, un mensaje distinto: {lead}',
+    'De corazón: {lead}',
+    'A <mi|nuestra> comunidad: {lead}',
+    'De <mi|nuestra> parte: {lead}',
+    'Cuesta escribir esto: {lead}',
+    'Hoy <hago|hacemos> una pausa: {lead}',
+    'A quienes <me|nos> acompañan: {lead}',
+    'Si [tienes|tiene] un momento: {lead}',
+  ],
+  standaloneHooks: [
+    'Unas palabras',
+    'Una nota personal',
+    'Hoy, un mensaje distinto',
+    'A <mi|nuestra> comunidad',
+  ],
+  closings: {
+    engage: SOMBER_CLOSINGS,
+    soft_sell: SOMBER_CLOSINGS,
+    story: SOMBER_CLOSINGS,
+    teach: SOMBER_CLOSINGS,
+  },
+  ctas: {
+    save: ['[Guarda|Guarde] este mensaje si [quieres|quiere] volver a leerlo.'],
+    share: ['[Puedes|Puede] compartirlo con quien deba saberlo.'],
+  },
+  hashtags: [],
+};
