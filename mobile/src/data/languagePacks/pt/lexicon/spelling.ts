@@ -1,0 +1,161 @@
+import { foldText } from '../../../../domain/text/fold';
+import type { Replacement, Spelling } from '../../../../domain/writing/lexicon';
+import { splitList } from '../../splitList';
+import { accentedWords, properNouns } from './words';
+
+const PREAMBLES = [
+  '(?:(?:escrev[ae]|faz|faça|fazer|cri[ae]r?|preciso de|quero) )?(?:uma? )?(?:post|legenda|texto) (?:sobre|falando (?:que|sobre|d[eoa])|(?:para|pra) (?:anunciar|avisar|divulgar|falar)(?: que| sobre)?|(?:dizendo|anunciando|avisando|divulgando)(?: que)?) ',
+  '(?:quero )?(?:avisar|dizer|falar|lembrar|contar|anunciar|comunicar) (?:(?:a?os|pros|pras|as|às|pro|o|a|pra) (?:clientes|seguidores|pessoal|galera|alun[oa]s) )?que ',
+  '(?:quero )?(?:anunciar|divulgar|falar sobre) ',
+  '(?:dica|pergunta|enquete|aviso|lembrete|comunicado|importante|atenção)(?: importante| rápid[oa]| do dia| de ouro)?\\s*[:,!–-]\\s+',
+  '(?:boa notícia|notícia boa)\\s*[:,!–-]+\\s*',
+  '(?:então gente|aff+|seguinte),? ',
+];
+
+// `(?![a-zà-ÿ])` ends a word, because `\b` treats an accented letter as a boundary.
+const SUFFIX_REPAIRS: Replacement[] = [
+  [/\Bcao(?![a-zà-ÿ])(?<!(?:bal|vul|fal|fura|maca|fa)cao(?<!satisfacao))/gi, 'ção'],
+  [/\Bcoes(?![a-zà-ÿ])(?<!(?:bal|vul|fal|fura|maca)coes)/gi, 'ções'],
+  [/ao(s?)(?![a-zà-ÿ])(?<=[a-zç]aos?)(?<!\bcaos)/gi, 'ão$1'],
+  [/oes(?![a-zà-ÿ])(?<=[a-zç]oes)(?<!shoes)/gi, 'ões'],
+  [
+    /\Bari([oa]s?)(?![a-zà-ÿ])(?<=arios?|(?:\bv|\bdi|necess|culin|veterin|imobili|empres|solid|tempor|lumin|liter)arias?)/gi,
+    'ári$1',
+  ],
+  [/\Bave(l|is)(?![a-zà-ÿ])(?<!(?:tr|casc)avel)/gi, 'áve$1'],
+  [/\Bive(l|is)(?![a-zà-ÿ])/g, 'íve$1'],
+  [/\Bencia(s?)(?![a-zà-ÿ])(?<!(?:ger|difer|influ|viv|evid)encia)/gi, 'ência$1'],
+];
+
+/** Words that take an accent in only one of their meanings. */
+const HOMOGRAPH_REPAIRS: Replacement[] = [
+  [
+    /\b(não|qual|isso|quem|também|esse|essa|este|o segredo|a verdade|a ideia|a dica|o ideal|o importante|o melhor|o problema|a meta|como|o que|já|nunca|sempre|agora) e (?!(?:aquilo|eu|você|sempre|quando|onde) )/gi,
+    '$1 é ',
+  ],
+  [
+    /(^|[,.!] |\bque )(hoje|amanhã|ela|ele|você|aqui) e (?!(?:amanhã|depois|sempre|eu|ela|ele|você|segunda|terça|quarta|quinta|sexta|sábado|domingo|seu|sua)(?![a-zà-ÿ]))/gi,
+    '$1$2 é ',
+  ],
+  [
+    /\be (?=(?:só (?:[a-z]+[aei]r)|hoje$|importante|essencial|fundamental|normal|possível|preciso [a-z]+r|melhor (?:que|do que)|mais importante|por nossa conta|por conta da casa|feit[oa] (?:com|de|à|a))(?![a-zà-ÿ]))/g,
+    'é ',
+  ],
+  [/^e (?=hoje|amanhã|oficial|com (?:muit|grande|imens|profund|pesar|tristeza))/gi, 'é '],
+  [
+    /\b(e)sta(?= (?:em|n[oa]|de|com|sem|muito|mais|tão|tudo|bem|aqui|quase|fora|disponível|incrível|doente|(?:abert|fechad|esgotad|chei|pront|lind|lotad|sec|cancelad|suspens|confirmad)[oa]|[a-z]+[aei]ndo)(?![a-zà-ÿ]))/gi,
+    '$1stá',
+  ],
+  [/\b(já|não|você|ela|ele|quem) esta(?![a-zà-ÿ])(?! semana)/gi, '$1 está'],
+  [/\b(d)a (?=(?:pra|para|certo|tempo|vontade de|uma?) )/gi, '$1á '],
+  [/\b(não|me|te|que) da(?![a-zà-ÿ])/gi, '$1 dá'],
+  [/\bas (?=\d{1,2}(?: ?h|:\d\d| da (?:manhã|tarde|noite)))(?<![à-ÿ]as )/g, 'às '],
+  [/(\bdas \d{1,2}h?) as (?=\d)/g, '$1 às '],
+  [/\b(feit[oa]s?|pintad[oa]s?|bordad[oa]s?) a mão/gi, '$1 à mão'],
+  [
+    /\b(hoje|amanhã|ontem|segunda|terça|quarta|quinta|sexta|sábado|domingo) a (?=noite|tarde)/gi,
+    '$1 à ',
+  ],
+  [/ a (?=(?:venda|vontade|disposição)(?![a-zà-ÿ])(?! d[eoa]))/g, ' à '],
+  [/(\d|%|desconto) a vista\b/g, '$1 à vista'],
+  [/\b(n)os (?=somos|estamos|temos|vamos|fazemos)/gi, '$1ós '],
+  [/\b(para|pra|de|por|todos|entre) nos(?=[,.!?]|$)/gi, '$1 nós'],
+  [/^(p)orque /gi, '$1or que '],
+];
+
+const PUNCTUATION_REPAIRS: Replacement[] = [
+  [/\bp\/ ?/gi, 'para '],
+  [/\bc\/ ?/gi, 'com '],
+  [/ s\/ ?/gi, ' sem '],
+  [/\br\$ ?(?=\d)/gi, 'R$$'],
+  [/\b(segunda|terça|quarta|quinta|sexta) feira/gi, '$1-feira'],
+  [/\b(bem|boas) (vind[oa]s?|estar)\b/gi, '$1-$2'],
+  [/\b(ao|do) meio dia\b/gi, '$1 meio-dia'],
+  [/\b(p)r[eé] (venda|treino)\b/gi, '$1ré-$2'],
+  [/\b(p)[oó]s (parto|treino)\b/gi, '$1ós-$2'],
+  [/,? \b(?:k{3,}|(?:rs){2,}|(?:ha){2,})\b/g, ''],
+  [/(\$\d[\d.,]*(?<![.,])|\d reais) (?=inclui|vagas|máximo|material|entrega)/g, '$1, '],
+  [/(\dh(?:\d\d)?|\d:\d\d) (?=R\$|\d+ reais)/g, '$1, '],
+  [/^((?:qual|o que) vocês? prefere(?:m)?),? (?!para |pra |de |n[oa] )(?=[^,:?]+ ou )/gi, '$1: '],
+  [/^((?:conheçam?|ess[ea] é) [oa] (?!noss|meu |minha )[a-zà-ÿ]+) (?=noss|meu |minha )/gi, '$1, '],
+  [/^(gente|pessoal|galera|meninas) (?!d[eoa] |que |boa )/gi, '$1, '],
+];
+
+export const spelling: Spelling = {
+  abbreviations: splitList(
+    'aprox, apto, av, dr, dra, ex, obs, pág, prof, profa, r, sr, sra, tel, vs, máx, mín, jan, fev, abr, jun, jul, ago, nov',
+  ),
+  hasOrdinalPeriod: false,
+  wordRepairs: {
+    ...Object.fromEntries([...accentedWords, ...properNouns].map(word => [foldText(word), word])),
+    vc: 'você',
+    vcs: 'vocês',
+    q: 'que',
+    pq: 'porque',
+    oq: 'o que',
+    tb: 'também',
+    tbm: 'também',
+    hj: 'hoje',
+    amnh: 'amanhã',
+    agr: 'agora',
+    dps: 'depois',
+    mt: 'muito',
+    mto: 'muito',
+    mta: 'muita',
+    td: 'tudo',
+    tds: 'todos',
+    qdo: 'quando',
+    qnd: 'quando',
+    qto: 'quanto',
+    qq: 'qualquer',
+    msm: 'mesmo',
+    cmg: 'comigo',
+    ngm: 'ninguém',
+    gnt: 'gente',
+    n: 'não',
+    ñ: 'não',
+    naum: 'não',
+    eh: 'é',
+    ta: 'tá',
+    to: 'tô',
+    pfv: 'por favor',
+    pfvr: 'por favor',
+    fds: 'fim de semana',
+    msg: 'mensagem',
+    niver: 'aniversário',
+    vlw: 'valeu',
+    bjs: 'beijos',
+    zap: 'WhatsApp',
+    wpp: 'WhatsApp',
+    whats: 'WhatsApp',
+    insta: 'Instagram',
+    concerteza: 'com certeza',
+    derrepente: 'de repente',
+    apartir: 'a partir',
+    porisso: 'por isso',
+    denovo: 'de novo',
+  },
+  phraseRepairs: [...SUFFIX_REPAIRS, ...HOMOGRAPH_REPAIRS, ...PUNCTUATION_REPAIRS],
+  capitalizedWords: properNouns,
+  capitalizedSuffixes: [],
+  namePatterns: [
+    /\b(?:black friday|são (?:Paulo|João|José|Luís)|belo horizonte|porto alegre|minas gerais|santa catarina|nova york|buenos aires|papai noel|vila (?:madalena|Mariana)|rio grande|rio(?= de janeiro))(?![a-zà-ÿ])/g,
+    /(?:janeiro|sul)\b(?<=Rio (?:de|Grande do) \w+)/g,
+    /\b(?:mães|pais|namorados|crianças|mulher)\b(?<=[Dd]ia d(?:as?|os) [a-zà-ÿ]+)/g,
+    /dia(?= d(?:as?|os) (?:Mães|Pais|Namorados|Crianças|Mulher))/g,
+    / (?<=(?:^[Cc]onheçam? [oa]|^[Ee]ss[ea] é [oa]) )[a-zà-ÿ]+(?=, (?:noss|meu|minha))/g,
+    / (?<=(?:se chama|me chamo) )[a-zà-ÿ]{3,}/g,
+    /\b(?:rua|avenida) (?!(?:d[eoa]s?|com|por|até|dia|às) )[a-zà-ÿ]+(?=,? \d)/g,
+  ],
+  preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
+  fragmentRewrites: [
+    [
+      /^fechad[oa]s? (?=hoje|amanhã|segunda|terça|quarta|quinta|sexta|sábado|domingo|n[oa] |ness|nest|dia )/,
+      'não <abro|abrimos> ',
+    ],
+  ],
+  questionMarks: ['', '?'],
+  exclamationMarks: ['', '!'],
+  colon: ':',
+  capitalizesAfterColon: false,
+};

@@ -1,0 +1,217 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const tip: IntentPatterns = {
+  leadHooks: [
+    'Vale saber: {lead}',
+    'Anota aí: {lead}',
+    'Para ter sempre à mão: {lead}',
+    'Para não esquecer: {lead}',
+    'Caso ninguém tenha te contado: {lead}',
+    'Fica a dica: {lead}',
+    'Dica rápida: {lead}',
+    'Para a próxima vez: {lead}',
+    'Das <minhas|nossas> anotações: {lead}',
+    'De volta ao básico: {lead}',
+    'Vale relembrar: {lead}',
+    '<Meu|Nosso> conselho: {lead}',
+    'Simples e útil: {lead}',
+    '~Pega essa: {lead}',
+    '~{lead}. De nada.',
+    'Direto ao ponto: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: vale saber',
+    '{topic}: fica a dica',
+    'Isso vale a pena saber',
+    'Para ter sempre à mão',
+    'Uma dica que pode ajudar',
+    'Vale anotar',
+  ],
+  closings: {
+    engage: [
+      'O que você acrescentaria? Conta nos comentários.',
+      'Você já sabia ou é novidade?',
+      'O que funciona para você? Conta aqui embaixo.',
+    ],
+    soft_sell: [
+      'Quer uma orientação para o seu caso? É só mandar mensagem.',
+      'Se precisar de ajuda com isso, pode contar <comigo|com a gente>.',
+    ],
+    story: [
+      'É o tipo de coisa que mais gente deveria saber, por isso <resolvi|resolvemos> passar adiante.',
+      'Se ajudar uma pessoa que seja, já valeu o post.',
+    ],
+    teach: [
+      'É fácil deixar passar, mas faz diferença.',
+      'Ficou alguma dúvida? Pode perguntar.',
+      'Se algo não ficou claro, <eu explico|a gente explica> nos comentários.',
+    ],
+  },
+  ctas: {
+    save: [
+      'Salve para quando precisar.',
+      'Salve este post para achar fácil depois.',
+      'Salve para rever com calma.',
+    ],
+    share: [
+      'Compartilhe com quem precisa saber disso.',
+      'Envie para alguém que vai gostar da dica.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** These lead hooks also frame an opening question of any other intent. */
+export const question: IntentPatterns = {
+  leadHooks: [
+    'Pergunta rápida: {lead}',
+    '~Fala a verdade: {lead}',
+    'Conta para <mim|a gente>: {lead}',
+    'Por curiosidade: {lead}',
+    'Uma pergunta para você: {lead}',
+    '<Preciso|Precisamos> perguntar: {lead}',
+    'Pergunta do dia: {lead}',
+    'Vamos tirar a dúvida: {lead}',
+    '~Pergunta séria: {lead}',
+    '~Diz aí: {lead}',
+    'Tem um segundo? {lead}',
+    'Sua vez: {lead}',
+    '<Quero|Queremos> saber: {lead}',
+    'Bateu uma dúvida: {lead}',
+    'Está aberto o debate: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: uma pergunta para você',
+    'Uma pergunta rápida',
+    '<Quero|Queremos> a sua opinião',
+    'Tem um segundo?',
+    'Hoje a pergunta é para você',
+  ],
+  closings: {
+    engage: [
+      'Deixe sua resposta nos comentários.',
+      'Conta aqui embaixo. Se vier com o porquê, melhor ainda.',
+      'Aqui toda resposta vale.',
+    ],
+    soft_sell: [
+      'Sua resposta <me|nos> ajuda a decidir os próximos passos.',
+      'Conta aqui embaixo: assim <eu trago|a gente traz> mais do que você gosta.',
+    ],
+    story: [
+      '<Ando|Andamos> pensando nisso, e perguntar é melhor do que adivinhar.',
+      'Conhecer outros pontos de vista é uma das melhores partes de estar aqui.',
+    ],
+    teach: [
+      'Conta também o motivo, que assim todo mundo aprende.',
+      'A sua resposta pode ajudar outra pessoa.',
+    ],
+  },
+  ctas: {
+    save: [
+      'Salve o post e volte para ver as respostas.',
+      'Precisa pensar? Salve e responda depois.',
+      'Salve para ver o que o pessoal vai dizer.',
+    ],
+    share: [
+      'Compartilhe com quem tem opinião sobre isso.',
+      'Envie para alguém e comparem as respostas.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** `{topic}` is any noun phrase, of either gender and number, with or without an article. */
+export const topic: IntentPatterns = {
+  leadHooks: [],
+  standaloneHooks: [
+    'Assunto de hoje: {topic}',
+    'Em destaque: {topic}',
+    'Na <minha|nossa> cabeça hoje: {topic}',
+    'Em foco: {topic}',
+    '{topic}: vamos falar disso?',
+    'De pertinho: {topic}',
+    'Uma pausa para isto: {topic}',
+    'A escolha de hoje: {topic}',
+    '~{topic}. Precisa dizer mais?',
+    '~Por aqui hoje: {topic}',
+    'Passando no seu feed: {topic}',
+    'Tema do dia: {topic}',
+    'Hoje, um assunto só: {topic}',
+    'Com direito a post próprio: {topic}',
+    'Um pouco do <meu|nosso> mundo: {topic}',
+    '{topic}',
+  ],
+  closings: {
+    engage: [
+      'Qual é a primeira coisa que vem à sua cabeça? Conta nos comentários.',
+      'É a sua praia? Conta aqui embaixo o porquê.',
+    ],
+    soft_sell: [
+      'Se isso é a sua cara, você está no lugar certo. Mande uma mensagem para saber mais.',
+      'Chamou sua atenção? Mande uma mensagem que <eu conto|a gente conta> mais.',
+    ],
+    story: [
+      'Tem coisa que não cansa, por mais que faça parte da rotina. Essa é uma delas.',
+      'Os dias passam voando, então hoje <eu quis|a gente quis> parar e dar atenção a isso.',
+    ],
+    teach: [
+      'O que você sempre quis saber sobre esse assunto? Pergunte que <eu respondo|a gente responde>.',
+      'O assunto é novo para você? Aqui nenhuma pergunta é básica demais.',
+    ],
+  },
+  ctas: {
+    save: ['Salve para ver depois.', 'Salve este post para rever quando quiser.'],
+    share: ['Compartilhe com alguém que vai gostar.'],
+  },
+  hashtags: [],
+};
+
+/** The engine cannot supply the missing content, so the post asks the audience and promises none. */
+export const openTopic: IntentPatterns = {
+  leadHooks: [
+    'Vamos trocar ideias: {lead}',
+    'Tema aberto: {lead}',
+    'Em debate: {lead}',
+    'A conversa de hoje: {lead}',
+    'Perguntas liberadas: {lead}',
+    'Tira-dúvidas: {lead}',
+    'Vamos conversar: {lead}',
+    'A palavra é sua: {lead}',
+    'Em pauta: {lead}',
+    'Entre na conversa: {lead}',
+    '{lead}. Vamos falar disso?',
+    '{lead}. O que você quer saber?',
+    '{lead}. Dúvidas?',
+    'Assunto para os comentários: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: tire suas dúvidas',
+    'Vamos trocar ideias',
+    'A conversa de hoje',
+    'Traga as suas dúvidas',
+    'A palavra é sua',
+  ],
+  closings: {
+    engage: [
+      'Qual é a sua experiência com isso? Conta aqui embaixo que <eu conto a minha|a gente conta a nossa>.',
+      'Você começa: o que diria, e que dúvida ainda ficou?',
+    ],
+    soft_sell: [
+      'Cada caso é um caso. Mande o seu por mensagem e a gente conversa com calma.',
+      'Conte o que você quer saber e receba uma resposta pensada para o seu caso.',
+    ],
+    story: [
+      'É assunto para horas de conversa. Por onde começamos?',
+      '<Ando|Andamos> pensando nisso e <quero|queremos> ouvir você primeiro.',
+    ],
+    teach: [
+      'O que você mais quer saber? Deixe sua pergunta que <eu respondo|a gente responde>.',
+      'Diga qual parte interessa mais e <eu explico|a gente explica> nos comentários.',
+    ],
+  },
+  ctas: {
+    save: ['Salve o post e volte para ver as respostas.'],
+    share: ['Compartilhe com quem se interessa pelo assunto.'],
+  },
+  hashtags: [],
+};

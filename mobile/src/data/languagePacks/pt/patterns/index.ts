@@ -1,0 +1,65 @@
+import type { Patterns } from '../../../../domain/writing/patterns';
+import { openTopic, question, tip, topic } from './conversations';
+import { apology, notice, setback, somber } from './notices';
+import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
+import {
+  anecdote,
+  behindTheScenes,
+  introduction,
+  milestone,
+  showcase,
+  thanks,
+  update,
+  wishes,
+} from './stories';
+
+export const patterns: Patterns = {
+  intents: {
+    offer,
+    giveaway,
+    launch,
+    event,
+    booking,
+    hiring,
+    product,
+    showcase,
+    milestone,
+    thanks,
+    introduction,
+    wishes,
+    tip,
+    behindTheScenes,
+    anecdote,
+    question,
+    update,
+    topic,
+    openTopic,
+    notice,
+    apology,
+    setback,
+    somber,
+  },
+  // "Você" suits every register in Brazil, so no pattern has an address variant.
+  defaultAddress: { social: 'informal', professional: 'informal' },
+  shortCtas: {
+    save: ['Salve para depois.', 'Salve este post.'],
+    share: ['Compartilhe este post.', 'Se puder, compartilhe.'],
+  },
+  professionalCtas: {
+    save: ['Salve esta publicação para consultar depois.'],
+    share: [
+      'Se fizer sentido, compartilhe com a sua rede.',
+      'Se pode interessar a alguém da sua rede, compartilhe.',
+    ],
+  },
+  linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
+  locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
+  nicheHashtags: ['amo{niche}', 'dicasde{niche}'],
+  fallbackHashtags: [
+    'pequenosnegocios',
+    'empreendedorismo',
+    'compredopequeno',
+    'negociolocal',
+    'comunidade',
+  ],
+};
