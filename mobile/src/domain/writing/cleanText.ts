@@ -2,6 +2,7 @@ import { normalizeLineBreaks } from '../text/clipboard';
 import { findHashtags } from '../text/hashtags';
 import { replaceRanges } from '../text/ranges';
 import { cacheByKey } from './cacheByKey';
+import { capitalizeNouns } from './capitalizeNouns';
 import type { Spelling } from './lexicon';
 import { capitalizeText, mapProse } from './prose';
 
@@ -66,14 +67,11 @@ export function repairWord(word: string, spelling: Spelling): string {
   if (word.includes("'") || word.includes('’')) {
     return word.replace(/[^'’]{3,}/g, part => repairWord(part, spelling));
   }
-  const hasNounSuffix = spelling.capitalizedSuffixes.some(
-    suffix => word.endsWith(suffix) && word.length > suffix.length + 1,
-  );
-  return hasNounSuffix ? capitalizeText(word) : word;
+  return word;
 }
 
 function repairProse(prose: string, spelling: Spelling): string {
-  let text = prose
+  let text = capitalizeNouns(prose, spelling)
     .replace(/([!?])[!?]+/g, '$1')
     .replace(/\.{2,}/g, '…')
     .replace(/ ?,+(?=\D|$)/g, ',')

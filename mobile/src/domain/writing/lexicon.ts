@@ -10,6 +10,14 @@ export type Cues = readonly string[];
 /** The arguments of `String.prototype.replace`. */
 export type Replacement = readonly [pattern: RegExp, replacement: string];
 
+/** Words that are a noun in one sentence and a verb or an adjective in another. */
+interface HomographRule {
+  words: readonly string[];
+  isUsuallyNoun: boolean;
+  /** Matches the text around the word, with `_` in its place, where the other reading applies. */
+  exceptionContext: RegExp;
+}
+
 export interface Spelling {
   /** Lower case, without the final period. That period ends no sentence: `approx`, `z.b`. */
   abbreviations: readonly string[];
@@ -23,6 +31,9 @@ export interface Spelling {
   capitalizedWords: readonly string[];
   /** Endings that identify a capitalised word, such as `ung` and `kuchen` in German. */
   capitalizedSuffixes: readonly string[];
+  /** Their exceptions. The longest suffix of either list decides; `^` is the start of the word. */
+  lowerCaseSuffixes?: readonly string[];
+  homographs?: readonly HomographRule[];
   /** Each word of a match is capitalised: street names, names of several words. `g` flag. */
   namePatterns: readonly RegExp[];
   /** Matches an instruction or label at the start of an idea, which is not part of the post. */

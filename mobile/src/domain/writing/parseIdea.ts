@@ -26,9 +26,13 @@ export interface ParsedIdea {
 
 const MAX_CHOICE_WORDS = 6;
 
-function trimPunctuation(text: string): string {
+/** The period of "a.m." or of the date "24.12." is part of the word. */
+function trimPunctuation(text: string, { spelling }: Lexicon): string {
   const trimmedText = text.trim().replace(/^[,;] ?|[,;]$/g, '');
-  return /\.[a-z]\.$/i.test(trimmedText) ? trimmedText : trimmedText.replace(/\.$/, '');
+  const endsWithDate = spelling.hasOrdinalPeriod && /\d\.(?:0?[1-9]|1[0-2])\.$/.test(trimmedText);
+  return endsWithDate || /\.[a-z]\.$/i.test(trimmedText)
+    ? trimmedText
+    : trimmedText.replace(/\.$/, '');
 }
 
 /** "tea or coffee" is a question; "call or message" and "2 or 3 left" are not. */
@@ -72,7 +76,7 @@ export function parseIdea(idea: string, lexicon: Lexicon): ParsedIdea {
   const cleanedText = cleanText(text, lexicon.spelling);
   const body = cleanedText.replace(lexicon.spelling.preamble, '') || cleanedText;
   const statements = splitIdea(body, lexicon)
-    .map(segment => ({ ...segment, text: trimPunctuation(segment.text) }))
+    .map(segment => ({ ...segment, text: trimPunctuation(segment.text, lexicon) }))
     .filter(segment => segment.text !== '')
     .map((segment, index) =>
       createStatement(addQuestionMarks(segment, index === 0, lexicon), lexicon),

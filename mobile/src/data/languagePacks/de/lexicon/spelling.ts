@@ -1,0 +1,205 @@
+import type { Replacement, Spelling } from '../../../../domain/writing/lexicon';
+import { splitList } from '../../splitList';
+import { casing } from './casing';
+
+const WEEKDAY = '(?:(?:Mon|Diens|Donners|Frei|Sams|Sonn)tag|Mittwoch)';
+const DAY = `(?:heute|morgen|(?:am|ab|diesen|nächsten) ${WEEKDAY}|(?:nächste|diese) Woche|(?:vom|am|ab|bis) \\d)`;
+const SUBJECT = '(?:ich|du|er|[Ss]ie|es|wir|ihr|man)';
+const CLAUSE_START = `(?:${SUBJECT}|der|die|das|alles?|jede[rs]?|[mdk]?eine?|unsere?|euer|eure)\\b`;
+/** A space after a word that can end a clause, and so can take a comma. */
+const AFTER_CLAUSE =
+  '(?<=[\\wäöüßé€%] )(?<!(?:^|\\s)(?:[Uu]nd|[Oo]der|[Aa]ber|[Aa]uch|[Nn]ur|[Ss]o|[Oo]hne|[Aa]ls|[Dd]enn|[Ss]elbst|[Ee]rst|[Ii]mmer|[Aa]ußer|sondern|für|allem|besonders|gerade|dass|weil|also) )';
+
+const PREAMBLES = [
+  '(?:bitte )?(?:(?:schreibe?|mache?|erstelle?|ich brauche) (?:mir )?)?(?:(?:einen|ein|nen) )?(?:post|beitrag|text|was|etwas) (?:über (?!den |einen |unseren |meinen )|zum thema:? )',
+  '(?:(?:kleiner?|kurzer?|wichtiger?|mein) )?(?:tipp|profi-?tipp|frage(?: an euch)?|umfrage|update|info|hinweis|erinnerung|reminder|ankündigung|achtung|wichtig)\\s*[:,!–-]\\s+',
+  '(?:gute|große|tolle) (?:news|neuigkeiten|nachrichten)\\s*[:,!–-]+\\s*',
+  '(?:achtung|fyi|omg|also|ok also|ach ja|übrigens(?=,)),? ',
+];
+
+/** Stems as they are typed without umlauts or in capitals. The first letter keeps its case. */
+const STEM_REPAIRS: Replacement[] = [
+  [
+    /(b(?=aeck|aeum)|pl(?=aetz|aen)|k(?=aes)|n(?=aech|aegel|aeh)|g(?=aest)|m(?=aerz|aenn)|sp(?=aet)|t(?=aegl)|h(?=aeus|aelt|aett|aeft|aend)|w(?=aehr|aer)|l(?=aeng|aeuf|aess)|f(?=aell))ae/gi,
+    '$1ä',
+  ],
+  [
+    /(sch(?=oen)|k(?=oenn|oerp)|br(?=oet)|m(?=oech|oegl|oebel)|(?:ge|er)(?=oeffn)|gr(?=oess|oeß)|h(?=oer)|r(?=oest))oe/gi,
+    '$1ö',
+  ],
+  [
+    /(f(?=uer|uenf|uehl)|fr(?=ueh)|st(?=ueck)|gr(?=uen|uess|ueß)|r(?=ueck)|k(?=uerb|uech)|w(?=uensch|uerd)|m(?=uess|uench|ued|uese)|b(?=uech|uero)|gl(?=ueck|ueh)|s(?=uess|ueß)|t(?=uer)|d(?=uerf)|g(?=uenst|uelt))ue/gi,
+    '$1ü',
+  ],
+  [/\bueber/g, 'über'],
+  [/\bUeber/g, 'Über'],
+  [/\b[Oo]effnung/g, 'Öffnung'],
+  [/\boeffn/g, 'öffn'],
+  [
+    /(gr[oöüu]|stra(?=sse)|spa|\bsü|\b[hw]ei|schlie|genie|gie|drau|\bau(?=sser(?:dem|halb|\b))|strau)ss/gi,
+    '$1ß',
+  ],
+];
+
+const ABBREVIATION_REPAIRS: Replacement[] = [
+  [/\b(ca|inkl|zzgl|bzw|evtl|ggf|usw)\b(?!\.)/gi, '$1.'],
+  [/\b(max|mind)(?= \d)/gi, '$1.'],
+  [/\b[Zz] ?[Bb]\b\.?/g, 'z. B.'],
+  [/(\d) ?uhr\b/gi, '$1 Uhr'],
+  [/(\d) ?(?:euro|eur)\b/gi, '$1 Euro'],
+  [/(\d) ?min\b(?:\.(?= [a-z]))?/gi, '$1 Minuten'],
+  [/\b(\d+) ?(er) (?=Karte|Block|Pack|Set|Box)/g, '$1$2-'],
+  [/\b(\d+(?:,5)?)[ -]Zimmer[ -](?=\S*[Ww]ohnung)/g, '$1-Zimmer-'],
+  [/\b(\d+) ?-?[Jj]ährige/g, '$1-jährige'],
+  [/\b[Ee][ -]?[Mm]ail/g, 'E-Mail'],
+  [/\b[Ee][ -]?[Bb](?=ike|ook)/g, 'E-B'],
+  [/\b[Tt][ -]?[Ss]hirt/g, 'T-Shirt'],
+  [/\b[Pp]op[ -]?up\b/g, 'Pop-up'],
+  [/\b(Mo|Di|Mi|Do|Fr|Sa)( ?[-–+&/] ?| bis | und )so\b/g, '$1$2So'],
+  [/\b[Oo]nline (?=Kurs|Shop|Workshop|Coaching|Seminar)/g, 'Online-'],
+  [/\b[Ll]ive (?=Musik|Jazz|Band|Konzert)/g, 'Live-'],
+  [
+    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista) (?=Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
+    '$1-',
+  ],
+  [/,? \b(?:omg|lol|haha\w*)\b/g, ''],
+];
+
+const COMMA_REPAIRS: Replacement[] = [
+  [
+    new RegExp(
+      ` (?=(?:dass|weil|obwohl|sondern|wenn|falls|ob|sobald|bevor|nachdem|solange|sodass) )${AFTER_CLAUSE}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=(?:aber|denn|damit|warum) ${CLAUSE_START})${AFTER_CLAUSE}(?<!\\b(?:${SUBJECT}|ist|sind|hat|haben|war) )`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    new RegExp(` (?=(?:was|wie|wo|wann|bis|seit|während) ${SUBJECT} \\S)${AFTER_CLAUSE}`, 'g'),
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=(?:sonst|deshalb|deswegen|daher|dann|dafür|trotzdem) [a-zäöü]+(?:t|en|e|d|nn|ss|'s) ${CLAUSE_START})${AFTER_CLAUSE}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    / (?=(?:die|den|das|der) (?:ich|du|wir|man|jeder?|dich|dir|euch|uns|mich|mir) )(?<=(?:[A-ZÄÖÜ][a-zäöüß]+|\ballen?) )(?<!(?:^|[.!?] )\S+ )/g,
+    ', ',
+  ],
+  [/\b(an alle|allen|für alle) (?=die [a-zäöü])/g, '$1, '],
+  [
+    new RegExp(` (?=um (?!\\d|die Ecke|halb)[^,.!?]*?\\bzu [a-zäöüß]+n\\b)${AFTER_CLAUSE}`, 'g'),
+    ', ',
+  ],
+  // A subject before its verb starts a main clause, here one that follows a noun or a number.
+  [
+    / (?=(?:wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen)|ich (?:bin|habe?|freue?|hoffe)|es (?:gibt|sind|tut)|(?:sie|er) (?:ist|hat|macht|kommt|liebt|unterstützt)) [^,.!?]{4})(?<=\S (?:[A-ZÄÖÜ][a-zäöüß]+|\S*[\d€]|geschlossen) )/g,
+    ', ',
+  ],
+  [/(\bUhr) (?=\d[\d,.]* ?(?:€|Euro)|Eintritt|Anmeldung|max\.|nur \d|noch \d)/g, '$1, '],
+  [/(€|\d Euro|pro Person) (?=Anmeldung|max\.|nur \d|noch \d|Besichtigung)/g, '$1, '],
+  [/^((?:was|welche[mnrs]?) [^,:?]+ (?:lieber|besser|eher|Favorit)) (?=[^,:?]+ oder )/gi, '$1: '],
+  [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
+  [
+    /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,
+    '$1: ',
+  ],
+];
+
+export const spelling: Spelling = {
+  ...casing,
+  abbreviations: splitList(`
+    z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str, tel,
+    dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov, dez`),
+  hasOrdinalPeriod: true,
+  wordRepairs: {
+    gibts: "gibt's",
+    gehts: "geht's",
+    wars: "war's",
+    wirds: "wird's",
+    gabs: "gab's",
+    habs: "hab's",
+    klappts: "klappt's",
+    siehts: "sieht's",
+    vllt: 'vielleicht',
+    vlt: 'vielleicht',
+    vll: 'vielleicht',
+    vieleicht: 'vielleicht',
+    eig: 'eigentlich',
+    eigtl: 'eigentlich',
+    iwie: 'irgendwie',
+    jmd: 'jemand',
+    nich: 'nicht',
+    nix: 'nichts',
+    jz: 'jetzt',
+    jetz: 'jetzt',
+    ne: 'eine',
+    nen: 'einen',
+    nem: 'einem',
+    ner: 'einer',
+    daß: 'dass',
+    garnicht: 'gar nicht',
+    garkein: 'gar kein',
+    vorallem: 'vor allem',
+    aufjedenfall: 'auf jeden Fall',
+    entlich: 'endlich',
+    nähmlich: 'nämlich',
+    standart: 'Standard',
+    tip: 'Tipp',
+    tips: 'Tipps',
+    rabbat: 'Rabatt',
+    rabat: 'Rabatt',
+    wilkommen: 'willkommen',
+    expresso: 'Espresso',
+    capuccino: 'Cappuccino',
+    cafe: 'Café',
+    whg: 'Wohnung',
+    bday: 'Geburtstag',
+    bts: 'hinter den Kulissen',
+  },
+  phraseRepairs: [
+    ...STEM_REPAIRS,
+    ...ABBREVIATION_REPAIRS,
+    [/\bseit ihr\b(?= (?:dabei|bereit|auch|eher|schon|Team))/g, 'seid ihr'],
+    [/\b([Ii]hr) seit(?= (?:die|der|einfach|super|toll))/g, '$1 seid'],
+    [/\b(seid die) besten\b(?! [A-ZÄÖÜ])/g, '$1 Besten'],
+    [/\b[Vv]orher[ /-]+[Nn]achher\b/g, 'Vorher-Nachher'],
+    [
+      /\b((?:bitte|gerne?) [a-zäöü]+en|vereinbaren|rufen|kontaktieren|besuchen|sichern|buchen|melden|beachten|erreichen|schreiben|bewerben) sie\b/gi,
+      '$1 Sie',
+    ],
+    [
+      /\b(für|auf|um) ihr(e?n?) (?=Verständnis|Vertrauen|Geduld|Besuch|Bewerbung|Treue)/g,
+      '$1 Ihr$2 ',
+    ],
+    ...COMMA_REPAIRS,
+  ],
+  preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
+  fragmentRewrites: [
+    [
+      new RegExp(
+        `^(?!.*\\b(?:ist|sind|bin|bleib|hab|hat|wir|ich|Laden|Praxis|Studio|Salon))(${DAY}[^,:]*) geschlossen$`,
+      ),
+      '<ich habe|wir haben> $1 geschlossen',
+    ],
+    [
+      /^(suchen|haben|sind|machen|freuen|brauchen|ziehen|bieten) (?=ab |noch |jetzt |heute |eine?n? |uns |vom |am |wieder |dringend |Verstärkung|Aushilfe|neue)/,
+      'wir $1 ',
+    ],
+    [/^suchen (?!Sie\b)(?=[A-ZÄÖÜ])/, 'wir suchen '],
+    [/^(bin|habe?|freue?|suche|brauche|biete) (?!ich\b|nach\b|dich\b|keine Angst)/, 'ich $1 '],
+  ],
+  questionMarks: ['', '?'],
+  exclamationMarks: ['', '!'],
+  colon: ':',
+  capitalizesAfterColon: true,
+};

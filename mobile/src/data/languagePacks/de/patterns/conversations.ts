@@ -1,0 +1,224 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const tip: IntentPatterns = {
+  leadHooks: [
+    'Gut zu wissen: {lead}',
+    'Zum Merken: {lead}',
+    'Kleiner Tipp: {lead}',
+    'Tipp: {lead}',
+    '<Mein|Unser> Tipp: {lead}',
+    '<Mein|Unser> Rat: {lead}',
+    'Aus der Praxis: {lead}',
+    'Kurz erklärt: {lead}',
+    'Einfach, aber hilfreich: {lead}',
+    'Fürs nächste Mal: {lead}',
+    'Für den Merkzettel: {lead}',
+    'Kleine Erinnerung: {lead}',
+    'Wissen für den Alltag: {lead}',
+    'Kurz und knapp: {lead}',
+    'Wird oft vergessen: {lead}',
+    '~Kleiner Spickzettel: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: Gut zu wissen',
+    '{topic}: Ein Tipp aus der Praxis',
+    'Das ist gut zu wissen',
+    'Ein Tipp aus der Praxis',
+    'Für [deinen|Ihren] Merkzettel',
+    'Ein bisschen Wissen für den Alltag',
+  ],
+  closings: {
+    engage: [
+      'Was [würdest du|würden Sie] ergänzen?',
+      'Schon gewusst oder neu für [dich|Sie]?',
+      'Wie sind [deine|Ihre] Erfahrungen? [Schreib|Schreiben Sie] es in die Kommentare.',
+    ],
+    soft_sell: [
+      '[Du möchtest|Sie möchten] eine persönliche Empfehlung? [Schreib|Schreiben Sie] <mir|uns> einfach.',
+      'Bei Fragen <helfe ich|helfen wir> gern weiter.',
+    ],
+    story: [
+      'Das dürften ruhig mehr Menschen wissen, deshalb <gebe ich|geben wir> es gern weiter.',
+      'Wenn das auch nur einer Person hilft, hat sich der Beitrag gelohnt.',
+    ],
+    teach: [
+      'Oft sind es die Kleinigkeiten, die den Unterschied machen.',
+      'Fragen dazu? Immer her damit.',
+      'Noch etwas unklar? [Frag|Fragen Sie] gern in den Kommentaren.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag, dann [hast du|haben Sie] ihn griffbereit.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+    ],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag mit jemandem, dem das hilft.',
+      '[Teile|Teilen Sie] den Beitrag mit allen, die das wissen sollten.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** These lead hooks also frame an opening question of any other intent. */
+export const question: IntentPatterns = {
+  leadHooks: [
+    'Kurze Frage: {lead}',
+    '~Mal ehrlich: {lead}',
+    'Hand aufs Herz: {lead}',
+    '<Ich bin|Wir sind> neugierig: {lead}',
+    'Frage in die Runde: {lead}',
+    'Frage des Tages: {lead}',
+    'Aus reiner Neugier: {lead}',
+    'Kleine Umfrage: {lead}',
+    'Nachgefragt: {lead}',
+    '~Jetzt mal unter uns: {lead}',
+    '~Kurzer Scrollstopp: {lead}',
+    'Das interessiert <mich|uns>: {lead}',
+    'Frage: {lead}',
+    '<Ich möchte|Wir möchten> es wissen: {lead}',
+    'Kurz gefragt: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: Eine Frage in die Runde',
+    'Eine kurze Frage in die Runde',
+    '[Deine|Ihre] Meinung ist gefragt',
+    '<Ich bin|Wir sind> neugierig',
+    'Zeit für eine kleine Umfrage',
+  ],
+  closings: {
+    engage: [
+      'Ab in die Kommentare mit der Antwort.',
+      '<Ich bin|Wir sind> gespannt auf die Antworten.',
+      'Falsche Antworten gibt es hier nicht.',
+    ],
+    soft_sell: [
+      'Jede Antwort hilft <mir|uns> bei der Planung.',
+      'So <weiß ich|wissen wir> noch besser, was gut ankommt.',
+    ],
+    story: [
+      'Die Frage geht <mir|uns> nicht aus dem Kopf, und Fragen ist besser als Raten.',
+      'Andere Sichtweisen zu lesen, gehört hier zum Schönsten.',
+    ],
+    teach: [
+      'Gern mit Begründung, dann haben alle etwas davon.',
+      'Jede Antwort kann auch anderen weiterhelfen.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag und [lies|lesen Sie] später die Antworten.',
+      'Noch unentschieden? Einfach speichern und später antworten.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag, um zu sehen, was die anderen sagen.',
+    ],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag mit jemandem, der dazu sicher eine Meinung hat.',
+      '[Teile|Teilen Sie] den Beitrag und [vergleich|vergleichen Sie] die Antworten.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** `{topic}` is a noun phrase in the nominative, so no preposition may govern it. */
+export const topic: IntentPatterns = {
+  leadHooks: [],
+  standaloneHooks: [
+    'Heute im Mittelpunkt: {topic}',
+    'Thema des Tages: {topic}',
+    'Im Fokus: {topic}',
+    '{topic}: Reden wir darüber',
+    'Genauer hingeschaut: {topic}',
+    'Einen Moment wert: {topic}',
+    'Heute: {topic}',
+    'Bühne frei: {topic}',
+    'Für [deinen|Ihren] Feed: {topic}',
+    'Heute bei <mir|uns>: {topic}',
+    'Einen eigenen Beitrag wert: {topic}',
+    '~Kurzer Scrollstopp: {topic}',
+    'Aus <meinem|unserem> Alltag: {topic}',
+    '~{topic}. Mehr muss man nicht sagen.',
+    'Stichwort: {topic}',
+    '{topic}',
+  ],
+  closings: {
+    engage: [
+      'Was fällt [dir|Ihnen] dazu als Erstes ein? [Schreib|Schreiben Sie] es in die Kommentare.',
+      'Was [verbindest du|verbinden Sie] damit?',
+    ],
+    soft_sell: [
+      'Genau [dein|Ihr] Thema? Dann [bist du|sind Sie] hier richtig. [Schreib|Schreiben Sie] <mir|uns> gern.',
+      'Neugierig geworden? [Schreib|Schreiben Sie] <mir|uns> einfach.',
+    ],
+    story: [
+      'Manches wird einfach nie langweilig, egal wie oft es <mir|uns> begegnet. Das hier gehört dazu.',
+      'Die Tage vergehen so schnell. Dafür <nehme ich mir|nehmen wir uns> heute bewusst einen Moment.',
+      'Dafür ist immer ein Moment Zeit.',
+    ],
+    teach: [
+      'Was [wolltest du|wollten Sie] darüber schon immer wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
+      'Neu im Thema? Jede Frage ist willkommen.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag als Inspiration.',
+    ],
+    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, dem das gefällt.'],
+  },
+  hashtags: [],
+};
+
+/** The engine cannot supply the missing content, so the post asks the audience and promises none. */
+export const openTopic: IntentPatterns = {
+  leadHooks: [
+    'Reden wir darüber: {lead}',
+    'Offene Runde: {lead}',
+    'Zur Diskussion: {lead}',
+    'Thema des Tages: {lead}',
+    'Fragen willkommen: {lead}',
+    'Fragerunde: {lead}',
+    'Erfahrungsaustausch: {lead}',
+    '[Deine|Ihre] Erfahrung ist gefragt: {lead}',
+    'Zum Mitreden: {lead}',
+    'Ein Thema für die Kommentare: {lead}',
+    '{lead}. Reden wir darüber.',
+    '{lead}. Was [meinst du|meinen Sie]?',
+    '{lead}. Her mit den Fragen!',
+    'Austausch: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: Zeit für Fragen',
+    'Zeit für einen Austausch',
+    'Heute zur Diskussion',
+    'Her mit den Fragen',
+    'Reden wir darüber',
+  ],
+  closings: {
+    engage: [
+      'Wie sind [deine|Ihre] Erfahrungen? [Schreib|Schreiben Sie] sie in die Kommentare, <ich ergänze meine|wir ergänzen unsere>.',
+      'Was fällt [dir|Ihnen] dazu ein?',
+    ],
+    soft_sell: [
+      'Jede Situation ist anders. [Schreib|Schreiben Sie] <mir|uns>, dann schauen wir gemeinsam auf [deine|Ihre].',
+      '[Frag|Fragen Sie] <mich|uns> einfach persönlich.',
+    ],
+    story: [
+      'Darüber <könnte ich|könnten wir> stundenlang reden. Womit <soll ich|sollen wir> anfangen?',
+      'Das Thema beschäftigt <mich|uns> gerade. Wie [siehst du|sehen Sie] das?',
+    ],
+    teach: [
+      'Was [möchtest du|möchten Sie] dazu wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
+      'Was interessiert [dich|Sie] daran am meisten?',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag und [lies|lesen Sie] später die Antworten.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+    ],
+    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, der mitreden möchte.'],
+  },
+  hashtags: [],
+};

@@ -1,0 +1,66 @@
+import type { Patterns } from '../../../../domain/writing/patterns';
+import { openTopic, question, tip, topic } from './conversations';
+import { apology, notice, setback, somber } from './notices';
+import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
+import {
+  anecdote,
+  behindTheScenes,
+  introduction,
+  milestone,
+  showcase,
+  thanks,
+  update,
+  wishes,
+} from './stories';
+
+export const patterns: Patterns = {
+  intents: {
+    offer,
+    giveaway,
+    launch,
+    event,
+    booking,
+    hiring,
+    product,
+    showcase,
+    milestone,
+    thanks,
+    introduction,
+    wishes,
+    tip,
+    behindTheScenes,
+    anecdote,
+    question,
+    update,
+    topic,
+    openTopic,
+    notice,
+    apology,
+    setback,
+    somber,
+  },
+  defaultAddress: { social: 'informal', professional: 'formal' },
+  shortCtas: {
+    save: ['Für später speichern.', 'Gern speichern.'],
+    share: ['Gern teilen.', 'Gern weitersagen.'],
+  },
+  professionalCtas: {
+    save: ['[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.'],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag gern in [deinem|Ihrem] Netzwerk.',
+      '[Teile|Teilen Sie] den Beitrag gern mit allen, für die er interessant ist.',
+    ],
+  },
+  linkLines: ['Mehr dazu: {link}', 'Alle Infos: {link}'],
+  locationLines: ['Hier [findest du|finden Sie] <mich|uns>: {location}', 'Adresse: {location}'],
+  nicheHashtags: ['{niche}liebe', '{niche}alltag'],
+  fallbackHashtags: [
+    'ausleidenschaft',
+    'supportyourlocal',
+    'selbstständig',
+    'kleinunternehmen',
+    'mitherz',
+    'arbeitsalltag',
+    'einblicke',
+  ],
+};

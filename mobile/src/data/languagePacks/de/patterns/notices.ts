@@ -1,0 +1,171 @@
+import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/patterns';
+
+const NOTICE_HOOKS = [
+  'Bitte beachten: {lead}',
+  'Kurze Info: {lead}',
+  'Wichtig: {lead}',
+  'Hinweis: {lead}',
+  'Info: {lead}',
+  'Zur Info: {lead}',
+  'Wichtiger Hinweis: {lead}',
+  'In eigener Sache: {lead}',
+  'Aktuelle Info: {lead}',
+  'Damit alle Bescheid wissen: {lead}',
+  'Kurzes Update: {lead}',
+  'Ein Hinweis von <mir|uns>: {lead}',
+  'Bitte kurz lesen: {lead}',
+  'Wichtig zu wissen: {lead}',
+  'Eine Mitteilung von <mir|uns>: {lead}',
+];
+
+const NOTICE_TITLES = [
+  'Ein Hinweis in eigener Sache',
+  'Bitte kurz lesen',
+  'Eine wichtige Info',
+  'Damit alle Bescheid wissen',
+];
+
+const NOTICE_CTAS: CtaPatterns = {
+  save: [
+    '[Speichere dir|Speichern Sie sich] den Beitrag, dann [hast du|haben Sie] die Info parat.',
+    'Am besten gleich speichern.',
+    '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+  ],
+  share: [
+    'Bitte [teile|teilen Sie] den Beitrag mit allen, die es betrifft.',
+    'Gern teilen, damit es alle erfahren.',
+  ],
+};
+
+export const notice: IntentPatterns = {
+  leadHooks: NOTICE_HOOKS,
+  standaloneHooks: NOTICE_TITLES,
+  closings: {
+    engage: [
+      'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
+      'Falls etwas unklar ist, einfach nachfragen.',
+    ],
+    soft_sell: [
+      'Bei Fragen [schreib|schreiben Sie] <mir|uns> einfach.',
+      'Danke für [deine|Ihre] Treue.',
+    ],
+    story: [
+      'Es war <mir|uns> wichtig, dass [du|Sie] es direkt von <mir|uns> [erfährst|erfahren].',
+      'Danke für [dein|Ihr] Verständnis.',
+    ],
+    teach: [
+      'Bitte [denk|denken Sie] bei der Planung daran.',
+      'Vielen Dank für [dein|Ihr] Verständnis.',
+    ],
+  },
+  ctas: NOTICE_CTAS,
+  hashtags: [],
+};
+
+export const apology: IntentPatterns = {
+  leadHooks: NOTICE_HOOKS,
+  standaloneHooks: NOTICE_TITLES,
+  closings: {
+    engage: [
+      'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
+      'Falls etwas unklar ist, einfach nachfragen.',
+    ],
+    soft_sell: [
+      'Falls [dich|Sie] das betrifft, [schreib|schreiben Sie] <mir|uns> gern.',
+      'Danke für [deine|Ihre] Geduld.',
+    ],
+    story: [
+      '<Ich hätte|Wir hätten> gern bessere Nachrichten gehabt. Danke für [deine|Ihre] Geduld.',
+      'Danke für [dein|Ihr] Verständnis.',
+    ],
+    teach: [
+      'Unsicher, ob [dich|Sie] das betrifft? [Frag|Fragen Sie] gern nach.',
+      'Vielen Dank für [dein|Ihr] Verständnis.',
+    ],
+  },
+  ctas: NOTICE_CTAS,
+  hashtags: [],
+};
+
+export const setback: IntentPatterns = {
+  leadHooks: [
+    'Ganz ehrlich: {lead}',
+    'Ein ehrlicher Moment: {lead}',
+    '~Klartext: {lead}',
+    'Heute ohne Filter: {lead}',
+    'Ungeschönt: {lead}',
+    'Offen gesagt: {lead}',
+    'Auch das gehört dazu: {lead}',
+    'Kein Hochglanzmoment: {lead}',
+    'So ist es gerade: {lead}',
+    'Das muss mal raus: {lead}',
+    'Aus dem echten Leben: {lead}',
+    'Ohne Schönreden: {lead}',
+    'Ehrlich: {lead}',
+    'Die andere Seite: {lead}',
+  ],
+  standaloneHooks: [
+    'Ein ehrlicher Moment',
+    'Heute ohne Filter',
+    'Kein Hochglanzmoment',
+    'Ein paar offene Worte',
+  ],
+  closings: {
+    engage: ['[Kennst du|Kennen Sie] solche Momente?', 'Wem ging es schon mal ähnlich?'],
+    soft_sell: [
+      '[Deine|Ihre] Unterstützung bedeutet <mir|uns> viel, an guten wie an schweren Tagen.',
+      'Danke fürs Dabeibleiben.',
+    ],
+    story: [
+      '<Ich zeige|Wir zeigen> lieber das ganze Bild als nur die schönen Seiten.',
+      'Auch das ist Teil der Geschichte.',
+    ],
+    teach: ['Wer so etwas kennt, ist damit nicht allein.', 'Kein Feed zeigt das ganze Bild.'],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag für Tage, an denen es [dir|Ihnen] ähnlich geht.',
+    ],
+    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, der das kennt.'],
+  },
+  hashtags: [],
+};
+
+const SOMBER_CLOSINGS = ['Danke fürs Lesen.', 'Danke für jedes liebe Wort.'];
+
+/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
+export const somber: IntentPatterns = {
+  leadHooks: [
+    'In eigener Sache: {lead}',
+    'Ein paar persönliche Worte: {lead}',
+    'Eine Nachricht von <mir|uns>: {lead}',
+    'Heute ein ernster Beitrag: {lead}',
+    'Ein paar Worte von <mir|uns>: {lead}',
+    'Heute ein anderer Beitrag als sonst: {lead}',
+    'Etwas Persönliches: {lead}',
+    'Heute wird es leiser: {lead}',
+    'An alle, die <mich|uns> begleiten: {lead}',
+    'Ein stiller Moment: {lead}',
+    'Aus ernstem Anlass: {lead}',
+    'Eine persönliche Nachricht: {lead}',
+    'Diese Zeilen fallen nicht leicht: {lead}',
+    'Ein ernstes Thema: {lead}',
+  ],
+  standaloneHooks: [
+    'Ein paar persönliche Worte',
+    'Eine Nachricht von <mir|uns>',
+    'In eigener Sache',
+    'An alle, die <mich|uns> begleiten',
+  ],
+  closings: {
+    engage: SOMBER_CLOSINGS,
+    soft_sell: SOMBER_CLOSINGS,
+    story: SOMBER_CLOSINGS,
+    teach: SOMBER_CLOSINGS,
+  },
+  ctas: {
+    save: ['Wer möchte, kann diesen Beitrag speichern.'],
+    share: ['Der Beitrag darf mit allen geteilt werden, die es wissen sollten.'],
+  },
+  hashtags: [],
+};

@@ -1,0 +1,403 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const showcase: IntentPatterns = {
+  leadHooks: [
+    '[Schau|Schauen Sie] mal: {lead}',
+    'Darauf <bin ich|sind wir> stolz: {lead}',
+    'Vorhang auf: {lead}',
+    'Das Ergebnis: {lead}',
+    '~Das <muss ich|müssen wir> zeigen: {lead}',
+    'Einen zweiten Blick wert: {lead}',
+    'Bühne frei: {lead}',
+    'Heute im Mittelpunkt: {lead}',
+    '~Tada: {lead}',
+    '{lead}. Das kann sich sehen lassen.',
+    '{lead}. <Ich freue mich|Wir freuen uns> sehr darüber.',
+    '{lead}. Das hat einen eigenen Beitrag verdient.',
+    'Aus <meiner|unserer> Arbeit: {lead}',
+    'Zeit zum Herzeigen: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: Das Ergebnis',
+    'Darauf <bin ich|sind wir> stolz',
+    'Das kann sich sehen lassen',
+    'Vorhang auf',
+    'Einen eigenen Beitrag wert',
+  ],
+  closings: {
+    engage: ['Wie gefällt [dir|Ihnen] das Ergebnis?', 'Was gefällt [dir|Ihnen] daran am besten?'],
+    soft_sell: [
+      '[Du hast|Sie haben] etwas Ähnliches im Kopf? [Schreib|Schreiben Sie] <mir|uns> gern.',
+      'Auf Ideen gekommen? <Ich höre|Wir hören> sie gern.',
+    ],
+    story: [
+      'Der Moment, in dem alles zusammenpasst, wird nie langweilig.',
+      'Genau dafür <mache ich|machen wir> das.',
+    ],
+    teach: [
+      'Neugierig, was dahintersteckt? [Frag|Fragen Sie] gern in den Kommentaren.',
+      'Fragen zur Entstehung? Immer her damit.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag als Inspiration.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag für [deine|Ihre] Ideensammlung.',
+    ],
+    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, dem das gefallen würde.'],
+  },
+  hashtags: [],
+};
+
+export const milestone: IntentPatterns = {
+  leadHooks: [
+    'Es ist offiziell: {lead}',
+    'Ein Grund zum Feiern: {lead}',
+    'Ein stolzer Moment: {lead}',
+    'Meilenstein: {lead}',
+    '~Bitte einmal kneifen: {lead}',
+    'Schöne Neuigkeiten: {lead}',
+    'Ein besonderer Moment: {lead}',
+    'Das bedeutet <mir|uns> viel: {lead}',
+    'Kaum zu glauben: {lead}',
+    '{lead}. Was für ein Gefühl!',
+    '{lead}. Das muss erst mal sacken.',
+    '~{lead}. Ja, wirklich!',
+    '{lead}. Das muss gefeiert werden.',
+    '~Wow: {lead}',
+    'Große Freude: {lead}',
+  ],
+  standaloneHooks: [
+    'Ein Grund zum Feiern',
+    'Das bedeutet <mir|uns> viel',
+    'Ein stolzer Moment',
+    'Ein ganz besonderer Moment',
+  ],
+  closings: {
+    engage: [
+      'Seit wann [bist du|sind Sie] schon dabei?',
+      'Wie [hast du|haben Sie] eigentlich zu <mir|uns> gefunden?',
+      'Was [hast du|haben Sie] zuletzt gefeiert?',
+    ],
+    soft_sell: [
+      'Neu hier? Dann ist jetzt ein guter Moment zum Kennenlernen.',
+      'Es geht weiter, und zwar am liebsten mit [dir|Ihnen].',
+    ],
+    story: [
+      'Bevor es weitergeht, <genieße ich|genießen wir> diesen Moment ganz bewusst.',
+      'Für solche Momente lohnt sich die ganze Arbeit.',
+      'Danke an alle, die diesen Weg begleiten.',
+    ],
+    teach: [
+      'Wer selbst an etwas arbeitet: Dranbleiben lohnt sich.',
+      'Große Momente entstehen aus vielen ganz normalen Tagen.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag für einen Tag, der gute Nachrichten braucht.',
+    ],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag und [feiere|feiern Sie] mit.',
+      '[Teile|Teilen Sie] den Beitrag mit allen, die sich mitfreuen.',
+    ],
+  },
+  hashtags: ['meilenstein'],
+};
+
+export const thanks: IntentPatterns = {
+  leadHooks: [
+    'Von Herzen: {lead}',
+    'Das muss mal gesagt werden: {lead}',
+    'Das liegt <mir|uns> am Herzen: {lead}',
+    'Einfach mal so: {lead}',
+    'Das Wichtigste zuerst: {lead}',
+    'Man kann es nicht oft genug sagen: {lead}',
+    'Heute nur eins: {lead}',
+    'Einen eigenen Beitrag wert: {lead}',
+    '{lead}. Von Herzen.',
+    '{lead}. Das bedeutet <mir|uns> viel.',
+    '{lead}. Das ist nicht selbstverständlich.',
+    'Kurz gesagt: {lead}',
+    'Ein paar liebe Worte: {lead}',
+    'Ganz ehrlich: {lead}',
+  ],
+  standaloneHooks: [
+    'Ein großes Dankeschön',
+    'Zeit, Danke zu sagen',
+    'Von Herzen danke',
+    'Das muss mal gesagt werden',
+  ],
+  closings: {
+    engage: [
+      'In den Kommentaren ist Platz für liebe Worte.',
+      'Wem [möchtest du|möchten Sie] heute Danke sagen?',
+    ],
+    soft_sell: [
+      'Solche Unterstützung macht <meine|unsere> Arbeit erst möglich.',
+      '<Ich freue mich|Wir freuen uns> auf alles, was noch kommt.',
+    ],
+    story: [
+      'Es sind die Menschen, die das alles ausmachen.',
+      '<Ich weiß|Wir wissen> das sehr zu schätzen.',
+    ],
+    teach: ['Schon ein bisschen Unterstützung bewirkt viel.', 'Gemeinsam geht einfach mehr.'],
+  },
+  ctas: {
+    save: ['[Speichere dir|Speichern Sie sich] den Beitrag für einen grauen Tag.'],
+    share: ['[Teile|Teilen Sie] den Beitrag und [gib|geben Sie] die Freude weiter.'],
+  },
+  hashtags: ['danke'],
+};
+
+export const introduction: IntentPatterns = {
+  leadHooks: [
+    'Zeit für eine Vorstellung: {lead}',
+    'Kleine Vorstellungsrunde: {lead}',
+    'Kurz vorgestellt: {lead}',
+    'Heute im Mittelpunkt: {lead}',
+    'Schöne Neuigkeiten: {lead}',
+    'Es ist offiziell: {lead}',
+    'Neues von <mir|uns>: {lead}',
+    'Schon gesehen? {lead}',
+    'Bühne frei: {lead}',
+    'Vorhang auf: {lead}',
+    '~Trommelwirbel: {lead}',
+    'Zuwachs: {lead}',
+    'Grund zur Freude: {lead}',
+    '{lead}. <Ich freue mich|Wir freuen uns> sehr.',
+  ],
+  standaloneHooks: [
+    'Zeit für eine Vorstellung',
+    'Kleine Vorstellungsrunde',
+    'Ein neues Gesicht',
+    '<Darf ich|Dürfen wir> vorstellen?',
+  ],
+  closings: {
+    engage: [
+      'In den Kommentaren ist Platz für ein herzliches Willkommen.',
+      'Wer sagt zuerst Hallo?',
+    ],
+    soft_sell: [
+      'Bald ist bestimmt Gelegenheit zum Kennenlernen.',
+      '[Sag|Sagen Sie] beim nächsten Mal gern Hallo.',
+    ],
+    story: [
+      '<Ich freue mich|Wir freuen uns> auf die gemeinsame Zeit.',
+      'Solche Beiträge <schreibe ich|schreiben wir> am liebsten.',
+    ],
+    teach: ['Neugierig? Fragen sind willkommen.', 'Was [möchtest du|möchten Sie] gern wissen?'],
+  },
+  ctas: {
+    save: ['[Speichere dir|Speichern Sie sich] den Beitrag, damit der Name sitzt.'],
+    share: ['[Teile|Teilen Sie] den Beitrag, damit alle das neue Gesicht kennen.'],
+  },
+  hashtags: [],
+};
+
+export const wishes: IntentPatterns = {
+  leadHooks: [
+    'Von Herzen: {lead}',
+    'Ein kleiner Gruß: {lead}',
+    'Das Wichtigste zuerst: {lead}',
+    'Kurz und herzlich: {lead}',
+    'Ein Gruß in die Runde: {lead}',
+    'Heute nur eins: {lead}',
+    'Liebe Grüße von <mir|uns>: {lead}',
+    'Ein Gruß zwischendurch: {lead}',
+    'An alle da draußen: {lead}',
+    'Bevor es untergeht: {lead}',
+    'Ganz herzlich: {lead}',
+    'Ein paar liebe Worte: {lead}',
+    'Für [dich|Sie]: {lead}',
+    '{lead}. [Lass es dir|Lassen Sie es sich] gut gehen.',
+  ],
+  standaloneHooks: [
+    'Ein Gruß von <mir|uns>',
+    'Ein paar liebe Worte',
+    'Die besten Wünsche',
+    'Ein Gruß in die Runde',
+  ],
+  closings: {
+    engage: [
+      'Was [hast du|haben Sie] Schönes vor?',
+      'Worauf [freust du dich|freuen Sie sich] am meisten?',
+    ],
+    soft_sell: [
+      'Danke für [deine|Ihre] Treue und bis bald.',
+      '[Gönn dir|Gönnen Sie sich] etwas Schönes.',
+    ],
+    story: [
+      'Hoffentlich sind viele schöne Momente dabei.',
+      'Schön, dass [du hier bist|Sie hier sind].',
+    ],
+    teach: [
+      'Eine gute Gelegenheit, einen Gang runterzuschalten.',
+      'Ein paar ruhige Minuten tun immer gut.',
+    ],
+  },
+  ctas: {
+    save: ['[Speichere dir|Speichern Sie sich] den Beitrag für ein Lächeln zwischendurch.'],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag mit jemandem, an den [du gerade denkst|Sie gerade denken].',
+    ],
+  },
+  hashtags: [],
+};
+
+export const behindTheScenes: IntentPatterns = {
+  leadHooks: [
+    'Hinter den Kulissen: {lead}',
+    'Was man sonst nicht sieht: {lead}',
+    'Ein kleiner Einblick: {lead}',
+    'Währenddessen bei <mir|uns>: {lead}',
+    'So sieht die Arbeit wirklich aus: {lead}',
+    'Aus <meinem|unserem> Alltag: {lead}',
+    'Ein Blick über die Schulter: {lead}',
+    'Mittendrin: {lead}',
+    'Ganz ohne Filter: {lead}',
+    'Momentaufnahme: {lead}',
+    '{lead}. Gehört alles dazu.',
+    'Einblick: {lead}',
+    '~{lead}. Willkommen in <meiner|unserer> Welt.',
+    'Was hier so los ist: {lead}',
+  ],
+  standaloneHooks: [
+    'Hinter den Kulissen: {topic}',
+    'Ein Blick hinter die Kulissen',
+    'Was man sonst nicht sieht',
+    'Ein kleiner Einblick',
+    'So sieht die Arbeit wirklich aus',
+  ],
+  closings: {
+    engage: [
+      'Was [möchtest du|möchten Sie] als Nächstes sehen?',
+      'Lust auf mehr solche Einblicke?',
+    ],
+    soft_sell: [
+      'So viel Sorgfalt steckt in <meiner|unserer> Arbeit. Bei Fragen [schreib|schreiben Sie] <mir|uns> gern.',
+      'Das Ergebnis kann sich bald sehen lassen.',
+    ],
+    story: [
+      'Nicht immer glamourös, aber tauschen <möchte ich|möchten wir> nicht.',
+      'Die meiste Arbeit passiert, lange bevor jemand das Ergebnis sieht.',
+    ],
+    teach: [
+      'Fragen zu einzelnen Schritten <beantworte ich|beantworten wir> gern.',
+      'Es steckt immer mehr dahinter, als man am Ende sieht.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag, wenn [du solche Einblicke magst|Sie solche Einblicke mögen].',
+    ],
+    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, der gern hinter die Kulissen schaut.'],
+  },
+  hashtags: ['hinterdenkulissen'],
+};
+
+export const anecdote: IntentPatterns = {
+  leadHooks: [
+    'Wahre Geschichte: {lead}',
+    'Kleine Geschichte: {lead}',
+    'Genau so passiert: {lead}',
+    'Aus dem echten Leben: {lead}',
+    'Fürs Protokoll: {lead}',
+    'Fürs Tagebuch: {lead}',
+    'Das geht <mir|uns> nicht aus dem Kopf: {lead}',
+    'Kurz erzählt: {lead}',
+    'Das <muss ich|müssen wir> erzählen: {lead}',
+    'Aus dem Nähkästchen: {lead}',
+    'Aus <meinem|unserem> Alltag: {lead}',
+    '~Storytime: {lead}',
+    'Erlebt: {lead}',
+    'Ein Moment, der bleibt: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: Eine kleine Geschichte',
+    'Eine kleine Geschichte',
+    'Aus dem Nähkästchen',
+    'Das <muss ich|müssen wir> erzählen',
+    'Ein Moment, der bleibt',
+  ],
+  closings: {
+    engage: ['[Hast du|Haben Sie] so etwas auch schon erlebt?', 'Wem kommt das bekannt vor?'],
+    soft_sell: [
+      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie] <mir|uns> gern.',
+      'Bei Fragen <bin ich|sind wir> gern für [dich|Sie] da.',
+    ],
+    story: ['Solche Momente bleiben hängen.', 'Manches muss man einfach festhalten.'],
+    teach: ['Man lernt eben nie aus.', 'Fragen dazu <beantworte ich|beantworten wir> gern.'],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
+    ],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag mit jemandem, der das kennt.',
+      '[Teile|Teilen Sie] den Beitrag, wenn [dir|Ihnen] dabei jemand einfällt.',
+    ],
+  },
+  hashtags: [],
+};
+
+/** The statement may be news, an opinion, a mood or a photo caption, and it may be unhappy. */
+export const update: IntentPatterns = {
+  leadHooks: [
+    'Übrigens: {lead}',
+    'Kurz notiert: {lead}',
+    'Kurzes Update: {lead}',
+    'Fürs Protokoll: {lead}',
+    'Ganz nebenbei: {lead}',
+    'Kurz gesagt: {lead}',
+    'Zwischendurch: {lead}',
+    'Eine Notiz von <mir|uns>: {lead}',
+    '~Nur mal so: {lead}',
+    '~Kurzer Scrollstopp: {lead}',
+    'Am Rande: {lead}',
+    'Kleine Notiz: {lead}',
+    'Kurz und knapp: {lead}',
+    'Einfach mal festgehalten: {lead}',
+    'Ein paar Worte von <mir|uns>: {lead}',
+  ],
+  standaloneHooks: [
+    'Kurz notiert: {topic}',
+    'Stichwort: {topic}',
+    'Kurz notiert',
+    'Ein paar Worte von <mir|uns>',
+    'Eine Notiz zwischendurch',
+    '[Hast du|Haben Sie] kurz Zeit?',
+  ],
+  closings: {
+    engage: [
+      'Was [sagst du|sagen Sie] dazu?',
+      'Was [meinst du|meinen Sie]? [Schreib|Schreiben Sie] es in die Kommentare.',
+      '<Ich bin|Wir sind> gespannt auf [deine|Ihre] Gedanken dazu.',
+    ],
+    soft_sell: [
+      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie] <mir|uns> gern.',
+      'Bei Fragen <bin ich|sind wir> gern für [dich|Sie] da.',
+    ],
+    story: [
+      'Schön, dass [du hier mitliest|Sie hier mitlesen].',
+      'So viel für heute. Danke fürs Mitlesen.',
+    ],
+    teach: [
+      'Fragen dazu <beantworte ich|beantworten wir> gern.',
+      '[Du möchtest|Sie möchten] mehr wissen? [Frag|Fragen Sie] einfach.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+      '[Speichere dir|Speichern Sie sich] den Beitrag, dann [findest du|finden Sie] ihn schnell wieder.',
+    ],
+    share: [
+      '[Teile|Teilen Sie] den Beitrag mit jemandem, den das interessiert.',
+      '[Teile|Teilen Sie] den Beitrag, wenn [dir|Ihnen] dabei jemand einfällt.',
+    ],
+  },
+  hashtags: [],
+};
