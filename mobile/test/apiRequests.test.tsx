@@ -30,10 +30,11 @@ test('requests carry nothing but the country and the kind', async () => {
     expect(headers).toEqual({
       accept: 'application/json',
       'accept-language': '*',
-      // The transport adds these three.
+      // The transport adds the rest.
       connection: 'keep-alive',
+      'content-length': '0',
       host: new URL(phone.services.apiBaseUrl).host,
-      'user-agent': expect.stringContaining('node-xhr2'),
+      'user-agent': expect.stringContaining('node.js'),
     });
   }
 });

@@ -18,10 +18,7 @@ export function setUpOnlinePhone() {
     phone.server = new StubTrendsServer();
     phone.services = { ...createFakeServices(), apiBaseUrl: await phone.server.start() };
   });
-  afterEach(async () => {
-    screen.unmount();
-    await phone.server.stop();
-  });
+  afterEach(() => phone.server.stop());
   return phone;
 }
 

@@ -77,7 +77,6 @@ describe('lists', () => {
     await tapControl('Change country: United Kingdom');
     await fillField(/search/i, 'germany');
     await tapControl('Germany', 'radio');
-    await tapControl('Back');
 
     expect(
       await screen.findByRole('button', { name: 'Change country: Germany' }),

@@ -76,6 +76,6 @@ export function TrendList({ kind }: { kind: TrendKind }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   footer: { gap: spacing.xs, paddingTop: spacing.md },
 });

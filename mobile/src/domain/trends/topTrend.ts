@@ -11,9 +11,9 @@ export function isNicheTrend(trend: Trend, { niche, language }: NicheProfile): b
 
 /** Returns the highest-scoring trend in the user's niche, otherwise the highest-scoring search. */
 export function findTopTrend(trends: readonly Trend[], profile: NicheProfile): Trend | undefined {
-  const rankedTrends = [...trends].sort((a, b) => b.score - a.score);
-  return (
-    rankedTrends.find(trend => isNicheTrend(trend, profile)) ??
-    rankedTrends.find(trend => trend.kind === 'search')
-  );
+  const nicheTrends = trends.filter(trend => isNicheTrend(trend, profile));
+  const candidates =
+    nicheTrends.length > 0 ? nicheTrends : trends.filter(trend => trend.kind === 'search');
+  const maxScore = Math.max(...candidates.map(trend => trend.score));
+  return candidates.find(trend => trend.score === maxScore);
 }
