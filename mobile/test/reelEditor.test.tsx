@@ -1,12 +1,14 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { seedUser } from '../dev/sampleData';
 import { createFakeServices } from '../dev/standIns/createFakeServices';
 import { App } from '../src/App';
 import { colors } from '../src/theme/colors';
 import { fillField, tapControl } from './launchApp';
 import {
   exportToLibrary,
+  importSelectedVideo,
   openReelEditor,
   reportPlayerProgress,
   setSwitch,
@@ -87,17 +89,18 @@ describe('playback', () => {
   });
 
   test('renders nothing for frames within one word and one second', async () => {
-    const services = await openReelEditor();
-    await turnOnSubtitles();
+    const services = createFakeServices();
     const onRender = jest.fn();
-    await act(async () => services.system.emitAppState('background'));
-    screen.update(
+    await seedUser(services);
+    render(
       <Profiler id="app" onRender={onRender}>
         <App services={services} />
       </Profiler>,
     );
     await tapControl('Reels', 'tab');
-    await tapControl(/^Let it rest/);
+    await tapControl('Pick a video');
+    await importSelectedVideo();
+    await turnOnSubtitles();
     await tapControl('Play');
     reportPlayerProgress(900);
     onRender.mockClear();

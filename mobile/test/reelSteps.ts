@@ -11,12 +11,16 @@ export async function openVideoPicker(services = createFakeServices(), user: Sam
 }
 
 /** Imports the fake processor's clip, and lays the preview and the waveform out 300 pt wide. */
-export async function openReelEditor(services = createFakeServices(), user: SampleUser = {}) {
-  await openVideoPicker(services, user);
+export async function importSelectedVideo() {
   await tapControl('Next');
   const layoutEvent = { nativeEvent: { layout: { width: 300, height: 320 } } };
   fireEvent(await screen.findByTestId('reel-preview'), 'layout', layoutEvent);
   fireEvent(screen.getByLabelText('Position in the video'), 'layout', layoutEvent);
+}
+
+export async function openReelEditor(services = createFakeServices(), user: SampleUser = {}) {
+  await openVideoPicker(services, user);
+  await importSelectedVideo();
   return services;
 }
 

@@ -48,6 +48,7 @@ const TO_PICKER: Step[] = [(page, t) => tapControl(page, t('reels.empty.action')
 const TO_EDITOR: Step[] = [
   ...TO_PICKER,
   (page, t) => tapControl(page, t('media.next')),
+  page => page.locator('video').waitFor(),
   (page, t) => page.getByLabel(t('reels.editor.position')).click({ position: { x: 14, y: 20 } }),
 ];
 const TO_SUBTITLES: Step[] = [
@@ -74,6 +75,16 @@ export const reelScenarios: Scenarios = {
   'reels-no-audio': createScenario(TO_EDITOR, ({ reelProcessor }) => {
     reelProcessor.video.hasAudio = false;
   }),
+  'reels-long-clip': createScenario(
+    [
+      ...TO_EDITOR,
+      (page, t) =>
+        page.getByLabel(t('reels.editor.position')).click({ position: { x: 90, y: 20 } }),
+    ],
+    ({ reelProcessor }) => {
+      reelProcessor.video.durationMs = 74_000;
+    },
+  ),
   'reels-subtitles': createScenario(TO_SUBTITLES),
   'reels-transcribing': createScenario(TO_SUBTITLES, ({ transcriber }) => {
     transcriber.behavior = 'hang';

@@ -97,7 +97,11 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
         >
           {tool === 'silences' && <SilencesPanel editing={editing} playhead={playback.playhead} />}
           {tool === 'subtitles' && (
-            <SubtitlesPanel editing={editing} transcription={transcription} />
+            <SubtitlesPanel
+              editing={editing}
+              transcription={transcription}
+              playhead={playback.playhead}
+            />
           )}
           {tool === 'size' && <SizePanel editing={editing} />}
           {tool === 'trim' && <TrimPanel editing={editing} playhead={playback.playhead} />}

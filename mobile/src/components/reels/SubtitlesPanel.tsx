@@ -1,21 +1,20 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import CaptionsOff from 'lucide-react-native/icons/captions-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SUBTITLE_STYLE_IDS, type SubtitleStyleId } from '../../domain/reels/reelProject';
 import { getSubtitleLayout, SUBTITLE_PRESETS } from '../../domain/reels/subtitleStyles';
+import { findFirstIndexEndingAfter, findRangeAt } from '../../domain/reels/timeline';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import { subtitleColors } from '../../theme/subtitleColors';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SwitchRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { OptionTile } from './OptionTile';
+import type { Playhead } from './Playhead';
 import { SubtitleLine } from './SubtitleLine';
+import { TranscriptionNotice } from './TranscriptionNotice';
 import type { ReelEditing } from './useReelEditing';
 import type { TranscriptionTask } from './useTranscription';
 
@@ -43,45 +42,16 @@ function StyleSample({ styleId }: { styleId: SubtitleStyleId }) {
   );
 }
 
-function TranscriptionNotice({ transcription }: { transcription: TranscriptionTask }) {
-  const { isRunning, error, startTranscription, cancelTranscription } = transcription;
-  const { t } = useTranslation();
-  const { system } = useServices();
-  if (isRunning) {
-    return (
-      <Banner
-        tone="accent"
-        icon={AudioLines}
-        message={t('reels.subtitles.transcribing')}
-        action={{ label: t('common.cancel'), onPress: cancelTranscription }}
-      />
-    );
-  }
-  if (!error) return null;
-
-  const actions = {
-    unavailable: undefined,
-    noSpeech: undefined,
-    failed: { label: t('common.retry'), onPress: startTranscription },
-    permissionDenied: { label: t('common.openSettings'), onPress: () => system.openAppSettings() },
-  };
-  return (
-    <Banner
-      icon={CaptionsOff}
-      message={t(`reels.subtitles.error.${error}`)}
-      action={actions[error]}
-    />
-  );
-}
-
 interface SubtitlesPanelProps {
   editing: ReelEditing;
   transcription: TranscriptionTask;
+  playhead: Playhead;
 }
 
 export function SubtitlesPanel({
   editing: { project, applyEdit },
   transcription,
+  playhead,
 }: SubtitlesPanelProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -91,6 +61,15 @@ export function SubtitlesPanel({
     applyEdit({ showsSubtitles });
     if (showsSubtitles && !hasWords) transcription.startTranscription();
     else transcription.cancelTranscription();
+  }
+
+  /** Moves the playhead onto a word, so that the preview shows the new style. */
+  function selectStyle(subtitleStyleId: SubtitleStyleId) {
+    applyEdit({ subtitleStyleId });
+    const { words } = project;
+    if (findRangeAt(words, playhead.positionMs)) return;
+    const word = words[findFirstIndexEndingAfter(words, playhead.positionMs)] ?? words[0];
+    if (word) playhead.seekTo(word.startMs);
   }
 
   function openWords() {
@@ -116,7 +95,7 @@ export function SubtitlesPanel({
                 key={styleId}
                 label={t(`reels.subtitles.style.${styleId}`)}
                 isSelected={styleId === project.subtitleStyleId}
-                onSelect={() => applyEdit({ subtitleStyleId: styleId })}
+                onSelect={() => selectStyle(styleId)}
               >
                 <StyleSample styleId={styleId} />
                 <Text variant="badge" color="textMuted" align="center" maxFontSizeMultiplier={1.1}>

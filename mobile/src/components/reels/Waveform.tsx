@@ -48,6 +48,7 @@ export function Waveform({ editing: { project, analysis }, timeline, playback }:
   const scrubGesture = usePanGesture({
     testID: 'waveform-scrub',
     disableReanimated: true,
+    enabled: width > 0,
     minDistance: 0,
     onBegin: ({ x }) => {
       pausePlayback();

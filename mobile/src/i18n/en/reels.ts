@@ -61,6 +61,8 @@ export const reels = {
     sampleFirstWord: 'so',
     sampleSecondWord: 'good',
     transcribing: 'Listening for words…',
+    noWords: 'This reel has no words yet.',
+    findWords: 'Find words',
     editWords: 'Edit words',
     typeWords: 'Type the words',
     error: {
@@ -93,7 +95,7 @@ export const reels = {
     moveDown: 'Move the frame down',
   },
   trim: {
-    hint: 'Drag along the waveform, then set the start or the end.',
+    hint: 'Drag along the waveform to pick the moment.',
     startMs: { set: 'Start here', earlier: 'Start earlier', later: 'Start later' },
     endMs: { set: 'End here', earlier: 'End earlier', later: 'End later' },
   },
