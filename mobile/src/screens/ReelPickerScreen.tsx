@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { MediaPicker } from '../components/media/MediaPicker';
 import { TaskProgress } from '../components/reels/TaskProgress';
 import { useReelTask } from '../components/reels/useReelTask';
@@ -29,23 +30,27 @@ export function ReelPickerScreen({ navigation }: ScreenProps<'ReelPicker'>) {
     else navigation.replace('ReelEditor', result);
   }
 
-  if (isRunning) {
-    return (
-      <TaskProgress
-        title={t('reels.import.title')}
-        message={t('reels.import.message')}
-        percent={percent}
-        onCancel={cancelTask}
-      />
-    );
-  }
-
+  // The picker stays mounted, so that a failed or cancelled import keeps its album and selection.
   return (
-    <MediaPicker
-      kind="video"
-      isImporting={false}
-      getRejection={getRejection}
-      onPick={asset => startTask(options => dispatch(importReel(asset.uri, options)), finishImport)}
-    />
+    <>
+      <View aria-hidden={isRunning} style={StyleSheet.absoluteFill}>
+        <MediaPicker
+          kind="video"
+          isImporting={isRunning}
+          getRejection={getRejection}
+          onPick={asset =>
+            startTask(options => dispatch(importReel(asset.uri, options)), finishImport)
+          }
+        />
+      </View>
+      {isRunning && (
+        <TaskProgress
+          title={t('reels.import.title')}
+          message={t('reels.import.message')}
+          percent={percent}
+          onCancel={cancelTask}
+        />
+      )}
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { Video, ViewType, type VideoRef } from 'react-native-video';
+import { Video, type VideoRef } from 'react-native-video';
 import type { VideoPlayerProps } from '../VideoPlayer';
 
 const PROGRESS_INTERVAL_MS = 33;
 
+/** With the patch in patches/, Android draws into a TextureView, which its parents can clip. */
 export function DeviceVideoPlayer({
   ref,
   uri,
@@ -27,8 +28,6 @@ export function DeviceVideoPlayer({
       source={source}
       paused={!isPlaying}
       resizeMode="stretch"
-      // Android's default SurfaceView ignores its parent's clipping and transform.
-      viewType={ViewType.TEXTURE}
       ignoreSilentSwitch="ignore"
       allowsExternalPlayback={false}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}

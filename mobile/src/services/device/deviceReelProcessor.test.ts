@@ -4,7 +4,6 @@ import { buildExportPlan } from '../../domain/reels/exportPlan';
 import { subtitleColors } from '../../theme/subtitleColors';
 import { createDeviceReelProcessor } from './deviceReelProcessor';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('../../../modules/video-export', () => ({ VideoExport: {} }));
 
 /** Runs an export during which the native module reports a progress of 0.5. */

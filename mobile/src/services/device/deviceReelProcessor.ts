@@ -1,4 +1,3 @@
-import { getFSInfo } from '@dr.pogodin/react-native-fs';
 import { processColor } from 'react-native';
 import { VideoExport } from '../../../modules/video-export';
 import type { SubtitleColors } from '../../domain/reels/subtitleStyles';
@@ -27,7 +26,7 @@ export function createDeviceReelProcessor(fileStore: FileStore): ReelProcessor {
       VideoExport.createThumbnail(getUri(videoPath), getUri(thumbnailPath), THUMBNAIL_EDGE_PIXELS),
     extractAudio: (videoPath, audioPath) =>
       VideoExport.extractAudio(getUri(videoPath), getUri(audioPath), SAMPLE_RATE),
-    getFreeByteCount: async () => (await getFSInfo()).freeSpace,
+    getFreeByteCount: () => VideoExport.getFreeByteCount(getUri('')),
 
     async exportVideo({ sourcePath, outputPath, plan, signal, onProgress }) {
       // A progress event proves that the encoder runs, so a cancellation cannot arrive too early.

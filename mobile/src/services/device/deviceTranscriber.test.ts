@@ -85,6 +85,11 @@ test('is unavailable when the patched iOS recogniser has no on-device model', as
   expect(await result).toEqual({ status: 'unavailable' });
 });
 
+test('is unavailable when the recogniser cannot list its locales', async () => {
+  SpeechRecognition.getSupportedLocales = () => Promise.reject(new Error('error_14'));
+  expect(await (await startTranscription()).result).toEqual({ status: 'unavailable' });
+});
+
 test('reports a denied microphone permission', async () => {
   SpeechRecognition.requestMicrophonePermissionsAsync = async () => ({ granted: false });
   expect(await (await startTranscription()).result).toEqual({ status: 'permissionDenied' });

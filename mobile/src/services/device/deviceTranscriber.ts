@@ -28,7 +28,9 @@ const DEFAULT_LOCALES: Record<Language, string> = {
 /** Prefers the phone's own regional variant of `language`. */
 async function findInstalledLocale(language: Language): Promise<string | undefined> {
   if (Platform.OS === 'android' && Platform.Version < MIN_ANDROID_API_LEVEL) return undefined;
-  const { installedLocales } = await SpeechRecognition.getSupportedLocales({});
+  // Android rejects this call when its recogniser cannot report on-device support.
+  const support = await SpeechRecognition.getSupportedLocales({}).catch(() => null);
+  const installedLocales = support?.installedLocales ?? [];
   const deviceLocales = getLocales().map(locale => locale.languageTag);
   return [...deviceLocales, DEFAULT_LOCALES[language], ...installedLocales].find(
     locale => locale.startsWith(`${language}-`) && installedLocales.includes(locale),
