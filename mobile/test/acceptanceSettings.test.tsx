@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPost, getSampleInstant, getSamplePhotoPath } from '../dev/sampleData';
+import { createFakeServices } from '../dev/standIns/createFakeServices';
+import { createWritingEngine } from '../src/services/createWritingEngine';
+import { FakeWritingEngine } from './FakeWritingEngine';
 import { failWrites } from './failWrites';
 import {
   changeAppState,
@@ -53,15 +56,18 @@ test('Delete all data reads the entitlement from the store again', async () => {
 });
 
 test('a generation that finishes after Delete all data stores nothing', async () => {
-  const services = await launchAsUser();
-  services.writingEngine.behavior = 'hang';
+  const systemEngine = Object.assign(new FakeWritingEngine(), { behavior: 'hang' });
+  const services = await launchAsUser(
+    {},
+    { ...createFakeServices(), writingEngine: createWritingEngine(systemEngine) },
+  );
   await tapControl('Create', 'tab');
   await fillField(/idea/i, 'rye is back on friday');
   await tapControl('Generate');
 
   await deleteAllData();
   await screen.findByLabelText('Your niche');
-  services.writingEngine.resolvePendingRequests();
+  systemEngine.resolvePendingRequests();
   await flushPromises();
   await changeAppState(services, 'background');
 

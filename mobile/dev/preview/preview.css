@@ -30,3 +30,12 @@ body {
 #root textarea {
   field-sizing: content;
 }
+
+/* As on a phone, a later view paints over an earlier one, and a switch keeps its thumb colour. */
+svg {
+  position: relative;
+}
+
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys, TFunction } from 'i18next';
 import type { FakeBilling } from '../FakeBilling';
-import { createSampleBackup } from '../sampleBackup';
 import { buildPost, getSamplePhotoPath, seedUser, type SampleUser } from '../sampleData';
 import { tapControl, type Scenario, type Scenarios } from './scenario';
 
@@ -66,11 +65,13 @@ export const settingsScenarios: Scenarios = {
   'settings-credits': createSettingScenario('settings.credits.title'),
   'settings-delete': createSettingScenario('settings.deleteAll.title'),
   'settings-restore-wrong-file': createRestoreScenario(async () => new Uint8Array(64)),
-  'settings-restore-summary': createRestoreScenario(() =>
-    createSampleBackup({
+  'settings-restore-summary': createRestoreScenario(async () => {
+    // A static import would load React Native in Playwright's Node process.
+    const { createSampleBackup } = await import('../sampleBackup');
+    return createSampleBackup({
       posts: [buildPost(), buildPost({ photoPath: getSamplePhotoPath('tart') })],
-    }),
-  ),
+    });
+  }),
   'paywall-plans': createPaywallScenario({}),
   'paywall-loading': createPaywallScenario({ getProducts: () => new Promise(() => undefined) }),
   'paywall-unavailable': createPaywallScenario({ isReachable: false }),

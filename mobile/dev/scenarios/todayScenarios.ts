@@ -1,4 +1,5 @@
 import { buildPost, getSampleInstant, getSamplePhotoPath, seedUser } from '../sampleData';
+import { seedTrends } from '../sampleTrends';
 import type { Scenarios } from './scenario';
 
 function buildPublishedPosts(postCount: number) {
@@ -10,8 +11,8 @@ function buildPublishedPosts(postCount: number) {
 export const todayScenarios: Scenarios = {
   'today-empty': { prepare: seedUser },
   'today-planned': {
-    prepare: services =>
-      seedUser(services, {
+    async prepare(services) {
+      await seedUser(services, {
         usage: { postsGenerated: 1 },
         posts: [
           ...buildPublishedPosts(3),
@@ -21,11 +22,13 @@ export const todayScenarios: Scenarios = {
             photoPath: getSamplePhotoPath('bread'),
           }),
         ],
-      }),
+      });
+      await seedTrends(services);
+    },
   },
   'today-due-premium': {
-    prepare: services =>
-      seedUser(services, {
+    async prepare(services) {
+      await seedUser(services, {
         isPremium: true,
         profile: { weeklyGoal: 12 },
         posts: [
@@ -36,7 +39,9 @@ export const todayScenarios: Scenarios = {
             network: 'tiktok',
           }),
         ],
-      }),
+      });
+      await seedTrends(services);
+    },
   },
   'today-unreadable-record': {
     async prepare(services) {

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import type { InstantRange } from '../domain/planning/calendar';
 import { getPostInstant, type Post } from '../domain/posts/post';
 import type { FileStore } from '../services/FileStore';
 import { FileRepository } from './FileRepository';
@@ -15,6 +16,18 @@ function getUtcDate(instant: string): string {
   return instant.slice(0, 10);
 }
 
+function listUtcDates({ start, end }: InstantRange): string[] {
+  const dates = [];
+  for (
+    let timeMs = Date.parse(getUtcDate(start));
+    timeMs <= Date.parse(end);
+    timeMs += millisecondsInDay
+  ) {
+    dates.push(getUtcDate(new Date(timeMs).toISOString()));
+  }
+  return dates;
+}
+
 /**
  * Launch reads only the active directory. Older published and missed posts move to one archive
  * directory per UTC date and load on demand, so launch time does not grow with the history.
@@ -29,11 +42,11 @@ export class PostRepository extends FileRepository<Post> {
   }
 
   /** Returns archived posts that are not loaded yet: those on the dates of `range`, or all. */
-  async loadArchive(range?: { start: string; end: string }): Promise<Post[]> {
+  async loadArchive(range?: InstantRange): Promise<Post[]> {
     this.unloadedArchiveDates ??= new Set(await this.fileStore.listDirectory(ARCHIVE_DIRECTORY));
     const posts: Post[] = [];
-    for (const date of this.unloadedArchiveDates) {
-      if (range && (date < getUtcDate(range.start) || date > getUtcDate(range.end))) continue;
+    for (const date of range ? listUtcDates(range) : this.unloadedArchiveDates) {
+      if (!this.unloadedArchiveDates.has(date)) continue;
       const directory = `${ARCHIVE_DIRECTORY}/${date}`;
       try {
         posts.push(...(await this.load(directory)));

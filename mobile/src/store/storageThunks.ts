@@ -1,3 +1,4 @@
+import type { InstantRange } from '../domain/planning/calendar';
 import type { Post } from '../domain/posts/post';
 import type { AppThunk } from './createStore';
 import { postsLoaded, selectPosts } from './postsSlice';
@@ -22,10 +23,7 @@ export function addPostsAtomically(posts: Post[]): AppThunk<Promise<void>> {
  * Adds the archived posts of `range` (ISO instants), or of all time, to the store. Returns false
  * when the archive could not be listed.
  */
-export function loadArchivedPosts(range?: {
-  start: string;
-  end: string;
-}): AppThunk<Promise<boolean>> {
+export function loadArchivedPosts(range?: InstantRange): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { storage }) => {
     const posts = await storage.queue
       .runOperation(() => storage.posts.loadArchive(range))

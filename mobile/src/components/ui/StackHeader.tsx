@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
   },
   // As wide as the actions, which centres the title; it shrinks first when the title is long.
   dismissal: { flexShrink: 1000, minWidth: sizes.touchTarget },

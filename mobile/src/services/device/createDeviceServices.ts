@@ -1,9 +1,9 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createWritingEngine } from '../createWritingEngine';
 import type { Services } from '../Services';
 import { createDeviceBilling } from './deviceBilling';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { createDeviceFileStore } from './deviceFileStore';
+import { createDeviceKeyValueStore } from './deviceKeyValueStore';
 import { createDeviceMediaLibrary } from './deviceMediaLibrary';
 import { createDevicePhotoClassifier } from './devicePhotoClassifier';
 import { createDeviceReelProcessor } from './deviceReelProcessor';
@@ -16,7 +16,7 @@ import { createSystemWritingEngine } from './systemWritingEngine';
 
 export function createDeviceServices(apiBaseUrl: string): Services {
   const fileStore = createDeviceFileStore();
-  const keyValueStore = createAsyncStorage('hookline');
+  const keyValueStore = createDeviceKeyValueStore();
   return {
     apiBaseUrl,
     billing: createDeviceBilling(),

@@ -27,8 +27,11 @@ export function createDeviceFileStore(): FileStore {
     hasFile: hasPath,
     getFileSize: async path => (await stat(getAbsolutePath(path))).size,
     readText: path => readFile(getAbsolutePath(path), 'utf8'),
-    readBytes: async (path, offset, byteCount) =>
-      toByteArray(await read(getAbsolutePath(path), byteCount, offset, 'base64')),
+    async readBytes(path, offset, byteCount) {
+      // iOS reads to the end of the file when the length is 0.
+      if (byteCount === 0) return new Uint8Array();
+      return toByteArray(await read(getAbsolutePath(path), byteCount, offset, 'base64'));
+    },
     writeText: (path, text) => writeFile(getAbsolutePath(path), text, 'utf8'),
     appendBytes: (path, bytes) => appendFile(getAbsolutePath(path), fromByteArray(bytes), 'base64'),
     moveFile: (sourcePath, destinationPath) =>
