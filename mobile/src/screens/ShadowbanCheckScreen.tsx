@@ -32,23 +32,11 @@ export function ShadowbanCheckScreen() {
     </StackHeader>
   );
   const footer = (
-    <>
-      <Button
-        icon={ShieldAlert}
-        label={isChecked ? t('tools.shadowban.showResult') : t('tools.shadowban.check')}
-        onPress={submitTags}
-      />
-      {Number.isFinite(remainingCount) && (
-        <Text variant="footnote" color="textSecondary" align="center">
-          {remainingCount > 0
-            ? t('tools.shadowban.quota', {
-                remaining: remainingCount,
-                limit: FREE_DAILY_LIMITS.shadowbanChecks,
-              })
-            : t('tools.shadowban.quotaUsed')}
-        </Text>
-      )}
-    </>
+    <Button
+      icon={ShieldAlert}
+      label={isChecked ? t('tools.shadowban.showResult') : t('tools.shadowban.check')}
+      onPress={submitTags}
+    />
   );
 
   return (
@@ -67,6 +55,16 @@ export function ShadowbanCheckScreen() {
         style={styles.input}
       />
       <TagListNote />
+      {Number.isFinite(remainingCount) && (
+        <Text variant="footnote" color="textSecondary" align="center" style={styles.quota}>
+          {remainingCount > 0
+            ? t('tools.shadowban.quota', {
+                remaining: remainingCount,
+                limit: FREE_DAILY_LIMITS.shadowbanChecks,
+              })
+            : t('tools.shadowban.quotaUsed')}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -74,4 +72,5 @@ export function ShadowbanCheckScreen() {
 const styles = StyleSheet.create({
   // A long caption scrolls inside the field, which keeps its error in view.
   input: { minHeight: 168, maxHeight: 240 },
+  quota: { marginTop: 'auto' },
 });
