@@ -22,6 +22,13 @@ describe('generation', () => {
     expect(writingEngine.requests).toHaveLength(1);
   });
 
+  test('successive generations use consecutive seeds', async () => {
+    const { writingEngine } = await launchCreate();
+    await generateFromIdea();
+    await tapControl('Write it again');
+    expect(writingEngine.requests[1].seed).toBe(writingEngine.requests[0].seed + 1);
+  });
+
   test('a failure shows its message and keeps the idea and the quota', async () => {
     const { writingEngine } = await launchCreate();
     writingEngine.behavior = 'fail';

@@ -1,10 +1,13 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { resolveFormat } from '../domain/networks/limits';
 import type { NetworkId } from '../domain/networks/network';
+import { parseLocalDate } from '../domain/planning/calendar';
 import { createDraft, MAX_IDEA_LENGTH, type Post, type PostContent } from '../domain/posts/post';
 import type { ReachPost } from '../domain/reach/checkReach';
 import { sliceGraphemes } from '../domain/text/graphemes';
 import { adaptPost } from '../domain/writing/adaptPost';
 import type { WritingRequest, WrittenPost } from '../domain/writing/writingRequest';
+import { selectAccess } from './accessSelectors';
 import { composerCleared, selectComposer, selectComposerTarget } from './composerSlice';
 import type { AppThunk } from './createStore';
 import { omissionsChanged } from './editorSlice';
@@ -62,16 +65,23 @@ function addPost(source: PostSource, content: PostContent): AppThunk<string> {
   };
 }
 
+/** The writer rotates its patterns over consecutive seeds, so each generation of a day adds 1. */
+function selectGenerationSeed(state: RootState): number {
+  const { day, postsGenerated } = selectAccess(state).usage;
+  return getUnixTime(parseLocalDate(day)) + postsGenerated;
+}
+
 /** Counts toward the quota only on success. Rejects on failure and when `callerSignal` aborts. */
 function runWritingEngine(
   source: PostSource,
   callerSignal: AbortSignal,
 ): AppThunk<Promise<WrittenPost>> {
-  return (dispatch, _getState, { services, tasks }) => {
+  return (dispatch, getState, { services, tasks }) => {
     const { idea, photoTopics, userHashtags, postType, network, format, language } = source;
     const hasOnlyHashtags = idea === '' && photoTopics.length === 0;
     const request: WritingRequest = {
       ...dispatch(getWritingContext()),
+      seed: selectGenerationSeed(getState()),
       idea: hasOnlyHashtags ? userHashtags.join(', ') : idea,
       photoTopics,
       extraHashtags: userHashtags,
@@ -123,8 +133,9 @@ export function regeneratePost(postId: string, signal: AbortSignal): AppThunk<Pr
     if (!post) return;
     const hasSource = post.idea !== '' || post.photoTopics.length > 0;
     const idea = hasSource ? post.idea : sliceGraphemes(post.caption || post.hook, MAX_IDEA_LENGTH);
+    const userHashtags = post.userHashtags.filter(tag => post.hashtags.includes(tag));
     const { omittedFacts, omittedHashtags, ...content } = await dispatch(
-      runWritingEngine({ ...post, idea }, signal),
+      runWritingEngine({ ...post, idea, userHashtags }, signal),
     );
     dispatch(editPost(postId, () => content));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));

@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Generation } from '../../hooks/useGeneration';
-import { colors } from '../../theme/colors';
-import { radii, sizes, spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
-import { Text } from '../ui/Text';
 
 interface GenerationStatusProps {
   generation: Generation;
@@ -17,7 +13,7 @@ interface GenerationStatusProps {
 
 export function GenerationStatus({ generation, children }: GenerationStatusProps) {
   const { t } = useTranslation();
-  const { status, cancelGeneration } = generation;
+  const { status, startGeneration, cancelGeneration } = generation;
   useAnnouncement(status === 'running' ? t('create.writing') : undefined);
 
   if (status !== 'running') {
@@ -29,26 +25,16 @@ export function GenerationStatus({ generation, children }: GenerationStatusProps
     );
   }
 
+  // Cancel is not where Generate was, so that the second tap of a double tap cannot hit it.
   return (
-    <View style={styles.progress}>
-      <ActivityIndicator aria-hidden color={colors.accentText} />
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.label}>
-        {t('create.writing')}
-      </Text>
-      <Button variant="text" label={t('common.cancel')} onPress={cancelGeneration} />
-    </View>
+    <>
+      <Button
+        variant="secondary"
+        size="compact"
+        label={t('common.cancel')}
+        onPress={cancelGeneration}
+      />
+      <Button isLoading label={t('create.writing')} onPress={startGeneration} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.control,
-    backgroundColor: colors.accentSurface,
-  },
-  label: { flex: 1 },
-});

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { NETWORK_NAMES, type NetworkId } from '../../domain/networks/network';
@@ -13,12 +14,20 @@ import { NetworkLogo } from '../ui/NetworkLogo';
 import { Section } from '../ui/Section';
 import { Selectable } from '../ui/Selectable';
 
+const LOGO_SIZE = 42;
+
 export function NetworkPicker() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requestAccess = useRequestAccess();
   const options = useAppSelector(selectNetworkOptions);
   const selectedNetwork = useAppSelector(selectComposerTarget).network;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealSelectedNetwork() {
+    const index = options.findIndex(({ network }) => network === selectedNetwork);
+    if (index > options.length / 2) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
 
   function chooseNetwork(network: NetworkId) {
     if (requestAccess({ kind: 'network', network })) dispatch(composerChanged({ network }));
@@ -27,7 +36,9 @@ export function NetworkPicker() {
   return (
     <Section title={t('create.network')}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
+        onContentSizeChange={revealSelectedNetwork}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}
@@ -45,7 +56,7 @@ export function NetworkPicker() {
                 style={[styles.option, network === selectedNetwork && styles.selected]}
               >
                 <View style={isLocked && styles.lockedLogo}>
-                  <NetworkLogo network={network} size={42} />
+                  <NetworkLogo network={network} size={LOGO_SIZE} />
                 </View>
                 {isLocked && (
                   <View style={styles.lock}>

@@ -16,6 +16,8 @@ import { FieldError } from '../ui/FieldError';
 import { useShowToast } from '../ui/ToastProvider';
 import { FieldHeader } from './FieldHeader';
 import { HighlightedInput } from './HighlightedInput';
+import { PostLength } from './PostLength';
+import { PostSubscriber } from './PostSubscriber';
 import { usePostSelector } from './usePostSelector';
 
 // The three fields share one result per revision of the post.
@@ -51,6 +53,7 @@ export function EditorTextField({ postId, field }: { postId: string; field: Post
     <View style={styles.field}>
       <FieldHeader label={label}>
         {isHook && <Counter count={countGraphemes(text.trim())} limit={hookVisibleChars} />}
+        {field === 'caption' && <PostSubscriber postId={postId} component={PostLength} />}
       </FieldHeader>
       <HighlightedInput
         label={label}

@@ -15,6 +15,6 @@ export function FieldHeader({ label, children }: { label: string; children: Reac
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { flexGrow: 1 },
 });

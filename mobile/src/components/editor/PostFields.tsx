@@ -2,8 +2,6 @@ import { Card } from '../ui/Card';
 import { Separator } from '../ui/Separator';
 import { EditorTextField } from './EditorTextField';
 import { HashtagField } from './HashtagField';
-import { PostLength } from './PostLength';
-import { PostSubscriber } from './PostSubscriber';
 
 export function PostFields({ postId }: { postId: string }) {
   return (
@@ -15,8 +13,6 @@ export function PostFields({ postId }: { postId: string }) {
       <EditorTextField postId={postId} field="cta" />
       <Separator />
       <HashtagField postId={postId} />
-      <Separator />
-      <PostSubscriber postId={postId} component={PostLength} />
     </Card>
   );
 }

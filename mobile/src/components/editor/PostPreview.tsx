@@ -7,6 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NETWORK_RULES_VERSION } from '../../data/networkRules';
+import { getPostLimits } from '../../domain/networks/limits';
 import { NETWORK_NAMES, type NetworkId } from '../../domain/networks/network';
 import { parseLocalDate } from '../../domain/planning/calendar';
 import type { Post } from '../../domain/posts/post';
@@ -75,6 +76,8 @@ export function PostPreview({ post }: { post: Post }) {
   const { score, tone } = useReachReport(post);
   const network = NETWORK_NAMES[post.network];
   const isStory = post.format === 'story';
+  const { hookVisibleChars, captionMax } = getPostLimits(post.network, post.format);
+  const hasCutOff = !isStory && hookVisibleChars < captionMax;
   const month = formatDate(parseLocalDate(`${NETWORK_RULES_VERSION}-01`), 'monthWithYear');
 
   return (
@@ -92,7 +95,7 @@ export function PostPreview({ post }: { post: Post }) {
         </View>
         {isStory ? <StoryPreview post={post} /> : <FeedPreview post={post} />}
       </Card>
-      {!isStory && post.status !== 'published' && (
+      {hasCutOff && post.status !== 'published' && (
         <Text variant="footnote" color="textSecondary">
           {t('editor.preview.note', { network, month })}
         </Text>

@@ -45,6 +45,7 @@ export function PreviewText({ post }: { post: Post }) {
   );
   if (visibleText === fullText) return fullContent;
 
+  const teaser = visibleText.replace(/\n+/g, '\n').replace(/[.,…]$/, '');
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -56,7 +57,7 @@ export function PreviewText({ post }: { post: Post }) {
         fullContent
       ) : (
         <Text variant={hasTitle ? 'headline' : 'body'}>
-          <ColoredHashtags text={visibleText.replace(/\n+/g, '\n')} network={post.network} />
+          <ColoredHashtags text={teaser} network={post.network} />
           <Text color="textSecondary">{`… ${t('editor.preview.more')}`}</Text>
         </Text>
       )}
