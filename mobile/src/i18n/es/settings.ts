@@ -1,0 +1,140 @@
+import type { Catalog } from '../en';
+
+export const settings: Catalog['settings'] = {
+  title: 'Ajustes',
+  section: {
+    writing: 'Escritura',
+    planning: 'Planificación',
+    region: 'Región',
+    data: 'Tus datos',
+    about: 'Información',
+  },
+  field: {
+    voiceSamples: 'Tu voz',
+    niche: 'Nicho',
+    networks: 'Redes principales',
+    weeklyGoal: 'Meta semanal',
+    country: 'País',
+  },
+  sampleCount_one: '{{count}} texto',
+  sampleCount_other: '{{count}} textos',
+  neutralVoice: 'Neutra',
+  postingHours: 'Horas para publicar',
+  language: 'Idioma',
+  version: 'Hookline {{version}}',
+  subscription: {
+    upgrade: 'Posts ilimitados y todas las redes y herramientas',
+    active: 'Activa · Gestionar suscripción',
+    manage: 'Gestionar suscripción',
+    openFailed: 'No se pudo abrir la tienda.',
+  },
+  voice: {
+    title: 'Lo que Hookline captó',
+    neutral: 'Sin un texto tuyo, Hookline escribe con una voz cercana y neutra.',
+    emojis: 'Usa {{emojis}}',
+    noEmojis: 'Sin emojis',
+    casing: {
+      sentence: 'Mayúsculas normales',
+      lower: 'Todo en minúsculas',
+      upper: 'Todo en mayúsculas',
+    },
+    shortSentences: 'Frases cortas',
+    longSentences: 'Frases largas',
+    excited: '¡Con energía!',
+    calm: 'Tono tranquilo',
+    person: { singular: 'Habla en singular', plural: 'Habla en plural' },
+    address: { informal: 'Trata de tú', formal: 'Trata de usted' },
+    greeting: 'Saluda con «{{text}}»',
+    signOff: 'Se despide con «{{text}}»',
+  },
+  business: {
+    title: 'Datos del negocio',
+    subtitle: 'Todo es opcional. Hookline los añade al post cuando encajan.',
+    link: {
+      label: 'Enlace',
+      placeholder: 'tutienda.com',
+      error: 'Escribe una sola dirección web, como tutienda.com.',
+    },
+    location: {
+      label: 'Ubicación',
+      placeholder: 'Calle o ciudad',
+      error: 'Usa {{max}} caracteres como máximo.',
+    },
+    signOff: {
+      label: 'Despedida',
+      placeholder: '¡Hasta pronto!',
+      error: 'Usa {{max}} caracteres como máximo.',
+    },
+    hashtags: {
+      label: 'Tus propios hashtags',
+      placeholder: '#tutienda #tuciudad',
+      error: 'Usa {{max}} hashtags como máximo.',
+    },
+  },
+  reminders: {
+    title: 'Recordatorios',
+    on: 'Sí',
+    off: 'No',
+    enable: 'Recordarme publicar',
+    leadTime: 'Cuándo',
+    onTime: 'A la hora del post',
+    minutesBefore: '{{minutes}} min antes',
+  },
+  backup: {
+    title: 'Copia de seguridad',
+    description: 'Perfil, posts y fotos en un archivo. No incluye videos.',
+    inProgress: 'Preparando tu copia…',
+    failed: 'No se pudo crear la copia. Libera espacio y vuelve a intentarlo.',
+    tooLarge:
+      'En una copia caben 2 GB. Elimina algunos posts antiguos con foto y vuelve a intentarlo.',
+  },
+  restore: {
+    title: 'Restaurar una copia',
+    subtitle: 'Elige una copia de seguridad de Hookline. Verás qué añade antes de que cambie nada.',
+    chooseFile: 'Elegir archivo',
+    createdAt: 'Copia del {{date}}',
+    newPosts: 'Posts por añadir',
+    updatedPosts: 'Posts por actualizar',
+    photos: 'Fotos por añadir',
+    note: 'Los posts que sean más recientes en este teléfono no cambian. Las copias no incluyen videos.',
+    replaceProfile: 'Restaurar también perfil y ajustes',
+    confirm: 'Restaurar',
+    done: 'Copia restaurada',
+    error: {
+      wrongFile: 'Ese archivo no es una copia de Hookline.',
+      truncated: 'Esta copia está incompleta. Vuelve a descargarla o transferirla.',
+      tooLarge: 'El archivo es demasiado grande. Una copia ocupa 2 GB como máximo.',
+      newerVersion:
+        'Esta copia es de una versión más reciente de Hookline. Actualiza la app primero.',
+      corrupt: 'Esta copia está dañada y no se puede restaurar.',
+      storage: 'No se pudo restaurar y no se cambió nada. Libera espacio y vuelve a intentarlo.',
+    },
+  },
+  privacy: {
+    title: 'Privacidad',
+    device:
+      'Tus ideas, posts, fotos y videos se quedan en este teléfono. Los textos y los subtítulos también se crean aquí.',
+    account: 'No hay cuenta, ni análisis de uso, ni identificador publicitario.',
+    trends:
+      'Para cargar tendencias y fechas clave, Hookline solo envía el país que elegiste a su servidor, que no registra direcciones IP.',
+    purchases: 'Tu tienda de apps gestiona los pagos. Hookline nunca ve tus datos de pago.',
+    backups:
+      'Tus datos no se incluyen en las copias de iCloud ni de Google. Para cambiar de teléfono, usa «Copia de seguridad» en Ajustes.',
+  },
+  credits: {
+    title: 'Créditos',
+    trends: 'Datos de tendencias',
+    holidays: 'Días festivos',
+    countries: 'Nombres de países',
+    logos: 'Logos de las redes',
+    icons: 'Iconos',
+  },
+  deleteAll: {
+    title: 'Eliminar todos los datos',
+    question: '¿Eliminar todos los datos?',
+    message:
+      'Se eliminarán de este teléfono tu perfil, tus posts, tus proyectos de reels y tus recordatorios. No se puede deshacer.',
+    note: 'Conservas tu suscripción y los reels guardados en tu galería.',
+    confirm: 'Eliminar todo',
+  },
+};

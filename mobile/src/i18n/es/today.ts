@@ -1,0 +1,31 @@
+import type { Catalog } from '../en';
+
+export const today: Catalog['today'] = {
+  settings: 'Ajustes',
+  create: 'Crear',
+  quota: 'Hoy quedan {{remaining}}/{{limit}} posts gratis',
+  unlimited: 'Premium · posts ilimitados',
+  empty: {
+    title: 'Tienes la semana libre',
+    message: 'No hay posts programados. Crea uno o usa Autopilot.',
+    autopilot: 'Usar Autopilot',
+  },
+  nextPost: {
+    title: 'Próximo post · {{time}}',
+    open: 'Abrir el post: {{hook}}',
+    copyAndOpen: 'Copiar y abrir',
+    due: 'Es la hora',
+    inMinutes: 'en {{minutes}} min',
+    inHours: 'en {{hours}} h',
+    tomorrow: 'Mañana',
+  },
+  goal: {
+    title: 'Meta semanal',
+    progress: '{{published}} de {{goal}} publicados esta semana',
+    remaining_one: 'Falta {{count}}',
+    remaining_other: 'Faltan {{count}}',
+    reached: 'Meta cumplida',
+  },
+  tools: 'Herramientas',
+  lockedTool: '{{tool}}, Premium',
+};

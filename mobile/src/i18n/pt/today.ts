@@ -1,0 +1,31 @@
+import type { Catalog } from '../en';
+
+export const today: Catalog['today'] = {
+  settings: 'Ajustes',
+  create: 'Criar',
+  quota: 'Restam {{remaining}}/{{limit}} posts grátis hoje',
+  unlimited: 'Premium · posts ilimitados',
+  empty: {
+    title: 'Sua semana está livre',
+    message: 'Nenhum post agendado. Crie um ou use o Autopilot.',
+    autopilot: 'Usar o Autopilot',
+  },
+  nextPost: {
+    title: 'Próximo post · {{time}}',
+    open: 'Abrir o post: {{hook}}',
+    copyAndOpen: 'Copiar e abrir',
+    due: 'É agora',
+    inMinutes: 'em {{minutes}} min',
+    inHours: 'em {{hours}} h',
+    tomorrow: 'Amanhã',
+  },
+  goal: {
+    title: 'Meta semanal',
+    progress: '{{published}} de {{goal}} publicados nesta semana',
+    remaining_one: 'Falta {{count}}',
+    remaining_other: 'Faltam {{count}}',
+    reached: 'Meta batida',
+  },
+  tools: 'Ferramentas',
+  lockedTool: '{{tool}}, Premium',
+};
