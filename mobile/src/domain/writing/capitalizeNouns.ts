@@ -1,8 +1,8 @@
 import { cacheByKey } from './cacheByKey';
-import type { Spelling } from './lexicon';
+import type { HomographRule, Spelling } from './lexicon';
 
 const WORD = /[\wÀ-ÖØ-öø-ž'’*]+/g;
-const LOWER_CASE_WORD = /^[a-zß-öø-ÿ]{2,}(?=$|[*_]in)/;
+const LOWER_CASE_WORD = /^[a-zà-öø-ÿ][a-zß-öø-ÿ*_]+$/;
 const INNER_CAPITAL = /[a-zß-ÿ] [A-ZÀ-Þ]/;
 const CONTEXT_LENGTH = 40;
 
@@ -11,10 +11,10 @@ const indexRules = cacheByKey(
     const isCapitalizedBySuffix = new Map<string, boolean>();
     for (const suffix of capitalizedSuffixes) isCapitalizedBySuffix.set(suffix, true);
     for (const suffix of lowerCaseSuffixes) isCapitalizedBySuffix.set(suffix, false);
-    const ruleByHomograph = new Map(
-      homographs.flatMap(rule => rule.words.map(word => [word, rule] as const)),
-    );
-    return { isCapitalizedBySuffix, ruleByHomograph };
+    return {
+      isCapitalizedBySuffix,
+      homographWords: new Set(homographs.flatMap(({ words }) => words)),
+    };
   },
 );
 
@@ -32,25 +32,29 @@ function capitalizeWord(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-/** Restores the capitals of nouns and names in `prose`, by word ending and then by context. */
-export function capitalizeNouns(prose: string, spelling: Spelling): string {
-  if (spelling.capitalizedSuffixes.length === 0) return prose;
-  const { ruleByHomograph } = indexRules(spelling);
-  const text = prose.replace(WORD, word => {
-    const stem = LOWER_CASE_WORD.exec(word)?.[0];
-    const isNoun = stem && !ruleByHomograph.has(word) && hasCapitalizedSuffix(stem, spelling);
-    return isNoun ? capitalizeWord(word) : word;
-  });
-  // A writer who capitalised every certain noun is a better judge of the homographs.
-  if (text === prose && INNER_CAPITAL.test(prose)) return prose;
+const getRuleWords = cacheByKey(({ words }: HomographRule) => new Set(words));
 
+function applyHomographRule(text: string, rule: HomographRule): string {
+  const ruleWords = getRuleWords(rule);
   return text.replace(WORD, (word, index: number) => {
-    const rule = ruleByHomograph.get(word);
-    if (!rule) return word;
+    if (!ruleWords.has(word)) return word;
     const endIndex = index + word.length;
     const before = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
     const after = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
     const isException = rule.exceptionContext.test(`${before}_${after}`);
     return rule.isUsuallyNoun === isException ? word : capitalizeWord(word);
   });
+}
+
+/** Restores the capitals of nouns and names in `prose`, by word ending and then by context. */
+export function capitalizeNouns(prose: string, spelling: Spelling): string {
+  if (spelling.capitalizedSuffixes.length === 0) return prose;
+  const { homographWords } = indexRules(spelling);
+  const text = prose.replace(WORD, word => {
+    const isCandidate = LOWER_CASE_WORD.test(word) && !homographWords.has(word);
+    return isCandidate && hasCapitalizedSuffix(word, spelling) ? capitalizeWord(word) : word;
+  });
+  // A writer who capitalised every certain noun is a better judge of the homographs.
+  if (text === prose && INNER_CAPITAL.test(prose)) return prose;
+  return (spelling.homographs ?? []).reduce(applyHomographRule, text);
 }

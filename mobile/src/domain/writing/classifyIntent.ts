@@ -109,6 +109,8 @@ export function classifyIntent(
   if (isTip && !positiveIntent) return 'tip';
   if (hasCue(searchText, cues.notice) && !(isAlone && lead.isQuestion)) return 'notice';
   if (hasCue(searchText, cues.setback) && !lead.isQuestion) {
+    // Advice often names the trouble that it prevents.
+    if (classifyByPostType(statements, postType, lexicon) === 'tip') return 'tip';
     return positiveIntent && positiveIntent !== 'behindTheScenes' ? 'update' : 'setback';
   }
   if (positiveIntent) return positiveIntent;

@@ -7,6 +7,7 @@ import type { Spelling } from './lexicon';
 import { capitalizeText, mapProse } from './prose';
 
 const WORD = /[A-Za-z0-9À-ÖØ-öø-ž]+(?:['’][A-Za-zÀ-ÖØ-öø-ž]+)*/g;
+const DOTTED_ABBREVIATION = /(?<=^|[\s(])[a-z]\.[a-z]\.?(?=\s|$)/gi;
 const PROMO_CODE = /((?<=\b(?:CODE|C[OÓ]DIGO|CODICE|CUPOM|COUPON):? )\S+|\b[A-Z]{2,}\d\w*)/;
 const UPPER_CASE_PHRASE = /[A-ZÀ-Þ'’]{2,}(?:[ ,\d%]+[A-ZÀ-Þ'’]+\b){2,}\d*/g;
 const MIN_UPPER_CASE_SHARE = 0.7;
@@ -89,7 +90,11 @@ function repairProse(prose: string, spelling: Spelling): string {
 /** Repairs capitals, spacing, punctuation and common typing shortcuts. Line breaks are kept. */
 export function cleanText(text: string, spelling: Spelling): string {
   const isUpperCase = /[A-Z]{2}/.test(text) && isUpperCaseText(text);
-  const cleanedText = mapProse(text.normalize('NFC').replace(/[ \t]+/g, ' '), prose =>
+  const normalizedText = text
+    .normalize('NFC')
+    .replace(/[ \t]+/g, ' ')
+    .replace(DOTTED_ABBREVIATION, word => spelling.wordRepairs[word.toLowerCase()] ?? word);
+  const cleanedText = mapProse(normalizedText, prose =>
     repairProse(
       isUpperCase
         ? lowerCaseExceptCodes(prose)

@@ -11,7 +11,7 @@ export type Cues = readonly string[];
 export type Replacement = readonly [pattern: RegExp, replacement: string];
 
 /** Words that are a noun in one sentence and a verb or an adjective in another. */
-interface HomographRule {
+export interface HomographRule {
   words: readonly string[];
   isUsuallyNoun: boolean;
   /** Matches the text around the word, with `_` in its place, where the other reading applies. */
@@ -33,6 +33,7 @@ export interface Spelling {
   capitalizedSuffixes: readonly string[];
   /** Their exceptions. The longest suffix of either list decides; `^` is the start of the word. */
   lowerCaseSuffixes?: readonly string[];
+  /** Applied in order, so that a rule sees the capitals of those before it. */
   homographs?: readonly HomographRule[];
   /** Each word of a match is capitalised: street names, names of several words. `g` flag. */
   namePatterns: readonly RegExp[];
@@ -112,6 +113,8 @@ export interface VoiceMarkers {
   /** Niches that say "we" when nothing shows otherwise: "bakery", "salon", "agency". */
   pluralNiches: Cues;
   informal: Cues;
+  /** The informal plural, which selects the third variant of `[du|Sie|ihr]`. */
+  informalGroup?: Cues;
   /** Case-sensitive, because German "Sie" differs from "sie" only by case. Null in English. */
   formal: RegExp | null;
   greetings: Cues;

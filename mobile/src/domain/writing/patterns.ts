@@ -5,6 +5,7 @@ import type { Address } from './voice';
 /**
  * Text with variants and slots.
  * - `<I am|We are>` selects by person and `[du|Sie]` by address. Either may contain the other.
+ *   An optional third variant, `[du|Sie|ihr]`, is the informal plural.
  * - `{slot}` inserts user text. A template is skipped when one of its slots has no value.
  * - A leading `~` marks it as casual: it is skipped on LinkedIn and when the samples are formal.
  */

@@ -6,7 +6,7 @@ import type { Tone } from './intent';
 import type { LanguagePack } from './languagePack';
 import { hashText } from './rotation';
 import type { Address, Person, Voice } from './voice';
-import { detectAddress, detectPerson, measureVoice } from './voice';
+import { detectAddress, detectPerson, hasGroupAddress, measureVoice } from './voice';
 import type { PostTarget } from './writingRequest';
 
 /** `overlay` is one line on a story, `compact` one paragraph, `short` a reel's caption. */
@@ -22,6 +22,8 @@ export interface Style {
   voice: Voice;
   person: Person;
   address: Address;
+  /** True when the informal address is plural, like German "ihr". */
+  addressesGroup?: boolean;
   isProfessional: boolean;
   /** A non-negative integer that depends on the request's seed and text. */
   seed: number;
@@ -49,6 +51,7 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
     ? 'plural'
     : 'singular';
   const { defaultAddress } = pack.patterns;
+  const userAddress = detectAddress(userText, searchText, markers);
   return {
     target,
     pack,
@@ -58,9 +61,8 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
     voice,
     person: detectPerson(searchText, markers) ?? voice.person ?? defaultPerson,
     address:
-      detectAddress(userText, searchText, markers) ??
-      voice.address ??
-      defaultAddress[isProfessional ? 'professional' : 'social'],
+      userAddress ?? voice.address ?? defaultAddress[isProfessional ? 'professional' : 'social'],
+    addressesGroup: userAddress ? hasGroupAddress(searchText, markers) : voice.addressesGroup,
     isProfessional,
     seed: hashText(userText) + Math.abs(Math.trunc(target.seed)),
   };

@@ -13,20 +13,24 @@ export interface Phrase {
 export type Slots = Readonly<Record<string, string | undefined>>;
 
 const PERSON_VARIANT = /<([^<>[\]|]*)\|([^<>[\]|]*)>/g;
-const ADDRESS_VARIANT = /\[([^<>[\]|]*)\|([^<>[\]|]*)\]/g;
+const ADDRESS_VARIANT = /\[([^<>[\]|]*)\|([^<>[\]|]*)(?:\|([^<>[\]|]*))?\]/g;
 const SLOT = /\{(\w+)\}(\.?)/g;
 const SENTENCE_START = /(?:^|[.!?] )[¿¡]?$/;
 
 export function resolveVariants(
   template: Template,
-  { person, address }: Pick<Style, 'person' | 'address'>,
+  { person, address, addressesGroup }: Pick<Style, 'person' | 'address' | 'addressesGroup'>,
 ): string {
   if (!template.includes('|')) return template;
   const personGroup = person === 'singular' ? '$1' : '$2';
+  const selectAddress = (_: string, informal: string, formal: string, group: string = informal) => {
+    if (address === 'formal') return formal;
+    return addressesGroup ? group : informal;
+  };
   // The person is resolved twice, because either kind of variant may contain the other.
   return template
     .replace(PERSON_VARIANT, personGroup)
-    .replace(ADDRESS_VARIANT, address === 'informal' ? '$1' : '$2')
+    .replace(ADDRESS_VARIANT, selectAddress)
     .replace(PERSON_VARIANT, personGroup);
 }
 

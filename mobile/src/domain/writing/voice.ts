@@ -23,6 +23,7 @@ export interface Voice {
   lineBreaks: 'none' | 'single' | 'double';
   person: Person | null;
   address: Address | null;
+  addressesGroup: boolean;
   greeting: string | null;
   signOff: string | null;
 }
@@ -37,6 +38,7 @@ const NEUTRAL_VOICE: Voice = {
   lineBreaks: 'double',
   person: null,
   address: null,
+  addressesGroup: false,
   greeting: null,
   signOff: null,
 };
@@ -71,12 +73,17 @@ export function detectPerson(searchText: string, markers: VoiceMarkers): Person 
   return balance > 0 ? 'plural' : 'singular';
 }
 
+export function hasGroupAddress(searchText: string, { informalGroup }: VoiceMarkers): boolean {
+  return informalGroup !== undefined && hasCue(searchText, informalGroup);
+}
+
 export function detectAddress(
   text: string,
   searchText: string,
   markers: VoiceMarkers,
 ): Address | null {
-  if (hasCue(searchText, markers.informal)) return 'informal';
+  if (hasCue(searchText, markers.informal) || hasGroupAddress(searchText, markers))
+    return 'informal';
   return markers.formal?.test(text) ? 'formal' : null;
 }
 
@@ -127,6 +134,7 @@ export function measureVoice(voiceSamples: readonly string[], language: Language
     lineBreaks: measureLineBreaks(samples, sentences.length),
     person: detectPerson(searchText, markers),
     address: detectAddress(text, searchText, markers),
+    addressesGroup: hasGroupAddress(searchText, markers),
     greeting: rankByFrequency(samples.flatMap(sample => findGreeting(sample, markers)))[0] ?? null,
     signOff: findSignOff(samples, markers),
   };

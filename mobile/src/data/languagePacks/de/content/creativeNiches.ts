@@ -47,7 +47,7 @@ export const creativeNiches = {
         postType: 'teach',
         hook: 'Erst kombinieren, dann kaufen',
         lines: [
-          'Fallen [dir|Ihnen] drei Outfits mit Sachen aus dem eigenen Schrank ein? Dann hat das Teil seinen Bügel verdient.',
+          'Fallen [dir|Ihnen|euch] drei Outfits mit Sachen aus dem eigenen Schrank ein? Dann hat das Teil seinen Bügel verdient.',
           'Braucht es neue Schuhe und ein anderes Leben, darf es im Laden bleiben.',
         ],
         keywords: ['outfit', 'kleiderschrank'],
@@ -90,7 +90,7 @@ export const creativeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Was ist das älteste Teil in [deinem|Ihrem] Schrank?',
+        hook: 'Was ist das älteste Teil in [deinem|Ihrem|eurem] Schrank?',
         lines: [
           'Oft gibt es ein Stück, das jeden Umzug und jedes Ausmisten übersteht.',
           '<Mich|Uns> interessiert die Geschichte dahinter.',
@@ -102,7 +102,7 @@ export const creativeNiches = {
         hook: 'Schuhe zuerst oder zuletzt?',
         lines: [
           'Manche planen das ganze Outfit von unten nach oben. Andere nehmen, was gerade im Flur steht.',
-          'Womit fängt es bei [dir|Ihnen] an?',
+          'Womit fängt es bei [dir|Ihnen|euch] an?',
         ],
         keywords: ['schuhe', 'outfit', 'accessoires'],
       },
@@ -110,7 +110,7 @@ export const creativeNiches = {
         postType: 'engage',
         hook: 'Erst belächelt, dann gekauft',
         lines: [
-          'Welchen Trend [wolltest du|wollten Sie] nie tragen, bis er plötzlich in zwei Farben im Schrank hing?',
+          'Welchen Trend [wolltest du|wollten Sie|wolltet ihr] nie tragen, bis er plötzlich in zwei Farben im Schrank hing?',
           'Weite Hosen haben schon viele bekehrt.',
         ],
         keywords: ['trend', 'jeans'],
@@ -128,7 +128,7 @@ export const creativeNiches = {
         postType: 'soft_sell',
         hook: 'Es fehlt noch das eine passende Teil?',
         lines: [
-          '[Verrate|Verraten Sie] <mir|uns> den Anlass und worin [du dich wohlfühlst|Sie sich wohlfühlen]. <Ich überlege|Wir überlegen> gern mit.',
+          '[Verrate|Verraten Sie|Verratet] <mir|uns> den Anlass und worin [du dich wohlfühlst|Sie sich wohlfühlen|ihr euch wohlfühlt]. <Ich überlege|Wir überlegen> gern mit.',
           'Der Alltag verdient dabei genauso viel Aufmerksamkeit wie das große Fest.',
         ],
         keywords: ['outfit', 'beratung'],
@@ -205,7 +205,7 @@ export const creativeNiches = {
         postType: 'teach',
         hook: 'Handgemachtes online kaufen? Lineal bereitlegen',
         lines: [
-          'Auf Nahaufnahmen täuscht die Größe leicht. [Zeichne dir|Zeichnen Sie sich] die Maße vorher auf ein Blatt Papier.',
+          'Auf Nahaufnahmen täuscht die Größe leicht. [Zeichne dir|Zeichnen Sie sich|Zeichnet euch] die Maße vorher auf ein Blatt Papier.',
           'Im Zweifel hilft die Bitte um ein Foto, auf dem das Stück in der Hand liegt.',
         ],
         keywords: ['größe', 'maße'],
@@ -230,7 +230,7 @@ export const creativeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Was ist [dein|Ihr] liebstes handgemachtes Stück?',
+        hook: 'Was ist [dein|Ihr|euer] liebstes handgemachtes Stück?',
         lines: [
           'Vielleicht die Socken von Oma oder eine schiefe Schale, die für kein Geld der Welt zu haben wäre.',
           'Und wer hat es gemacht?',
@@ -239,7 +239,7 @@ export const creativeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wie viele angefangene Projekte liegen bei [dir|Ihnen]?',
+        hook: 'Wie viele angefangene Projekte liegen bei [dir|Ihnen|euch]?',
         lines: [
           'Die in der Schublade zählen mit. Die, für die bisher nur Material gekauft wurde, auch.',
           'Verurteilt wird hier niemand.',
@@ -250,7 +250,7 @@ export const creativeNiches = {
         postType: 'engage',
         hook: 'Über Nacht ein Handwerk beherrschen',
         lines: [
-          'Töpfern, Stricken, Tischlern oder Glasblasen: Was [würdest du dir|würden Sie sich] aussuchen?',
+          'Töpfern, Stricken, Tischlern oder Glasblasen: Was [würdest du dir|würden Sie sich|würdet ihr euch] aussuchen?',
           'Und was würde als Erstes entstehen?',
         ],
         keywords: ['handwerk', 'werkzeug'],
@@ -268,7 +268,7 @@ export const creativeNiches = {
         postType: 'soft_sell',
         hook: 'Neugierig auf eins <meiner|unserer> Stücke?',
         lines: [
-          'Ob Größe, Material oder Pflege: [Frag|Fragen Sie] einfach. Über Details <rede ich|reden wir> ausgesprochen gern.',
+          'Ob Größe, Material oder Pflege: [Frag|Fragen Sie|Fragt] einfach. Über Details <rede ich|reden wir> ausgesprochen gern.',
           'Das ist das Schöne an Handarbeit: Die Antwort kommt aus erster Hand.',
         ],
         keywords: ['material', 'details'],
@@ -377,14 +377,14 @@ export const creativeNiches = {
         postType: 'engage',
         hook: 'Ein Kunstwerk der Welt, geschenkt',
         lines: [
-          'Geld und Alarmanlagen spielen keine Rolle. Welches [nimmst du|nehmen Sie] mit nach Hause?',
+          'Geld und Alarmanlagen spielen keine Rolle. Welches [nimmst du|nehmen Sie|nehmt ihr] mit nach Hause?',
           'Und an welche Wand kommt es?',
         ],
         keywords: ['museum', 'gemälde'],
       },
       {
         postType: 'engage',
-        hook: 'Was [hast du|haben Sie] als Kind ständig gemalt?',
+        hook: 'Was [hast du|haben Sie|habt ihr] als Kind ständig gemalt?',
         lines: [
           'Pferde, Raketen oder das Haus mit der Sonne oben in der Ecke?',
           'Vermutlich taucht es beim Telefonieren heute noch auf dem Notizblock auf.',
@@ -395,7 +395,7 @@ export const creativeNiches = {
         postType: 'engage',
         hook: 'Schnelle Skizze oder fertiges Bild?',
         lines: [
-          'Die eine zeigt den Gedanken, das andere, wohin er geführt hat. Wo [schaust du|schauen Sie] länger hin?',
+          'Die eine zeigt den Gedanken, das andere, wohin er geführt hat. Wo [schaust du|schauen Sie|schaut ihr] länger hin?',
           'Für beides gibt es gute Gründe.',
         ],
         keywords: ['skizzenbuch', 'skizze'],
@@ -411,9 +411,9 @@ export const creativeNiches = {
       },
       {
         postType: 'soft_sell',
-        hook: 'Geht [dir|Ihnen] eine <meiner|unserer> Arbeiten nicht aus dem Kopf?',
+        hook: 'Geht [dir|Ihnen|euch] eine <meiner|unserer> Arbeiten nicht aus dem Kopf?',
         lines: [
-          '[Schreib|Schreiben Sie] <mir|uns>, welche es ist. <Ich erzähle|Wir erzählen> gern, wie sie entstanden ist.',
+          '[Schreib|Schreiben Sie|Schreibt] <mir|uns>, welche es ist. <Ich erzähle|Wir erzählen> gern, wie sie entstanden ist.',
           'Vorwissen braucht es dafür nicht. Gefallen genügt.',
         ],
         keywords: ['kunstwerk', 'gemälde'],
@@ -505,14 +505,14 @@ export const creativeNiches = {
         postType: 'teach',
         hook: 'Kinder fotografiert man auf Augenhöhe',
         lines: [
-          '[Geh|Gehen Sie] in die Hocke, und das Bild erzählt plötzlich aus ihrer Welt.',
+          '[Geh|Gehen Sie|Geht] in die Hocke, und das Bild erzählt plötzlich aus ihrer Welt.',
           'Eine alberne Frage bringt dabei ein echteres Lachen als jedes „Spaghetti“.',
         ],
         keywords: ['familienfotos', 'kinder'],
       },
       {
         postType: 'engage',
-        hook: 'Welches Foto [würdest du|würden Sie] zuerst retten?',
+        hook: 'Welches Foto [würdest du|würden Sie|würdet ihr] zuerst retten?',
         lines: [
           'Vielleicht ist es unscharf oder zu dunkel und trotzdem durch nichts zu ersetzen.',
           'Was ist darauf zu sehen?',
@@ -521,7 +521,7 @@ export const creativeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wie viele Fotos sind gerade auf [deinem|Ihrem] Handy?',
+        hook: 'Wie viele Fotos sind gerade auf [deinem|Ihrem|eurem] Handy?',
         lines: [
           'Einmal nachsehen, bitte. Und für Mutige: Wie viele davon gibt es auch auf Papier?',
           'Screenshots zählen leider mit.',
@@ -533,7 +533,7 @@ export const creativeNiches = {
         hook: 'Lieber vor oder hinter der Kamera?',
         lines: [
           'In jeder Familie gibt es eine Person, die alle Bilder macht und auf keinem zu sehen ist.',
-          'Wer ist das bei [dir|Ihnen]?',
+          'Wer ist das bei [dir|Ihnen|euch]?',
         ],
         keywords: ['kamera', 'familienfotos'],
       },
@@ -550,7 +550,7 @@ export const creativeNiches = {
         postType: 'soft_sell',
         hook: 'Schon Bilder im Kopf?',
         lines: [
-          '[Erzähl|Erzählen Sie] <mir|uns>, wer oder was darauf sein soll und welche Stimmung dazu passt. Eine grobe Idee genügt.',
+          '[Erzähl|Erzählen Sie|Erzählt] <mir|uns>, wer oder was darauf sein soll und welche Stimmung dazu passt. Eine grobe Idee genügt.',
           'Lampenfieber darf gern erwähnt werden. Das haben die allermeisten.',
         ],
         keywords: ['shooting', 'anfrage'],

@@ -73,7 +73,7 @@ export const foodNiches = {
         postType: 'teach',
         hook: 'Der Teig zeigt selbst, wann er in den Ofen will',
         lines: [
-          '[Drück|Drücken Sie] ihn sanft mit dem Finger ein. Geht die Delle langsam zurück, ist er so weit.',
+          '[Drück|Drücken Sie|Drückt] ihn sanft mit dem Finger ein. Geht die Delle langsam zurück, ist er so weit.',
           'Springt sie sofort zurück, braucht er noch Zeit. Ganz egal, was im Rezept steht.',
         ],
         keywords: ['teig', 'hefeteig', 'hefe'],
@@ -91,7 +91,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Knust, Kanten oder Scherzel?',
         lines: [
-          'Kaum etwas hat so viele Namen wie das Endstück vom Brot. Wie heißt es bei [dir|Ihnen]?',
+          'Kaum etwas hat so viele Namen wie das Endstück vom Brot. Wie heißt es bei [dir|Ihnen|euch]?',
           'Und fast noch wichtiger: Wer darf es essen?',
         ],
         keywords: ['brot', 'kruste'],
@@ -100,7 +100,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Obere oder untere Brötchenhälfte?',
         lines: [
-          'An dieser Frage zeigt sich, ob zwei Menschen zusammen frühstücken können. Welche [nimmst du|nehmen Sie]?',
+          'An dieser Frage zeigt sich, ob zwei Menschen zusammen frühstücken können. Welche [nimmst du|nehmen Sie|nehmt ihr]?',
           'Bei Mohn und Sesam wird erfahrungsgemäß härter verhandelt.',
         ],
         keywords: ['brötchen', 'frühstück'],
@@ -110,7 +110,7 @@ export const foodNiches = {
         hook: 'Welcher Kuchen schmeckt nach Kindheit?',
         lines: [
           'Streusel vom Blech, Marmorkuchen oder Kalter Hund: Einer stand bei jedem Geburtstag auf dem Tisch.',
-          'Welcher war es bei [dir|Ihnen], und wer hat ihn gebacken?',
+          'Welcher war es bei [dir|Ihnen|euch], und wer hat ihn gebacken?',
         ],
         keywords: ['kuchen', 'geburtstag'],
       },
@@ -127,7 +127,7 @@ export const foodNiches = {
         postType: 'soft_sell',
         hook: 'Besuch kommt, und der Tisch ist noch leer?',
         lines: [
-          '[Schreib|Schreiben Sie] <mir|uns> den Anlass und die Zahl der Gäste. <Ich helfe|Wir helfen> gern bei Auswahl und Menge.',
+          '[Schreib|Schreiben Sie|Schreibt] <mir|uns> den Anlass und die Zahl der Gäste. <Ich helfe|Wir helfen> gern bei Auswahl und Menge.',
           'Auch Fragen zu den Zutaten sind willkommen.',
         ],
         keywords: ['feier', 'bestellung', 'kaffeetafel'],
@@ -196,7 +196,7 @@ export const foodNiches = {
         hook: 'Sauer oder bitter? Oft liegt es am Mahlgrad',
         lines: [
           'Schmeckt der Kaffee sauer und dünn, hilft feineres Mahlen. Schmeckt er bitter, darf es gröber sein.',
-          '[Ändere|Ändern Sie] immer nur eine Sache, dann ist klar, was gewirkt hat.',
+          '[Ändere|Ändern Sie|Ändert] immer nur eine Sache, dann ist klar, was gewirkt hat.',
         ],
         keywords: ['kaffee', 'espresso', 'mahlgrad'],
       },
@@ -222,7 +222,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Einmal wie immer, bitte',
         lines: [
-          'Was stünde nach diesem Satz vor [dir|Ihnen] auf dem Tisch?',
+          'Was stünde nach diesem Satz vor [dir|Ihnen|euch] auf dem Tisch?',
           'Gern mit allen Details, von der Milch bis zum halben Löffel Zucker.',
         ],
         keywords: ['kaffee', 'bestellung'],
@@ -231,7 +231,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Fensterplatz oder ruhige Ecke?',
         lines: [
-          'Vorne lässt es sich herrlich Leute gucken, hinten ungestört lesen. Wohin zieht es [dich|Sie] im Café?',
+          'Vorne lässt es sich herrlich Leute gucken, hinten ungestört lesen. Wohin zieht es [dich|Sie|euch] im Café?',
           'Der schnelle Espresso im Stehen zählt natürlich auch.',
         ],
         keywords: ['lieblingsplatz', 'fenster'],
@@ -258,7 +258,7 @@ export const foodNiches = {
         postType: 'soft_sell',
         hook: 'Lust auf Abwechslung in der Tasse?',
         lines: [
-          '[Verrate|Verraten Sie] <mir|uns>, wie [du deinen|Sie Ihren] Kaffee [magst|mögen], und <ich empfehle|wir empfehlen> etwas Neues.',
+          '[Verrate|Verraten Sie|Verratet] <mir|uns>, wie [du deinen|Sie Ihren|ihr euren] Kaffee [magst|mögen|mögt], und <ich empfehle|wir empfehlen> etwas Neues.',
           'Fachbegriffe braucht es nicht. „Kräftig, aber nicht bitter“ reicht völlig.',
         ],
         keywords: ['kaffee', 'empfehlung'],
@@ -282,7 +282,6 @@ export const foodNiches = {
       'bistro',
       'pizzeria',
       'trattoria',
-      'koch',
       'köchin',
       'küchenchef',
       'küchenchefin',
@@ -317,7 +316,7 @@ export const foodNiches = {
         hook: 'Warum schmeckt es im Restaurant so rund?',
         lines: [
           'Oft ist es etwas Säure ganz zum Schluss. Ein Spritzer Zitrone oder Essig weckt das ganze Gericht auf.',
-          '[Probier|Probieren Sie] das zu Hause einmal vor dem Nachsalzen.',
+          '[Probier|Probieren Sie|Probiert] das zu Hause einmal vor dem Nachsalzen.',
         ],
         keywords: ['würzen', 'zitrone', 'suppe'],
       },
@@ -359,10 +358,10 @@ export const foodNiches = {
       },
       {
         postType: 'engage',
-        hook: '[Liest du|Lesen Sie] die Speisekarte schon zu Hause?',
+        hook: '[Liest du|Lesen Sie|Lest ihr] die Speisekarte schon zu Hause?',
         lines: [
           'Manche wissen seit Dienstag, was sie nehmen. Andere bestellen in letzter Sekunde dasselbe wie der Nebentisch.',
-          'Zu welcher Sorte [gehörst du|gehören Sie]?',
+          'Zu welcher Sorte [gehörst du|gehören Sie|gehört ihr]?',
         ],
         keywords: ['speisekarte', 'abendessen'],
       },
@@ -377,7 +376,7 @@ export const foodNiches = {
       },
       {
         postType: 'engage',
-        hook: 'An welches Essen [denkst du|denken Sie] heute noch?',
+        hook: 'An welches Essen [denkst du|denken Sie|denkt ihr] heute noch?',
         lines: [
           'Meist gibt es diesen einen Teller, den man auch nach Jahren bis ins Detail beschreiben kann.',
           'Was lag darauf, und wer saß mit am Tisch?',
@@ -397,7 +396,7 @@ export const foodNiches = {
         postType: 'soft_sell',
         hook: 'Mal wieder alle an einen Tisch?',
         lines: [
-          '[Nenn|Nennen Sie] <mir|uns> den Wunschtag und die Personenzahl, dann <schaue ich|schauen wir>, was möglich ist.',
+          '[Nenn|Nennen Sie|Nennt] <mir|uns> den Wunschtag und die Personenzahl, dann <schaue ich|schauen wir>, was möglich ist.',
           'Ein ganz normaler Wochentag reicht als Anlass völlig aus.',
         ],
         keywords: ['tisch', 'reservierung'],
@@ -492,7 +491,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Was gibt es, wenn keiner Lust zum Kochen hat?',
         lines: [
-          'Jeder Haushalt hat ein Zehn-Minuten-Gericht, das schon viele Abende gerettet hat. Welches ist es bei [dir|Ihnen]?',
+          'Jeder Haushalt hat ein Zehn-Minuten-Gericht, das schon viele Abende gerettet hat. Welches ist es bei [dir|Ihnen|euch]?',
           'Nudeln mit Pesto zählen selbstverständlich.',
         ],
         keywords: ['abendessen', 'feierabend'],
@@ -501,7 +500,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Kartoffelsalat: Mayo oder Brühe?',
         lines: [
-          'Bei kaum einem Rezept ist die Familienehre so schnell im Spiel. Wie kommt er bei [dir|Ihnen] auf den Tisch?',
+          'Bei kaum einem Rezept ist die Familienehre so schnell im Spiel. Wie kommt er bei [dir|Ihnen|euch] auf den Tisch?',
           'Die Region darf als Begründung angegeben werden.',
         ],
         keywords: ['kartoffelsalat', 'salat'],
@@ -510,7 +509,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Was schmeckt aufgewärmt noch besser?',
         lines: [
-          'Gulasch hat gute Argumente, Linsensuppe auch. Wovon [kochst du|kochen Sie] absichtlich zu viel?',
+          'Gulasch hat gute Argumente, Linsensuppe auch. Wovon [kochst du|kochen Sie|kocht ihr] absichtlich zu viel?',
           'Vorausgesetzt natürlich, es bleibt wirklich etwas übrig.',
         ],
         keywords: ['reste', 'suppe', 'eintopf'],
@@ -528,7 +527,7 @@ export const foodNiches = {
         postType: 'soft_sell',
         hook: 'Eine Zutat übrig und keine Idee?',
         lines: [
-          '[Schreib|Schreiben Sie] <mir|uns>, was der Kühlschrank hergibt, und <ich schlage|wir schlagen> ein Abendessen daraus vor.',
+          '[Schreib|Schreiben Sie|Schreibt] <mir|uns>, was der Kühlschrank hergibt, und <ich schlage|wir schlagen> ein Abendessen daraus vor.',
           'Angebrochene Gläser sind besonders willkommen.',
         ],
         keywords: ['zutaten', 'kühlschrank'],

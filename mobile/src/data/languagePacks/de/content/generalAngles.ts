@@ -3,15 +3,15 @@ import type { Angle } from '../../../../domain/writing/nicheContent';
 export const generalAngles: Angle[] = [
   {
     postType: 'engage',
-    hook: 'Wie [bist du|sind Sie] eigentlich hier gelandet?',
+    hook: 'Wie [bist du|sind Sie|seid ihr] eigentlich hier gelandet?',
     lines: [
       'Durch eine Empfehlung, eine Suche oder reinen Zufall? Das würde <mich|uns> wirklich interessieren.',
-      'Ob schon lange oder seit heute Morgen: Schön, dass [du da bist|Sie da sind].',
+      'Ob schon lange oder seit heute Morgen: Schön, dass [du da bist|Sie da sind|ihr da seid].',
     ],
   },
   {
     postType: 'engage',
-    hook: 'Was [möchtest du|möchten Sie] hinter den Kulissen sehen?',
+    hook: 'Was [möchtest du|möchten Sie|möchtet ihr] hinter den Kulissen sehen?',
     lines: [
       'Die Vorbereitung, die Ausrüstung oder lieber das, was schiefgeht?',
       'Was von innen wie Routine aussieht, ist von außen ja oft das Spannendste.',
@@ -19,7 +19,7 @@ export const generalAngles: Angle[] = [
   },
   {
     postType: 'engage',
-    hook: 'Von wo aus [liest du|lesen Sie] gerade mit?',
+    hook: 'Von wo aus [liest du|lesen Sie|lest ihr] gerade mit?',
     lines: [
       'Gesucht sind der Ort und eine Sache, die man dort auf keinen Fall verpassen sollte.',
       'Am liebsten etwas, das in keinem Reiseführer steht.',
@@ -29,13 +29,13 @@ export const generalAngles: Angle[] = [
     postType: 'engage',
     hook: 'Platz für kleine Erfolge',
     lines: [
-      'Was ist [dir|Ihnen] zuletzt gelungen, auch wenn es niemand bemerkt hat?',
+      'Was ist [dir|Ihnen|euch] zuletzt gelungen, auch wenn es niemand bemerkt hat?',
       'Der ewig aufgeschobene Anruf zählt auf jeden Fall.',
     ],
   },
   {
     postType: 'engage',
-    hook: 'Was [wolltest du|wollten Sie] mit sieben werden?',
+    hook: 'Was [wolltest du|wollten Sie|wolltet ihr] mit sieben werden?',
     lines: [
       'Irgendwas mit Tieren, mit Raketen oder mit einem sehr großen Bagger?',
       'Vielleicht steckt davon ja mehr im heutigen Alltag als gedacht.',
@@ -45,7 +45,7 @@ export const generalAngles: Angle[] = [
     postType: 'engage',
     hook: 'Musik, Podcast oder absolute Ruhe?',
     lines: [
-      'Was läuft bei [dir|Ihnen], wenn wirklich etwas fertig werden muss?',
+      'Was läuft bei [dir|Ihnen|euch], wenn wirklich etwas fertig werden muss?',
       'Konkrete Empfehlungen sind sehr willkommen.',
     ],
   },
@@ -53,13 +53,13 @@ export const generalAngles: Angle[] = [
     postType: 'engage',
     hook: 'Eine Stunde geschenkt',
     lines: [
-      'Hausarbeit ist verboten, und niemand will etwas. Was [machst du|machen Sie] damit?',
+      'Hausarbeit ist verboten, und niemand will etwas. Was [machst du|machen Sie|macht ihr] damit?',
       'Die erste Antwort im Kopf ist vermutlich die ehrliche.',
     ],
   },
   {
     postType: 'engage',
-    hook: 'Was [wolltest du|wollten Sie] schon immer über <meine|unsere> Arbeit wissen?',
+    hook: 'Was [wolltest du|wollten Sie|wolltet ihr] schon immer über <meine|unsere> Arbeit wissen?',
     lines: [
       'Von außen hat jedes Metier seine Rätsel. Heute ist eine gute Gelegenheit zu fragen.',
       'Gerade die einfachen Fragen stellen sich meist auch andere.',
@@ -70,7 +70,7 @@ export const generalAngles: Angle[] = [
     hook: 'Welcher Rat ist wirklich hängen geblieben?',
     lines: [
       'Das meiste geht zum einen Ohr hinein und zum anderen hinaus. Aber mancher Satz bleibt ein Leben lang.',
-      'Welcher ist es bei [dir|Ihnen], und von wem stammt er?',
+      'Welcher ist es bei [dir|Ihnen|euch], und von wem stammt er?',
     ],
   },
   {
@@ -78,20 +78,20 @@ export const generalAngles: Angle[] = [
     hook: 'Zettel, App oder alles im Kopf?',
     lines: [
       'Irgendein System für die Woche haben alle, und sei es die Rückseite eines Briefumschlags.',
-      'Wie sieht [deins|Ihres] aus, und wie gut funktioniert es?',
+      'Wie sieht [deins|Ihres|eures] aus, und wie gut funktioniert es?',
     ],
   },
   {
     postType: 'engage',
     hook: 'Wer hat heute ein Lob verdient?',
     lines: [
-      'Bestimmt gibt es in [deiner|Ihrer] Nähe einen kleinen Betrieb oder einen Menschen, auf den immer Verlass ist.',
+      'Bestimmt gibt es in [deiner|Ihrer|eurer] Nähe einen kleinen Betrieb oder einen Menschen, auf den immer Verlass ist.',
       'Hier ist Platz, das einmal laut zu sagen.',
     ],
   },
   {
     postType: 'engage',
-    hook: 'Woran [merkst du|merken Sie], dass Feierabend ist?',
+    hook: 'Woran [merkst du|merken Sie|merkt ihr], dass Feierabend ist?',
     lines: [
       'An der Jogginghose, der Runde um den Block oder daran, dass das Handy im Flur liegen bleibt?',
       'Gute Rituale werden hier gern abgeschaut.',
@@ -118,7 +118,7 @@ export const generalAngles: Angle[] = [
     hook: 'Preise vergleichen heißt Leistungen vergleichen',
     lines: [
       'Hinter ähnlichen Beschreibungen stecken oft große Unterschiede bei Zeit, Material und Betreuung.',
-      '[Stell|Stellen Sie] allen dieselben Fragen, dann wird meist schnell klar, was passt.',
+      '[Stell|Stellen Sie|Stellt] allen dieselben Fragen, dann wird meist schnell klar, was passt.',
     ],
   },
   {
@@ -165,7 +165,7 @@ export const generalAngles: Angle[] = [
     postType: 'teach',
     hook: 'Noch unklar, was es werden soll?',
     lines: [
-      '[Sammle|Sammeln Sie] ein paar Beispiele, die gefallen, und eins, das gar nicht geht. Der Unterschied verrät das Wichtigste.',
+      '[Sammle|Sammeln Sie|Sammelt] ein paar Beispiele, die gefallen, und eins, das gar nicht geht. Der Unterschied verrät das Wichtigste.',
       'Damit wird jedes Beratungsgespräch leichter.',
     ],
   },
@@ -229,15 +229,15 @@ export const generalAngles: Angle[] = [
     postType: 'story',
     hook: 'Ein Dankeschön ganz ohne Anlass',
     lines: [
-      'Im Netz gibt es endlos viel zu sehen, und [du verbringst|Sie verbringen] gerade einen Moment hier.',
+      'Im Netz gibt es endlos viel zu sehen, und [du verbringst|Sie verbringen|ihr verbringt] gerade einen Moment hier.',
       'Das ist für <mich|uns> nicht selbstverständlich.',
     ],
   },
   {
     postType: 'soft_sell',
-    hook: 'Unsicher, ob [du|Sie] hier richtig [bist|sind]?',
+    hook: 'Unsicher, ob [du|Sie|ihr] hier richtig [bist|sind|seid]?',
     lines: [
-      '[Beschreib|Beschreiben Sie] kurz, worum es geht. Die Antwort ist ehrlich, auch wenn sie einmal Nein lautet.',
+      '[Beschreib|Beschreiben Sie|Beschreibt] kurz, worum es geht. Die Antwort ist ehrlich, auch wenn sie einmal Nein lautet.',
       'Eine Frage verpflichtet zu nichts.',
     ],
   },
@@ -246,7 +246,7 @@ export const generalAngles: Angle[] = [
     hook: 'Eine halbe Idee reicht für den Anfang',
     lines: [
       'Für eine erste Nachricht braucht es weder Fachbegriffe noch einen fertigen Plan.',
-      '[Erzähl|Erzählen Sie] <mir|uns>, was schon feststeht. Der Rest klärt sich im Gespräch.',
+      '[Erzähl|Erzählen Sie|Erzählt] <mir|uns>, was schon feststeht. Der Rest klärt sich im Gespräch.',
     ],
   },
   {
@@ -261,7 +261,7 @@ export const generalAngles: Angle[] = [
     postType: 'soft_sell',
     hook: 'Da war doch noch diese eine Nachricht',
     lines: [
-      'Falls [du dich|Sie sich] schon länger bei <mir|uns> melden [wolltest|wollten]: Heute ist ein guter Tag dafür.',
+      'Falls [du dich|Sie sich|ihr euch] schon länger bei <mir|uns> melden [wolltest|wollten|wolltet]: Heute ist ein guter Tag dafür.',
       'Zwei Zeilen genügen völlig.',
     ],
   },
@@ -277,7 +277,7 @@ export const generalAngles: Angle[] = [
     postType: 'soft_sell',
     hook: 'Gute Projekte beginnen oft mit einem Hallo',
     lines: [
-      '[Hast du|Haben Sie] eine Idee, die zu <meiner|unserer> Arbeit passen könnte? Dann <möchte ich|möchten wir> sie gern hören.',
+      '[Hast du|Haben Sie|Habt ihr] eine Idee, die zu <meiner|unserer> Arbeit passen könnte? Dann <möchte ich|möchten wir> sie gern hören.',
       'Ungewöhnliche Vorschläge werden besonders aufmerksam gelesen.',
     ],
   },
@@ -285,7 +285,7 @@ export const generalAngles: Angle[] = [
     postType: 'soft_sell',
     hook: 'Zwanzig offene Tabs und noch keine Antwort?',
     lines: [
-      'Wenn es um <mein|unser> Fachgebiet geht, [frag|fragen Sie] einfach direkt. Das spart oft einen ganzen Abend Suche.',
+      'Wenn es um <mein|unser> Fachgebiet geht, [frag|fragen Sie|fragt] einfach direkt. Das spart oft einen ganzen Abend Suche.',
       'Und wenn <ich etwas nicht weiß, sage ich|wir etwas nicht wissen, sagen wir> das auch.',
     ],
   },

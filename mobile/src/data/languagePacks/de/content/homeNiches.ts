@@ -56,7 +56,7 @@ export const homeNiches = {
         hook: 'Ein zu kleiner Teppich lässt den Raum schrumpfen',
         lines: [
           'Mindestens die vorderen Füße von Sofa und Sesseln sollten darauf Platz haben.',
-          '[Kleb|Kleben Sie] die Maße vor dem Kauf mit Malerkrepp auf dem Boden ab.',
+          '[Kleb|Kleben Sie|Klebt] die Maße vor dem Kauf mit Malerkrepp auf dem Boden ab.',
         ],
         keywords: ['teppich', 'sofa', 'wohnzimmer'],
       },
@@ -89,10 +89,10 @@ export const homeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wo ist zu Hause [dein|Ihr] Lieblingsplatz?',
+        hook: 'Wo ist zu Hause [dein|Ihr|euer] Lieblingsplatz?',
         lines: [
           'Die eine Sofaecke vielleicht oder der Küchenstuhl, auf den morgens die Sonne fällt?',
-          'Und wer macht ihn [dir|Ihnen] regelmäßig streitig?',
+          'Und wer macht ihn [dir|Ihnen|euch] regelmäßig streitig?',
         ],
         keywords: ['lieblingsplatz', 'sofa', 'küche'],
       },
@@ -100,7 +100,7 @@ export const homeNiches = {
         postType: 'engage',
         hook: 'Ein Zimmer ist morgen früh wie neu',
         lines: [
-          'Ohne Staub, ohne Rechnung und ohne Aufbauanleitung. Welches [wählst du|wählen Sie]?',
+          'Ohne Staub, ohne Rechnung und ohne Aufbauanleitung. Welches [wählst du|wählen Sie|wählt ihr]?',
           'Und was fliegt als Erstes raus?',
         ],
         keywords: ['renovierung', 'umgestaltung'],
@@ -110,7 +110,7 @@ export const homeNiches = {
         hook: 'Ruhige Naturtöne oder Mut zur Farbe?',
         lines: [
           'Manche atmen in Weiß und Sand auf. Andere sind erst zu Hause, wenn eine Wand dunkelgrün ist.',
-          'Wie ist es bei [dir|Ihnen], und sieht der Rest des Haushalts das genauso?',
+          'Wie ist es bei [dir|Ihnen|euch], und sieht der Rest des Haushalts das genauso?',
         ],
         keywords: ['wandfarbe', 'farben'],
       },
@@ -127,7 +127,7 @@ export const homeNiches = {
         postType: 'soft_sell',
         hook: 'Ein Zimmer will einfach nicht stimmig werden?',
         lines: [
-          '[Beschreib|Beschreiben Sie] <mir|uns>, wie es genutzt wird und was stört. <Ich sage|Wir sagen> gern, wo sich der Anfang lohnt.',
+          '[Beschreib|Beschreiben Sie|Beschreibt] <mir|uns>, wie es genutzt wird und was stört. <Ich sage|Wir sagen> gern, wo sich der Anfang lohnt.',
           'Ein Foto hilft. Aufräumen ist dafür nicht nötig.',
         ],
         keywords: ['beratung', 'zimmer'],
@@ -234,7 +234,7 @@ export const homeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Welche Pflanze will bei [dir|Ihnen] einfach nicht?',
+        hook: 'Welche Pflanze will bei [dir|Ihnen|euch] einfach nicht?',
         lines: [
           'Eine gibt es immer, trotz bester Pflege. Das Basilikum aus dem Supermarkt wird auffällig oft genannt.',
           'Der wievielte Versuch läuft gerade?',
@@ -245,14 +245,14 @@ export const homeNiches = {
         postType: 'engage',
         hook: 'Zeit für eine ehrliche Pflanzeninventur',
         lines: [
-          'Wie viele sind es bei [dir|Ihnen], und bei wie vielen sollte eigentlich Schluss sein?',
+          'Wie viele sind es bei [dir|Ihnen|euch], und bei wie vielen sollte eigentlich Schluss sein?',
           'Ableger im Wasserglas zählen mit.',
         ],
         keywords: ['sammlung', 'ableger'],
       },
       {
         postType: 'engage',
-        hook: 'Wie alt ist [deine|Ihre] älteste Pflanze?',
+        hook: 'Wie alt ist [deine|Ihre|eure] älteste Pflanze?',
         lines: [
           'Manche haben fünf Umzüge hinter sich. Andere standen schon bei Oma auf der Fensterbank.',
           'Solche Geschichten <lese ich|lesen wir> besonders gern.',
@@ -272,7 +272,7 @@ export const homeNiches = {
         postType: 'soft_sell',
         hook: 'Zuerst der Standort, dann die Pflanze',
         lines: [
-          '[Schreib|Schreiben Sie] <mir|uns>, wie hell der Platz ist und wie oft gegossen wird. <Ich schlage|Wir schlagen> etwas Passendes vor.',
+          '[Schreib|Schreiben Sie|Schreibt] <mir|uns>, wie hell der Platz ist und wie oft gegossen wird. <Ich schlage|Wir schlagen> etwas Passendes vor.',
           '„Eher selten“ ist auch eine brauchbare Antwort.',
         ],
         keywords: ['standort', 'beratung'],
@@ -331,7 +331,7 @@ export const homeNiches = {
         postType: 'teach',
         hook: 'Beim Belohnen zählt die Sekunde',
         lines: [
-          'Kommt das Lob sofort, versteht [dein|Ihr] Tier auch, wofür es war.',
+          'Kommt das Lob sofort, versteht [dein|Ihr|euer] Tier auch, wofür es war.',
           'Ein kurzes Wort wie „Top“, auf das immer ein Leckerli folgt, markiert genau den richtigen Moment.',
         ],
         keywords: ['training', 'leckerli', 'welpe'],
@@ -374,7 +374,7 @@ export const homeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wie heißt [dein|Ihr] Tier wirklich?',
+        hook: 'Wie heißt [dein|Ihr|euer] Tier wirklich?',
         lines: [
           'Es gibt den offiziellen Namen und das, was im Lauf der Jahre daraus geworden ist.',
           'Bitte beides nennen, gern mit Zwischenstufen.',
@@ -383,7 +383,7 @@ export const homeNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wenn [dein|Ihr] Tier eine Nachricht tippen könnte',
+        hook: 'Wenn [dein|Ihr|euer] Tier eine Nachricht tippen könnte',
         lines: [
           'Was stünde drin, und wie viel davon hätte mit Futter zu tun?',
           'Tippfehler sind bei Pfoten ausdrücklich erlaubt.',
@@ -395,7 +395,7 @@ export const homeNiches = {
         hook: 'Welche Hausregel hielt am kürzesten?',
         lines: [
           '„Nicht aufs Sofa“ übersteht selten die erste Woche. Kurz danach fällt meist „niemals ins Bett“.',
-          'Wer hat bei [dir|Ihnen] zuerst nachgegeben?',
+          'Wer hat bei [dir|Ihnen|euch] zuerst nachgegeben?',
         ],
         keywords: ['sofa', 'nickerchen', 'welpe'],
       },
@@ -412,7 +412,7 @@ export const homeNiches = {
         postType: 'soft_sell',
         hook: 'Jedes Tier hat seine Eigenheiten',
         lines: [
-          '[Erzähl|Erzählen Sie] <mir|uns> von [deinem|Ihrem] Tier und davon, was es gerade braucht. <Ich überlege|Wir überlegen> gern mit.',
+          '[Erzähl|Erzählen Sie|Erzählt] <mir|uns> von [deinem|Ihrem|eurem] Tier und davon, was es gerade braucht. <Ich überlege|Wir überlegen> gern mit.',
           'Fotos sind nie Pflicht und immer willkommen.',
         ],
         keywords: ['beratung', 'betreuung'],
@@ -470,7 +470,7 @@ export const homeNiches = {
         hook: 'Roter oder blauer Becher?',
         lines: [
           'Eine kleine Wahl lässt Kinder mitbestimmen, ohne dass gleich der ganze Plan zur Debatte steht.',
-          'Zwei Möglichkeiten reichen, und beide sollten für [dich|Sie] in Ordnung sein.',
+          'Zwei Möglichkeiten reichen, und beide sollten für [dich|Sie|euch] in Ordnung sein.',
         ],
         keywords: ['kleinkind', 'mitbestimmung'],
       },
@@ -515,7 +515,7 @@ export const homeNiches = {
         hook: 'Welches Kinderwort ist in der Familie geblieben?',
         lines: [
           'Die Kinder sagen es längst richtig, nur die Erwachsenen reden noch immer vom „Schlafizug“.',
-          'Welches ist es bei [dir|Ihnen]? Gern mit Übersetzung.',
+          'Welches ist es bei [dir|Ihnen|euch]? Gern mit Übersetzung.',
         ],
         keywords: ['kindermund', 'kleinkind'],
       },
@@ -524,13 +524,13 @@ export const homeNiches = {
         hook: 'Die beste Ausrede, um nicht schlafen zu müssen?',
         lines: [
           'Plötzlicher Durst ist ein Klassiker. Die dringende Frage, wie Fische eigentlich schlafen, auch.',
-          'Was wurde bei [dir|Ihnen] schon vorgetragen?',
+          'Was wurde bei [dir|Ihnen|euch] schon vorgetragen?',
         ],
         keywords: ['abendritual', 'schlafen'],
       },
       {
         postType: 'engage',
-        hook: 'Welches Bilderbuch [kannst du|können Sie] auswendig?',
+        hook: 'Welches Bilderbuch [kannst du|können Sie|könnt ihr] auswendig?',
         lines: [
           'Gemeint ist das eine, bei dem jede übersprungene Seite sofort reklamiert wird.',
           'Steht es noch im Regal, oder ist es auf rätselhafte Weise verschwunden?',

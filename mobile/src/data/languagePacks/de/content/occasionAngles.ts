@@ -6,7 +6,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'engage',
       hook: 'Frohes neues Jahr!',
       lines: [
-        'Wovon darf es in diesem Jahr mehr geben, einfach weil es [dir|Ihnen] Freude macht?',
+        'Wovon darf es in diesem Jahr mehr geben, einfach weil es [dir|Ihnen|euch] Freude macht?',
         'Die kleinen Vorhaben halten oft am längsten.',
       ],
     },
@@ -15,7 +15,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       hook: 'Ein ganzes Jahr, noch unbeschrieben',
       lines: [
         'Heute muss noch kein Plan stehen. Ein Neujahrsspaziergang ist Anfang genug.',
-        '<Ich wünsche|Wir wünschen> [dir|Ihnen] liebe Menschen und viel Grund zur Vorfreude.',
+        '<Ich wünsche|Wir wünschen> [dir|Ihnen|euch] liebe Menschen und viel Grund zur Vorfreude.',
       ],
     },
   ],
@@ -24,7 +24,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'engage',
       hook: 'Eine Frage zum Valentinstag',
       lines: [
-        'Welche kleine Geste im Alltag sagt [dir|Ihnen] mehr als jeder Rosenstrauß?',
+        'Welche kleine Geste im Alltag sagt [dir|Ihnen|euch] mehr als jeder Rosenstrauß?',
         'Freundschaften, Familie und Haustiere sind ausdrücklich mitgemeint.',
       ],
     },
@@ -40,7 +40,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
   womensDay: [
     {
       postType: 'engage',
-      hook: 'Welche Frau hat [dir|Ihnen] eine Tür geöffnet?',
+      hook: 'Welche Frau hat [dir|Ihnen|euch] eine Tür geöffnet?',
       lines: [
         'Zum Weltfrauentag ist hier Platz für alle, die vorangegangen sind, Mut gemacht oder Wissen weitergegeben haben.',
         'Vielleicht ist heute auch der Tag, es ihr selbst zu sagen.',
@@ -68,7 +68,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'story',
       hook: 'Frohe Ostern!',
       lines: [
-        '<Ich wünsche|Wir wünschen> [dir|Ihnen] ein langes Frühstück, ruhige Stunden und Erfolg bei der Eiersuche.',
+        '<Ich wünsche|Wir wünschen> [dir|Ihnen|euch] ein langes Frühstück, ruhige Stunden und Erfolg bei der Eiersuche.',
         'Eins taucht ja traditionell erst Monate später auf.',
       ],
     },
@@ -79,7 +79,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       hook: 'Welche Reparatur hat sich richtig gelohnt?',
       lines: [
         'Zum Tag der Erde geht es um Schuhe, Fahrräder und Toaster, die ein zweites Leben bekommen haben.',
-        'Was ist bei [dir|Ihnen] dank Reparatur bis heute im Einsatz?',
+        'Was ist bei [dir|Ihnen|euch] dank Reparatur bis heute im Einsatz?',
       ],
     },
     {
@@ -94,7 +94,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
   mothersDay: [
     {
       postType: 'engage',
-      hook: 'Welchen Mama-Satz [sagst du|sagen Sie] inzwischen selbst?',
+      hook: 'Welchen Mama-Satz [sagst du|sagen Sie|sagt ihr] inzwischen selbst?',
       lines: [
         'Zum Muttertag <sammle ich|sammeln wir> die Weisheiten von Müttern und allen, die diese Rolle übernommen haben.',
         'Besonders gern die, bei denen früher die Augen gerollt wurden.',
@@ -132,13 +132,13 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'engage',
       hook: 'Süßes, Saures und Kostümgeschichten',
       lines: [
-        'Was war zu Halloween [deine|Ihre] beste Verkleidung, und welche musste den ganzen Abend erklärt werden?',
+        'Was war zu Halloween [deine|Ihre|eure] beste Verkleidung, und welche musste den ganzen Abend erklärt werden?',
         'Das Bettlaken in letzter Minute gilt als Klassiker.',
       ],
     },
     {
       postType: 'engage',
-      hook: 'Wie läuft Halloween bei [dir|Ihnen]?',
+      hook: 'Wie läuft Halloween bei [dir|Ihnen|euch]?',
       lines: [
         'Mit Kürbis und Gruselfilm oder mit Licht aus und die Süßigkeiten selbst essen?',
         'Beides sind anerkannte Bräuche.',
@@ -158,7 +158,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'engage',
       hook: 'Welcher Kauf war sein Geld wirklich wert?',
       lines: [
-        'Zum Black Friday interessiert <mich|uns>, worüber [du dich|Sie sich] auch nach Jahren noch [freust|freuen].',
+        'Zum Black Friday interessiert <mich|uns>, worüber [du dich|Sie sich|ihr euch] auch nach Jahren noch [freust|freuen|freut].',
         'Selten ist es das Teil mit dem größten Prozentzeichen.',
       ],
     },
@@ -168,7 +168,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'engage',
       hook: 'Was darf an Weihnachten auf keinen Fall fehlen?',
       lines: [
-        'Kartoffelsalat, Aschenbrödel oder der schiefe Stern aus der Grundschule: Was ist bei [dir|Ihnen] nicht verhandelbar?',
+        'Kartoffelsalat, Aschenbrödel oder der schiefe Stern aus der Grundschule: Was ist bei [dir|Ihnen|euch] nicht verhandelbar?',
         'Frohe Weihnachten, mit allem, was dazugehört!',
       ],
     },
@@ -176,7 +176,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'story',
       hook: 'Frohe Weihnachten!',
       lines: [
-        'Ob laut und in großer Runde oder klein und still: <Ich wünsche|Wir wünschen> [dir|Ihnen] Tage, die guttun.',
+        'Ob laut und in großer Runde oder klein und still: <Ich wünsche|Wir wünschen> [dir|Ihnen|euch] Tage, die guttun.',
         'Danke fürs Dabeisein in diesem Jahr.',
       ],
     },
@@ -186,7 +186,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       postType: 'engage',
       hook: 'Bevor das Jahr zu Ende geht',
       lines: [
-        'Welchen Moment aus den letzten zwölf Monaten [würdest du|würden Sie] gern noch einmal erleben?',
+        'Welchen Moment aus den letzten zwölf Monaten [würdest du|würden Sie|würdet ihr] gern noch einmal erleben?',
         'Es muss keiner sein, von dem es ein Foto gibt.',
       ],
     },
@@ -202,17 +202,17 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
   other: [
     {
       postType: 'engage',
-      hook: '{occasion}: ein Thema bei [dir|Ihnen]?',
+      hook: '{occasion}: ein Thema bei [dir|Ihnen|euch]?',
       lines: [
-        'Steht der Tag fest im Kalender, oder [hörst du|hören Sie] eher nebenbei davon?',
-        'So oder so interessiert <mich|uns>, was [du damit verbindest|Sie damit verbinden].',
+        'Steht der Tag fest im Kalender, oder [hörst du|hören Sie|hört ihr] eher nebenbei davon?',
+        'So oder so interessiert <mich|uns>, was [du damit verbindest|Sie damit verbinden|ihr damit verbindet].',
       ],
     },
     {
       postType: 'engage',
       hook: 'Heute im Kalender: {occasion}',
       lines: [
-        'Was kommt [dir|Ihnen] dabei als Erstes in den Sinn?',
+        'Was kommt [dir|Ihnen|euch] dabei als Erstes in den Sinn?',
         'Ein Wort, eine Erinnerung oder eine ganze Geschichte: Alles ist willkommen.',
       ],
     },
@@ -221,12 +221,12 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       hook: '{occasion}: kurz innehalten',
       lines: [
         'Die meisten Tage gehen einfach ineinander über. Gut, wenn einer um etwas Aufmerksamkeit bittet.',
-        '<Ich wünsche|Wir wünschen> [dir|Ihnen] heute einen Moment für das, was wichtig ist.',
+        '<Ich wünsche|Wir wünschen> [dir|Ihnen|euch] heute einen Moment für das, was wichtig ist.',
       ],
     },
     {
       postType: 'engage',
-      hook: '{occasion}: An wen [denkst du|denken Sie]?',
+      hook: '{occasion}: An wen [denkst du|denken Sie|denkt ihr]?',
       lines: [
         'Bei manchen Tagen hat man sofort einen bestimmten Menschen vor Augen.',
         'Vielleicht ist das ein guter Anlass, sich mal wieder zu melden.',
@@ -237,7 +237,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       hook: '{occasion}: Gibt es Rituale?',
       lines: [
         'Dasselbe Datum sieht in jedem Zuhause ein bisschen anders aus.',
-        'Was gehört bei [dir|Ihnen] dazu?',
+        'Was gehört bei [dir|Ihnen|euch] dazu?',
       ],
     },
     {
@@ -245,7 +245,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       hook: 'Ein Gruß zum Tag: {occasion}',
       lines: [
         'Den einen bedeutet dieses Datum viel, für andere ist es ein Tag wie jeder andere.',
-        'Wie auch immer es bei [dir|Ihnen] ist: Schön, dass [du vorbeischaust|Sie vorbeischauen].',
+        'Wie auch immer es bei [dir|Ihnen|euch] ist: Schön, dass [du vorbeischaust|Sie vorbeischauen|ihr vorbeischaut].',
       ],
     },
   ],

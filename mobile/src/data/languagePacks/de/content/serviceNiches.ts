@@ -52,7 +52,7 @@ export const serviceNiches = {
         hook: 'Packen, als käme der Koffer einen Tag später',
         lines: [
           'Wechselwäsche, Ladekabel und alles Unverzichtbare gehören ins Handgepäck.',
-          '[Mach|Machen Sie] außerdem ein Foto vom Koffer. Das hilft am Schalter mehr als „schwarz, mit Rollen“.',
+          '[Mach|Machen Sie|Macht] außerdem ein Foto vom Koffer. Das hilft am Schalter mehr als „schwarz, mit Rollen“.',
         ],
         keywords: ['koffer', 'packen', 'flug'],
       },
@@ -61,7 +61,7 @@ export const serviceNiches = {
         hook: 'Die Sehenswürdigkeit gibt es vor dem Frühstück',
         lines: [
           'Frühmorgens ist das Licht weich, die Gassen sind leer und die Reisebusse noch unterwegs.',
-          'Wenn es voll wird, [sitzt du|sitzen Sie] längst beim Kaffee.',
+          'Wenn es voll wird, [sitzt du|sitzen Sie|sitzt ihr] längst beim Kaffee.',
         ],
         keywords: ['altstadt', 'städtetrip'],
       },
@@ -94,7 +94,7 @@ export const serviceNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wohin [würdest du|würden Sie] sofort wieder fahren?',
+        hook: 'Wohin [würdest du|würden Sie|würdet ihr] sofort wieder fahren?',
         lines: [
           'Die Welt ist groß, und trotzdem gibt es meist diesen einen Ort, der nicht lockerlässt.',
           'Was wäre dort das Erste nach der Ankunft?',
@@ -105,14 +105,14 @@ export const serviceNiches = {
         postType: 'engage',
         hook: 'Meer oder Berge?',
         lines: [
-          'Eine Woche, ein Fenster, eine Aussicht. Worauf [möchtest du|möchten Sie] morgens schauen?',
+          'Eine Woche, ein Fenster, eine Aussicht. Worauf [möchtest du|möchten Sie|möchtet ihr] morgens schauen?',
           'Die Dächer einer Großstadt werden als Sonderwunsch akzeptiert.',
         ],
         keywords: ['meer', 'strand', 'berge', 'hotel'],
       },
       {
         postType: 'engage',
-        hook: 'Wann wird bei [dir|Ihnen] gepackt?',
+        hook: 'Wann wird bei [dir|Ihnen|euch] gepackt?',
         lines: [
           'Eine Woche vorher mit Liste oder am Vorabend mit viel Optimismus?',
           'Und was bleibt trotzdem jedes Mal zu Hause liegen?',
@@ -132,7 +132,7 @@ export const serviceNiches = {
         postType: 'soft_sell',
         hook: 'Die nächste Reise ist noch ein Tagtraum?',
         lines: [
-          '[Schreib|Schreiben Sie] <mir|uns>, wie viel Zeit da ist und wie ein perfekter Urlaubstag aussieht. Ideen <habe ich|haben wir> genug.',
+          '[Schreib|Schreiben Sie|Schreibt] <mir|uns>, wie viel Zeit da ist und wie ein perfekter Urlaubstag aussieht. Ideen <habe ich|haben wir> genug.',
           'Ein Ziel muss dafür noch gar nicht feststehen.',
         ],
         keywords: ['urlaub', 'reiseplanung'],
@@ -194,7 +194,7 @@ export const serviceNiches = {
         hook: 'Das Haus gefällt? Dann noch einmal hinfahren',
         lines: [
           'Im Berufsverkehr, am späten Abend und am Sonntagmorgen zeigt dieselbe Straße ganz verschiedene Seiten.',
-          '[Geh|Gehen Sie] ein Stück zu Fuß und [teste|testen Sie] gleich den Weg zur Arbeit.',
+          '[Geh|Gehen Sie|Geht] ein Stück zu Fuß und [teste|testen Sie|testet] gleich den Weg zur Arbeit.',
         ],
         keywords: ['haus', 'besichtigung', 'lage'],
       },
@@ -220,7 +220,7 @@ export const serviceNiches = {
         postType: 'teach',
         hook: 'Der Zollstock ist ehrlicher als das Weitwinkel',
         lines: [
-          'Auf Fotos wirken Räume oft größer. [Zeichne deine|Zeichnen Sie Ihre] größten Möbel maßstabsgetreu in den Grundriss ein.',
+          'Auf Fotos wirken Räume oft größer. [Zeichne deine|Zeichnen Sie Ihre|Zeichnet eure] größten Möbel maßstabsgetreu in den Grundriss ein.',
           'Auch Türen und Treppenhaus zählen. Irgendwie muss das Sofa ja hinein.',
         ],
         keywords: ['grundriss', 'möbel'],
@@ -238,7 +238,7 @@ export const serviceNiches = {
         postType: 'engage',
         hook: 'Größere Küche oder größerer Balkon?',
         lines: [
-          'Gleiche Straße, gleicher Preis, und es geht nur eins von beiden. Welche Wohnung [nimmst du|nehmen Sie]?',
+          'Gleiche Straße, gleicher Preis, und es geht nur eins von beiden. Welche Wohnung [nimmst du|nehmen Sie|nehmt ihr]?',
           'Spannend wird es, wenn zu Hause jemand anders antwortet.',
         ],
         keywords: ['küche', 'balkon', 'wohnung'],
@@ -248,13 +248,13 @@ export const serviceNiches = {
         hook: 'Altbau oder Neubau?',
         lines: [
           'Knarrende Dielen und hohe Decken treten an gegen Fußbodenheizung und gerade Wände.',
-          'Was sagt [dein|Ihr] Herz, und was sagt die Vernunft?',
+          'Was sagt [dein|Ihr|euer] Herz, und was sagt die Vernunft?',
         ],
         keywords: ['altbau', 'neubau'],
       },
       {
         postType: 'engage',
-        hook: 'Wie war [deine|Ihre] erste eigene Wohnung?',
+        hook: 'Wie war [deine|Ihre|eure] erste eigene Wohnung?',
         lines: [
           'Winzige Küche, klemmende Tür und das erste Abendessen auf einem Umzugskarton?',
           'Irgendetwas daran vermisst man ja trotzdem.',
@@ -339,15 +339,15 @@ export const serviceNiches = {
         hook: 'Die besten Texte hat die Kundschaft schon geschrieben',
         lines: [
           'In Bewertungen und E-Mails steht, mit welchen Worten Menschen ihr Problem wirklich beschreiben.',
-          'Genau diese Worte gehören in [deine|Ihre] Überschrift.',
+          'Genau diese Worte gehören in [deine|Ihre|eure] Überschrift.',
         ],
         keywords: ['texte', 'bewertungen', 'überschrift'],
       },
       {
         postType: 'teach',
-        hook: 'Besteht [deine|Ihre] Startseite den Sekundentest?',
+        hook: 'Besteht [deine|Ihre|eure] Startseite den Sekundentest?',
         lines: [
-          '[Zeig|Zeigen Sie] sie kurz einer fremden Person und [frag|fragen Sie] danach, was dort für wen angeboten wird.',
+          '[Zeig|Zeigen Sie|Zeigt] sie kurz einer fremden Person und [frag|fragen Sie|fragt] danach, was dort für wen angeboten wird.',
           'Kommt ein Zögern, ist zuerst die Überschrift dran. Das Design kann warten.',
         ],
         keywords: ['website', 'startseite'],
@@ -365,7 +365,7 @@ export const serviceNiches = {
         postType: 'teach',
         hook: 'Keine Ideen? Ab in den Postausgang',
         lines: [
-          'Jede Frage, die [du|Sie] schon zweimal beantwortet [hast|haben], ist ein fast fertiger Beitrag.',
+          'Jede Frage, die [du|Sie|ihr] schon zweimal beantwortet [hast|haben|habt], ist ein fast fertiger Beitrag.',
           'Die Frage wird zum Einstieg, die Antwort zum ersten Entwurf.',
         ],
         keywords: ['redaktionsplan', 'content', 'ideen'],
@@ -392,14 +392,14 @@ export const serviceNiches = {
         postType: 'engage',
         hook: 'Welche Floskel darf in Rente gehen?',
         lines: [
-          '„Ganzheitlich“ und „innovativ“ haben wirklich lange genug gearbeitet. Welches Wort [nominierst du|nominieren Sie]?',
+          '„Ganzheitlich“ und „innovativ“ haben wirklich lange genug gearbeitet. Welches Wort [nominierst du|nominieren Sie|nominiert ihr]?',
           'Sonderpunkte gibt es für eine Übersetzung in normales Deutsch.',
         ],
         keywords: ['texte', 'floskeln'],
       },
       {
         postType: 'engage',
-        hook: 'Was hat [dich|Sie] zuletzt von einer Marke überzeugt?',
+        hook: 'Was hat [dich|Sie|euch] zuletzt von einer Marke überzeugt?',
         lines: [
           'Ein Tipp aus dem Freundeskreis, eine Bewertung oder eine Anzeige mit sehr viel Ausdauer?',
           '<Mich|Uns> interessiert auch, wie lange es bis zum Kauf gedauert hat.',
@@ -419,7 +419,7 @@ export const serviceNiches = {
         postType: 'soft_sell',
         hook: 'Das eigene Angebot in einem Satz?',
         lines: [
-          'Von innen ist das erstaunlich schwer. [Schreib|Schreiben Sie] <mir|uns>, wo es hakt, und <ich schaue|wir schauen> von außen darauf.',
+          'Von innen ist das erstaunlich schwer. [Schreib|Schreiben Sie|Schreibt] <mir|uns>, wo es hakt, und <ich schaue|wir schauen> von außen darauf.',
           'Die lange, umständliche Fassung ist ein guter Anfang.',
         ],
         keywords: ['positionierung', 'strategie'],
@@ -516,7 +516,7 @@ export const serviceNiches = {
         postType: 'engage',
         hook: 'Noch einmal zum ersten Mal lesen',
         lines: [
-          'Bei welchem Buch [würdest du|würden Sie] gern jede Wendung vergessen, um es ganz neu zu erleben?',
+          'Bei welchem Buch [würdest du|würden Sie|würdet ihr] gern jede Wendung vergessen, um es ganz neu zu erleben?',
           'Bitte ohne Spoiler. Jemand hier hat es noch vor sich.',
         ],
         keywords: ['roman', 'krimi', 'bücher'],
@@ -526,13 +526,13 @@ export const serviceNiches = {
         hook: 'Lesezeichen, Kassenbon oder Eselsohr?',
         lines: [
           'Und dann gibt es noch die Mutigen, die sich einfach die Seitenzahl merken wollen.',
-          'Was steckt gerade in [deinem|Ihrem] Buch?',
+          'Was steckt gerade in [deinem|Ihrem|eurem] Buch?',
         ],
         keywords: ['lesezeichen', 'taschenbuch'],
       },
       {
         postType: 'engage',
-        hook: 'Wie hoch ist [dein|Ihr] Stapel ungelesener Bücher?',
+        hook: 'Wie hoch ist [dein|Ihr|euer] Stapel ungelesener Bücher?',
         lines: [
           'Und hat er jemals verhindert, dass noch eins dazukommt?',
           'Gesucht wird außerdem der Titel, der schon am längsten wartet.',
@@ -552,7 +552,7 @@ export const serviceNiches = {
         postType: 'soft_sell',
         hook: 'Was als Nächstes lesen?',
         lines: [
-          '[Nenn|Nennen Sie] <mir|uns> [dein|Ihr] letztes Lieblingsbuch und die aktuelle Leselaune. <Ich empfehle|Wir empfehlen> gern etwas.',
+          '[Nenn|Nennen Sie|Nennt] <mir|uns> [dein|Ihr|euer] letztes Lieblingsbuch und die aktuelle Leselaune. <Ich empfehle|Wir empfehlen> gern etwas.',
           'Auch ein abgebrochenes Buch ist ein guter Hinweis.',
         ],
         keywords: ['buchtipp', 'empfehlung'],

@@ -52,7 +52,7 @@ export const wellbeingNiches = {
         hook: 'Fortschritt geht auch ohne mehr Gewicht',
         lines: [
           'Eine Wiederholung mehr, langsameres Absenken oder ein größerer Bewegungsumfang zählen genauso.',
-          '[Nimm dir|Nehmen Sie sich] eins davon vor und [lass|lassen Sie] den Rest gleich. So wird der Unterschied sichtbar.',
+          '[Nimm dir|Nehmen Sie sich|Nehmt euch] eins davon vor und [lass|lassen Sie|lasst] den Rest gleich. So wird der Unterschied sichtbar.',
         ],
         keywords: ['krafttraining', 'hanteln', 'gewichte'],
       },
@@ -79,7 +79,7 @@ export const wellbeingNiches = {
         hook: 'Eine stabile Kniebeuge fängt bei den Füßen an',
         lines: [
           'Ferse und Ballen bleiben am Boden, die Knie zeigen in dieselbe Richtung wie die Zehen.',
-          'Die passende Standbreite ist individuell. [Probier|Probieren Sie] sie erst ohne Gewicht aus.',
+          'Die passende Standbreite ist individuell. [Probier|Probieren Sie|Probiert] sie erst ohne Gewicht aus.',
         ],
         keywords: ['kniebeugen', 'beine', 'technik'],
       },
@@ -96,14 +96,14 @@ export const wellbeingNiches = {
         postType: 'engage',
         hook: 'Welche Übung gehört abgeschafft?',
         lines: [
-          '[Du hast|Sie haben] genau ein Veto, ganz ohne Begründung. Die Burpees werden schon nervös.',
+          '[Du hast|Sie haben|Ihr habt] genau ein Veto, ganz ohne Begründung. Die Burpees werden schon nervös.',
           'Und welche dürfte dafür jeden Tag auf dem Plan stehen?',
         ],
         keywords: ['übung', 'burpees'],
       },
       {
         postType: 'engage',
-        hook: 'Was sagt [dein|Ihr] innerer Schweinehund am liebsten?',
+        hook: 'Was sagt [dein|Ihr|euer] innerer Schweinehund am liebsten?',
         lines: [
           '„Zu spät“, „zu müde“ oder der Klassiker „ab Montag dann richtig“?',
           'Noch spannender ist, womit er sich überreden lässt.',
@@ -114,7 +114,7 @@ export const wellbeingNiches = {
         postType: 'engage',
         hook: 'Letzter Satz, freie Musikwahl',
         lines: [
-          'Welches Lied holt bei [dir|Ihnen] zuverlässig noch zwei Wiederholungen heraus?',
+          'Welches Lied holt bei [dir|Ihnen|euch] zuverlässig noch zwei Wiederholungen heraus?',
           'Die peinlichen wirken oft am besten.',
         ],
         keywords: ['playlist', 'musik'],
@@ -132,7 +132,7 @@ export const wellbeingNiches = {
         postType: 'soft_sell',
         hook: 'Anfangen, aber wie?',
         lines: [
-          '[Schreib|Schreiben Sie] <mir|uns> [dein|Ihr] Trainingsziel und wie viel Zeit wirklich da ist. Daraus ergibt sich der erste Schritt.',
+          '[Schreib|Schreiben Sie|Schreibt] <mir|uns> [dein|Ihr|euer] Trainingsziel und wie viel Zeit wirklich da ist. Daraus ergibt sich der erste Schritt.',
           'Niemand muss erst fit werden, um fragen zu dürfen.',
         ],
         keywords: ['einstieg', 'ziele'],
@@ -191,7 +191,7 @@ export const wellbeingNiches = {
         hook: 'Blöcke holen den Boden ein Stück näher',
         lines: [
           'Mit einem Block unter der Hand hat der Brustkorb im Dreieck viel mehr Platz, sich zu öffnen.',
-          'Jeder Block hat drei Höhen. [Beginn|Beginnen Sie] ruhig mit der höchsten.',
+          'Jeder Block hat drei Höhen. [Beginn|Beginnen Sie|Beginnt] ruhig mit der höchsten.',
         ],
         keywords: ['yogablöcke', 'hilfsmittel', 'dreieck'],
       },
@@ -199,7 +199,7 @@ export const wellbeingNiches = {
         postType: 'teach',
         hook: 'Der Baum wackelt? Der Blick hilft',
         lines: [
-          '[Such dir|Suchen Sie sich] einen festen Punkt auf Augenhöhe, bevor der Fuß den Boden verlässt.',
+          '[Such dir|Suchen Sie sich|Sucht euch] einen festen Punkt auf Augenhöhe, bevor der Fuß den Boden verlässt.',
           'Eine Hand an der Wand ist auch erlaubt. Wackeln gehört zum Üben dazu.',
         ],
         keywords: ['balance', 'gleichgewicht'],
@@ -208,7 +208,7 @@ export const wellbeingNiches = {
         postType: 'teach',
         hook: 'Der Atem merkt zuerst, wenn es zu viel wird',
         lines: [
-          'Stockt er, [geh|gehen Sie] so weit aus der Haltung zurück, bis er wieder ruhig fließt.',
+          'Stockt er, [geh|gehen Sie|geht] so weit aus der Haltung zurück, bis er wieder ruhig fließt.',
           'Genau diese Variante ist heute die richtige.',
         ],
         keywords: ['atmung', 'atem', 'dehnung'],
@@ -224,7 +224,7 @@ export const wellbeingNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Auf welche Haltung [freust du dich|freuen Sie sich] jedes Mal?',
+        hook: 'Auf welche Haltung [freust du dich|freuen Sie sich|freut ihr euch] jedes Mal?',
         lines: [
           'Und bei welcher wird plötzlich ganz dringend ein Schluck Wasser nötig?',
           'Savasana ist auf die erste Frage eine völlig ehrenwerte Antwort.',
@@ -235,7 +235,7 @@ export const wellbeingNiches = {
         postType: 'engage',
         hook: 'Sonnengruß am Morgen oder Ruhe am Abend?',
         lines: [
-          'Dieselbe Matte fühlt sich je nach Uhrzeit ganz anders an. Wann [rollst du deine|rollen Sie Ihre] am liebsten aus?',
+          'Dieselbe Matte fühlt sich je nach Uhrzeit ganz anders an. Wann [rollst du deine|rollen Sie Ihre|rollt ihr eure] am liebsten aus?',
           'Fünf Minuten im Schlafanzug zählen mit.',
         ],
         keywords: ['sonnengruß', 'morgenroutine', 'yogamatte'],
@@ -262,7 +262,7 @@ export const wellbeingNiches = {
         postType: 'soft_sell',
         hook: 'Für Yoga muss niemand gelenkig sein',
         lines: [
-          'Neugierig, aber noch unsicher? [Schreib|Schreiben Sie] <mir|uns>, was [dich|Sie] zögern lässt. Ein passender Einstieg findet sich.',
+          'Neugierig, aber noch unsicher? [Schreib|Schreiben Sie|Schreibt] <mir|uns>, was [dich|Sie|euch] zögern lässt. Ein passender Einstieg findet sich.',
           'Gerade die allerersten Fragen sind willkommen.',
         ],
         keywords: ['einstieg', 'yogakurs'],
@@ -324,7 +324,7 @@ export const wellbeingNiches = {
         hook: 'Foundation testet man am Kiefer',
         lines: [
           'Der Handrücken hat selten denselben Ton wie das Gesicht. Am Übergang zum Hals zeigt Tageslicht, was passt.',
-          '[Warte|Warten Sie] zehn Minuten, denn manche Texturen dunkeln nach.',
+          '[Warte|Warten Sie|Wartet] zehn Minuten, denn manche Texturen dunkeln nach.',
         ],
         keywords: ['foundation', 'make-up'],
       },
@@ -359,7 +359,7 @@ export const wellbeingNiches = {
         postType: 'engage',
         hook: 'Nur ein einziges Produkt darf bleiben',
         lines: [
-          'Der Rest verschwindet über Nacht aus dem Bad. Was [rettest du|retten Sie]?',
+          'Der Rest verschwindet über Nacht aus dem Bad. Was [rettest du|retten Sie|rettet ihr]?',
           'Die Lippenpflege rechnet sich gute Chancen aus.',
         ],
         keywords: ['produkte', 'mascara'],
@@ -375,7 +375,7 @@ export const wellbeingNiches = {
       },
       {
         postType: 'engage',
-        hook: 'Wie lange dauert [deine|Ihre] Abendroutine wirklich?',
+        hook: 'Wie lange dauert [deine|Ihre|eure] Abendroutine wirklich?',
         lines: [
           'Großes Ritual mit Haarband und Musik oder vierzig Sekunden und ab ins Bett?',
           'Werktage und Wochenende dürfen getrennt angegeben werden.',
@@ -395,7 +395,7 @@ export const wellbeingNiches = {
         postType: 'soft_sell',
         hook: 'So viele Tiegel, so viele Versprechen',
         lines: [
-          '[Erzähl|Erzählen Sie] <mir|uns>, was gerade im Bad steht und was [du dir wünschst|Sie sich wünschen]. <Ich helfe|Wir helfen> beim Sortieren.',
+          '[Erzähl|Erzählen Sie|Erzählt] <mir|uns>, was gerade im Bad steht und was [du dir wünschst|Sie sich wünschen|ihr euch wünscht]. <Ich helfe|Wir helfen> beim Sortieren.',
           'Oft ist die Antwort einfacher als gedacht.',
         ],
         keywords: ['beratung', 'produkte'],
@@ -475,7 +475,7 @@ export const wellbeingNiches = {
         hook: 'Ein Foto sagt mehr als „nur die Spitzen“',
         lines: [
           'Am meisten helfen Bilder mit ähnlicher Haarstruktur, dazu eins davon, wie es auf keinen Fall werden soll.',
-          '[Sag|Sagen Sie] auch ehrlich, wie viel Zeit morgens bleibt. Ein guter Schnitt passt zum Alltag.',
+          '[Sag|Sagen Sie|Sagt] auch ehrlich, wie viel Zeit morgens bleibt. Ein guter Schnitt passt zum Alltag.',
         ],
         keywords: ['haarschnitt', 'bob', 'frisur'],
       },
@@ -492,7 +492,7 @@ export const wellbeingNiches = {
         postType: 'engage',
         hook: 'Wenn über Nacht alles nachwachsen würde',
         lines: [
-          'Was [würdest du|würden Sie] ausprobieren: einen kurzen Bob, Kupferrot oder gleich drei Millimeter?',
+          'Was [würdest du|würden Sie|würdet ihr] ausprobieren: einen kurzen Bob, Kupferrot oder gleich drei Millimeter?',
           'Meist gibt es ja diese eine Frisur, die einem nicht aus dem Kopf geht.',
         ],
         keywords: ['bob', 'haarfarbe'],
@@ -502,7 +502,7 @@ export const wellbeingNiches = {
         hook: 'Schon mal den Pony selbst geschnitten?',
         lines: [
           'Es beginnt meist spätabends, mit Küchenschere und sehr viel Zuversicht.',
-          'Wie ist es bei [dir|Ihnen] ausgegangen?',
+          'Wie ist es bei [dir|Ihnen|euch] ausgegangen?',
         ],
         keywords: ['pony', 'schere'],
       },
@@ -511,7 +511,7 @@ export const wellbeingNiches = {
         hook: 'Beim Haareschneiden plaudern oder schweigen?',
         lines: [
           'Manche bringen Neuigkeiten aus drei Monaten mit. Andere wollen am Waschbecken einfach die Augen schließen.',
-          'Was ist für [dich|Sie] die größere Erholung?',
+          'Was ist für [dich|Sie|euch] die größere Erholung?',
         ],
         keywords: ['salon', 'termin'],
       },
@@ -528,7 +528,7 @@ export const wellbeingNiches = {
         postType: 'soft_sell',
         hook: 'Die Wunschfrisur liegt seit Monaten im Handy?',
         lines: [
-          '[Schick|Schicken Sie] <mir|uns> das Bild und ein aktuelles Foto [deiner|Ihrer] Haare. <Ich sage|Wir sagen> ehrlich, was machbar ist.',
+          '[Schick|Schicken Sie|Schickt] <mir|uns> das Bild und ein aktuelles Foto [deiner|Ihrer|eurer] Haare. <Ich sage|Wir sagen> ehrlich, was machbar ist.',
           'Am besten bei Tageslicht und ohne Filter.',
         ],
         keywords: ['beratung', 'balayage', 'strähnen'],

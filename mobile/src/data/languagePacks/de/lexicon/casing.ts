@@ -44,7 +44,8 @@ export const casing: Casing = {
       sstisch, chttisch, bentisch, uchtisch, mmtisch, gstisch, lztisch, enschere, schnecken, bowl,
       bowls, shooting, shootings, cake, cakes, nails, lashes, brows, drop, drops, flow, retreat,
       session, sessions, tasting, workout, workouts, bstfest, ofladen, uchladen, ioladen, welpen,
-      törtchen, ^latte`),
+      *in, *innen, _innen, törtchen, ^latte, ebraten, erbraten, sbraten, klößen, ranunkeln, knödeln, nudeln, waffeln, brezeln,
+      semmeln, mandeln, nägeln, wimpern, strähnen, beeren, pralinen, stauden, nelken, kräutern, hanteln`),
   ],
   lowerCaseSuffixes: [
     ...LOWER_CASE_SUFFIXES.split(' '),
@@ -52,7 +53,7 @@ export const casing: Casing = {
       ^hallo, ^hi, ^moin, ^tja, ^laufe, ^gröber, ^golden, ^final, ^gründen, ^max, ^min, ^ca, ^inkl,
       ^zzgl, ^evtl, ^bzw, ^to, ^go, ^up, ^ups, ^happy, ^cozy, ^handmade, ^online, ^offline, ^live,
       ^gratis, ^mega, ^super, ^sorry, ^lol, ^omg, ^haha, ^yay, ^juhu, ^vllt, ^vlt, ^eig, ^hauptsache,
-      ^cm, ^kg, ^km, ^ml, ^qm, ^kcal, ^pp, ^vs, ^veggie, ^strecken, ^filmen, ^kreisen, zukosten`),
+      ^cm, ^kg, ^km, ^ml, ^qm, ^kcal, ^pp, ^vs, ^veggie, ^verbraten, ^ausbraten, ^strecken, ^filmen, ^kreisen, zukosten`),
   ],
   homographs: [
     {

@@ -35,7 +35,7 @@ export const grammar: Grammar = {
     ^schaut vorbei, ^schaut gern*, ^jetzt buchen, ^jetzt anmelden, ^jetzt bewerben, ^jetzt termin,
     ^anmeldung per, ^anmeldung unter, ^anmeldung über, ^bewerbung an, ^bewerbung per, ^sorry,
     ^danke an, ^danke für, ^danke euch, ^vielen dank, ^eintritt frei, ^bei interesse, ^wir freuen uns,
-    ^anfänger willkommen, ^keine vorkenntnisse, ^was meint ihr, ^was sagt ihr, ^wie findet ihr,
+    ^anfänger willkommen, ^keine vorkenntnisse, ^bitte beachten, ^was meint ihr, ^was sagt ihr, ^wie findet ihr,
     ^wer ist dabei, ^wer hat lust, ^wer kennt, ^kennt ihr das`),
   // A comma precedes every dependent clause, so each word that can open one keeps the comma.
   continuations: splitList(`
@@ -78,7 +78,9 @@ export const grammar: Grammar = {
 
 export const calendar: Calendar = {
   dateWords: splitList(`
-    montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*, mo, di, mi, fr, sa, januar,
+    montag, dienstag, mittwoch, donnerstag, freitag, samstag, sonntag, montags, dienstags, mittwochs,
+    donnerstags, freitags, samstags, sonntags, *tagabend, *tagmorgen, *tagnachmittag,
+    mo, di, mi, fr, sa, januar,
     jänner, februar, märz, april, mai, juni, juli, august, september, oktober, november, dezember, feb,
     aug, sept, okt, nov, dez, heute, morgen, übermorgen, wochenende, nächste woche, nächster woche,
     heiligabend, silvester`),
@@ -96,7 +98,12 @@ export const voiceMarkers: VoiceMarkers = {
     kneipe, *salon, *studio, boutique, *agentur, *praxis, *kanzlei, brauerei, *rösterei, *hof, weingut,
     hotel, *schule, *werkstatt, *betrieb, *verein, *handlung, gärtnerei, tischlerei, schreinerei,
     apotheke, *büro, eisdiele, gasthaus, tierheim`),
-  informal: splitList('du, dich, dir, dein*, euch, euer, eure*, habt, seid, könnt, wollt'),
+  informal: splitList('du, dich, dir, dein*, komm vorbei, schreib mir, schreib uns'),
+  informalGroup: splitList(`
+    euch, euer, eure*, habt, seid, könnt, wollt, müsst, dürft, mögt, wisst, würdet, solltet, hättet,
+    wusstet, esst, lest, nehmt, gebt, lasst, seht, findet ihr, meint ihr, kennt ihr, macht ihr, sagt ihr,
+    denkt ihr, trinkt ihr, bekommt ihr, nutzt ihr, geht ihr, ihr findet, ihr bekommt, ihr lieben,
+    ihr lieber, kommt vorbei, kommt gern*, schaut vorbei, schaut gern*, schreibt mir, schreibt uns`),
   formal: /[a-zäöüß,] (?:Sie|Ihnen|Ihre?[mnrs]?)\b/,
   greetings: splitList(`
     ^hallo, ^hi, ^hey, ^huhu, ^moin, ^servus, ^grüezi, ^grüß gott, ^guten morgen, ^guten tag, ^guten abend,

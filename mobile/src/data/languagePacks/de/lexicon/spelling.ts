@@ -8,7 +8,19 @@ const SUBJECT = '(?:ich|du|er|[Ss]ie|es|wir|ihr|man)';
 const CLAUSE_START = `(?:${SUBJECT}|der|die|das|alles?|jede[rs]?|[mdk]?eine?|unsere?|euer|eure)\\b`;
 /** A space after a word that can end a clause, and so can take a comma. */
 const AFTER_CLAUSE =
-  '(?<=[\\wäöüßé€%] )(?<!(?:^|\\s)(?:[Uu]nd|[Oo]der|[Aa]ber|[Aa]uch|[Nn]ur|[Ss]o|[Oo]hne|[Aa]ls|[Dd]enn|[Ss]elbst|[Ee]rst|[Ii]mmer|[Aa]ußer|sondern|für|allem|besonders|gerade|dass|weil|also) )';
+  '(?<=[\\wäöüßé€%] |\\d\\. )(?<!(?:^|\\s)(?:[Uu]nd|[Oo]der|[Aa]ber|[Aa]uch|[Nn]ur|[Ss]o|[Oo]hne|[Aa]ls|[Dd]enn|[Ss]elbst|[Ee]rst|[Ii]mmer|[Aa]ußer|sondern|für|allem|besonders|gerade|dass|weil|also|wenn|ob|wie|wo|wer|was|[Dd]och) )';
+
+/** A subject directly before its verb, or a request, occurs only at the start of a main clause. */
+const MAIN_CLAUSE_STARTS = [
+  'wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen|bleiben|werden|können|müssen|vermissen|starten|melden|arbeiten|bieten|verlosen|feiern|öffnen)',
+  'ich (?:bin|habe?|freue?|hoffe|war|kann|muss|werde|liebe|melde|zeige|weiß)',
+  'ihr (?:seid|habt|könnt|findet|bekommt|müsst)',
+  'du (?:bist|hast|kannst|brauchst|musst|bekommst|fehlst)',
+  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat)',
+  '(?:sie|er) (?:ist|war|hat|macht|kommt|liebt|unterstützt)',
+  'das (?:war|hilft|spart|reicht)',
+  'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt)',
+];
 
 const PREAMBLES = [
   '(?:bitte )?(?:(?:schreibe?|mache?|erstelle?|ich brauche) (?:mir )?)?(?:(?:einen|ein|nen) )?(?:post|beitrag|text|was|etwas) (?:über (?!den |einen |unseren |meinen )|zum thema:? )',
@@ -45,6 +57,7 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b(ca|inkl|zzgl|bzw|evtl|ggf|usw)\b(?!\.)/gi, '$1.'],
   [/\b(max|mind)(?= \d)/gi, '$1.'],
   [/\b[Zz] ?[Bb]\b\.?/g, 'z. B.'],
+  [/(\d)(qm|kg|km|cm|ml|g|€|%)(?![\wäöü])/g, '$1 $2'],
   [/(\d) ?uhr\b/gi, '$1 Uhr'],
   [/(\d) ?(?:euro|eur)\b/gi, '$1 Euro'],
   [/(\d) ?min\b(?:\.(?= [a-z]))?/gi, '$1 Minuten'],
@@ -53,6 +66,7 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b(\d+) ?-?[Jj]ährige/g, '$1-jährige'],
   [/\b[Ee][ -]?[Mm]ail/g, 'E-Mail'],
   [/\b[Ee][ -]?[Bb](?=ike|ook)/g, 'E-B'],
+  [/\bUV [Ss](?=trahl|chutz)/g, 'UV-S'],
   [/\b[Tt][ -]?[Ss]hirt/g, 'T-Shirt'],
   [/\b[Pp]op[ -]?up\b/g, 'Pop-up'],
   [/\b(Mo|Di|Mi|Do|Fr|Sa)( ?[-–+&/] ?| bis | und )so\b/g, '$1$2So'],
@@ -97,17 +111,38 @@ const COMMA_REPAIRS: Replacement[] = [
   ],
   [/\b(an alle|allen|für alle) (?=die [a-zäöü])/g, '$1, '],
   [
-    new RegExp(` (?=um (?!\\d|die Ecke|halb)[^,.!?]*?\\bzu [a-zäöüß]+n\\b)${AFTER_CLAUSE}`, 'g'),
+    new RegExp(
+      ` (?=um (?!\\d|die Ecke|halb)[^,.!?]*?\\b(?:zu |(?:ab|an|auf|aus|ein|mit|vor|durch)zu)[a-zäöüß]+n\\b)${AFTER_CLAUSE}`,
+      'g',
+    ),
     ', ',
   ],
-  // A subject before its verb starts a main clause, here one that follows a noun or a number.
-  [
-    / (?=(?:wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen)|ich (?:bin|habe?|freue?|hoffe)|es (?:gibt|sind|tut)|(?:sie|er) (?:ist|hat|macht|kommt|liebt|unterstützt)) [^,.!?]{4})(?<=\S (?:[A-ZÄÖÜ][a-zäöüß]+|\S*[\d€]|geschlossen) )/g,
-    ', ',
-  ],
+  [new RegExp(` (?=(?:${MAIN_CLAUSE_STARTS.join('|')}) [^,.!?]{4})${AFTER_CLAUSE}`, 'g'), ', '],
   [/(\bUhr) (?=\d[\d,.]* ?(?:€|Euro)|Eintritt|Anmeldung|max\.|nur \d|noch \d)/g, '$1, '],
   [/(€|\d Euro|pro Person) (?=Anmeldung|max\.|nur \d|noch \d|Besichtigung)/g, '$1, '],
   [/^((?:was|welche[mnrs]?) [^,:?]+ (?:lieber|besser|eher|Favorit)) (?=[^,:?]+ oder )/gi, '$1: '],
+  [/ (?=z\. B\. )(?<=[a-zäöüß] )(?<!\b(?:wie|mit|für|als|bei|und|oder|ist|sind) )/g, ', '],
+  [
+    /^([^,:?]+ oder [^,:?]+) (?=(?:was|welche[mnrs]?) (?:\S+t (?:ihr|du)|ist (?:euer|eure|dein)))/g,
+    '$1: ',
+  ],
+  [
+    /\b((?:[Dd]as ist|Team|vorstellen|willkommen) [A-ZÄÖÜ][a-zäöüß]+) (?=(?:unsere?|meine?) )/g,
+    '$1, ',
+  ],
+  [/(?<=[a-zäöüß]) (?=\d[\d.,]* ?(?:qm|m²))(?<=[A-ZÄÖÜ][a-zäöüß]+ )/g, ', '],
+  [/(?<=[A-ZÄÖÜ][a-zäöüß]+|qm) (?=Minijob|\d{3}\.\d{3} ?(?:€|Euro))/g, ', '],
+  [/ (?=bitte [a-zäöü]+en(?:$|[.!]))(?<=\b(?:gibt|ist|sind|haben)\b[^,.!?]*[a-zäöüß€] )/gm, ', '],
+  [/ (?=(?:so (?:stolz|happy)|einfach so)$)(?<=(?:[A-ZÄÖÜ][a-zäöüß]+|ge[a-zäöü]+t) )/gm, ', '],
+  [/\b(nicht vergessen) (?=[A-ZÄÖÜ])/g, '$1: '],
+  [
+    /((?:^|[.!?] )(?:[Ww]enn|[Ff]alls|[Ss]obald|[Bb]evor) [^,.:!?]{6,80}?[a-zäöüß]) (?=(?:solltest|kannst|musst|brauchst|bekommst|bist) du|(?:solltet|könnt|müsst|bekommt|seid) ihr|(?:sollte|kann|muss) man|liegt (?:es|das)|(?:schreibt?|melde?t?) (?:mir|uns|dich|euch))/gm,
+    '$1, ',
+  ],
+  [
+    /^([Ww]er [^,.:!?]{3,80}?(?:t|will)) (?=(?:bekommt|kriegt|erhält|zahlt|spart|sollte|muss|braucht) \S)/gm,
+    '$1, ',
+  ],
   [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
   [
     /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,
@@ -122,6 +157,8 @@ export const spelling: Spelling = {
     dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov, dez`),
   hasOrdinalPeriod: true,
   wordRepairs: {
+    'z.b.': 'z. B.',
+    'z.b': 'z. B.',
     gibts: "gibt's",
     gehts: "geht's",
     wars: "war's",
@@ -182,6 +219,10 @@ export const spelling: Spelling = {
       '$1 Ihr$2 ',
     ],
     ...COMMA_REPAIRS,
+    [
+      /(?:^|[.!] )(?:wie(?: \S+)?|was|wo|wann|warum|womit|woran) [a-zäöüß]+t (?:ihr|du) [^.!?:\n]*[\wäöüß]$/gim,
+      '$&?',
+    ],
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
   fragmentRewrites: [
@@ -196,7 +237,10 @@ export const spelling: Spelling = {
       'wir $1 ',
     ],
     [/^suchen (?!Sie\b)(?=[A-ZÄÖÜ])/, 'wir suchen '],
-    [/^(bin|habe?|freue?|suche|brauche|biete) (?!ich\b|nach\b|dich\b|keine Angst)/, 'ich $1 '],
+    [
+      /^(bin|habe?|freue?|suche|brauche|biete|(?:arbeite|teste|packe|probiere|sitze|male|lese)(?= gerade)|nehme(?= wieder| noch)|überlege) (?!ich\b|nach\b|dich\b|keine Angst)/,
+      'ich $1 ',
+    ],
   ],
   questionMarks: ['', '?'],
   exclamationMarks: ['', '!'],

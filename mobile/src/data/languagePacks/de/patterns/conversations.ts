@@ -16,7 +16,7 @@ export const tip: IntentPatterns = {
     'Kleine Erinnerung: {lead}',
     'Wissen für den Alltag: {lead}',
     'Kurz und knapp: {lead}',
-    'Wird oft vergessen: {lead}',
+    'Zum Mitschreiben: {lead}',
     '~Kleiner Spickzettel: {lead}',
   ],
   standaloneHooks: [
@@ -24,17 +24,17 @@ export const tip: IntentPatterns = {
     '{topic}: Ein Tipp aus der Praxis',
     'Das ist gut zu wissen',
     'Ein Tipp aus der Praxis',
-    'Für [deinen|Ihren] Merkzettel',
+    'Für [deinen|Ihren|euren] Merkzettel',
     'Ein bisschen Wissen für den Alltag',
   ],
   closings: {
     engage: [
-      'Was [würdest du|würden Sie] ergänzen?',
-      'Schon gewusst oder neu für [dich|Sie]?',
-      'Wie sind [deine|Ihre] Erfahrungen? [Schreib|Schreiben Sie] es in die Kommentare.',
+      'Was [würdest du|würden Sie|würdet ihr] ergänzen?',
+      'Schon gewusst oder neu für [dich|Sie|euch]?',
+      'Wie sind [deine|Ihre|eure] Erfahrungen? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
     ],
     soft_sell: [
-      '[Du möchtest|Sie möchten] eine persönliche Empfehlung? [Schreib|Schreiben Sie] <mir|uns> einfach.',
+      '[Du möchtest|Sie möchten|Ihr möchtet] eine persönliche Empfehlung? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
       'Bei Fragen <helfe ich|helfen wir> gern weiter.',
     ],
     story: [
@@ -44,18 +44,18 @@ export const tip: IntentPatterns = {
     teach: [
       'Oft sind es die Kleinigkeiten, die den Unterschied machen.',
       'Fragen dazu? Immer her damit.',
-      'Noch etwas unklar? [Frag|Fragen Sie] gern in den Kommentaren.',
+      'Noch etwas unklar? [Frag|Fragen Sie|Fragt] gern in den Kommentaren.',
     ],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag, dann [hast du|haben Sie] ihn griffbereit.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [hast du|haben Sie|habt ihr] ihn griffbereit.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
     ],
     share: [
-      '[Teile|Teilen Sie] den Beitrag mit jemandem, dem das hilft.',
-      '[Teile|Teilen Sie] den Beitrag mit allen, die das wissen sollten.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das hilft.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die das wissen sollten.',
     ],
   },
   hashtags: [],
@@ -83,7 +83,7 @@ export const question: IntentPatterns = {
   standaloneHooks: [
     '{topic}: Eine Frage in die Runde',
     'Eine kurze Frage in die Runde',
-    '[Deine|Ihre] Meinung ist gefragt',
+    '[Deine|Ihre|Eure] Meinung ist gefragt',
     '<Ich bin|Wir sind> neugierig',
     'Zeit für eine kleine Umfrage',
   ],
@@ -108,13 +108,13 @@ export const question: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag und [lies|lesen Sie] später die Antworten.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag und [lies|lesen Sie|lest] später die Antworten.',
       'Noch unentschieden? Einfach speichern und später antworten.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag, um zu sehen, was die anderen sagen.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, um zu sehen, was die anderen sagen.',
     ],
     share: [
-      '[Teile|Teilen Sie] den Beitrag mit jemandem, der dazu sicher eine Meinung hat.',
-      '[Teile|Teilen Sie] den Beitrag und [vergleich|vergleichen Sie] die Antworten.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der dazu sicher eine Meinung hat.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag und [vergleich|vergleichen Sie|vergleicht] die Antworten.',
     ],
   },
   hashtags: [],
@@ -132,7 +132,7 @@ export const topic: IntentPatterns = {
     'Einen Moment wert: {topic}',
     'Heute: {topic}',
     'Bühne frei: {topic}',
-    'Für [deinen|Ihren] Feed: {topic}',
+    'Für [deinen|Ihren|euren] Feed: {topic}',
     'Heute bei <mir|uns>: {topic}',
     'Einen eigenen Beitrag wert: {topic}',
     '~Kurzer Scrollstopp: {topic}',
@@ -143,12 +143,12 @@ export const topic: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Was fällt [dir|Ihnen] dazu als Erstes ein? [Schreib|Schreiben Sie] es in die Kommentare.',
-      'Was [verbindest du|verbinden Sie] damit?',
+      'Was fällt [dir|Ihnen|euch] dazu als Erstes ein? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
+      'Was [verbindest du|verbinden Sie|verbindet ihr] damit?',
     ],
     soft_sell: [
-      'Genau [dein|Ihr] Thema? Dann [bist du|sind Sie] hier richtig. [Schreib|Schreiben Sie] <mir|uns> gern.',
-      'Neugierig geworden? [Schreib|Schreiben Sie] <mir|uns> einfach.',
+      'Genau [dein|Ihr|euer] Thema? Dann [bist du|sind Sie|seid ihr] hier richtig. [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
+      'Neugierig geworden? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
     ],
     story: [
       'Manches wird einfach nie langweilig, egal wie oft es <mir|uns> begegnet. Das hier gehört dazu.',
@@ -156,16 +156,16 @@ export const topic: IntentPatterns = {
       'Dafür ist immer ein Moment Zeit.',
     ],
     teach: [
-      'Was [wolltest du|wollten Sie] darüber schon immer wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
+      'Was [wolltest du|wollten Sie|wolltet ihr] darüber schon immer wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
       'Neu im Thema? Jede Frage ist willkommen.',
     ],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag als Inspiration.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Inspiration.',
     ],
-    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, dem das gefällt.'],
+    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das gefällt.'],
   },
   hashtags: [],
 };
@@ -180,11 +180,11 @@ export const openTopic: IntentPatterns = {
     'Fragen willkommen: {lead}',
     'Fragerunde: {lead}',
     'Erfahrungsaustausch: {lead}',
-    '[Deine|Ihre] Erfahrung ist gefragt: {lead}',
+    '[Deine|Ihre|Eure] Erfahrung ist gefragt: {lead}',
     'Zum Mitreden: {lead}',
     'Ein Thema für die Kommentare: {lead}',
     '{lead}. Reden wir darüber.',
-    '{lead}. Was [meinst du|meinen Sie]?',
+    '{lead}. Was [meinst du|meinen Sie|meint ihr]?',
     '{lead}. Her mit den Fragen!',
     'Austausch: {lead}',
   ],
@@ -197,28 +197,28 @@ export const openTopic: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Wie sind [deine|Ihre] Erfahrungen? [Schreib|Schreiben Sie] sie in die Kommentare, <ich ergänze meine|wir ergänzen unsere>.',
-      'Was fällt [dir|Ihnen] dazu ein?',
+      'Wie sind [deine|Ihre|eure] Erfahrungen? [Schreib|Schreiben Sie|Schreibt] sie in die Kommentare, <ich ergänze meine|wir ergänzen unsere>.',
+      'Was fällt [dir|Ihnen|euch] dazu ein?',
     ],
     soft_sell: [
-      'Jede Situation ist anders. [Schreib|Schreiben Sie] <mir|uns>, dann schauen wir gemeinsam auf [deine|Ihre].',
-      '[Frag|Fragen Sie] <mich|uns> einfach persönlich.',
+      'Jede Situation ist anders. [Schreib|Schreiben Sie|Schreibt] <mir|uns>, dann schauen wir gemeinsam auf [deine|Ihre|eure].',
+      '[Frag|Fragen Sie|Fragt] <mich|uns> einfach persönlich.',
     ],
     story: [
       'Darüber <könnte ich|könnten wir> stundenlang reden. Womit <soll ich|sollen wir> anfangen?',
-      'Das Thema beschäftigt <mich|uns> gerade. Wie [siehst du|sehen Sie] das?',
+      'Das Thema beschäftigt <mich|uns> gerade. Wie [siehst du|sehen Sie|seht ihr] das?',
     ],
     teach: [
-      'Was [möchtest du|möchten Sie] dazu wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
-      'Was interessiert [dich|Sie] daran am meisten?',
+      'Was [möchtest du|möchten Sie|möchtet ihr] dazu wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
+      'Was interessiert [dich|Sie|euch] daran am meisten?',
     ],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag und [lies|lesen Sie] später die Antworten.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag und [lies|lesen Sie|lest] später die Antworten.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
     ],
-    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, der mitreden möchte.'],
+    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der mitreden möchte.'],
   },
   hashtags: [],
 };

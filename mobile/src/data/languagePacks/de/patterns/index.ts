@@ -45,21 +45,24 @@ export const patterns: Patterns = {
     share: ['Gern teilen.', 'Gern weitersagen.'],
   },
   professionalCtas: {
-    save: ['[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.'],
+    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.'],
     share: [
-      '[Teile|Teilen Sie] den Beitrag gern in [deinem|Ihrem] Netzwerk.',
-      '[Teile|Teilen Sie] den Beitrag gern mit allen, für die er interessant ist.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag gern in [deinem|Ihrem|eurem] Netzwerk.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag gern mit allen, für die er interessant ist.',
     ],
   },
   linkLines: ['Mehr dazu: {link}', 'Alle Infos: {link}'],
-  locationLines: ['Hier [findest du|finden Sie] <mich|uns>: {location}', 'Adresse: {location}'],
-  nicheHashtags: ['{niche}liebe', '{niche}alltag'],
+  locationLines: [
+    'Hier [findest du|finden Sie|findet ihr] <mich|uns>: {location}',
+    'Adresse: {location}',
+  ],
+  // A compound would need a linking s after some nouns.
+  nicheHashtags: ['{niche}mitherz', '{niche}ausleidenschaft'],
   fallbackHashtags: [
-    'ausleidenschaft',
+    'lokalstark',
     'supportyourlocal',
     'selbstständig',
     'kleinunternehmen',
-    'mitherz',
     'arbeitsalltag',
     'einblicke',
   ],

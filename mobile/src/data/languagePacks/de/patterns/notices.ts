@@ -27,12 +27,12 @@ const NOTICE_TITLES = [
 
 const NOTICE_CTAS: CtaPatterns = {
   save: [
-    '[Speichere dir|Speichern Sie sich] den Beitrag, dann [hast du|haben Sie] die Info parat.',
+    '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [hast du|haben Sie|habt ihr] die Info parat.',
     'Am besten gleich speichern.',
-    '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
+    '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
   ],
   share: [
-    'Bitte [teile|teilen Sie] den Beitrag mit allen, die es betrifft.',
+    'Bitte [teile|teilen Sie|teilt] den Beitrag mit allen, die es betrifft.',
     'Gern teilen, damit es alle erfahren.',
   ],
 };
@@ -46,16 +46,16 @@ export const notice: IntentPatterns = {
       'Falls etwas unklar ist, einfach nachfragen.',
     ],
     soft_sell: [
-      'Bei Fragen [schreib|schreiben Sie] <mir|uns> einfach.',
-      'Danke für [deine|Ihre] Treue.',
+      'Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> einfach.',
+      'Danke für [deine|Ihre|eure] Treue.',
     ],
     story: [
-      'Es war <mir|uns> wichtig, dass [du|Sie] es direkt von <mir|uns> [erfährst|erfahren].',
-      'Danke für [dein|Ihr] Verständnis.',
+      'Es war <mir|uns> wichtig, dass [du|Sie|ihr] es direkt von <mir|uns> [erfährst|erfahren|erfahrt].',
+      'Danke für [dein|Ihr|euer] Verständnis.',
     ],
     teach: [
-      'Bitte [denk|denken Sie] bei der Planung daran.',
-      'Vielen Dank für [dein|Ihr] Verständnis.',
+      'Bitte [denk|denken Sie|denkt] bei der Planung daran.',
+      'Vielen Dank für [dein|Ihr|euer] Verständnis.',
     ],
   },
   ctas: NOTICE_CTAS,
@@ -71,16 +71,16 @@ export const apology: IntentPatterns = {
       'Falls etwas unklar ist, einfach nachfragen.',
     ],
     soft_sell: [
-      'Falls [dich|Sie] das betrifft, [schreib|schreiben Sie] <mir|uns> gern.',
-      'Danke für [deine|Ihre] Geduld.',
+      'Falls [dich|Sie|euch] das betrifft, [schreib|schreiben Sie|schreibt] <mir|uns> gern.',
+      'Danke für [deine|Ihre|eure] Geduld.',
     ],
     story: [
-      '<Ich hätte|Wir hätten> gern bessere Nachrichten gehabt. Danke für [deine|Ihre] Geduld.',
-      'Danke für [dein|Ihr] Verständnis.',
+      '<Ich hätte|Wir hätten> gern bessere Nachrichten gehabt. Danke für [deine|Ihre|eure] Geduld.',
+      'Danke für [dein|Ihr|euer] Verständnis.',
     ],
     teach: [
-      'Unsicher, ob [dich|Sie] das betrifft? [Frag|Fragen Sie] gern nach.',
-      'Vielen Dank für [dein|Ihr] Verständnis.',
+      'Unsicher, ob [dich|Sie|euch] das betrifft? [Frag|Fragen Sie|Fragt] gern nach.',
+      'Vielen Dank für [dein|Ihr|euer] Verständnis.',
     ],
   },
   ctas: NOTICE_CTAS,
@@ -102,7 +102,7 @@ export const setback: IntentPatterns = {
     'Aus dem echten Leben: {lead}',
     'Ohne Schönreden: {lead}',
     'Ehrlich: {lead}',
-    'Die andere Seite: {lead}',
+    'Ein paar offene Worte: {lead}',
   ],
   standaloneHooks: [
     'Ein ehrlicher Moment',
@@ -111,9 +111,9 @@ export const setback: IntentPatterns = {
     'Ein paar offene Worte',
   ],
   closings: {
-    engage: ['[Kennst du|Kennen Sie] solche Momente?', 'Wem ging es schon mal ähnlich?'],
+    engage: ['[Kennst du|Kennen Sie|Kennt ihr] solche Momente?', 'Wem ging es schon mal ähnlich?'],
     soft_sell: [
-      '[Deine|Ihre] Unterstützung bedeutet <mir|uns> viel, an guten wie an schweren Tagen.',
+      '[Deine|Ihre|Eure] Unterstützung bedeutet <mir|uns> viel, an guten wie an schweren Tagen.',
       'Danke fürs Dabeibleiben.',
     ],
     story: [
@@ -124,9 +124,9 @@ export const setback: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag für Tage, an denen es [dir|Ihnen] ähnlich geht.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für Tage, an denen es [dir|Ihnen|euch] ähnlich geht.',
     ],
-    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, der das kennt.'],
+    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der das kennt.'],
   },
   hashtags: [],
 };

@@ -2,7 +2,7 @@ import type { IntentPatterns } from '../../../../domain/writing/patterns';
 
 export const showcase: IntentPatterns = {
   leadHooks: [
-    '[Schau|Schauen Sie] mal: {lead}',
+    '[Schau|Schauen Sie|Schaut] mal: {lead}',
     'Darauf <bin ich|sind wir> stolz: {lead}',
     'Vorhang auf: {lead}',
     'Das Ergebnis: {lead}',
@@ -25,9 +25,12 @@ export const showcase: IntentPatterns = {
     'Einen eigenen Beitrag wert',
   ],
   closings: {
-    engage: ['Wie gefällt [dir|Ihnen] das Ergebnis?', 'Was gefällt [dir|Ihnen] daran am besten?'],
+    engage: [
+      'Wie gefällt [dir|Ihnen|euch] das Ergebnis?',
+      'Was gefällt [dir|Ihnen|euch] daran am besten?',
+    ],
     soft_sell: [
-      '[Du hast|Sie haben] etwas Ähnliches im Kopf? [Schreib|Schreiben Sie] <mir|uns> gern.',
+      '[Du hast|Sie haben|Ihr habt] etwas Ähnliches im Kopf? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
       'Auf Ideen gekommen? <Ich höre|Wir hören> sie gern.',
     ],
     story: [
@@ -35,16 +38,16 @@ export const showcase: IntentPatterns = {
       'Genau dafür <mache ich|machen wir> das.',
     ],
     teach: [
-      'Neugierig, was dahintersteckt? [Frag|Fragen Sie] gern in den Kommentaren.',
+      'Neugierig, was dahintersteckt? [Frag|Fragen Sie|Fragt] gern in den Kommentaren.',
       'Fragen zur Entstehung? Immer her damit.',
     ],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag als Inspiration.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag für [deine|Ihre] Ideensammlung.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Inspiration.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für [deine|Ihre|eure] Ideensammlung.',
     ],
-    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, dem das gefallen würde.'],
+    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das gefallen würde.'],
   },
   hashtags: [],
 };
@@ -75,13 +78,13 @@ export const milestone: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Seit wann [bist du|sind Sie] schon dabei?',
-      'Wie [hast du|haben Sie] eigentlich zu <mir|uns> gefunden?',
-      'Was [hast du|haben Sie] zuletzt gefeiert?',
+      'Seit wann [bist du|sind Sie|seid ihr] schon dabei?',
+      'Wie [hast du|haben Sie|habt ihr] eigentlich zu <mir|uns> gefunden?',
+      'Was [hast du|haben Sie|habt ihr] zuletzt gefeiert?',
     ],
     soft_sell: [
       'Neu hier? Dann ist jetzt ein guter Moment zum Kennenlernen.',
-      'Es geht weiter, und zwar am liebsten mit [dir|Ihnen].',
+      'Es geht weiter, und zwar am liebsten mit [dir|Ihnen|euch].',
     ],
     story: [
       'Bevor es weitergeht, <genieße ich|genießen wir> diesen Moment ganz bewusst.',
@@ -95,11 +98,11 @@ export const milestone: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag für einen Tag, der gute Nachrichten braucht.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für einen Tag, der gute Nachrichten braucht.',
     ],
     share: [
-      '[Teile|Teilen Sie] den Beitrag und [feiere|feiern Sie] mit.',
-      '[Teile|Teilen Sie] den Beitrag mit allen, die sich mitfreuen.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag und [feiere|feiern Sie|feiert] mit.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die sich mitfreuen.',
     ],
   },
   hashtags: ['meilenstein'],
@@ -110,7 +113,7 @@ export const thanks: IntentPatterns = {
     'Von Herzen: {lead}',
     'Das muss mal gesagt werden: {lead}',
     'Das liegt <mir|uns> am Herzen: {lead}',
-    'Einfach mal so: {lead}',
+    'Aus tiefstem Herzen: {lead}',
     'Das Wichtigste zuerst: {lead}',
     'Man kann es nicht oft genug sagen: {lead}',
     'Heute nur eins: {lead}',
@@ -131,7 +134,7 @@ export const thanks: IntentPatterns = {
   closings: {
     engage: [
       'In den Kommentaren ist Platz für liebe Worte.',
-      'Wem [möchtest du|möchten Sie] heute Danke sagen?',
+      'Wem [möchtest du|möchten Sie|möchtet ihr] heute Danke sagen?',
     ],
     soft_sell: [
       'Solche Unterstützung macht <meine|unsere> Arbeit erst möglich.',
@@ -144,8 +147,8 @@ export const thanks: IntentPatterns = {
     teach: ['Schon ein bisschen Unterstützung bewirkt viel.', 'Gemeinsam geht einfach mehr.'],
   },
   ctas: {
-    save: ['[Speichere dir|Speichern Sie sich] den Beitrag für einen grauen Tag.'],
-    share: ['[Teile|Teilen Sie] den Beitrag und [gib|geben Sie] die Freude weiter.'],
+    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für einen grauen Tag.'],
+    share: ['[Teile|Teilen Sie|Teilt] den Beitrag und [gib|geben Sie|gebt] die Freude weiter.'],
   },
   hashtags: ['danke'],
 };
@@ -180,17 +183,20 @@ export const introduction: IntentPatterns = {
     ],
     soft_sell: [
       'Bald ist bestimmt Gelegenheit zum Kennenlernen.',
-      '[Sag|Sagen Sie] beim nächsten Mal gern Hallo.',
+      '[Sag|Sagen Sie|Sagt] beim nächsten Mal gern Hallo.',
     ],
     story: [
       '<Ich freue mich|Wir freuen uns> auf die gemeinsame Zeit.',
       'Solche Beiträge <schreibe ich|schreiben wir> am liebsten.',
     ],
-    teach: ['Neugierig? Fragen sind willkommen.', 'Was [möchtest du|möchten Sie] gern wissen?'],
+    teach: [
+      'Neugierig? Fragen sind willkommen.',
+      'Was [möchtest du|möchten Sie|möchtet ihr] gern wissen?',
+    ],
   },
   ctas: {
-    save: ['[Speichere dir|Speichern Sie sich] den Beitrag, damit der Name sitzt.'],
-    share: ['[Teile|Teilen Sie] den Beitrag, damit alle das neue Gesicht kennen.'],
+    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, damit der Name sitzt.'],
+    share: ['[Teile|Teilen Sie|Teilt] den Beitrag, damit alle das neue Gesicht kennen.'],
   },
   hashtags: [],
 };
@@ -209,8 +215,8 @@ export const wishes: IntentPatterns = {
     'Bevor es untergeht: {lead}',
     'Ganz herzlich: {lead}',
     'Ein paar liebe Worte: {lead}',
-    'Für [dich|Sie]: {lead}',
-    '{lead}. [Lass es dir|Lassen Sie es sich] gut gehen.',
+    'Für [dich|Sie|euch]: {lead}',
+    '{lead}. [Lass es dir|Lassen Sie es sich|Lasst es euch] gut gehen.',
   ],
   standaloneHooks: [
     'Ein Gruß von <mir|uns>',
@@ -220,16 +226,16 @@ export const wishes: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Was [hast du|haben Sie] Schönes vor?',
-      'Worauf [freust du dich|freuen Sie sich] am meisten?',
+      'Was [hast du|haben Sie|habt ihr] Schönes vor?',
+      'Worauf [freust du dich|freuen Sie sich|freut ihr euch] am meisten?',
     ],
     soft_sell: [
-      'Danke für [deine|Ihre] Treue und bis bald.',
-      '[Gönn dir|Gönnen Sie sich] etwas Schönes.',
+      'Danke für [deine|Ihre|eure] Treue und bis bald.',
+      '[Gönn dir|Gönnen Sie sich|Gönnt euch] etwas Schönes.',
     ],
     story: [
       'Hoffentlich sind viele schöne Momente dabei.',
-      'Schön, dass [du hier bist|Sie hier sind].',
+      'Schön, dass [du hier bist|Sie hier sind|ihr hier seid].',
     ],
     teach: [
       'Eine gute Gelegenheit, einen Gang runterzuschalten.',
@@ -237,9 +243,11 @@ export const wishes: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Speichere dir|Speichern Sie sich] den Beitrag für ein Lächeln zwischendurch.'],
+    save: [
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für ein Lächeln zwischendurch.',
+    ],
     share: [
-      '[Teile|Teilen Sie] den Beitrag mit jemandem, an den [du gerade denkst|Sie gerade denken].',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, an den [du gerade denkst|Sie gerade denken|ihr gerade denkt].',
     ],
   },
   hashtags: [],
@@ -271,11 +279,11 @@ export const behindTheScenes: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Was [möchtest du|möchten Sie] als Nächstes sehen?',
+      'Was [möchtest du|möchten Sie|möchtet ihr] als Nächstes sehen?',
       'Lust auf mehr solche Einblicke?',
     ],
     soft_sell: [
-      'So viel Sorgfalt steckt in <meiner|unserer> Arbeit. Bei Fragen [schreib|schreiben Sie] <mir|uns> gern.',
+      'So viel Sorgfalt steckt in <meiner|unserer> Arbeit. Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> gern.',
       'Das Ergebnis kann sich bald sehen lassen.',
     ],
     story: [
@@ -289,9 +297,11 @@ export const behindTheScenes: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag, wenn [du solche Einblicke magst|Sie solche Einblicke mögen].',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, wenn [du solche Einblicke magst|Sie solche Einblicke mögen|ihr solche Einblicke mögt].',
     ],
-    share: ['[Teile|Teilen Sie] den Beitrag mit jemandem, der gern hinter die Kulissen schaut.'],
+    share: [
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der gern hinter die Kulissen schaut.',
+    ],
   },
   hashtags: ['hinterdenkulissen'],
 };
@@ -310,7 +320,7 @@ export const anecdote: IntentPatterns = {
     'Aus dem Nähkästchen: {lead}',
     'Aus <meinem|unserem> Alltag: {lead}',
     '~Storytime: {lead}',
-    'Erlebt: {lead}',
+    'Notiert: {lead}',
     'Ein Moment, der bleibt: {lead}',
   ],
   standaloneHooks: [
@@ -321,22 +331,25 @@ export const anecdote: IntentPatterns = {
     'Ein Moment, der bleibt',
   ],
   closings: {
-    engage: ['[Hast du|Haben Sie] so etwas auch schon erlebt?', 'Wem kommt das bekannt vor?'],
+    engage: [
+      '[Hast du|Haben Sie|Habt ihr] so etwas auch schon erlebt?',
+      'Wem kommt das bekannt vor?',
+    ],
     soft_sell: [
-      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie] <mir|uns> gern.',
-      'Bei Fragen <bin ich|sind wir> gern für [dich|Sie] da.',
+      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
+      'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
     story: ['Solche Momente bleiben hängen.', 'Manches muss man einfach festhalten.'],
     teach: ['Man lernt eben nie aus.', 'Fragen dazu <beantworte ich|beantworten wir> gern.'],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
     ],
     share: [
-      '[Teile|Teilen Sie] den Beitrag mit jemandem, der das kennt.',
-      '[Teile|Teilen Sie] den Beitrag, wenn [dir|Ihnen] dabei jemand einfällt.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der das kennt.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag, wenn [dir|Ihnen|euch] dabei jemand einfällt.',
     ],
   },
   hashtags: [],
@@ -355,7 +368,7 @@ export const update: IntentPatterns = {
     'Eine Notiz von <mir|uns>: {lead}',
     '~Nur mal so: {lead}',
     '~Kurzer Scrollstopp: {lead}',
-    'Am Rande: {lead}',
+    'Aus <meinem|unserem> Alltag: {lead}',
     'Kleine Notiz: {lead}',
     'Kurz und knapp: {lead}',
     'Einfach mal festgehalten: {lead}',
@@ -367,36 +380,36 @@ export const update: IntentPatterns = {
     'Kurz notiert',
     'Ein paar Worte von <mir|uns>',
     'Eine Notiz zwischendurch',
-    '[Hast du|Haben Sie] kurz Zeit?',
+    '[Hast du|Haben Sie|Habt ihr] kurz Zeit?',
   ],
   closings: {
     engage: [
-      'Was [sagst du|sagen Sie] dazu?',
-      'Was [meinst du|meinen Sie]? [Schreib|Schreiben Sie] es in die Kommentare.',
-      '<Ich bin|Wir sind> gespannt auf [deine|Ihre] Gedanken dazu.',
+      'Was [sagst du|sagen Sie|sagt ihr] dazu?',
+      'Was [meinst du|meinen Sie|meint ihr]? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
+      '<Ich bin|Wir sind> gespannt auf [deine|Ihre|eure] Gedanken dazu.',
     ],
     soft_sell: [
-      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie] <mir|uns> gern.',
-      'Bei Fragen <bin ich|sind wir> gern für [dich|Sie] da.',
+      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
+      'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
     story: [
-      'Schön, dass [du hier mitliest|Sie hier mitlesen].',
+      'Schön, dass [du hier mitliest|Sie hier mitlesen|ihr hier mitlest].',
       'So viel für heute. Danke fürs Mitlesen.',
     ],
     teach: [
       'Fragen dazu <beantworte ich|beantworten wir> gern.',
-      '[Du möchtest|Sie möchten] mehr wissen? [Frag|Fragen Sie] einfach.',
+      '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? [Frag|Fragen Sie|Fragt] einfach.',
     ],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag zum Nachlesen.',
-      '[Speichere dir|Speichern Sie sich] den Beitrag, dann [findest du|finden Sie] ihn schnell wieder.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
+      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [findest du|finden Sie|findet ihr] ihn schnell wieder.',
     ],
     share: [
-      '[Teile|Teilen Sie] den Beitrag mit jemandem, den das interessiert.',
-      '[Teile|Teilen Sie] den Beitrag, wenn [dir|Ihnen] dabei jemand einfällt.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, den das interessiert.',
+      '[Teile|Teilen Sie|Teilt] den Beitrag, wenn [dir|Ihnen|euch] dabei jemand einfällt.',
     ],
   },
   hashtags: [],

@@ -1,0 +1,46 @@
+import { buildClipboardText } from '../../../domain/text/clipboard';
+import { analyzeRequest, composePost } from '../../../domain/writing/composePost';
+import { parseIdea } from '../../../domain/writing/parseIdea';
+import { languagePack } from '.';
+
+const createRequest = overrides => ({
+  idea: 'neue sorte ab montag',
+  language: 'de',
+  niche: 'Bäckerei',
+  postType: 'soft_sell',
+  network: 'instagram',
+  format: 'feed',
+  voiceSamples: [],
+  seed: 1,
+  ...overrides,
+});
+
+describe('German pack', () => {
+  it.each([
+    ['ab 3. märz gibts kuchen zum mitnehmen', ["ab 3. März gibt's Kuchen zum Mitnehmen"]],
+    ['mehr gemüse z.b. brokkoli', ['mehr Gemüse, z. B. Brokkoli']],
+    ['urlaub bis 24.12.', ['Urlaub bis 24.12.']],
+    ['frische broetchen fuer euch', ['frische Brötchen für euch']],
+    ['schön dass ihr da wart', ['schön, dass ihr da wart']],
+    ['die torte, die wir gebacken haben', ['die Torte, die wir gebacken haben']],
+    ['danke für 1000 follower ihr seid toll', ['danke für 1000 Follower', 'ihr seid toll']],
+  ])('splits and cleans %j', (idea, expectedTexts) => {
+    const { statements } = parseIdea(idea, languagePack.lexicon);
+    expect(statements.map(({ text }) => text)).toEqual(expectedTexts);
+  });
+
+  it.each([
+    ['the idea', { idea: 'neue sorte für euch' }],
+    ['a voice sample', { voiceSamples: ['Wir freuen uns auf euch.'] }],
+  ])('never says "du" when %s addresses a group', (_, overrides) => {
+    const texts = Array.from({ length: 20 }, (__, seed) =>
+      buildClipboardText(composePost(createRequest({ ...overrides, seed }))),
+    );
+    expect(texts.filter(text => /\b(?:du|dich|dir|dein\w*)\b/i.test(text))).toEqual([]);
+  });
+
+  it('treats advice that names a mishap as a tip', () => {
+    const request = createRequest({ idea: 'rubbeln macht die haare kaputt', postType: 'teach' });
+    expect(analyzeRequest(request).intent).toBe('tip');
+  });
+});
