@@ -4,6 +4,9 @@ import { createFakeServices } from '../dev/standIns/createFakeServices';
 import { FakeWritingEngine } from './FakeWritingEngine';
 import { fillField, launchApp, launchAsUser, tapControl } from './launchApp';
 
+// The tab navigator ends each transition with a timer, which would fire outside act().
+jest.useFakeTimers();
+
 async function openLink(services, url) {
   await act(async () => services.system.emitLink(url));
 }

@@ -60,7 +60,7 @@ export function checkModuleInterfaces(): string {
       assert(hasFile(path), `${directory} registers a class without the source file ${path}`);
       const source = readText(path);
       // `ktlint --format` removes the arrow from `Coroutine { ->`, which makes the call ambiguous.
-      assert(!/ Coroutine \{\n(?!\s*\w+: )/.test(source), `${path} needs .Coroutine<Result> { }`);
+      assert(!/ Coroutine \{(?!\s*\w+: )/.test(source), `${path} needs .Coroutine<Result> { }`);
       const names = listCaptures(source, /\b(?:Name|Events|(?:Async)?Function)\("(\w+)"/g);
       for (const name of names) {
         const isDeclared = new RegExp(`\\b${name}['(:]`).test(declarations);
