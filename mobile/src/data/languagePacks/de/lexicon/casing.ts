@@ -44,7 +44,7 @@ export const casing: Casing = {
       sstisch, chttisch, bentisch, uchtisch, mmtisch, gstisch, lztisch, enschere, schnecken, bowl,
       bowls, shooting, shootings, cake, cakes, nails, lashes, brows, drop, drops, flow, retreat,
       session, sessions, tasting, workout, workouts, bstfest, ofladen, uchladen, ioladen, welpen,
-      *in, *innen, _innen, törtchen, ^latte, ebraten, erbraten, sbraten, klößen, ranunkeln, knödeln, nudeln, waffeln, brezeln,
+      hashtags, ^betrug, ^nischen, ^exposé, *in, *innen, _innen, törtchen, ^latte, ebraten, erbraten, sbraten, klößen, ranunkeln, knödeln, nudeln, waffeln, brezeln,
       semmeln, mandeln, nägeln, wimpern, strähnen, beeren, pralinen, stauden, nelken, kräutern, hanteln`),
   ],
   lowerCaseSuffixes: [
@@ -53,7 +53,7 @@ export const casing: Casing = {
       ^hallo, ^hi, ^moin, ^tja, ^laufe, ^gröber, ^golden, ^final, ^gründen, ^max, ^min, ^ca, ^inkl,
       ^zzgl, ^evtl, ^bzw, ^to, ^go, ^up, ^ups, ^happy, ^cozy, ^handmade, ^online, ^offline, ^live,
       ^gratis, ^mega, ^super, ^sorry, ^lol, ^omg, ^haha, ^yay, ^juhu, ^vllt, ^vlt, ^eig, ^hauptsache,
-      ^cm, ^kg, ^km, ^ml, ^qm, ^kcal, ^pp, ^vs, ^veggie, ^verbraten, ^ausbraten, ^strecken, ^filmen, ^kreisen, zukosten`),
+      ^cm, ^kg, ^km, ^ml, ^qm, ^kcal, ^pp, ^vs, ^veggie, ^dunkeln, ^verbraten, ^ausbraten, ^strecken, ^filmen, ^kreisen, zukosten`),
   ],
   homographs: [
     {
@@ -75,7 +75,7 @@ export const casing: Casing = {
     },
     {
       words: splitList(`
-        liebe, lieben, liebsten, klasse, stille, frische, tiefe, breite, treue, junge, alter, süße,
+        liebe, lieben, klasse, stille, frische, tiefe, breite, treue, junge, alter, süße,
         kleinen, großen, erwachsene, schwangere, fortgeschrittene, selbstständige, selbständige,
         freiwillige, interessierte, einheimische, beste, schönste, wichtigste, gute, grünen, freien`),
       isUsuallyNoun: false,
@@ -87,6 +87,16 @@ export const casing: Casing = {
       words: ['morgen'],
       isUsuallyNoun: false,
       exceptionContext: /\b(?:guten|am|jeden|diesen|heute|gestern|nächsten|frühen|schönen|mein) _/i,
+    },
+    {
+      words: ['paar'],
+      isUsuallyNoun: false,
+      exceptionContext: /(?:\d|\b(?:das|pro|als|dieses|[a-zäöü]{3,}es)) _/i,
+    },
+    {
+      words: ['liebsten'],
+      isUsuallyNoun: false,
+      exceptionContext: /\b(?:die|den|deinen?|euren?|ihren?) _(?! [A-ZÄÖÜ])/,
     },
     {
       words: ['mal'],
@@ -102,7 +112,7 @@ export const casing: Casing = {
   ],
   capitalizedWords: splitList(`
     TikTok, YouTube, LinkedIn, WhatsApp, PayPal, iPhone, iPad, ChatGPT, eBay, CrossFit, IKEA, Insta,
-    Instagram, Pinterest, Snapchat, Etsy, Canva, Airbnb, Shopify, Spotify, Lightroom, Lieferando,
+    Instagram, iCloud, Pinterest, Snapchat, Etsy, Canva, Airbnb, Shopify, Spotify, Lightroom, Lieferando,
     DM, DMs, PN, FAQ, DIY, SEO, KI, HIIT, BBQ, LSF, UV, TV, VIP, PDF, DJ, TÜV, IHK, AGB, DSGVO, GmbH,
     MwSt, DHL, USA, EU, NRW, WLAN, WG, EC, LED, IT, HR, PC, WC, EBK, XS, XL, XXL, A3, A4, A5, B2B, CHF,
     Mo, Di, Mi, Do, Fr, Sa, Std, Nr, Str, Tel, Dr, Okt, Nov, Dez, Feb, Sept, Grad, Griff, Fett, Bar,
@@ -129,6 +139,10 @@ export const casing: Casing = {
     / (?<=\bals )(?:erstes|nächstes|letztes)\b/g,
     /(?:^|[ (])[a-zäöüß]+(?=(?:-[a-zäöüß]+)*-[A-ZÄÖÜ])/g,
     /\b(?:black friday|happy hour|social media|flat white|cold brew|pumpkin spice|latte art|meal prep|overnight oats|open air|open mic|personal train\w+|curtain bangs|early bird|last minute|second hand|lash lifting|brow lifting|home staging|high protein|low carb|golden retriever|new york)\b/gi,
+    new RegExp(
+      `[a-zäöüß]{3,}(?:en|[lr]n)(?<=^(?:warum|wieso) (?!(?:d|ein|mein|dein|unser|eur|viel|all|ihn)en)\\S+)${NOT_BEFORE_NOUN} (?=so |beim |im |wichtig|gesund|hilft)`,
+      'g',
+    ),
     / max\b(?!\.| \d)/g,
     new RegExp(
       ` (?:${COLORS}|deutsch|englisch)(?![a-zäöüß])(?<=\\b(?:in|auf) (?:(?:${COLORS})(?:,| und| oder) )*[a-zäöüß]+)`,

@@ -16,7 +16,7 @@ export const signals: Signals = {
       friedlich eingeschlafen, für immer eingeschlafen, gehen lassen, abschied nehmen, vermissen dich,
       vermisse dich, vermissen ihn, vermissen sie, schließen für immer, für immer schließen,
       für immer geschlossen, schließt für immer, endgültig, dauerhaft geschlossen, geschäftsaufgabe,
-      insolvenz, eingebrochen, einbruch, überfall*, vandalismus, traurige nachricht*, schwer krank`),
+      jahren schließ*, jahren ist schluss, insolvenz, eingebrochen, einbruch, überfall*, vandalismus, traurige nachricht*, schwer krank`),
     apology: splitList(`
       sorry, entschuldig*, tut uns leid, tut mir leid, leid$, leider, abgesagt, absagen, verschoben,
       verschieben, verschiebt, verspät*, verzöger*, unser fehler, mein fehler, verwechselt, rückruf, krank,
@@ -50,7 +50,7 @@ export const signals: Signals = {
       3 gründe, 3 anzeichen, 3 fehler, häufigste fehler, 3 regeln, 3 gewohnheiten, 3 übungen, 3 learnings,
       checkliste, mythos, faustregel, ^wusste*, ^nie, ^niemals, ^immer erst, ^vermeide*, ^achte*,
       ^hör auf, ^wenn dein*, ^wenn eure, ^warum du, solltest, solltet, sollte man, du brauchst kein*,
-      das geheimnis, ^rezept, ^zutaten, am besten, nie im, nicht im kühlschrank, nicht in den kühlschrank,
+      das geheimnis, ^rezept, ^zutaten, nie im, nicht im kühlschrank, nicht in den kühlschrank,
       nicht zu oft, nicht zu viel`),
     openTopic: splitList(`
       ^wie du, ^wie man, ^wie ich, ^wie wir, ^wie ihr, ^warum, ^wieso, ^tipps, ^vorteile, ^die vorteile,
@@ -90,7 +90,7 @@ export const signals: Signals = {
       kennenlernangebot, sonderpreis, aktionspreis, ^aktion, mit code, dem code, gutscheincode, 2 für 1,
       zum preis von, statt 1 euro, 1 statt 1, euro statt, happy hour, frühbucher*, early bird,
       versandkostenfrei, gratis versand, kostenloser versand, gratis dazu, gratis$, geschenkt$,
-      kostenloses probetraining, kostenlose probestunde, black friday`),
+      probestunde kostenlos, probetraining kostenlos, kostenloses probetraining, kostenlose probestunde, black friday`),
     booking: splitList(`
       *termine frei, *termin frei, freie termine, freier termin, freien termin, plätze frei, platz frei,
       freie plätze, tische frei, frei geworden, freigeworden, restplätze, slots, buchbar, kapazität*,
@@ -126,7 +126,7 @@ export const signals: Signals = {
   idioms: splitList(`
     nicht verpassen, nicht vergessen, nicht entgehen, nicht glauben, nicht fassen, nie gedacht, nicht nur,
     sorry not sorry, keine vorkenntnisse, keine anmeldung, keine erfahrung, keine angst, keine sorge,
-    kein problem, ohne angst, leider geil, leider lecker, ins herz geschlossen, augen schließen,
+    haben abgesagt, hat abgesagt, kein problem, ohne angst, leider geil, leider lecker, ins herz geschlossen, augen schließen,
     augen geschlossen, herz verloren, kilo verloren, kg verloren, gewicht verloren, nicht schlimm,
     nicht aufgeben, teig gehen lassen, stunden gehen lassen, stunde gehen lassen, minuten gehen lassen,
     nacht gehen lassen, kühlschrank gehen lassen, länger gehen lassen, lange gehen lassen, angst vor`),

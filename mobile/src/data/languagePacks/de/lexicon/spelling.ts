@@ -1,26 +1,10 @@
 import type { Replacement, Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
 import { casing } from './casing';
+import { punctuationRepairs } from './punctuation';
 
 const WEEKDAY = '(?:(?:Mon|Diens|Donners|Frei|Sams|Sonn)tag|Mittwoch)';
 const DAY = `(?:heute|morgen|(?:am|ab|diesen|nächsten) ${WEEKDAY}|(?:nächste|diese) Woche|(?:vom|am|ab|bis) \\d)`;
-const SUBJECT = '(?:ich|du|er|[Ss]ie|es|wir|ihr|man)';
-const CLAUSE_START = `(?:${SUBJECT}|der|die|das|alles?|jede[rs]?|[mdk]?eine?|unsere?|euer|eure)\\b`;
-/** A space after a word that can end a clause, and so can take a comma. */
-const AFTER_CLAUSE =
-  '(?<=[\\wäöüßé€%] |\\d\\. )(?<!(?:^|\\s)(?:[Uu]nd|[Oo]der|[Aa]ber|[Aa]uch|[Nn]ur|[Ss]o|[Oo]hne|[Aa]ls|[Dd]enn|[Ss]elbst|[Ee]rst|[Ii]mmer|[Aa]ußer|sondern|für|allem|besonders|gerade|dass|weil|also|wenn|ob|wie|wo|wer|was|[Dd]och) )';
-
-/** A subject directly before its verb, or a request, occurs only at the start of a main clause. */
-const MAIN_CLAUSE_STARTS = [
-  'wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen|bleiben|werden|können|müssen|vermissen|starten|melden|arbeiten|bieten|verlosen|feiern|öffnen)',
-  'ich (?:bin|habe?|freue?|hoffe|war|kann|muss|werde|liebe|melde|zeige|weiß)',
-  'ihr (?:seid|habt|könnt|findet|bekommt|müsst)',
-  'du (?:bist|hast|kannst|brauchst|musst|bekommst|fehlst)',
-  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat)',
-  '(?:sie|er) (?:ist|war|hat|macht|kommt|liebt|unterstützt)',
-  'das (?:war|hilft|spart|reicht)',
-  'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt)',
-];
 
 const PREAMBLES = [
   '(?:bitte )?(?:(?:schreibe?|mache?|erstelle?|ich brauche) (?:mir )?)?(?:(?:einen|ein|nen) )?(?:post|beitrag|text|was|etwas) (?:über (?!den |einen |unseren |meinen )|zum thema:? )',
@@ -67,6 +51,10 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b[Ee][ -]?[Mm]ail/g, 'E-Mail'],
   [/\b[Ee][ -]?[Bb](?=ike|ook)/g, 'E-B'],
   [/\bUV [Ss](?=trahl|chutz)/g, 'UV-S'],
+  [/([a-zäöü]{3})str\b\.?(?= [\da-z]|,|$)/g, '$1straße'],
+  [/\b(\d) (?=(?:stöckig|tägig|wöchig|stündig|teilig)e)/g, '$1-'],
+  [/(\d)h\b(?= vorher| lang| vor)/g, '$1 Stunden'],
+  [/\b(zum) [Ss]el(ber|bst) (?=[a-zäöü]+n\b)/g, '$1 Sel$2'],
   [/\b[Tt][ -]?[Ss]hirt/g, 'T-Shirt'],
   [/\b[Pp]op[ -]?up\b/g, 'Pop-up'],
   [/\b(Mo|Di|Mi|Do|Fr|Sa)( ?[-–+&/] ?| bis | und )so\b/g, '$1$2So'],
@@ -79,77 +67,6 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/,? \b(?:omg|lol|haha\w*)\b/g, ''],
 ];
 
-const COMMA_REPAIRS: Replacement[] = [
-  [
-    new RegExp(
-      ` (?=(?:dass|weil|obwohl|sondern|wenn|falls|ob|sobald|bevor|nachdem|solange|sodass) )${AFTER_CLAUSE}`,
-      'g',
-    ),
-    ', ',
-  ],
-  [
-    new RegExp(
-      ` (?=(?:aber|denn|damit|warum) ${CLAUSE_START})${AFTER_CLAUSE}(?<!\\b(?:${SUBJECT}|ist|sind|hat|haben|war) )`,
-      'g',
-    ),
-    ', ',
-  ],
-  [
-    new RegExp(` (?=(?:was|wie|wo|wann|bis|seit|während) ${SUBJECT} \\S)${AFTER_CLAUSE}`, 'g'),
-    ', ',
-  ],
-  [
-    new RegExp(
-      ` (?=(?:sonst|deshalb|deswegen|daher|dann|dafür|trotzdem) [a-zäöü]+(?:t|en|e|d|nn|ss|'s) ${CLAUSE_START})${AFTER_CLAUSE}`,
-      'g',
-    ),
-    ', ',
-  ],
-  [
-    / (?=(?:die|den|das|der) (?:ich|du|wir|man|jeder?|dich|dir|euch|uns|mich|mir) )(?<=(?:[A-ZÄÖÜ][a-zäöüß]+|\ballen?) )(?<!(?:^|[.!?] )\S+ )/g,
-    ', ',
-  ],
-  [/\b(an alle|allen|für alle) (?=die [a-zäöü])/g, '$1, '],
-  [
-    new RegExp(
-      ` (?=um (?!\\d|die Ecke|halb)[^,.!?]*?\\b(?:zu |(?:ab|an|auf|aus|ein|mit|vor|durch)zu)[a-zäöüß]+n\\b)${AFTER_CLAUSE}`,
-      'g',
-    ),
-    ', ',
-  ],
-  [new RegExp(` (?=(?:${MAIN_CLAUSE_STARTS.join('|')}) [^,.!?]{4})${AFTER_CLAUSE}`, 'g'), ', '],
-  [/(\bUhr) (?=\d[\d,.]* ?(?:€|Euro)|Eintritt|Anmeldung|max\.|nur \d|noch \d)/g, '$1, '],
-  [/(€|\d Euro|pro Person) (?=Anmeldung|max\.|nur \d|noch \d|Besichtigung)/g, '$1, '],
-  [/^((?:was|welche[mnrs]?) [^,:?]+ (?:lieber|besser|eher|Favorit)) (?=[^,:?]+ oder )/gi, '$1: '],
-  [/ (?=z\. B\. )(?<=[a-zäöüß] )(?<!\b(?:wie|mit|für|als|bei|und|oder|ist|sind) )/g, ', '],
-  [
-    /^([^,:?]+ oder [^,:?]+) (?=(?:was|welche[mnrs]?) (?:\S+t (?:ihr|du)|ist (?:euer|eure|dein)))/g,
-    '$1: ',
-  ],
-  [
-    /\b((?:[Dd]as ist|Team|vorstellen|willkommen) [A-ZÄÖÜ][a-zäöüß]+) (?=(?:unsere?|meine?) )/g,
-    '$1, ',
-  ],
-  [/(?<=[a-zäöüß]) (?=\d[\d.,]* ?(?:qm|m²))(?<=[A-ZÄÖÜ][a-zäöüß]+ )/g, ', '],
-  [/(?<=[A-ZÄÖÜ][a-zäöüß]+|qm) (?=Minijob|\d{3}\.\d{3} ?(?:€|Euro))/g, ', '],
-  [/ (?=bitte [a-zäöü]+en(?:$|[.!]))(?<=\b(?:gibt|ist|sind|haben)\b[^,.!?]*[a-zäöüß€] )/gm, ', '],
-  [/ (?=(?:so (?:stolz|happy)|einfach so)$)(?<=(?:[A-ZÄÖÜ][a-zäöüß]+|ge[a-zäöü]+t) )/gm, ', '],
-  [/\b(nicht vergessen) (?=[A-ZÄÖÜ])/g, '$1: '],
-  [
-    /((?:^|[.!?] )(?:[Ww]enn|[Ff]alls|[Ss]obald|[Bb]evor) [^,.:!?]{6,80}?[a-zäöüß]) (?=(?:solltest|kannst|musst|brauchst|bekommst|bist) du|(?:solltet|könnt|müsst|bekommt|seid) ihr|(?:sollte|kann|muss) man|liegt (?:es|das)|(?:schreibt?|melde?t?) (?:mir|uns|dich|euch))/gm,
-    '$1, ',
-  ],
-  [
-    /^([Ww]er [^,.:!?]{3,80}?(?:t|will)) (?=(?:bekommt|kriegt|erhält|zahlt|spart|sollte|muss|braucht) \S)/gm,
-    '$1, ',
-  ],
-  [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
-  [
-    /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,
-    '$1: ',
-  ],
-];
-
 export const spelling: Spelling = {
   ...casing,
   abbreviations: splitList(`
@@ -159,6 +76,7 @@ export const spelling: Spelling = {
   wordRepairs: {
     'z.b.': 'z. B.',
     'z.b': 'z. B.',
+    kanns: "kann's",
     gibts: "gibt's",
     gehts: "geht's",
     wars: "war's",
@@ -218,11 +136,7 @@ export const spelling: Spelling = {
       /\b(für|auf|um) ihr(e?n?) (?=Verständnis|Vertrauen|Geduld|Besuch|Bewerbung|Treue)/g,
       '$1 Ihr$2 ',
     ],
-    ...COMMA_REPAIRS,
-    [
-      /(?:^|[.!] )(?:wie(?: \S+)?|was|wo|wann|warum|womit|woran) [a-zäöüß]+t (?:ihr|du) [^.!?:\n]*[\wäöüß]$/gim,
-      '$&?',
-    ],
+    ...punctuationRepairs,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
   fragmentRewrites: [

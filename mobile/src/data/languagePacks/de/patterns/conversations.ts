@@ -91,7 +91,7 @@ export const question: IntentPatterns = {
     engage: [
       'Ab in die Kommentare mit der Antwort.',
       '<Ich bin|Wir sind> gespannt auf die Antworten.',
-      'Falsche Antworten gibt es hier nicht.',
+      '<Ich freue mich|Wir freuen uns> über jede Antwort.',
     ],
     soft_sell: [
       'Jede Antwort hilft <mir|uns> bei der Planung.',

@@ -57,13 +57,12 @@ export const patterns: Patterns = {
     'Adresse: {location}',
   ],
   // A compound would need a linking s after some nouns.
-  nicheHashtags: ['{niche}mitherz', '{niche}ausleidenschaft'],
+  nicheHashtags: ['{niche}mitherz'],
   fallbackHashtags: [
-    'lokalstark',
+    'ausleidenschaft',
     'supportyourlocal',
-    'selbstständig',
-    'kleinunternehmen',
-    'arbeitsalltag',
+    'herzenssache',
+    'lokalstark',
     'einblicke',
   ],
 };

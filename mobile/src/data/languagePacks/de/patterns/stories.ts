@@ -31,7 +31,7 @@ export const showcase: IntentPatterns = {
     ],
     soft_sell: [
       '[Du hast|Sie haben|Ihr habt] etwas Ähnliches im Kopf? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
-      'Auf Ideen gekommen? <Ich höre|Wir hören> sie gern.',
+      'Neugierig geworden? <Ich erzähle|Wir erzählen> gern mehr dazu.',
     ],
     story: [
       'Der Moment, in dem alles zusammenpasst, wird nie langweilig.',
@@ -368,7 +368,7 @@ export const update: IntentPatterns = {
     'Eine Notiz von <mir|uns>: {lead}',
     '~Nur mal so: {lead}',
     '~Kurzer Scrollstopp: {lead}',
-    'Aus <meinem|unserem> Alltag: {lead}',
+    'Kurze Nachricht: {lead}',
     'Kleine Notiz: {lead}',
     'Kurz und knapp: {lead}',
     'Einfach mal festgehalten: {lead}',

@@ -1,0 +1,118 @@
+import type { Replacement } from '../../../../domain/writing/lexicon';
+
+const SUBJECT = '(?:ich|du|er|[Ss]ie|es|wir|ihr|man)';
+const CLAUSE_START = `(?:${SUBJECT}|der|die|das|alles?|jede[rs]?|[mdk]?eine?|unsere?|euer|eure)\\b`;
+/** A space after a word that can end a clause, and so can take a comma. */
+const AFTER_CLAUSE =
+  '(?<=[\\wäöüßé€%] |\\d\\. )(?<!(?:^|\\s)(?:[Uu]nd|[Oo]der|[Aa]ber|[Aa]uch|[Nn]ur|[Ss]o|[Oo]hne|[Aa]ls|[Dd]enn|[Ss]elbst|[Ee]rst|[Ii]mmer|[Aa]ußer|sondern|für|allem|besonders|gerade|dass|weil|also|wenn|ob|wie|wo|wer|was|[Dd]och|[Gg]enau|bis|seit|ab) )';
+
+/** A subject directly before its verb, or a request, occurs only at the start of a main clause. */
+const MAIN_CLAUSE_STARTS = [
+  'wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen|bleiben|werden|können|müssen|vermissen|starten|melden|arbeiten|bieten|verlosen|feiern|öffnen)',
+  'ich (?:bin|habe?|freue?|hoffe|war|kann|muss|werde|liebe|melde|zeige|weiß)',
+  'ihr (?:seid|habt|könnt|findet|bekommt|müsst)',
+  'du (?:bist|hast|kannst|brauchst|musst|bekommst|fehlst)',
+  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat)',
+  '(?:sie|er) (?:ist|war|hat|macht|kommt|liebt|unterstützt)',
+  'das (?:war|hilft|spart|reicht)',
+  'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt)',
+];
+
+/** Restores the commas, colons and question marks that people omit. Nouns are capitalised by now. */
+export const punctuationRepairs: Replacement[] = [
+  [
+    new RegExp(
+      ` (?=(?:dass|weil|obwohl|sondern|wenn|falls|ob|sobald|bevor|nachdem|solange|sodass) )${AFTER_CLAUSE}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=(?:aber|denn|damit|warum) ${CLAUSE_START})${AFTER_CLAUSE}(?<!\\b(?:${SUBJECT}|ist|sind|hat|haben|war) )`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    new RegExp(` (?=(?:was|wie|wo|wann|bis|seit|während) ${SUBJECT} \\S)${AFTER_CLAUSE}`, 'g'),
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=(?:sonst|deshalb|deswegen|daher|dann|dafür|trotzdem) (?!oft|nicht|jetzt|erst|gerne|heute|bitte)[a-zäöü]+(?:t|en|e|d|nn|ss|'s) ${CLAUSE_START})${AFTER_CLAUSE}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    / (?=(?:die|den|das|der) (?:ich|du|wir|man|jeder?|dich|dir|euch|uns|mich|mir) )(?<=(?:[A-ZÄÖÜ][a-zäöüß]+|\ballen?) )(?<!(?:^|[.!?] )\S+ )/g,
+    ', ',
+  ],
+  [/\b(an alle|allen|für alle) (?=die [a-zäöü])/g, '$1, '],
+  [
+    new RegExp(
+      ` (?=um (?!\\d|die Ecke|halb)[^,.!?]*?\\b(?:zu |(?:ab|an|auf|aus|ein|mit|vor|durch)zu)[a-zäöüß]+n\\b)${AFTER_CLAUSE}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [new RegExp(` (?=(?:${MAIN_CLAUSE_STARTS.join('|')}) [^,.!?]{4})${AFTER_CLAUSE}`, 'g'), ', '],
+  [/(\bUhr) (?=\d[\d,.]* ?(?:€|Euro)|Eintritt|Anmeldung|max\.|nur \d|noch \d)/g, '$1, '],
+  [/(€|\d Euro|pro Person) (?=Anmeldung|max\.|nur \d|noch \d|Besichtigung)/g, '$1, '],
+  [
+    /^((?:was|welche[mnrs]?) [^,:?]+ (?:lieber|besser|eher|besten|liebsten|mehr|Favorit|nehmen|machen|Nächstes)) (?=[^,:?]+ oder )/gi,
+    '$1: ',
+  ],
+  [/ (?=z\. B\. )(?<=[a-zäöüß] )(?<!\b(?:wie|mit|für|als|bei|und|oder|ist|sind) )/g, ', '],
+  [
+    /^([^,:?]+ oder [^,:?]+) (?=(?:was|welche[mnrs]?) (?:\S+t (?:ihr|du)|ist (?:euer|eure|dein)))/g,
+    '$1: ',
+  ],
+  [
+    /\b((?:[Dd]as ist|Team|vorstellen|willkommen) [A-ZÄÖÜ][a-zäöüß]+) (?=(?:unsere?|meine?) )/g,
+    '$1, ',
+  ],
+  [/(?<=[a-zäöüß]) (?=\d[\d.,]* ?(?:qm|m²))(?<=[A-ZÄÖÜ][a-zäöüß]+ )/g, ', '],
+  [/(?<=[A-ZÄÖÜ][a-zäöüß]+|qm) (?=Minijob|\d{3}\.\d{3} ?(?:€|Euro))/g, ', '],
+  [/ (?=bitte [a-zäöü]+en(?:$|[.!]))(?<=\b(?:gibt|ist|sind|haben)\b[^,.!?]*[a-zäöüß€] )/gm, ', '],
+  [/ (?=(?:so (?:stolz|happy)|einfach so)$)(?<=(?:[A-ZÄÖÜ][a-zäöüß]+|ge[a-zäöü]+t) )/gm, ', '],
+  [/\b(nicht vergessen) (?=[A-ZÄÖÜ])/g, '$1: '],
+  [
+    /((?:^|[.!?] )(?:[Ww]enn|[Ff]alls|[Ss]obald|[Bb]evor) [^,.:!?]{6,80}?[a-zäöüß]) (?=(?:solltest|kannst|musst|brauchst|bekommst|bist) du|(?:solltet|könnt|müsst|bekommt|seid) ihr|(?:sollte|kann|muss) man|liegt (?:es|das)|(?:schreibt?|melde?t?) (?:mir|uns|dich|euch))/gm,
+    '$1, ',
+  ],
+  [
+    /^([Ww]er [^,.:!?]{3,80}?(?:t|will)) (?=(?:bekommt|kriegt|erhält|zahlt|spart|sollte|muss|braucht) \S)/gm,
+    '$1, ',
+  ],
+  [
+    / (?=(?:ich|wir) [a-zäöü]{3})(?<=\S (?:[A-ZÄÖÜ][a-zäöüß]{3,}|(?:ab|an|auf|aus|durch|ein|mit)ge[a-zäöüß]{3,}(?:t|en)|ge[a-zäöüß]{3,}t) )(?<!\b(?:welche[mnrs]?|viele?|für eine?n?|mehr) (?:\S+ ){1,2})/g,
+    ', ',
+  ],
+  [
+    / (?=(?:Treffpunkt|Anmeldung|Eintritt|Abholung|Besichtigung|Einlass|Reservierung)\b|(?:Preis|Kosten|Kilo|Stück|Beginn|Start|Dauer|Tickets) (?:ab |um |je )?\d|Infos (?:unter|im|per|auf)|nur noch \d)(?<=\S (?:[A-ZÄÖÜ][a-zäöüß]+|€|dabei|frei) )/g,
+    ', ',
+  ],
+  [
+    /\b(kaputt|defekt|ausverkauft|kostenlos|gratis|fertig|wieder da|willkommen|nötig|vorbeikommen|ist perfekt) (?=heute nur|nur |wenig |jetzt [a-zäöü]+en\b|einfach [a-zäöü]+en\b|(?<=(?:kommen|kaputt|nötig|wieder da) )[A-ZÄÖÜ][a-zäöüß]+ [a-z])/g,
+    '$1, ',
+  ],
+  [/\b((?:zuerst|erst)(?: (?!und )[^\s,.]+){0,4})(?<!\berst) dann\b/g, '$1, dann'],
+  [/^(Vorher-Nachher) (?=[A-ZÄÖÜ]|von |vom )/g, '$1: '],
+  [/([A-ZÄÖÜ][a-zäöüß]+) (\d+ (?:Jahre|Monate)(?: alt)?) (?=sucht|ist|hat)/g, '$1 ($2) '],
+  [
+    /^((?:[Hh]abt ihr|[Hh]ast du|[Hh]aben Sie|[Ss]eid ihr|[Bb]ist du|Lust auf) [^,.?!]+), (?=dann )/g,
+    '$1? ',
+  ],
+  [/^([Ww]er (?:ist|kommt|hat Lust) [^,.?!]+), (?=Treffpunkt|Anmeldung|Start|Beginn)/g, '$1? '],
+  [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
+  [
+    /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,
+    '$1: ',
+  ],
+  [
+    /(?:^|[.!] )(?:wie(?: \S+)?|was|wo|wann|warum|womit|woran) [a-zäöüß]+t (?:ihr|du) [^.!?:\n]*[\wäöüß]$/gim,
+    '$&?',
+  ],
+];
