@@ -1,5 +1,5 @@
 import { getPostInstant, type Post } from '../posts/post';
-import { formatLocalDate } from './calendar';
+import { formatLocalDate, parseLocalDate } from './calendar';
 
 export const DRAFTS_SECTION_ID = 'drafts';
 
@@ -35,7 +35,12 @@ export function groupPostsBySection(posts: readonly Post[]): ReadonlyMap<string,
 }
 
 export function listSectionPosts(posts: readonly Post[], sectionId: string): Post[] {
-  return groupPostsBySection(posts).get(sectionId) ?? [];
+  // Comparing ISO strings is much cheaper than parsing every instant of a long history.
+  const start = sectionId === DRAFTS_SECTION_ID ? null : parseLocalDate(sectionId).toISOString();
+  const candidates = posts.filter(post =>
+    start ? (getPostInstant(post) ?? '') >= start : post.status === 'draft',
+  );
+  return groupPostsBySection(candidates).get(sectionId) ?? [];
 }
 
 /** Inserts `post` at `index` of `sortedPosts`. Returns the posts whose `sortIndex` changes. */

@@ -5,7 +5,7 @@ import { listScheduledPosts } from './progress';
 /** iOS keeps at most 64 pending notifications. */
 const MAX_PENDING_REMINDERS = 60;
 
-export interface Reminder {
+interface Reminder {
   postId: string;
   at: Date;
   text: string;
