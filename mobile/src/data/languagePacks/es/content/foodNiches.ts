@@ -55,9 +55,9 @@ export const foodNiches = {
     angles: [
       {
         postType: 'teach',
-        hook: 'El pan y el frío no se llevan bien',
+        hook: 'El pan no se guarda refrigerado',
         lines: [
-          'Refrigerado se endurece antes. Aguanta mejor a temperatura ambiente, en una bolsa de tela.',
+          'Con el frío se endurece antes. Aguanta mejor a temperatura ambiente, en una bolsa de tela.',
           'Si va a sobrar, [congélalo|congélelo] en rebanadas: van directas a la tostadora.',
         ],
         keywords: ['pan', 'conservación', 'rebanadas'],
@@ -136,7 +136,7 @@ export const foodNiches = {
       },
       {
         postType: 'soft_sell',
-        hook: '¿Hay una mesa que llenar pronto?',
+        hook: '¿Hay alguna celebración a la vista?',
         lines: [
           '[Cuénta|Cuénte]<me|nos> qué se celebra y cuántas personas serán, y pensamos qué puede salir del horno.',
           'Un antojo sin motivo también es buen motivo.',

@@ -229,7 +229,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
       hook: '{occasion}: un motivo para hacer una pausa',
       lines: [
         'Las semanas pasan volando y fechas como esta ayudan a levantar la vista.',
-        'Ojalá haya hoy un rato para dedicarle.',
+        'Ojalá hoy haya un rato para eso.',
       ],
     },
     {

@@ -379,7 +379,7 @@ export const wellbeingNiches = {
       },
       {
         postType: 'engage',
-        hook: 'La moda de belleza que mejor no vuelva',
+        hook: 'La moda de belleza que ojalá no vuelva',
         lines: [
           'Cejas finísimas, labios borrados, brillo por todas partes: ¿cuál [probaste|probó]?',
           'No hace falta aportar pruebas fotográficas.',

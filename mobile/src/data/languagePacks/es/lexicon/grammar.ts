@@ -20,7 +20,7 @@ const subjectOpeners = [
 
 export const grammar: Grammar = {
   stopWords: splitList(`
-    el, la, los, las, lo, un, una, unos, unas, al, del, este, esta, estos, estas, esto, ese, esa, eso, mi, mis, tu, tus, su, sus,
+    el, la, los, las, lo, un, una, unos, al, del, este, esta, estos, estas, esto, ese, esa, eso, mi, mis, tu, tus, su, sus,
     nuestro, nuestra, nuestros, nuestras, vuestro, vuestra, yo, me, te, se, nos, os, le, les, y, e, o, u, ni, pero, si, que, porque, como, cuando,
     donde, quien, cual, mientras, aunque, a, de, en, con, sin, por, para, desde, hasta, entre, sobre, hacia, tras, es, son, soy, somos, estoy,
     estamos, están, fue, era, ser, hay, he, ha, has, han, hemos, no, muy, más, menos, ya, tan, también, todo, toda, cada, mucho, mucha, muchos, muchas, muchísimas, mil, así`),
@@ -36,13 +36,13 @@ export const grammar: Grammar = {
   ],
   runOnOpeners: splitList(`
     ^escríbenos, ^escríbeme, ^escríbanos, ^escríbanme, ^llámanos, ^mándame, ^mándanos, ^link en, ^enlace en, ^reserva ya, ^reserva tu, ^reserva por, ^reservas por, ^reservas al,
-    ^pedidos por whatsapp, ^pedidos al, ^pide el tuyo, ^pide la tuya, ^pide tu, ^agenda tu, ^aparta tu, ^apúntate, ^inscríbete, ^usa el código, ^más info, ^info por, ^informes al, ^interesados, ^interesadas,
+    ^pedidos por whatsapp, ^pedidos al, ^pedidos hasta, ^encargos hasta, ^encargos por, ^citas por, ^turnos por, ^inscripciones en, ^inscripciones por, ^válido hasta, ^válido solo, ^no lo puedo creer, ^gracias$, ^pide el tuyo, ^pide la tuya, ^pide tu, ^agenda tu, ^aparta tu, ^aparta la tuya, ^aparta el tuyo, ^reserva el tuyo, ^reserva la tuya, ^encarga el tuyo, ^encarga la tuya, ^haz tu pedido, ^presupuesto sin, ^últimas plazas, ^últimos lugares, ^ven a ver*, ^venid a, ^vengan a, ^ven a conocer*, ^ven por, ^pásate por, ^envíos a todo, ^hacemos envíos, ^apúntate, ^inscríbete, ^usa el código, ^más info, ^info por, ^informes al, ^interesados, ^interesadas,
     ^lo siento, ^lo sentimos, ^perdón por, ^disculpen, ^disculpad, ^disculpa las, ^perdonad, ^sentimos las, ^gracias por, ^gracias a todos, ^muchas gracias, ^mil gracias,
     ^te esperamos, ^os esperamos, ^los esperamos, ^las esperamos, ^te espero, ^los espero, ^os espero, ^no te lo pierdas, ^no se lo pierdan, ^ven a probar*, ^plazas limitadas,
-    ^cupo limitado, ^cupos limitados, ^entrada libre, ^entrada gratuita, ^trae tu, ^etiqueta a, ^manda tu cv, ^envía tu cv, ^enviar cv, ^qué opinas, ^qué opinan, ^qué os parece, ^qué les parece, ^qué te parece, ^no me lo creo`),
+    ^cupo limitado, ^cupos limitados, ^entrada libre, ^entrada gratuita, ^trae tu, ^etiqueta a, ^manda tu cv, ^envía tu cv, ^enviar cv, ^qué opinas, ^qué opinan, ^qué os parece, ^qué les parece, ^qué te parece, ^no me lo creo, ^para participar`),
   continuations: splitList(`
     ^y, ^e, ^o, ^ni, ^pero, ^sino, ^porque, ^así que, ^ya que, ^que es, ^que son, ^que se, ^que no, ^que ya, ^lo que, ^donde, ^con, ^sin, ^incluso, ^sobre todo,
-    ^aunque, ^salvo, ^excepto, ^como, ^para, ^por, ^hasta, ^mientras, ^luego, ^en vez de, ^en lugar de, ^debido a, ^además de, ^no el, ^no la, ^no en, ^no un, ^no una, ^no solo`),
+    ^aunque, ^salvo, ^excepto, ^como, ^para, ^por, ^hasta, ^mientras, ^luego, ^en vez de, ^en lugar de, ^debido a, ^además de, ^no el, ^no la, ^no en, ^no un, ^no una, ^no solo, ^nuestra nueva, ^nuestro nuevo`),
   subordinators: splitList(`
     ^si, ^cuando, ^después de, ^antes de, ^porque, ^como no, ^como ya, ^aunque, ^mientras, ^una vez, ^debido a, ^a partir de*, ^para, ^por, ^en vez de, ^en lugar de, ^a pesar de, ^cuanto más, ^tras, ^ya que, ^desde que, ^con motivo`),
   finiteVerbs: [
@@ -51,7 +51,7 @@ export const grammar: Grammar = {
     ...splitList(`
     es, son, eres, era, fue, fueron, será, están, estaba, estará, ya está, está en, no está, hay, había, habrá, ha, han, has, tiene, tienes, tienen, puede, puedes, pueden,
     va, van, vamos, hace, hacen, necesita, necesitas, necesitan, empieza, empiezan, termina, abre, cierra, llega, llegó, llegan, llegaron, vuelve, vuelven, volvió, volvieron, queda, quedan, quedó,
-    lleva, incluye, cuesta, dura, funciona, importa, gusta, encanta, encantan, amo, quiere, dijo, vino a, salió, sale, salen, viene, sube, suben, sigue, siguen, falta, faltan, existe, cambia, merece, se`),
+    lleva, incluye, cuesta, dura, funciona, importa, gusta, encanta, encantan, amo, quiere, dijo, vino a, salió, sale, salen, viene, sube, suben, sigue, siguen, falta, faltan, existe, cambia, merece, hizo, llueve, huele, sabe a, floreció, *ieron, *taron, *garon, se`),
   ],
   questionOpeners: splitList(`
     ^cuál, ^cuáles, ^qué prefier*, ^qué preferís, ^qué opin*, ^qué te parece*, ^qué os parece*, ^qué les parece*, ^qué te gusta*, ^qué os gusta*, ^qué les gusta*, ^qué tal, ^qué sabor, ^qué color, ^qué libro,

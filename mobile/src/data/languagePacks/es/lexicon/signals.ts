@@ -8,25 +8,25 @@ const PHRASE_END =
 export const signals: Signals = {
   intents: {
     somber: splitList(`
-      falleci*, fallece, murió, murieron, ha muerto, muerte, funeral, velorio, entierro, luto, duelo, descanse en paz, descansa en paz, qepd, dep, en memoria de, pésame, condolencias,
+      falleci*, fallece, murió, murieron, ha muerto, muerte de, su muerte, se perdió nuestr*, se perdió mi, se ha perdido, se escapó nuestr*, perro perdido, perrita perdida, gato perdido, gata perdida, desaparecid*, funeral, velorio, entierro, luto, duelo, descanse en paz, descansa en paz, qepd, dep, en memoria de, pésame, condolencias,
       tragedia, trágic*, cáncer, quimio*, me diagnosticaron, le diagnosticaron, hospital, hospitaliz*, ingresad*, cirugía, me operan, suicidio, depresión, víctimas, damnificad*, afectados por, afectadas por,
       terremoto, sismo, incendio*, huracán, inundaciones, la dana, la guerra, accidente, emergencia familiar, nos dejó$, nos dejó nuestr*, nos dejó mi, nos ha dejado, se nos fue, se fue mi, cruzó el arcoíris,
       perdimos a, perdí a, despedimos a, vamos a extrañar, voy a extrañar, extrañaremos, echaremos de menos, con mucha tristeza, con mucho dolor, con profund*, triste noticia,
-      cierre definitivo, cerramos definitivamente, cerramos para siempre, cierra definitivamente, cerrar definitivamente, cierra sus puertas, cerramos nuestras puertas, decidido cerrar, decidimos cerrar, decidí cerrar, años cerramos, bajamos la persiana, cese de actividad,
+      cierre definitivo, cerramos definitivamente, cerramos para siempre, cierra definitivamente, cerrar definitivamente, cierra sus puertas, cerramos nuestras puertas, decidido cerrar, decidimos cerrar, decidí cerrar, años cerramos, años cierro, nuestro último día, bajamos la persiana, cese de actividad,
       nos robaron, nos han robado, entraron a robar, entrado a robar, asaltaron, vandal*, violencia`),
     apology: splitList(`
       lo siento, lo sentimos, sentimos las, sentimos mucho, siento mucho, perdón, perdonad, perdonen, perdona, disculp*, lamento, lamentamos, lamentablemente, desafortunadamente, por desgracia,
       cancelad*, se cancela*, cancelamos, que cancelar, suspend*, aplaz*, pospon*, pospuest*, posterg*, retras*, demora*, atrasad*, error nuestro, nuestro error, mi error, nos equivocamos, me equivoqué,
       estoy enferm*, por enfermedad, gripe, gripa, fiebre, covid, sin luz, corte de luz, se fue la luz, apagón, avería, fuera de servicio, está caída, web no funciona, problemas técnicos`),
     notice: splitList(`
-      cerrado, cerrada, cerrados, cerramos, cerraremos, cerrará, cierro, no abrimos, no abriremos, no abro, nuevo horario, nuevos horarios, horario de, horario especial, ^horario, cambio de horario, cambio de fecha, cambio de dirección, cambiamos de,
+      cerrado, cerrada, cerrados, cerramos, cerraremos, cerrará, cierro, no abrimos, no abriremos, abrimos más tarde, mañana abrimos a las, hoy abrimos a las, en vez de a las, en lugar de a las, no abro, nuevo horario, nuevos horarios, horario de, horario especial, ^horario, cambio de horario, cambio de fecha, cambio de dirección, cambiamos de,
       subida de precio*, aumento de precio*, ajuste de precio*, subir los precios, subir precios, subimos los precios, subimos precios, subo precios, subo los precios, subo mis, precios suben, suben los precios, subirán, sube a 1, sube de precio, nuevos precios, nuevas tarifas, pasa a costar, pasa de 1, ajustar los precios, actualizamos precios,
       ^por favor, política de, anticipo, nos mudamos, me mudo, nos trasladamos, nueva dirección, reprogram*, ^agotad*, está agotad*, están agotad*, entradas agotadas, todo agotado, se agotó, se agotaron, sin stock, agenda llena, agenda completa, agenda cerrada, ya no hacemos, ya no aceptamos, no aceptamos, dejamos de,
-      solo efectivo, solo tarjeta, por vacaciones, voy de vacaciones, vamos de vacaciones, de vacaciones del, de vacaciones hasta, por maternidad, por obras, no hay clase*, no habrá, no tendremos, no atend*, estafa*, cuenta falsa, perfil falso, hacke*, último día para, fecha límite`),
+      solo efectivo, solo tarjeta, por vacaciones, voy de vacaciones, vamos de vacaciones, de vacaciones del, de vacaciones hasta, por maternidad, por obras, no hay clase*, ^no hay, ^hoy no hay, ^mañana no, no habrá, no tendremos, no atend*, estafa*, cuenta falsa, perfil falso, hacke*, último día para, fecha límite`),
     setback: splitList(`
       día difícil, semana difícil, mes difícil, año difícil, día duro, semana dura, mes duro, año duro, muy duro, muy dura, mal día, mala semana, mal mes, mala reseña, mala racha, reseña negativa, una estrella, 1 estrella, mes flojo, muy flojo,
-      burnout, estoy agotad*, cansad*, agobi*, ansiedad, triste, decepci*, frustr*, enfadad*, enojad*, harta, harto de, groser*, fracas*, desastre, arruin*, salió mal, salido mal, el peor, la peor, horrible, terrible, fatal,
-      me lesioné, lesionad*, se rompió, se me rompió, se nos rompió, ha roto, rompieron, se estropeó, descompuso, se quemó, me quemó, nos quemó, quemaron, se inundó, gotera*, se perdió, se me cayó, acoso, divorcio, rechaz*, lloré, llorando, estresad*,
+      burnout, estoy agotad*, cansad*, agobi*, mi ansiedad, tengo ansiedad, con ansiedad, ataque de ansiedad, triste, decepci*, frustr*, enfadad*, enojad*, harta, harto de, groser*, fracas*, desastre, arruin*, salió mal, salido mal, el peor, la peor, horrible, terrible, fatal,
+      me lesioné, lesionad*, se rompió, se me rompió, se nos rompió, ha roto, han roto, había roto, habían roto, llegó rot*, se dañó, se echó a perder, se agriet*, rompieron, se estropeó, descompuso, se quemó, me quemó, nos quemó, quemaron, se inundó, gotera*, se perdió, se me cayó, acoso, divorcio, rechaz*, lloré, llorando, estresad*,
       me despidieron, perdí, perdimos, robaron, copiaron, han copiado, plantada, tirar la toalla, rendirme, no vino nadie, nadie vino, no llegó nadie, no vendí, no vendimos, no he vendido, no puedo más, queja*, desanimad*, odio`),
     tip: splitList(`
       tip, tips, consejo, consejos, truco, trucos, 3 formas, 3 maneras, 3 cosas, 3 pasos, 3 razones, 3 señales, 3 claves, 3 hábitos, 3 ejercicios, 3 ideas, errores, lecciones, mito, mitos, ^sabías que,
@@ -63,20 +63,20 @@ export const signals: Signals = {
       encuentro, quedada, club de lectura, clase, concierto, noche de, karaoke, trivia, cuentacuentos, charla, conferencia, seminario, torneo, inauguración, excursión, ruta`),
     launch: splitList(`
       ^nuevo, ^nueva, ^nuevos, ^nuevas, nuestro nuevo, nuestra nueva, mi nuevo, mi nueva, tenemos nuev*, novedad*, lanzamos, lanzamiento, lanzo, estrenamos, estreno, presentamos, ya disponible*, ya está disponible, ya están disponibles, ya está aquí, ya están aquí, ya a la venta, ya tenemos, ya hay, ya llegó, llegaron, ^llegó, ^llega, han llegado, ha llegado, acaba de llegar, acaban de llegar, recién llegad*,
-      ^vuelve, ^vuelven, ^volvió, volvieron, ^regresa*, de vuelta, próximamente, muy pronto, preventa, ya abrimos, inauguramos, gran apertura, nueva carta, nuevo menú, nueva colección, nuevo sabor, ya salió, ahora también`),
+      ^vuelve, ^vuelven, ^volvió, ya volvió, ha vuelto, han vuelto, volvieron, ^regresa*, de vuelta, próximamente, muy pronto, preventa, ya abrimos, inauguramos, gran apertura, nueva carta, nuevo menú, nueva colección, nuevo sabor, ya salió, ahora también`),
     product: splitList(`
-      en venta, a la venta, se vende, vendo, se alquila, se renta, en alquiler, en renta, en stock, disponible en, disponibles en, tarjeta regalo, tarjetas regalo, tarjetas de regalo, por encargo, bajo pedido, sobre pedido, en etsy, ofrecemos, ofrezco, a domicilio, hacemos envíos, menú del día, plato del día, menú de hoy`),
+      en venta, a la venta, se vende, vendo, se alquila, se renta, ^alquilo, ^rento, en alquiler, en renta, en stock, disponible en, disponibles en, tarjeta regalo, tarjetas regalo, tarjetas de regalo, por encargo, bajo pedido, sobre pedido, en etsy, ofrecemos, ofrezco, a domicilio, hacemos envíos, menú del día, plato del día, menú de hoy`),
     showcase: splitList(`
-      antes y después, transformación, cambio de look, así quedó, así quedaron, ha quedado, cómo quedó, terminé est*, terminé el, terminé la, por fin termin*, recién terminad*, ^vendid*, hice est*, hicimos est*, para una clienta, para un cliente, último trabajo, último proyecto, resultado final`),
+      antes y después, transformación, cambio de look, así quedó, así quedaron, ha quedado, cómo quedó, terminé est*, terminé el, terminé la, por fin termin*, recién terminad*, ^vendid*, hice est*, hicimos est*, para una clienta, para un cliente, último trabajo, último proyecto, 3 semanas de trabajo, 3 horas de trabajo, 3 días de trabajo, 3 meses de trabajo, resultado final`),
     behindTheScenes: splitList(`
       detrás de cámara*, detrás de escena, entre bastidores, un adelanto, en proceso, un día en, un día conmigo, trabajando en, ^preparando, ^empacando, ^empaquetando, ^probando, ^editando, ^montando, ^armando, ^horneando, ^amasando, ^haciendo, ^pintando, ^esmaltando, así hacemos, así se hace, así preparamos, desde las 4 de la mañana`),
   },
   idioms: splitList(`
-    no te lo pierdas, no te pierdas, no se lo pierdan, no os lo perdáis, no olvides, no te quedes sin, no me lo creo, no lo puedo creer, no puedo creer, nunca pensé, no hace falta, no necesitas experiencia,
-    de muerte, muerte por chocolate, cansada de, cansado de, piernas cansadas, piel cansada, ojos cerrados, bien cerrado, frasco cerrado, recipiente cerrado, grupo cerrado, sin luz directa, sin luz natural,
-    reduce la ansiedad, reducir la ansiedad, calmar la ansiedad, para la ansiedad, frente al hospital, junto al hospital, se nos fue la luz, se nos fue de las manos`),
+    no hay nada, no hay mejor, no hay que, no hay excusa*, no hay secreto*, no hay atajo*, no hay edad, no hay dos, no te lo pierdas, no te pierdas, no se lo pierdan, no os lo perdáis, no olvides, no te quedes sin, no me lo creo, no lo puedo creer, no puedo creer, nunca pensé, no hace falta, no necesitas experiencia,
+    me perdí, nos perdimos, cansada de, cansado de, piernas cansadas, piel cansada, ojos cerrados, bien cerrado, frasco cerrado, recipiente cerrado, grupo cerrado, sin luz directa, sin luz natural,
+    frente al hospital, junto al hospital, se nos fue la luz, se nos fue de las manos`),
   pastMarkers: splitList(`
-    ayer, anoche, semana pasada, sábado pasado, domingo pasado, año pasado, mes pasado, el otro día, fue, fueron, era, estaba, estuvo, estuve, estuvimos, tuve, tuvimos, fui, fuimos, vino un*, vinieron, hice, hicimos, dijo, preguntó, pidió, me contó, me escribió, entró,
+    ayer, anoche, semana pasada, sábado pasado, domingo pasado, año pasado, mes pasado, el otro día, fue, fueron, era, estaba, estuvo, estuve, estuvimos, tuve, tuvimos, fui, fuimos, vino un*, vinieron, hice, hicimos, hizo, logró, consiguió, trajo, dijo, preguntó, pidió, me contó, me escribió, entró,
     encontré, conocí, probé, empecé, empezamos con, aprendí, decidí, descubrí, dejé mi, hace 1 años, hace 1 meses, hace un año, hace años, me di cuenta, resumen de*`),
   titleCount: /^(?:(?:mis|nuestr[oa]s|l[oa]s) )?(?:top )?\d+ /i,
   themes: {

@@ -32,8 +32,22 @@ const SUFFIX_REPAIRS = [
 
 /** Words that take an accent or a tilde in only one of their meanings. */
 const HOMOGRAPH_REPAIRS = [
+  createRepair('((?:^|¿)(?:de|con|en|a) )que(?= [^.!\\n]*\\?)', '$1qué'),
   createRepair(
-    `\\b(e)sta(?= (?:en|de|a|al|el|la|lo|por|para|con|sin|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|genial|increíble|feliz|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|buenísim|riquísim|terminad|pensad)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
+    '\\b(aunque|cuando|hasta que|para que) este(?= (?:bien|muy|list[oa]|sec[oa]|nublado|dorad[oa]|frí[oa]|caliente)(?![a-zà-ÿ]))',
+    '$1 esté',
+  ),
+  createRepair(
+    `((?:^|\\b(?:hoy|ayer) )(?:mi|una?|nuestr[oa]) (?!día|vez|gran|buen|nuev|mayor|primer|pequeñ|próxim|últim|solo)[a-zà-ÿ]+ (?:me |nos |se |ya )?(?:sac|lleg|logr|gan|termin|qued|compr|llam|mand|entr|dej|cont|regal|llor|encarg))o${WORD_END}`,
+    '$1ó',
+  ),
+  createRepair('\\b(y (?:termin|acab))e(?= [a-z]+ndo )', '$1é'),
+  createRepair(
+    '\\b(yo|no|l[oa]s?|me|se|y) hacia (?!a(?:rriba|bajo|trás|delante|dentro|fuera)|delante|dentro|fuera)',
+    '$1 hacía ',
+  ),
+  createRepair(
+    `\\b(e)sta(?= (?:en|de|a|al|el|la|lo|por|para|con|sin|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|genial|increíble|feliz|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|buenísim|riquísim|terminad|pensad|vacunad|esterilizad|castrad|ubicad|amueblad|reformad|rellen|cancelad|prohibid|permitid|reservad|vendid|húmed|delicios|precios|hermos)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
     '$1stá',
   ),
   createRepair(
@@ -91,6 +105,36 @@ const HOMOGRAPH_REPAIRS = [
 ];
 
 const PUNCTUATION_REPAIRS: Replacement[] = [
+  // The options after a question are a question too.
+  [
+    /(\? (?!escr[ií]b|llam|mand|ven |pásate|reserva|pide|comenta)(?:[a-zà-ÿ]+,? ){1,3}o(?: [a-zà-ÿ]+){1,3})$/gi,
+    '$1?',
+  ],
+  [/(\d(?: ?(?:€|hs?|[ap]m))?) (?=(?:solo )?quedan \d|envío gratis)/g, '$1, '],
+  [
+    /(\$\d+(?:[.,]\d+)*|\d ?€) (?=(?!(?:a|al|y|o|en|de|por|con|para|hasta|más|si|cada|el|la) )(?:[a-zà-ÿ]+ ){1,3}(?:\$\d|\d[\d.,]* ?€))/g,
+    '$1, ',
+  ],
+  [
+    /( a \d\d?(?::\d\d)? ?(?:hs?|[ap]m)?) (?=(?:viernes|sábados?|domingos?) (?:de \d|\d|cerrad))/g,
+    '$1, ',
+  ],
+  [/(tiene \d+ (?:años?|meses)) (?=está |es )/gi, '$1, '],
+  [
+    /(\d:\d\d|\d ?(?:hs?|[ap]m)|las \d\d?) (?=[a-z]+[aei]mos |habrá |(?:el|la) [a-zà-ÿ]+ está )(?<=(?:[^\s,.]+ ){5})/g,
+    '$1, ',
+  ],
+  [
+    / (?=si (?:l[oa] ves|te interesa|quieres|tienes dudas) )(?<=[a-zà-ÿ]{5} )(?<!(?:porque|escríbe[a-z]+|incluso|ideal|perfect[oa]) )/g,
+    ', ',
+  ],
+  [/(\d) ?m2\b/g, '$1 m²'],
+  [
+    / (?=\d+ (?:habitaciones|dormitorios|recámaras|ambientes|baños?|m²))(?<=[a-zà-ÿ]{4} |² )(?<!(?:tiene|incluye|desde|hasta|solo|casi|unos) )/g,
+    ', ',
+  ],
+  [/(m²|baños?|habitaciones|dormitorios|recámaras) (?=\$\d|\d[\d.]* ?(?:€|euros|pesos))/g, '$1, '],
+  [/ (?=pero |así que )(?<=[a-zà-ÿ]{2} )(?<=(?:[^\s,.]+ ){5})/g, ', '],
   [/ x (?=[a-zà-ÿ])(?<!\d x )/gi, ' por '],
   [/ d (?=[a-zà-ÿ])(?<!vitamina d )/g, ' de '],
   [/% (?:dto|desc|dcto|descuento)\b(?:\.(?= [a-z]))?/g, '% de descuento'],
@@ -153,12 +197,13 @@ export const spelling: Spelling = {
     haci: 'así',
     oy: 'hoy',
     aki: 'aquí',
-    m2: 'm²',
   },
   phraseRepairs: [...SUFFIX_REPAIRS, ...HOMOGRAPH_REPAIRS, ...PUNCTUATION_REPAIRS],
   capitalizedWords: properNouns,
   capitalizedSuffixes: [],
   namePatterns: [
+    / (?<=\btallas? )[sml](?:(?:,| y| a la)? [sml])*(?![a-zà-ÿ])/g,
+    /\b(?:luna|coco|max|canela|rosa|sol|pilar|alba|clara|paloma|leo)\b(?<=(?:gat[oa]|perr[oa]|perrit[oa]|clienta|alumn[oa]|hij[oa]|compañer[oa]) \w+)/g,
     /\b(?:black friday|cyber monday|hot sale|semana santa|san (?:valent[ií]n|[A-Z][a-zà-ÿ]+)|año nuevo|reyes magos|buenos aires|nueva york|costa rica|puerto rico|plaza mayor)(?![a-zà-ÿ])/g,
     /\b(?:reyes|muertos|madres?|padre|mujer)\b(?<=(?:[Dd]ía|[Rr]osc(?:a|as|ón|ones)) (?:de|del|de las?) \w+)/g,
     /día(?= (?:de|del|de las?) (?:Muertos|Madre|Padre|Mujer))/g,
@@ -171,6 +216,8 @@ export const spelling: Spelling = {
     [new RegExp(`^cerrados? (?=${WEEKDAY})`), '<cierro|cerramos> el '],
     [/^cerrados? (?=el |del |este |hoy|mañana|hasta )/, '<cierro|cerramos> '],
     [/^(link|enlace) en bio\b/, '$1 en la bio'],
+    // Few people type the opening mark on a phone.
+    [/^([^¡¿!]+)!/, '¡$1!'],
   ],
   questionMarks: ['¿', '?'],
   exclamationMarks: ['¡', '!'],

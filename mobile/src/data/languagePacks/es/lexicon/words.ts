@@ -11,7 +11,7 @@ export const accentedWords = splitList(`
   leña, caña, cañas, castañas, cabaña, reseña, reseñas, español, española, muñeca, muñecos, pañuelo, paño, pañales, buñuelos, champiñones, lasaña, piñata,
   están, estás, estará, estarán, estaré, estáis, estábamos, será, serán, habrá, había, habían, tendrá, tendré, tenía, tenían, teníamos,
   tenéis, tenés, podéis, podés, queréis, querés, sabéis, habéis, hacéis, preferís, podrá, podrás, podré, podría, podrías, podía, quería, quedé,
-  sabía, sabías, sabían, debería, deberías, gustaría, encantaría, haré, hará, daré, iré, volveré, volverá, abrirá, cerrará, permanecerá, llegará, llegarán,
+  sabía, conocía, decía, parecía, creía, veía, sentía, vivía, venía, vendía, salía, dormía, hacían, hacíamos, querían, queríamos, floreció, creció, apareció, sobrevivió, tóxico, tóxica, tóxicos, tóxicas, ácido, húmedo, húmeda, líquido, térmico, aromáticas, automático, autónomo, autónomos, nómina, límite, currículum, sabías, sabían, debería, deberías, gustaría, encantaría, haré, hará, daré, iré, volveré, volverá, abrirá, cerrará, permanecerá, llegará, llegarán,
   subirán, saldrá, saldrán, éramos, empecé, comencé, aprendí, decidí, abrí, perdí, vendí, recibí, conocí, descubrí, conseguí, salí, sentí, volví, corrí, escribí, pedí,
   encontré, probé, pensé, empezó, comenzó, salió, pidió, abrió, volvió, murió, falleció, nació, rompió, decidió, escribió, perdió, vendió, subió,
   cayó, ocurrió, aprendió, cumplió, consiguió, eligió, comió, encontró, llovió, inundó, preguntó, escríbenos, escríbeme, escríbanos, escríbanme, llámanos, llámame,
@@ -24,7 +24,7 @@ export const accentedWords = splitList(`
   café, cafés, menú, menús, azúcar, limón, jamón, salmón, atún, maíz, plátano, plátanos, melón, sandía, maracuyá, arándanos, almíbar, turrón, roscón, bombón, tiramisú, puré,
   calabacín, brócoli, orégano, sándwich, cóctel, cócteles, cruasán, proteína, proteínas, calorías, cafeína, jabón, champú, algodón, cerámica, óleo, lámina, láminas, lámpara,
   salón, balcón, rincón, sillón, sofá, jardín, ático, árbol, árboles, raíz, raíces, orquídea, orquídeas, corazón, razón, montón, maratón, pantalón, botón, cupón, patrón, marrón,
-  bebé, bebés, mamá, mamás, tío, tía, teléfono, móvil, cámara, página, páginas, número, números, código, catálogo, artículo, artículos, envío, envíos, crédito, débito,
+  bebé, bebés, mamá, mamás, tío, tía, teléfono, móvil, cámara, cámaras, recámara, recámaras, lámparas, sofás, películas, códigos, teléfonos, guías, áreas, sábanas, cárdigan, suéter, suéteres, bálsamo, sérum, colágeno, hialurónico, láser, linfático, tónico, pélvico, rústico, rústica, cítricos, sésamo, cúrcuma, jalapeño, ñoquis, cuñada, página, páginas, número, números, código, catálogo, artículo, artículos, envío, envíos, crédito, débito,
   música, película, guía, país, países, río, área, época, éxito, método, hábito, hábitos, músculo, músculos, glúteos, estrés, energía, alegría, fotografía, fotógrafo, fotógrafa,
   tecnología, psicología, psicóloga, mayoría, garantía, categoría, mercancía, asesoría, mentoría, consultoría, poesía, clínica, estética, cosmética, política, análisis, diagnóstico,
   cáncer, víctimas, pésame, inglés, francés, alemán, japonés, interés, dólares, kilómetros, depósito, plástico, capítulo, ánimo, jóvenes, imágenes, exámenes, cutícula, cutículas, apagón, huracán`);
@@ -33,7 +33,7 @@ export const accentedWords = splitList(`
 export const properNouns = splitList(`
   Navidad, Nochebuena, Nochevieja, Pascua, Halloween, Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, WhatsApp, Google,
   Etsy, Amazon, Shopify, Airbnb, Canva, Excel, Spotify, Glovo, Rappi, Uber, Bizum, PayPal, iPhone, ChatGPT, Michelin, CrossFit, IKEA,
-  DM, MD, CV, IVA, IRPF, SEO, IA, CEO, PDF, DJ, VIP, HIIT, SPF, TV, CRM, B2B, CDMX, MXN, USD, A3, A4, A5,
+  DM, MD, CV, IVA, IRPF, SEO, IA, CEO, PDF, DJ, VIP, HIIT, SPF, TV, CRM, B2B, CDMX, MXN, USD, XS, XL, XXL, A3, A4, A5,
   España, México, Colombia, Perú, Ecuador, Venezuela, Uruguay, Paraguay, Bolivia, Guatemala, Honduras, Nicaragua, Panamá, Cuba, Brasil,
   Portugal, Francia, Italia, Alemania, Grecia, Japón, Tailandia, Marruecos, Etiopía, Kenia, Islandia, Europa, Asia, África, América, Latinoamérica,
   Madrid, Barcelona, Valencia, Sevilla, Málaga, Bilbao, Zaragoza, Alicante, Murcia, Cádiz, Córdoba, Toledo, Salamanca, Vigo, Gijón, Oviedo, Galicia, Asturias,

@@ -43,7 +43,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
     save: ['[Guárdalo|Guárdelo] para después.', '[Guarda|Guarde] este post.'],
-    share: ['[Puedes|Puede] compartirlo.', '[Comparte|Comparta] este post.'],
+    share: ['[Compártelo|Compártalo] con alguien.', '[Comparte|Comparta] este post.'],
   },
   professionalCtas: {
     save: ['[Guarda|Guarde] esta publicación para consultarla más adelante.'],

@@ -43,7 +43,7 @@ export const offer: IntentPatterns = {
       '¿A quién se lo [vas|va] a contar primero?',
     ],
     soft_sell: [
-      'Si lo [tenías|tenía] en mente, este es un buen momento.',
+      'Si lo [tenías|tenía] en mente, es una buena ocasión.',
       '¿No [sabes|sabe] qué elegir? [Escríbe|Escríba]<me|nos> y [te|le] <ayudo|ayudamos>.',
       '¿Alguna duda antes de decidir? [Escríbe|Escríba]<me|nos>.',
     ],
@@ -257,7 +257,7 @@ export const booking: IntentPatterns = {
     ],
     soft_sell: [
       '[Escríbe|Escríba]<me|nos> y dejamos lista [tu|su] reserva.',
-      'Si lo [estabas|estaba] dejando para después, este es un buen momento.',
+      'Si lo [estabas|estaba] dejando para después, es una buena ocasión.',
     ],
     story: [
       'Sea [tu|su] primera vez o no, será un gusto saber de [ti|usted].',

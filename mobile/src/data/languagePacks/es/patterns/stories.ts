@@ -222,7 +222,7 @@ export const wishes: IntentPatterns = {
   closings: {
     engage: [
       '¿Qué planes [tienes|tiene]? [Cuénta|Cuénte]<me|nos> abajo.',
-      '¿Con quién lo [vas|va] a disfrutar?',
+      '¿Qué [te|le] hace más ilusión estos días?',
     ],
     soft_sell: [
       'Gracias por la confianza. Ojalá nos veamos pronto.',
@@ -375,7 +375,7 @@ export const update: IntentPatterns = {
     engage: [
       '¿Qué [opinas|opina]? <Me|Nos> encantará leerlo.',
       '¿Qué [te|le] parece? [Cuénta|Cuénte]<me|nos> abajo.',
-      '¿Y [tú|usted] cómo lo [ves|ve]?',
+      '[Te|Le] <leo|leemos> en los comentarios.',
     ],
     soft_sell: [
       '¿[Quieres|Quiere] saber más sobre lo que <hago|hacemos>? [Escríbe|Escríba]<me|nos>.',

@@ -34,14 +34,14 @@ export const creativeNiches = {
       'provador',
     ],
     hashtags: {
-      large: ['estilo', 'look', 'roupas', 'tendencia', 'looks'],
+      large: ['estilo', 'look', 'roupas', 'tendenciasdemoda', 'looks'],
       medium: ['dicasdemoda', 'estilopessoal', 'modaeestilo', 'dicasdeestilo', 'inspiracaodelook'],
       small: ['ideiasdelooks', 'vestirbem', 'modavidareal', 'estilonodiaadia', 'estilocomconforto'],
     },
     angles: [
       {
         postType: 'teach',
-        hook: 'A pergunta que evita compra parada',
+        hook: 'A pergunta que evita roupa encalhada',
         lines: [
           'A peça combina com pelo menos três que você já tem? Então ela vai passear bastante.',
           'Se precisa de outra compra para funcionar, vale pensar mais um dia.',

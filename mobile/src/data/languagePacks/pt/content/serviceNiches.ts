@@ -230,7 +230,7 @@ export const serviceNiches = {
         hook: 'Mais espaço ou melhor localização?',
         lines: [
           'Com o mesmo orçamento, você prefere um quarto a mais ou fazer tudo a pé?',
-          'Pouca pergunta rende tanto no almoço de domingo.',
+          'Poucas perguntas rendem tanto no almoço de domingo.',
         ],
         keywords: ['localização', 'bairro', 'imóvel'],
       },

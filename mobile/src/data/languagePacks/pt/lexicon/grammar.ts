@@ -30,11 +30,11 @@ export const grammar: Grammar = {
   ],
   runOnOpeners: splitList(`
     ^chama no, ^chama na, ^chame no, ^me chama, ^manda mensagem, ^manda dm, ^manda direct, ^link na bio, ^agende já, ^agende seu, ^agende sua, ^agende pelo, ^reserve já, ^reservas pelo, ^garanta já, ^garanta o seu, ^garanta a sua, ^garanta sua, ^garanta seu,
-    ^peça já, ^peça o seu, ^peça pelo, ^pedidos pelo, ^encomendas pelo, ^use o cupom, ^mais informações, ^interessados, ^interessadas, ^desculpa pelo, ^desculpa pela, ^desculpa o, ^desculpe o, ^desculpem, ^pedimos desculpa*, ^sinto muito,
-    ^obrigado por, ^obrigada por, ^obrigado a todos, ^obrigada a tod*, ^muito obrigad*, ^te esperamos, ^te espero, ^esperamos vocês, ^espero vocês, ^não perca, ^não percam, ^vem provar, ^venha provar, ^vem conferir, ^venha conferir, ^venha conhecer, ^corre que,
-    ^vagas limitadas, ^entrada gratuita, ^entrada franca, ^traga seu, ^traga sua, ^mande seu currículo, ^envie seu currículo, ^enviar currículo, ^mandar currículo, ^o que acharam, ^o que vocês acham, ^nem acredito`),
+    ^peça já, ^peça o seu, ^peça pelo, ^pedidos pelo, ^encomendas pelo, ^encomendas até, ^encomendas no, ^pedidos até, ^pedidos no, ^orçamento no, ^últimas vagas, ^orçamento pelo, ^inscrições no, ^inscrições pelo, ^válido até, ^obrigada$, ^obrigado$, ^quem ver, ^quem tiver interesse, ^use o cupom, ^mais informações, ^interessados, ^interessadas, ^desculpa pelo, ^desculpa pela, ^desculpa o, ^desculpe o, ^desculpem, ^pedimos desculpa*, ^sinto muito,
+    ^obrigado por, ^obrigada por, ^obrigado a todos, ^obrigada a tod*, ^muito obrigad*, ^te esperamos, ^te espero, ^esperamos vocês, ^espero vocês, ^não perca, ^não percam, ^vem provar, ^venha provar, ^vem conferir, ^venha conferir, ^venha conhecer, ^corre que, ^vem me ver, ^vem nos visitar, ^venha nos visitar, ^vem conhecer, ^vem pra cá, ^faça sua encomenda, ^faça seu pedido, ^enviamos para todo, ^enviamos pra todo, ^desculpa gente, ^desculpa pessoal,
+    ^vagas limitadas, ^entrada gratuita, ^entrada franca, ^traga seu, ^traga sua, ^mande seu currículo, ^envie seu currículo, ^enviar currículo, ^mandar currículo, ^o que acharam, ^o que vocês acham, ^nem acredito, ^para participar, ^pra participar`),
   continuations: splitList(`
-    ^e, ^ou, ^nem o, ^nem a, ^mas, ^porque, ^pois, ^então, ^já que, ^que, ^onde, ^com, ^sem, ^inclusive, ^principalmente, ^embora, ^exceto, ^como, ^para, ^pra, ^por, ^até, ^enquanto, ^depois, ^em vez de, ^devido, ^além de, ^não o, ^não a, ^não um, ^não uma, ^não só, ^senão`),
+    ^e, ^ou, ^nem o, ^nem a, ^mas, ^porque, ^pois, ^então, ^já que, ^que, ^onde, ^com, ^sem, ^inclusive, ^principalmente, ^embora, ^exceto, ^como, ^para, ^pra, ^por, ^até, ^enquanto, ^depois, ^em vez de, ^devido, ^além de, ^não o, ^não a, ^não um, ^não uma, ^não só, ^senão, ^nossa nova, ^nosso novo`),
   subordinators: splitList(`
     ^se, ^caso, ^quando, ^depois d*, ^depois que, ^antes d*, ^porque, ^embora, ^enquanto, ^assim que, ^devido, ^a partir d*, ^para, ^pra, ^por, ^em vez de, ^apesar d*, ^quanto mais, ^após, ^já que, ^desde que, ^na compra, ^nas compras, ^comprando`),
   // "É" and "está" fold to "e" and "esta", so they count only beside another word.
@@ -43,7 +43,7 @@ export const grammar: Grammar = {
     ...pluralVerbs,
     ...splitList(`
     ^é, não é, hoje é, isso é, é tudo, é vida, são, era, foi, foram, será, estão, estava, tá, já está, não está, tem, tinha, terá, pode, podem, vai, vão, vamos, faz, fazem, precisa, precisam,
-    começa, começam, começou, termina, acaba, acabou, abre, fecha, chega, chegou, chegam, chegaram, voltou, voltaram, fica, ficam, ficou, leva, inclui, custa, dura, funciona, importa, gosta, ama, amo, amou, adoro, quer, disse, veio, saiu, sai, vem, falta, faltam, existe, muda, merece, sextou`),
+    começa, começam, começou, termina, acaba, acabou, abre, fecha, chega, chegou, chegam, chegaram, voltou, voltaram, fica, ficam, ficou, leva, inclui, custa, dura, funciona, importa, gosta, ama, amo, amou, adoro, quer, disse, veio, saiu, sai, vem, falta, faltam, existe, muda, merece, fez, deu, nasceu, cresceu, *iu, *tou, *nou, *cou, *rou, *lou, *gou, *hou, *dou, *aram, *eram, *iram`),
   ],
   questionOpeners: splitList(`
     ^qual, ^quais, ^o que você acha, ^o que você prefere, ^o que você faz, ^o que vocês, ^o que acha*, ^que tal, ^quem mais, ^quem aí, ^quem vem, ^quem vai, ^quem topa, ^quem nunca, ^mais alguém, ^alguém mais, ^alguém sabe, ^alguém tem, ^alguém aí, ^alguma dica, ^alguma sugestão,

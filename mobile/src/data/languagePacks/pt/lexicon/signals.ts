@@ -8,7 +8,7 @@ const PHRASE_END =
 export const signals: Signals = {
   intents: {
     somber: splitList(`
-      falec*, morreu, morreram, morte, funeral, velório, enterro, sepultamento, luto, descanse em paz, descansa em paz, em memória, pêsames, condolências, nossos sentimentos, meus sentimentos, com pesar, muito pesar, grande pesar, profundo pesar, imenso pesar, nota de pesar,
+      falec*, morreu, morreram, morte d*, sua morte, desaparecid*, desapareceu, sumiu no bairro, fugiu de casa, cachorro perdido, gato perdido, gata perdida, anos vamos fechar, anos fechamos, nosso último dia, funeral, velório, enterro, sepultamento, luto, descanse em paz, descansa em paz, em memória, pêsames, condolências, nossos sentimentos, meus sentimentos, com pesar, muito pesar, grande pesar, profundo pesar, imenso pesar, nota de pesar,
       tragédia, trágic*, câncer, quimio*, diagnosticad*, hospital, internad*, uti, cirurgia, suicídio, depressão, vítimas, desabrigad*, atingid*, enchente*, deslizamento*, incêndio*, pegou fogo, a guerra, acidente, emergência familiar,
       nos deixou$, nos deixou hoje, nos deixou ontem, nos deixou depois, se foi, partiu hoje, partiu ontem, virou estrelinha, perdemos noss*, perdemos o noss*, perdemos a noss*, perdi meu pai, perdi minha mãe, perdi minha avó, perdi minha vó, perdi meu avô, perdi meu cachorro, perdi minha gata, perdi meu bebê, saudade eterna, saudades eternas, muita tristeza, coração partido, notícia triste, triste notícia,
       encerrar as atividades, encerrando as atividades, encerramos as atividades, encerrar nossas atividades, encerramos nossas atividades, fechar as portas, fechando as portas, fechar de vez, fechar definitivamente, decidimos fechar, decidi fechar,
@@ -18,15 +18,15 @@ export const signals: Signals = {
       cancelad*, cancelamos, que cancelar, suspens*, adiad*, adiamos, que adiar, atraso*, atrasad*, atrasar, atrasou, erro nosso, nosso erro, erro meu, erramos, imprevisto,
       doente, gripe, gripad*, febre, dengue, covid, sem luz, sem energia, sem água, falta de energia, falta de luz, queda de energia, fora do ar, problemas técnicos`),
     notice: splitList(`
-      fechado, fechada, fechados, fechadas, fechamos às, fechamos mais cedo, fecharemos, vamos fechar, não abrimos, não abriremos, não abro, não vamos abrir, não vai abrir, novo horário, novos horários, horário de funcionamento, horário especial, horário de feriado, mudança de horário, mudança de endereço,
+      fechado, fechada, fechados, fechadas, fechamos às, fechamos mais cedo, fecharemos, vamos fechar, não abrimos, não abriremos, abrimos mais tarde, amanhã abrimos às, hoje abrimos às, em vez das 1*, não abro, não vamos abrir, não vai abrir, novo horário, novos horários, horário de funcionamento, horário especial, horário de feriado, mudança de horário, mudança de endereço,
       reajust*, aumento de preço*, aumento nos preços, aumentar os preços, preços vão, novos preços, novos valores, nova tabela, passa a custar, vai subir, sobe para,
       ^por favor, política de, sinal de 1, mediante sinal, mudamos de, vamos mudar, de mudança, novo endereço, remarcad*, ^esgotad*, está esgotad*, estão esgotad*, esgotadas, esgotados, esgotou, esgotaram, sem estoque, agenda cheia, agenda lotada, agenda fechada, não fazemos mais, não aceitamos, não aceito,
       só pix, somente pix, só dinheiro, de férias, férias coletivas, recesso, licença maternidade, em reforma, não tem aula, não haverá, não terá, não teremos, não vai ter, não atend*, não vou atender, golpe*, perfil falso, conta falsa, hacke*, clonad*, clonaram, último dia para, último dia pra, prazo final`),
     setback: splitList(`
       dia difícil, semana difícil, mês difícil, ano difícil, dia puxado, semana puxada, dia ruim, semana ruim, mês fraco, movimento fraco, avaliação negativa, avaliação ruim, uma estrela, 1 estrela, não tá fácil, não está fácil, tá difícil,
-      burnout, exaust*, cansad*, sobrecarregad*, ansiedade, triste, chatead*, decepc*, frustr*, irritad*, grosseir*, fracass*, desastre, deu errado, deu tudo errado, deu ruim, o pior, a pior, horrível, péssim*, prejuízo, calote,
-      me machuquei, lesionei, quebrou, quebraram, quebrei, estragou, queimou, queimei, rachou, racharam, alagou, vazamento, sumiu, desaparecid*, fugiu, assédio, divórcio, rejeit*, reprovad*, chorei, chorando, estressad*,
-      demitid*, perdi, perdemos, roubaram, copiaram, em desistir, vontade de desistir, ninguém veio, não veio ninguém, ninguém apareceu, não apareceu, não vendi, não vendemos, não aguento, reclam*, desanimad*, odeio`),
+      burnout, exaust*, cansad*, sobrecarregad*, minha ansiedade, tenho ansiedade, com ansiedade, crise de ansiedade, triste, chatead*, decepc*, frustr*, irritad*, grosseir*, fracass*, desastre, deu errado, deu tudo errado, deu ruim, o pior, a pior, horrível, péssim*, prejuízo, calote,
+      me machuquei, lesionei, quebrou, quebraram, quebrei, estragou, queimou, queimei, rachou, racharam, alagou, vazamento, sumiu, trincou, trincaram, solou, desandou, fugiu, assédio, divórcio, rejeit*, reprovad*, chorei, chorando, estressad*,
+      demitid*, perdi, perdemos, roubaram, copiaram, pensando em desistir, vontade de desistir, ninguém veio, não veio ninguém, ninguém apareceu, não apareceu, não vendi, não vendemos, não aguento, reclam*, desanimad*, odeio`),
     tip: splitList(`
       dica, dicas, truque, truques, macete*, 3 formas, 3 maneiras, 3 jeitos, 3 coisas, 3 passos, 3 motivos, 3 sinais, 3 hábitos, 3 exercícios, 3 ideias, 3 cuidados, erros, lições, mito, mitos, ^você sabia, ^sabia que, passo a passo,
       ^nunca, ^evite, ^pare de, ^use, ^guarde, ^coloque, ^adicione, ^regue, ^lave, ^beba, ^congele, ^escove, ^alongue, ^aplique, ^passe, ^não use, ^não guarde, ^não regue, ^não lave, ^não deixe, ^não coloque, ^não faça, ^não pule,
@@ -55,7 +55,7 @@ export const signals: Signals = {
       frete grátis, entrega grátis, aula grátis, experimental grátis, experimental gratuita, mês grátis, matrícula grátis, avaliação grátis, avaliação gratuita, de brinde, ganha um*, ganhe um*`),
     booking: splitList(`
       horário disponível, horários disponíveis, horário livre, horários livres, horário vago, horários vagos, tenho horário*, temos horário*, 1 horários, últimos horários, agenda aberta, abri a agenda, abrimos a agenda, ^agenda de,
-      reservas abertas, inscrições abertas, matrículas abertas, encomendas abertas, aceitando encomendas, vagas abertas, vagas disponíveis, últimas vagas, tenho 1 vagas, restam 1 vagas, desistência, vagou, mini ensaio*, datas disponíveis, mesas disponíveis`),
+      reservas abertas, inscrições abertas, matrículas abertas, encomendas abertas, páscoa abertas, natal abertas, aceitando encomendas, vagas abertas, vagas disponíveis, últimas vagas, tenho 1 vagas, restam 1 vagas, desistência, vagou, mini ensaio*, datas disponíveis, mesas disponíveis`),
     event: splitList(`
       oficina de, workshop, curso, masterclass, webinar, evento, feira de, feira do, feira da, na feira, ^feira, feirinha, bazar, festival, estaremos n*, estarei n*, ao vivo, live, dj, degustação, festa, arraiá, retiro, exposição, autógrafos,
       encontro, clube do livro, aula, aulão, show, roda de, noite d*, karaokê, sarau, contação, palestra, seminário, torneio, campeonato, inauguração, mutirão, trilha`),
@@ -63,18 +63,18 @@ export const signals: Signals = {
       ^novo, ^nova, ^novos, ^novas, nosso novo, nossa nova, meu novo, minha nova, novidade*, lançamos, lançamento, lancei, estreia, já disponível, já está disponível, já estão disponíveis, ^chegou, ^chegaram, acabou de chegar, acabaram de chegar, reposição,
       voltou, voltaram, de volta, em breve, vem aí, pré venda, inauguramos, novo cardápio, cardápio novo, nova coleção, coleção nova, novo sabor, sabor novo, turma nova, no ar, agora temos, agora tem, agora também, agora estamos, agora fazemos, agora aceitamos`),
     product: splitList(`
-      à venda, vende se, ^vendo, aluga se, para alugar, em estoque, pronta entrega, disponível em, disponível n*, disponíveis n*, vale presente, sob encomenda, por encomenda, oferecemos, ofereço, delivery, entregamos, enviamos para, prato do dia, cardápio de hoje, cardápio do dia, hoje tem`),
+      à venda, vende se, ^vendo, ^alugo, aluga se, para alugar, em estoque, pronta entrega, disponível em, disponível n*, disponíveis n*, vale presente, sob encomenda, por encomenda, oferecemos, ofereço, delivery, entregamos, enviamos para, prato do dia, cardápio de hoje, cardápio do dia, hoje tem`),
     showcase: splitList(`
-      antes e depois, transformação, como ficou, terminei ess*, terminei o, terminei a, finalizei, finalizad*, ^vendid*, fiz ess*, fizemos ess*, para uma cliente, pra uma cliente, para um cliente, pra um cliente, projeto entregue, último trabalho, ^resultado`),
+      antes e depois, transformação, como ficou, terminei ess*, terminei o, terminei a, finalizei, finalizad*, ^vendid*, fiz ess*, fizemos ess*, para uma cliente, pra uma cliente, para um cliente, pra um cliente, projeto entregue, último trabalho, 3 semanas de trabalho, 3 horas de trabalho, 3 dias de trabalho, 3 meses de trabalho, ^resultado`),
     behindTheScenes: splitList(`
       bastidor*, por trás das câmeras, making of, spoiler, em andamento, um dia comigo, um dia na, trabalhando em, trabalhando n*, ^preparando, ^embalando, ^testando, ^editando, ^montando, ^separando, ^assando, ^fazendo, ^pintando, ^produzindo, dia de produção, como é feit*, desde as 4*`),
   },
   idioms: splitList(`
     não perca, não percam, não esqueça, não fique de fora, não deixe de, não vejo a hora, não acredito, nunca imaginei, não precisa de experiência, não precisa agendar,
     cansada de, cansado de, pernas cansadas, pele cansada, olhos fechados, bem fechado, pote fechado, condomínio fechado, contrato fechado, negócio fechado, pacote fechado, sem luz direta, sem luz natural, jardim suspenso, horta suspensa,
-    reduz a ansiedade, reduzir a ansiedade, aliviar a ansiedade, para ansiedade, perto do hospital, frente ao hospital, colônia de férias, curso de férias, virou febre`),
+    me perdi, nos perdemos, perto do hospital, frente ao hospital, colônia de férias, curso de férias, virou febre`),
   pastMarkers: splitList(`
-    ontem, semana passada, sábado passado, domingo passado, ano passado, mês passado, outro dia, foi, foram, era, estava, tava, tinha, estive, tive, tivemos, fui, fomos, veio, vieram, fiz, fizemos, disse, falou, perguntou, pediu, me contou, mandou, entrou,
+    ontem, semana passada, sábado passado, domingo passado, ano passado, mês passado, outro dia, foi, foram, era, estava, tava, tinha, estive, tive, tivemos, fui, fomos, veio, vieram, fiz, fizemos, fez, conseguiu, acabei, disse, falou, perguntou, pediu, me contou, mandou, entrou,
     encontrei, conheci, testei, comecei, aprendi, decidi, descobri, larguei, percebi, há 1 anos, há 1 meses, anos atrás, tbt`),
   titleCount: /^(?:(?:meus|minhas|noss[oa]s|[oa]s) )?(?:top )?\d+ /i,
   themes: {

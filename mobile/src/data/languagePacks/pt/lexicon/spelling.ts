@@ -29,6 +29,19 @@ const SUFFIX_REPAIRS: Replacement[] = [
 
 /** Words that take an accent in only one of their meanings. */
 const HOMOGRAPH_REPAIRS: Replacement[] = [
+  [/\bas vezes\b(?<!todas as vezes)/gi, 'às vezes'],
+  [/(tem \d+ (?:anos?|meses)),? [eé] (?=castrad|vacinad|muito |super |dócil)/gi, '$1, é '],
+  [
+    / e (?=(?:dia de|hora de|um ato|uma forma de|uma delícia|o segredo|a chave|a base d[eoa]|o melhor remédio|pra você|para você)(?![a-zà-ÿ])(?! e )|(?:tudo|vida)$)/g,
+    ' é ',
+  ],
+  // After a lone noun, "e" before an adjective is the verb.
+  [
+    /((?:^|[,.!] )(?:(?:[oa]|noss[oa]|meu|minha|seu|sua|ess[ea]) )?(?!rápid|prátic|simples|leve|lind|fácil|bo[ma]|gostos)[a-zà-ÿ]+(?: d[eoa] [a-zà-ÿ]+)?) e (?=(?:muito |super |tão )?(?:tóxic[oa]|bom|boa|ótim[oa]|ideal|perfeit[oa]|gratuit[oa]|grátis|obrigatóri[oa]|fácil|difícil|simples|únic[oa]|perigos[oa]|limitad[oa]|incrível|lind[oa]|diferente)(?![a-zà-ÿ]))/gi,
+    '$1 é ',
+  ],
+  [/(\bnão [eé] [^,.!?]+), e /gi, '$1, é '],
+  [/(\bnão [eé] sobre [^,.!?]+) e (?=sobre )/gi, '$1, é '],
   [
     /\b(não|qual|isso|quem|também|esse|essa|este|o segredo|a verdade|a ideia|a dica|o ideal|o importante|o melhor|o problema|a meta|como|o que|já|nunca|sempre|agora) e (?!(?:aquilo|eu|você|sempre|quando|onde) )/gi,
     '$1 é ',
@@ -64,17 +77,41 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
 ];
 
 const PUNCTUATION_REPAIRS: Replacement[] = [
+  // The options after a question are a question too.
+  [
+    /(\? (?!cham|me |lig|mand|vem |venha|reserv|peça|coment)(?:[a-zà-ÿ]+,? ){1,3}ou(?: [a-zà-ÿ]+){1,3})$/gi,
+    '$1?',
+  ],
+  [/(\dh?|\d reais) (?=(?:só )?restam \d|frete grátis)/g, '$1, '],
+  [/(às \d\d?h(?:\d\d)?) (?=(?:sexta|sábados?|domingos?) (?:das \d|\d|fechad))/g, '$1, '],
+  [/\btodo Brasil/g, 'todo o Brasil'],
+  [/ p (?=[a-zà-ÿ]{4}|[oa]s? )(?<!(?:tamanhos?|tam|[dn]o) p )/gi, ' para '],
+  [
+    /(\d:\d\d|\dh(?:\d\d)?) (?=vamos |vai ter |[oa] [a-zà-ÿ]+ (?:es)?tá )(?<=(?:[^\s,.]+ ){5})/g,
+    '$1, ',
+  ],
+  [/(\d) ?m2\b/g, '$1 m²'],
+  [
+    / (?=\d+ (?:quartos?|dormitórios|suítes?|banheiros?|m²))(?<=[a-zà-ÿ]{4} |² )(?<!(?:inclui|desde|quase|apenas|possui) )/g,
+    ', ',
+  ],
+  [/(m²|banheiros?|quartos|suítes?) (?=R\$|\d+ vagas?)/gi, '$1, '],
+  [/ (?=mas )(?<=[a-zà-ÿ]{2} )/g, ', '],
   [/\bp\/ ?/gi, 'para '],
   [/\bc\/ ?/gi, 'com '],
   [/ s\/ ?/gi, ' sem '],
-  [/\br\$ ?(?=\d)/gi, 'R$$'],
+  [/\br\$ ?(?=\d)/gi, 'R$$ '],
+  [
+    /(\$ \d+(?:[.,]\d+)*) (?=(?!(?:a|o|e|ou|em|de|n[oa]|por|com|para|pra|até|mais|se|cada) )(?:[a-zà-ÿ]+ ){1,3}R\$)/g,
+    '$1, ',
+  ],
   [/\b(segunda|terça|quarta|quinta|sexta) feira/gi, '$1-feira'],
   [/\b(bem|boas) (vind[oa]s?|estar)\b/gi, '$1-$2'],
   [/\b(ao|do) meio dia\b/gi, '$1 meio-dia'],
   [/\b(p)r[eé] (venda|treino)\b/gi, '$1ré-$2'],
   [/\b(p)[oó]s (parto|treino)\b/gi, '$1ós-$2'],
   [/,? \b(?:k{3,}|(?:rs){2,}|(?:ha){2,})\b/g, ''],
-  [/(\$\d[\d.,]*(?<![.,])|\d reais) (?=inclui|vagas|máximo|material|entrega)/g, '$1, '],
+  [/(\$ \d[\d.,]*(?<![.,])|\d reais) (?=inclui|vagas|máximo|material|entrega)/g, '$1, '],
   [/(\dh(?:\d\d)?|\d:\d\d) (?=R\$|\d+ reais)/g, '$1, '],
   [/^((?:qual|o que) vocês? prefere(?:m)?),? (?!para |pra |de |n[oa] )(?=[^,:?]+ ou )/gi, '$1: '],
   [/^((?:conheçam?|ess[ea] é) [oa] (?!noss|meu |minha )[a-zà-ÿ]+) (?=noss|meu |minha )/gi, '$1, '],
@@ -139,6 +176,7 @@ export const spelling: Spelling = {
   capitalizedWords: properNouns,
   capitalizedSuffixes: [],
   namePatterns: [
+    / (?<=\btamanhos? )[pmg](?:(?:,| e| ao)? [pmg])*(?![a-zà-ÿ])/g,
     /\b(?:black friday|são (?:Paulo|João|José|Luís)|belo horizonte|porto alegre|minas gerais|santa catarina|nova york|buenos aires|papai noel|vila (?:madalena|Mariana)|rio grande|rio(?= de janeiro))(?![a-zà-ÿ])/g,
     /(?:janeiro|sul)\b(?<=Rio (?:de|Grande do) \w+)/g,
     /\b(?:mães|pais|namorados|crianças|mulher)\b(?<=[Dd]ia d(?:as?|os) [a-zà-ÿ]+)/g,

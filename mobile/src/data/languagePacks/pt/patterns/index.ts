@@ -54,7 +54,7 @@ export const patterns: Patterns = {
   },
   linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
   locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
-  nicheHashtags: ['amo{niche}', 'dicasde{niche}'],
+  nicheHashtags: ['{niche}brasil', 'dicasde{niche}'],
   fallbackHashtags: [
     'pequenosnegocios',
     'empreendedorismo',

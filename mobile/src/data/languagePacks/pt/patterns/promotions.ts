@@ -43,7 +43,7 @@ export const offer: IntentPatterns = {
       'Para quem você vai contar primeiro?',
     ],
     soft_sell: [
-      'Se você já estava de olho, essa é uma boa hora.',
+      'Se você já estava de olho, vale aproveitar.',
       'Não sabe o que escolher? Mande uma mensagem que <eu ajudo|a gente ajuda>.',
       'Alguma dúvida antes de decidir? É só chamar.',
     ],

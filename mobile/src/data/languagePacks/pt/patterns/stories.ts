@@ -212,7 +212,7 @@ export const wishes: IntentPatterns = {
     'Passando para dar um oi',
   ],
   closings: {
-    engage: ['Quais são os planos? Conta aqui embaixo.', 'Com quem você vai aproveitar?'],
+    engage: ['Quais são os planos? Conta aqui embaixo.', 'O que não pode faltar por aí?'],
     soft_sell: [
       '<Agradeço|Agradecemos> pela confiança. Até breve.',
       'Faça um agrado para você. É merecido.',
@@ -355,7 +355,7 @@ export const update: IntentPatterns = {
     engage: [
       'O que você acha? <Vou|Vamos> adorar saber.',
       'Qual é a sua opinião? Conta aqui embaixo.',
-      'E você, como vê isso?',
+      'Os comentários estão abertos, pode chegar.',
     ],
     soft_sell: [
       'Quer saber mais sobre o que <eu faço|a gente faz>? Mande uma mensagem.',
