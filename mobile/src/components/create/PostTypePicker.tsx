@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minWidth: '48%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,

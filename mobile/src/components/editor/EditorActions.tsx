@@ -67,5 +67,5 @@ export function EditorActions({ postId, network, status }: EditorActionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '48%' },
+  cell: { flexGrow: 1, minWidth: '48.5%' },
 });
