@@ -9,12 +9,12 @@ const AFTER_CLAUSE =
 /** A subject directly before its verb, or a request, occurs only at the start of a main clause. */
 const MAIN_CLAUSE_STARTS = [
   'wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen|bleiben|werden|können|müssen|vermissen|starten|melden|arbeiten|bieten|verlosen|feiern|öffnen)',
-  'ich (?:bin|habe?|freue?|hoffe|war|kann|muss|werde|liebe|melde|zeige|weiß)',
+  'ich (?:bin|habe?|freue?|hoffe|war|kann|könnte|muss|werde|liebe|melde|zeige|weiß)',
   'ihr (?:seid|habt|könnt|findet|bekommt|müsst)',
   'du (?:bist|hast|kannst|brauchst|musst|bekommst|fehlst)',
   'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat)',
   '(?:sie|er) (?:ist|war|hat|macht|kommt|liebt|unterstützt)',
-  'das (?:war|hilft|spart|reicht)',
+  'das (?:war|hilft|spart|reicht|ist (?:ganz|völlig|kein|keine|nicht|aber|so|der|die|das))',
   'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt)',
 ];
 
@@ -106,6 +106,27 @@ export const punctuationRepairs: Replacement[] = [
     '$1? ',
   ],
   [/^([Ww]er (?:ist|kommt|hat Lust) [^,.?!]+), (?=Treffpunkt|Anmeldung|Start|Beginn)/g, '$1? '],
+  [
+    /\b(ich (?:dachte|hoffe|glaube|denke)|wir (?:dachten|hoffen)) (?=(?:man|ich|du|ihr|wir|es|das|euch|dir) \S+ )/gi,
+    '$1, ',
+  ],
+  [/\b(\d (?:Arten|Wege|Möglichkeiten|Gründe)) (?=[^,.]* zu [a-zäöüß]+n\b)/g, '$1, '],
+  [/\b(Uhr) Thema:? /g, '$1. Thema: '],
+  [
+    /^([Ll]ast [Mm]inute|[Bb]lack Friday|\S*[Aa]ktion|\S*[Aa]ngebot|Gewinnspiel) (?=\d+ (?:%|für)|keine |vom \d.* ist )/g,
+    '$1: ',
+  ],
+  [/(, dann (?:(?!und )[^\s,.]+ ){0,3}(?!und )[^\s,.]+) (?=dann )/g, '$1, '],
+  [/(€|\d Euro|\bUhr) (?=bitte (?:bis|vorher|per) )/g, '$1, '],
+  [
+    / (?=max\. \d+ (?:Personen|Teilnehm|Plätze)|\d[\d,]* (?:€|Euro) (?:das Stück|pro [A-Z]))(?<=\S [A-ZÄÖÜ][a-zäöüß]+ )(?<!\b(?:koste[nt]|zahl\w+|sind|haben|hat)\b[^,.]*)/g,
+    ', ',
+  ],
+  [
+    /(\b\d+ (?!Uhr|Euro|Prozent|Jahr|Tag|Woche|Monat|Stunde|Minute|Mal)[A-ZÄÖÜ][a-zäöüß]+) (?=\d+ (?!Uhr|Euro|Prozent|Jahr|Tag|Woche|Monat|Stunde|Minute|Mal)[A-ZÄÖÜ][a-zäöüß]+ (?:und|\d))/g,
+    '$1, ',
+  ],
+  [/(?<=[a-zäöüß]{3}en) (?=sonst (?:droht|gibt|wird|werden|geht|bleibt|kommt) )/g, ', '],
   [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
   [
     /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,

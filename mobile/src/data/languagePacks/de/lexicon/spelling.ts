@@ -7,7 +7,7 @@ const WEEKDAY = '(?:(?:Mon|Diens|Donners|Frei|Sams|Sonn)tag|Mittwoch)';
 const DAY = `(?:heute|morgen|(?:am|ab|diesen|nächsten) ${WEEKDAY}|(?:nächste|diese) Woche|(?:vom|am|ab|bis) \\d)`;
 
 const PREAMBLES = [
-  '(?:bitte )?(?:(?:schreibe?|mache?|erstelle?|ich brauche) (?:mir )?)?(?:(?:einen|ein|nen) )?(?:post|beitrag|text|was|etwas) (?:über (?!den |einen |unseren |meinen )|zum thema:? )',
+  '(?:bitte )?(?:(?:schreibe?|mache?|erstelle?|ich brauche) (?:mir )?)?(?:(?:einen|ein|nen) )?(?:post|beitrag|text|was|etwas) (?:über |zum thema:? )',
   '(?:(?:kleiner?|kurzer?|wichtiger?|mein) )?(?:tipp|profi-?tipp|frage(?: an euch)?|umfrage|update|info|hinweis|erinnerung|reminder|ankündigung|achtung|wichtig)\\s*[:,!–-]\\s+',
   '(?:gute|große|tolle) (?:news|neuigkeiten|nachrichten)\\s*[:,!–-]+\\s*',
   '(?:achtung|fyi|omg|also|ok also|ach ja|übrigens(?=,)),? ',
@@ -61,7 +61,7 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b[Oo]nline (?=Kurs|Shop|Workshop|Coaching|Seminar)/g, 'Online-'],
   [/\b[Ll]ive (?=Musik|Jazz|Band|Konzert)/g, 'Live-'],
   [
-    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista) (?=Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
+    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista|Januar|Herbst) (?=Aktion|Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
     '$1-',
   ],
   [/,? \b(?:omg|lol|haha\w*)\b/g, ''],
@@ -70,13 +70,15 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
 export const spelling: Spelling = {
   ...casing,
   abbreviations: splitList(`
-    z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str, tel,
-    dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov, dez`),
+    z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str,
+    tel, dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov,
+    dez`),
   hasOrdinalPeriod: true,
   wordRepairs: {
     'z.b.': 'z. B.',
     'z.b': 'z. B.',
     kanns: "kann's",
+    kennts: "kennt's",
     gibts: "gibt's",
     gehts: "geht's",
     wars: "war's",
@@ -124,6 +126,15 @@ export const spelling: Spelling = {
   phraseRepairs: [
     ...STEM_REPAIRS,
     ...ABBREVIATION_REPAIRS,
+    // "Post, dass wir morgen zu haben" becomes the main clause "wir haben morgen zu".
+    [
+      /^(?:[\wäöü ]{0,25}(?:post|beitrag|info|hinweis|erinnern|sagen|ankündigen)),? dass (wir|ich|es) ([^,.!?\n]+) (haben|habe|sind|bin|gibt|ist|suchen|suche|machen|mache|öffnen|schließen)(?=$|[,.!\n])/gi,
+      '$1 $3 $2',
+    ],
+    // "Post über unseren neuen Kuchen" loses its preposition, so the rest becomes nominative.
+    [/(\b(?:Post|Beitrag|Text) über (?:unser|mein|ein))en ([a-zäöüß]+)en /g, '$1 $2er '],
+    [/(\b(?:Post|Beitrag|Text) über (?:unser|mein|ein))en /g, '$1 '],
+    [/(\b(?:Post|Beitrag|Text) über) den (?:([a-zäöüß]+e)n )?/g, '$1 der $2 '],
     [/\bseit ihr\b(?= (?:dabei|bereit|auch|eher|schon|Team))/g, 'seid ihr'],
     [/\b([Ii]hr) seit(?= (?:die|der|einfach|super|toll))/g, '$1 seid'],
     [/\b(seid die) besten\b(?! [A-ZÄÖÜ])/g, '$1 Besten'],

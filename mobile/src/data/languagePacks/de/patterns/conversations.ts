@@ -44,7 +44,7 @@ export const tip: IntentPatterns = {
     teach: [
       'Oft sind es die Kleinigkeiten, die den Unterschied machen.',
       'Fragen dazu? Immer her damit.',
-      'Noch etwas unklar? [Frag|Fragen Sie|Fragt] gern in den Kommentaren.',
+      'Fragen und eigene Erfahrungen sind in den Kommentaren willkommen.',
     ],
   },
   ctas: {

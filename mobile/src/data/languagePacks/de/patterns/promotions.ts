@@ -338,7 +338,7 @@ export const product: IntentPatterns = {
     'Schon entdeckt? {lead}',
     'Einen Blick wert: {lead}',
     'Für [deine|Ihre|eure] Merkliste: {lead}',
-    'Kleine Erinnerung: {lead}',
+    '~Aufgepasst: {lead}',
     'Gut zu wissen: {lead}',
     '<Meine|Unsere> Empfehlung: {lead}',
     'Vielleicht genau das Richtige: {lead}',
