@@ -55,7 +55,7 @@ export function PlaybackBar({ playback, timeline }: { playback: Playback; timeli
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   time: { flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums'] },
   summary: { flexShrink: 1 },
 });

@@ -24,6 +24,7 @@ export function SilencesPanel({ editing, playhead }: { editing: ReelEditing; pla
   const { t } = useTranslation();
   const cuts = useMemo(() => proposeCuts(analysis, project), [analysis, project]);
   const notice = getAudioNotice(analysis, cuts.length);
+  const currentStep = Math.round((project.thresholdOffset + 1) * STEP_COUNT);
 
   function changeThreshold(step: number) {
     const thresholdOffset = step / STEP_COUNT - 1;
@@ -56,10 +57,13 @@ export function SilencesPanel({ editing, playhead }: { editing: ReelEditing; pla
           <>
             <Slider
               aria-label={t('reels.silences.threshold')}
+              aria-valuemin={0}
+              aria-valuemax={2 * STEP_COUNT}
+              aria-valuenow={currentStep}
               minimumValue={0}
               maximumValue={2 * STEP_COUNT}
               step={1}
-              value={Math.round((project.thresholdOffset + 1) * STEP_COUNT)}
+              value={currentStep}
               onValueChange={changeThreshold}
               minimumTrackTintColor={colors.accent}
               maximumTrackTintColor={colors.border}

@@ -1,5 +1,3 @@
-import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
-import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +15,7 @@ import type { ReelEditing } from './useReelEditing';
 
 const STEP_MS = 200;
 
-const EDGES = [
-  { edge: 'startMs', icon: ArrowLeftToLine },
-  { edge: 'endMs', icon: ArrowRightToLine },
-] as const;
+const EDGES = ['startMs', 'endMs'] as const;
 
 /** Returns `m:ss.t`. */
 function formatTimecode(timeMs: number): string {
@@ -40,12 +35,11 @@ export function TrimPanel({ editing, playhead }: { editing: ReelEditing; playhea
 
   return (
     <Card>
-      {EDGES.map(({ edge, icon }) => (
+      {EDGES.map(edge => (
         <View key={edge} style={styles.row}>
           <Button
             variant="secondary"
             size="compact"
-            icon={icon}
             label={t(`reels.trim.${edge}.set`)}
             onPress={() => moveEdge(edge, playhead.positionMs)}
             style={styles.setButton}

@@ -23,7 +23,7 @@ const MAX_PITCH_LAG = 28;
 /** The power of 0 dB, about that of 16-bit rounding noise. Digital silence measures exactly 0 dB. */
 const REFERENCE_POWER = 0.1;
 
-export interface FrameFeatures {
+interface FrameFeatures {
   /** For each band, each frame's level in dB. */
   bandLevels: Float32Array[];
   /** Each frame's highest normalised autocorrelation at the pitch of a voice, from 0 to 1. */

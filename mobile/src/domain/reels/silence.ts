@@ -144,7 +144,7 @@ export function detectSilences(analysis: AudioAnalysis, thresholdOffset = 0): Ti
   return silences;
 }
 
-export type AudioNotice = 'noAudio' | 'backgroundSound' | 'noPauses';
+type AudioNotice = 'noAudio' | 'backgroundSound' | 'noPauses';
 
 /** Explains why the detector proposes no cut, or fewer cuts than the clip has pauses. */
 export function getAudioNotice(analysis: AudioAnalysis, cutCount: number): AudioNotice | null {

@@ -23,7 +23,7 @@ const PERIODICITY_WEIGHT = 1.5;
 const FRAME_COUNT_BEFORE_ONSET = 6;
 const FRAME_COUNT_AFTER_ONSET = 40;
 
-export interface Band {
+interface Band {
   levels: Float32Array;
   /** Frame counts by level, from which quantiles are read without sorting. */
   histogram: Uint32Array;
@@ -81,7 +81,7 @@ export function calibrateBands(bands: readonly Band[]): Calibration {
 }
 
 /** Per frame, the highest threshold at which each condition for speech still holds. */
-export interface FrameScores {
+interface FrameScores {
   /** The frame's own level exceeds the noise floor. */
   activities: Uint8ClampedArray;
   /** The frame is strong or periodic enough to be speech without support from its neighbours. */
