@@ -3,13 +3,15 @@ import { splitList } from '../../splitList';
 
 // Spanish omits subject pronouns, so the verb identifies the person and starts the clause.
 const singularVerbs = splitList(`
-  soy, estoy, tengo, voy, hago, quiero, puedo, he, necesito, busco, ofrezco, acabo, llevo, sigo, creo, abro, vuelvo,
-  hice, tuve, fui, estuve, estaré, empecé, aprendí, decidí, abrí, terminé, dejé`);
+  soy, estoy, tengo, voy, hago, quiero, puedo, he, necesito, busco, ofrezco, acabo, llevo, sigo,
+  creo, abro, vuelvo, hice, tuve, fui, estuve, estaré, empecé, aprendí, decidí, abrí, terminé,
+  dejé`);
 const pluralVerbs = splitList(`
-  somos, estamos, tenemos, hacemos, queremos, podemos, hemos, necesitamos, buscamos, ofrecemos, acabamos, llevamos, seguimos,
-  abrimos, cerramos, volvemos, hicimos, tuvimos, fuimos, estuvimos, estaremos, tendremos, empezamos, cumplimos, lanzamos,
-  estrenamos, enviamos, aceptamos, sorteamos, regalamos, preparamos, usamos, trabajamos, vendemos, atendemos, esperamos, llegamos, ganamos,
-  abriremos, cerraremos, sentimos, lamentamos, presentamos, entregamos, inauguramos`);
+  somos, estamos, tenemos, hacemos, queremos, podemos, hemos, necesitamos, buscamos, ofrecemos,
+  acabamos, llevamos, seguimos, abrimos, cerramos, volvemos, hicimos, tuvimos, fuimos, estuvimos,
+  estaremos, tendremos, empezamos, cumplimos, lanzamos, estrenamos, enviamos, aceptamos,
+  sorteamos, regalamos, preparamos, usamos, trabajamos, vendemos, atendemos, esperamos, llegamos,
+  ganamos, abriremos, cerraremos, sentimos, lamentamos, presentamos, entregamos, inauguramos`);
 
 const subjectOpeners = [
   ...[...singularVerbs, ...pluralVerbs].map(verb => `^${verb}`),
@@ -20,44 +22,76 @@ const subjectOpeners = [
 
 export const grammar: Grammar = {
   stopWords: splitList(`
-    el, la, los, las, lo, un, una, unos, al, del, este, esta, estos, estas, esto, ese, esa, eso, mi, mis, tu, tus, su, sus,
-    nuestro, nuestra, nuestros, nuestras, vuestro, vuestra, yo, me, te, se, nos, os, le, les, y, e, o, u, ni, pero, si, que, porque, como, cuando,
-    donde, quien, cual, mientras, aunque, a, de, en, con, sin, por, para, desde, hasta, entre, sobre, hacia, tras, es, son, soy, somos, estoy,
-    estamos, están, fue, era, ser, hay, he, ha, has, han, hemos, no, muy, más, menos, ya, tan, también, todo, toda, cada, mucho, mucha, muchos, muchas, muchísimas, mil, así`),
+    el, la, los, las, lo, un, una, unos, al, del, este, esta, estos, estas, esto, ese, esa, eso,
+    mi, mis, tu, tus, su, sus, nuestro, nuestra, nuestros, nuestras, vuestro, vuestra, yo, me,
+    te, se, nos, os, le, les, y, e, o, u, ni, pero, si, que, porque, como, cuando, donde, quien,
+    cual, mientras, aunque, a, de, en, con, sin, por, para, desde, hasta, entre, sobre, hacia,
+    tras, es, son, soy, somos, estoy, estamos, están, fue, era, ser, hay, he, ha, has, han,
+    hemos, no, muy, más, menos, ya, tan, también, todo, toda, cada, mucho, mucha, muchos, muchas,
+    muchísimas, mil, así`),
   subjectOpeners,
   sentenceOpeners: [
     ...subjectOpeners,
     ...splitList(`
-    ^es, ^son, ^fue, ^hay, ^habrá, ^ya, ^se, ^te, ^os, ^les, ^no hay, ^no te, ^no se, ^no es, ^no hace falta, ^no necesitas, ^no olvides,
-    ^lo siento, ^lo sentimos, ^perdón, ^perdon*, ^disculp*, ^gracias, ^muchas gracias, ^mil gracias, ^escríbe*, ^escríba*, ^llama, ^lláma*, ^manda*, ^envía*,
-    ^reserva*, ^pide, ^pedidos, ^encargos, ^agenda, ^apúnta*, ^inscríbete, ^inscripci*, ^ven, ^vengan, ^venid, ^pásate, ^trae, ^traer, ^traigan, ^usa, ^prueba,
-    ^etiqueta, ^síguenos, ^comenta, ^cuénta*, ^aprovecha*, ^link en, ^enlace en, ^info, ^más info*, ^informes, ^interesad*, ^plazas, ^cupo*, ^entrada*, ^incluye,
-    ^quedan, ^solo quedan, ^disponible*, ^empieza, ^termina, ^recuerda, ^evita, ^pon, ^añade, ^deja, ^nunca, ^siempre, ^ojalá, ^espero, ^resulta que, ^qué ganas, ^los esperamos, ^desliza`),
+    ^es, ^son, ^fue, ^hay, ^habrá, ^ya, ^se, ^te, ^os, ^les, ^no hay, ^no te, ^no se, ^no es,
+    ^no hace falta, ^no necesitas, ^no olvides, ^lo siento, ^lo sentimos, ^perdón, ^perdon*,
+    ^disculp*, ^gracias, ^muchas gracias, ^mil gracias, ^escríbe*, ^escríba*, ^llama, ^lláma*,
+    ^manda*, ^envía*, ^reserva*, ^pide, ^pedidos, ^encargos, ^agenda, ^apúnta*, ^inscríbete,
+    ^inscripci*, ^ven, ^vengan, ^venid, ^pásate, ^trae, ^traer, ^traigan, ^usa, ^prueba,
+    ^etiqueta, ^síguenos, ^comenta, ^cuénta*, ^aprovecha*, ^link en, ^enlace en, ^info,
+    ^más info*, ^informes, ^interesad*, ^plazas, ^cupo*, ^entrada*, ^incluye, ^quedan,
+    ^solo quedan, ^disponible*, ^empieza, ^termina, ^recuerda, ^evita, ^pon, ^añade, ^deja,
+    ^nunca, ^siempre, ^ojalá, ^espero, ^resulta que, ^qué ganas, ^los esperamos, ^desliza`),
   ],
   runOnOpeners: splitList(`
-    ^escríbenos, ^escríbeme, ^escríbanos, ^escríbanme, ^llámanos, ^mándame, ^mándanos, ^link en, ^enlace en, ^reserva ya, ^reserva tu, ^reserva por, ^reservas por, ^reservas al,
-    ^pedidos por whatsapp, ^pedidos al, ^pedidos hasta, ^encargos hasta, ^encargos por, ^citas por, ^turnos por, ^inscripciones en, ^inscripciones por, ^válido hasta, ^válido solo, ^no lo puedo creer, ^gracias$, ^pide el tuyo, ^pide la tuya, ^pide tu, ^agenda tu, ^aparta tu, ^aparta la tuya, ^aparta el tuyo, ^reserva el tuyo, ^reserva la tuya, ^encarga el tuyo, ^encarga la tuya, ^haz tu pedido, ^presupuesto sin, ^últimas plazas, ^últimos lugares, ^ven a ver*, ^venid a, ^vengan a, ^ven a conocer*, ^ven por, ^pásate por, ^envíos a todo, ^hacemos envíos, ^apúntate, ^inscríbete, ^usa el código, ^más info, ^info por, ^informes al, ^interesados, ^interesadas,
-    ^lo siento, ^lo sentimos, ^perdón por, ^disculpen, ^disculpad, ^disculpa las, ^perdonad, ^sentimos las, ^gracias por, ^gracias a todos, ^muchas gracias, ^mil gracias,
-    ^te esperamos, ^os esperamos, ^los esperamos, ^las esperamos, ^te espero, ^los espero, ^os espero, ^no te lo pierdas, ^no se lo pierdan, ^ven a probar*, ^plazas limitadas,
-    ^cupo limitado, ^cupos limitados, ^entrada libre, ^entrada gratuita, ^trae tu, ^etiqueta a, ^manda tu cv, ^envía tu cv, ^enviar cv, ^qué opinas, ^qué opinan, ^qué os parece, ^qué les parece, ^qué te parece, ^no me lo creo, ^para participar`),
+    ^escríbenos, ^escríbeme, ^escríbanos, ^escríbanme, ^llámanos, ^mándame, ^mándanos, ^link en,
+    ^enlace en, ^reserva ya, ^reserva tu, ^reserva por, ^reservas por, ^reservas al,
+    ^pedidos por whatsapp, ^pedidos al, ^pedidos hasta, ^encargos hasta, ^encargos por,
+    ^citas por, ^turnos por, ^inscripciones en, ^inscripciones por, ^válido hasta, ^válido solo,
+    ^no lo puedo creer, ^gracias$, ^pide el tuyo, ^pide la tuya, ^pide tu, ^agenda tu,
+    ^aparta tu, ^aparta la tuya, ^aparta el tuyo, ^reserva el tuyo, ^reserva la tuya,
+    ^encarga el tuyo, ^encarga la tuya, ^haz tu pedido, ^presupuesto sin, ^últimas plazas,
+    ^últimos lugares, ^ven a ver*, ^venid a, ^vengan a, ^ven a conocer*, ^ven por, ^pásate por,
+    ^envíos a todo, ^hacemos envíos, ^apúntate, ^inscríbete, ^usa el código, ^más info,
+    ^info por, ^informes al, ^interesados, ^interesadas, ^lo siento, ^lo sentimos, ^perdón por,
+    ^disculpen, ^disculpad, ^disculpa las, ^perdonad, ^sentimos las, ^gracias por,
+    ^gracias a todos, ^muchas gracias, ^mil gracias, ^te esperamos, ^os esperamos,
+    ^los esperamos, ^las esperamos, ^te espero, ^los espero, ^os espero, ^no te lo pierdas,
+    ^no se lo pierdan, ^ven a probar*, ^plazas limitadas, ^cupo limitado, ^cupos limitados,
+    ^entrada libre, ^entrada gratuita, ^trae tu, ^etiqueta a, ^manda tu cv, ^envía tu cv,
+    ^enviar cv, ^qué opinas, ^qué opinan, ^qué os parece, ^qué les parece, ^qué te parece,
+    ^no me lo creo, ^para participar`),
   continuations: splitList(`
-    ^y, ^e, ^o, ^ni, ^pero, ^sino, ^porque, ^así que, ^ya que, ^que es, ^que son, ^que se, ^que no, ^que ya, ^lo que, ^donde, ^con, ^sin, ^incluso, ^sobre todo,
-    ^aunque, ^salvo, ^excepto, ^como, ^para, ^por, ^hasta, ^mientras, ^luego, ^en vez de, ^en lugar de, ^debido a, ^además de, ^no el, ^no la, ^no en, ^no un, ^no una, ^no solo, ^nuestra nueva, ^nuestro nuevo`),
+    ^y, ^e, ^o, ^ni, ^pero, ^sino, ^porque, ^así que, ^ya que, ^que es, ^que son, ^que se,
+    ^que no, ^que ya, ^lo que, ^donde, ^con, ^sin, ^incluso, ^sobre todo, ^aunque, ^salvo,
+    ^excepto, ^como, ^para, ^por, ^hasta, ^mientras, ^luego, ^en vez de, ^en lugar de, ^debido a,
+    ^además de, ^no el, ^no la, ^no en, ^no un, ^no una, ^no solo, ^nuestra nueva, ^nuestro nuevo`),
   subordinators: splitList(`
-    ^si, ^cuando, ^después de, ^antes de, ^porque, ^como no, ^como ya, ^aunque, ^mientras, ^una vez, ^debido a, ^a partir de*, ^para, ^por, ^en vez de, ^en lugar de, ^a pesar de, ^cuanto más, ^tras, ^ya que, ^desde que, ^con motivo`),
+    ^si, ^cuando, ^después de, ^antes de, ^porque, ^como no, ^como ya, ^aunque, ^mientras,
+    ^una vez, ^debido a, ^a partir de*, ^para, ^por, ^en vez de, ^en lugar de, ^a pesar de,
+    ^cuanto más, ^tras, ^ya que, ^desde que, ^con motivo`),
   finiteVerbs: [
     ...singularVerbs,
     ...pluralVerbs,
     ...splitList(`
-    es, son, eres, era, fue, fueron, será, están, estaba, estará, ya está, está en, no está, hay, había, habrá, ha, han, has, tiene, tienes, tienen, puede, puedes, pueden,
-    va, van, vamos, hace, hacen, necesita, necesitas, necesitan, empieza, empiezan, termina, abre, cierra, llega, llegó, llegan, llegaron, vuelve, vuelven, volvió, volvieron, queda, quedan, quedó,
-    lleva, incluye, cuesta, dura, funciona, importa, gusta, encanta, encantan, amo, quiere, dijo, vino a, salió, sale, salen, viene, sube, suben, sigue, siguen, falta, faltan, existe, cambia, merece, hizo, llueve, huele, sabe a, floreció, *ieron, *taron, *garon, se`),
+    es, son, eres, era, fue, fueron, será, están, estaba, estará, ya está, está en, no está, hay,
+    había, habrá, ha, han, has, tiene, tienes, tienen, puede, puedes, pueden, va, van, vamos,
+    hace, hacen, necesita, necesitas, necesitan, empieza, empiezan, termina, abre, cierra, llega,
+    llegó, llegan, llegaron, vuelve, vuelven, volvió, volvieron, queda, quedan, quedó, lleva,
+    incluye, cuesta, dura, funciona, importa, gusta, encanta, encantan, amo, quiere, dijo,
+    vino a, salió, sale, salen, viene, sube, suben, sigue, siguen, falta, faltan, existe, cambia,
+    merece, hizo, llueve, huele, sabe a, floreció, *ieron, *taron, *garon, se`),
   ],
   questionOpeners: splitList(`
-    ^cuál, ^cuáles, ^qué prefier*, ^qué preferís, ^qué opin*, ^qué te parece*, ^qué os parece*, ^qué les parece*, ^qué te gusta*, ^qué os gusta*, ^qué les gusta*, ^qué tal, ^qué sabor, ^qué color, ^qué libro,
-    ^qué me recom*, ^qué nos recom*, ^qué haces, ^qué planes, ^quién se apunta, ^quién se anima, ^quién se suma, ^quién viene, ^quién más, ^a quién más, ^alguien más, ^a alguien más, ^alguien sabe, ^alguna recomendación, ^algún consejo,
-    ^sabías que, ^sabíais que, ^sabían que, ^te gustaría, ^os gustaría, ^les gustaría, ^te ha pasado, ^os pasa, ^les pasa, ^eres de, ^eres más de, ^sois más de, ^prefieres, ^prefieren, ^preferís,
-    ^ya probaste, ^has probado, ^cuántas veces, ^cuántos, ^cada cuánto, ^te animas, ^te apuntas, ^te vienes, ^y tú qué, ^y tú cuál, ^y tú$`),
+    ^cuál, ^cuáles, ^qué prefier*, ^qué preferís, ^qué opin*, ^qué te parece*, ^qué os parece*,
+    ^qué les parece*, ^qué te gusta*, ^qué os gusta*, ^qué les gusta*, ^qué tal, ^qué sabor,
+    ^qué color, ^qué libro, ^qué me recom*, ^qué nos recom*, ^qué haces, ^qué planes,
+    ^quién se apunta, ^quién se anima, ^quién se suma, ^quién viene, ^quién más, ^a quién más,
+    ^alguien más, ^a alguien más, ^alguien sabe, ^alguna recomendación, ^algún consejo,
+    ^sabías que, ^sabíais que, ^sabían que, ^te gustaría, ^os gustaría, ^les gustaría,
+    ^te ha pasado, ^os pasa, ^les pasa, ^eres de, ^eres más de, ^sois más de, ^prefieres,
+    ^prefieren, ^preferís, ^ya probaste, ^has probado, ^cuántas veces, ^cuántos, ^cada cuánto,
+    ^te animas, ^te apuntas, ^te vienes, ^y tú qué, ^y tú cuál, ^y tú$`),
   andWords: ['y', 'e'],
   butWords: ['pero'],
   choiceWords: ['o'],
@@ -67,8 +101,10 @@ export const grammar: Grammar = {
 
 export const calendar: Calendar = {
   dateWords: splitList(`
-    lunes, martes, miércoles, jueves, viernes, sábado, sábados, domingo, domingos, enero, febrero, marzo, abril, mayo, junio, julio, agosto,
-    septiembre, setiembre, octubre, noviembre, diciembre, feb, abr, sept, oct, nov, dic, hoy, mañana, esta noche, esta tarde, fin de semana, próxima semana, semana que viene`),
+    lunes, martes, miércoles, jueves, viernes, sábado, sábados, domingo, domingos, enero,
+    febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, setiembre, octubre, noviembre,
+    diciembre, feb, abr, sept, oct, nov, dic, hoy, mañana, esta noche, esta tarde, fin de semana,
+    próxima semana, semana que viene`),
   dateConnectors: splitList(
     'este, esta, el, los, próximo, próxima, cada, todos, desde, hasta, del, solo',
   ),
@@ -90,7 +126,8 @@ export const voiceMarkers: VoiceMarkers = {
     ),
   ],
   pluralNiches: splitList(`
-    *ería, tienda, café, restaurante, bar, obrador, salón, estudio, gimnasio, boutique, agencia, clínica, taller, granja, hotel, escuela, academia, empresa, centro, inmobiliaria, vivero`),
+    *ería, tienda, café, restaurante, bar, obrador, salón, estudio, gimnasio, boutique, agencia,
+    clínica, taller, granja, hotel, escuela, academia, empresa, centro, inmobiliaria, vivero`),
   informal: splitList(
     'tú, tus, ti, contigo, vos, os, tienes, puedes, quieres, escríbeme, escríbenos, te esperamos',
   ),

@@ -22,7 +22,7 @@ function createRepair(source: string, replacement: string): Replacement {
 }
 
 const SUFFIX_REPAIRS = [
-  createRepair(`ion${WORD_END}(?<=[a-zñ][csxngtmv]ion)`, 'ión'),
+  createRepair(`ion${WORD_END}(?<=(?:[a-zñ][csxngmv]|st)ion)(?<!ssion)`, 'ión'),
   createRepair(
     `eria(s?)${WORD_END}(?<!(?:f|\\bs|mat|bact|art|mis|val|hist|nig|ib)erias?)`,
     'ería$1',
@@ -32,6 +32,23 @@ const SUFFIX_REPAIRS = [
 
 /** Words that take an accent or a tilde in only one of their meanings. */
 const HOMOGRAPH_REPAIRS = [
+  createRepair(
+    '\\b(e)sta(?= (?:genial|increíble|feliz|lista|(?:buenísim|riquísim|delicios|precios|hermos)[oa])(?:$|[,.!]| y ))',
+    '$1stá',
+  ),
+  createRepair(
+    `\\b(e)stas(?= (?:en|a|muy|aquí|listo|(?:cansad|invitad|interesad)[oa]|[a-z]+(?:ando|[iy]endo))${WORD_END})`,
+    '$1stás',
+  ),
+  createRepair(`\\b(el|un|mi|tu|su|del?|para|los) bebe(s?)${WORD_END}`, '$1 bebé$2'),
+  createRepair(
+    '\\b((?:clases?|curso|nivel|academia|profesora?) de|en|aprender?|hablar) ingles\\b',
+    '$1 inglés',
+  ),
+  createRepair(
+    '\\b((?:client[ea]|alumn[oa]|alguien|hij[oa]) (?:me|nos)) pregunto\\b',
+    '$1 preguntó',
+  ),
   createRepair('((?:^|¿)(?:de|con|en|a) )que(?= [^.!\\n]*\\?)', '$1qué'),
   createRepair(
     '\\b(aunque|cuando|hasta que|para que) este(?= (?:bien|muy|list[oa]|sec[oa]|nublado|dorad[oa]|frí[oa]|caliente)(?![a-zà-ÿ]))',
@@ -47,7 +64,7 @@ const HOMOGRAPH_REPAIRS = [
     '$1 hacía ',
   ),
   createRepair(
-    `\\b(e)sta(?= (?:en|de|a|al|el|la|lo|por|para|con|sin|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|genial|increíble|feliz|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|buenísim|riquísim|terminad|pensad|vacunad|esterilizad|castrad|ubicad|amueblad|reformad|rellen|cancelad|prohibid|permitid|reservad|vendid|húmed|delicios|precios|hermos)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
+    `\\b(e)sta(?= (?:en|de (?:vuelta|moda|oferta|vacaciones)|a|al|el|la|lo|por|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|terminad|pensad|vacunad|esterilizad|castrad|ubicad|amueblad|reformad|rellen|cancelad|prohibid|permitid|reservad|vendid|húmed)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
     '$1stá',
   ),
   createRepair(
@@ -60,10 +77,10 @@ const HOMOGRAPH_REPAIRS = [
   ),
   createRepair('(^|¿)(q)ue(?= [^.!\\n]*\\?)', '$1$2ué'),
   createRepair(
-    `${CLAUSE_START}(c)omo(?= (?:[a-zñ]+(?:ar|er|ir)(?:te|se|l[oa]s?)?|hago|hacemos|empecé|se hace)${WORD_END}| [^.,!\\n]*\\?)`,
+    `(^|[¿:] ?)(c)omo(?= (?!ayer|mujer|primer|cualquier|taller|lugar|parte|líder)(?:[a-zñ]+(?:ar|er|ir)(?:te|se|l[oa]s?)?|hago|hacemos|empecé|se hace)${WORD_END}| [^.,!\\n]*\\?)`,
     '$1$2ómo',
   ),
-  createRepair(`\\b(sobre|mira|miren|aprende|enseño|explico|sabes) como `, '$1 cómo '),
+  createRepair(`\\b(sobre|^mira|miren|aprende|enseño|explico|sabes) como `, '$1 cómo '),
   createRepair(`${CLAUSE_START}(c)ual(es)?(?= )`, '$1$2uál$3'),
   createRepair(
     `${CLAUSE_START}(q)uien(?= (?:se (?:apunta|anima|suma|viene)|viene|más|quiere)${WORD_END}| [^.!\\n]*\\?)`,
@@ -75,7 +92,7 @@ const HOMOGRAPH_REPAIRS = [
   ),
   createRepair(`${CLAUSE_START}(c)uando(?= [^.,!\\n]*\\?)`, '$1$2uándo'),
   createRepair(`${CLAUSE_START}((?:cada )?c)uant([oa]s?)(?= (?!más|menos|antes))`, '$1$2uánt$3'),
-  createRepair('(^|¿)(p)or ?que ', '$1$2or qué '),
+  createRepair('(^|¿)(p)or(?: que |que (?=[^.!]*\\?))', '$1$2or qué '),
   createRepair('\\b(y) tu(?=[,?]| (?:qu[eé]|c[oó]mo|cu[aá]l|eres|ya) |$)', '$1 tú'),
   createRepair('\\b(y tú,? )que ', '$1qué '),
   createRepair('\\b(y tú,? )cual ', '$1cuál '),
@@ -95,7 +112,7 @@ const HOMOGRAPH_REPAIRS = [
     '$1ó',
   ),
   createRepair(
-    `((?:^|\\b(?:ya|por fin|hoy|ayer|nos|me) )lleg|\\b(?:así|cómo) qued|\\b(?:me|nos|le) encant|\\bnos (?:dej|visit|cont|mand|regal|llam))o${WORD_END}`,
+    `((?:^|\\b(?:ya|por fin|ayer|nos|me) )lleg|\\b(?:así|cómo) qued|\\b(?:me|nos|le) encant|\\bnos (?:dej|visit|cont|mand|regal|llam))o${WORD_END}`,
     '$1ó',
   ),
   createRepair(
@@ -156,8 +173,8 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
 
 export const spelling: Spelling = {
   abbreviations: splitList(`
-    aprox, av, avda, col, cra, dr, dra, dto, dpto, ej, p.ej, lic, núm, pág, prof, pza, sr, sra, srta,
-    sta, tel, ud, uds, vs, a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
+    aprox, av, avda, col, cra, dr, dra, dto, dpto, ej, p.ej, lic, núm, pág, prof, pza, sr, sra,
+    srta, sta, tel, ud, uds, vs, a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     ...Object.fromEntries([...accentedWords, ...properNouns].map(word => [foldText(word), word])),
@@ -208,7 +225,7 @@ export const spelling: Spelling = {
     /\b(?:reyes|muertos|madres?|padre|mujer)\b(?<=(?:[Dd]ía|[Rr]osc(?:a|as|ón|ones)) (?:de|del|de las?) \w+)/g,
     /día(?= (?:de|del|de las?) (?:Muertos|Madre|Padre|Mujer))/g,
     /\b(?:argentina|chile|lima|granada)\b(?<=\b(?:en|a|tod[oa]|desde) \w+)/g,
-    / (?<=(?:present(?:o|amos) a|se llama|me llamo|bienvenida a) )(?!(?:mis?|l[oa]s?|el|una?|nuestr[oa]s?|tod[oa]s|est[ea]|quien) )[a-zà-ÿ]+/g,
+    / (?<=(?:present(?:o|amos) a|me llamo|bienvenida a) )(?!(?:mis?|l[oa]s?|el|una?|nuestr[oa]s?|tod[oa]s|est[ea]|quien) )[a-zà-ÿ]+/g,
     / (?<=\b(?:calle|avenida|av\.?) )(?!(?:de|del|el|a|con|por|desde|hasta|en) )[a-zà-ÿ]+(?= \d)/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),

@@ -3,10 +3,15 @@ import { splitList } from '../../splitList';
 
 // Portuguese often omits the subject, so the verb identifies the person and starts the clause.
 const singularVerbs = splitList(`
-  sou, estou, tô, tenho, vou, faço, quero, posso, ofereço, atendo, acho, fiz, tive, fui, estive, estarei, acabei, comecei, aprendi, decidi, abri, terminei, fiquei, consegui, larguei, volto, pensei`);
+  sou, estou, tô, tenho, vou, faço, quero, posso, ofereço, atendo, acho, fiz, tive, fui, estive,
+  estarei, acabei, comecei, aprendi, decidi, abri, terminei, fiquei, consegui, larguei, volto,
+  pensei`);
 const pluralVerbs = splitList(`
-  somos, estamos, temos, fazemos, queremos, podemos, precisamos, procuramos, oferecemos, acabamos, abrimos, fechamos, voltamos, fizemos, tivemos, fomos, estaremos, teremos,
-  começamos, completamos, lançamos, enviamos, entregamos, aceitamos, preparamos, usamos, trabalhamos, vendemos, atendemos, esperamos, chegamos, ganhamos, abriremos, fecharemos, pedimos, retornamos, funcionamos`);
+  somos, estamos, temos, fazemos, queremos, podemos, precisamos, procuramos, oferecemos,
+  acabamos, abrimos, fechamos, voltamos, fizemos, tivemos, fomos, estaremos, teremos, começamos,
+  completamos, lançamos, enviamos, entregamos, aceitamos, preparamos, usamos, trabalhamos,
+  vendemos, atendemos, esperamos, chegamos, ganhamos, abriremos, fecharemos, pedimos, retornamos,
+  funcionamos`);
 
 const subjectOpeners = [
   ...[...singularVerbs, ...pluralVerbs].map(verb => `^${verb}`),
@@ -17,37 +22,74 @@ const subjectOpeners = [
 
 export const grammar: Grammar = {
   stopWords: splitList(`
-    o, a, os, as, um, uma, uns, umas, ao, aos, de, do, da, dos, das, em, no, na, nos, nas, num, numa, por, pelo, pela, pelos, pelas, para, pra, pro, com, sem, até, desde, entre, sobre,
-    este, esta, esse, essa, esses, essas, isso, isto, neste, nesta, nesse, nessa, meu, minha, meus, minhas, seu, sua, seus, suas, nosso, nossa, nossos, nossas, eu, você, vocês, ele, ela, me, te, se,
-    e, ou, nem, mas, que, porque, como, quando, onde, quem, qual, enquanto, são, sou, somos, estou, estamos, estão, foi, era, ser, tem, vai, não, muito, muita, mais, menos, já, só, tão, também, todo, toda, cada, então`),
+    o, a, os, as, um, uma, uns, umas, ao, aos, de, do, da, dos, das, em, no, na, nos, nas, num,
+    numa, por, pelo, pela, pelos, pelas, para, pra, pro, com, sem, até, desde, entre, sobre,
+    este, esta, esse, essa, esses, essas, isso, isto, neste, nesta, nesse, nessa, meu, minha,
+    meus, minhas, seu, sua, seus, suas, nosso, nossa, nossos, nossas, eu, você, vocês, ele, ela,
+    me, te, se, e, ou, nem, mas, que, porque, como, quando, onde, quem, qual, enquanto, são, sou,
+    somos, estou, estamos, estão, foi, era, ser, tem, vai, não, muito, muita, mais, menos, já,
+    só, tão, também, todo, toda, cada, então`),
   subjectOpeners,
   sentenceOpeners: [
     ...subjectOpeners,
     ...splitList(`
-    ^são, ^foi, ^tem, ^vai ter, ^já, ^não tem, ^não precisa, ^não perca, ^não esqueça, ^desculp*, ^sinto muito, ^obrigad*, ^muito obrigad*, ^valeu, ^gratidão, ^agradec*, ^chama, ^chame, ^me chama, ^me conta, ^manda, ^mande, ^envie, ^liga, ^ligue,
-    ^reserv*, ^agend*, ^peça já, ^peça o, ^peça pelo, ^pedidos, ^encomend*, ^garanta, ^inscri*, ^vem, ^venha*, ^passa aqui, ^corre, ^traga, ^trazer, ^use, ^marque, ^marca um*, ^siga, ^coment*, ^conta aqui, ^aproveit*, ^link na, ^mais info*, ^interessad*,
-    ^vagas, ^entrada, ^inclui, ^restam, ^disponível, ^começa, ^lembre, ^evite, ^coloque, ^deixe, ^nunca, ^sempre, ^espero, ^te espero, ^bora, ^arrasta, ^confira`),
+    ^são, ^foi, ^tem, ^vai ter, ^já, ^não tem, ^não precisa, ^não perca, ^não esqueça, ^desculp*,
+    ^sinto muito, ^obrigad*, ^muito obrigad*, ^valeu, ^gratidão, ^agradec*, ^chama, ^chame,
+    ^me chama, ^me conta, ^manda, ^mande, ^envie, ^liga, ^ligue, ^reserv*, ^agend*, ^peça já,
+    ^peça o, ^peça pelo, ^pedidos, ^encomend*, ^garanta, ^inscri*, ^vem, ^venha*, ^passa aqui,
+    ^corre, ^traga, ^trazer, ^use, ^marque, ^marca um*, ^siga, ^coment*, ^conta aqui, ^aproveit*,
+    ^link na, ^mais info*, ^interessad*, ^vagas, ^entrada, ^inclui, ^restam, ^disponível,
+    ^começa, ^lembre, ^evite, ^coloque, ^deixe, ^nunca, ^sempre, ^espero, ^te espero, ^bora,
+    ^arrasta, ^confira`),
   ],
   runOnOpeners: splitList(`
-    ^chama no, ^chama na, ^chame no, ^me chama, ^manda mensagem, ^manda dm, ^manda direct, ^link na bio, ^agende já, ^agende seu, ^agende sua, ^agende pelo, ^reserve já, ^reservas pelo, ^garanta já, ^garanta o seu, ^garanta a sua, ^garanta sua, ^garanta seu,
-    ^peça já, ^peça o seu, ^peça pelo, ^pedidos pelo, ^encomendas pelo, ^encomendas até, ^encomendas no, ^pedidos até, ^pedidos no, ^orçamento no, ^últimas vagas, ^orçamento pelo, ^inscrições no, ^inscrições pelo, ^válido até, ^obrigada$, ^obrigado$, ^quem ver, ^quem tiver interesse, ^use o cupom, ^mais informações, ^interessados, ^interessadas, ^desculpa pelo, ^desculpa pela, ^desculpa o, ^desculpe o, ^desculpem, ^pedimos desculpa*, ^sinto muito,
-    ^obrigado por, ^obrigada por, ^obrigado a todos, ^obrigada a tod*, ^muito obrigad*, ^te esperamos, ^te espero, ^esperamos vocês, ^espero vocês, ^não perca, ^não percam, ^vem provar, ^venha provar, ^vem conferir, ^venha conferir, ^venha conhecer, ^corre que, ^vem me ver, ^vem nos visitar, ^venha nos visitar, ^vem conhecer, ^vem pra cá, ^faça sua encomenda, ^faça seu pedido, ^enviamos para todo, ^enviamos pra todo, ^desculpa gente, ^desculpa pessoal,
-    ^vagas limitadas, ^entrada gratuita, ^entrada franca, ^traga seu, ^traga sua, ^mande seu currículo, ^envie seu currículo, ^enviar currículo, ^mandar currículo, ^o que acharam, ^o que vocês acham, ^nem acredito, ^para participar, ^pra participar`),
+    ^chama no, ^chama na, ^chame no, ^me chama, ^manda mensagem, ^manda dm, ^manda direct,
+    ^link na bio, ^agende já, ^agende seu, ^agende sua, ^agende pelo, ^reserve já,
+    ^reservas pelo, ^garanta já, ^garanta o seu, ^garanta a sua, ^garanta sua, ^garanta seu,
+    ^peça já, ^peça o seu, ^peça pelo, ^pedidos pelo, ^encomendas pelo, ^encomendas até,
+    ^encomendas no, ^pedidos até, ^pedidos no, ^orçamento no, ^últimas vagas, ^orçamento pelo,
+    ^inscrições no, ^inscrições pelo, ^válido até, ^obrigada$, ^obrigado$, ^quem ver,
+    ^quem tiver interesse, ^use o cupom, ^mais informações, ^interessados, ^interessadas,
+    ^desculpa pelo, ^desculpa pela, ^desculpa o, ^desculpe o, ^desculpem, ^pedimos desculpa*,
+    ^sinto muito, ^obrigado por, ^obrigada por, ^obrigado a todos, ^obrigada a tod*,
+    ^muito obrigad*, ^te esperamos, ^te espero, ^esperamos vocês, ^espero vocês, ^não perca,
+    ^não percam, ^vem provar, ^venha provar, ^vem conferir, ^venha conferir, ^venha conhecer,
+    ^corre que, ^vem me ver, ^vem nos visitar, ^venha nos visitar, ^vem conhecer, ^vem pra cá,
+    ^faça sua encomenda, ^faça seu pedido, ^enviamos para todo, ^enviamos pra todo,
+    ^desculpa gente, ^desculpa pessoal, ^vagas limitadas, ^entrada gratuita, ^entrada franca,
+    ^traga seu, ^traga sua, ^mande seu currículo, ^envie seu currículo, ^enviar currículo,
+    ^mandar currículo, ^o que acharam, ^o que vocês acham, ^nem acredito, ^para participar,
+    ^pra participar`),
   continuations: splitList(`
-    ^e, ^ou, ^nem o, ^nem a, ^mas, ^porque, ^pois, ^então, ^já que, ^que, ^onde, ^com, ^sem, ^inclusive, ^principalmente, ^embora, ^exceto, ^como, ^para, ^pra, ^por, ^até, ^enquanto, ^depois, ^em vez de, ^devido, ^além de, ^não o, ^não a, ^não um, ^não uma, ^não só, ^senão, ^nossa nova, ^nosso novo`),
+    ^e, ^ou, ^nem o, ^nem a, ^mas, ^porque, ^pois, ^então, ^já que, ^que, ^onde, ^com, ^sem,
+    ^inclusive, ^principalmente, ^embora, ^exceto, ^como, ^para, ^pra, ^por, ^até, ^enquanto,
+    ^depois, ^em vez de, ^devido, ^além de, ^não o, ^não a, ^não um, ^não uma, ^não só, ^senão,
+    ^nossa nova, ^nosso novo`),
   subordinators: splitList(`
-    ^se, ^caso, ^quando, ^depois d*, ^depois que, ^antes d*, ^porque, ^embora, ^enquanto, ^assim que, ^devido, ^a partir d*, ^para, ^pra, ^por, ^em vez de, ^apesar d*, ^quanto mais, ^após, ^já que, ^desde que, ^na compra, ^nas compras, ^comprando`),
+    ^se, ^caso, ^quando, ^depois d*, ^depois que, ^antes d*, ^porque, ^embora, ^enquanto,
+    ^assim que, ^devido, ^a partir d*, ^para, ^pra, ^por, ^em vez de, ^apesar d*, ^quanto mais,
+    ^após, ^já que, ^desde que, ^na compra, ^nas compras, ^comprando`),
   // "É" and "está" fold to "e" and "esta", so they count only beside another word.
   finiteVerbs: [
     ...singularVerbs,
     ...pluralVerbs,
     ...splitList(`
-    ^é, não é, hoje é, isso é, é tudo, é vida, são, era, foi, foram, será, estão, estava, tá, já está, não está, tem, tinha, terá, pode, podem, vai, vão, vamos, faz, fazem, precisa, precisam,
-    começa, começam, começou, termina, acaba, acabou, abre, fecha, chega, chegou, chegam, chegaram, voltou, voltaram, fica, ficam, ficou, leva, inclui, custa, dura, funciona, importa, gosta, ama, amo, amou, adoro, quer, disse, veio, saiu, sai, vem, falta, faltam, existe, muda, merece, fez, deu, nasceu, cresceu, *iu, *tou, *nou, *cou, *rou, *lou, *gou, *hou, *dou, *aram, *eram, *iram`),
+    ^é, não é, hoje é, isso é, é tudo, é vida, são, era, foi, foram, será, estão, estava, tá,
+    já está, não está, tem, tinha, terá, pode, podem, vai, vão, vamos, faz, fazem, precisa,
+    precisam, começa, começam, começou, termina, acaba, acabou, abre, fecha, chega, chegou,
+    chegam, chegaram, voltou, voltaram, fica, ficam, ficou, leva, inclui, custa, dura, funciona,
+    importa, gosta, ama, amo, amou, adoro, quer, disse, veio, saiu, sai, vem, falta, faltam,
+    existe, muda, merece, fez, deu, nasceu, cresceu, *iu, *tou, *nou, *cou, *rou, *lou, *gou,
+    *hou, *dou, *aram, *eram, *iram`),
   ],
   questionOpeners: splitList(`
-    ^qual, ^quais, ^o que você acha, ^o que você prefere, ^o que você faz, ^o que vocês, ^o que acha*, ^que tal, ^quem mais, ^quem aí, ^quem vem, ^quem vai, ^quem topa, ^quem nunca, ^mais alguém, ^alguém mais, ^alguém sabe, ^alguém tem, ^alguém aí, ^alguma dica, ^alguma sugestão,
-    ^você sabia, ^vocês sabiam, ^sabia que, ^você prefere, ^vocês preferem, ^você já, ^vocês já, ^vocês gostariam, ^vocês querem, ^você é time, ^você é do time, ^já provou, ^já experimentou, ^já pensou, ^quantas vezes, ^quantos, ^será que, ^como vocês, ^e você$, ^e vocês$`),
+    ^qual, ^quais, ^o que você acha, ^o que você prefere, ^o que você faz, ^o que vocês,
+    ^o que acha*, ^que tal, ^quem mais, ^quem aí, ^quem vem, ^quem vai, ^quem topa, ^quem nunca,
+    ^mais alguém, ^alguém mais, ^alguém sabe, ^alguém tem, ^alguém aí, ^alguma dica,
+    ^alguma sugestão, ^você sabia, ^vocês sabiam, ^sabia que, ^você prefere, ^vocês preferem,
+    ^você já, ^vocês já, ^vocês gostariam, ^vocês querem, ^você é time, ^você é do time,
+    ^já provou, ^já experimentou, ^já pensou, ^quantas vezes, ^quantos, ^será que, ^como vocês,
+    ^e você$, ^e vocês$`),
   andWords: ['e'],
   butWords: ['mas', 'então'],
   choiceWords: ['ou'],
@@ -57,8 +99,10 @@ export const grammar: Grammar = {
 
 export const calendar: Calendar = {
   dateWords: splitList(`
-    segunda, terça, quarta, quinta, sexta, sábado, domingo, segundas, terças, quartas, quintas, sextas, sábados, domingos, janeiro, fevereiro, março, abril, maio, junho, julho, agosto,
-    setembro, outubro, novembro, dezembro, hoje, amanhã, fim de semana, final de semana, próxima semana, semana que vem, dia 1`),
+    segunda, terça, quarta, quinta, sexta, sábado, domingo, segundas, terças, quartas, quintas,
+    sextas, sábados, domingos, janeiro, fevereiro, março, abril, maio, junho, julho, agosto,
+    setembro, outubro, novembro, dezembro, hoje, amanhã, fim de semana, final de semana,
+    próxima semana, semana que vem, dia 1`),
   dateConnectors: splitList(
     'neste, nesta, nesse, nessa, este, esta, esse, essa, no, na, próximo, próxima, todo, toda, até, só',
   ),

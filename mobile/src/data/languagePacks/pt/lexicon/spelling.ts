@@ -19,7 +19,7 @@ const SUFFIX_REPAIRS: Replacement[] = [
   [/ao(s?)(?![a-zà-ÿ])(?<=[a-zç]aos?)(?<!\bcaos)/gi, 'ão$1'],
   [/oes(?![a-zà-ÿ])(?<=[a-zç]oes)(?<!shoes)/gi, 'ões'],
   [
-    /\Bari([oa]s?)(?![a-zà-ÿ])(?<=arios?|(?:\bv|\bdi|necess|culin|veterin|imobili|empres|solid|tempor|lumin|liter)arias?)/gi,
+    /\Bari([oa]s?)(?![a-zà-ÿ])(?<=arios?|\bvarias|(?:\bdi|necess|culin|veterin|imobili|empres|solid|tempor|lumin|liter)arias?)/gi,
     'ári$1',
   ],
   [/\Bave(l|is)(?![a-zà-ÿ])(?<!(?:tr|casc)avel)/gi, 'áve$1'],
@@ -29,10 +29,19 @@ const SUFFIX_REPAIRS: Replacement[] = [
 
 /** Words that take an accent in only one of their meanings. */
 const HOMOGRAPH_REPAIRS: Replacement[] = [
+  [/(^| )n (?=[a-zà-ÿ])/g, '$1não '],
+  [/\b(de|em|até) marco\b/g, '$1 março'],
+  [/\b(passa|corre|vai|vamos|por|até|bora|estar|sei) la(?![a-zà-ÿ])/gi, '$1 lá'],
+  [/\b(f)aca(?= (?:seu|sua|já|parte|isso|uma?|[oa]) )/gi, '$1aça'],
+  [/\b((?:torta|bolo|suco|chá|vinagre) de) maca\b/gi, '$1 maçã'],
+  [/\b(a|na|da|de|uma|sua|minha|nossa) pratica\b/gi, '$1 prática'],
+  [/\b(o|do|um|meu|seu|para|pra|de) bebe(?![a-zà-ÿ])/gi, '$1 bebê'],
+  [/\b(fique|fica|fiquem|comida|café) a vontade/gi, '$1 à vontade'],
+  [/\b(pr[eé][ -]|(?:cidade|terra) )Natal/g, '$1natal'],
   [/\bas vezes\b(?<!todas as vezes)/gi, 'às vezes'],
   [/(tem \d+ (?:anos?|meses)),? [eé] (?=castrad|vacinad|muito |super |dócil)/gi, '$1, é '],
   [
-    / e (?=(?:dia de|hora de|um ato|uma forma de|uma delícia|o segredo|a chave|a base d[eoa]|o melhor remédio|pra você|para você)(?![a-zà-ÿ])(?! e )|(?:tudo|vida)$)/g,
+    / e (?=(?:dia de|hora de|um ato|uma forma de|uma delícia|o segredo|a chave|a base d[eoa]|o melhor remédio)(?![a-zà-ÿ])(?! e )|(?:tudo|vida)$)/g,
     ' é ',
   ],
   // After a lone noun, "e" before an adjective is the verb.
@@ -43,7 +52,7 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
   [/(\bnão [eé] [^,.!?]+), e /gi, '$1, é '],
   [/(\bnão [eé] sobre [^,.!?]+) e (?=sobre )/gi, '$1, é '],
   [
-    /\b(não|qual|isso|quem|também|esse|essa|este|o segredo|a verdade|a ideia|a dica|o ideal|o importante|o melhor|o problema|a meta|como|o que|já|nunca|sempre|agora) e (?!(?:aquilo|eu|você|sempre|quando|onde) )/gi,
+    /(\b(?:não|qual|quem|também|como|o que)|(?:^|[,.!?:] |\b(?:mas|que|porque) )(?:isso|ess[ea]|este|agora|o segredo|a verdade|a ideia|a dica|o ideal|o importante|o melhor|o problema|a meta)) e (?!(?:aquilo|eu|você|sempre|quando|onde) )/gi,
     '$1 é ',
   ],
   [
@@ -56,20 +65,23 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
   ],
   [/^e (?=hoje|amanhã|oficial|com (?:muit|grande|imens|profund|pesar|tristeza))/gi, 'é '],
   [
-    /\b(e)sta(?= (?:em|n[oa]|de|com|sem|muito|mais|tão|tudo|bem|aqui|quase|fora|disponível|incrível|doente|(?:abert|fechad|esgotad|chei|pront|lind|lotad|sec|cancelad|suspens|confirmad)[oa]|[a-z]+[aei]ndo)(?![a-zà-ÿ]))/gi,
+    /\b(e)sta(?= (?:em|n[oa]|de|com|sem|muito|mais|tão|tudo|bem|aqui|quase|fora|disponível|(?:incrível|linda)(?! [a-z]{2})|lindo|doente|(?:abert|fechad|esgotad|chei|pront|lotad|sec|cancelad|suspens|confirmad)[oa]|[a-z]+[aei]ndo)(?![a-zà-ÿ]))/gi,
     '$1stá',
   ],
   [/\b(já|não|você|ela|ele|quem) esta(?![a-zà-ÿ])(?! semana)/gi, '$1 está'],
   [/\b(d)a (?=(?:pra|para|certo|tempo|vontade de|uma?) )/gi, '$1á '],
   [/\b(não|me|te|que) da(?![a-zà-ÿ])/gi, '$1 dá'],
-  [/\bas (?=\d{1,2}(?: ?h|:\d\d| da (?:manhã|tarde|noite)))(?<![à-ÿ]as )/g, 'às '],
+  [
+    /\bas (?=\d{1,2}(?: ?h|:\d\d| da (?:manhã|tarde|noite)))(?<!(?:[à-ÿ]|(?:até|após|desde|entre|para|pra) )as )/g,
+    'às ',
+  ],
   [/(\bdas \d{1,2}h?) as (?=\d)/g, '$1 às '],
   [/\b(feit[oa]s?|pintad[oa]s?|bordad[oa]s?) a mão/gi, '$1 à mão'],
   [
     /\b(hoje|amanhã|ontem|segunda|terça|quarta|quinta|sexta|sábado|domingo) a (?=noite|tarde)/gi,
     '$1 à ',
   ],
-  [/ a (?=(?:venda|vontade|disposição)(?![a-zà-ÿ])(?! d[eoa]))/g, ' à '],
+  [/ a (?=(?:venda|disposição)(?![a-zà-ÿ])(?! d[eoa]))/g, ' à '],
   [/(\d|%|desconto) a vista\b/g, '$1 à vista'],
   [/\b(n)os (?=somos|estamos|temos|vamos|fazemos)/gi, '$1ós '],
   [/\b(para|pra|de|por|todos|entre) nos(?=[,.!?]|$)/gi, '$1 nós'],
@@ -149,7 +161,7 @@ export const spelling: Spelling = {
     cmg: 'comigo',
     ngm: 'ninguém',
     gnt: 'gente',
-    n: 'não',
+
     ñ: 'não',
     naum: 'não',
     eh: 'é',

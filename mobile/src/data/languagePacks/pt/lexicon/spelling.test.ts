@@ -1,0 +1,27 @@
+import { cleanText } from '../../../../domain/writing/cleanText';
+import { spelling } from './spelling';
+
+describe('Portuguese spelling', () => {
+  it.each([
+    ['promocao de pao so hj', 'promoção de pão só hoje'],
+    ['horarios disponiveis terca as 15h', 'horários disponíveis terça às 15h'],
+    ['isso nao e dificil', 'isso não é difícil'],
+    ['faca seu pedido ate 3 de marco', 'faça seu pedido até 3 de março'],
+    ['bolo c/ cafe por r$12', 'bolo com café por R$ 12'],
+  ])('repairs "%s"', (text, expected) => {
+    expect(cleanText(text, spelling)).toBe(expected);
+  });
+
+  it.each([
+    'peça agora e ganhe um brinde',
+    'o pão sai do forno após as 16h',
+    'use uma faca afiada',
+    'que semana louca',
+    'o preço varia por metro',
+    'me contem quem pratica yoga',
+    'entrada franca',
+    'podemos ajudá-la',
+  ])('leaves "%s" unchanged', text => {
+    expect(cleanText(text, spelling)).toBe(text);
+  });
+});
