@@ -7,6 +7,7 @@ const CREDITS = [
   { subject: 'trends', source: 'Google Trends, Mastodon, Bluesky' },
   { subject: 'holidays', source: 'date-holidays (CC BY-SA 4.0)' },
   { subject: 'countries', source: 'Unicode CLDR (Unicode-3.0)' },
+  { subject: 'germanSpelling', source: 'spacy-lookups-data (MIT, © ExplosionAI GmbH)' },
   { subject: 'logos', source: 'Font Awesome Free (CC BY 4.0)' },
   { subject: 'icons', source: 'Lucide (ISC)' },
 ] as const;

@@ -1,7 +1,5 @@
-import { getUnixTime } from 'date-fns/getUnixTime';
 import { resolveFormat } from '../domain/networks/limits';
 import type { NetworkId } from '../domain/networks/network';
-import { parseLocalDate } from '../domain/planning/calendar';
 import { createDraft, MAX_IDEA_LENGTH, type Post, type PostContent } from '../domain/posts/post';
 import type { ReachPost } from '../domain/reach/checkReach';
 import { sliceGraphemes } from '../domain/text/graphemes';
@@ -65,23 +63,25 @@ function addPost(source: PostSource, content: PostContent): AppThunk<string> {
   };
 }
 
-/** The writer rotates its patterns over consecutive seeds, so each generation of a day adds 1. */
-function selectGenerationSeed(state: RootState): number {
-  const { day, postsGenerated } = selectAccess(state).usage;
-  return getUnixTime(parseLocalDate(day)) + postsGenerated;
+/** The writer's most specific hook comes with seed 0, and consecutive seeds give different ones. */
+const FIRST_ATTEMPT_SEED = 0;
+
+function selectRegenerationSeed(state: RootState): number {
+  return selectAccess(state).usage.postsGenerated;
 }
 
 /** Counts toward the quota only on success. Rejects on failure and when `callerSignal` aborts. */
 function runWritingEngine(
   source: PostSource,
+  seed: number,
   callerSignal: AbortSignal,
 ): AppThunk<Promise<WrittenPost>> {
-  return (dispatch, getState, { services, tasks }) => {
+  return (dispatch, _getState, { services, tasks }) => {
     const { idea, photoTopics, userHashtags, postType, network, format, language } = source;
     const hasOnlyHashtags = idea === '' && photoTopics.length === 0;
     const request: WritingRequest = {
       ...dispatch(getWritingContext()),
-      seed: selectGenerationSeed(getState()),
+      seed,
       idea: hasOnlyHashtags ? userHashtags.join(', ') : idea,
       photoTopics,
       extraHashtags: userHashtags,
@@ -105,7 +105,7 @@ export function generatePost(signal: AbortSignal): AppThunk<Promise<string>> {
     const composer = selectComposer(getState());
     const source = selectComposerSource(getState());
     const { omittedFacts, omittedHashtags, ...content } = await dispatch(
-      runWritingEngine(source, signal),
+      runWritingEngine(source, FIRST_ATTEMPT_SEED, signal),
     );
     const postId = dispatch(addPost(source, content));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));
@@ -135,7 +135,7 @@ export function regeneratePost(postId: string, signal: AbortSignal): AppThunk<Pr
     const idea = hasSource ? post.idea : sliceGraphemes(post.caption || post.hook, MAX_IDEA_LENGTH);
     const userHashtags = post.userHashtags.filter(tag => post.hashtags.includes(tag));
     const { omittedFacts, omittedHashtags, ...content } = await dispatch(
-      runWritingEngine({ ...post, idea, userHashtags }, signal),
+      runWritingEngine({ ...post, idea, userHashtags }, selectRegenerationSeed(getState()), signal),
     );
     dispatch(editPost(postId, () => content));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));

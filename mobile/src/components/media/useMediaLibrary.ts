@@ -53,6 +53,9 @@ export function useMediaAssets(kind: MediaKind, albumTitle: string | null) {
       mediaLibrary.listAssets({ kind, albumTitle, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.assets),
+    // Android pages by offset, so a photo that is added meanwhile repeats an item.
+    select: ({ pages }) => [
+      ...new Map(pages.flatMap(page => page.assets).map(asset => [asset.uri, asset])).values(),
+    ],
   });
 }

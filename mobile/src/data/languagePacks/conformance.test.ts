@@ -26,7 +26,7 @@ const listCtas = ({ save, share }) => [...save, ...share];
 
 // Each test lists the offending entries, so that a failure says what to correct.
 describe.each(LANGUAGES)('language pack %s', language => {
-  const { content, lexicon, patterns } = getLanguagePack(language);
+  const { content, lexicon, patterns, subjectGroups = [] } = getLanguagePack(language);
   const intents = Object.entries(patterns.intents);
   const listIntentsWhere = isInvalid =>
     intents.filter(([intent, value]) => isInvalid(value, intent)).map(([intent]) => intent);
@@ -48,13 +48,27 @@ describe.each(LANGUAGES)('language pack %s', language => {
     ...Object.values(content.occasionAngles).flat(),
   ];
 
+  const subjects = subjectGroups.flatMap(group => group.subjects);
+  const subjectLines = subjects.flatMap(({ hook, question, pitch, scene, tip }) => [
+    hook,
+    question,
+    pitch,
+    scene,
+    tip,
+  ]);
+  const factHooks = (patterns.factHooks ?? []).flatMap(({ hooks }) => hooks);
+
   it('has well-formed variants', () => {
     const angleTexts = angles.flatMap(({ hook, lines }) => [hook, ...lines]);
     const rewrites = lexicon.spelling.fragmentRewrites.map(([, replacement]) => replacement);
     expect(
-      expandVariants([...templates, ...angleTexts, ...rewrites]).filter(text =>
-        /[<>[\]|]/.test(text),
-      ),
+      expandVariants([
+        ...templates,
+        ...angleTexts,
+        ...rewrites,
+        ...subjectLines,
+        ...factHooks,
+      ]).filter(text => /[<>[\]|]/.test(text)),
     ).toEqual([]);
   });
 
@@ -69,6 +83,9 @@ describe.each(LANGUAGES)('language pack %s', language => {
       ...listInvalid(leadHooks, ['{lead}', '{what}{when}']),
       ...listInvalid(topicTemplates, ['', '{topic}']),
       ...listInvalid(ctaGroups.flatMap(listCtas), ['']),
+      ...listInvalid(factHooks, ['{fact}']),
+      ...listInvalid(subjectLines, ['']),
+      ...listInvalid(patterns.tipLines, ['{tip}']),
       ...listInvalid(patterns.linkLines, ['{link}']),
       ...listInvalid(patterns.locationLines, ['{location}']),
       ...listInvalid(patterns.nicheHashtags, ['{niche}']),
@@ -177,6 +194,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
     const matchers = [
       ...spelling.fragmentRewrites.map(([pattern]) => pattern),
       ...signals.topicPatterns,
+      ...patterns.factHooks.map(({ pattern }) => pattern),
       spelling.preamble,
       calendar.timePattern,
       signals.titleCount,
@@ -198,6 +216,27 @@ describe.each(LANGUAGES)('language pack %s', language => {
     const isIncomplete = niche =>
       new Set(Object.values(niche.hashtags).flat()).size < 15 || niche.angles.length < 10;
     expect(niches.filter(([, niche]) => isIncomplete(niche)).map(([id]) => id)).toEqual([]);
+  });
+
+  it('has 100 subjects', () => {
+    expect(subjects.length).toBeGreaterThanOrEqual(100);
+  });
+
+  it('has subjects for every niche', () => {
+    const nicheIds = subjectGroups.flatMap(group => group.nicheIds);
+    expect(niches.map(([id]) => id).filter(id => !nicheIds.includes(id))).toEqual([]);
+  });
+
+  it('has subject hooks of at most 40 characters', () => {
+    expect(
+      expandVariants(subjects.map(({ hook }) => hook)).filter(text => text.length > 40),
+    ).toEqual([]);
+  });
+
+  it('has a question on the question line of each subject', () => {
+    expect(subjects.map(({ question }) => question).filter(text => !text.endsWith('?'))).toEqual(
+      [],
+    );
   });
 
   it('has 32 general angles', () => {

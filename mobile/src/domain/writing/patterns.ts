@@ -32,8 +32,19 @@ export interface IntentPatterns {
   hashtags: readonly string[];
 }
 
+/** Hooks made of one striking fact. The caption then holds the whole idea. */
+export interface FactHook {
+  /** Matched against each statement that is not negated. Its first group is `{fact}`. */
+  pattern: RegExp;
+  intents: readonly Intent[];
+  hooks: readonly Template[];
+}
+
 export interface Patterns {
   intents: Record<Intent, IntentPatterns>;
+  factHooks: readonly FactHook[];
+  /** With `{tip}`, at the end. They introduce a subject's tip after the user's own statements. */
+  tipLines: readonly Template[];
   /** When neither the idea nor the samples show one. `professional` applies on LinkedIn. */
   defaultAddress: Record<'social' | 'professional', Address>;
   /** At most 24 characters, and neutral enough for bad news. */

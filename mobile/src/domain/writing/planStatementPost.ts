@@ -3,10 +3,11 @@ import { findTopic } from './findTopic';
 import type { Intent } from './intent';
 import type { ParsedIdea, Statement } from './parseIdea';
 import { createStatement } from './parseIdea';
+import { planOpening } from './planOpening';
 import type { PostPlan } from './postPlan';
 import { writeCtas } from './saveShareCta';
-import { selectLead } from './selectLead';
 import type { Style } from './style';
+import { findSubject } from './subjects';
 import { planHashtags } from './suggestHashtags';
 import { resolveVariants } from './templates';
 import {
@@ -15,7 +16,7 @@ import {
   writeBusinessLines,
   writeClosing,
 } from './writeCaption';
-import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import { writeSubjectClosing } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
 
 function completeFragment(statement: Statement, style: Style): Statement {
@@ -38,7 +39,17 @@ function promoteFirstBullet(statements: Statement[], intent: Intent): Statement[
     : statements;
 }
 
-/** Plans a post around the user's own statements: the first in the hook, the rest in the caption. */
+/** A later statement often names something only in passing. */
+const SUBJECT_STATEMENT_COUNT = 2;
+
+function findIdeaSubject(statements: Statement[], photoTopics: readonly string[], style: Style) {
+  const texts = statements
+    .slice(0, SUBJECT_STATEMENT_COUNT)
+    .flatMap(({ text, isNegated }) => (isNegated ? [] : text));
+  return [...texts, ...photoTopics].map(text => findSubject(text, style)).find(Boolean);
+}
+
+/** Plans a post around the user's own statements. */
 export function planStatementPost(
   { postType, photoTopics = [] }: WritingRequest,
   idea: ParsedIdea,
@@ -49,15 +60,15 @@ export function planStatementPost(
   const statements = promoteFirstBullet(idea.statements, intent).map(statement =>
     completeFragment(statement, style),
   );
-  const leadSplit = selectLead(statements, style);
-  const leadHooks = leadSplit.lead ? writeLeadHooks(leadSplit.lead, intent, style) : [];
-  const body = leadHooks.length > 0 ? leadSplit.body : statements;
   const foundTopic = statements[0] && findTopic(statements[0], lexicon);
   const topic = foundTopic && cleanText(foundTopic, lexicon.spelling);
-  const closing = writeClosing(
-    { intent, postType, statements, topic, isRequired: body.length === 0 },
-    style,
-  );
+  const subject = findIdeaSubject(statements, photoTopics, style);
+  const { hooks, body } = planOpening({ statements, intent, topic, subject }, style);
+  const subjectLines = writeSubjectClosing({ subject, intent, postType, statements }, style);
+  const closing =
+    subjectLines.length > 0
+      ? subjectLines
+      : writeClosing({ intent, postType, statements, topic, isRequired: body.length === 0 }, style);
   // "Not vegan" must not be tagged #vegan, and bad news needs no tags beyond the niche's.
   const taggedStatements =
     style.tone === 'serious'
@@ -66,9 +77,13 @@ export function planStatementPost(
           ({ isNegated, isQuestion }) => !isNegated || isQuestion || intent === 'tip',
         );
   return {
-    hooks: leadHooks.length > 0 ? leadHooks : writeStandaloneHooks(topic, intent, style),
+    hooks,
     blocks: [
-      ...appendParagraph(layOutStatements(body, postType, style), closing, style),
+      ...appendParagraph(
+        layOutStatements(body, postType, style, body === statements ? 1 : 0),
+        closing,
+        style,
+      ),
       ...writeBusinessLines({ intent, postType, statements }, style),
     ],
     ctas: writeCtas(intent, style),

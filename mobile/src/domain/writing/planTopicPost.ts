@@ -4,18 +4,26 @@ import { findAnglesByTopic } from './angles';
 import { cleanText, separateHashtags } from './cleanText';
 import { ANGLE_INTENTS, layOutAngle } from './composeAnglePost';
 import { hasCue, toSearchText } from './cues';
+import { selectHookKind } from './hookCycle';
+import type { Intent } from './intent';
 import type { ParsedIdea, Statement } from './parseIdea';
 import { createStatement } from './parseIdea';
+import type { Template } from './patterns';
 import { planStatementPost } from './planStatementPost';
-import type { PostPlan } from './postPlan';
-import { orderByFreshness } from './rotation';
+import type { Block, PostPlan } from './postPlan';
+import { capitalizeText } from './prose';
+import { createPatternId, orderByFreshness } from './rotation';
 import { writeCtas } from './saveShareCta';
 import type { Style } from './style';
+import type { Subject } from './subjects';
+import { findSubject } from './subjects';
 import { planHashtags } from './suggestHashtags';
+import type { Phrase } from './templates';
 import { resolveVariants } from './templates';
 import { listContentWords, toStemText } from './words';
 import { writeBusinessLines, writeClosing } from './writeCaption';
 import { toInlineCase, writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import { writeSubjectCaption } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
 
 /** Below this limit a topic and an angle do not fit together. */
@@ -35,17 +43,34 @@ function listUsableAngles(
   );
 }
 
-/** Returns the angle's hook, preceded by `topic` unless it names it, or null if that is too long. */
-function createAngleLead(angle: IdentifiedAngle, topic: string, style: Style): Statement | null {
+/** Returns `template`, preceded by `topic` unless it names it, or null if that is too long. */
+function createTopicLead(template: Template, topic: string, style: Style): Statement | null {
   const { lexicon } = style.pack;
-  const hook = resolveVariants(angle.hook, style);
+  const hook = resolveVariants(template, style);
   const namesTopic = toStemText(hook, lexicon.grammar).includes(toStemText(topic, lexicon.grammar));
   const text = namesTopic ? hook : `${topic}${lexicon.spelling.colon} ${toInlineCase(hook, style)}`;
   const isUsable = isHookWithinLimits(text, style.limits) && (namesTopic || !hook.includes(':'));
   return isUsable ? createStatement({ text, listStyle: null }, lexicon) : null;
 }
 
-/** Plans a post for a bare topic or a photo, drawing on a niche angle about it if there is one. */
+function addSubjectHook(
+  topicHooks: Phrase[],
+  { hook }: Subject,
+  topic: string,
+  style: Style,
+): Phrase[] {
+  const lead = createTopicLead(hook, topic, style);
+  const id = createPatternId(hook);
+  if (!lead || style.target.recentPatternIds?.includes(id)) return topicHooks;
+  const index = selectHookKind(0, style).kind === 'plain' ? 0 : 1;
+  return [
+    ...topicHooks.slice(0, index),
+    { id, text: capitalizeText(lead.text) },
+    ...topicHooks.slice(index),
+  ];
+}
+
+/** Plans a post for a bare topic or a photo, from a niche angle or a known subject. */
 export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: Style): PostPlan {
   const { postType, photoTopics = [] } = request;
   const cleanTopic = (text: string) =>
@@ -60,11 +85,11 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
     listContentWords(topic, style.pack.lexicon.grammar).length <= MAX_ANGLE_TOPIC_WORDS
       ? listUsableAngles(topic, style)
       : [];
+  const subject = findSubject(topic, style);
   // A lesson also starts a conversation, but it is no story and sells nothing.
   const angle =
     angles.find(candidate => candidate.postType === postType) ??
-    angles.find(candidate => candidate.postType === 'teach' && postType === 'engage');
-  const lead = angle && createAngleLead(angle, topic, style);
+    angles.find(candidate => !subject && candidate.postType === 'teach' && postType === 'engage');
   const intent = angle ? ANGLE_INTENTS[angle.postType] : 'topic';
   const closingRequest = {
     intent,
@@ -73,16 +98,33 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
     topic: toInlineCase(topic, style),
     isRequired: true,
   };
-  return {
-    hooks: lead ? writeLeadHooks(lead, intent, style) : writeStandaloneHooks(topic, 'topic', style),
-    blocks: [
-      ...(angle ? layOutAngle(angle, !lead, style) : []),
-      ...(angle?.postType === postType ? [] : writeClosing(closingRequest, style)),
-      ...writeBusinessLines(closingRequest, style),
-    ],
-    ctas: writeCtas(intent, style),
+  const closing = writeClosing(closingRequest, style);
+  const topicHooks = writeStandaloneHooks(topic, 'topic', style);
+  const completePlan = (hooks: Phrase[], blocks: Block[], ctaIntent: Intent): PostPlan => ({
+    hooks,
+    blocks: [...blocks, ...writeBusinessLines(closingRequest, style)],
+    ctas: writeCtas(ctaIntent, style),
     ...planHashtags({ text: topics.join('\n'), topics, typedHashtags: idea.hashtags }, style),
-  };
+  });
+
+  if (angle) {
+    const lead = createTopicLead(angle.hook, topic, style);
+    return completePlan(
+      lead ? writeLeadHooks(lead, intent, style) : topicHooks,
+      [...layOutAngle(angle, !lead, style), ...(angle.postType === postType ? [] : closing)],
+      intent,
+    );
+  }
+  if (subject) {
+    const blocks = writeSubjectCaption(subject, postType, style);
+    const isInviting = postType === 'soft_sell' && style.layout !== 'overlay';
+    return completePlan(
+      addSubjectHook(topicHooks, subject, topic, style),
+      isInviting ? [...blocks, ...closing] : blocks,
+      ANGLE_INTENTS[postType],
+    );
+  }
+  return completePlan(topicHooks, closing, intent);
 }
 
 /** Finds a lesson that mentions every word of `title`, not merely its subject. */

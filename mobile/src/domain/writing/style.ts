@@ -27,6 +27,8 @@ export interface Style {
   isProfessional: boolean;
   /** A non-negative integer that depends on the request's seed and text. */
   seed: number;
+  /** The request's own seed. Low values select the most specific hooks. */
+  attemptIndex: number;
 }
 
 /** Peers disagree on how Threads counts its 500 characters. */
@@ -52,6 +54,7 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
     : 'singular';
   const { defaultAddress } = pack.patterns;
   const userAddress = detectAddress(userText, searchText, markers);
+  const attemptIndex = Math.abs(Math.trunc(target.seed));
   return {
     target,
     pack,
@@ -64,6 +67,7 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
       userAddress ?? voice.address ?? defaultAddress[isProfessional ? 'professional' : 'social'],
     addressesGroup: userAddress ? hasGroupAddress(searchText, markers) : voice.addressesGroup,
     isProfessional,
-    seed: hashText(userText) + Math.abs(Math.trunc(target.seed)),
+    seed: hashText(userText) + attemptIndex,
+    attemptIndex,
   };
 }

@@ -34,6 +34,10 @@ export function stemWord(word: string, { nounSuffixes }: Grammar): string {
   return word;
 }
 
+export function listStems(text: string, grammar: Grammar): string[] {
+  return listContentWords(text, grammar).map(word => stemWord(word, grammar));
+}
+
 /** One result includes another exactly when the text mentions that phrase, in either number. */
 export function toStemText(text: string, grammar: Grammar): string {
   return ` ${splitFoldedWords(text)

@@ -18,6 +18,9 @@ const TERSE_WORDS_PER_SENTENCE = 6;
 const PARAGRAPH_SEPARATORS = { none: ' ', single: '\n', double: '\n\n' } as const;
 /** Sentences per paragraph: a story flows, while a lesson takes one point at a time. */
 const PARAGRAPH_SIZES: Record<PostType, number> = { story: 4, engage: 3, soft_sell: 2, teach: 1 };
+/** A story or a lesson of this length needs no general closing sentence. */
+const COMPLETE_STATEMENT_COUNT = 3;
+const INVITING_POST_TYPES: readonly PostType[] = ['engage', 'soft_sell'];
 const INVITING_INTENTS: readonly Intent[] = ['offer', 'launch', 'booking'];
 
 export function getParagraphSeparator({ layout, voice }: Style): Block['separator'] {
@@ -73,9 +76,17 @@ function formatStatement(
   return endsWithUrl ? capitalizeText(text) : toSentence(text);
 }
 
-/** Lays out the user's own statements as paragraphs and lists. */
-export function layOutStatements(body: Statement[], postType: PostType, style: Style): Block[] {
-  const statements = listDetails(body, postType, style);
+/** Lays out the user's statements as paragraphs and lists. The first `leadCount` are no details. */
+export function layOutStatements(
+  body: Statement[],
+  postType: PostType,
+  style: Style,
+  leadCount = 0,
+): Block[] {
+  const statements = [
+    ...body.slice(0, leadCount),
+    ...listDetails(body.slice(leadCount), postType, style),
+  ];
   const paragraphSize = style.isProfessional
     ? Math.min(2, PARAGRAPH_SIZES[postType])
     : PARAGRAPH_SIZES[postType];
@@ -149,7 +160,8 @@ export function writeClosing(
   const isComplete =
     isOverlay ||
     (endsWithQuestion && intent !== 'question') ||
-    (postType === 'story' && (intent === 'update' || intent === 'anecdote'));
+    (postType === 'story' && (intent === 'update' || intent === 'anecdote')) ||
+    (statements.length >= COMPLETE_STATEMENT_COUNT && !INVITING_POST_TYPES.includes(postType));
   if (isComplete && !isRequired) return [];
 
   const searchText = joinSearchTexts(statements);

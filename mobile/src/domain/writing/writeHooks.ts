@@ -5,9 +5,9 @@ import { repairWord } from './cleanText';
 import { hasCue } from './cues';
 import { splitClosingDate } from './facts';
 import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
+import { selectHookKind } from './hookCycle';
 import type { Intent } from './intent';
 import type { LanguagePack } from './languagePack';
-import type { Grammar } from './lexicon';
 import type { Statement } from './parseIdea';
 import type { Template } from './patterns';
 import { capitalizeText, toSentence } from './prose';
@@ -15,10 +15,7 @@ import { createPatternId } from './rotation';
 import type { Style } from './style';
 import type { Phrase, RenderedTemplate } from './templates';
 import { renderTemplates, resolveVariants } from './templates';
-import { listContentWords, splitFoldedWords, stemWord } from './words';
-
-/** The user's statement often needs no frame, so every third seed leaves it plain. */
-const PLAIN_HOOK_PERIOD = 3;
+import { listStems, splitFoldedWords } from './words';
 
 const getCommonWords = cacheByKey(({ lexicon: { grammar, signals }, content }: LanguagePack) => {
   const topics = Object.values(content.niches).flatMap(niche => niche.topics);
@@ -44,12 +41,13 @@ export function toInlineCase(text: string, { pack }: Style): string {
   );
 }
 
-function listStems(text: string, grammar: Grammar): string[] {
-  return listContentWords(text, grammar).map(word => stemWord(word, grammar));
-}
-
-/** Returns hooks that all state `lead`, best first.  */
-export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): Phrase[] {
+/** Returns hooks that all state `lead`, best first. `teaserCount` teasers share their cycle. */
+export function writeLeadHooks(
+  lead: Statement,
+  intent: Intent,
+  style: Style,
+  teaserCount = 0,
+): Phrase[] {
   const { lexicon, patterns } = style.pack;
   const statement = lead.text.replace(/\s?:$/, '') || lead.text;
   const inlineLead = toInlineCase(statement, style);
@@ -67,8 +65,7 @@ export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): P
     );
 
   const { leadHooks } = patterns.intents[selectHookIntent(lead, intent, lexicon)];
-  // Skipping the plain seeds keeps the rotation consecutive, so that it reaches every pattern.
-  const seed = style.seed - Math.floor(style.seed / PLAIN_HOOK_PERIOD);
+  const { kind, frameSeed: seed } = selectHookKind(teaserCount, style);
   const hooks: Phrase[] = renderTemplates(leadHooks, slots, { ...style, seed }, isAccepted).slice(
     0,
     1 + ALTERNATIVE_HOOK_COUNT,
@@ -82,8 +79,7 @@ export function writeLeadHooks(lead: Statement, intent: Intent, style: Style): P
     id: createPatternId(statement),
     text: needsPeriod ? sentence : capitalizeText(statement),
   };
-  const isPlainFirst =
-    style.seed % PLAIN_HOOK_PERIOD === 0 && !style.target.recentPatternIds?.includes(plainHook.id);
+  const isPlainFirst = kind === 'plain' && !style.target.recentPatternIds?.includes(plainHook.id);
   hooks.splice(isPlainFirst ? 0 : 1, 0, plainHook);
   return hooks;
 }

@@ -118,6 +118,7 @@ export const settings = {
     trends: 'Trend data',
     holidays: 'Public holidays',
     countries: 'Country names',
+    germanSpelling: 'German spelling',
     logos: 'Network logos',
     icons: 'Icons',
   },

@@ -1,0 +1,74 @@
+import { isHookWithinLimits } from '../networks/limits';
+import { MAX_TEASER_COUNT, selectHookKind } from './hookCycle';
+import type { Intent } from './intent';
+import type { Statement } from './parseIdea';
+import type { Template } from './patterns';
+import { rotateItems } from './rotation';
+import { selectLead } from './selectLead';
+import type { Style } from './style';
+import type { Subject } from './subjects';
+import type { Phrase } from './templates';
+import { renderTemplates } from './templates';
+import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import { FEATURING_INTENTS } from './writeSubjectLines';
+
+interface OpeningRequest {
+  statements: Statement[];
+  intent: Intent;
+  topic: string | undefined;
+  subject: Subject | undefined;
+}
+
+/** A teaser takes room from the user's statements, which have priority under a tight limit. */
+const TEASER_AND_CTA_LENGTH = 140;
+
+/** A teaser is a hook made from one fact or from the subject, ahead of the whole idea. */
+function writeTeasers({ statements, intent, subject }: OpeningRequest, style: Style): Phrase[] {
+  const { pack, limits, layout, target } = style;
+  const ideaLength = statements.reduce((length, { text }) => length + text.length, 0);
+  const hasRoom = layout !== 'overlay' && ideaLength + TEASER_AND_CTA_LENGTH <= limits.captionMax;
+  if (!hasRoom || statements[0]?.isQuestion) return [];
+
+  const renderTeasers = (templates: readonly Template[], fact?: string) =>
+    renderTemplates(
+      templates,
+      { fact },
+      { ...style, seed: style.seed - style.attemptIndex },
+      ({ id, text }) => isHookWithinLimits(text, limits) && !target.recentPatternIds?.includes(id),
+    );
+  const affirmedTexts = statements.flatMap(({ text, isNegated, isQuestion }) =>
+    isNegated || isQuestion ? [] : text,
+  );
+  const factTeasers = (pack.patterns.factHooks ?? [])
+    .filter(({ intents }) => intents.includes(intent))
+    .flatMap(({ pattern, hooks }) =>
+      renderTeasers(hooks, affirmedTexts.map(text => pattern.exec(text)?.[1]).find(Boolean)),
+    );
+  const subjectTeasers =
+    subject && FEATURING_INTENTS.includes(intent) ? renderTeasers([subject.hook]) : [];
+  return [...factTeasers.slice(0, 1), ...subjectTeasers, ...factTeasers.slice(1)];
+}
+
+/** Returns hooks that all suit one caption, and the statements that this caption must hold. */
+export function planOpening(
+  request: OpeningRequest,
+  style: Style,
+): { hooks: Phrase[]; body: Statement[] } {
+  const { statements, intent, topic } = request;
+  const teasers = writeTeasers(request, style);
+  const teaserCount = Math.min(teasers.length, MAX_TEASER_COUNT);
+  const { kind, cyclePosition } = selectHookKind(teaserCount, style);
+  const standaloneHooks = writeStandaloneHooks(topic, intent, style);
+  if (kind === 'teaser') {
+    return {
+      hooks: [...rotateItems(teasers, cyclePosition), ...standaloneHooks],
+      body: statements,
+    };
+  }
+
+  const { lead, body } = selectLead(statements, style);
+  const leadHooks = lead ? writeLeadHooks(lead, intent, style, teaserCount) : [];
+  return leadHooks.length > 0
+    ? { hooks: leadHooks, body }
+    : { hooks: standaloneHooks, body: statements };
+}

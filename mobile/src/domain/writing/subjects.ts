@@ -1,0 +1,69 @@
+import { cacheByKey } from './cacheByKey';
+import { hasCue, toSearchText } from './cues';
+import type { Cues, Grammar } from './lexicon';
+import type { NicheId } from './nicheContent';
+import { findNiche } from './niches';
+import type { Template } from './patterns';
+import type { Style } from './style';
+import { listContentWords, toStemText } from './words';
+
+/** What the writer knows about one subject. Each line is true whoever posts it. */
+export interface Subject {
+  /** Nouns that name it, in either number. Every line must suit every term. */
+  terms: string[];
+  /** At most 40 characters. It promises nothing that a caption must deliver. */
+  hook: Template;
+  /** Something that followers enjoy answering. */
+  question: Template;
+  /** Makes the reader want it, with no claim about price, stock or quality. */
+  pitch: Template;
+  /** A moment that everyone in the trade recognises. */
+  scene: Template;
+  /** One piece of practical advice. */
+  tip: Template;
+}
+
+/** Subjects apply only within their trade: a hairdresser's "honey" is a colour. */
+export interface SubjectGroup {
+  nicheIds: NicheId[];
+  /** Matched against the user's own description of their niche. */
+  tradeCues: Cues;
+  subjects: Subject[];
+}
+
+const getTermLister = cacheByKey((grammar: Grammar) =>
+  cacheByKey(({ subjects }: SubjectGroup) =>
+    subjects.flatMap(subject =>
+      subject.terms.map(term => ({ subject, stems: toStemText(term, grammar) })),
+    ),
+  ),
+);
+
+/**
+ * Returns the subject of the user's trade that `text` names first. Two different subjects side by
+ * side, as in "coffee cake", name a third thing and give none.
+ */
+export function findSubject(text: string, { pack, target }: Style): Subject | undefined {
+  const { grammar } = pack.lexicon;
+  const nicheId = findNiche(target.niche, target.language)?.id;
+  const nicheText = toSearchText(target.niche);
+  const stemText = toStemText(text, grammar);
+  const [first, ...others] = (pack.subjectGroups ?? [])
+    .filter(
+      ({ nicheIds, tradeCues }) =>
+        (nicheId && nicheIds.includes(nicheId)) || hasCue(nicheText, tradeCues),
+    )
+    .flatMap(getTermLister(grammar))
+    .map(({ subject, stems }) => {
+      const start = stemText.indexOf(stems);
+      return { subject, start, end: start + stems.length };
+    })
+    .filter(({ start }) => start !== -1)
+    .sort((a, b) => a.start - b.start || b.end - a.end);
+  if (!first) return undefined;
+
+  const next = others.find(({ subject, end }) => subject !== first.subject && end > first.end);
+  const isCompound =
+    next && listContentWords(stemText.slice(first.end, next.start), grammar).length === 0;
+  return isCompound ? undefined : first.subject;
+}

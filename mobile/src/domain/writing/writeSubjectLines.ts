@@ -1,0 +1,97 @@
+import type { PostType } from '../posts/post';
+import type { Intent } from './intent';
+import type { Statement } from './parseIdea';
+import type { Block } from './postPlan';
+import { createPatternId } from './rotation';
+import type { Style } from './style';
+import type { Subject } from './subjects';
+import { renderTemplates, resolveVariants } from './templates';
+import { listStems } from './words';
+import { getParagraphSeparator } from './writeCaption';
+
+type SubjectLine = 'question' | 'pitch' | 'scene' | 'tip';
+
+/** Intents that present their subject favourably, so that all of its lines apply. */
+export const FEATURING_INTENTS: readonly Intent[] = [
+  'offer',
+  'launch',
+  'product',
+  'showcase',
+  'booking',
+  'behindTheScenes',
+];
+
+const FEATURING_CLOSINGS: Record<PostType, SubjectLine> = {
+  engage: 'question',
+  soft_sell: 'pitch',
+  story: 'scene',
+  teach: 'tip',
+};
+
+/** Where the mood is unknown, or the idea is itself advice, only these lines are safe. */
+const OTHER_CLOSINGS: Partial<Record<Intent, Partial<Record<PostType, SubjectLine>>>> = {
+  update: { engage: 'question', teach: 'tip' },
+  tip: { engage: 'question' },
+};
+
+const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
+  engage: ['scene', 'question'],
+  soft_sell: ['pitch'],
+  story: ['scene', 'pitch'],
+  teach: ['tip', 'question'],
+};
+
+/** A line that shares more words than this with the idea repeats or contradicts it. */
+const MAX_SHARED_WORD_COUNT = 2;
+
+function createBlock(subject: Subject, line: SubjectLine, style: Style): Block {
+  return {
+    id: createPatternId(subject[line]),
+    text: resolveVariants(subject[line], style),
+    role: 'filler',
+    separator: getParagraphSeparator(style),
+  };
+}
+
+function introduceTip(tip: string, style: Style): string {
+  const { lexicon, patterns } = style.pack;
+  const inlineTip = lexicon.spelling.capitalizesAfterColon
+    ? tip
+    : tip.replace(/[A-ZÀ-Þ]/, letter => letter.toLowerCase());
+  return renderTemplates(patterns.tipLines, { tip: inlineTip }, style)[0]?.text ?? tip;
+}
+
+interface SubjectClosingRequest {
+  subject: Subject | undefined;
+  intent: Intent;
+  postType: PostType;
+  statements: Statement[];
+}
+
+/** Returns the subject's line that follows the user's statements, if one suits them. */
+export function writeSubjectClosing(
+  { subject, intent, postType, statements }: SubjectClosingRequest,
+  style: Style,
+): Block[] {
+  const line = (FEATURING_INTENTS.includes(intent) ? FEATURING_CLOSINGS : OTHER_CLOSINGS[intent])?.[
+    postType
+  ];
+  if (!subject || !line || style.layout === 'overlay' || statements.at(-1)?.isQuestion) return [];
+
+  const { grammar } = style.pack.lexicon;
+  const block = createBlock(subject, line, style);
+  const ideaStems = listStems(statements.map(({ text }) => text).join(' '), grammar);
+  const sharedStems = new Set(
+    listStems(block.text, grammar).filter(stem => ideaStems.includes(stem)),
+  );
+  const isRecent = style.target.recentPatternIds?.some(id => id === block.id);
+  if (isRecent || sharedStems.size > MAX_SHARED_WORD_COUNT) return [];
+  return [line === 'tip' ? { ...block, text: introduceTip(block.text, style) } : block];
+}
+
+/** Returns a whole caption for a bare topic or a photo. */
+export function writeSubjectCaption(subject: Subject, postType: PostType, style: Style): Block[] {
+  const lines =
+    style.layout === 'overlay' ? [FEATURING_CLOSINGS[postType]] : TOPIC_CAPTIONS[postType];
+  return lines.map(line => createBlock(subject, line, style));
+}
