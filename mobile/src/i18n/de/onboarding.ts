@@ -22,7 +22,7 @@ export const onboarding: Catalog['onboarding'] = {
     title: 'Wo postest du?',
     subtitle: 'Wähle bis zu 3. Jeder Post hält sich an die Limits des Netzwerks.',
     required: 'Wähle mindestens ein Netzwerk.',
-    limit: 'Du kannst {{max}} wählen. Entferne zuerst eins.',
+    limit: 'Du kannst bis zu {{max}} wählen. Entferne zuerst eins.',
   },
   voiceSamples: {
     title: 'Wie klingst du?',
@@ -31,12 +31,12 @@ export const onboarding: Catalog['onboarding'] = {
     label: 'Caption {{position}}',
     placeholder: 'Füge eine Caption von dir ein',
     add: 'Weitere Caption',
-    error: 'Höchstens {{max}} Zeichen sind möglich.',
+    error: 'Gib höchstens {{max}} Zeichen ein.',
   },
   weeklyGoal: {
     title: 'Wie oft möchtest du posten?',
     subtitle:
-      'Ein Rhythmus, den du durchhältst, bringt mehr als eine volle Woche. Du kannst ihn jederzeit ändern.',
+      'Ein Rhythmus, den du durchhältst, bringt mehr als eine einzelne fleißige Woche. Du kannst ihn jederzeit ändern.',
     unit_one: 'Post pro Woche',
     unit_other: 'Posts pro Woche',
     decrease: 'Weniger Posts',

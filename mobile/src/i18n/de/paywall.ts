@@ -10,7 +10,7 @@ export const paywall: Catalog['paywall'] = {
     network: 'Deine 3 Hauptnetzwerke sind gratis. Mit Premium bekommst du alle 9.',
     premiumTool: 'Dieses Tool gehört zu Premium.',
     autopilotPosts:
-      'Der Gratis-Autopilot plant 3 Posts gleichzeitig, und bei dir stehen schon 3 an.',
+      'Der Gratis-Autopilot plant höchstens 3 Posts im Voraus. Bei dir stehen schon 3 an.',
     autopilotWeek: 'Der Gratis-Autopilot plant 3 Posts. Premium füllt alle 7 Tage.',
   },
   benefit: {

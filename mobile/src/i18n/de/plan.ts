@@ -15,7 +15,7 @@ export const plan: Catalog['plan'] = {
   agenda: {
     addPost: 'Neuer Post · ideal um {{time}}',
     addPostOnDay: 'Neuer Post am {{date}}, ideal um {{time}}',
-    addPostNextDay: 'Keine gute Zeit mehr · Post für {{time}} planen',
+    addPostNextDay: 'Keine gute Uhrzeit mehr · Post für {{time}} planen',
     noPosts: 'Keine Posts',
     createWithThis: 'Post erstellen',
     createWithKeyDate: 'Post erstellen: {{title}}',
@@ -36,7 +36,7 @@ export const plan: Catalog['plan'] = {
   },
   results: {
     scheduled: 'Geplant für {{time}}',
-    deferred: 'An dem Tag ist keine gute Zeit mehr frei. Geplant für {{time}}',
+    deferred: 'An dem Tag ist keine gute Uhrzeit mehr frei. Geplant für {{time}}',
     unscheduled: 'In die Entwürfe verschoben',
     reordered: 'Reihenfolge geändert',
     published: 'Als gepostet markiert',
@@ -89,7 +89,7 @@ export const plan: Catalog['plan'] = {
   history: {
     title: 'Frühere Posts',
     search: 'Frühere Posts durchsuchen',
-    reuse: 'Neu nutzen',
+    reuse: 'Erneut nutzen',
     emptyTitle: 'Noch keine früheren Posts',
     emptyMessage: 'Was du postest, erscheint hier und lässt sich erneut nutzen.',
     create: 'Post erstellen',

@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const radar: Catalog['radar'] = {
   changeCountry: 'Land ändern: {{country}}',
   kindLabel: 'Art des Trends',
-  kinds: { search: 'Suchen', hashtag: 'Hashtags', format: 'Formate' },
+  kinds: { search: 'Suchtrends', hashtag: 'Hashtags', format: 'Formate' },
   headings: {
     search: 'Heute gesucht',
     hashtag: 'Diese Woche im Kommen',
@@ -49,9 +49,9 @@ export const radar: Catalog['radar'] = {
   },
   createWithThis: 'Post erstellen',
   createEffects: {
-    search: 'Beginnt einen Post mit diesem Suchbegriff als Idee.',
-    hashtag: 'Beginnt einen Post mit diesem Hashtag.',
-    format: 'Beginnt einen Post im Format {{format}}.',
+    search: 'Erstellt einen Post mit diesem Suchbegriff als Idee.',
+    hashtag: 'Erstellt einen Post mit diesem Hashtag.',
+    format: 'Erstellt einen Post im Format {{format}}.',
   },
   topTrend: { title: 'Top-Trend', empty: 'Radar öffnen' },
 };

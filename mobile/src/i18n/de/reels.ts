@@ -60,7 +60,8 @@ export const reels: Catalog['reels'] = {
   },
   subtitles: {
     toggle: 'Untertitel anzeigen',
-    privacy: 'Entsteht auf diesem Handy. Es fragt einmal nach dem Mikrofon, nimmt aber nichts auf.',
+    privacy:
+      'Untertitel entstehen auf diesem Handy. Hookline fragt einmal nach dem Mikrofon, nimmt aber nichts auf.',
     styles: 'Stil der Untertitel',
     style: { highlight: 'Markiert', bold: 'Fett', box: 'Box', single: 'Ein Wort' },
     sampleFirstWord: 'so',
@@ -75,7 +76,7 @@ export const reels: Catalog['reels'] = {
         'Dieses Handy kann deine Sprache offline nicht erkennen. Du kannst den Text selbst eingeben.',
       permissionDenied:
         'Automatische Untertitel brauchen Zugriff auf das Mikrofon. Aufgenommen wird nichts.',
-      noSpeech: 'Keine Sprache erkannt. Du kannst den Text selbst eingeben.',
+      noSpeech: 'Kein gesprochener Text erkannt. Du kannst den Text selbst eingeben.',
       failed: 'Die Untertitel ließen sich nicht erstellen.',
     },
   },

@@ -45,7 +45,7 @@ export const settings: Catalog['settings'] = {
   },
   business: {
     title: 'Dein Business',
-    subtitle: 'Alles freiwillig. Hookline ergänzt die Angaben dort, wo sie passen.',
+    subtitle: 'Alles optional. Hookline ergänzt die Angaben dort, wo sie passen.',
     link: {
       label: 'Link',
       placeholder: 'deinshop.de',
@@ -54,17 +54,17 @@ export const settings: Catalog['settings'] = {
     location: {
       label: 'Standort',
       placeholder: 'Straße oder Ort',
-      error: 'Höchstens {{max}} Zeichen sind möglich.',
+      error: 'Gib höchstens {{max}} Zeichen ein.',
     },
     signOff: {
       label: 'Grußformel',
       placeholder: 'Bis bald!',
-      error: 'Höchstens {{max}} Zeichen sind möglich.',
+      error: 'Gib höchstens {{max}} Zeichen ein.',
     },
     hashtags: {
       label: 'Eigene Hashtags',
       placeholder: '#deinshop #deinestadt',
-      error: 'Höchstens {{max}} Hashtags sind möglich.',
+      error: 'Gib höchstens {{max}} Hashtags ein.',
     },
   },
   reminders: {
@@ -84,7 +84,7 @@ export const settings: Catalog['settings'] = {
     tooLarge: 'Ein Backup fasst 2 GB. Lösche ein paar alte Posts mit Fotos und versuch es erneut.',
   },
   restore: {
-    title: 'Backup laden',
+    title: 'Backup wiederherstellen',
     subtitle: 'Wähle ein Hookline-Backup. Bevor sich etwas ändert, siehst du, was dazukommt.',
     chooseFile: 'Datei wählen',
     createdAt: 'Backup vom {{date}}',
@@ -97,7 +97,8 @@ export const settings: Catalog['settings'] = {
     done: 'Backup wiederhergestellt',
     error: {
       wrongFile: 'Diese Datei ist kein Hookline-Backup.',
-      truncated: 'Dieses Backup ist unvollständig. Lade oder kopiere es noch einmal.',
+      truncated:
+        'Dieses Backup ist unvollständig. Lade es erneut herunter oder kopiere es noch einmal.',
       tooLarge: 'Die Datei ist zu groß. Ein Backup hat höchstens 2 GB.',
       newerVersion: 'Dieses Backup stammt aus einer neueren Version. Aktualisiere zuerst Hookline.',
       corrupt: 'Dieses Backup ist beschädigt und lässt sich nicht wiederherstellen.',

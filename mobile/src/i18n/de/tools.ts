@@ -6,7 +6,7 @@ export const tools: Catalog['tools'] = {
     message: 'Hol dir alle Tools, alle Netzwerke und Posts ohne Limit.',
     action: 'Premium ansehen',
   },
-  flag: { banned: 'Gesperrt', restricted: 'Beschränkt', generic: 'Allgemein', fine: 'Okay' },
+  flag: { banned: 'Gesperrt', restricted: 'Eingeschränkt', generic: 'Allgemein', fine: 'Okay' },
   reason: {
     engagement_bait: 'Bittet um Follows oder Likes. Das stufen Netzwerke herab.',
     spam: 'Kommt oft bei Spam und Betrug vor.',
@@ -19,7 +19,7 @@ export const tools: Catalog['tools'] = {
     title: 'Shadowban-Check',
     heading: 'Bremsen dich deine Hashtags?',
     subtitle:
-      'Füge sie aus einem früheren Post ein und sieh, welche wegkönnen und was besser passt.',
+      'Füge sie aus einem früheren Post ein und sieh, welche du streichen solltest und was besser passt.',
     field: 'Hashtags oder Caption',
     placeholder: 'Füge Hashtags oder eine ganze Caption ein',
     tagCount_one: '{{count}} Hashtag gefunden',
@@ -63,7 +63,7 @@ export const tools: Catalog['tools'] = {
       subtitle: 'Eine Fähigkeit, ein Produkt oder etwas, worüber du den ganzen Tag reden könntest.',
       field: 'Fähigkeit oder Produkt',
       placeholder: 'Sauerteig, Hundetraining, Imkerei …',
-      tooLong: 'Höchstens {{max}} Zeichen sind möglich.',
+      tooLong: 'Gib höchstens {{max}} Zeichen ein.',
       area: 'Passender Bereich',
       areaMissing: 'Wähle den Bereich, der am ehesten passt.',
     },
@@ -145,7 +145,7 @@ export const tools: Catalog['tools'] = {
     search: 'Hashtag suchen',
     error: {
       not_a_tag: 'Ein Hashtag braucht mindestens einen Buchstaben.',
-      query_too_long: 'Höchstens {{max}} Zeichen sind möglich.',
+      query_too_long: 'Gib höchstens {{max}} Zeichen ein.',
     },
     empty: {
       title: 'Schlag einen Hashtag nach',
@@ -179,7 +179,7 @@ export const tools: Catalog['tools'] = {
     trend: { title: 'Trend', absent: 'Diese Woche nicht unter den Trend-Hashtags im Radar.' },
     notFlagged: 'Unauffällig',
     footnote:
-      'Größen sind Schätzungen, Warnungen sind Empfehlungen. Beides stammt nicht von den Netzwerken.',
+      'Größen sind Schätzungen, Warnungen sind Empfehlungen. Nichts davon stammt von den Netzwerken.',
     create: 'Post mit diesem Hashtag',
   },
 };
