@@ -1,5 +1,6 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
 import { openTopic, question, tip, topic } from './conversations';
+import { factHooks } from './factHooks';
 import { apology, notice, setback, somber } from './notices';
 import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
 import {
@@ -39,6 +40,8 @@ export const patterns: Patterns = {
     setback,
     somber,
   },
+  factHooks,
+  tipLines: ['Kleiner Tipp: {tip}', 'Ein Tipp dazu: {tip}'],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Für später speichern.', 'Gern speichern.'],
@@ -63,6 +66,6 @@ export const patterns: Patterns = {
     'supportyourlocal',
     'herzenssache',
     'lokalstark',
-    'einblicke',
+    'kleinunternehmen',
   ],
 };

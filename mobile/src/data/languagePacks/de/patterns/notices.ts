@@ -5,8 +5,8 @@ const NOTICE_HOOKS = [
   'Kurze Info: {lead}',
   'Wichtig: {lead}',
   'Hinweis: {lead}',
-  'Info: {lead}',
-  'Zur Info: {lead}',
+  'Gut zu wissen: {lead}',
+  'Damit es niemanden überrascht: {lead}',
   'Wichtiger Hinweis: {lead}',
   'In eigener Sache: {lead}',
   'Aktuelle Info: {lead}',
@@ -15,7 +15,7 @@ const NOTICE_HOOKS = [
   'Ein Hinweis von <mir|uns>: {lead}',
   'Bitte kurz lesen: {lead}',
   'Wichtig zu wissen: {lead}',
-  'Eine Mitteilung von <mir|uns>: {lead}',
+  'Das [solltest du|sollten Sie|solltet ihr] wissen: {lead}',
 ];
 
 const NOTICE_TITLES = [
