@@ -194,7 +194,7 @@ export const spelling: Spelling = {
     /\b(?:mães|pais|namorados|crianças|mulher)\b(?<=[Dd]ia d(?:as?|os) [a-zà-ÿ]+)/g,
     /dia(?= d(?:as?|os) (?:Mães|Pais|Namorados|Crianças|Mulher))/g,
     / (?<=(?:^[Cc]onheçam? [oa]|^[Ee]ss[ea] é [oa]) )[a-zà-ÿ]+(?=, (?:noss|meu|minha))/g,
-    / (?<=(?:se chama|me chamo) )[a-zà-ÿ]{3,}/g,
+    / (?<=me chamo )[a-zà-ÿ]{3,}/g,
     /\b(?:rua|avenida) (?!(?:d[eoa]s?|com|por|até|dia|às) )[a-zà-ÿ]+(?=,? \d)/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),

@@ -1,5 +1,6 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
 import { openTopic, question, tip, topic } from './conversations';
+import { factHooks } from './factHooks';
 import { apology, notice, setback, somber } from './notices';
 import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
 import {
@@ -39,6 +40,8 @@ export const patterns: Patterns = {
     setback,
     somber,
   },
+  factHooks,
+  tipLines: ['Uma dica: {tip}', 'Vale saber: {tip}'],
   // "Você" suits every register in Brazil, so no pattern has an address variant.
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
