@@ -126,6 +126,7 @@ export const settings: Catalog['settings'] = {
     trends: 'Datos de tendencias',
     holidays: 'Días festivos',
     countries: 'Nombres de países',
+    germanSpelling: 'Ortografía alemana',
     logos: 'Logos de las redes',
     icons: 'Iconos',
   },

@@ -125,6 +125,7 @@ export const settings: Catalog['settings'] = {
     trends: 'Dados de tendências',
     holidays: 'Feriados',
     countries: 'Nomes de países',
+    germanSpelling: 'Ortografia alemã',
     logos: 'Logos das redes',
     icons: 'Ícones',
   },
