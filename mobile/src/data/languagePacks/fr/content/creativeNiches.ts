@@ -48,7 +48,7 @@ export const creativeNiches = {
     angles: [
       {
         postType: 'teach',
-        hook: 'La question qui évite les achats oubliés',
+        hook: 'La question à se poser avant de craquer',
         lines: [
           'Cette pièce va-t-elle avec trois vêtements déjà dans [ton|votre] placard ? Alors elle sortira souvent.',
           'S’il faut acheter autre chose pour la porter, la nuit porte conseil.',
@@ -397,7 +397,7 @@ export const creativeNiches = {
         hook: 'L’esquisse ou l’œuvre achevée ?',
         lines: [
           'L’une garde les hésitations, l’autre les décisions. Laquelle [te|vous] touche le plus ?',
-          'Certains traits font presque de la peine à recouvrir.',
+          'Il y a des traits qu’on recouvre à contrecœur.',
         ],
         keywords: ['croquis', 'œuvre en cours'],
       },

@@ -366,7 +366,7 @@ export const foodNiches = {
         postType: 'engage',
         hook: 'Entrée-plat ou plat-dessert ?',
         lines: [
-          'Il faut choisir, le carnet de commandes est déjà sorti. [Tu prends|Vous prenez] quoi ?',
+          'Il faut choisir, on vient prendre la commande. [Tu prends|Vous prenez] quoi ?',
           'Piocher dans l’assiette d’en face reste une stratégie.',
         ],
         keywords: ['entrée', 'dessert', 'formule'],

@@ -377,7 +377,7 @@ export const wellbeingNiches = {
       },
       {
         postType: 'engage',
-        hook: 'La tendance beauté qui peut rester au passé',
+        hook: 'La tendance beauté qu’on ne regrette pas',
         lines: [
           'Sourcils ultrafins, gloss collant, fard bleu nacré : laquelle [as-tu|avez-vous] suivie ?',
           'Aucune preuve photo ne sera demandée.',

@@ -42,7 +42,7 @@ export const creativeNiches = {
     angles: [
       {
         postType: 'teach',
-        hook: 'La domanda che evita gli acquisti dimenticati',
+        hook: 'La domanda da farsi prima della cassa',
         lines: [
           'Sta bene con almeno tre capi che [hai|avete] già? Allora uscirà spesso dall’armadio.',
           'Se per indossarlo serve comprare altro, meglio dormirci su.',
@@ -78,7 +78,7 @@ export const creativeNiches = {
       },
       {
         postType: 'teach',
-        hook: 'Perché i jeans non perdano colore',
+        hook: 'Così i jeans non scoloriscono',
         lines: [
           'Si lavano al rovescio, in acqua fredda e solo quando serve davvero.',
           'Asciugati all’aria e all’ombra, tengono meglio anche la forma.',

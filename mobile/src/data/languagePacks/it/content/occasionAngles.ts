@@ -66,7 +66,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
     },
     {
       postType: 'story',
-      hook: 'Pasqua con chi si vuole',
+      hook: 'Pasqua con chi [vuoi|volete]',
       lines: [
         'Che sia una tavolata o un pranzo per due, l’augurio è di passarla in buona compagnia.',
         'Buona Pasqua, e che avanzi qualcosa per Pasquetta.',
@@ -148,7 +148,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
   blackFriday: [
     {
       postType: 'engage',
-      hook: 'L’acquisto mai rimpianto',
+      hook: 'I soldi spesi meglio',
       lines: [
         'In pieno Black Friday, che cosa [hai|avete] comprato anni fa e [usi|usate] ancora?',
         'Sono questi i consigli più utili della giornata.',
@@ -242,7 +242,7 @@ export const occasionAngles: NicheContent['occasionAngles'] = {
     },
     {
       postType: 'story',
-      hook: 'Una data con un nome: {occasion}',
+      hook: 'Non è un giorno qualunque: {occasion}',
       lines: [
         'Ogni persona le dà un significato diverso, ed è questo a renderla interessante.',
         'Qualunque sia il [tuo|vostro], buona giornata.',

@@ -387,7 +387,7 @@ export const wellbeingNiches = {
       },
       {
         postType: 'engage',
-        hook: 'La moda beauty che può restare nel passato',
+        hook: 'La moda beauty che non manca a nessuno',
         lines: [
           'Sopracciglia sottilissime, gloss appiccicoso, ombretto azzurro: quale [hai|avete] seguito?',
           'Non servono prove fotografiche.',

@@ -1,0 +1,51 @@
+import type { FactHook } from '../../../../domain/writing/patterns';
+
+export const factHooks: FactHook[] = [
+  {
+    pattern:
+      /\b(\d+ ?(?:h|heures|jours|semaines|mois) (?:de (?:fermentation|pousse|cuisson|séchage|maturation)|d’affinage))/i,
+    intents: ['behindTheScenes', 'update', 'product', 'launch', 'showcase'],
+    hooks: ['{fact}, sans raccourci', 'Le secret ? {fact}'],
+  },
+  {
+    pattern: /(?:après|fallu) (\d+ (?:essais|tentatives|tests))\b/i,
+    intents: ['behindTheScenes', 'anecdote', 'update', 'launch', 'showcase', 'milestone'],
+    hooks: ['{fact} plus tard…', 'Il aura fallu {fact}'],
+  },
+  {
+    pattern:
+      /\b((?:\d\d+ ?(?:h|heures)|\d+ (?:jours|semaines|mois)) de (?:travail|boulot|chantier))\b/i,
+    intents: ['behindTheScenes', 'launch', 'showcase', 'product'],
+    hooks: ['{fact} pour en arriver là', 'Ce qui se cache derrière {fact}'],
+  },
+  {
+    pattern: /(?:plus que|reste) (\d+ (?:places|créneaux|tables|exemplaires|pièces))/i,
+    intents: ['offer', 'booking', 'product', 'event', 'launch'],
+    hooks: ['Plus que {fact}', 'Plus que {fact}, alors ne [tarde|tardez] pas trop'],
+  },
+  {
+    pattern: /((?:jusqu’à )?(?:-\d+\s%|\d+\s% de (?:réduction|remise)))/i,
+    intents: ['offer'],
+    hooks: ['{fact}, ça [te|vous] dit ?', '{fact} ? [Tu as|Vous avez] bien lu.'],
+  },
+  {
+    pattern: /(moitié prix|livraison (?:gratuite|offerte)|happy hour)/i,
+    intents: ['offer'],
+    hooks: ['Qui a dit {fact} ?'],
+  },
+  {
+    pattern: /(?:^| )(\d[\d,. ]*k? (?:abonnés|followers|commandes|clients|membres|avis))\b/i,
+    intents: ['milestone', 'thanks'],
+    hooks: ['{fact}, et autant de mercis', '{fact}. Qui l’aurait cru ?'],
+  },
+  {
+    pattern: /(?:déjà|nos) ((?:[2-9]|\d\d) ans)\b/i,
+    intents: ['milestone', 'thanks'],
+    hooks: ['{fact}. Que le temps passe vite.', '{fact}, et ce n’est pas fini'],
+  },
+  {
+    pattern: /(?:^| )(demain|ce (?:soir|week-end|dimanche|[a-z]{3,6}di))\b/i,
+    intents: ['event'],
+    hooks: ['Rien de prévu {fact} ?', '[Ton|Votre] programme pour {fact} est tout trouvé'],
+  },
+];

@@ -1,0 +1,67 @@
+import type { Patterns } from '../../../../domain/writing/patterns';
+import { openTopic, question, tip, topic } from './conversations';
+import { factHooks } from './factHooks';
+import { apology, notice, setback, somber } from './notices';
+import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
+import {
+  anecdote,
+  behindTheScenes,
+  introduction,
+  milestone,
+  showcase,
+  thanks,
+  update,
+  wishes,
+} from './stories';
+
+export const patterns: Patterns = {
+  intents: {
+    offer,
+    giveaway,
+    launch,
+    event,
+    booking,
+    hiring,
+    product,
+    showcase,
+    milestone,
+    thanks,
+    introduction,
+    wishes,
+    tip,
+    behindTheScenes,
+    anecdote,
+    question,
+    update,
+    topic,
+    openTopic,
+    notice,
+    apology,
+    setback,
+    somber,
+  },
+  factHooks,
+  tipLines: ['Le conseil en plus : {tip}', 'L’astuce qui va avec : {tip}', 'Bon à savoir : {tip}'],
+  defaultAddress: { social: 'formal', professional: 'formal' },
+  shortCtas: {
+    save: ['À enregistrer.', '[Enregistre|Enregistrez] ce post.'],
+    share: ['À partager.', '[Partage|Partagez] ce post.'],
+  },
+  professionalCtas: {
+    save: ['[Enregistre|Enregistrez] ce post pour le retrouver facilement.'],
+    share: [
+      '[Partage|Partagez] ce post avec [ton|votre] réseau.',
+      'Cela peut servir à quelqu’un de [ton|votre] réseau ? [Partage|Partagez] ce post.',
+    ],
+  },
+  linkLines: ['Toutes les infos : {link}', 'C’est par ici : {link}'],
+  locationLines: ['Où <me|nous> trouver : {location}', 'L’adresse : {location}'],
+  nicheHashtags: ['passion{niche}', 'insta{niche}'],
+  fallbackHashtags: [
+    'petiteentreprise',
+    'savoirfaire',
+    'passion',
+    'consommerlocal',
+    'entrepreneuriat',
+  ],
+};

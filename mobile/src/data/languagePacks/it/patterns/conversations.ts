@@ -1,0 +1,211 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const tip: IntentPatterns = {
+  leadHooks: [
+    'Buono a sapersi: {lead}',
+    'Da ricordare: {lead}',
+    'Il <mio|nostro> consiglio: {lead}',
+    'Non si dice abbastanza: {lead}',
+    '{lead}. Cambia tutto.',
+    '~{lead}. Poi <mi|ci> [ringrazierai|ringrazierete].',
+    'Il consiglio di oggi: {lead}',
+    'Spesso si dimentica: {lead}',
+    'Da tenere a mente: {lead}',
+    'Ripartiamo dalle basi: {lead}',
+    'Il dettaglio che conta: {lead}',
+    'Una dritta: {lead}',
+    'Trucchi del mestiere: {lead}',
+    'Per la prossima volta: {lead}',
+    '[Prendi|Prendete] nota: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: cosa c’è da sapere',
+    'Il consiglio di oggi',
+    'Non si dice mai abbastanza',
+    'Il dettaglio che cambia tutto',
+    'Una dritta da tenere a mente',
+  ],
+  closings: {
+    engage: [
+      'Lo [sapevi|sapevate] già o è una scoperta?',
+      'E [tu|voi] come [ti regoli|vi regolate]?',
+      'Cosa [aggiungeresti|aggiungereste]? Spazio ai commenti.',
+    ],
+    soft_sell: [
+      'Per un consiglio su misura, [scrivi|scrivete]<mi|ci>.',
+      'Serve una mano? <Sono|Siamo> qui apposta.',
+    ],
+    story: [
+      'È una di quelle cose che si vorrebbe aver saputo prima.',
+      'Se aiuta anche una sola persona, questo post ha fatto il suo dovere.',
+    ],
+    teach: [
+      'Sembra poco, ma la differenza si vede.',
+      'Qualcosa non è chiaro? [Chiedi|Chiedete] pure nei commenti.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Salva|Salvate] il post per quando [ti|vi] servirà.',
+      '[Salva|Salvate] il post per averlo a portata di mano.',
+      '[Salvalo|Salvatelo]: tornerà utile.',
+    ],
+    share: [
+      '[Condividilo|Condividetelo] con chi ne ha bisogno.',
+      'I buoni consigli vanno fatti girare: [condividilo|condividetelo].',
+    ],
+  },
+  hashtags: [],
+};
+
+export const question: IntentPatterns = {
+  leadHooks: [
+    'Domanda al volo: {lead}',
+    '~Sinceramente: {lead}',
+    'La domanda del giorno: {lead}',
+    'Pura curiosità: {lead}',
+    'A [te|voi] la parola: {lead}',
+    'Detto tra noi: {lead}',
+    'Sondaggio lampo: {lead}',
+    '[Hai|Avete] un secondo? {lead}',
+    '<Mi|Ci> serve un parere: {lead}',
+    'Domanda seria: {lead}',
+    'Senza pensarci troppo: {lead}',
+    '<Voglio|Vogliamo> saperlo: {lead}',
+    '~Domandona: {lead}',
+    'Sentiamo: {lead}',
+  ],
+  standaloneHooks: [
+    '{topic}: che ne [pensi|pensate]?',
+    'La domanda del giorno',
+    'Il [tuo|vostro] parere conta',
+    'A [te|voi] la parola',
+    'Sondaggio lampo',
+  ],
+  closings: {
+    engage: [
+      '[Rispondi|Rispondete] nei commenti, <leggo|leggiamo> tutto.',
+      'I commenti sono aperti: vale anche spiegare perché.',
+      'Qui non ci sono risposte sbagliate.',
+    ],
+    soft_sell: [
+      'La [tua|vostra] risposta <mi|ci> aiuta a decidere i prossimi passi.',
+      'Più [ti|vi] <conosco|conosciamo>, meglio <posso|possiamo> [accontentarti|accontentarvi].',
+    ],
+    story: [
+      'La domanda <mi|ci> gira in testa, e allora tanto vale farla a [te|voi].',
+      'Leggere le vostre risposte è la parte più bella dello stare qui.',
+    ],
+    teach: [
+      '[Spiega|Spiegate] anche il perché: può essere utile a qualcuno.',
+      'È confrontando le risposte che si impara di più.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Salva|Salvate] il post e [torna|tornate] a leggere le risposte.',
+      '[Vuoi|Volete] pensarci su? [Salva|Salvate] il post.',
+      '[Salva|Salvate] il post per seguire il dibattito.',
+    ],
+    share: [
+      '[Mandalo|Mandatelo] a chi ha di sicuro un’opinione.',
+      '[Condividilo|Condividetelo] e confrontate le risposte.',
+    ],
+  },
+  hashtags: [],
+};
+
+export const topic: IntentPatterns = {
+  leadHooks: [],
+  standaloneHooks: [
+    'In primo piano: {topic}',
+    'Il tema di oggi: {topic}',
+    'Riflettori accesi: {topic}',
+    '{topic}: ne parliamo?',
+    'Da vicino: {topic}',
+    'Fermo immagine: {topic}',
+    '{topic}, semplicemente',
+    'Oggi una cosa sola: {topic}',
+    '{topic}: un post ci voleva',
+    'Dal <mio|nostro> mondo: {topic}',
+    'L’ispirazione di oggi: {topic}',
+    '{topic}: serve aggiungere altro?',
+    'In questo momento: {topic}',
+    'Una pausa nel feed: {topic}',
+    '{topic}',
+  ],
+  closings: {
+    engage: [
+      'Qual è la prima cosa che [ti|vi] viene in mente? Basta una parola nei commenti.',
+      'Da uno a dieci, quanto fa per [te|voi]?',
+    ],
+    soft_sell: [
+      'Se è il [tuo|vostro] genere, [sei|siete] nel posto giusto. [Scrivi|Scrivete]<mi|ci> per saperne di più.',
+      '[Ti|Vi] ispira? Un messaggio e ne parliamo.',
+    ],
+    story: [
+      'Ci sono cose che non stancano mai. Questa è una.',
+      'Le giornate volano, e <mi|ci> andava di fermar<mi|ci> un attimo proprio qui.',
+    ],
+    teach: [
+      'Cosa [hai|avete] sempre voluto sapere sull’argomento? <Rispondo|Rispondiamo> nei commenti.',
+      'Alle prime armi? Nessuna domanda è troppo semplice.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Salva|Salvate] il post per dopo.',
+      '[Salvalo|Salvatelo] tra le [tue|vostre] ispirazioni.',
+    ],
+    share: ['[Mandalo|Mandatelo] a chi ha la stessa passione.'],
+  },
+  hashtags: [],
+};
+
+export const openTopic: IntentPatterns = {
+  leadHooks: [
+    'Parliamone: {lead}',
+    'Il tema di oggi: {lead}',
+    'Ne discutiamo? {lead}',
+    'Spazio alle domande: {lead}',
+    'Apriamo il confronto: {lead}',
+    'Microfono aperto: {lead}',
+    'A [te|voi] la parola: {lead}',
+    'Domande e risposte: {lead}',
+    'Idee a confronto: {lead}',
+    '{lead}. Ne parliamo?',
+    '{lead}. Che ne [pensi|pensate]?',
+    'Tema caldo: {lead}',
+    'Giro di opinioni: {lead}',
+    'Ragioniamoci insieme: {lead}',
+  ],
+  standaloneHooks: [
+    'Parliamone',
+    'Spazio alle domande',
+    'Apriamo il confronto',
+    'Idee a confronto',
+  ],
+  closings: {
+    engage: [
+      'Qual è la [tua|vostra] esperienza? [Raccontala|Raccontatela] nei commenti e <dirò la mia|diremo la nostra>.',
+      '[Comincia tu|Cominciate voi]: cosa funziona e cosa ancora no?',
+    ],
+    soft_sell: [
+      'Ogni situazione è diversa. [Racconta|Raccontate]<mi|ci> la [tua|vostra] in un messaggio.',
+      '[Scrivi|Scrivete]<mi|ci> cosa [vuoi|volete] sapere: la risposta sarà su misura.',
+    ],
+    story: [
+      '<Potrei|Potremmo> parlarne per ore. Da dove cominciamo?',
+      'È un tema che <mi|ci> sta a cuore, e prima <vorrei|vorremmo> sentire la [tua|vostra].',
+    ],
+    teach: [
+      'Cosa [vorresti|vorreste] sapere per prima cosa? <Rispondo|Rispondiamo> nei commenti.',
+      '[Scrivi|Scrivete] nei commenti dove [ti blocchi|vi bloccate] e lo vediamo insieme.',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post e [torna|tornate] a leggere le risposte.'],
+    share: ['[Condividilo|Condividetelo] con chi se lo sta chiedendo.'],
+  },
+  hashtags: [],
+};

@@ -1,0 +1,376 @@
+import type { IntentPatterns } from '../../../../domain/writing/patterns';
+
+export const showcase: IntentPatterns = {
+  leadHooks: [
+    'Ed ecco il risultato: {lead}',
+    'Ecco qua: {lead}',
+    '~Ta-dà! {lead}',
+    '<Dovevo|Dovevamo> [mostrartelo|mostrarvelo]: {lead}',
+    'Piccolo orgoglio: {lead}',
+    'In primo piano: {lead}',
+    'Da guardare da vicino: {lead}',
+    '{lead}. Che soddisfazione.',
+    '{lead}. Un post ci voleva.',
+    '{lead}. Il risultato parla da sé.',
+    '{lead}. [Giudica tu|Giudicate voi].',
+    'Colpo di fulmine: {lead}',
+    '{lead}. Missione compiuta.',
+    'Le belle soddisfazioni: {lead}',
+  ],
+  standaloneHooks: [
+    'In primo piano: {topic}',
+    'Ed ecco il risultato',
+    'Il risultato parla da sé',
+    'Un post ci voleva',
+    'L’orgoglio di oggi',
+  ],
+  closings: {
+    engage: ['Allora, il [tuo|vostro] verdetto?', 'Quale dettaglio [ti|vi] piace di più?'],
+    soft_sell: [
+      '[Hai|Avete] in mente qualcosa di simile? [Scrivi|Scrivete]<mi|ci>.',
+      'Se [ti|vi] ha fatto venire un’idea, parliamone.',
+    ],
+    story: [
+      'Vedere tutto prendere forma resta il momento più bello.',
+      'Sono risultati così a ricordar<mi|ci> perché <faccio|facciamo> questo lavoro.',
+    ],
+    teach: [
+      '[Vuoi|Volete] conoscere i passaggi? [Chiedi|Chiedete] nei commenti.',
+      'Un risultato così si gioca tutto sui dettagli.',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Salvalo|Salvatelo] tra le [tue|vostre] ispirazioni.',
+      '[Salva|Salvate] il post per il prossimo progetto.',
+    ],
+    share: ['[Condividilo|Condividetelo] con chi cerca ispirazione.'],
+  },
+  hashtags: [],
+};
+
+export const milestone: IntentPatterns = {
+  leadHooks: [
+    'Qui si festeggia: {lead}',
+    'È ufficiale: {lead}',
+    'Che traguardo: {lead}',
+    'Che orgoglio: {lead}',
+    'Ci siamo: {lead}',
+    '~Date<mi|ci> un pizzicotto: {lead}',
+    '{lead}. Che emozione.',
+    '{lead}. Quanta strada.',
+    '{lead}. Ancora non <mi|ci> sembra vero.',
+    'Chi l’avrebbe detto? {lead}',
+    'Da incorniciare: {lead}',
+    '{lead}. E l’avventura continua.',
+    'In alto i calici: {lead}',
+    '{lead}. Ci vuole un brindisi.',
+  ],
+  standaloneHooks: [
+    'Qui si festeggia',
+    'Un traguardo da incorniciare',
+    'Quanta strada fin qui',
+    'Un momento da assaporare',
+  ],
+  closings: {
+    engage: [
+      'E [tu|voi], da quanto [segui|seguite] questa avventura?',
+      'E [tu|voi], quale piccola vittoria [festeggi|festeggiate]?',
+    ],
+    soft_sell: [
+      'Prima volta qui? È il momento perfetto per scoprire cosa <faccio|facciamo>.',
+      'Il bello deve ancora venire, e <spero|speriamo> di viverlo con [te|voi].',
+    ],
+    story: [
+      'Si corre sempre verso la prossima meta. Stavolta <mi fermo|ci fermiamo> a goder<mi|ci> il momento.',
+      'Sono momenti così a ripagare di tutta la fatica.',
+    ],
+    teach: [
+      'Se [stai|state] costruendo qualcosa, [non mollare|non mollate]: i piccoli passi contano.',
+      'I grandi traguardi sono fatti di tante giornate qualunque.',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post per quando serve una bella notizia.'],
+    share: ['[Condividilo|Condividetelo] e [festeggia|festeggiate] con <me|noi>.'],
+  },
+  hashtags: ['traguardo'],
+};
+
+export const thanks: IntentPatterns = {
+  leadHooks: [
+    'Di cuore: {lead}',
+    'Va detto: {lead}',
+    'Non si dice mai abbastanza: {lead}',
+    'Prima di tutto: {lead}',
+    'Semplicemente: {lead}',
+    '{lead}. Davvero.',
+    '{lead}. Vale tantissimo.',
+    '{lead}. Scalda il cuore.',
+    '{lead}. Un post ci voleva.',
+    'Momento gratitudine: {lead}',
+    'Forte e chiaro: {lead}',
+    'Con affetto: {lead}',
+    '{lead}. Che fortuna <ho|abbiamo>.',
+    'La cosa più importante: {lead}',
+  ],
+  standaloneHooks: [
+    'Un grazie enorme',
+    'Dal profondo del cuore',
+    'Momento gratitudine',
+    'Cose che scaldano il cuore',
+  ],
+  closings: {
+    engage: [
+      'E [tu|voi], a chi [vuoi|volete] dire grazie oggi?',
+      'Nei commenti c’è posto per un po’ d’affetto.',
+    ],
+    soft_sell: [
+      'È questo sostegno che <mi|ci> permette di andare avanti.',
+      'Il bello deve ancora venire, e <spero|speriamo> di viverlo con [te|voi].',
+    ],
+    story: [
+      'Sono le persone a dare un senso a tutto questo.',
+      'Non <do|diamo> niente per scontato.',
+    ],
+    teach: [
+      'Un piccolo gesto arriva più lontano di quanto si pensi.',
+      'Insieme si va sempre più lontano.',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post per le giornate grigie.'],
+    share: ['[Condividilo|Condividetelo] per far girare un po’ di buonumore.'],
+  },
+  hashtags: ['grazie'],
+};
+
+export const introduction: IntentPatterns = {
+  leadHooks: [
+    'È ora delle presentazioni: {lead}',
+    'Facciamo conoscenza: {lead}',
+    'In primo piano: {lead}',
+    'Riflettori accesi: {lead}',
+    'La star di oggi: {lead}',
+    'Senza altri indugi: {lead}',
+    '~Rullo di tamburi… {lead}',
+    'È ufficiale: {lead}',
+    'Bella notizia: {lead}',
+    '{lead}. Che gioia.',
+    'Un applauso: {lead}',
+    'Un nome da ricordare: {lead}',
+    '{lead}. Un post ci voleva.',
+    'Ora si può dire: {lead}',
+  ],
+  standaloneHooks: [
+    'È ora delle presentazioni',
+    'Facciamo conoscenza',
+    'La star di oggi',
+    'Un nome da ricordare',
+  ],
+  closings: {
+    engage: [
+      'Un saluto di benvenuto nei commenti?',
+      '<Conto|Contiamo> su di [te|voi] per un’accoglienza come si deve.',
+    ],
+    soft_sell: [
+      '[Passa|Passate] presto a fare conoscenza.',
+      'Qualcosa <mi|ci> dice che andrete d’accordo.',
+    ],
+    story: [
+      'Non <vedevo|vedevamo> l’ora di fare le presentazioni.',
+      'Sono questi i post più belli da scrivere.',
+    ],
+    teach: [
+      'Una domanda per rompere il ghiaccio? Spazio ai commenti.',
+      'Per saperne di più basta chiedere.',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post per ricordare il nome.'],
+    share: ['[Condividi|Condividete] il post per dare il benvenuto.'],
+  },
+  hashtags: [],
+};
+
+export const wishes: IntentPatterns = {
+  leadHooks: [
+    'Di cuore: {lead}',
+    'Prima di tutto: {lead}',
+    'Ovunque [tu sia|siate]: {lead}',
+    'Semplicemente: {lead}',
+    'Un pensiero per [te|voi]: {lead}',
+    'Con affetto: {lead}',
+    'Con un sorriso: {lead}',
+    'Con un abbraccio: {lead}',
+    'Solo una cosa da dire: {lead}',
+    'Se nessuno [te|ve] l’ha ancora detto: {lead}',
+    '{lead}. [Goditi|Godetevi] ogni momento.',
+    '{lead}. Con tutto il cuore.',
+    '{lead}. Un abbraccio.',
+    'Un saluto al volo: {lead}',
+  ],
+  standaloneHooks: [
+    'Un pensiero per [te|voi]',
+    'Un saluto al volo',
+    'Con tutto il cuore',
+    'Due righe, con affetto',
+  ],
+  closings: {
+    engage: ['Che programmi [hai|avete]?', 'Cosa [aspetti|aspettate] di più?'],
+    soft_sell: [
+      'Grazie per la fiducia, e a prestissimo.',
+      'È l’occasione perfetta per [concederti|concedervi] qualcosa di bello.',
+    ],
+    story: [
+      'Qualunque sia il programma, <spero|speriamo> che [ti|vi] faccia stare bene.',
+      'È bello [averti|avervi] qui.',
+    ],
+    teach: [
+      'L’unico consiglio di oggi: rallentare e godersela.',
+      '[Tieni|Tenete] qualche minuto solo per [te|voi].',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post per avere un sorriso di scorta.'],
+    share: ['[Mandalo|Mandatelo] a una persona a cui [vuoi|volete] bene.'],
+  },
+  hashtags: [],
+};
+
+export const behindTheScenes: IntentPatterns = {
+  leadHooks: [
+    'Dietro le quinte: {lead}',
+    'Quello che di solito non si vede: {lead}',
+    'Nel frattempo, qui: {lead}',
+    'Dall’altra parte dello schermo: {lead}',
+    'Fuori campo: {lead}',
+    'Visto da dentro: {lead}',
+    'Un pezzo della <mia|nostra> giornata: {lead}',
+    '{lead}. Fa parte del mestiere.',
+    '{lead}. Ordinaria amministrazione.',
+    'Su il sipario: {lead}',
+    'Il mestiere, quello vero: {lead}',
+    'In presa diretta: {lead}',
+    'Lavori in corso: {lead}',
+    'Maniche rimboccate: {lead}',
+  ],
+  standaloneHooks: [
+    'Un giro dietro le quinte',
+    'Lavori in corso',
+    'Quello che di solito non si vede',
+    'Dall’altra parte dello schermo',
+  ],
+  closings: {
+    engage: [
+      '[Te|Ve] lo [immaginavi|immaginavate] così?',
+      'Quale altro passaggio [vorresti|vorreste] vedere?',
+    ],
+    soft_sell: [
+      'È la stessa cura che finisce in tutto quello che <faccio|facciamo>.',
+      '[Vuoi|Volete] vedere il risultato? [Scrivi|Scrivete]<mi|ci>.',
+    ],
+    story: [
+      'Sono momenti che si vedono di rado, eppure tutto parte da qui.',
+      'Non sempre fa scena, ma è qui che si decide tutto.',
+    ],
+    teach: [
+      'Un buon risultato deve molto ai passaggi che nessuno vede.',
+      'C’è un passaggio che [ti|vi] incuriosisce? [Chiedi|Chiedete] nei commenti.',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post per vedere come va a finire.'],
+    share: ['[Condividilo|Condividetelo] con chi ama vedere come nascono le cose.'],
+  },
+  hashtags: ['dietrolequinte'],
+};
+
+export const anecdote: IntentPatterns = {
+  leadHooks: [
+    'Storia vera: {lead}',
+    'Questa va raccontata: {lead}',
+    'Vita vissuta: {lead}',
+    'È andata così: {lead}',
+    '[Ti|Vi] <racconto|raccontiamo> una cosa: {lead}',
+    'Detto tra noi: {lead}',
+    'Fermo immagine: {lead}',
+    '{lead}. Ci <penso|pensiamo> ancora.',
+    '{lead}. Tutto vero.',
+    'Diario di bordo: {lead}',
+    'Un passo indietro: {lead}',
+    '{lead}. Un post ci voleva.',
+    '[Hai|Avete] un minuto? {lead}',
+    '~[Senti|Sentite] questa: {lead}',
+  ],
+  standaloneHooks: ['Storia vera', 'Vita vissuta', 'È andata così', 'Questa va raccontata'],
+  closings: {
+    engage: [
+      '[Ti|Vi] ricorda qualcosa? [Racconta|Raccontate] nei commenti.',
+      '[Hai|Avete] una storia simile? Ora tocca a [te|voi].',
+    ],
+    soft_sell: [
+      'Le <mie|nostre> giornate sono fatte anche di questo. Per scoprire il resto, [scrivi|scrivete]<mi|ci>.',
+      'La prossima storia potrebbe essere la [tua|vostra].',
+    ],
+    story: ['Sono questi i momenti che restano.', 'Non c’è un giorno uguale all’altro.'],
+    teach: [
+      'Certe cose si imparano solo vivendole.',
+      'E [tu|voi], che lezione ne [trarresti|trarreste]?',
+    ],
+  },
+  ctas: {
+    save: ['[Salva|Salvate] il post se questa storia [ti|vi] somiglia.'],
+    share: ['[Condividilo|Condividetelo] con chi ci si ritroverà.'],
+  },
+  hashtags: [],
+};
+
+export const update: IntentPatterns = {
+  leadHooks: [
+    'Che si dice da queste parti? {lead}',
+    'Detto tra noi: {lead}',
+    'Il pensiero di oggi: {lead}',
+    'In due parole: {lead}',
+    'Intanto, qui: {lead}',
+    'Diario di bordo: {lead}',
+    '[Hai|Avete] un minuto? {lead}',
+    '{lead}. Ecco, l’<ho|abbiamo> detto.',
+    '{lead}. Ne parliamo?',
+    'Parliamone: {lead}',
+    'In primo piano: {lead}',
+    'Diciamolo: {lead}',
+    'Senza giri di parole: {lead}',
+    '[Sai|Sapete] una cosa? {lead}',
+  ],
+  standaloneHooks: [
+    'Parliamone: {topic}',
+    'Due righe da qui',
+    'Il pensiero di oggi',
+    '[Hai|Avete] un minuto?',
+    'Detto tra noi',
+  ],
+  closings: {
+    engage: ['E [tu|voi], cosa ne [pensi|pensate]?', '[Di’ la tua|Dite la vostra] nei commenti.'],
+    soft_sell: [
+      'Per saperne di più basta un messaggio.',
+      'Se [ti|vi] va di parlarne, <mi|ci> [trovi|trovate] nei messaggi.',
+    ],
+    story: [
+      'Questo profilo esiste anche per raccontare cose così.',
+      'Un’altra pagina di questa avventura. Grazie di leggerla con <me|noi>.',
+    ],
+    teach: [
+      'Una domanda in proposito? [Scrivila|Scrivetela] nei commenti.',
+      'Quale punto [vorresti|vorreste] approfondire?',
+    ],
+  },
+  ctas: {
+    save: [
+      '[Salva|Salvate] il post per tornarci con calma.',
+      '[Salva|Salvate] il post per averlo a portata di mano.',
+    ],
+    share: ['[Condividilo|Condividetelo] con chi potrebbe apprezzare.'],
+  },
+  hashtags: [],
+};
