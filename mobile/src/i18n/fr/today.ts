@@ -1,0 +1,31 @@
+import type { Catalog } from '../en';
+
+export const today: Catalog['today'] = {
+  settings: 'Réglages',
+  create: 'Créer',
+  quota: 'Posts gratuits restants : {{remaining}}/{{limit}}',
+  unlimited: 'Premium · posts illimités',
+  empty: {
+    title: 'Votre semaine est à écrire',
+    message: 'Aucun post prévu. Créez-en un ou lancez l’Autopilote.',
+    autopilot: 'Lancer l’Autopilote',
+  },
+  nextPost: {
+    title: 'Prochain post · {{time}}',
+    open: 'Ouvrir le post : {{hook}}',
+    copyAndOpen: 'Copier et ouvrir',
+    due: 'C’est l’heure',
+    inMinutes: 'dans {{minutes}} min',
+    inHours: 'dans {{hours}} h',
+    tomorrow: 'Demain',
+  },
+  goal: {
+    title: 'Objectif hebdo',
+    progress: 'Publiés cette semaine : {{published}} sur {{goal}}',
+    remaining_one: 'Plus que {{count}}',
+    remaining_other: 'Plus que {{count}}',
+    reached: 'Objectif atteint',
+  },
+  tools: 'Outils',
+  lockedTool: '{{tool}}, Premium',
+};

@@ -1,0 +1,37 @@
+import type { Catalog } from '../en';
+
+export const create: Catalog['create'] = {
+  quota: 'Ancora {{remaining}}/{{limit}} oggi',
+  idea: {
+    label: 'La tua idea',
+    placeholder: 'Di cosa parla il post? Basta un appunto.',
+    tooLong_one: 'La tua idea ha {{count}} carattere di troppo.',
+    tooLong_other: 'La tua idea ha {{count}} caratteri di troppo.',
+    reuse: 'Ultima idea',
+  },
+  suggestion: {
+    title: 'Idea suggerita',
+    append: 'Aggiungi',
+    replace: 'Sostituisci',
+    dismiss: 'Ignora il suggerimento',
+  },
+  photo: {
+    add: 'Aggiungi foto',
+    change: 'Cambia foto',
+    remove: 'Rimuovi foto',
+    importFailed: 'Impossibile aggiungere la foto. Provane un’altra o libera spazio.',
+    topicPrompt: 'Cosa c’è nella foto? Tocca un tema o scrivi il tuo.',
+    addTopic: 'Aggiungi il tema {{topic}}',
+    topicInput: 'Aggiungi un tema',
+  },
+  attachedReel: 'Il tuo reel',
+  plannedTime: '{{date}}, {{time}}',
+  postType: 'Tipo di post',
+  network: 'Social',
+  lockedNetwork: '{{network}}, Premium',
+  format: 'Formato',
+  generate: 'Genera',
+  writing: 'Scrivo il tuo post…',
+  failed: 'Impossibile scrivere: prova con un’idea più breve',
+  writeManually: 'Lo scrivo io',
+};

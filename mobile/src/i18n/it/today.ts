@@ -1,0 +1,31 @@
+import type { Catalog } from '../en';
+
+export const today: Catalog['today'] = {
+  settings: 'Impostazioni',
+  create: 'Crea',
+  quota: 'Post gratis rimasti oggi: {{remaining}}/{{limit}}',
+  unlimited: 'Premium · post illimitati',
+  empty: {
+    title: 'Una settimana tutta da scrivere',
+    message: 'Nessun post in programma: creane uno o avvia l’Autopilota.',
+    autopilot: 'Avvia Autopilota',
+  },
+  nextPost: {
+    title: 'Prossimo post · {{time}}',
+    open: 'Apri il post: {{hook}}',
+    copyAndOpen: 'Copia e apri',
+    due: 'È ora',
+    inMinutes: 'tra {{minutes}} min',
+    inHours: 'tra {{hours}} h',
+    tomorrow: 'Domani',
+  },
+  goal: {
+    title: 'Obiettivo settimanale',
+    progress: 'Pubblicati in settimana: {{published}} su {{goal}}',
+    remaining_one: 'Ne manca {{count}}',
+    remaining_other: 'Ne mancano {{count}}',
+    reached: 'Obiettivo raggiunto',
+  },
+  tools: 'Strumenti',
+  lockedTool: '{{tool}}, Premium',
+};
