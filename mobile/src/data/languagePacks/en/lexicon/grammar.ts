@@ -34,8 +34,8 @@ export const grammar: Grammar = {
     ^book via, ^order now, ^use code, ^sorry, ^so sorry, ^thank you, ^thanks to everyone, ^come say,
     ^come and, ^come try, ^come get, ^come grab, ^come see, ^see you there, ^can't wait, ^first come,
     ^let me know, ^let us know, ^so proud, ^so excited, ^all levels welcome, ^beginners welcome,
-    ^no experience needed, ^bring your own, ^cash only, ^card only, ^walk ins, ^limited spots, ^limited stock, ^no booking,
-    ^free entry, ^tag a friend, ^what do you think`),
+    ^no experience needed, ^bring your own, ^cash only, ^card only, ^walk ins, ^limited spots,
+    ^limited stock, ^no booking, ^free entry, ^tag a friend, ^what do you think, ^first one free`),
   continuations: splitList(`
     ^and, ^or, ^but, ^so, ^because, ^which, ^who, ^where, ^with, ^without, ^plus, ^including, ^especially,
     ^not, ^then, ^than, ^although, ^though, ^unless, ^except, ^like, ^such as, ^due to, ^as, ^even, ^to,
@@ -43,7 +43,8 @@ export const grammar: Grammar = {
   subordinators: splitList(`
     ^if, ^when, ^whenever, ^after, ^before you, ^before i, ^before we, ^because, ^since, ^although,
     ^while, ^unless, ^once, ^due to, ^as of, ^as a, ^to celebrate, ^to say, ^whether, ^even though,
-    ^instead of, ^for every, ^for the first time, ^despite, ^the more`),
+    ^instead of, ^for every, ^for the first time, ^despite, ^the more, ^1 years ago, ^1 year ago,
+    ^a year ago, ^one year ago, ^1 months ago, ^this time last`),
   finiteVerbs: splitList(`
     is, are, am, was, were, has, have, had, will, can, could, should, would, do, does, did, isn't,
     aren't, wasn't, don't, doesn't, didn't, won't, it's, we're, i'm, you're, they're, she's, he's,

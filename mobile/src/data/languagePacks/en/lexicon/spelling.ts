@@ -1,7 +1,7 @@
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
+import { punctuationRepairs, WEEKDAY } from './punctuation';
 
-const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
 const DATE_START = `(?:${WEEKDAY}|today|tomorrow|tonight|this|next|on|from|until|till|all|\\d)`;
 
 const PREAMBLES = [
@@ -9,7 +9,7 @@ const PREAMBLES = [
   '(?:tell|remind) (?:people|everyone|customers|clients|followers) (?:that |about |to )?',
   'let (?:people|everyone|customers|clients|followers) know (?:that |about )?',
   '(?:announce|promote|talk about) (?:that |(?=our |my |the |new |we ))',
-  '(?:just a |quick |friendly |a )?reminder(?: that |\\s*[:,–-]\\s*| (?=we |our |the |my ))',
+  '(?:just a |quick |friendly |a )?reminder(?: that |\\s*[:,–-]\\s*| (?!to |for |about |of ))',
   '(?:(?:quick|pro|top) )?(?:tip|question|poll|update|announcement|notice|heads up|psa|fyi)\\s*[:,–-]\\s+',
   '(?:big|good|great|exciting) news\\s*[:,!–-]+\\s*',
   '(?:psa|fyi|heads up|pro tip|ok so|okay so|omg|ugh),? ',
@@ -120,7 +120,7 @@ export const spelling: Spelling = {
     [/\bw\/ ?/gi, 'with '],
     [/ w (?=[a-z])/g, ' with '],
     [
-      /\b(i)ts (?=(?:a|an|the|been|not|so|time|back|here|finally|official|our|my|just|going|ok|okay|free|all|too|now|only|about|never|always|still|probably|usually|that|on|in|worth|called|getting|really|very)\b)/gi,
+      /\b(i)ts (?=(?:a|an|the|been|not|so|time|back|here|finally|official|our|my|just|going|ok|okay|free|all|too|now|only|about|never|always|still|probably|usually|that|on|in|worth|called|getting|really|very|with|half)\b)/gi,
       "$1t's ",
     ],
     [
@@ -154,7 +154,7 @@ export const spelling: Spelling = {
     [/(\w)- (Sat|Sun)\b/g, '$1-$2'],
     // Missing punctuation between details or clauses.
     [
-      /([£$€][\d.,]*\d) (?=(?!(?:off|for|per|each|or|and|to|instead|now|with|when|if|on|a|down|plus|but|until|in|at)\b)(?:[a-z]+ ){1,3}[£$€]\d|open house)/g,
+      /([£$€][\d.,]*\dk?) (?=(?!(?:off|for|per|each|or|and|to|instead|now|with|when|if|on|a|down|plus|but|until|in|at)\b)(?:[A-Za-z]\w* ){1,3}[£$€]\d|open house)/g,
       '$1, ',
     ],
     [/\b(Street|Road|Avenue|Lane) (?=[£$€]\d)/g, '$1, '],
@@ -166,19 +166,12 @@ export const spelling: Spelling = {
       /(\b(?:not|isn't) about [a-z ]{3,30}[a-z])(?<! (?:and|but|if|when|that)) (?=it's about)/g,
       '$1, ',
     ],
-    [
-      new RegExp(
-        ` (?=(?:we|I|it's|they|she|he|come|bring)\\b)(?<=\\w \\w+ (?<!\\b(?:that|because|if|when|but|and|so) (?:on |this |next |from |at )?)(?:${WEEKDAY}|today|tomorrow|tonight|\\d+[ap]m|\\d+-\\d+(?:pm)?) )`,
-        'g',
-      ),
-      ', ',
-    ],
     [/\b(first|minutes|hours|seconds) then\b/g, '$1, then'],
     [/\b(part|full) time (?=[a-z])/g, '$1-time '],
     [/(\d{3}) ?c\b/g, '$1°C'],
     [/(\d{3}) ?f\b/g, '$1°F'],
     [
-      /([£$€][\d.,]*\d(?: each| entry| per person| ?pp)?) (?=new clients|max \d|includes|including|free |limited|only \d)/g,
+      /([£$€][\d.,]*\d(?: each| entry| per person| ?pp)?) (?=new clients|max \d|\w+ included|includes|including|free |limited|only \d)/g,
       '$1, ',
     ],
     [/^((?:meet|say hi to|say hello to) (?!the )\w+) (?=our |my )/gi, '$1, '],
@@ -196,6 +189,10 @@ export const spelling: Spelling = {
       /\b((?:this|last|next|for|from) \w+day)s (?!(?:and|or|only|at|from|in|to|until|now)\b)(?=[a-z])/g,
       "$1's ",
     ],
+    [
+      /^(new \w+ alert|allergy notice|lost property|price drop|lunch deal|(?:january|summer|winter) offer) (?!is |of |on |for |at |from |ends |starts |box )(?=\w)/gi,
+      '$1: ',
+    ],
     [/^rip (?=to )/g, 'RIP '],
     [
       /^(if your? [^,.:!?]{10,80}?[a-z])(?<! (?:to|and|or|you|not|don't|can't|never|can|a|the|they|should|will)) (?=(?:try|use|spread|add|put|check|give|move|keep|switch|bend) (?:a|an|the|your|it|them|to)\b)/gi,
@@ -207,6 +204,7 @@ export const spelling: Spelling = {
     [/\b(gluten|dairy|sugar|nut) free\b/g, '$1-free'],
     [/(\d) percent\b/g, '$1%'],
     [/,? \b(?:omg|lol|lmao|tbh|idk)\b/g, ''],
+    ...punctuationRepairs,
   ],
   capitalizedWords: splitList(`
     Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, Mondays, Tuesdays, Wednesdays,
@@ -218,7 +216,8 @@ export const spelling: Spelling = {
     Amazon, Shopify, Airbnb, Canva, Lightroom, Photoshop, Spotify, Deliveroo, DoorDash, Eventbrite,
     PayPal, iPhone, iPad, ChatGPT, Michelin, Pilates, Zumba, CrossFit, IKEA, Tripadvisor,
     DM, DMs, Dr, Mr, Mrs, OK, ATM, GMT, NHS, WiFi, RSVP, FAQ, DIY, SEO, AI, CEO, CV, PT, PB, HIIT, BBQ, SPF, UV, TV, VIP, ASAP, VAT,
-    PDF, CRM, ROI, CTA, B2B, BOGO, BOGOF, BYOB, DJ, IPA, MOT, BIAB, TBR, A3, A4, A5, V60,
+    PDF, CRM, ROI, CTA, B2B, BOGO, BOGOF, BYOB, DJ, IPA, MOT, BIAB, TBR, GCSE, GCSEs, EP, EV, HMRC, IRS, HVAC, Twitch, Discord, Patreon,
+    A3, A4, A5, V60,
     UK, USA, EU, NYC, America, American, Australia, Brazil, Britain, British, Canada, Colombia,
     Colombian, England, English, Ethiopia, Ethiopian, Europe, France, French, Germany, German,
     Greece, Greek, Guatemala, Iceland, India, Indian, Ireland, Irish, Italy, Italian, Japan,
@@ -263,15 +262,23 @@ export const spelling: Spelling = {
       /^(took|takes) (?=(?:me |us |about |only )?\d+ (?:minutes|hours|days|weeks|months|years|tries|attempts))/,
       'it $1 ',
     ],
+    [/^sorry$/, 'sorry about that'],
+    [/^first (one|class|session|lesson|week|month) free$/, 'your first $1 is free'],
+    [
+      /^((?:card |coffee )?machine|boiler|oven|freezer|fridge|van|kitchen|website|heating|power|phone line) (?=broke|died|flooded|is |has )/,
+      'the $1 ',
+    ],
+    [/^(client|customer) (?=[a-z]+ed |said|had|told|came|made|brought|sent|left)/, 'a $1 '],
+    [/^(streaming|going live) (?!is |has |tips)/, "<I'm|We're> $1 "],
     [/^prices (?=going up|changing|increasing)/, 'prices are '],
     [/^hiring\b/, "<I'm|We're> hiring"],
-    [/^((?:just |finally )?(?:hit|reached)) (?=\d)/, '<I|We> $1 '],
+    [/^((?:just |finally )?(?:hit|reached)) (?=\d|a new)/, '<I|We> $1 '],
     [
-      /^((?:just|finally) (?:finished|got|signed|launched|opened|booked|passed|tried|made|won)) (?=\w)/,
+      /^((?:just|finally) (?:finished|got|signed|launched|opened|booked|passed|tried|made|won|beat)) (?=\w)/,
       '<I|We> $1 ',
     ],
     [
-      /^(made|tried|spent|finished|took|bought|found|went|had|got|won|quit|ran|started|learned|burnt|burned|painted|baked|shot|dropped|forgot|lost) (?=(?:a|an|the|my|our|this|these|all|\d+) )(?!.*\?)/,
+      /^(made|tried|spent|finished|took|bought|found|went|had|got|won|quit|ran|started|learned|burnt|burned|painted|baked|shot|dropped|forgot|lost|fixed|fitted|installed|built|opened|missed|packed|poured|gave) (?=(?:a|an|the|my|our|this|these|all|\d+) )(?!.*\?)/,
       '<I|We> $1 ',
     ],
     [

@@ -6,7 +6,6 @@ export const tip: IntentPatterns = {
     'Good to know: {lead}',
     'Keep this handy: {lead}',
     'One to remember: {lead}',
-    'Take note: {lead}',
     'A quick lesson: {lead}',
     'In case nobody told you: {lead}',
     'In case you need it today: {lead}',
@@ -17,9 +16,8 @@ export const tip: IntentPatterns = {
     'Back to basics: {lead}',
     'A quick refresher: {lead}',
     '~{lead}. Thank <me|us> later.',
-    '<My|Our> advice: {lead}',
     'File this away: {lead}',
-    '~FYI: {lead}',
+    '~Steal this tip: {lead}',
   ],
   standaloneHooks: [
     '{topic}: good to know',
@@ -88,7 +86,7 @@ export const question: IntentPatterns = {
     'A quick question for you',
     "<I'd|We'd> love your take on this",
     'Got a second?',
-    'Your opinion, please',
+    'Help <me|us> settle this',
   ],
   closings: {
     engage: [
@@ -127,7 +125,7 @@ export const question: IntentPatterns = {
 export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
-    "Today's subject: {topic}",
+    '{topic}: an appreciation post',
     'In the spotlight: {topic}',
     'On <my mind|our minds> today: {topic}',
     'In focus: {topic}',
@@ -138,11 +136,10 @@ export const topic: IntentPatterns = {
     '~{topic}, anyone?',
     '~Currently: {topic}',
     'For your feed today: {topic}',
-    'Up today: {topic}',
-    'One thing today: {topic}',
+    '~{topic}. Need <I|we> say more?',
+    'Star of the day: {topic}',
     'Worth its own post: {topic}',
     '~Pause the scroll: {topic}',
-    'From <my|our> world: {topic}',
     '{topic}',
   ],
   closings: {

@@ -13,12 +13,13 @@ export const factHooks: FactHook[] = [
     hooks: ['{fact}, and no shortcuts', 'Good things take {fact}'],
   },
   {
-    pattern: /\b(?:took(?: me| us)?|after) (\d+ (?:tries|attempts|test batches))\b/i,
+    pattern: /\b(?:took(?: me| us)?|after) ((?:[2-9]|\d\d+) (?:tries|attempts|test batches))\b/i,
     intents: ['behindTheScenes', 'anecdote', 'update', 'launch', 'showcase', 'milestone'],
     hooks: ['{fact} later…', 'Some things take {fact}'],
   },
   {
-    pattern: /\b(?:took(?: me| us)?|spent) (\d\d+ hours|\d+ (?:days|weeks|months))\b(?! off)/i,
+    pattern:
+      /\btook(?: me| us)? (\d\d+ hours|\d+ (?:days|weeks|months))\b(?! off| to (?:arrive|come|sell|ship))/i,
     intents: ['behindTheScenes', 'launch', 'showcase', 'product'],
     hooks: ['{fact} in the making', 'This is where {fact} went'],
   },
@@ -33,13 +34,14 @@ export const factHooks: FactHook[] = [
     hooks: ['How does {fact} sound?', '~{fact}? Yes, really.'],
   },
   {
-    pattern: /\b(half price|buy one get one free|2 for 1|3 for 2|free (?:shipping|delivery))\b/i,
+    pattern:
+      /\b(half price|buy one get one free|2 for 1|3 for 2|happy hour|free (?:shipping|delivery))\b/i,
     intents: ['offer'],
     hooks: ['Did someone say {fact}?'],
   },
   {
     pattern:
-      /(?:^| )(\d[\d,.]*k? (?:followers|subscribers|orders|customers|clients|members|reviews|downloads))\b/i,
+      /(?<!\b(?:to|of|from|nearly|almost) |[\d,.])\b(\d[\d,.k]+ (?:followers|subscribers|orders|customers|clients|members|reviews|downloads))\b/i,
     intents: ['milestone', 'thanks'],
     hooks: ['{fact}. Thank you.', '{fact}, and every one counts'],
   },
@@ -50,8 +52,42 @@ export const factHooks: FactHook[] = [
     hooks: ['{fact}. Where did the time go?', '{fact} and counting'],
   },
   {
-    pattern: /\b(tonight|tomorrow|(?:this|next) (?:weekend|[a-z]{3,6}day))\b/i,
+    pattern:
+      /(?<!\b(?:by|until|till|before|from|sale|live|close|closes|ends) )\b(tonight|tomorrow|(?:this|next) (?:weekend|[a-z]{3,6}day))\b/i,
     intents: ['event'],
     hooks: ['Got plans {fact}?', "Here's your plan for {fact}"],
+  },
+  {
+    pattern: /\b((?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days)\b(?!,? (?:and|to|&)|, \w+days)/,
+    intents: ['event', 'offer'],
+    hooks: ['{fact} just got better', 'A reason to love {fact}'],
+  },
+  {
+    pattern:
+      /^(?:our |my |the )?((?:[a-zé-]+ ){0,2}[a-zé-]+)(?<!\b(?:it|they|these|this|those|all|both)) (?:is|are) (?:finally )?back (?:in stock|on the menu)/i,
+    intents: ['launch'],
+    hooks: ['Welcome back, {fact}', "Look what's back: {fact}"],
+  },
+  {
+    pattern: /\bfirst (class|session|lesson) (?:is )?free$/i,
+    intents: ['offer', 'event', 'launch', 'booking'],
+    hooks: ['Your first {fact} is on <me|us>'],
+  },
+  {
+    pattern: /\b(sold out (?:by \d+(?:[.:]\d\d)?[ap]m|in \d+ (?:minutes|hours|days)))\b/i,
+    intents: ['milestone', 'thanks'],
+    hooks: ['{fact}. You did that.'],
+  },
+  {
+    pattern:
+      /^(?:(?:I|we) have |just )?((?:[2-9]|two|three) (?:slots|spots|spaces|appointments|tables|places)) (?:left|available|open)\b/i,
+    intents: ['booking'],
+    hooks: ['Who wants one of these {fact}?'],
+  },
+  {
+    pattern:
+      /\bhiring (an? (?:[a-z-]+ )?(?:barista|baker|chef|cook|stylist|barber|server|cleaner|designer|developer|mechanic|florist))\b/i,
+    intents: ['hiring'],
+    hooks: ['Know {fact} who wants a change?'],
   },
 ];

@@ -41,7 +41,7 @@ export const patterns: Patterns = {
     somber,
   },
   factHooks,
-  tipLines: ['A quick tip: {tip}', 'Good to know: {tip}'],
+  tipLines: ['A quick tip: {tip}', 'Good to know: {tip}', "While you're here, a tip: {tip}"],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Save this for later.', 'Save this post.'],
@@ -60,8 +60,8 @@ export const patterns: Patterns = {
   fallbackHashtags: [
     'smallbusiness',
     'lovewhatyoudo',
-    'supportlocal',
-    'independentbusiness',
-    'community',
+    'supportsmall',
+    'supportindependent',
+    'behindthebrand',
   ],
 };

@@ -4,25 +4,25 @@ const NOTICE_HOOKS = [
   'Please note: {lead}',
   'Update: {lead}',
   'A quick update: {lead}',
-  'Just so you know: {lead}',
+  'A quick heads-up: {lead}',
   'Heads up: {lead}',
   'Important: {lead}',
   'A note from <me|us>: {lead}',
   'In case this affects you: {lead}',
   'To keep you in the loop: {lead}',
-  'Please read: {lead}',
-  'For your information: {lead}',
+  "Here's the latest: {lead}",
+  'So there are no surprises: {lead}',
   '<I|We> wanted to let you know: {lead}',
   'Keeping you posted: {lead}',
-  'Please be aware: {lead}',
-  'Notice: {lead}',
+  "Here's where things stand: {lead}",
+  'One thing to know: {lead}',
 ];
 
 const NOTICE_TITLES = [
   'An update from <me|us>',
-  'Please take a moment to read this',
+  'A quick heads-up',
   'An important update',
-  'Something you should know',
+  "Here's where things stand",
 ];
 
 const NOTICE_CTAS: CtaPatterns = {
@@ -50,7 +50,7 @@ export const notice: IntentPatterns = {
       'Thank you for understanding, and for sticking with <me|us>.',
     ],
     teach: [
-      'Please keep this in mind when you make your plans.',
+      'Not sure what this means for you? Just ask.',
       "It's worth making a note now so it doesn't catch you out.",
     ],
   },
@@ -122,7 +122,7 @@ export const setback: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Save this for a day when you need to hear it.'],
+    save: ['Save this as a reminder that hard days happen to everyone.'],
     share: ['Share this with someone who might relate.'],
   },
   hashtags: [],

@@ -76,8 +76,8 @@ export const milestone: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'How long have you been following along? Tell <me|us> below.',
-      "How did you first find <me|us>? <I'd|We'd> love to know.",
+      'Help <me|us> celebrate in the comments.',
+      'How would you celebrate this one?',
       "What's a win you're celebrating lately?",
     ],
     soft_sell: [
@@ -292,8 +292,8 @@ export const anecdote: IntentPatterns = {
     'A little story: {lead}',
     'This happened: {lead}',
     'Real life: {lead}',
-    'For the record: {lead}',
-    'One for the diary: {lead}',
+    '{lead}. True story.',
+    'File under real life: {lead}',
     'Still thinking about this: {lead}',
     'A quick story: {lead}',
     '<I|We> have to tell you: {lead}',
@@ -310,17 +310,14 @@ export const anecdote: IntentPatterns = {
     'A moment worth sharing',
   ],
   closings: {
-    engage: ['Got a story like this? Tell <me|us> below.', 'Can anyone relate?'],
+    engage: ['Got a story like this? Tell <me|us> below.', "What's the story of your week so far?"],
     soft_sell: [
       "Curious about what <I|we> do? Send <me|us> a message, <I'm|we're> always happy to chat.",
       "If you'd like to be part of the next story, you know where to find <me|us>.",
     ],
-    story: [
-      "It's moments like this that stay with you.",
-      'Some things are worth writing down, and this felt like one of them.',
-    ],
+    story: ["<I|We> won't forget this one in a hurry.", 'Never a dull moment.'],
     teach: [
-      "There's always something to learn along the way.",
+      'What would you take from this one?',
       "Want to know more about it? Ask below and <I'll|we'll> fill you in.",
     ],
   },
@@ -337,10 +334,10 @@ export const update: IntentPatterns = {
     'A quick one: {lead}',
     'Just wanted to share: {lead}',
     'By the way: {lead}',
-    'For the record: {lead}',
+    'The latest from <me|us>: {lead}',
     "While you're here: {lead}",
     '~Meanwhile, over here: {lead}',
-    'Worth a mention: {lead}',
+    'From <my|our> corner of the world: {lead}',
     'Checking in: {lead}',
     'On <my mind|our minds>: {lead}',
     '~Just popping in with this: {lead}',
@@ -349,7 +346,7 @@ export const update: IntentPatterns = {
     '~So… {lead}',
     'Putting it out there: {lead}',
     'Had to share: {lead}',
-    'A little note: {lead}',
+    'Got a second? {lead}',
   ],
   standaloneHooks: [
     'A quick word: {topic}',

@@ -4,7 +4,7 @@ import { splitList } from '../../splitList';
 
 export const creativeSubjects: SubjectGroup[] = [
   {
-    nicheIds: ['handmade', 'art', 'interior'],
+    nicheIds: ['handmade'],
     tradeCues: splitList(
       'potter*, ceramic*, candle*, soap*, jewel*, wood*, carpent*, knit*, crochet*, sew*, gift*',
     ),
@@ -14,7 +14,7 @@ Clay always has the last word
 Do you have one mug that nobody else may use?
 Handmade pieces make everyday moments feel a bit special.
 Opening the kiln is a surprise every single time.
-Avoid sudden temperature changes, which are what cracks most ceramics.
+Avoid sudden temperature changes, which can crack ceramics.
 
 candle, wax melt
 Set the mood with one small flame
@@ -28,14 +28,14 @@ A small luxury for every day
 Fresh, floral or woody: which scents do you pick?
 It makes an easy gift, if you can part with it.
 The whole room smells wonderful on making days.
-Keep it dry between uses and it will last much longer.
+Store soap and bath treats somewhere dry, and they last much longer.
 
 earrings, necklace, bracelet, pendant, jewellery, jewelry, silver ring
 The detail that makes the outfit
 Gold, silver or happily both?
 Small enough for every day, special enough to give.
 Tiny pieces end up carrying the biggest memories.
-Put it on last, after perfume and lotion, to keep the shine.
+Let perfume and lotion dry before you put a piece on, to keep its shine.
 
 knitting, crochet, yarn, embroidery, quilt, macrame, sewing
 Made one stitch at a time
@@ -54,9 +54,9 @@ Wipe spills quickly and keep wood away from radiators.
   },
   {
     nicheIds: ['art', 'handmade'],
-    tradeCues: splitList('illustrat*, design*, paint*, mural*'),
+    tradeCues: splitList('illustrat*, printmak*, mural*'),
     subjects: parseSubjects(`
-painting, watercolour, watercolor, gouache, canvas, mural
+painting, watercolour, watercolor, gouache, mural
 It started as a blank surface
 What do you notice first when you look at a painting?
 The right piece changes how a whole room feels.
@@ -89,7 +89,7 @@ Send reference pictures and your deadline with the first message.
     nicheIds: ['photography'],
     tradeCues: splitList('photo*, video*, film*'),
     subjects: parseSubjects(`
-wedding, elopement, engagement
+wedding, elopement, engagement shoot
 The day goes fast. The photos stay.
 Posed portraits or candid moments?
 You enjoy the day, and the pictures keep it.
@@ -142,20 +142,13 @@ What's your best secondhand find ever?
 You won't see it on everyone else.
 Half the fun is wondering where it's been.
 Go by measurements, because older size labels run very differently.
-
-bag, tote, shoes, boots, sneakers
-The finishing touch
-Do you pick the outfit first, or the accessories?
-It's an easy way to make old outfits feel new.
-The things you use every day deserve some thought.
-Stuff them with paper between uses, so they keep their shape.
 `),
   },
   {
     nicheIds: [],
     tradeCues: splitList('music*, band, singer*, guitar*, piano*, dj, songwrit*, podcast*'),
     subjects: parseSubjects(`
-song, single, album, ep, track
+song, new single, first single, debut single, album, ep, new track
 Turn this one up
 Which song have you had on repeat lately?
 It sounds best with headphones and no distractions.
@@ -175,6 +168,37 @@ Where do you do most of your listening?
 It's good company for a walk or a commute.
 The best moments are never the ones in the notes.
 Follow the show in your podcast app and new episodes arrive by themselves.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('danc*, ballet, salsa'),
+    subjects: parseSubjects(`
+dance, dancing, ballet, salsa, choreography, hip hop
+Five, six, seven, eight
+Which song gets you moving every time?
+Everyone on the floor was a beginner once.
+There's a moment when the counting stops and the dancing starts.
+Learn the feet first, and add the arms once the steps feel easy.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('gam*, stream*, twitch, esports'),
+    subjects: parseSubjects(`
+stream, streaming, livestream
+It's more fun with chat
+Are you a chatter or a lurker?
+Bring snacks. Lurkers are always welcome.
+The best moments on stream are never the planned ones.
+Turn on notifications and you'll catch the start.
+
+boss fight, final boss, speedrun, playthrough
+Just one more try
+Which game took you the most attempts?
+Come for the wins, stay for the fails.
+"One more try" has never once meant one.
+Stuck? Spend one attempt just watching the patterns.
 `),
   },
 ];

@@ -6,7 +6,7 @@ export const foodSubjects: SubjectGroup[] = [
   {
     nicheIds: ['bakery', 'cafe', 'restaurant', 'cooking'],
     tradeCues: splitList(
-      'cater*, deli, food*, farm*, grocer*, chocolat*, gelat*, ice cream, bar, pub, hotel',
+      'cater*, deli, food*, cake*, pizz*, butcher*, bbq, chocolat*, gelat*, ice cream, bar, pub, hotel',
     ),
     subjects: parseSubjects(`
 sourdough, levain
@@ -16,7 +16,7 @@ All it needs is a thick slice and some salted butter.
 Flour, water, salt and time. It still feels a little like magic.
 Let a loaf cool fully before you slice it, or the crumb turns gummy.
 
-bread, loaf, loaves, rye, baguette, focaccia, ciabatta
+bread, loaf, loaves, baguette, focaccia, ciabatta
 Nothing beats fresh bread
 The end piece: best bit, or left for someone else?
 Good bread turns the simplest dinner into a proper meal.
@@ -37,14 +37,14 @@ Soft, sticky and very hard to share.
 You can smell them long before you see them.
 Warm a bun under foil, so that it softens without drying out.
 
-cake, cupcake, cheesecake, banana bread, buttercream
+cake, cheesecake, banana bread
 There's always room for cake
 Which cake could you never say no to?
 No birthday required. An ordinary afternoon is reason enough.
 The best part is always the moment the first slice comes out.
 Warm the knife in hot water and wipe it between cuts for clean slices.
 
-cookie, brownie, blondie, doughnut, donut, muffin, macaron, scone
+cookie, brownie, blondie, doughnut, donut, muffin, macaron, cupcake
 Your sweet tooth will want to see this
 With coffee, with tea or with a cold glass of milk?
 One for now and one for later is a perfectly sensible plan.
@@ -86,9 +86,37 @@ Ten quiet minutes and a good cup can fix a lot.
 Some of the best conversations start with a full mug.
 Warm the mug with hot water first and your drink stays hot for longer.
 
+wedding cake, birthday cake, celebration cake, custom cake
+Big days call for cake
+What's the best cake you've ever had at a party?
+Every celebration needs something to gather around.
+Hours of detail, gone in minutes. That's the best review there is.
+Carry a cake on the flat floor of the car, never on a sloping seat.
+
+afternoon tea, cream tea, scone
+Put the kettle on
+Who would you split a plate of scones with?
+It's the nicest way to make an afternoon last.
+Nobody has ever managed to eat a scone in a hurry.
+Handle scone dough as little as you can, and it bakes lighter.
+
+pie, tart, quiche, sausage roll, pasty, pasties
+It's all about the crust
+Filling or crust: which matters more?
+Just try getting it home without a bite missing.
+Pastry asks for cold hands and a lot of patience.
+Reheat pastry in the oven. The microwave turns it soft.
+
+seafood, oysters, mussels, scallops, crab, lobster
+Seafood lovers, this way
+What's the best seafood you've ever had, and where?
+It's the next best thing to a day by the sea.
+The better the catch, the less it needs.
+Keep fresh seafood very cold, and enjoy it the day you buy it.
+
 brunch, breakfast
 Worth getting out of bed for
-First meal of the day: something sweet or something salty?
+First meal of the day: pancakes or eggs?
 Bring an appetite and someone you like talking to.
 A slow start with a full plate is hard to beat.
 Take scrambled eggs off the heat just before they look done. They finish on the plate.
@@ -187,12 +215,31 @@ One spoonful on warm toast and you'll understand.
 Every jar tastes of the flowers the bees found.
 Honey that has set is still good. Stand the jar in warm water and it turns runny again.
 
-bees, hive, swarm, queen
+bees, hive, swarm, queen bee
 Never a dull day with bees
 What have you always wanted to know about bees?
 It all starts with well-kept bees.
 You can watch a hive for years and still be surprised.
 A shallow dish of water with pebbles in it gives bees a safe place to drink.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('butcher*, farm*, grocer*, greengrocer*, deli, orchard'),
+    subjects: parseSubjects(`
+sausages, bacon
+Get the pan ready
+Ketchup, mustard or nothing at all?
+That's the weekend breakfast taken care of.
+No alarm clock works as well as that sizzle.
+Cook over a medium heat and take your time, so the fat renders and nothing burns.
+
+strawberries, strawberry, raspberries, blueberries, cherries
+This is what summer tastes like
+Do yours ever make it home uneaten?
+The season is short, so enjoy it while it's here.
+Stained fingers are the sign of a good day.
+Wash soft fruit just before you eat it, and it keeps for longer.
 `),
   },
 ];

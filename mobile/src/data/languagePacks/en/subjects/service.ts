@@ -21,12 +21,19 @@ Some sea air might be just what you need.
 Time moves differently next to the sea.
 Go early for softer light and far fewer people.
 
-hike, hiking, trail, mountain, camping
+hike, hiking, trail, mountain, summit
 Some views have to be earned
 Which view was worth every step for you?
 Fresh air and a good view are hard to regret.
 Everything feels smaller from up there, worries included.
 Download the map and check the weather before you set off.
+
+camping, glamping, campsite, tent
+Sleep under the stars
+What's the one luxury you always take camping?
+A night outdoors can feel like a week away.
+Breakfast always tastes better outside.
+Arrive in daylight, and keep a light where you can reach it.
 
 city break, road trip, itinerary, weekend away, old town
 One for your travel list
@@ -40,7 +47,7 @@ Plan one main thing a day and leave the rest open.
     nicheIds: ['books'],
     tradeCues: splitList('author, writer, librar*, publish*, novel*, poet*'),
     subjects: parseSubjects(`
-novel, book, reading, tbr, paperback, thriller
+novel, new book, this book, signed copies, tbr, paperback, hardback, thriller
 One more for the reading pile
 What are you reading right now?
 There's always space for one more on the shelf.
@@ -61,14 +68,14 @@ Mark one passage as you read, and you'll always have something to say.
       'copywrit*, web*, design*, consult*, freelanc*, business*, virtual assistant',
     ),
     subjects: parseSubjects(`
-website, landing page, homepage, seo
+new website, your website, web design, landing page, homepage, seo
 Your website is your first impression
 What makes you leave a website straight away?
 A clear website keeps working while you do other things.
 Simple pages usually take the most thought.
 Say what you do and who it's for before anyone has to scroll.
 
-newsletter, email, subject line
+newsletter, email marketing, email list, subject line
 Emails people want to open
 Which newsletter do you always open?
 A good email feels like a note from someone you know.
@@ -82,7 +89,7 @@ Looking like yourself makes you easier to choose.
 The simplest ideas come after the most drafts.
 Test a design small and in black and white before you settle on it.
 
-content, reels, captions, social media, algorithm
+content plan, content strategy, reels, captions, social media, algorithm
 Posts with a point
 Which part of posting takes you the longest?
 Posting gets much easier with a plan behind it.
@@ -107,6 +114,18 @@ Which topic took the longest to click for you?
 Sometimes all it takes is a different explanation.
 The moment it finally makes sense never gets old.
 Test yourself from memory instead of rereading your notes.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('phone*, computer*, laptop*'),
+    subjects: parseSubjects(`
+phone screen, screen repair, screen replacement, battery replacement
+Fix it before you replace it
+How did your last phone meet its end?
+A repair can give a device a whole second life.
+Seeing it light up again never gets old.
+Back up your device before any repair.
 `),
   },
 ];

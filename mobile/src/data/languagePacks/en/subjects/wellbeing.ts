@@ -28,21 +28,21 @@ There's a version for every level, including yours.
 The first clean rep is one you never forget.
 Can't do a full rep yet? Work on just the lowering part, slowly.
 
-bench press, lifting, weights, strength training, kettlebell, dumbbell
+bench press, lifting, strength training, kettlebell, dumbbell
 Strength is a skill
 Which lift are you working on right now?
 You don't need to be strong to start.
 Progress is quiet for weeks, and then the weight just moves.
 Write down every session, so you know exactly what to beat next time.
 
-core, plank, abs
+core work, core workout, plank, abs
 Core work, kept simple
 Why does a minute last so much longer in a plank?
 A few focused minutes fit into any day.
 The shaking is just part of the job.
 Keep breathing while you brace. A short, solid hold beats a long, sagging one.
 
-running, run club, 5k, 10k, marathon, jog
+runner, run club, long run, parkrun, couch to 5k, marathon, jog
 It starts with lacing up
 Music, podcast or silence when you run?
 Every pace counts here.
@@ -55,13 +55,6 @@ Morning workout or evening workout?
 Come as you are and go at your own pace.
 Nobody feels like it every time, and it's still worth it after.
 Put workouts in your calendar like appointments, and pack your bag the night before.
-
-rest day, recovery
-Rest is part of the plan
-What does your ideal rest day look like?
-A good plan makes room for time off too.
-Doing nothing can take more discipline than training.
-Plan rest days in advance, so they feel like training instead of skipping.
 `),
   },
   {
@@ -82,7 +75,7 @@ No need to touch your toes. Just bring yourself.
 The mat feels different every day, and that's the point.
 Bend your knees as much as you need. A long spine matters more than straight legs.
 
-meditation, breathwork, breathing, sound bath, savasana
+meditation, breathwork, sound bath, savasana
 Take one slow breath first
 When did you last have five quiet minutes?
 It's a rare chance to do nothing, on purpose.
@@ -122,7 +115,14 @@ Curls look their best when they're understood.
 No two curl patterns ever behave the same.
 Apply product to soaking wet hair, then leave it alone until it's dry.
 
-fade, beard, shave, taper
+beard, hot towel shave
+Give your face a fresh start
+Full beard, stubble or clean shaven?
+Sit back and let someone else handle the razor.
+A steady hand makes all the difference.
+Soften the hair with warm water before any razor goes near it.
+
+fade, taper, buzz cut
 Sharp lines make the difference
 How long do you leave it between trims?
 A fresh trim makes everything else look better too.
@@ -174,12 +174,19 @@ Speak up about the pressure at any point. It makes for a better massage.
     nicheIds: [],
     tradeCues: splitList('tattoo*, ink, pierc*'),
     subjects: parseSubjects(`
-tattoo, flash, sleeve, fine line, linework
+tattoo, flash sheet, flash day, flash design, sleeve, fine line, linework
 Art you get to keep
 What would your next tattoo be?
 That idea in your camera roll could become the real thing.
 Being trusted with someone's skin never feels ordinary.
 Keep healed tattoos out of strong sun to help the lines stay crisp.
+
+piercing, helix, septum
+A little sparkle, well placed
+Which piercing is next on your list?
+It's a tiny change that you'll notice every day.
+The nerves always last longer than the piercing does.
+Leave a new piercing alone, and ask your piercer before you change it.
 `),
   },
 ];
