@@ -122,6 +122,7 @@ export const settings: Catalog['settings'] = {
     trends: 'Trenddaten',
     holidays: 'Feiertage',
     countries: 'Ländernamen',
+    germanSpelling: 'Deutsche Rechtschreibung',
     logos: 'Netzwerk-Logos',
     icons: 'Symbole',
   },

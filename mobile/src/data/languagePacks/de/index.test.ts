@@ -24,6 +24,11 @@ describe('German pack', () => {
     ['schön dass ihr da wart', ['schön, dass ihr da wart']],
     ['die torte, die wir gebacken haben', ['die Torte, die wir gebacken haben']],
     ['danke für 1000 follower ihr seid toll', ['danke für 1000 Follower', 'ihr seid toll']],
+    ['die gebrannten mandeln sind da', ['die gebrannten Mandeln sind da']],
+    [
+      'wir sind zurück ab montag gibt es wieder brot',
+      ['wir sind zurück', 'ab Montag gibt es wieder Brot'],
+    ],
   ])('splits and cleans %j', (idea, expectedTexts) => {
     const { statements } = parseIdea(idea, languagePack.lexicon);
     expect(statements.map(({ text }) => text)).toEqual(expectedTexts);
@@ -37,6 +42,15 @@ describe('German pack', () => {
       buildClipboardText(composePost(createRequest({ ...overrides, seed }))),
     );
     expect(texts.filter(text => /\b(?:du|dich|dir|dein\w*)\b/i.test(text))).toEqual([]);
+  });
+
+  it.each([
+    ['croissants kosten jetzt 20 cent mehr', 'notice'],
+    ['kaffeemaschine streikt heute nur tee', 'apology'],
+    ['wir sind zurück aus der sommerpause', 'launch'],
+    ['frost hat uns die halbe ernte gekostet', 'setback'],
+  ])('classifies %j as %s', (idea, expectedIntent) => {
+    expect(analyzeRequest(createRequest({ idea })).intent).toBe(expectedIntent);
   });
 
   it('treats advice that names a mishap as a tip', () => {

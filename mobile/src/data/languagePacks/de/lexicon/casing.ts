@@ -13,7 +13,7 @@ function matchWords(words: string): string {
 
 const DETERMINERS =
   'de[mnrs]|die|das|ein|eine[mnrs]?|[mdsk]ein|[MDSK]ein|[mdskMDSK]eine[mnrs]?|unser|unsere[mnrs]?|euer|eure[mnrs]?|ihre[mnrs]?|diese[mnrs]?|jede[mnrs]?|welche[mnrs]?|am|im|ins|beim|vom|zu[mr]|fürs|aufs|ums';
-const PREPOSITIONS = 'mit|ohne|für|bei|von|aus|auf|in|nach|gegen|über|voller|viel';
+const PREPOSITIONS = 'inkl\\.?|mit|ohne|für|bei|von|aus|auf|in|nach|gegen|über|voller|viel';
 const COLORS = 'schwarz|weiß|blau|grün|rot|gelb|beige|rosa|grau|braun|pink|lila|oliv';
 const ADJECTIVES =
   '(?:(?!(?:bitte|gerne|heute|immer|wieder|aber|oder|hier|leider|gerade|besser|lieber|selber|alles?|zusammen|morgen) )[a-zäöüß]{3,}e[mnrs]? ){0,2}';
@@ -46,7 +46,8 @@ export const casing: Casing = {
       session, sessions, tasting, workout, workouts, bstfest, ofladen, uchladen, ioladen, welpen,
       hashtags, ^betrug, ^nischen, ^exposé, *in, *innen, _innen, törtchen, ^latte, ebraten,
       erbraten, sbraten, klößen, ranunkeln, knödeln, nudeln, waffeln, brezeln, semmeln, mandeln,
-      nägeln, wimpern, strähnen, beeren, pralinen, stauden, nelken, kräutern, hanteln`),
+      nägeln, wimpern, strähnen, beeren, pralinen, stauden, nelken, kräutern, hanteln,
+      ^gesellen, chschräge`),
   ],
   lowerCaseSuffixes: [
     ...LOWER_CASE_SUFFIXES.split(' '),

@@ -32,4 +32,6 @@ export const hashtagSubjects = splitList(`
   Gitarre, Klavier, Livemusik, Jazz, Wochenmarkt, Flohmarkt, Weihnachtsmarkt, Sommerfest, Hoffest,
   Gutschein, Geschenkidee, Nachhaltigkeit, handgemacht, DIY, Weihnachten, Advent, Nikolaus,
   Silvester, Ostern, Karneval, Fasching, Halloween, Black Friday, Valentinstag, Muttertag,
-  Vatertag, Oktoberfest, Herbst, Frühling`);
+  Vatertag, Oktoberfest, Herbst, Frühling, Winterreifen, Reifenwechsel, Fensterreinigung, Salsa,
+  Tanzkurs, Esstisch, Wärmepumpe, Badsanierung, Führerschein, Abitur, Bratwurst, Herbstnägel,
+  Waldhonig, Fineline, Bartpflege, Fellwechsel, Eingewöhnung, Ferienwohnung`);

@@ -12,11 +12,17 @@ const MAIN_CLAUSE_STARTS = [
   'ich (?:bin|habe?|freue?|hoffe|war|kann|könnte|muss|werde|liebe|melde|zeige|weiß)',
   'ihr (?:seid|habt|könnt|findet|bekommt|müsst)',
   'du (?:bist|hast|kannst|brauchst|musst|bekommst|fehlst)',
-  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat)',
+  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat|hängt|geht|kommt|dauert)',
   '(?:sie|er) (?:ist|war|hat|macht|kommt|liebt|unterstützt)',
   'das (?:war|hilft|spart|reicht|ist (?:ganz|völlig|kein|keine|nicht|aber|so|der|die|das))',
-  'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt)',
+  'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt|haltet|meldet|teilt)',
 ];
+
+const TIME_PHRASE =
+  '(?:(?:ab|seit|am) (?:[A-Z][a-zä]+|morgen|heute|sofort)|heute|morgen|jetzt|nächste Woche)';
+/** A space in a clause that already has its finite verb, so that another verb starts a new clause. */
+const AFTER_FINITE_VERB =
+  '(?<=\\b(?:ist|sind|bin|hat|habe?|haben|war|waren|streikt|kommt|steht) (?:[^,.:!?]{1,60} )?)';
 
 /** Restores the commas, colons and question marks that people omit. Nouns are capitalised by now. */
 export const punctuationRepairs: Replacement[] = [
@@ -58,6 +64,55 @@ export const punctuationRepairs: Replacement[] = [
     ', ',
   ],
   [new RegExp(` (?=(?:${MAIN_CLAUSE_STARTS.join('|')}) [^,.!?]{4})${AFTER_CLAUSE}`, 'g'), ', '],
+  [
+    new RegExp(
+      ` (?=${TIME_PHRASE} (?:ist|sind|bin|hat|habe?|haben|gibt|geht|kommt|startet|übernimmt|bleibt|muss|wird)(?:'s)? (?!und |oder )\\S)${AFTER_CLAUSE}${AFTER_FINITE_VERB}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [
+    /\b(online|vorbei|zurück|fertig|frei|geschlossen|schwanger|krank|Uhr) (?=(?:ich|wir) [a-zäöü]{3})/g,
+    '$1, ',
+  ],
+  [
+    /\b(streikt|aufgegeben|ausgefallen|kaputt|defekt) (?=(?:heute|morgen|deshalb|daher) (?:nur|kein))/g,
+    '$1, ',
+  ],
+  [
+    new RegExp(
+      ` (?=keine? \\S+ (?:nötig|notwendig|erforderlich)|bitte (?:reservieren|anmelden|vorbestellen)$|so ein schöner Tag|\\d+ Stunden Arbeit$)(?<=\\S (?:[A-ZÄÖÜ][a-zäöüß]+|[\\d.]+|[a-z]*ge[a-zäöü]{3,}t|fertig|blond) )(?<!\\b(?:ist|sind|war|waren|hat|steck\\w+|kostet|braucht) [^,.]{0,60})`,
+      'gm',
+    ),
+    ', ',
+  ],
+  [
+    /\b((?:Termine?|Plätze) frei|lohnt sich|sind da|ist da|ist zurück) (?=(?:[a-zäöü]{4,}e )?[A-ZÄÖÜ][a-zäöüß]+ (?:und|mit) )/g,
+    '$1: ',
+  ],
+  [/(\d (?:€|Euro)) (?=(?!Rabatt|Gutschein)(?:[A-ZÄÖÜ]\S+|groß|klein) [\d,]+ (?:€|Euro))/g, '$1, '],
+  [
+    /\b(schön|kaputt|defekt|geht nicht|funktioniert nicht) (?=danke (?:an|für|euch)|zum Glück|was für ein|bitte \S)/g,
+    '$1, ',
+  ],
+  [
+    /(\b[A-ZÄÖÜ][a-zäöüß]+ ab (?:[A-Z][a-z]+tag|Mittwoch|morgen)) (?=(?:der |die |das )?[A-ZÄÖÜ][a-zäöüß]+ (?:kommt|kommen|ist|sind) [^,.])(?!Abend|Morgen|Mittag|Nachmittag)/g,
+    '$1, ',
+  ],
+  [/(\d (?:Versuche|Anläufe)) (?=bis (?:der|die|das|alles) )/g, '$1, '],
+  [/(?<=[a-zäöüß]) (?=aber trotzdem \S+$|beste Entscheidung$)(?<=\S [A-ZÄÖÜ][a-zäöüß]+ )/gm, ', '],
+  // A participle ends its clause when a new subject and its verb follow.
+  [
+    / (?=(?:(?:der|die|das|unsere?|meine?) )?[A-ZÄÖÜ][a-zäöüß]+ (?:ist|sind|hat|haben|war|waren|wird|werden|läuft|bleibt|bleiben|kommt|kommen|koste[nt]|geht) [^,.])(?<=\S (?:(?:ab|an|auf|aus|ein|um)?ge(?:[a-zäöüß]{3,}t|worden|brochen|gangen|kommen|fallen|geben|schlossen)|[a-z]{3,}iert|verloren|ausverkauft|kaputt|krank|raus|flach) )/g,
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=noch \\d+ (?:Plätze|Termine|Tickets)|erste Stunde (?:gratis|kostenlos)|\\d+ (?:Etagen|Minuten (?:zu[mr] )?[A-ZÄÖÜ]))(?<=\\S (?:[A-ZÄÖÜ][a-zäöüß]+|frei) )(?<=^(?:\\S+ ){3,12})(?<!\\b(?:ist|sind|hat|habe?|haben|gibt|wir|ich|du|ihr|man|Tag|Morgen|Abend)\\b.{0,80})(?![^,.]* [a-zäöü]+e[lr]?n(?:$|[,.!]))`,
+      'gm',
+    ),
+    ', ',
+  ],
   [/(\bUhr) (?=\d[\d,.]* ?(?:€|Euro)|Eintritt|Anmeldung|max\.|nur \d|noch \d)/g, '$1, '],
   [/(€|\d Euro|pro Person) (?=Anmeldung|max\.|nur \d|noch \d|Besichtigung)/g, '$1, '],
   [
@@ -69,6 +124,7 @@ export const punctuationRepairs: Replacement[] = [
     /^([^,:?]+ oder [^,:?]+) (?=(?:was|welche[mnrs]?) (?:\S+t (?:ihr|du)|ist (?:euer|eure|dein)))/g,
     '$1: ',
   ],
+  [/ oder [^,:?]+: (?:was|welche[mnrs]?) [^.!?\n]*[a-zäöüß]$/gm, '$&?'],
   [
     /\b((?:[Dd]as ist|Team|vorstellen|willkommen) [A-ZÄÖÜ][a-zäöüß]+) (?=(?:unsere?|meine?) )/g,
     '$1, ',

@@ -1,4 +1,5 @@
 import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { SAVE_POST, SHARE_POST } from './ctaOpenings';
 
 export const tip: IntentPatterns = {
   leadHooks: [
@@ -44,18 +45,18 @@ export const tip: IntentPatterns = {
     teach: [
       'Oft sind es die Kleinigkeiten, die den Unterschied machen.',
       'Fragen dazu? Immer her damit.',
-      'Fragen und eigene Erfahrungen sind in den Kommentaren willkommen.',
+      'Wer es einmal weiß, hat es beim nächsten Mal leichter.',
     ],
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [hast du|haben Sie|habt ihr] ihn griffbereit.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
+      `${SAVE_POST} für später.`,
+      `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] ihn griffbereit.`,
+      `${SAVE_POST} zum Nachlesen.`,
     ],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das hilft.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die das wissen sollten.',
+      `${SHARE_POST} mit jemandem, dem das hilft.`,
+      `${SHARE_POST} mit allen, die das wissen sollten.`,
     ],
   },
   hashtags: [],
@@ -108,13 +109,13 @@ export const question: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag und [lies|lesen Sie|lest] später die Antworten.',
+      `${SAVE_POST} und [lies|lesen Sie|lest] später die Antworten.`,
       'Noch unentschieden? Einfach speichern und später antworten.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, um zu sehen, was die anderen sagen.',
+      `${SAVE_POST}, um zu sehen, was die anderen sagen.`,
     ],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der dazu sicher eine Meinung hat.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag und [vergleich|vergleichen Sie|vergleicht] die Antworten.',
+      `${SHARE_POST} mit jemandem, der dazu sicher eine Meinung hat.`,
+      `${SHARE_POST} und [vergleich|vergleichen Sie|vergleicht] die Antworten.`,
     ],
   },
   hashtags: [],
@@ -161,11 +162,8 @@ export const topic: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Inspiration.',
-    ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das gefällt.'],
+    save: [`${SAVE_POST} für später.`, `${SAVE_POST} als Inspiration.`],
+    share: [`${SHARE_POST} mit jemandem, dem das gefällt.`],
   },
   hashtags: [],
 };
@@ -215,10 +213,10 @@ export const openTopic: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag und [lies|lesen Sie|lest] später die Antworten.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
+      `${SAVE_POST} und [lies|lesen Sie|lest] später die Antworten.`,
+      `${SAVE_POST} zum Nachlesen.`,
     ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der mitreden möchte.'],
+    share: [`${SHARE_POST} mit jemandem, der mitreden möchte.`],
   },
   hashtags: [],
 };

@@ -37,7 +37,7 @@ export const factHooks: FactHook[] = [
     pattern:
       /(?:^|für |haben |habe |die )(\d[\d.]*k? (?:Follower|Abonnenten|Bestellungen|Bewertungen))\b/,
     intents: ['milestone', 'thanks'],
-    hooks: ['{fact}. Einfach danke.', '{fact}, kaum zu glauben'],
+    hooks: ['{fact}. Was für eine Zahl!', '{fact}, kaum zu glauben'],
   },
   {
     pattern: /(?:^|(?:feiern?|feiere|wird|werden) (?:heute )?)(\d+ Jahre)\b/,

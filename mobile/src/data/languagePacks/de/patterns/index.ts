@@ -1,4 +1,5 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
+import { SAVE_POST, SHARE_POST } from './ctaOpenings';
 import { openTopic, question, tip, topic } from './conversations';
 import { factHooks } from './factHooks';
 import { apology, notice, setback, somber } from './notices';
@@ -48,10 +49,10 @@ export const patterns: Patterns = {
     share: ['Gern teilen.', 'Gern weitersagen.'],
   },
   professionalCtas: {
-    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.'],
+    save: [`${SAVE_POST} zum Nachlesen.`],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag gern in [deinem|Ihrem|eurem] Netzwerk.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag gern mit allen, für die er interessant ist.',
+      `${SHARE_POST} gern in [deinem|Ihrem|eurem] Netzwerk.`,
+      `${SHARE_POST} gern mit allen, für die er interessant ist.`,
     ],
   },
   linkLines: ['Mehr dazu: {link}', 'Alle Infos: {link}'],
@@ -63,9 +64,9 @@ export const patterns: Patterns = {
   nicheHashtags: ['{niche}mitherz'],
   fallbackHashtags: [
     'ausleidenschaft',
-    'supportyourlocal',
-    'herzenssache',
-    'lokalstark',
-    'kleinunternehmen',
+    'supportsmall',
+    'herzensprojekt',
+    'mitherzblut',
+    'kleinaberfein',
   ],
 };

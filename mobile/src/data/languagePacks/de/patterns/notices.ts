@@ -1,4 +1,5 @@
 import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/patterns';
+import { SAVE_POST, SHARE_POST } from './ctaOpenings';
 
 const NOTICE_HOOKS = [
   'Bitte beachten: {lead}',
@@ -27,9 +28,9 @@ const NOTICE_TITLES = [
 
 const NOTICE_CTAS: CtaPatterns = {
   save: [
-    '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [hast du|haben Sie|habt ihr] die Info parat.',
+    `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] die Info parat.`,
     'Am besten gleich speichern.',
-    '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
+    `${SAVE_POST} zum Nachlesen.`,
   ],
   share: [
     'Bitte [teile|teilen Sie|teilt] den Beitrag mit allen, die es betrifft.',
@@ -123,10 +124,8 @@ export const setback: IntentPatterns = {
     teach: ['Wer so etwas kennt, ist damit nicht allein.', 'Kein Feed zeigt das ganze Bild.'],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für Tage, an denen es [dir|Ihnen|euch] ähnlich geht.',
-    ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der das kennt.'],
+    save: [`${SAVE_POST} für Tage, an denen es [dir|Ihnen|euch] ähnlich geht.`],
+    share: [`${SHARE_POST} mit jemandem, der das kennt.`],
   },
   hashtags: [],
 };

@@ -1,4 +1,5 @@
 import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { SAVE_POST, SHARE_POST } from './ctaOpenings';
 
 const NEWS_HOOKS = [
   'Gute Nachrichten: {lead}',
@@ -55,13 +56,13 @@ export const offer: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, damit [du nichts verpasst|Sie nichts verpassen|ihr nichts verpasst].',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Erinnerung.',
+      `${SAVE_POST}, damit [du nichts verpasst|Sie nichts verpassen|ihr nichts verpasst].`,
+      `${SAVE_POST} als Erinnerung.`,
       'Gleich speichern, dann geht nichts unter.',
     ],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die gern sparen.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der sich darüber freut.',
+      `${SHARE_POST} mit allen, die gern sparen.`,
+      `${SHARE_POST} mit jemandem, der sich darüber freut.`,
     ],
   },
   hashtags: ['angebot'],
@@ -101,11 +102,8 @@ export const giveaway: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, damit das Mitmachen nicht untergeht.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag bis zur Auslosung.',
-    ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der sich darüber freuen würde.'],
+    save: [`${SAVE_POST}, damit das Mitmachen nicht untergeht.`, `${SAVE_POST} bis zur Auslosung.`],
+    share: [`${SHARE_POST} mit jemandem, der sich darüber freuen würde.`],
   },
   hashtags: ['verlosung'],
 };
@@ -119,10 +117,10 @@ export const launch: IntentPatterns = {
     '~Trommelwirbel: {lead}',
     'Für [deine|Ihre|eure] Merkliste: {lead}',
     'Grund zur Freude: {lead}',
-    '{lead}. Neugierig?',
+    'Vorhang auf: {lead}',
     'Schon entdeckt? {lead}',
     '{lead}. <Ich freue mich|Wir freuen uns> sehr.',
-    '{lead}. Klingt gut, oder?',
+    'Schöne Aussichten: {lead}',
   ],
   standaloneHooks: [
     '{topic}: Es gibt Neuigkeiten',
@@ -156,13 +154,13 @@ export const launch: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Erinnerung.',
+      `${SAVE_POST} für später.`,
+      `${SAVE_POST} als Erinnerung.`,
       'Gleich speichern, dann geht nichts unter.',
     ],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das gefallen würde.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die das wissen sollten.',
+      `${SHARE_POST} mit jemandem, dem das gefallen würde.`,
+      `${SHARE_POST} mit allen, die das wissen sollten.`,
     ],
   },
   hashtags: [],
@@ -217,13 +215,13 @@ export const event: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [hast du|haben Sie|habt ihr] alle Infos parat.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Erinnerung.',
+      `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] alle Infos parat.`,
+      `${SAVE_POST} als Erinnerung.`,
       'Gleich speichern, damit der Termin nicht untergeht.',
     ],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die dabei sein sollten.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit [deiner|Ihrer|eurer] Lieblingsbegleitung.',
+      `${SHARE_POST} mit allen, die dabei sein sollten.`,
+      `${SHARE_POST} mit [deiner|Ihrer|eurer] Lieblingsbegleitung.`,
     ],
   },
   hashtags: [],
@@ -269,11 +267,8 @@ export const booking: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Erinnerung.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für [deine|Ihre|eure] Planung.',
-    ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, für den das passen könnte.'],
+    save: [`${SAVE_POST} als Erinnerung.`, `${SAVE_POST} für [deine|Ihre|eure] Planung.`],
+    share: [`${SHARE_POST} mit jemandem, für den das passen könnte.`],
   },
   hashtags: ['freietermine'],
 };
@@ -320,12 +315,10 @@ export const hiring: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für [deine|Ihre|eure] Bewerbung.',
-    ],
+    save: [`${SAVE_POST} für [deine|Ihre|eure] Bewerbung.`],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der gut ins Team passt.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag gern mit allen, die gerade suchen.',
+      `${SHARE_POST} mit jemandem, der gut ins Team passt.`,
+      `${SHARE_POST} gern mit allen, die gerade suchen.`,
     ],
   },
   hashtags: ['jobangebot'],
@@ -339,15 +332,15 @@ export const product: IntentPatterns = {
     'Einen Blick wert: {lead}',
     'Für [deine|Ihre|eure] Merkliste: {lead}',
     '~Aufgepasst: {lead}',
-    '{lead}. Klingt gut?',
+    'Heute im Mittelpunkt: {lead}',
     '<Meine|Unsere> Empfehlung: {lead}',
     'Vielleicht genau das Richtige: {lead}',
     '~Psst … {lead}',
-    '{lead}. Neugierig?',
+    'Schon gewusst? {lead}',
     'Für [dich|Sie|euch]: {lead}',
     '{lead}. Interesse?',
     '{lead}. Wie wär’s?',
-    'Tipp: {lead}',
+    '{lead}. Gern weitersagen!',
   ],
   standaloneHooks: [
     'Im Mittelpunkt: {topic}',
@@ -378,11 +371,11 @@ export const product: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Erinnerung.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [hast du|haben Sie|habt ihr] alle Infos parat.',
+      `${SAVE_POST} für später.`,
+      `${SAVE_POST} als Erinnerung.`,
+      `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] alle Infos parat.`,
     ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der genau so etwas sucht.'],
+    share: [`${SHARE_POST} mit jemandem, der genau so etwas sucht.`],
   },
   hashtags: [],
 };

@@ -1,4 +1,5 @@
 import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { SAVE_POST, SHARE_POST } from './ctaOpenings';
 
 export const showcase: IntentPatterns = {
   leadHooks: [
@@ -43,11 +44,8 @@ export const showcase: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Inspiration.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für [deine|Ihre|eure] Ideensammlung.',
-    ],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, dem das gefallen würde.'],
+    save: [`${SAVE_POST} als Inspiration.`, `${SAVE_POST} für [deine|Ihre|eure] Ideensammlung.`],
+    share: [`${SHARE_POST} mit jemandem, dem das gefallen würde.`],
   },
   hashtags: [],
 };
@@ -97,12 +95,10 @@ export const milestone: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für einen Tag, der gute Nachrichten braucht.',
-    ],
+    save: [`${SAVE_POST} für einen Tag, der gute Nachrichten braucht.`],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag und [feiere|feiern Sie|feiert] mit.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit allen, die sich mitfreuen.',
+      `${SHARE_POST} und [feiere|feiern Sie|feiert] mit.`,
+      `${SHARE_POST} mit allen, die sich mitfreuen.`,
     ],
   },
   hashtags: ['meilenstein'],
@@ -147,8 +143,8 @@ export const thanks: IntentPatterns = {
     teach: ['Schon ein bisschen Unterstützung bewirkt viel.', 'Gemeinsam geht einfach mehr.'],
   },
   ctas: {
-    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für einen grauen Tag.'],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag und [gib|geben Sie|gebt] die Freude weiter.'],
+    save: [`${SAVE_POST} für einen grauen Tag.`],
+    share: [`${SHARE_POST} und [gib|geben Sie|gebt] die Freude weiter.`],
   },
   hashtags: ['danke'],
 };
@@ -195,8 +191,8 @@ export const introduction: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, damit der Name sitzt.'],
-    share: ['[Teile|Teilen Sie|Teilt] den Beitrag, damit alle das neue Gesicht kennen.'],
+    save: [`${SAVE_POST}, damit der Name sitzt.`],
+    share: [`${SHARE_POST}, damit alle das neue Gesicht kennen.`],
   },
   hashtags: [],
 };
@@ -243,11 +239,9 @@ export const wishes: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für ein Lächeln zwischendurch.',
-    ],
+    save: [`${SAVE_POST} für ein Lächeln zwischendurch.`],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, an den [du gerade denkst|Sie gerade denken|ihr gerade denkt].',
+      `${SHARE_POST} mit jemandem, an den [du gerade denkst|Sie gerade denken|ihr gerade denkt].`,
     ],
   },
   hashtags: [],
@@ -297,11 +291,9 @@ export const behindTheScenes: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, wenn [du solche Einblicke magst|Sie solche Einblicke mögen|ihr solche Einblicke mögt].',
+      `${SAVE_POST}, wenn [du solche Einblicke magst|Sie solche Einblicke mögen|ihr solche Einblicke mögt].`,
     ],
-    share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der gern hinter die Kulissen schaut.',
-    ],
+    share: [`${SHARE_POST} mit jemandem, der gern hinter die Kulissen schaut.`],
   },
   hashtags: ['hinterdenkulissen'],
 };
@@ -343,13 +335,10 @@ export const anecdote: IntentPatterns = {
     teach: ['Man lernt eben nie aus.', 'Fragen dazu <beantworte ich|beantworten wir> gern.'],
   },
   ctas: {
-    save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
-    ],
+    save: [`${SAVE_POST} zum Nachlesen.`, `${SAVE_POST} für später.`],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, der das kennt.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag, wenn [dir|Ihnen|euch] dabei jemand einfällt.',
+      `${SHARE_POST} mit jemandem, der das kennt.`,
+      `${SHARE_POST}, wenn [dir|Ihnen|euch] dabei jemand einfällt.`,
     ],
   },
   hashtags: [],
@@ -385,15 +374,15 @@ export const update: IntentPatterns = {
     engage: [
       'Was [sagst du|sagen Sie|sagt ihr] dazu?',
       'Was [meinst du|meinen Sie|meint ihr]? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
-      '<Ich bin|Wir sind> gespannt auf [deine|Ihre|eure] Gedanken dazu.',
+      'Was geht [dir|Ihnen|euch] dabei als Erstes durch den Kopf?',
     ],
     soft_sell: [
-      'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
+      '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? Eine Nachricht genügt.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
     story: [
       'Schön, dass [du hier mitliest|Sie hier mitlesen|ihr hier mitlest].',
-      'Auch das gehört zu <meiner|unserer> Geschichte.',
+      'Das <wollte ich|wollten wir> [dir|Ihnen|euch] nicht vorenthalten.',
     ],
     teach: [
       'Fragen dazu <beantworte ich|beantworten wir> gern.',
@@ -402,13 +391,13 @@ export const update: IntentPatterns = {
   },
   ctas: {
     save: [
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag für später.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.',
-      '[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag, dann [findest du|finden Sie|findet ihr] ihn schnell wieder.',
+      `${SAVE_POST} für später.`,
+      `${SAVE_POST} zum Nachlesen.`,
+      `${SAVE_POST}, dann [findest du|finden Sie|findet ihr] ihn schnell wieder.`,
     ],
     share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag mit jemandem, den das interessiert.',
-      '[Teile|Teilen Sie|Teilt] den Beitrag, wenn [dir|Ihnen|euch] dabei jemand einfällt.',
+      `${SHARE_POST} mit jemandem, den das interessiert.`,
+      `${SHARE_POST}, wenn [dir|Ihnen|euch] dabei jemand einfällt.`,
     ],
   },
   hashtags: [],

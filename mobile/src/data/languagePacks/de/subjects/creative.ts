@@ -7,7 +7,7 @@ export const creativeSubjects: SubjectGroup[] = [
     nicheIds: ['fashion'],
     tradeCues: splitList('*schneider*, second*, vintage*'),
     subjects: parseSubjects(`
-Kleid, Sommerkleid, Leinenkleid, Abendkleid
+Kleid, Kleider, Sommerkleid, Sommerkleider, Leinenkleid, Leinenkleider
 Ein Kleid, und das Outfit steht
 Mini, Midi oder Maxi?
 Der Anlass findet sich dann schon.
@@ -28,13 +28,6 @@ Eine gute Hose trägt das halbe Outfit.
 Die Zahl im Etikett sagt erstaunlich wenig.
 Auf links waschen schont die Farbe.
 
-Mantel, Jacke, Blazer, Lederjacke, Wintermantel
-Das Beste kommt obendrüber
-Drüber lieber Farbe oder klassisch dunkel?
-Überziehen, und schon wirkt alles angezogen.
-Ein einziges Teil kann den ganzen Look drehen.
-Zuerst müssen die Schultern passen.
-
 Kollektion, Herbstkollektion, Sommerkollektion, Frühjahrskollektion, Outfit
 Frischer Wind im Kleiderschrank
 Welche Farbe fehlt noch im Schrank?
@@ -46,7 +39,7 @@ Ein neues Teil sollte zu drei alten passen.`),
     nicheIds: ['fashion', 'handmade'],
     tradeCues: splitList('*schmuck*, goldschmied*, leder*'),
     subjects: parseSubjects(`
-Ohrring, Kette, Armband, Ring, Schmuck, Ehering, Trauring
+Ohrring, Kette, Armband, Armbänder, Ring, Schmuck, Ehering, Trauring
 Schmuck sagt viel ohne Worte
 Gold oder Silber?
 Kleine Stücke werden oft zu den treuesten Begleitern.
@@ -85,7 +78,7 @@ Ein Streichholz, und der Raum ist ein anderer.
 Wachs lässt sich beim Abkühlen nicht drängeln.
 Ein kurzer Docht rußt weniger.
 
-Seife, Naturseife
+Seife, Naturseife, Lavendelseife, Olivenseife
 Ein Stück Luxus am Waschbecken
 Blumig, frisch oder ganz ohne Duft?
 So wird Händewaschen zur kleinen Pause.
@@ -97,14 +90,7 @@ Masche für Masche
 Naturtöne oder richtig bunt?
 Handarbeit fühlt sich einfach anders an.
 Nur noch eine Reihe. Und dann noch eine.
-Wolle kühl waschen und liegend trocknen.
-
-Nähkurs, Stoff, Schnittmuster
-Der Stoff, aus dem Ideen sind
-Uni oder Muster?
-Selbst genäht gibt es kein zweites Mal.
-Der Nahttrenner gehört einfach dazu.
-Stoff vor dem Zuschneiden waschen.`),
+Wolle kühl waschen und liegend trocknen.`),
   },
   {
     nicheIds: ['art'],
@@ -117,7 +103,7 @@ Aquarell bringt Leichtigkeit in den Tag.
 Das Schwerste ist, rechtzeitig aufzuhören.
 Immer von hell nach dunkel arbeiten.
 
-Gemälde, Leinwand, Acryl, Ölbild, Acrylbild, Bild
+Gemälde, Leinwand, Acryl, Ölbild, Acrylbild, Bild, Bilder
 Am Anfang war die Fläche leer
 Wohin wandert der Blick zuerst?
 Ein Bild verändert einen ganzen Raum.
@@ -136,14 +122,7 @@ Alles beginnt mit einem Strich
 Welches Detail fällt zuerst auf?
 Von Hand entsteht, was keine Kamera sieht.
 Das leere Blatt ist jedes Mal die größte Hürde.
-Im Spiegel fallen schiefe Proportionen sofort auf.
-
-Ausstellung, Vernissage
-Kunst wirkt in echt am besten
-Kunst lieber allein oder zu zweit anschauen?
-Kein Bildschirm ersetzt den Blick aufs Original.
-Das Hängen dauert immer länger als geplant.
-Erst schauen, dann das Schild lesen.`),
+Im Spiegel fallen schiefe Proportionen sofort auf.`),
   },
   {
     nicheIds: [],
@@ -186,7 +165,7 @@ Ruhige Kleidung lenkt den Blick aufs Gesicht.`),
     tradeCues: splitList('outdoor*, wander*'),
     subjects: parseSubjects(`
 Sonnenuntergang, Sonnenaufgang, goldene Stunde
-Dieses Licht
+Großes Kino am Himmel
 Sonnenaufgang oder Sonnenuntergang?
 Für so ein Licht lohnt sich jeder Umweg.
 Ein paar Minuten, dann ist alles wieder anders.

@@ -149,19 +149,12 @@ Ein dampfender Teller, ein Stück Brot, fertig.
 Wenn der große Topf köchelt, wird es gemütlich.
 Schmeckt die Suppe flach, fehlt oft ein Spritzer Säure.
 
-Salat, Bowl
-Das Auge isst mit
-Welches Dressing macht das Rennen?
-Bei jeder Gabel gibt es etwas anderes zu entdecken.
-Das Schnippeln dauert immer länger als das Essen.
-Blattsalat gut trocknen, dann haftet das Dressing.
-
 Burger, Döner, Sandwich, Wrap, Taco
 Servietten bereithalten
 Scharf oder lieber mild?
 Beide Hände, großer Biss, gute Laune.
 Elegant hat das noch niemand gegessen.
-Salat unter die Soße legen, dann weicht nichts durch.
+Soße erst zum Schluss dazu, dann weicht nichts durch.
 
 Schnitzel, Cordon bleu, Backhendl
 Goldbraun ist die schönste Farbe
@@ -171,7 +164,7 @@ Mehl, Ei, Brösel: Die Finger werden immer mitpaniert.
 Die Brösel nur leicht andrücken, dann wird die Panade locker.
 
 Gans, Gänseessen, Martinsgans, Schweinebraten, Sauerbraten, Roulade, Gulasch
-Schmeckt nach Sonntag
+Herzhaft, mit reichlich Soße
 Klöße, Spätzle oder Kartoffeln dazu?
 Ein Essen, nach dem man gern noch sitzen bleibt.
 Eine gute Soße lässt sich nicht beschleunigen.
@@ -246,7 +239,7 @@ Mit der Zange wenden statt mit der Gabel.
 Wurst, Schinken, Salami, Leberkäse, Brotzeit
 Zeit für eine Brotzeit
 Senf, Meerrettich oder Gurke dazu?
-Gutes Brot dazu, mehr braucht es nicht.
+Manchmal muss es einfach herzhaft sein.
 Die Scheibe auf die Hand vergisst kein Kind.
 Am Stück bleibt Wurst länger frisch als geschnitten.`),
   },
@@ -277,13 +270,6 @@ Vom Acker auf den Teller
 Ofen, Pfanne oder Topf: Wo landet Gemüse am liebsten?
 Mit guten Zutaten kocht es sich fast von allein.
 Auf dem Feld hat das Wetter das letzte Wort.
-Knollen und Wurzeln mögen es kühl und dunkel.
-
-Käse, Bergkäse, Ziegenkäse
-Alles Käse, zum Glück
-Mild oder richtig kräftig?
-Brot und Trauben dazu, fertig ist der Abend.
-Bei Käse beginnt alles mit der Milch.
-Zimmerwarm schmeckt Käse am besten.`),
+Knollen und Wurzeln mögen es kühl und dunkel.`),
   },
 ];

@@ -21,13 +21,6 @@ Salz in der Luft, und der Alltag ist weit weg.
 Der erste Blick aufs Wasser wirkt jedes Mal.
 Früh am Morgen ist der Strand am leersten.
 
-Städtetrip, Altstadt, Städtereise
-Städte entdeckt man zu Fuß
-Mit Plan oder einfach treiben lassen?
-Für einen Tapetenwechsel reicht ein Wochenende.
-Das Schönste liegt oft in der Seitenstraße.
-Abseits vom Hauptplatz isst man meist günstiger.
-
 Camping, Roadtrip, Wohnmobil, Camper, Van
 Der Weg gehört zum Urlaub
 Was muss unterwegs immer mit?

@@ -71,7 +71,7 @@ Immer von oben nach unten putzen.`),
 Heizung, Wärmepumpe, Heizungswartung, Heizkörper
 Hauptsache, es wird warm
 Ab wann läuft bei [dir|Ihnen|euch] die Heizung?
-Wer früh plant, sieht dem Winter gelassen entgegen.
+Die beste Heizung ist die, an die man nie denken muss.
 An die Heizung denken alle am ersten kalten Tag.
 Gluckert der Heizkörper, hilft oft Entlüften.
 

@@ -74,13 +74,6 @@ Kleine Bewegungen, volle Konzentration.
 Irgendwann zittern Muskeln, die man gar nicht kannte.
 Langsam und genau bringt mehr als schnell und oft.
 
-Dehnen, Mobility, Stretching, Rückenkurs
-Einmal strecken, bitte
-Nacken, Rücken oder Hüfte: Was meldet sich zuerst?
-Ein schöner Ausgleich zu langen Tagen im Sitzen.
-Eine Seite ist immer beweglicher als die andere.
-Es darf ziehen, aber nicht wehtun.
-
 Retreat, Yogaretreat, Yoga Retreat
 Einmal raus aus dem Alltag
 Auszeit lieber am Meer oder in den Bergen?
@@ -92,19 +85,12 @@ Den Tag nach der Rückkehr am besten frei halten.`),
     nicheIds: ['beauty'],
     tradeCues: splitList('nagel*, nail*, wimper*, *massage*, wellness*, fußpflege'),
     subjects: parseSubjects(`
-Nägel, Gelnägel, Maniküre, Nailart, Shellac, Nageldesign
+Nägel, Herbstnägel, Sommernägel, Gelnägel, Maniküre, Nailart, Shellac, Nageldesign
 Gute Laune bis in die Fingerspitzen
 Nude, Rot oder etwas Mutiges?
 Die eigenen Hände sieht man schließlich den ganzen Tag.
 Das Schwerste ist jedes Mal die Farbwahl.
 Täglich etwas Öl hält die Nagelhaut geschmeidig.
-
-Pediküre, Fußpflege
-Jetzt sind die Füße dran
-Farbe auf den Zehen oder lieber Natur?
-Füße tragen uns jeden Tag und dürfen auch mal Pause machen.
-Danach läuft es sich wie auf Wolken.
-Fußnägel gerade kürzen statt rund.
 
 Wimper, Wimpernlifting, Wimpernverlängerung, Lash
 Was für ein Augenaufschlag
