@@ -1,7 +1,7 @@
 import type { Catalog } from '../en';
 
 export const create: Catalog['create'] = {
-  quota: 'Hoy quedan {{remaining}}/{{limit}}',
+  quota: 'Restantes hoy: {{remaining}}/{{limit}}',
   idea: {
     label: 'Tu idea',
     placeholder: '¿De qué trata tu post? Basta con una nota rápida.',
@@ -27,7 +27,7 @@ export const create: Catalog['create'] = {
   attachedReel: 'Tu reel',
   plannedTime: '{{date}}, {{time}}',
   postType: 'Tipo de post',
-  network: 'Red',
+  network: 'Red social',
   lockedNetwork: '{{network}}, Premium',
   format: 'Formato',
   generate: 'Generar',

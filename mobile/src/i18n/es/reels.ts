@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const reels: Catalog['reels'] = {
   newReel: 'Nuevo reel',
-  quota: 'Hoy quedan {{remaining}}/{{limit}} exportaciones gratis',
+  quota: 'Exportaciones gratis para hoy: {{remaining}}/{{limit}}',
   empty: {
     title: 'Convierte un video en un reel',
     message:
@@ -48,12 +48,12 @@ export const reels: Catalog['reels'] = {
     cutMore: 'Cortar más',
     cutLabel: 'Cortar la pausa de {{seconds}} s en {{time}}',
     cut: '{{time}} · {{seconds}} s',
-    kept: '{{time}} · Se queda',
+    kept: '{{time}} · Sin cortar',
     hint: 'Toca un corte para conservar esa pausa.',
     notice: {
       noAudio: 'Este video no tiene sonido, así que no hay pausas que cortar.',
       backgroundSound: 'El sonido de fondo oculta las pausas y pueden quedar algunas.',
-      noPauses: 'No se encontraron pausas. Desliza hacia «Cortar más» para buscar mejor.',
+      noPauses: 'No se encontraron pausas. Desliza hacia «Cortar más» para detectarlas.',
     },
   },
   subtitles: {
@@ -84,7 +84,7 @@ export const reels: Catalog['reels'] = {
     placeholder: 'Escribe lo que dices en el video',
     hint: {
       recognized: 'Corrige cualquier palabra. Seguirá sincronizada.',
-      manual: 'El texto se reparte entre las partes con voz.',
+      manual: 'El texto se reparte entre los tramos con voz.',
     },
   },
   size: {

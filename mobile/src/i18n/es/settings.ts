@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const settings: Catalog['settings'] = {
   title: 'Ajustes',
   section: {
-    writing: 'Escritura',
+    writing: 'Redacción',
     planning: 'Planificación',
     region: 'Región',
     data: 'Tus datos',
@@ -42,7 +42,7 @@ export const settings: Catalog['settings'] = {
     longSentences: 'Frases largas',
     excited: '¡Con energía!',
     calm: 'Tono tranquilo',
-    person: { singular: 'Habla en singular', plural: 'Habla en plural' },
+    person: { singular: 'Habla como «yo»', plural: 'Habla como «nosotros»' },
     address: { informal: 'Trata de tú', formal: 'Trata de usted' },
     greeting: 'Saluda con «{{text}}»',
     signOff: 'Se despide con «{{text}}»',
@@ -86,7 +86,7 @@ export const settings: Catalog['settings'] = {
     inProgress: 'Preparando tu copia…',
     failed: 'No se pudo crear la copia. Libera espacio y vuelve a intentarlo.',
     tooLarge:
-      'En una copia caben 2 GB. Elimina algunos posts antiguos con foto y vuelve a intentarlo.',
+      'Una copia admite hasta 2 GB. Elimina algunos posts antiguos con foto y vuelve a intentarlo.',
   },
   restore: {
     title: 'Restaurar una copia',

@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const today: Catalog['today'] = {
   settings: 'Ajustes',
   create: 'Crear',
-  quota: 'Hoy quedan {{remaining}}/{{limit}} posts gratis',
+  quota: 'Posts gratis para hoy: {{remaining}}/{{limit}}',
   unlimited: 'Premium · posts ilimitados',
   empty: {
     title: 'Tienes la semana libre',
