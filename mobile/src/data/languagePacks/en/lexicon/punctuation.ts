@@ -62,7 +62,7 @@ const CLAUSE_OPENER = toAlternation(`
 function matchClauseEnd(nextPattern: string, wordCount: number): RegExp {
   return new RegExp(
     ` (?=${nextPattern}(?![\\w'-]))(?<=(?:[^\\s.!?]*[\\w%] ){${wordCount}})(?<!\\b${INCOMPLETE_WORD} )${NO_LATER_PERIOD}`,
-    'gi',
+    'g',
   );
 }
 
@@ -70,7 +70,7 @@ function matchClauseEnd(nextPattern: string, wordCount: number): RegExp {
 function matchPhraseEnd(previousPattern: string, nextPattern: string): RegExp {
   return new RegExp(
     `(\\b${previousPattern}) (?=${nextPattern})(?<=\\w \\S*\\w (?<!\\b(?:that|because|if|when|but|and|so) (?:on |this |next |from |at )?)${previousPattern} )(?<!\\b(?:who|which|you) (?:\\w+ ){2,4})${NO_LATER_PERIOD}`,
-    'gi',
+    'g',
   );
 }
 
@@ -103,7 +103,7 @@ export const punctuationRepairs: Replacement[] = [
   [
     new RegExp(
       `\\b((?:${WEEKDAY}s?|${RELATIVE_DATE}) (?:at |from )?(?:[\\d:]+(?:[ap]m)?-[\\d:]+(?:[ap]m)?|[\\d:.]+[ap]m)) (?!${DATE_COMPLEMENT}\\b)(?=[a-z])`,
-      'gi',
+      'g',
     ),
     '$1, ',
   ],
