@@ -14,7 +14,12 @@ export const common: Catalog['common'] = {
   retry: 'Tentar de novo',
   undo: 'Desfazer',
   tabs: { Today: 'Hoje', Create: 'Criar', Radar: 'Radar', Reels: 'Reels', Plan: 'Agenda' },
-  postType: { engage: 'Engajar', soft_sell: 'Venda sutil', story: 'História', teach: 'Ensinar' },
+  postType: {
+    engage: 'Interação',
+    soft_sell: 'Venda sutil',
+    story: 'História',
+    teach: 'Educativo',
+  },
   format: { feed: 'Feed', reel: 'Reel', story: 'Story' },
   status: { draft: 'Rascunho', scheduled: 'Agendado', published: 'Publicado', missed: 'Atrasado' },
   storage: {

@@ -1,7 +1,7 @@
 import type { Catalog } from '../en';
 
 export const create: Catalog['create'] = {
-  quota: 'Restam {{remaining}}/{{limit}} hoje',
+  quota: 'Saldo hoje: {{remaining}}/{{limit}}',
   idea: {
     label: 'Sua ideia',
     placeholder: 'Sobre o que é o post? Uma anotação rápida já basta.',
@@ -33,5 +33,5 @@ export const create: Catalog['create'] = {
   generate: 'Gerar',
   writing: 'Escrevendo seu post…',
   failed: 'Não foi possível escrever. Tente uma ideia mais curta',
-  writeManually: 'Escrever do zero',
+  writeManually: 'Escrever sem ajuda',
 };

@@ -22,7 +22,7 @@ export const onboarding: Catalog['onboarding'] = {
     title: 'Onde você posta?',
     subtitle: 'Escolha até 3. Cada post já sai dentro dos limites da rede.',
     required: 'Escolha pelo menos uma rede.',
-    limit: 'Você pode escolher {{max}}. Remova uma antes.',
+    limit: 'Você pode escolher até {{max}}. Remova uma antes.',
   },
   voiceSamples: {
     title: 'Qual é o seu jeito de escrever?',
@@ -34,7 +34,7 @@ export const onboarding: Catalog['onboarding'] = {
     error: 'Use no máximo {{max}} caracteres.',
   },
   weeklyGoal: {
-    title: 'Quantas vezes você quer postar?',
+    title: 'Com que frequência quer postar?',
     subtitle: 'Constância vale mais que uma semana agitada. Dá para mudar quando quiser.',
     unit_one: 'post por semana',
     unit_other: 'posts por semana',

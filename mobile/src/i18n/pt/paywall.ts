@@ -20,7 +20,7 @@ export const paywall: Catalog['paywall'] = {
   },
   period: { year: 'Anual', month: 'Mensal' },
   price: { year: '{{price}} / ano', month: '{{price}} / mês' },
-  saving: 'Poupe {{percent}}%',
+  saving: 'Economize {{percent}}%',
   purchase: 'Assinar o Premium',
   restore: 'Restaurar',
   unavailable: 'Não foi possível acessar a loja. Verifique sua conexão.',
@@ -38,7 +38,7 @@ export const paywall: Catalog['paywall'] = {
     title: 'Termos da assinatura',
     payment: 'A cobrança é feita na sua conta da loja quando você confirma a compra.',
     renewal:
-      'A assinatura é renovada pelo mesmo período, a menos que você cancele pelo menos 24 horas antes do fim.',
+      'A assinatura é renovada pelo mesmo período, a não ser que você cancele até 24 horas antes do fim.',
     cancellation:
       'Cancele nos ajustes de assinaturas da loja. O Premium vale até o fim do período pago, e você fica com todos os seus posts.',
   },

@@ -15,10 +15,10 @@ export const plan: Catalog['plan'] = {
   agenda: {
     addPost: 'Novo post · melhor horário: {{time}}',
     addPostOnDay: 'Adicionar post: {{date}}, melhor horário: {{time}}',
-    addPostNextDay: 'Sem bons horários · novo post para {{time}}',
+    addPostNextDay: 'Sem horário ideal · novo post para {{time}}',
     noPosts: 'Sem posts',
-    createWithThis: 'Criar com isso',
-    createWithKeyDate: 'Criar com isso: {{title}}',
+    createWithThis: 'Criar post',
+    createWithKeyDate: 'Criar post: {{title}}',
     drafts: 'Rascunhos',
     noDrafts: 'Os posts sem horário ficam aqui.',
     noTime: 'Sem horário',
@@ -67,7 +67,7 @@ export const plan: Catalog['plan'] = {
   autopilot: {
     name: 'Autopilot',
     title: 'Montar a semana',
-    subtitle: 'Com datas especiais, tendências e seu nicho.',
+    subtitle: 'Com datas comemorativas, tendências e seu nicho.',
     length: 'Quanto agendar',
     posts_one: '{{count}} post',
     posts_other: '{{count}} posts',

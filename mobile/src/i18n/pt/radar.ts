@@ -47,7 +47,7 @@ export const radar: Catalog['radar'] = {
     title: 'Sem dados para este país',
     message: 'Volte mais tarde ou veja as outras listas.',
   },
-  createWithThis: 'Criar com isso',
+  createWithThis: 'Criar post',
   createEffects: {
     search: 'Começa um post com esta busca como ideia.',
     hashtag: 'Começa um post com esta hashtag.',

@@ -2,10 +2,10 @@ import type { Catalog } from '../en';
 
 export const reels: Catalog['reels'] = {
   newReel: 'Novo reel',
-  quota: 'Restam {{remaining}}/{{limit}} exportações grátis hoje',
+  quota: 'Você tem {{remaining}}/{{limit}} exportações grátis hoje',
   empty: {
     title: 'Transforme um vídeo em reel',
-    message: 'O Hookline corta as pausas e coloca legendas, tudo neste celular. Sem marca-d’água.',
+    message: 'O Hookline corta as pausas e coloca legendas, tudo neste celular. Sem marca d’água.',
     action: 'Escolher vídeo',
   },
   status: {
@@ -68,7 +68,8 @@ export const reels: Catalog['reels'] = {
     editWords: 'Editar texto',
     typeWords: 'Digitar o texto',
     error: {
-      unavailable: 'Este celular não legenda o seu idioma sem internet. Você pode digitar o texto.',
+      unavailable:
+        'Este celular não cria legendas offline no seu idioma. Você pode digitar o texto.',
       permissionDenied:
         'As legendas automáticas precisam de acesso ao microfone, mas nada é gravado.',
       noSpeech: 'Nenhuma fala foi detectada. Você pode digitar o texto.',
@@ -77,7 +78,7 @@ export const reels: Catalog['reels'] = {
   },
   words: {
     title: 'Texto das legendas',
-    label: 'O que é falado',
+    label: 'Texto falado',
     placeholder: 'Digite o que você fala no vídeo',
     hint: {
       recognized: 'Corrija qualquer palavra. Ela continua sincronizada.',
@@ -89,12 +90,12 @@ export const reels: Catalog['reels'] = {
     vertical: 'Vertical',
     square: 'Quadrado',
     wide: 'Horizontal',
-    dragHint: 'Arraste o quadro para escolher o que aparece.',
+    dragHint: 'Arraste a moldura para escolher o que aparece.',
     noCrop: 'Seu vídeo cabe inteiro neste tamanho.',
-    moveLeft: 'Mover o quadro para a esquerda',
-    moveRight: 'Mover o quadro para a direita',
-    moveUp: 'Mover o quadro para cima',
-    moveDown: 'Mover o quadro para baixo',
+    moveLeft: 'Mover a moldura para a esquerda',
+    moveRight: 'Mover a moldura para a direita',
+    moveUp: 'Mover a moldura para cima',
+    moveDown: 'Mover a moldura para baixo',
   },
   trim: {
     hint: 'Arraste pela onda de áudio para escolher o momento.',
@@ -105,7 +106,7 @@ export const reels: Catalog['reels'] = {
     running: 'Exportando seu reel',
     keepOpen: 'Deixe o Hookline aberto até terminar.',
     saved: 'Salvo na sua galeria',
-    noWatermark: 'Sem marca-d’água',
+    noWatermark: 'Sem marca d’água',
     writeCaption: 'Escrever o post',
     shareFailed: 'Não foi possível compartilhar o reel. Ele está na sua galeria.',
     error: {

@@ -23,7 +23,7 @@ export const settings: Catalog['settings'] = {
   language: 'Idioma',
   version: 'Hookline {{version}}',
   subscription: {
-    upgrade: 'Posts ilimitados e todas as redes e ferramentas',
+    upgrade: 'Posts ilimitados, todas as redes e ferramentas',
     active: 'Ativa · Gerenciar assinatura',
     manage: 'Gerenciar assinatura',
     openFailed: 'Não foi possível abrir a loja.',
@@ -75,7 +75,7 @@ export const settings: Catalog['settings'] = {
     title: 'Lembretes',
     on: 'Ativados',
     off: 'Desativados',
-    enable: 'Lembrar de postar',
+    enable: 'Receber lembretes',
     leadTime: 'Quando',
     onTime: 'Na hora do post',
     minutesBefore: '{{minutes}} min antes',
@@ -115,7 +115,7 @@ export const settings: Catalog['settings'] = {
       'Suas ideias, posts, fotos e vídeos ficam neste celular. Os textos e as legendas também são criados aqui.',
     account: 'Não há cadastro, análise de uso nem identificador de publicidade.',
     trends:
-      'Para carregar tendências e datas especiais, o Hookline envia só o país escolhido ao servidor dele, que não registra endereços IP.',
+      'Para carregar tendências e datas comemorativas, o Hookline envia só o país escolhido ao próprio servidor, que não registra endereços IP.',
     purchases: 'A loja de apps cuida dos pagamentos. O Hookline nunca vê seus dados de pagamento.',
     backups:
       'Seus dados ficam fora dos backups do iCloud e do Google. Para trocar de celular, use “Fazer backup” nos Ajustes.',

@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const today: Catalog['today'] = {
   settings: 'Ajustes',
   create: 'Criar',
-  quota: 'Restam {{remaining}}/{{limit}} posts grátis hoje',
+  quota: 'Você tem {{remaining}}/{{limit}} posts grátis hoje',
   unlimited: 'Premium · posts ilimitados',
   empty: {
     title: 'Sua semana está livre',
@@ -21,7 +21,7 @@ export const today: Catalog['today'] = {
   },
   goal: {
     title: 'Meta semanal',
-    progress: '{{published}} de {{goal}} publicados nesta semana',
+    progress: 'Publicados na semana: {{published}} de {{goal}}',
     remaining_one: 'Falta {{count}}',
     remaining_other: 'Faltam {{count}}',
     reached: 'Meta batida',

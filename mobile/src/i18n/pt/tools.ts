@@ -10,13 +10,13 @@ export const tools: Catalog['tools'] = {
   reason: {
     engagement_bait: 'Pede seguidores ou curtidas, e as redes reduzem o alcance.',
     spam: 'É comum em spam e golpes.',
-    adult: 'Associada a conteúdo adulto, que as redes não recomendam.',
+    adult: 'Associada a conteúdo adulto, que as redes tiram das recomendações.',
     self_harm:
       'Associada a automutilação, então as redes ocultam os resultados ou mostram um aviso.',
-    too_broad: 'Genérica demais para encontrarem você.',
+    too_broad: 'Genérica demais para trazer alcance.',
   },
   shadowban: {
-    title: 'Teste de shadowban',
+    title: 'Verificar shadowban',
     heading: 'Suas hashtags estão atrapalhando?',
     subtitle: 'Cole as de um post antigo para ver quais tirar e o que usar no lugar.',
     field: 'Hashtags ou legenda',
@@ -83,13 +83,13 @@ export const tools: Catalog['tools'] = {
       beginners: { label: 'Iniciantes', description: 'Querem aprender o básico' },
       enthusiasts: { label: 'Entusiastas', description: 'Já adoram o assunto' },
       families: { label: 'Famílias', description: 'Têm pouco tempo e precisam de ideias' },
-      businesses: { label: 'Empresas', description: 'Compram ou contratam a trabalho' },
+      businesses: { label: 'Empresas', description: 'Compram ou contratam para o negócio' },
     },
     goal: {
       title: 'O que você busca ao postar?',
       subtitle: 'Escolha o que mais importa agora.',
       sales: { label: 'Vender produtos', description: 'Transforme posts em pedidos' },
-      bookings: { label: 'Ter agendamentos', description: 'Encha sua agenda de clientes' },
+      bookings: { label: 'Lotar a agenda', description: 'Transforme posts em agendamentos' },
       followers: { label: 'Ganhar seguidores', description: 'Alcance o máximo de pessoas' },
       authority: { label: 'Virar referência', description: 'Ganhe confiança ensinando' },
       community: { label: 'Criar comunidade', description: 'Tenha gente que volta e conversa' },
