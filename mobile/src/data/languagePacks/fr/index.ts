@@ -3,11 +3,12 @@ import { nicheContent } from './content';
 import { lexicon } from './lexicon';
 import { patterns } from './patterns';
 import { photoTopics } from './photoTopics';
+import { subjectGroups } from './subjects';
 
 export const languagePack: LanguagePack = {
   content: nicheContent,
   lexicon,
   patterns,
   photoTopics,
-  subjectGroups: [],
+  subjectGroups,
 };

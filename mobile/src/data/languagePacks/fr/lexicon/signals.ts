@@ -127,7 +127,8 @@ export const signals: Signals = {
     étais, étaient, avait, avais, il y a 1, m'a, m'ont, nous a, retour sur, souvenir, j'ai fait,
     j'ai eu, j'ai vu, j'ai reçu, j'ai testé, j'ai passé, j'ai quitté, j'ai commencé, j'ai oublié,
     j'ai trouvé, j'ai appris, j'ai décidé, j'ai couru, on a fait, on a eu, on a passé, on a testé,
-    suis allé*, est venu*, sont venu*, a été, quelle soirée`),
+    suis allé*, est venu*, sont venu*, a été, quelle soirée,
+    une cliente a, un client a`),
   titleCount: /^(?:(?:mes|nos|les|mon) )?(?:top )?\d+ (?:des )?/i,
   themes: {
     contact: splitList(`

@@ -191,6 +191,11 @@ export const spelling: Spelling = {
     [/ (?=\d{3} ?\d{3} ?€)(?<=(?:balcon|jardin|garage|terrasse|parking|chambres|m²) )/g, ', '],
     [/((?:annulé|reporté|fermé)e?s?) (?=je |j’|on |nous )/g, '$1, '],
     [/ (?=désolée?s?$)(?<=[a-zé\d] )(?<!(?:suis|sommes|est|vraiment|très|encore) )/gm, ', '],
+    [/ (?=merci pour tout$)(?<=\d [a-zéû]+ )/gm, '. '],
+    [
+      / (?=ça (?:évite|permet|aide|change tout))(?<=[a-zé]{5} )(?<!(?:quand|comme|comment|pourquoi|puisque|lorsque|alors) )/g,
+      ', ',
+    ],
     // No-break spaces, except inside times and emoticons.
     [/(\d) ?([%€])/g, '$1\u00A0$2'],
     [/([^\s!?]) ?([!?])/g, '$1\u00A0$2'],

@@ -204,6 +204,7 @@ export const spelling: Spelling = {
     [/\bte (?=verde|nero|caldo|freddo|matcha|o caffè)/g, 'tè '],
     [/\bsi o no\b/g, 'sì o no'],
     // Missing punctuation between details.
+    [/ (?=grazie di tutto$)(?<=\d [a-z]+ )/gm, '. '],
     [/(€|euro) (?=posti limitati|prenotazione)/g, '$1, '],
     [
       / (?=\d{3}\.?\d{3} ?(?:€|euro))(?<=(?:terrazzo|balcone|giardino|garage|box|camere|mq) )/g,

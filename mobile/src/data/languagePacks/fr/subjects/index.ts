@@ -1,0 +1,13 @@
+import { creativeSubjects } from './creative';
+import { foodSubjects } from './food';
+import { homeSubjects } from './home';
+import { serviceSubjects } from './service';
+import { wellbeingSubjects } from './wellbeing';
+
+export const subjectGroups = [
+  ...foodSubjects,
+  ...wellbeingSubjects,
+  ...creativeSubjects,
+  ...homeSubjects,
+  ...serviceSubjects,
+];
