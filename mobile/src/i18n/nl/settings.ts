@@ -128,6 +128,7 @@ export const settings: Catalog['settings'] = {
     trends: 'Trendgegevens',
     holidays: 'Feestdagen',
     countries: 'Landnamen',
+    germanSpelling: 'Duitse spelling',
     logos: 'Netwerklogo’s',
     icons: 'Iconen',
   },

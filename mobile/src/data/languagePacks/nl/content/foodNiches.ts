@@ -277,7 +277,7 @@ export const foodNiches = {
       'brasserie',
       'pizzeria',
       'trattoria',
-      'kok',
+
       'kokkin',
       'chef',
       'chef-kok',

@@ -1,12 +1,7 @@
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
+import { DATE_RANGE, punctuationRepairs } from './punctuation';
 
-const WEEKDAY = '(?:maan|dins|woens|donder|vrij|zater|zon)dag';
-const MONTH =
-  '(?:januari|februari|maart|april|mei|ju[nl]i|augustus|(?:septem|okto|novem|decem)ber)';
-const DAY = `(?:${WEEKDAY}(?: \\d+(?: ${MONTH})?)?|\\d+ ${MONTH}|vandaag|morgen|vanmiddag|vanavond|dit weekend|(?:deze|volgende) week)`;
-const PERIOD = `(?:(?:vanaf|van|op|aanstaande|komende) )?(?:(?:${DAY}|\\d+) (?:en|tot|t/m) )?${DAY}`;
-const PRICE = '(?:€ ?[\\d.,]*\\d|\\d euro)';
 const PARTICIPLE =
   '(?:af|op|aan|in|uit)?ge(?:maakt|zet|bakken|kregen|kocht|haald|lopen|had|geven|daan|lezen|wonnen|plaatst|legd|leverd|schilderd|knipt|probeerd|slingerd|tekend|trimd)';
 
@@ -20,11 +15,12 @@ const PREAMBLES = [
 
 export const spelling: Spelling = {
   abbreviations: splitList(`
-    bijv, bv, ca, dhr, mevr, dr, evt, excl, incl, max, nr, tel, st, vs, ong, feb, mrt, apr, aug, sep,
-    sept, okt, nov, dec`),
+    bijv, bv, ca, dhr, mevr, dr, evt, excl, incl, max, nr, tel, st, vs, ong, feb, mrt, apr, aug,
+    sep, sept, okt, nov, dec`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     mn: "m'n",
+    gister: 'gisteren',
     zn: "z'n",
     mss: 'misschien',
     mssn: 'misschien',
@@ -145,7 +141,7 @@ export const spelling: Spelling = {
     [/clusief\.(?= [a-z\d])/g, 'clusief'],
     [/(bijvoorbeeld|eventueel)\.(?= [a-z\d])/g, '$1'],
     [/i\.v\.m\.?/g, 'in verband met'],
-    [new RegExp(`\\ba\\.?s\\.? (?=${WEEKDAY})`, 'g'), 'aanstaande '],
+    [/\ba\.?s\.? (?=[a-z]+dag\b)/g, 'aanstaande '],
     [/\bmax\.? (?=\d)/g, 'maximaal '],
     [/(^| )s (?=(?:avond|morgen|ochtend|middag|nacht)s\b)/g, "$1's "],
     [/ t (?=[a-z]{2})(?!shirt)/g, ' het '],
@@ -161,8 +157,15 @@ export const spelling: Spelling = {
     [/\bsuper (?=(?:leuk|mooi|blij|trots|lekker|gezellig|fijn|druk|lief)e?\b)/g, 'super'],
     [/\b(gluten|suiker|lactose|alcohol) vrij/g, '$1vrij'],
     [/\b(pop|make) up\b/g, '$1-up'],
+    [/\bmake over\b/g, 'make-over'],
     [/\bburn out\b/g, 'burn-out'],
     [/\blive muziek/g, 'livemuziek'],
+    [/\b(btw|BIAB|APK|cv) (?=actie|aangifte|set\b|keuring|ketel|nagels)/g, '$1-'],
+    [/Moederdag (?=boeket|cadeau|ontbijt|actie|taart|brunch)/g, 'moederdag'],
+    [
+      /\b(kerst|paas|zomer|winter|herfst|lente|yoga|proef|pompoen|tomaten|appel|kaneel|desem|zuurdesem|wijn|bier|cadeau|foto|chocolade|aardbeien|lunch|kamer|kinder|puppy|gel|openings|verjaardags|bruids) (?=(?:collectie|menu|kaart|markt|les|lessen|mat|soep|taart|brood|broodjes|proeverij|bon|bonnen|shoot|banden|cursus|nagels|tijden|uren|boeket|pakket|pakketten|workshop)\b)(?<!\b(?:met|deze|na|voor|tot|in de) (?:kerst|zomer|winter|herfst|lente|lunch) )/g,
+      '$1',
+    ],
     [/\bwin actie/g, 'winactie'],
     [/\bvrij gekomen/g, 'vrijgekomen'],
     [/\b(op|vol) ?= ?\1\b/gi, '$1 is $1'],
@@ -171,71 +174,40 @@ export const spelling: Spelling = {
     [/(\d)(km|kg|cm|uur)\b/g, '$1 $2'],
     [/(\d) ?m2\b/g, '$1 m²'],
     [/\bstuur (?=DM|berichtje|appje)/g, 'stuur een '],
-    // Missing punctuation between details or clauses.
-    [/ (?=want )(?<=[a-zé\d] )/g, ', '],
-    [
-      / (?=(?:maar|dus) (?:ik|we|wij|het|ze|hij|je|dat|er|nu|wel|toen|geen|kom|wees|bestel|de|morgen|vandaag)\b)(?<=\w \w+ \w+ )(?<! (?:nog|alleen|en|is|zijn|ik|we|je|er|was|heb|heeft) )/g,
-      ', ',
-    ],
-    [
-      / (?=(?:dan|anders) (?:blij[fv]|word|gaa|krijg|heb|weet|kun|droog|drog|rot)\w* )(?<=\w \w+ \w+ )(?<! (?:en|maar|want|dus|pas|ook|iets|niet|je) )/g,
-      ', ',
-    ],
-    [
-      new RegExp(
-        ` (?=${PERIOD} (?:zijn we |ben ik |staan we |(?:gewoon )?weer ))(?<=(?:gesloten|dicht|(?:wegens|vanwege|verband met) \\w+) )`,
-        'g',
-      ),
-      '. ',
-    ],
-    [
-      new RegExp(
-        `(${PRICE}(?: per \\w+)?) (?=maximaal |nog \\d|gratis |alleen |enkel |inclusief |open huis)`,
-        'g',
-      ),
-      '$1, ',
-    ],
-    [/(\d ?u(?:ur|\d\d)?|\d:\d\d) (?=€|[\d,]+ euro)/g, '$1, '],
-    [
-      /^(winactie|giveaway|vacature|gezocht|aanbieding|weekaanbieding|actie|te koop|nieuw in de verkoop|nieuw op de kaart|nieuw op het menu|nieuw in de (?:winkel|webshop)|nieuw binnen|net binnen) (?!(?:van|voor|in|op|bij|met|en|is|tot)\b)/gi,
-      '$1: ',
-    ],
-    [
-      /^((?:maak kennis met|dit is) (?!de |het |onze |mijn |echt |nu |al |dus |ook |toch )\w+) (?=onze |ons |mijn )/gi,
-      '$1, ',
-    ],
-    [/^(even voorstellen) /gi, '$1: '],
-    [
-      /^((?:wat|welke?) [^,:?]+ (?:liever|liefst|lekkerder|mooier|leuker|favoriet|mooist|lekkerst)) (?=[^,:?]+ of )(?!zien|hebben)/gi,
-      '$1: ',
-    ],
-    [/\b (ja of nee)\b/g, ': $1'],
     [/,? \b(?:omg|lol|haha+h?a?)\b/g, ''],
+    ...punctuationRepairs,
   ],
   capitalizedWords: splitList(`
     Kerstmis, Pasen, Pinksteren, Hemelvaart, Hemelvaartsdag, Koningsdag, Bevrijdingsdag, Moederdag,
     Vaderdag, Valentijn, Valentijnsdag, Sinterklaas, Halloween, Allerheiligen, Suikerfeest,
-    Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, WhatsApp, Google, Etsy, Vinted, Airbnb,
-    Canva, Spotify, Twitch, iDEAL, Bancontact, Payconiq, PostNL, DHL, iPhone, ChatGPT, IKEA, Hyrox,
-    DM, SEO, AI, HIIT, SPF, BIAB, APK, KVK, IPA, PR, A3, A4, A5,
-    Nederland, Nederlands, Nederlandse, Hollandse, Vlaanderen, Vlaams, Vlaamse, Belgisch, Belgische,
-    Duitsland, Duits, Duitse, Frankrijk, Frans, Franse, Spanje, Spaans, Spaanse, Italiaans, Italiaanse,
-    Engeland, Engels, Engelse, Griekenland, Griekse, Portugal, Oostenrijk, Zwitserland, Noorwegen, Zweden,
-    Zweedse, Denemarken, Schotland, Ierland, IJsland, Turkije, Turkse, Marokko, Marokkaanse, Surinaamse,
-    Indische, Japan, Japanse, Thailand, Thaise, Vietnam, Mexico, Colombia, Kenia, Amerika, Europa, Bali,
-    Amsterdam, Rotterdam, Utrecht, Eindhoven, Groningen, Tilburg, Almere, Breda, Nijmegen, Arnhem,
-    Haarlem, Amersfoort, Apeldoorn, Enschede, Zwolle, Maastricht, Delft, Alkmaar, Deventer, Leeuwarden,
-    Dordrecht, Hilversum, Gouda, Venlo, Texel, Friesland, Drenthe, Twente, Zeeland, Zeeuwse, Limburg,
-    Limburgse, Brabant, Brabantse, Veluwe, Scheveningen, Antwerpen, Gent, Brugge, Leuven, Brussel,
-    Mechelen, Hasselt, Kortrijk, Oostende, Aalst, Genk, Knokke, Ardennen, Parijs, Londen, Berlijn, Rome,
-    Lissabon, Porto, Barcelona, Valencia, Ibiza, Toscane,
-    Anna, Anne, Anouk, Bart, Bram, Daan, Dirk, Eline, Ellen, Els, Emma, Esther, Eva, Fatima, Femke, Finn,
-    Fleur, Hanne, Hans, Henk, Ilse, Inge, Jasper, Jeroen, Jesse, Joost, Joris, Julia, Julie, Karin, Kees,
-    Kevin, Kim, Koen, Lars, Laura, Lieke, Linda, Lisa, Lotte, Lucas, Luna, Luuk, Maarten, Marieke,
-    Marloes, Maud, Mila, Milan, Mohamed, Niels, Nina, Noah, Noor, Peter, Pieter, Robin, Ruben, Sam, Sander,
-    Sanne, Sara, Sarah, Sem, Sofie, Sophie, Stijn, Tess, Tessa, Thijs, Thomas, Tim, Tom, Wim, Wout, Wouter`),
+    Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, WhatsApp, Google, Etsy, Vinted,
+    Airbnb, Canva, Spotify, Twitch, iDEAL, Bancontact, Payconiq, PostNL, DHL, iPhone, ChatGPT, IKEA,
+    Hyrox, DM, SEO, AI, HIIT, SPF, BIAB, APK, KVK, IPA, PR, XS, XL, XXL, A3, A4, A5, Nederland,
+    Nederlands, Nederlandse, Hollandse, Vlaanderen, Vlaams, Vlaamse, Belgisch, Belgische, Duitsland,
+    Duits, Duitse, Frankrijk, Frans, Franse, Spanje, Spaans, Spaanse, Italiaans, Italiaanse,
+    Engeland, Engels, Engelse, Griekenland, Griekse, Portugal, Oostenrijk, Zwitserland, Noorwegen,
+    Zweden, Zweedse, Denemarken, Schotland, Ierland, IJsland, Turkije, Turkse, Marokko, Marokkaanse,
+    Surinaamse, Indische, Japan, Japanse, Thailand, Thaise, Vietnam, Mexico, Colombia, Kenia,
+    Amerika, Europa, Bali, Amsterdam, Rotterdam, Utrecht, Eindhoven, Groningen, Tilburg, Almere,
+    Breda, Nijmegen, Arnhem, Haarlem, Amersfoort, Apeldoorn, Enschede, Zwolle, Maastricht, Delft,
+    Alkmaar, Deventer, Leeuwarden, Dordrecht, Hilversum, Gouda, Venlo, Texel, Friesland, Drenthe,
+    Twente, Zeeland, Zeeuwse, Limburg, Limburgse, Brabant, Brabantse, Veluwe, Scheveningen,
+    Antwerpen, Gent, Brugge, Leuven, Brussel, Mechelen, Hasselt, Kortrijk, Oostende, Aalst, Genk,
+    Knokke, Ardennen, Parijs, Londen, Berlijn, Rome, Lissabon, Porto, Barcelona, Valencia, Ibiza,
+    Toscane, Anna, Anne, Anouk, Bart, Bram, Daan, Dirk, Eline, Ellen, Els, Emma, Esther, Eva,
+    Fatima, Femke, Finn, Fleur, Hanne, Hans, Henk, Ilse, Inge, Jasper, Jeroen, Jesse, Joost, Joris,
+    Julia, Julie, Karin, Kees, Kevin, Kim, Koen, Lars, Laura, Lieke, Linda, Lisa, Lotte, Lucas,
+    Luna, Luuk, Maarten, Marieke, Marloes, Maud, Mila, Milan, Mohamed, Niels, Nina, Noah, Noor,
+    Peter, Pieter, Robin, Ruben, Sam, Sander, Sanne, Sara, Sarah, Sem, Sofie, Sophie, Stijn, Tess,
+    Tessa, Thijs, Thomas, Tim, Tom, Wim, Wout, Wouter, Michelin, Gault, Millau, Minecraft, Fortnite,
+    Netflix, Boekenweek, Kinderboekenweek, Bella, Lola, Nala, Simba, Charlie, Lize, Lien, Jolien,
+    Katrien, Annelies, Saskia, Monique, Marjan, Ingrid, Anja, Chantal, Wendy, Michelle, Naomi,
+    Amira, Youssef, Marco, Erik, Dennis, Rick, Roel, Gijs, Teun, Jens, Bert, Geert, Johan, Paul,
+    Kobe, Nathalie, Charlotte, Evi, Isa, Yara`),
   capitalizedSuffixes: [],
   namePatterns: [
+    /\b[sml]\b(?<=\bmaat .)/g,
+    /\b(?:max|bella|bo|beau|saar|bas|jan|mark|roos|guus|joep|pip|coco|charlie|teddy|nala|simba|bobby|lola)\b(?<=\b(?:hond|hondje|doodle|teckel|labrador|kat|kater|poes|pup|puppy|collega|zoon|dochter|klant) \w+)/g,
     /\b(?:den (?:haag|bosch|helder)|black friday|goede vrijdag|new york|grote markt)\b/g,
     /\b(?!(?:winkel|was|milieu|zij|hoofd|school|speel|dorps|markt)(?:straat|plein))[a-z]{3,}(?:straat|plein|gracht|steenweg)\b/g,
     /\b[a-z]{3,}(?:laan|weg|kade)(?= \d+\b(?! ?(?:%|euro|uur|dag|min|we|keer)))/g,
@@ -245,14 +217,14 @@ export const spelling: Spelling = {
   fragmentRewrites: [
     [
       new RegExp(
-        `^(${PERIOD}) ((?:gewoon |weer |eerder |helaas )*(?:gesloten|dicht|open))(?! (?:huis|dag|atelier|podium))\\b`,
+        `^(${DATE_RANGE}) ((?:gewoon |weer |eerder |helaas )*(?:gesloten|dicht|open))(?! (?:huis|dag|atelier|podium))\\b`,
       ),
       '$1 <ben ik|zijn we> $2',
     ],
-    [new RegExp(`^(gesloten|dicht) (?=${PERIOD}|wegens|vanwege|tot )`), '<ik ben|we zijn> $1 '],
+    [new RegExp(`^(gesloten|dicht) (?=${DATE_RANGE}|wegens|vanwege|tot )`), '<ik ben|we zijn> $1 '],
     [
       new RegExp(
-        `^(?:de )?(winkel|salon|studio|zaak|bakkerij|praktijk|keuken|webshop) (?=(?:${PERIOD} )?(?:gesloten|dicht))`,
+        `^(?:de )?(winkel|salon|studio|zaak|bakkerij|praktijk|keuken|webshop) (?=(?:${DATE_RANGE} )?(?:gesloten|dicht))`,
       ),
       'de $1 is ',
     ],
@@ -267,6 +239,17 @@ export const spelling: Spelling = {
       ),
       '$1 <heb ik|hebben we> ',
     ],
+    [
+      /^(?=(?:les|training|workshop|agenda|webshop|website|oven|deadline|winnaar|actie|pinautomaat) (?:(?:van|voor) [^,.]+ )?(?:is|gaat|staat|wordt|loopt|doet)\b)/,
+      'de ',
+    ],
+    [
+      new RegExp(
+        `^(${DATE_RANGE}(?: om [\\d:.]+ ?(?:uur|u\\d*)?)?) (nog )?(?:een )?(?=(?:plekje|plek|plaatsje) vrij)`,
+      ),
+      '$1 is er $2een ',
+    ],
+    [/^(?=terras is )/, 'het '],
     [/^(aanmelden|inschrijven|reserveren|bestellen|boeken) via /, '$1 kan via '],
   ],
   questionMarks: ['', '?'],

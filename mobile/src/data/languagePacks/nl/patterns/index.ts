@@ -57,12 +57,12 @@ export const patterns: Patterns = {
   },
   linkLines: ['Meer info: {link}', 'Kijk op {link}'],
   locationLines: ['Hier [vind je|vindt u] <me|ons>: {location}', 'Waar? {location}'],
-  nicheHashtags: ['{niche}tips', '{niche}inspiratie'],
+  nicheHashtags: ['{niche}life'],
   fallbackHashtags: [
     'kleineondernemer',
     'lokaalondernemen',
     'passievoorhetvak',
     'steunlokaal',
-    'eigenzaak',
+    'doewatjeleukvindt',
   ],
 };

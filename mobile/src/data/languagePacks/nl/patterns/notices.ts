@@ -30,10 +30,7 @@ export const notice: IntentPatterns = {
   closings: {
     engage: ['Vragen? Stel ze gerust hieronder.', 'Is iets niet duidelijk? Laat het gerust weten.'],
     soft_sell: ['Vragen? Stuur gerust een berichtje.', 'Bedankt voor [je|uw] vertrouwen.'],
-    story: [
-      '<Ik vertel|We vertellen> het [je|u] liever zelf.',
-      'Bedankt dat [je|u] er rekening mee houdt.',
-    ],
+    story: ['Bedankt voor [je|uw] begrip.', 'Bedankt dat [je|u] er rekening mee houdt.'],
     teach: [
       'Zo [kom je|komt u] niet voor verrassingen te staan.',
       'Zo [weet je|weet u] waar [je|u] aan toe bent.',
@@ -134,11 +131,11 @@ export const somber: IntentPatterns = {
     'Een ander bericht dan anders: {lead}',
     'Uit het hart: {lead}',
     'Iets persoonlijks: {lead}',
-    'Even stil: {lead}',
+    'Dit raakt <me|ons>: {lead}',
     'Aan iedereen die meeleest: {lead}',
     'Een moeilijk bericht: {lead}',
     'Hier <sta ik|staan we> bij stil: {lead}',
-    'Woorden schieten tekort: {lead}',
+    'Dit houdt <me|ons> bezig: {lead}',
     'Geen gewone post vandaag: {lead}',
     'Niet makkelijk om te schrijven: {lead}',
   ],

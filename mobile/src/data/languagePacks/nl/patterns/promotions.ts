@@ -121,12 +121,12 @@ export const launch: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Wie is er al nieuwsgierig?',
+      'Wie wordt hier ook blij van?',
       'Iets voor [jou|u]? Laat het weten in de reacties.',
       'Wat is [je|uw] eerste indruk?',
     ],
     soft_sell: [
-      'Nieuwsgierig geworden? Stuur gerust een berichtje.',
+      'Klinkt dat goed? Stuur gerust een berichtje.',
       'Meer weten? <Ik vertel|We vertellen> er graag over.',
     ],
     story: [
@@ -230,7 +230,7 @@ export const booking: IntentPatterns = {
     engage: ['Wie <kan ik|kunnen we> hier blij mee maken?', 'Wie zat hierop te wachten?'],
     soft_sell: [
       'Stuur een berichtje, dan <regel ik|regelen we> het.',
-      'Interesse? Eén berichtje is genoeg.',
+      'Eén berichtje is genoeg om iets af te spreken.',
     ],
     story: [
       '<Ik ben|We zijn> nu al benieuwd wie <ik mag|we mogen> verwelkomen.',
@@ -307,8 +307,8 @@ export const product: IntentPatterns = {
     'Om te onthouden: {lead}',
     'Misschien net wat [je|u] zoekt: {lead}',
     '<Mijn|Onze> tip: {lead}',
-    '~Kijk eens: {lead}',
-    '{lead}. Interesse?',
+    'Goed om te weten: {lead}',
+    '{lead}. Zeg het voort.',
   ],
   standaloneHooks: [
     'Uitgelicht: {topic}',
@@ -320,7 +320,7 @@ export const product: IntentPatterns = {
   closings: {
     engage: ['Wie wordt hier ook blij van?', 'Aan wie [denk jij|denkt u] hierbij meteen?'],
     soft_sell: [
-      'Interesse? Stuur gerust een berichtje.',
+      'Stuur gerust een berichtje voor meer info.',
       'Meer weten? <Ik vertel|We vertellen> er graag over.',
     ],
     story: ['Hier iemand blij mee maken, dat verveelt nooit.', 'Dit verdiende wel een eigen post.'],

@@ -6,7 +6,7 @@ export const foodSubjects: SubjectGroup[] = [
   {
     nicheIds: ['bakery', 'cafe', 'restaurant', 'cooking'],
     tradeCues: splitList(
-      'cater*, traiteur, *bakker*, taart*, food*, chocola*, ijs*, lunch*, hotel',
+      'cafe, cater*, traiteur, *bakker*, taart*, food*, chocola*, ijs*, lunch*, hotel',
     ),
     subjects: parseSubjects(`
 zuurdesem, desem, desembrood, zuurdesembrood
@@ -51,7 +51,7 @@ Over de taart praten de gasten nog lang na.
 Geen rit is zo spannend als die met een bruidstaart achterin.
 Zet de taart op een koele plek, uit de zon.
 
-koekje, cookies, speculaas, stroopwafel, kruidnoten, pepernoten
+koekje, cookies, speculaas, kruidnoten, pepernoten
 Eentje is geentje
 Hoelang blijft de koektrommel bij [jou|u] vol?
 Precies wat er nog ontbrak bij de koffie.
@@ -255,7 +255,7 @@ Haal kaas een halfuur van tevoren uit de koelkast.`),
   },
   {
     nicheIds: ['restaurant', 'cafe'],
-    tradeCues: splitList('*bar, wijn*, slijter*, *brouwer*, bier*, cocktail*, kroeg'),
+    tradeCues: splitList('cafe, *bar, wijn*, slijter*, *brouwer*, bier*, cocktail*, kroeg'),
     subjects: parseSubjects(`
 wijn, wijnproeverij, natuurwijn
 Elke wijn heeft een verhaal

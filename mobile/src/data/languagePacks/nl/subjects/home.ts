@@ -8,7 +8,7 @@ export const homeSubjects: SubjectGroup[] = [
     tradeCues: splitList('bloem*, *tuin*, hovenier*, kweker*'),
     subjects: parseSubjects(`
 boeket, boeketten, bloemen, rozen, pioenrozen, plukboeket
-Bloemen hebben geen reden nodig
+Zeg het met bloemen
 Wie verdient er van [jou|u] een bloemetje?
 Eén bos op tafel en het hele huis fleurt op.
 Geen twee bossen worden ooit hetzelfde.

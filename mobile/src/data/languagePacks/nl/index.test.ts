@@ -1,0 +1,54 @@
+import { classifyIntent } from '../../../domain/writing/classifyIntent';
+import { parseIdea } from '../../../domain/writing/parseIdea';
+import { languagePack } from '.';
+
+const { lexicon } = languagePack;
+const listStatements = idea => parseIdea(idea, lexicon).statements.map(({ text }) => text);
+
+describe('language pack nl', () => {
+  it.each([
+    ['mn fotos uit belgie', "m'n foto's uit België"],
+    ['verse pompoen soep', 'verse pompoensoep'],
+    ['een bon twv 50 eu', 'een bon ter waarde van 50 euro'],
+  ])('repairs the spelling of "%s"', (idea, expected) => {
+    expect(listStatements(idea)).toEqual([expected]);
+  });
+
+  it.each([
+    ['de les gaat niet door', 'ik ben ziek'],
+    ['het gaat vriezen', 'sluit je buitenkraan af'],
+    ['we hebben weer verse speculaas', 'de hele winkel ruikt ernaar'],
+    ['tijd voor winterbanden', 'maak nu een afspraak'],
+  ])('splits "%s" from "%s" without punctuation', (first, second) => {
+    expect(listStatements(`${first} ${second}`)).toEqual([first, second]);
+  });
+
+  it.each([
+    'druk bezig met het maken van kransen',
+    'ik kan een taart voor je maken met aardbeien',
+    'we zoeken samen een kapsel dat werkt voor jou',
+    'je weet niet hoe blij we zijn met de winkel',
+    'het gerecht van deze week is risotto',
+    'alleen in het begin gaat er lucht bij',
+  ])('keeps the single sentence "%s" intact', idea => {
+    expect(listStatements(idea)).toEqual([idea]);
+  });
+
+  it.each([
+    ['na 15 jaar stop ik met de salon', 'somber'],
+    ['door drukte kunnen pakketjes later aankomen', 'apology'],
+    ['we zijn volgende week met verlof', 'notice'],
+    ['voor en na van doodle teddy', 'showcase'],
+    ['we zoeken een kok', 'hiring'],
+    ['we zoeken een naam voor de burger', 'update'],
+  ])('classifies "%s" as %s', (idea, expected) => {
+    expect(classifyIntent(parseIdea(idea, lexicon), 'engage', lexicon)).toBe(expected);
+  });
+
+  it.each([
+    ['wij helpen u graag', true],
+    ['open tot 18 u vandaag', false],
+  ])('detects formal address in "%s": %s', (text, expected) => {
+    expect(lexicon.voiceMarkers.formal.test(text)).toBe(expected);
+  });
+});
