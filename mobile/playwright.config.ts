@@ -1,7 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
+// A development build keeps React's warnings, which the scenario tests treat as failures.
+const mode = process.env.PREVIEW_MODE ?? 'development';
 const viteOptions = `--config dev/preview/vite.config.mts --outDir ../../dist/preview-${port} --logLevel error`;
 
 export default defineConfig({
@@ -19,16 +22,21 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath },
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      testMatch: 'interactions.ts',
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
   ],
   webServer: {
-    // A development build keeps React's warnings, which the scenario tests treat as failures.
-    command: `vite build --mode development ${viteOptions} && vite preview --port ${port} ${viteOptions}`,
-    env: { NODE_ENV: 'development' },
+    command: `vite build --mode ${mode} ${viteOptions} && vite preview --port ${port} ${viteOptions}`,
+    env: { NODE_ENV: mode },
     port,
     timeout: 180_000,
   },

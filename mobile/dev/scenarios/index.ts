@@ -1,3 +1,4 @@
+import { loadScenarios } from './loadScenarios';
 import { onboardingScenarios } from './onboardingScenarios';
 import { planScenarios } from './planScenarios';
 import { postScenarios } from './postScenarios';
@@ -17,4 +18,5 @@ export const SCENARIOS: Scenarios = {
   ...reelScenarios,
   ...toolScenarios,
   ...settingsScenarios,
+  ...loadScenarios,
 };

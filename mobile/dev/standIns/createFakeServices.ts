@@ -14,7 +14,7 @@ import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 
 /** No HTTP client supports this scheme, so each request fails without opening a socket. */
-export const OFFLINE_API_URL = 'offline://api';
+const OFFLINE_API_URL = 'offline://api';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 

@@ -26,7 +26,7 @@ const listCtas = ({ save, share }) => [...save, ...share];
 
 // Each test lists the offending entries, so that a failure says what to correct.
 describe.each(LANGUAGES)('language pack %s', language => {
-  const { content, lexicon, patterns, subjectGroups = [] } = getLanguagePack(language);
+  const { content, lexicon, patterns, subjectGroups } = getLanguagePack(language);
   const intents = Object.entries(patterns.intents);
   const listIntentsWhere = isInvalid =>
     intents.filter(([intent, value]) => isInvalid(value, intent)).map(([intent]) => intent);
@@ -56,7 +56,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
     scene,
     tip,
   ]);
-  const factHooks = (patterns.factHooks ?? []).flatMap(({ hooks }) => hooks);
+  const factHooks = patterns.factHooks.flatMap(({ hooks }) => hooks);
 
   it('has well-formed variants', () => {
     const angleTexts = angles.flatMap(({ hook, lines }) => [hook, ...lines]);

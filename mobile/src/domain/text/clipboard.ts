@@ -1,6 +1,6 @@
 import type { PostContent } from '../posts/post';
 
-export const SECTION_SEPARATOR = '\n\n';
+const SECTION_SEPARATOR = '\n\n';
 
 export function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n');

@@ -71,7 +71,7 @@ function isNounPhrase(
 function classifyByPostType(
   statements: Statement[],
   postType: PostType,
-  { signals, voiceMarkers }: Lexicon,
+  { grammar, signals, voiceMarkers }: Lexicon,
 ): Intent {
   const leadText = joinSearchTexts(statements.slice(0, 1));
   const factKinds = statements.flatMap(statement => statement.factKinds);
@@ -82,7 +82,10 @@ function classifyByPostType(
   const hasPrice = factKinds.includes('price');
   const isTimeless = !factKinds.includes('date') || statements.some(({ listStyle }) => listStyle);
   if (postType === 'teach' && !isPersonal && !hasPrice && isTimeless) return 'tip';
-  const isForSale = postType === 'soft_sell' || (hasPrice && postType === 'engage' && !isPersonal);
+  // A whole sentence without a price or link may be bad news that no cue recognised.
+  const isListing = hasPrice || factKinds.includes('url') || !hasCue(leadText, grammar.finiteVerbs);
+  const isForSale =
+    postType === 'soft_sell' ? isListing : hasPrice && postType === 'engage' && !isPersonal;
   return isForSale && !statements[0]?.isNegated ? 'product' : 'update';
 }
 
@@ -126,6 +129,9 @@ export function classifyIntent(
  * not in the first statement, which must not be announced as good news.
  */
 export function selectHookIntent(lead: Statement, intent: Intent, { signals }: Lexicon): Intent {
+  // "Did you know…?" expects no answer.
+  if (lead.isQuestion && intent === 'tip' && hasCue(lead.searchText, signals.intents.tip))
+    return intent;
   if (lead.isQuestion && intent !== 'somber') return 'question';
   if (intent === 'question') return 'update';
   if (intent === 'product') return intent;

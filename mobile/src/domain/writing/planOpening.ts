@@ -22,6 +22,15 @@ interface OpeningRequest {
 /** A teaser takes room from the user's statements, which have priority under a tight limit. */
 const TEASER_AND_CTA_LENGTH = 140;
 
+/** A fact that opens the idea would be read twice in a row. */
+function findTeaserFact(statements: Statement[], pattern: RegExp): string | undefined {
+  const fact = statements
+    .filter(({ isNegated, isQuestion }) => !isNegated && !isQuestion)
+    .map(({ text }) => pattern.exec(text)?.[1])
+    .find(Boolean);
+  return fact && !statements[0]?.text.startsWith(fact) ? fact : undefined;
+}
+
 /** A teaser is a hook made from one fact or from the subject, ahead of the whole idea. */
 function writeTeasers({ statements, intent, subject }: OpeningRequest, style: Style): Phrase[] {
   const { pack, limits, layout, target } = style;
@@ -36,14 +45,9 @@ function writeTeasers({ statements, intent, subject }: OpeningRequest, style: St
       { ...style, seed: style.seed - style.attemptIndex },
       ({ id, text }) => isHookWithinLimits(text, limits) && !target.recentPatternIds?.includes(id),
     );
-  const affirmedTexts = statements.flatMap(({ text, isNegated, isQuestion }) =>
-    isNegated || isQuestion ? [] : text,
-  );
-  const factTeasers = (pack.patterns.factHooks ?? [])
+  const factTeasers = pack.patterns.factHooks
     .filter(({ intents }) => intents.includes(intent))
-    .flatMap(({ pattern, hooks }) =>
-      renderTeasers(hooks, affirmedTexts.map(text => pattern.exec(text)?.[1]).find(Boolean)),
-    );
+    .flatMap(({ pattern, hooks }) => renderTeasers(hooks, findTeaserFact(statements, pattern)));
   const subjectTeasers =
     subject && FEATURING_INTENTS.includes(intent) ? renderTeasers([subject.hook]) : [];
   return [...factTeasers.slice(0, 1), ...subjectTeasers, ...factTeasers.slice(1)];

@@ -45,7 +45,7 @@ const SUBJECT_STATEMENT_COUNT = 2;
 function findIdeaSubject(statements: Statement[], photoTopics: readonly string[], style: Style) {
   const texts = statements
     .slice(0, SUBJECT_STATEMENT_COUNT)
-    .flatMap(({ text, isNegated }) => (isNegated ? [] : text));
+    .flatMap(({ text, isNegated, listStyle }) => (isNegated || listStyle ? [] : text));
   return [...texts, ...photoTopics].map(text => findSubject(text, style)).find(Boolean);
 }
 
@@ -64,6 +64,10 @@ export function planStatementPost(
   const topic = foundTopic && cleanText(foundTopic, lexicon.spelling);
   const subject = findIdeaSubject(statements, photoTopics, style);
   const { hooks, body } = planOpening({ statements, intent, topic, subject }, style);
+  // The remainder of a divided first statement may be a fragment too.
+  const completedBody = body.map(statement =>
+    statements.includes(statement) ? statement : completeFragment(statement, style),
+  );
   const subjectLines = writeSubjectClosing({ subject, intent, postType, statements }, style);
   const closing =
     subjectLines.length > 0
@@ -80,7 +84,7 @@ export function planStatementPost(
     hooks,
     blocks: [
       ...appendParagraph(
-        layOutStatements(body, postType, style, body === statements ? 1 : 0),
+        layOutStatements(completedBody, postType, style, body === statements ? 1 : 0),
         closing,
         style,
       ),

@@ -22,7 +22,7 @@ import type { Phrase } from './templates';
 import { resolveVariants } from './templates';
 import { listContentWords, toStemText } from './words';
 import { writeBusinessLines, writeClosing } from './writeCaption';
-import { toInlineCase, writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import { toInlineCase, toInlinePackCase, writeLeadHooks, writeStandaloneHooks } from './writeHooks';
 import { writeSubjectCaption } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
 
@@ -48,7 +48,9 @@ function createTopicLead(template: Template, topic: string, style: Style): State
   const { lexicon } = style.pack;
   const hook = resolveVariants(template, style);
   const namesTopic = toStemText(hook, lexicon.grammar).includes(toStemText(topic, lexicon.grammar));
-  const text = namesTopic ? hook : `${topic}${lexicon.spelling.colon} ${toInlineCase(hook, style)}`;
+  const text = namesTopic
+    ? hook
+    : `${topic}${lexicon.spelling.colon} ${toInlinePackCase(hook, style)}`;
   const isUsable = isHookWithinLimits(text, style.limits) && (namesTopic || !hook.includes(':'));
   return isUsable ? createStatement({ text, listStyle: null }, lexicon) : null;
 }
@@ -108,7 +110,11 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
   });
 
   if (angle) {
-    const lead = createTopicLead(angle.hook, topic, style);
+    const topicLead = createTopicLead(angle.hook, topic, style);
+    // "Topic: hook" is already a frame and cannot take another.
+    const isFramedTwice =
+      topicLead?.text.includes(':') && selectHookKind(0, style).kind === 'frame';
+    const lead = isFramedTwice ? null : topicLead;
     return completePlan(
       lead ? writeLeadHooks(lead, intent, style) : topicHooks,
       [...layOutAngle(angle, !lead, style), ...(angle.postType === postType ? [] : closing)],

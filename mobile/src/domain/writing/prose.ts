@@ -26,7 +26,8 @@ export function capitalizeText(text: string): string {
   return text.replace(/^([¿¡"“„«(\s]*)(\S+)/, (match, opening: string, word: string) => {
     const rest = word.slice(1);
     if (LITERAL_MARKER.test(word) || /^[A-Z]/.test(rest)) return match;
-    return opening + word.charAt(0).toUpperCase() + rest;
+    // The Dutch digraph "ij" takes two capitals.
+    return opening + word.replace(/^(?:ij|.)/, initial => initial.toUpperCase());
   });
 }
 

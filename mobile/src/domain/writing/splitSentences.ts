@@ -12,7 +12,8 @@ function isSentenceEnd(word: string, nextWord: string, { spelling }: Lexicon): b
   if (!/[.!?]$/.test(word) || !/^[\wÀ-ž¿¡"“„«$€£@]/.test(nextWord)) return false;
   if (!word.endsWith('.')) return true;
   const stem = word.slice(0, -1).replace(/^\(/, '').toLowerCase();
-  const isOrdinal = spelling.hasOrdinalPeriod && /^(?:\d{1,2}\.[-–/+]?)*\d{1,2}$/.test(stem);
+  const isOrdinal =
+    spelling.hasOrdinalPeriod && /^(?:\d{1,2}\.[-–/+]?)*(?:\d{1,2}|\d00+)$/.test(stem);
   return !isOrdinal && !spelling.abbreviations.includes(stem) && !/^[a-z](?:\.[a-z])+$/.test(stem);
 }
 

@@ -55,9 +55,9 @@ describe('a known subject', () => {
 
 describe('a fact hook', () => {
   it('keeps the qualifier of its fact', () => {
-    expect(composePost({ ...REQUEST, idea: 'up to 30% off everything this weekend' }).hook).toMatch(
-      /^(How does up to 30% off sound\?|Up to 30% off\? Yes, really\.)$/,
-    );
+    expect(
+      composePost({ ...REQUEST, idea: 'everything is up to 30% off this weekend' }).hook,
+    ).toMatch(/^(How does up to 30% off sound\?|Up to 30% off\? Yes, really\.)$/);
   });
 
   it('ignores a negated fact', () => {

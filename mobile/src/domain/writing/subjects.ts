@@ -48,7 +48,7 @@ export function findSubject(text: string, { pack, target }: Style): Subject | un
   const nicheId = findNiche(target.niche, target.language)?.id;
   const nicheText = toSearchText(target.niche);
   const stemText = toStemText(text, grammar);
-  const [first, ...others] = (pack.subjectGroups ?? [])
+  const [first, ...others] = pack.subjectGroups
     .filter(
       ({ nicheIds, tradeCues }) =>
         (nicheId && nicheIds.includes(nicheId)) || hasCue(nicheText, tradeCues),

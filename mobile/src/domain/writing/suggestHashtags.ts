@@ -2,6 +2,7 @@ import { BUNDLED_TAG_LIST } from '../../data/generated/tagList';
 import { getLanguagePack } from '../../data/languagePacks';
 import type { NetworkId } from '../networks/network';
 import { findTagListEntry } from '../reach/tagFlags';
+import { foldText } from '../text/fold';
 import { deduplicateHashtags, parseHashtagInput } from '../text/hashtags';
 import { cacheByKey } from './cacheByKey';
 import type { LanguagePack } from './languagePack';
@@ -85,6 +86,12 @@ function listNicheTags({ hashtags }: Niche, seed: number): string[] {
   return hashtags.medium.flatMap((_, index) => columns.flatMap(tags => tags[index] ?? []));
 }
 
+/** `#panadería` and `#panaderia` are different tags, but side by side they look like a typo. */
+function removeAccentVariants(tags: string[]): string[] {
+  const foldedTags = tags.map(foldText);
+  return tags.filter((tag, index) => foldedTags.indexOf(foldText(tag)) === index);
+}
+
 /** Returns unflagged hashtags for `text`, best first, without `#`. */
 export function suggestHashtags(request: HashtagRequest): string[] {
   const {
@@ -138,7 +145,7 @@ export function suggestHashtags(request: HashtagRequest): string[] {
     .sort((a, b) => b.score - a.score)
     .flatMap(({ label }) => parseHashtagInput(label));
 
-  return deduplicateHashtags([
+  return removeAccentVariants([
     ...subjectTags.slice(0, 1),
     ...ownTags.slice(0, 1),
     ...parseHashtagInput(request.businessDetails?.hashtags.join(' ') ?? ''),

@@ -1,6 +1,7 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
 import { extractEmoji } from '../text/length';
+import { cacheByKey } from './cacheByKey';
 import { isUpperCaseText, separateHashtags } from './cleanText';
 import { countCues, hasCue, toSearchText } from './cues';
 import type { VoiceMarkers } from './lexicon';
@@ -115,11 +116,10 @@ function findSignOff(samples: string[], markers: VoiceMarkers): string | null {
   return signOff ?? null;
 }
 
-export function measureVoice(voiceSamples: readonly string[], language: Language): Voice {
+function measureSamples(voiceSamples: readonly string[], markers: VoiceMarkers): Voice {
   const samples = voiceSamples.map(sample => separateHashtags(sample).text).filter(Boolean);
   if (samples.length === 0) return NEUTRAL_VOICE;
 
-  const markers = getLanguagePack(language).lexicon.voiceMarkers;
   const text = samples.join('\n');
   const searchText = toSearchText(text);
   const sentences = text.split(SENTENCE_BOUNDARY);
@@ -138,4 +138,12 @@ export function measureVoice(voiceSamples: readonly string[], language: Language
     greeting: rankByFrequency(samples.flatMap(sample => findGreeting(sample, markers)))[0] ?? null,
     signOff: findSignOff(samples, markers),
   };
+}
+
+const getVoiceCache = cacheByKey((markers: VoiceMarkers) =>
+  cacheByKey((samples: readonly string[]) => measureSamples(samples, markers)),
+);
+
+export function measureVoice(voiceSamples: readonly string[], language: Language): Voice {
+  return getVoiceCache(getLanguagePack(language).lexicon.voiceMarkers)(voiceSamples);
 }

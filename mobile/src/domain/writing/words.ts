@@ -25,7 +25,7 @@ export function listContentWords(text: string, grammar: Grammar): string[] {
 
 const MIN_STEM_LENGTH = 3;
 
-export function stemWord(word: string, { nounSuffixes }: Grammar): string {
+function stemWord(word: string, { nounSuffixes }: Grammar): string {
   for (const suffix of nounSuffixes) {
     if (word.endsWith(suffix) && word.length - suffix.length >= MIN_STEM_LENGTH) {
       return word.slice(0, -suffix.length);

@@ -33,12 +33,22 @@ export function toInlineCase(text: string, { pack }: Style): string {
   const { spelling } = pack.lexicon;
   if (spelling.capitalizesAfterColon) return capitalizeText(text);
   return text.replace(
-    /^([¿¡]?)([A-ZÀ-Þ][a-zà-ÿ]*)(?=['’]| [^A-ZÀ-Þ]|$)/,
+    /^([¿¡]?)([A-ZÀ-Þ][a-zà-ÿ]*)(?=['’](?!s [A-Z])| [^A-ZÀ-Þ]|$)/,
     (match, opening: string, word: string) =>
       getCommonWords(pack).has(splitFoldedWords(word).join(''))
         ? opening + repairWord(word.toLowerCase(), spelling)
         : match,
   );
+}
+
+/** `toInlineCase` for a pack's own text, which never starts with an unknown name. */
+export function toInlinePackCase(text: string, { pack }: Style): string {
+  const { spelling } = pack.lexicon;
+  return spelling.capitalizesAfterColon
+    ? text
+    : text.replace(/(?<=^[¿¡]?)[A-ZÀ-Þ][a-zà-ÿ]*(?![A-Z])/, word =>
+        repairWord(word.toLowerCase(), spelling),
+      );
 }
 
 /** Returns hooks that all state `lead`, best first. `teaserCount` teasers share their cycle. */
@@ -79,7 +89,10 @@ export function writeLeadHooks(
     id: createPatternId(statement),
     text: needsPeriod ? sentence : capitalizeText(statement),
   };
-  const isPlainFirst = kind === 'plain' && !style.target.recentPatternIds?.includes(plainHook.id);
+  // A statement that had to be cut has no room to spare for a frame.
+  const isPlainFirst =
+    statement.endsWith('…') ||
+    (kind === 'plain' && !style.target.recentPatternIds?.includes(plainHook.id));
   hooks.splice(isPlainFirst ? 0 : 1, 0, plainHook);
   return hooks;
 }

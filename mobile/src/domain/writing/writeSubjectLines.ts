@@ -8,6 +8,7 @@ import type { Subject } from './subjects';
 import { renderTemplates, resolveVariants } from './templates';
 import { listStems } from './words';
 import { getParagraphSeparator } from './writeCaption';
+import { toInlinePackCase } from './writeHooks';
 
 type SubjectLine = 'question' | 'pitch' | 'scene' | 'tip';
 
@@ -54,11 +55,8 @@ function createBlock(subject: Subject, line: SubjectLine, style: Style): Block {
 }
 
 function introduceTip(tip: string, style: Style): string {
-  const { lexicon, patterns } = style.pack;
-  const inlineTip = lexicon.spelling.capitalizesAfterColon
-    ? tip
-    : tip.replace(/[A-ZÀ-Þ]/, letter => letter.toLowerCase());
-  return renderTemplates(patterns.tipLines, { tip: inlineTip }, style)[0]?.text ?? tip;
+  const slots = { tip: toInlinePackCase(tip, style) };
+  return renderTemplates(style.pack.patterns.tipLines, slots, style)[0]?.text ?? tip;
 }
 
 interface SubjectClosingRequest {
