@@ -26,9 +26,9 @@ export const common: Catalog['common'] = {
     saveFailed:
       'Enregistrement impossible. Votre travail est toujours là. Libérez de l’espace et réessayez.',
     unreadable_one:
-      '{{count}} élément enregistré n’a pas pu être ouvert. Il reste sur ce téléphone, et une mise à jour de Hookline peut le récupérer.',
+      '{{count}} élément enregistré n’a pas pu être ouvert. Il reste sur ce téléphone, et une mise à jour de Hookline pourrait le récupérer.',
     unreadable_other:
-      '{{count}} éléments enregistrés n’ont pas pu être ouverts. Ils restent sur ce téléphone, et une mise à jour de Hookline peut les récupérer.',
+      '{{count}} éléments enregistrés n’ont pas pu être ouverts. Ils restent sur ce téléphone, et une mise à jour de Hookline pourrait les récupérer.',
   },
   failure: {
     render: {

@@ -1,7 +1,7 @@
 import type { Catalog } from '../en';
 
 export const create: Catalog['create'] = {
-  quota: 'Reste {{remaining}}/{{limit}} aujourd’hui',
+  quota: 'Encore {{remaining}}/{{limit}} aujourd’hui',
   idea: {
     label: 'Votre idée',
     placeholder: 'De quoi parle votre post ? Quelques mots suffisent.',

@@ -8,7 +8,7 @@ export const editor: Catalog['editor'] = {
   mode: { label: 'Affichage', edit: 'Modifier', preview: 'Aperçu' },
   field: { hook: 'Accroche', title: 'Titre', caption: 'Légende', cta: 'Appel à l’action' },
   placeholder: {
-    hook: 'La phrase qui retient le regard',
+    hook: 'La phrase qui capte l’attention',
     caption: 'Que voulez-vous dire ?',
     cta: 'Invitez à enregistrer ou à partager',
   },
@@ -21,7 +21,7 @@ export const editor: Catalog['editor'] = {
     utf16: 'Caractères au total',
     utf8: 'Octets au total',
     xWeighted: 'Au total (un lien compte pour 23)',
-    threadsWeighted: 'Au total (les émojis comptent plus)',
+    threadsWeighted: 'Au total (un émoji compte davantage)',
   },
   excess: 'Le texte surligné dépasse la limite.',
   copyTitle: 'Copier le titre',
@@ -41,8 +41,8 @@ export const editor: Catalog['editor'] = {
     tooManyTags: '{{tagCount}} hashtags. {{network}} en autorise {{limit}}.',
     tooManyTagsAdvice:
       '{{tagCount}} hashtags. Nous en conseillons {{limit}} au plus sur {{network}}.',
-    riskyTag_one: '{{tags}} peut faire masquer votre post.',
-    riskyTag_other: '{{tags}} peuvent faire masquer votre post.',
+    riskyTag_one: '{{tags}} risque de rendre votre post invisible.',
+    riskyTag_other: '{{tags}} risquent de rendre votre post invisible.',
     genericTag_one: '{{tags}} est trop général pour qu’on vous trouve.',
     genericTag_other: '{{tags}} sont trop généraux pour qu’on vous trouve.',
     hookTooLong: '{{network}} coupe votre accroche après environ {{limit}} caractères.',

@@ -20,7 +20,7 @@ export const onboarding: Catalog['onboarding'] = {
   },
   networks: {
     title: 'Où publiez-vous ?',
-    subtitle: 'Choisissez jusqu’à 3 réseaux. Chaque post respecte les limites du sien.',
+    subtitle: 'Choisissez jusqu’à 3 réseaux. Vos posts respecteront les limites de chacun.',
     required: 'Choisissez au moins un réseau.',
     limit: 'Vous pouvez en choisir {{max}}. Retirez-en un d’abord.',
   },

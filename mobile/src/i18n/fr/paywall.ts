@@ -2,12 +2,12 @@ import type { Catalog } from '../en';
 
 export const paywall: Catalog['paywall'] = {
   title: 'Hookline Premium',
-  pitch: 'Publiez autant que vous voulez, partout où est votre audience.',
+  pitch: 'Publiez autant que vous voulez, partout où se trouve votre audience.',
   restriction: {
     postsGenerated: 'Vous avez utilisé vos 3 posts gratuits du jour. Votre idée est enregistrée.',
     reelsExported: 'Vous avez utilisé vos 3 exports gratuits du jour. Votre reel est enregistré.',
     shadowbanChecks: 'Vous avez utilisé votre test gratuit du jour. Vos hashtags sont conservés.',
-    network: 'La version gratuite couvre vos 3 réseaux principaux. Premium ouvre les 9.',
+    network: 'La version gratuite couvre vos 3 réseaux principaux. Premium débloque les 9.',
     premiumTool: 'Cet outil fait partie de Premium.',
     autopilotPosts:
       'L’Autopilote gratuit programme 3 posts à la fois, et vous en avez déjà 3 à venir.',
@@ -24,7 +24,7 @@ export const paywall: Catalog['paywall'] = {
   saving: '−{{percent}} %',
   purchase: 'Passer à Premium',
   restore: 'Restaurer',
-  unavailable: 'La boutique est injoignable. Vérifiez votre connexion.',
+  unavailable: 'La boutique est inaccessible pour le moment. Vérifiez votre connexion.',
   outcome: {
     purchased: 'Bienvenue dans Premium',
     restored: 'Premium restauré',

@@ -28,7 +28,7 @@ export const radar: Catalog['radar'] = {
   },
   scopes: {
     country: 'Zone : {{country}}',
-    language: 'Zone : tous pays, dans la langue principale du vôtre',
+    language: 'Zone : monde entier, dans la langue principale de votre pays',
     global: 'Zone : monde entier, surtout en anglais',
   },
   explanations: {
@@ -37,7 +37,7 @@ export const radar: Catalog['radar'] = {
     hashtag:
       'Le hashtag utilisé par le plus de comptes cette semaine obtient 100. La flèche compare les 3 derniers jours aux 3 précédents.',
     format:
-      'Le score est la part de chaque format dans les posts populaires de la semaine. La flèche le compare à la semaine précédente. Vos réseaux peuvent différer.',
+      'Le score est la part de chaque format dans les posts populaires de la semaine. La flèche le compare à la semaine précédente. Les résultats peuvent varier sur vos réseaux.',
   },
   offline: {
     title: 'Tendances indisponibles hors ligne.',
@@ -49,7 +49,7 @@ export const radar: Catalog['radar'] = {
   },
   createWithThis: 'En faire un post',
   createEffects: {
-    search: 'Crée un post avec cette recherche pour idée.',
+    search: 'Crée un post à partir de cette recherche.',
     hashtag: 'Crée un post avec ce hashtag.',
     format: 'Crée un post au format {{format}}.',
   },

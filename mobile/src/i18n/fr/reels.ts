@@ -22,7 +22,7 @@ export const reels: Catalog['reels'] = {
     title: 'Recherche des pauses',
     message: 'Votre vidéo reste sur ce téléphone.',
     tooLong: 'La vidéo ne doit pas dépasser {{minutes}} minutes. Choisissez-en une plus courte.',
-    storageFull: 'Il n’y a pas de place pour cette vidéo. Libérez de l’espace et réessayez.',
+    storageFull: 'Il n’y a pas assez de place pour cette vidéo. Libérez de l’espace et réessayez.',
     failed:
       'Impossible d’ouvrir cette vidéo. Si elle est dans le cloud, connectez-vous à Internet et réessayez.',
   },
@@ -52,7 +52,7 @@ export const reels: Catalog['reels'] = {
     kept: '{{time}} · Gardée',
     hint: 'Touchez une coupe pour garder cette pause.',
     notice: {
-      noAudio: 'Cette vidéo n’a pas de son, donc aucune pause à couper.',
+      noAudio: 'Cette vidéo n’a pas de son : il n’y a aucune pause à couper.',
       backgroundSound: 'Le bruit de fond masque les pauses : il peut en rester.',
       noPauses: 'Aucune pause détectée. Glissez vers « Couper plus » pour affiner.',
     },
@@ -74,7 +74,7 @@ export const reels: Catalog['reels'] = {
       unavailable:
         'Ce téléphone ne peut pas sous-titrer votre langue hors ligne. Vous pouvez saisir le texte.',
       permissionDenied:
-        'Les sous-titres automatiques exigent l’accès au micro, même si rien n’est enregistré.',
+        'Les sous-titres automatiques nécessitent l’accès au micro, même si rien n’est enregistré.',
       noSpeech: 'Aucune parole détectée. Vous pouvez saisir le texte.',
       failed: 'Impossible de créer les sous-titres.',
     },

@@ -133,7 +133,7 @@ export const settings: Catalog['settings'] = {
     icons: 'Icônes',
   },
   deleteAll: {
-    title: 'Supprimer les données',
+    title: 'Supprimer toutes les données',
     question: 'Tout supprimer ?',
     message:
       'Votre profil, vos posts, vos projets de reels et vos rappels seront effacés de ce téléphone. Cette action est irréversible.',

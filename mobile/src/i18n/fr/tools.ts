@@ -34,12 +34,12 @@ export const tools: Catalog['tools'] = {
     check: 'Tester les hashtags',
     showResult: 'Voir le résultat',
     quota: 'Test gratuit restant : {{remaining}}/{{limit}}',
-    quotaUsed: 'Le test gratuit du jour est utilisé. Le prochain arrive à minuit.',
+    quotaUsed: 'Vous avez utilisé votre test gratuit du jour. Le prochain arrive à minuit.',
     scope:
       'Ce test compare vos hashtags à notre liste du {{date}}. Il est indicatif : il ne voit pas votre compte, et les réseaux ne publient pas leurs listes.',
     flaggedTitle_one: '{{count}} hashtag à changer',
     flaggedTitle_other: '{{count}} hashtags à changer',
-    flaggedMessage: 'Choisissez des remplaçants, puis copiez la liste corrigée.',
+    flaggedMessage: 'Choisissez des alternatives, puis copiez la liste corrigée.',
     fineTitle: 'Aucun hashtag signalé',
     fineMessage: 'Aucun ne figure sur notre liste.',
     fineRatio: 'OK : {{fine}} sur {{total}}',
@@ -47,7 +47,7 @@ export const tools: Catalog['tools'] = {
     replaced: 'Remplacé',
     removed: 'Retiré',
     cleanedSet: 'Liste corrigée',
-    cleanedSetEmpty: 'Il ne reste aucun hashtag. Choisissez un remplaçant ci-dessus.',
+    cleanedSetEmpty: 'Il ne reste aucun hashtag. Choisissez une alternative ci-dessus.',
     overLimit: '{{network}} en accepte {{max}} au plus : gardez les plus proches de votre post.',
     copy: 'Copier la liste',
     copied_one: '{{count}} hashtag copié',
@@ -58,7 +58,7 @@ export const tools: Catalog['tools'] = {
     title: 'Trouver ma niche',
     progress: 'Question {{number}} sur {{total}}',
     skill: {
-      title: 'Que faites-vous ou vendez-vous ?',
+      title: 'Quelle est votre activité ?',
       subtitle: 'Un savoir-faire, un produit ou un sujet dont vous parleriez des heures.',
       field: 'Votre savoir-faire ou produit',
       placeholder: 'Levain, éducation canine, apiculture…',
@@ -143,7 +143,7 @@ export const tools: Catalog['tools'] = {
     },
   },
   insights: {
-    title: 'Analyse hashtag',
+    title: 'Analyse de hashtag',
     search: 'Rechercher un hashtag',
     error: {
       not_a_tag: 'Un hashtag doit contenir au moins une lettre.',
@@ -151,7 +151,7 @@ export const tools: Catalog['tools'] = {
     },
     empty: {
       title: 'Explorez un hashtag',
-      message: 'Découvrez sa taille, s’il monte ou s’il est signalé, et à quoi l’associer.',
+      message: 'Découvrez sa taille, sa tendance, ses risques et les hashtags à lui associer.',
     },
     profileTags: 'Pour votre niche',
     unknown: {
