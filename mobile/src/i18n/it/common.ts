@@ -16,7 +16,7 @@ export const common: Catalog['common'] = {
   tabs: { Today: 'Oggi', Create: 'Crea', Radar: 'Radar', Reels: 'Reel', Plan: 'Piano' },
   postType: {
     engage: 'Interazione',
-    soft_sell: 'Vendita soft',
+    soft_sell: 'Promozione',
     story: 'Racconto',
     teach: 'Consigli',
   },
@@ -25,9 +25,9 @@ export const common: Catalog['common'] = {
   storage: {
     saveFailed: 'Impossibile salvare. Il tuo lavoro è ancora qui. Libera spazio e riprova.',
     unreadable_one:
-      'Impossibile aprire {{count}} elemento salvato. Resta su questo telefono e aggiornando Hookline potresti recuperarlo.',
+      'Impossibile aprire {{count}} elemento salvato. Resta su questo telefono: potresti recuperarlo aggiornando Hookline.',
     unreadable_other:
-      'Impossibile aprire {{count}} elementi salvati. Restano su questo telefono e aggiornando Hookline potresti recuperarli.',
+      'Impossibile aprire {{count}} elementi salvati. Restano su questo telefono: potresti recuperarli aggiornando Hookline.',
   },
   failure: {
     render: {

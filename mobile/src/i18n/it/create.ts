@@ -1,7 +1,7 @@
 import type { Catalog } from '../en';
 
 export const create: Catalog['create'] = {
-  quota: 'Ancora {{remaining}}/{{limit}} oggi',
+  quota: 'Rimasti oggi: {{remaining}}/{{limit}}',
   idea: {
     label: 'La tua idea',
     placeholder: 'Di cosa parla il post? Basta un appunto.',
@@ -31,7 +31,7 @@ export const create: Catalog['create'] = {
   lockedNetwork: '{{network}}, Premium',
   format: 'Formato',
   generate: 'Genera',
-  writing: 'Scrivo il tuo post…',
+  writing: 'Scrittura del post…',
   failed: 'Impossibile scrivere: prova con un’idea più breve',
   writeManually: 'Lo scrivo io',
 };

@@ -14,7 +14,7 @@ export const media: Catalog['media'] = {
     item: 'Foto {{position}}',
     permissionTitle: 'Scrivi partendo dalle tue foto',
     permissionMessage:
-      'Consenti l’accesso alla galleria per scegliere una foto. Non lascerà mai questo telefono.',
+      'Consenti l’accesso alla galleria per scegliere una foto. La foto resta su questo telefono.',
     empty: 'Ancora nessuna foto',
   },
   video: {

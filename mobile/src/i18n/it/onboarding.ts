@@ -22,7 +22,7 @@ export const onboarding: Catalog['onboarding'] = {
     title: 'Dove pubblichi?',
     subtitle: 'Scegli fino a 3 social. Ogni post ne rispetta i limiti.',
     required: 'Scegli almeno un social.',
-    limit: 'Puoi sceglierne {{max}}. Prima togline uno.',
+    limit: 'Puoi sceglierne al massimo {{max}}. Prima togline uno.',
   },
   voiceSamples: {
     title: 'Qual è il tuo stile?',

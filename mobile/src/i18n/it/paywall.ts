@@ -4,12 +4,14 @@ export const paywall: Catalog['paywall'] = {
   title: 'Hookline Premium',
   pitch: 'Pubblica quanto vuoi, ovunque sia il tuo pubblico.',
   restriction: {
-    postsGenerated: 'Hai usato i 3 post gratuiti di oggi. La tua idea è salvata.',
-    reelsExported: 'Hai usato le 3 esportazioni gratuite di oggi. Il tuo reel è salvato.',
+    postsGenerated: 'Hai usato i 3 post gratuiti di oggi. La tua idea è stata salvata.',
+    reelsExported: 'Hai usato le 3 esportazioni gratuite di oggi. Il tuo reel è stato salvato.',
     shadowbanChecks: 'Hai usato la verifica gratuita di oggi. I tuoi hashtag sono ancora lì.',
-    network: 'La versione gratuita copre i tuoi 3 social principali. Premium li sblocca tutti e 9.',
+    network:
+      'La versione gratuita include i tuoi 3 social principali. Premium li sblocca tutti e 9.',
     premiumTool: 'Questo strumento fa parte di Premium.',
-    autopilotPosts: 'L’Autopilota gratuito programma 3 post alla volta e ne hai già 3 in arrivo.',
+    autopilotPosts:
+      'L’Autopilota gratuito programma 3 post alla volta e ne hai già 3 in calendario.',
     autopilotWeek: 'L’Autopilota gratuito programma 3 post. Premium riempie tutti e 7 i giorni.',
   },
   benefit: {
@@ -27,7 +29,8 @@ export const paywall: Catalog['paywall'] = {
   outcome: {
     purchased: 'Premium è attivo',
     restored: 'Premium ripristinato',
-    pending: 'L’acquisto è in attesa di approvazione. Premium parte appena lo store lo conferma.',
+    pending:
+      'L’acquisto è in attesa di approvazione. Premium si attiva appena lo store lo conferma.',
     failed: 'L’acquisto non è andato a buon fine. Riprova.',
     nothingToRestore: 'Questo account dello store non ha abbonamenti attivi.',
     restoreFailed: 'Impossibile verificare gli acquisti. Riprova.',

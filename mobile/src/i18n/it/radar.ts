@@ -37,7 +37,7 @@ export const radar: Catalog['radar'] = {
     hashtag:
       'L’hashtag usato da più account questa settimana vale 100. La freccia confronta gli ultimi 3 giorni con i 3 precedenti.',
     format:
-      'Il punteggio è la quota di ogni formato tra i post popolari della settimana. La freccia lo confronta con quella precedente. Sui tuoi social può essere diverso.',
+      'Il punteggio è la quota di ogni formato tra i post popolari della settimana. La freccia mostra la variazione rispetto alla settimana precedente. Sui tuoi social può essere diverso.',
   },
   offline: {
     title: 'Trend non disponibili offline.',
@@ -53,5 +53,5 @@ export const radar: Catalog['radar'] = {
     hashtag: 'Crea un post con questo hashtag.',
     format: 'Crea un post in formato {{format}}.',
   },
-  topTrend: { title: 'Top trend', empty: 'Apri Radar' },
+  topTrend: { title: 'In tendenza', empty: 'Apri Radar' },
 };

@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const reels: Catalog['reels'] = {
   newReel: 'Nuovo reel',
-  quota: 'Esportazioni gratis rimaste oggi: {{remaining}}/{{limit}}',
+  quota: 'Esportazioni gratuite rimaste oggi: {{remaining}}/{{limit}}',
   empty: {
     title: 'Trasforma un video in un reel',
     message:
@@ -19,7 +19,7 @@ export const reels: Catalog['reels'] = {
   deleteReel: 'Elimina «{{title}}»',
   deleted: 'Reel eliminato',
   import: {
-    title: 'Cerco le pause',
+    title: 'Ricerca delle pause',
     message: 'Il tuo video resta su questo telefono.',
     tooLong: 'Il video può durare al massimo {{minutes}} minuti. Scegline uno più breve.',
     storageFull: 'Non c’è spazio per questo video. Liberane un po’ e riprova.',
@@ -48,18 +48,18 @@ export const reels: Catalog['reels'] = {
     cutMore: 'Più tagli',
     cutLabel: 'Taglia la pausa di {{seconds}} s a {{time}}',
     cut: '{{time}} · {{seconds}} s',
-    kept: '{{time}} · Tenuta',
-    hint: 'Tocca un taglio per tenere quella pausa.',
+    kept: '{{time}} · Lasciata',
+    hint: 'Tocca un taglio per lasciare quella pausa.',
     notice: {
       noAudio: 'Il video non ha audio, quindi non ci sono pause da tagliare.',
       backgroundSound: 'Il rumore di fondo copre le pause: qualcuna potrebbe restare.',
-      noPauses: 'Nessuna pausa trovata. Scorri verso «Più tagli» per cercare meglio.',
+      noPauses: 'Nessuna pausa trovata. Prova a spostare il cursore verso «Più tagli».',
     },
   },
   subtitles: {
     toggle: 'Mostra i sottotitoli',
     privacy:
-      'Creati su questo telefono. L’accesso al microfono viene chiesto una volta, ma non si registra nulla.',
+      'Creati su questo telefono. L’accesso al microfono viene chiesto una volta, ma Hookline non registra nulla.',
     styles: 'Stile dei sottotitoli',
     style: { highlight: 'Evidenzia', bold: 'Grassetto', box: 'Riquadro', single: 'Una parola' },
     sampleFirstWord: 'che',
@@ -71,19 +71,19 @@ export const reels: Catalog['reels'] = {
     typeWords: 'Scrivi il testo',
     error: {
       unavailable:
-        'Questo telefono non può sottotitolare la tua lingua offline. Puoi scrivere tu il testo.',
+        'Questo telefono non può creare sottotitoli offline nella tua lingua. Puoi scrivere tu il testo.',
       permissionDenied:
-        'I sottotitoli automatici richiedono l’accesso al microfono, anche se non si registra nulla.',
+        'I sottotitoli automatici richiedono l’accesso al microfono, anche se Hookline non registra nulla.',
       noSpeech: 'Nessuna voce rilevata. Puoi scrivere tu il testo.',
       failed: 'Impossibile creare i sottotitoli.',
     },
   },
   words: {
     title: 'Testo dei sottotitoli',
-    label: 'Parlato',
+    label: 'Testo del video',
     placeholder: 'Scrivi quello che dici nel video',
     hint: {
-      recognized: 'Correggi qualsiasi parola: resta sincronizzata.',
+      recognized: 'Correggi le parole: restano sincronizzate con l’audio.',
       manual: 'Il testo viene distribuito sulle parti parlate.',
     },
   },
@@ -102,11 +102,11 @@ export const reels: Catalog['reels'] = {
   trim: {
     hint: 'Scorri sulla traccia audio per scegliere il punto.',
     startMs: { set: 'Inizia qui', earlier: 'Inizia prima', later: 'Inizia dopo' },
-    endMs: { set: 'Finisci qui', earlier: 'Finisci prima', later: 'Finisci dopo' },
+    endMs: { set: 'Termina qui', earlier: 'Termina prima', later: 'Termina dopo' },
   },
   export: {
-    running: 'Esporto il tuo reel',
-    keepOpen: 'Tieni aperto Hookline fino alla fine.',
+    running: 'Esportazione del reel',
+    keepOpen: 'Non chiudere Hookline fino alla fine.',
     saved: 'Salvato nella galleria',
     noWatermark: 'Senza filigrana',
     writeCaption: 'Scrivi la didascalia',

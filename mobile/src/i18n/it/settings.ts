@@ -5,7 +5,7 @@ export const settings: Catalog['settings'] = {
   section: {
     writing: 'Scrittura',
     planning: 'Pianificazione',
-    region: 'Area geografica',
+    region: 'Lingua e paese',
     data: 'I tuoi dati',
     about: 'Informazioni',
   },
@@ -29,7 +29,7 @@ export const settings: Catalog['settings'] = {
     openFailed: 'Impossibile aprire lo store.',
   },
   voice: {
-    title: 'Cosa ha colto Hookline',
+    title: 'Cosa ha notato Hookline',
     neutral: 'Senza didascalie, Hookline scrive con un tono cordiale e neutro.',
     emojis: 'Usa {{emojis}}',
     noEmojis: 'Niente emoji',
@@ -81,10 +81,11 @@ export const settings: Catalog['settings'] = {
     description: 'Profilo, post e foto in un solo file. I video non sono inclusi.',
     inProgress: 'Preparo il backup…',
     failed: 'Impossibile creare il backup. Libera spazio e riprova.',
-    tooLarge: 'Un backup può contenere 2 GB. Elimina qualche vecchio post con foto e riprova.',
+    tooLarge:
+      'Un backup può contenere al massimo 2 GB. Elimina qualche vecchio post con foto e riprova.',
   },
   restore: {
-    title: 'Ripristina un backup',
+    title: 'Ripristina da un backup',
     subtitle: 'Scegli un backup di Hookline. Vedrai cosa aggiunge prima di qualsiasi modifica.',
     chooseFile: 'Scegli file',
     createdAt: 'Backup: {{date}}',
@@ -99,7 +100,7 @@ export const settings: Catalog['settings'] = {
       wrongFile: 'Questo file non è un backup di Hookline.',
       truncated: 'Il backup è incompleto. Scaricalo o copialo di nuovo.',
       tooLarge: 'Il file è troppo grande. Un backup arriva al massimo a 2 GB.',
-      newerVersion: 'Il backup viene da una versione più recente. Prima aggiorna Hookline.',
+      newerVersion: 'Il backup proviene da una versione più recente. Prima aggiorna Hookline.',
       corrupt: 'Il backup è danneggiato e non può essere ripristinato.',
       storage: 'Impossibile ripristinare: non è stato modificato nulla. Libera spazio e riprova.',
     },
@@ -107,7 +108,7 @@ export const settings: Catalog['settings'] = {
   privacy: {
     title: 'Privacy',
     device:
-      'Idee, post, foto e video restano su questo telefono. Anche testi e sottotitoli nascono qui.',
+      'Idee, post, foto e video restano su questo telefono. Anche testi e sottotitoli vengono creati qui.',
     account: 'Nessun account, nessuna statistica d’uso, nessun identificatore pubblicitario.',
     trends:
       'Per caricare trend e ricorrenze, Hookline invia solo il paese scelto al suo server, che non registra indirizzi IP.',
@@ -130,7 +131,7 @@ export const settings: Catalog['settings'] = {
     question: 'Eliminare tutti i dati?',
     message:
       'Profilo, post, progetti dei reel e promemoria saranno rimossi da questo telefono. L’azione è irreversibile.',
-    note: 'I reel salvati nella galleria e l’abbonamento restano.',
+    note: 'Conservi l’abbonamento e i reel salvati nella galleria.',
     confirm: 'Elimina tutto',
   },
 };

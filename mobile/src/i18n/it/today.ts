@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const today: Catalog['today'] = {
   settings: 'Impostazioni',
   create: 'Crea',
-  quota: 'Post gratis rimasti oggi: {{remaining}}/{{limit}}',
+  quota: 'Post gratuiti rimasti oggi: {{remaining}}/{{limit}}',
   unlimited: 'Premium · post illimitati',
   empty: {
     title: 'Una settimana tutta da scrivere',
@@ -14,14 +14,14 @@ export const today: Catalog['today'] = {
     title: 'Prossimo post · {{time}}',
     open: 'Apri il post: {{hook}}',
     copyAndOpen: 'Copia e apri',
-    due: 'È ora',
+    due: 'Adesso',
     inMinutes: 'tra {{minutes}} min',
     inHours: 'tra {{hours}} h',
     tomorrow: 'Domani',
   },
   goal: {
     title: 'Obiettivo settimanale',
-    progress: 'Pubblicati in settimana: {{published}} su {{goal}}',
+    progress: 'Pubblicati questa settimana: {{published}} su {{goal}}',
     remaining_one: 'Ne manca {{count}}',
     remaining_other: 'Ne mancano {{count}}',
     reached: 'Obiettivo raggiunto',

@@ -17,7 +17,7 @@ export const tools: Catalog['tools'] = {
   },
   shadowban: {
     title: 'Test shadowban',
-    heading: 'I tuoi hashtag ti frenano?',
+    heading: 'I tuoi hashtag ti penalizzano?',
     subtitle: 'Incolla quelli di un vecchio post e scopri quali togliere e con cosa sostituirli.',
     field: 'Hashtag o didascalia',
     placeholder: 'Incolla degli hashtag o un’intera didascalia',
@@ -25,14 +25,14 @@ export const tools: Catalog['tools'] = {
     tagCount_other: '{{count}} hashtag trovati',
     error: {
       no_tags: 'Nessun hashtag trovato. Aggiungine o separa le parole con una virgola.',
-      text_too_long: 'Sono più di {{maxLength}} caratteri. Incolla un post alla volta.',
-      too_many_tags: 'Sono più di {{maxTagCount}} hashtag. Incolla un post alla volta.',
+      text_too_long: 'Il testo supera i {{maxLength}} caratteri. Incolla un post alla volta.',
+      too_many_tags: 'Ci sono più di {{maxTagCount}} hashtag. Incolla un post alla volta.',
     },
     clear: 'Cancella',
     cleared: 'Testo cancellato',
     check: 'Verifica hashtag',
     showResult: 'Mostra risultato',
-    quota: 'Verifiche gratis rimaste oggi: {{remaining}}/{{limit}}',
+    quota: 'Verifiche gratuite rimaste oggi: {{remaining}}/{{limit}}',
     quotaUsed: 'Hai usato la verifica gratuita di oggi. Ne avrai un’altra a mezzanotte.',
     scope:
       'Gli hashtag sono confrontati con il nostro elenco ({{date}}). È un’indicazione: non vediamo il tuo account e i social non pubblicano i loro elenchi.',
@@ -60,7 +60,7 @@ export const tools: Catalog['tools'] = {
       title: 'Cosa fai o cosa vendi?',
       subtitle: 'Un’abilità, un prodotto o qualcosa di cui parleresti per ore.',
       field: 'Abilità o prodotto',
-      placeholder: 'Lievitati, educazione cinofila, api…',
+      placeholder: 'Lievitati, ceramica, apicoltura…',
       tooLong: 'Usa al massimo {{max}} caratteri.',
       area: 'Settore più vicino',
       areaMissing: 'Scegli il settore che si avvicina di più.',
@@ -78,7 +78,7 @@ export const tools: Catalog['tools'] = {
     },
     audience: {
       title: 'A chi ti rivolgi?',
-      subtitle: 'Scegli le persone che vuoi raggiungere di più.',
+      subtitle: 'Scegli chi ti interessa di più raggiungere.',
       locals: {
         label: 'Persone della zona',
         description: 'Possono passare o prenotare di persona',
@@ -97,7 +97,7 @@ export const tools: Catalog['tools'] = {
       authority: { label: 'Diventare un riferimento', description: 'Conquista fiducia insegnando' },
       community: {
         label: 'Creare una community',
-        description: 'Circondati di persone che rispondono',
+        description: 'Coltiva un pubblico che partecipa',
       },
     },
     find: 'Trova le mie nicchie',
@@ -120,8 +120,8 @@ export const tools: Catalog['tools'] = {
       adjacent: 'Usa competenze del tuo settore: {{area}}.',
     },
     audienceReason: {
-      locals: 'Le persone la cercano vicino a casa.',
-      beginners: 'Ha tante basi da insegnare a chi inizia.',
+      locals: 'È un’attività che si cerca vicino a casa.',
+      beginners: 'C’è tanto da insegnare a chi inizia.',
       enthusiasts: 'Attira appassionati attenti ai dettagli.',
       families: 'Le famiglie ci trovano idee e aiuto.',
       businesses: 'Le aziende ci investono.',
@@ -131,7 +131,7 @@ export const tools: Catalog['tools'] = {
       bookings: 'I suoi post portano naturalmente a una prenotazione.',
       followers: 'Piace a tanti, e questo fa crescere i follower.',
       authority: 'Bastano consigli utili per mostrare la tua competenza.',
-      community: 'Fa parlare chi ti segue.',
+      community: 'Invoglia chi ti segue a dire la sua.',
     },
   },
   insights: {
@@ -143,31 +143,31 @@ export const tools: Catalog['tools'] = {
     },
     empty: {
       title: 'Esplora un hashtag',
-      message: 'Scopri quanto è grande, se è in crescita o segnalato e a cosa abbinarlo.',
+      message: 'Scopri quanto è usato, se è in crescita o segnalato e a cosa abbinarlo.',
     },
     profileTags: 'Per la tua nicchia',
     unknown: {
       title: 'Nessun dato per {{tag}}',
       message:
-        'Non è nei nostri elenchi, quindi non ne stimiamo la dimensione. Può comunque essere un buon hashtag.',
+        'Non è nei nostri elenchi, quindi non ne stimiamo la diffusione. Può comunque essere un buon hashtag.',
     },
     closeMatches: 'Risultati simili',
     relatedTags: 'Hashtag correlati',
-    alternatives: 'Prova invece',
+    alternatives: 'Alternative',
     size: {
-      title: 'Dimensione stimata',
+      title: 'Diffusione stimata',
       small: {
-        label: 'Piccola',
+        label: 'Bassa',
         description: 'Poca concorrenza: il tuo post resta visibile più a lungo.',
       },
       medium: { label: 'Media', description: 'Un pubblico vero, con spazio per farsi notare.' },
       large: {
-        label: 'Grande',
+        label: 'Alta',
         description: 'Lo vedono in tanti, ma i nuovi post spariscono in fretta.',
       },
       unknown: {
         label: 'Nessuna stima',
-        description: 'Non conosciamo la dimensione di questo hashtag.',
+        description: 'Non conosciamo la diffusione di questo hashtag.',
       },
     },
     trend: {
@@ -175,7 +175,7 @@ export const tools: Catalog['tools'] = {
       absent: 'Questa settimana non è tra gli hashtag in crescita di Radar.',
     },
     notFlagged: 'Non segnalato',
-    footnote: 'Dimensioni e segnalazioni sono indicative e non provengono dai social.',
+    footnote: 'Diffusione e segnalazioni sono indicative e non provengono dai social.',
     create: 'Crea con questo hashtag',
   },
 };
