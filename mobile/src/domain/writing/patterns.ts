@@ -1,5 +1,6 @@
 import type { PostType } from '../posts/post';
 import type { Intent } from './intent';
+import type { Cues } from './lexicon';
 import type { Address } from './voice';
 
 /**
@@ -28,7 +29,7 @@ export interface IntentPatterns {
   /** The sentence that follows the idea's own statements. It may use `{topic}`. */
   closings: Record<PostType, readonly Template[]>;
   ctas: CtaPatterns;
-  /** Hashtags that suit every post of this intent. */
+  /** Hashtags that suit every post of this intent. A serious intent has 4, to displace cheerful ones. */
   hashtags: readonly string[];
 }
 
@@ -55,7 +56,9 @@ export interface Patterns {
   linkLines: readonly Template[];
   /** With `{location}`, at the end. */
   locationLines: readonly Template[];
-  /** Hashtags derived from an unlisted niche, with `{niche}`. */
+  /** Hashtags of common unlisted trades. The first entry whose cue is in the niche applies. */
+  tradeHashtags: readonly { cues: Cues; hashtags: readonly string[] }[];
+  /** Hashtags derived from any other unlisted niche, with `{niche}`. */
   nicheHashtags: readonly Template[];
   /** Hashtags that suit any account, used last. */
   fallbackHashtags: readonly string[];

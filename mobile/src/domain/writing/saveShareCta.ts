@@ -16,12 +16,13 @@ const listAllCtas = cacheByKey(({ save, share }: CtaPatterns) => [...save, ...sh
 export function writeCtas(intent: Intent, style: Style): Phrase[] {
   const { target, layout, tone, isProfessional } = style;
   const { intents, shortCtas, professionalCtas } = style.pack.patterns;
-  const selectCta = (patterns: CtaPatterns) => {
-    const templates = NETWORK_RULES[target.network].demotesSharePrompts
-      ? patterns.save
-      : listAllCtas(patterns);
-    return renderTemplates(templates, {}, style).slice(0, 1);
+  const listTemplates = (patterns: CtaPatterns) => {
+    if (NETWORK_RULES[target.network].demotesSharePrompts) return patterns.save;
+    // A story can be shared but not saved.
+    return layout === 'overlay' ? patterns.share : listAllCtas(patterns);
   };
+  const selectCta = (patterns: CtaPatterns) =>
+    renderTemplates(listTemplates(patterns), {}, style).slice(0, 1);
   const fullCtas = isProfessional && tone !== 'serious' ? professionalCtas : intents[intent].ctas;
   return [
     ...(layout === 'overlay' ? [] : selectCta(fullCtas)),

@@ -5,6 +5,7 @@ import { findTagListEntry } from '../reach/tagFlags';
 import { foldText } from '../text/fold';
 import { deduplicateHashtags, parseHashtagInput } from '../text/hashtags';
 import { cacheByKey } from './cacheByKey';
+import { hasCue, toSearchText } from './cues';
 import type { LanguagePack } from './languagePack';
 import type { Grammar } from './lexicon';
 import type { Niche } from './nicheContent';
@@ -24,6 +25,7 @@ interface HashtagRequest extends Pick<
   /** Noun phrases that are known to be what the post is about. */
   topics?: readonly string[];
   intentHashtags?: readonly string[];
+  isSerious?: boolean;
 }
 
 /** What each network's users expect, which is often fewer than its limit. */
@@ -39,6 +41,7 @@ const HASHTAG_COUNTS: Record<NetworkId, number> = {
   snapchat: 2,
 };
 
+const MAX_SERIOUS_HASHTAG_COUNT = 2;
 const MAX_TAG_WORDS = 3;
 const MAX_TAG_LENGTH = 25;
 const MAX_SUBJECT_COUNT = 2;
@@ -86,6 +89,26 @@ function listNicheTags({ hashtags }: Niche, seed: number): string[] {
   return hashtags.medium.flatMap((_, index) => columns.flatMap(tags => tags[index] ?? []));
 }
 
+/** The broadest tags only name the trade, whereas narrower ones are often cheerful. */
+function listNeutralTags({ hashtags }: Niche, ownTags: string[]): string[] {
+  const foldedOwnTags = ownTags.map(foldText);
+  return hashtags.large.filter(tag => !foldedOwnTags.includes(foldText(tag)));
+}
+
+function listTradeTags(
+  niche: string,
+  { lexicon: { grammar }, patterns }: LanguagePack,
+): readonly string[] {
+  const nicheText = toSearchText(niche);
+  const trade = (patterns.tradeHashtags ?? []).find(({ cues }) => hasCue(nicheText, cues));
+  if (trade) return trade.hashtags;
+  const [ownTag] = listOwnNicheTags(niche, grammar);
+  const templates = patterns.nicheHashtags.slice(0, countWords(niche) > 1 ? 1 : undefined);
+  return ownTag
+    ? templates.flatMap(template => toHashtags(template.replace('{niche}', ownTag), grammar))
+    : [];
+}
+
 /** `#panadería` and `#panaderia` are different tags, but side by side they look like a typo. */
 function removeAccentVariants(tags: string[]): string[] {
   const foldedTags = tags.map(foldText);
@@ -124,13 +147,7 @@ export function suggestHashtags(request: HashtagRequest): string[] {
   );
   const nicheTags = listedNiche
     ? listNicheTags(listedNiche, Math.abs(seed))
-    : ownTags
-        .slice(0, 1)
-        .flatMap(tag =>
-          pack.patterns.nicheHashtags
-            .slice(0, countWords(niche) > 1 ? 1 : undefined)
-            .flatMap(template => toHashtags(template.replace('{niche}', tag), grammar)),
-        );
+    : listTradeTags(niche, pack);
 
   // A trend of the niche may still be about something other than this post.
   const isRelevant = (tag: string) =>
@@ -152,7 +169,10 @@ export function suggestHashtags(request: HashtagRequest): string[] {
     ...subjectTags.slice(1, MAX_SUBJECT_COUNT),
     ...trendTags.slice(0, 1),
     ...ownTags.slice(1),
-    ...nicheTags.slice(0, 1),
+    ...(request.isSerious && listedNiche ? listNeutralTags(listedNiche, ownTags) : nicheTags).slice(
+      0,
+      1,
+    ),
     ...(request.intentHashtags ?? []),
     ...nicheTags,
     ...subjectTags.slice(MAX_SUBJECT_COUNT),
@@ -168,14 +188,19 @@ export function planHashtags(
   }: Pick<HashtagRequest, 'text' | 'topics' | 'intentHashtags'> & {
     typedHashtags?: readonly string[];
   },
-  { target, limits, layout, seed }: Style,
+  { target, limits, layout, seed, tone }: Style,
 ): Pick<PostPlan, 'hashtags' | 'userHashtags'> {
   const { tagList = BUNDLED_TAG_LIST, extraHashtags = [] } = target;
   const userHashtags = parseHashtagInput([...typedHashtags, ...extraHashtags].join(' '));
   const allowedTags = userHashtags.filter(tag => !findTagListEntry(tag, tagList));
-  const usualCount = layout === 'overlay' ? 0 : HASHTAG_COUNTS[target.network];
+  const isSerious = tone === 'serious';
+  const maxCount =
+    isSerious && target.network !== 'instagram' ? MAX_SERIOUS_HASHTAG_COUNT : Infinity;
+  const usualCount = layout === 'overlay' ? 0 : Math.min(HASHTAG_COUNTS[target.network], maxCount);
   const suggestedTags =
-    allowedTags.length < usualCount ? suggestHashtags({ ...target, ...source, seed }) : [];
+    allowedTags.length < usualCount
+      ? suggestHashtags({ ...target, ...source, seed, isSerious })
+      : [];
   const count = Math.min(Math.max(usualCount, allowedTags.length), limits.hashtagMax);
   return {
     hashtags: deduplicateHashtags([...allowedTags, ...suggestedTags.slice(0, count)]).slice(

@@ -18,9 +18,10 @@ const TERSE_WORDS_PER_SENTENCE = 6;
 const PARAGRAPH_SEPARATORS = { none: ' ', single: '\n', double: '\n\n' } as const;
 /** Sentences per paragraph: a story flows, while a lesson takes one point at a time. */
 const PARAGRAPH_SIZES: Record<PostType, number> = { story: 4, engage: 3, soft_sell: 2, teach: 1 };
-/** A story or a lesson of this length needs no general closing sentence. */
+/** An idea of this length needs no general closing, unless the post must invite a reply. */
 const COMPLETE_STATEMENT_COUNT = 3;
-const INVITING_POST_TYPES: readonly PostType[] = ['engage', 'soft_sell'];
+/** Intents that reveal too little about the idea for a general closing to be apt. */
+const VAGUE_INTENTS: readonly Intent[] = ['update', 'anecdote', 'tip'];
 const INVITING_INTENTS: readonly Intent[] = ['offer', 'launch', 'booking'];
 
 export function getParagraphSeparator({ layout, voice }: Style): Block['separator'] {
@@ -156,12 +157,12 @@ export function writeClosing(
   const { lexicon, patterns } = style.pack;
   const endsWithQuestion = statements.at(-1)?.isQuestion ?? false;
   const isOverlay = style.layout === 'overlay';
-  // Nothing apt can be added to a story whose subject is unknown.
+  const isSelfSufficient =
+    statements.length >= COMPLETE_STATEMENT_COUNT || VAGUE_INTENTS.includes(intent);
   const isComplete =
     isOverlay ||
     (endsWithQuestion && intent !== 'question') ||
-    (postType === 'story' && (intent === 'update' || intent === 'anecdote')) ||
-    (statements.length >= COMPLETE_STATEMENT_COUNT && !INVITING_POST_TYPES.includes(postType));
+    (isSelfSufficient && postType !== 'engage');
   if (isComplete && !isRequired) return [];
 
   const searchText = joinSearchTexts(statements);
