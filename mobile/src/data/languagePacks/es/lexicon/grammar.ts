@@ -8,10 +8,11 @@ const singularVerbs = splitList(`
   dejé`);
 const pluralVerbs = splitList(`
   somos, estamos, tenemos, hacemos, queremos, podemos, hemos, necesitamos, buscamos, ofrecemos,
-  acabamos, llevamos, seguimos, abrimos, cerramos, volvemos, hicimos, tuvimos, fuimos, estuvimos,
-  estaremos, tendremos, empezamos, cumplimos, lanzamos, estrenamos, enviamos, aceptamos,
-  sorteamos, regalamos, preparamos, usamos, trabajamos, vendemos, atendemos, esperamos, llegamos,
-  ganamos, abriremos, cerraremos, sentimos, lamentamos, presentamos, entregamos, inauguramos`);
+  acabamos, llevamos, seguimos, abrimos, cerramos, volvemos, hicimos, tuvimos, fuimos,
+  estuvimos, estaremos, tendremos, empezamos, cumplimos, lanzamos, estrenamos, enviamos,
+  aceptamos, sorteamos, regalamos, preparamos, usamos, trabajamos, vendemos, atendemos,
+  esperamos, llegamos, ganamos, abriremos, cerraremos, sentimos, lamentamos, presentamos,
+  entregamos, tocamos, cambiamos, terminamos, perdimos, inauguramos`);
 
 const subjectOpeners = [
   ...[...singularVerbs, ...pluralVerbs].map(verb => `^${verb}`),
@@ -27,8 +28,8 @@ export const grammar: Grammar = {
     te, se, nos, os, le, les, y, e, o, u, ni, pero, si, que, porque, como, cuando, donde, quien,
     cual, mientras, aunque, a, de, en, con, sin, por, para, desde, hasta, entre, sobre, hacia,
     tras, es, son, soy, somos, estoy, estamos, están, fue, era, ser, hay, he, ha, has, han,
-    hemos, no, muy, más, menos, ya, tan, también, todo, toda, cada, mucho, mucha, muchos, muchas,
-    muchísimas, mil, así`),
+    hemos, no, muy, más, menos, ya, tan, también, todo, toda, cada, mucho, mucha, muchos,
+    muchas, muchísimas, mil, así`),
   subjectOpeners,
   sentenceOpeners: [
     ...subjectOpeners,
@@ -56,16 +57,20 @@ export const grammar: Grammar = {
     ^info por, ^informes al, ^interesados, ^interesadas, ^lo siento, ^lo sentimos, ^perdón por,
     ^disculpen, ^disculpad, ^disculpa las, ^perdonad, ^sentimos las, ^gracias por,
     ^gracias a todos, ^muchas gracias, ^mil gracias, ^te esperamos, ^os esperamos,
-    ^los esperamos, ^las esperamos, ^te espero, ^los espero, ^os espero, ^no te lo pierdas,
-    ^no se lo pierdan, ^ven a probar*, ^plazas limitadas, ^cupo limitado, ^cupos limitados,
-    ^entrada libre, ^entrada gratuita, ^trae tu, ^etiqueta a, ^manda tu cv, ^envía tu cv,
-    ^enviar cv, ^qué opinas, ^qué opinan, ^qué os parece, ^qué les parece, ^qué te parece,
-    ^no me lo creo, ^para participar`),
+    ^los esperamos, ^las esperamos, ^te espero, ^los espero, ^os espero, ^les esperamos,
+    ^no te lo pierdas, ^no se lo pierdan, ^ven a probar*, ^plazas limitadas, ^cupo limitado,
+    ^cupos limitados, ^entrada libre, ^entrada gratuita, ^trae tu, ^etiqueta a, ^manda tu cv,
+    ^envía tu cv, ^enviar cv, ^qué opinas, ^qué opinan, ^qué os parece, ^qué les parece,
+    ^qué te parece, ^no me lo creo, ^qué hago, ^manden dm, ^manden mensaje, ^manda dm,
+    ^pide presupuesto, ^pide cita, ^mandar cv, ^enhorabuena, ^felicidades, ^volvemos en,
+    ^volvemos el, ^no hace falta pareja, ^no hace falta experiencia, ^alguien sabe,
+    ^alguna recomendación, ^quién se apunta, ^quién se anima, ^para participar`),
   continuations: splitList(`
     ^y, ^e, ^o, ^ni, ^pero, ^sino, ^porque, ^así que, ^ya que, ^que es, ^que son, ^que se,
     ^que no, ^que ya, ^lo que, ^donde, ^con, ^sin, ^incluso, ^sobre todo, ^aunque, ^salvo,
-    ^excepto, ^como, ^para, ^por, ^hasta, ^mientras, ^luego, ^en vez de, ^en lugar de, ^debido a,
-    ^además de, ^no el, ^no la, ^no en, ^no un, ^no una, ^no solo, ^nuestra nueva, ^nuestro nuevo`),
+    ^excepto, ^como, ^para, ^por, ^hasta, ^mientras, ^luego, ^en vez de, ^en lugar de,
+    ^debido a, ^además de, ^no el, ^no la, ^no en, ^no un, ^no una, ^no solo, ^nuestra nueva,
+    ^nuestro nuevo`),
   subordinators: splitList(`
     ^si, ^cuando, ^después de, ^antes de, ^porque, ^como no, ^como ya, ^aunque, ^mientras,
     ^una vez, ^debido a, ^a partir de*, ^para, ^por, ^en vez de, ^en lugar de, ^a pesar de,
@@ -74,13 +79,13 @@ export const grammar: Grammar = {
     ...singularVerbs,
     ...pluralVerbs,
     ...splitList(`
-    es, son, eres, era, fue, fueron, será, están, estaba, estará, ya está, está en, no está, hay,
-    había, habrá, ha, han, has, tiene, tienes, tienen, puede, puedes, pueden, va, van, vamos,
-    hace, hacen, necesita, necesitas, necesitan, empieza, empiezan, termina, abre, cierra, llega,
-    llegó, llegan, llegaron, vuelve, vuelven, volvió, volvieron, queda, quedan, quedó, lleva,
-    incluye, cuesta, dura, funciona, importa, gusta, encanta, encantan, amo, quiere, dijo,
-    vino a, salió, sale, salen, viene, sube, suben, sigue, siguen, falta, faltan, existe, cambia,
-    merece, hizo, llueve, huele, sabe a, floreció, *ieron, *taron, *garon, se`),
+    es, son, eres, era, fue, fueron, será, están, estaba, estará, ya está, está en, no está,
+    hay, había, habrá, ha, han, has, tiene, tienes, tienen, puede, puedes, pueden, va, van,
+    vamos, hace, hacen, necesita, necesitas, necesitan, empieza, empiezan, termina, abre,
+    cierra, llega, llegó, llegan, llegaron, vuelve, vuelven, volvió, volvieron, queda, quedan,
+    quedó, lleva, incluye, cuesta, dura, funciona, importa, gusta, encanta, encantan, amo,
+    quiere, dijo, vino a, salió, sale, salen, viene, sube, suben, sigue, siguen, falta, faltan,
+    existe, cambia, merece, hizo, llueve, huele, sabe a, floreció, *ieron, *taron, *garon, se`),
   ],
   questionOpeners: splitList(`
     ^cuál, ^cuáles, ^qué prefier*, ^qué preferís, ^qué opin*, ^qué te parece*, ^qué os parece*,
@@ -91,7 +96,8 @@ export const grammar: Grammar = {
     ^sabías que, ^sabíais que, ^sabían que, ^te gustaría, ^os gustaría, ^les gustaría,
     ^te ha pasado, ^os pasa, ^les pasa, ^eres de, ^eres más de, ^sois más de, ^prefieres,
     ^prefieren, ^preferís, ^ya probaste, ^has probado, ^cuántas veces, ^cuántos, ^cada cuánto,
-    ^te animas, ^te apuntas, ^te vienes, ^y tú qué, ^y tú cuál, ^y tú$`),
+    ^te animas, ^te apuntas, ^te vienes, ^y tú qué, ^y tú cuál, ^y tú$, sí o no$, ^cómo hacéis,
+    ^cómo hacen para, ^cómo haces para`),
   andWords: ['y', 'e'],
   butWords: ['pero'],
   choiceWords: ['o'],
@@ -102,9 +108,9 @@ export const grammar: Grammar = {
 export const calendar: Calendar = {
   dateWords: splitList(`
     lunes, martes, miércoles, jueves, viernes, sábado, sábados, domingo, domingos, enero,
-    febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, setiembre, octubre, noviembre,
-    diciembre, feb, abr, sept, oct, nov, dic, hoy, mañana, esta noche, esta tarde, fin de semana,
-    próxima semana, semana que viene`),
+    febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, setiembre, octubre,
+    noviembre, diciembre, feb, abr, sept, oct, nov, dic, hoy, mañana, esta noche, esta tarde,
+    fin de semana, próxima semana, semana que viene`),
   dateConnectors: splitList(
     'este, esta, el, los, próximo, próxima, cada, todos, desde, hasta, del, solo',
   ),
@@ -133,7 +139,7 @@ export const voiceMarkers: VoiceMarkers = {
   ),
   // "Ustedes" is excluded: it is also the informal plural in Latin America.
   formal:
-    /\b(?:[Uu]sted|Ud|(?:[Rr]eserve|[Aa]gende|[Pp]ida|[Ss]olicite) su|[Cc]ontáctenos|[Ll]lámenos|[Vv]isítenos|[Cc]onsúltenos|[Ll]e (?:esperamos|invitamos|atenderemos|informamos))\b/,
+    /\b(?:[Uu]sted|Ud|(?:[Rr]eserve|[Aa]gende|[Pp]ida|[Ss]olicite) su|[Cc]ontáctenos|[Ll]lámenos|[Vv]isítenos|[Cc]onsúltenos|[Dd]isculpen? las molestias|[Ll]e (?:esperamos|invitamos|atenderemos|informamos))\b/,
   greetings: splitList(
     '^hola, ^holi*, ^buenos días, ^buen día, ^buenas tardes, ^buenas noches, ^buenas$, ^muy buenas, ^hey, ^querida comunidad, ^queridos, ^estimad*',
   ),

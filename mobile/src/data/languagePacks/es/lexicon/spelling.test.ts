@@ -8,6 +8,9 @@ describe('Spanish spelling', () => {
     ['estas regando demasiado', 'estás regando demasiado'],
     ['como cuidar a tu bebe', 'cómo cuidar a tu bebé'],
     ['que prefieres cafe o te', 'qué prefieres: café o té'],
+    ['no se que leer', 'no sé qué leer'],
+    ['estoy con fiebre muevo las citas', 'estoy con fiebre, muevo las citas'],
+    ['si te duele la rodilla baja el peso', 'si te duele la rodilla, baja el peso'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });
@@ -21,6 +24,9 @@ describe('Spanish spelling', () => {
     'porque te lo mereces',
     'la feria funcionó',
     'limited edition',
+    'cerramos el lunes el martes abrimos antes',
+    'tenemos unos preciosos ramos de novia',
+    'mono de lino',
   ])('leaves "%s" unchanged', text => {
     expect(cleanText(text, spelling)).toBe(text);
   });

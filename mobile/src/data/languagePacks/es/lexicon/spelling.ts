@@ -33,7 +33,7 @@ const SUFFIX_REPAIRS = [
 /** Words that take an accent or a tilde in only one of their meanings. */
 const HOMOGRAPH_REPAIRS = [
   createRepair(
-    '\\b(e)sta(?= (?:genial|increíble|feliz|lista|(?:buenísim|riquísim|delicios|precios|hermos)[oa])(?:$|[,.!]| y ))',
+    '\\b(e)sta(?= (?:genial|perfect[oa]|increíble|feliz|lista|(?:buenísim|riquísim|delicios|precios|hermos)[oa])(?:$|[,.!]| y ))',
     '$1stá',
   ),
   createRepair(
@@ -55,9 +55,10 @@ const HOMOGRAPH_REPAIRS = [
     '$1 esté',
   ),
   createRepair(
-    `((?:^|\\b(?:hoy|ayer) )(?:mi|una?|nuestr[oa]) (?!día|vez|gran|buen|nuev|mayor|primer|pequeñ|próxim|últim|solo)[a-zà-ÿ]+ (?:me |nos |se |ya )?(?:sac|lleg|logr|gan|termin|qued|compr|llam|mand|entr|dej|cont|regal|llor|encarg))o${WORD_END}`,
+    `((?:^|\\b(?:hoy|ayer) )(?:mi|una?|nuestr[oa]) (?!día|vez|gran|buen|nuev|mayor|primer|pequeñ|próxim|últim|solo)[a-zà-ÿ]+ (?:me |nos |se |ya )?(?:sac|lleg|logr|gan|termin|qued|compr|llam|mand|entr|dej|cont|regal|llor|encarg|levant))o${WORD_END}`,
     '$1ó',
   ),
+  createRepair('\\b((?:me|nos) (?:llev|tom|cost))o(?= \\d+ (?:horas|semanas|meses))', '$1ó'),
   createRepair('\\b(y (?:termin|acab))e(?= [a-z]+ndo )', '$1é'),
   createRepair(
     '\\b(yo|no|l[oa]s?|me|se|y) hacia (?!a(?:rriba|bajo|trás|delante|dentro|fuera)|delante|dentro|fuera)',
@@ -104,30 +105,55 @@ const HOMOGRAPH_REPAIRS = [
   ),
   createRepair('\\b(a)un(?= (?:no|hay|quedan?|tengo|tenemos|estás|puedes) )', '$1ún'),
   createRepair('\\b(no) se(?= (?:si|qu[eé]|c[oó]mo|cu[aá]l) )', '$1 sé'),
+  createRepair(
+    '\\b(no (?:sé|sabemos|sabes|sabía)) que(?= (?:color |sabor |nombre |libro )?[a-zñ]+(?:ar|er|ir)(?:me|te|le)?\\b)',
+    '$1 qué',
+  ),
+  createRepair('\\b(no (?:sé|sabemos|sabes|sabía)) como ', '$1 cómo '),
+  createRepair('\\b(no (?:sé|sabemos|sabes|sabía)) cual ', '$1 cuál '),
+  createRepair('\\b(alguien sabe|no sé) donde ', '$1 dónde '),
+  createRepair('^(me) equivoque ', '$1 equivoqué '),
+  createRepair('\\b(por) si(?= (?:sol|mism)[oa]s?(?:$|[,.!]))', '$1 sí'),
   createRepair('\\b(mi|tu|su|para) papa\\b', '$1 papá'),
   createRepair('\\b(las|tus|mis|sus) unas\\b', '$1 uñas'),
   createRepair('\\b(u)nas(?= (?:acrílicas|de gel|semipermanentes|esculpidas))', '$1ñas'),
   createRepair(
-    `\\b(se (?:me |nos |le )?(?:agot|acab|quem|qued|olvid|estrope|averi|cancel|retras|termin|dañ|llev|escap))o${WORD_END}`,
+    `\\b(se (?:me |nos |le )?(?:agot|acab|quem|qued|olvid|estrope|averi|cancel|retras|termin|dañ|llev|escap|borr|raj|sec|cort|incendi))o${WORD_END}`,
     '$1ó',
   ),
   createRepair(
-    `((?:^|\\b(?:ya|por fin|ayer|nos|me) )lleg|\\b(?:así|cómo) qued|\\b(?:me|nos|le) encant|\\bnos (?:dej|visit|cont|mand|regal|llam))o${WORD_END}`,
+    `((?:^|\\b(?:ya|por fin|ayer|nos|me) )lleg|\\b(?:así|cómo) qued|\\b(?:me|nos|le) encant|\\baprob|\\by no funcion|\\bnos (?:dej|visit|cont|mand|regal|llam))o${WORD_END}`,
     '$1ó',
   ),
   createRepair(
-    `((?:^|\\b(?:hoy|ayer|por fin|ya|años?) )(?:termin|dej|logr|entregu|pint|gan|llegu))e(?= (?:mi|el|la|est[ea]|una?|a|los) )`,
+    `((?:^|\\b(?:hoy|ayer|por fin|ya|años?) )(?:termin|dej|logr|entregu|pint|gan|llegu))e(?= (?:mis?|el|las?|est[ea]|una?|a|de leer|los|nuestr[oa]) )`,
     '$1é',
   ),
 ];
 
+const FIRST_PERSON_VERB =
+  '(?:(?!(?:[gt]?ra|recla|mi|pri|raci|extre|re|de)mos\\b)[a-zñ]+[aei]mos|estoy|tengo|voy|hago|necesito|muevo|vuelvo|abro)';
+const FINITE_VERB = `(?:${FIRST_PERSON_VERB}|[a-zñ]+(?:aron|ieron)|llevaba|hay)`;
+/** Words that link to the next verb, and dates, which could belong to either clause. */
+const CLAUSE_LINK = `(?:porque|cu[aá]n(?:d|t)[oa]s?|d[oó]nde|c[oó]mo|pero|aunque|mientras|también|siempre|solo|nunca|todavía|nosotr[oa]s|tod[oa]s|luego|después|entonces|además|igual|final|ahora|ayer|mañana|tarde|noche|semana|${WEEKDAY})`;
+
 const PUNCTUATION_REPAIRS: Replacement[] = [
+  // A second conjugated verb with no conjunction before it starts a new clause.
+  createRepair(
+    `((?:^| )${FINITE_VERB}(?: (?!(?:qu[eé]|si|y|o|${CLAUSE_LINK}) )[^\\s,.:;!?]+){1,8}?)(?<=[a-zà-ÿ]{4}) (?=(?:no |ya )?(?:l[oae]s? |n?os |te )?${FIRST_PERSON_VERB} )`,
+    '$1, ',
+  ),
+  [
+    /^(si (?:te [a-zà-ÿ]+|quieres|tienes)(?: (?!que )[a-zà-ÿ]+){0,6}?)(?<=[a-zà-ÿ]{4}) (?=(?:baja|usa|prueba|pon|llama|revisa|evita|pide|añade|tienes) (?:el |l[oa]s? |una? |al? |\d))/gi,
+    '$1, ',
+  ],
+  [/^(nuevo (?:episodio|video|vídeo|capítulo)) (?=habl|te |os |les )/gi, '$1: '],
   // The options after a question are a question too.
   [
     /(\? (?!escr[ií]b|llam|mand|ven |pásate|reserva|pide|comenta)(?:[a-zà-ÿ]+,? ){1,3}o(?: [a-zà-ÿ]+){1,3})$/gi,
     '$1?',
   ],
-  [/(\d(?: ?(?:€|hs?|[ap]m))?) (?=(?:solo )?quedan \d|envío gratis)/g, '$1, '],
+  [/(\d(?: ?(?:€|hs?|[ap]m))?) (?=(?:solo )?quedan \d|envíos? (?:gratis|a ))/g, '$1, '],
   [
     /(\$\d+(?:[.,]\d+)*|\d ?€) (?=(?!(?:a|al|y|o|en|de|por|con|para|hasta|más|si|cada|el|la) )(?:[a-zà-ÿ]+ ){1,3}(?:\$\d|\d[\d.,]* ?€))/g,
     '$1, ',
@@ -157,7 +183,7 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
   [/% (?:dto|desc|dcto|descuento)\b(?:\.(?= [a-z]))?/g, '% de descuento'],
   [/,? \b(?:(?:ja){2,}j?|(?:je){2,}|xd|lol)\b/g, ''],
   [
-    /(\d ?€|\$\d[\d.,]*(?<![.,])|\d (?:euros|pesos|soles)) (?=incluye|plazas|cupos?|máximo|solo |reserva|material)/g,
+    /(\d ?€|\$\d[\d.,]*(?<![.,])|\d (?:euros|pesos|soles)) (?=incluye|todo incluido|te l[oa] |te [a-z]+mos |plazas|cupos?|máximo|solo |reserva|material)/g,
     '$1, ',
   ],
   [/(\d ?(?:hs?|[ap]m)|\d:\d\d) (?=\$\d|\d+ ?(?:€|euros|pesos))/g, '$1, '],

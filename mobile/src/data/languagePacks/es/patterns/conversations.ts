@@ -2,9 +2,9 @@ import type { IntentPatterns } from '../../../../domain/writing/patterns';
 
 export const tip: IntentPatterns = {
   leadHooks: [
-    'Conviene saberlo: {lead}',
+    'Directo al grano: {lead}',
     '[Toma|Tome] nota: {lead}',
-    'Para tener a mano: {lead}',
+    'Clase exprés: {lead}',
     'Para recordar: {lead}',
     'Por si nadie [te|se] lo dijo: {lead}',
     'Por si hoy [te|le] sirve: {lead}',
@@ -14,15 +14,15 @@ export const tip: IntentPatterns = {
     'Volvamos a lo básico: {lead}',
     'Un repaso rápido: {lead}',
     '<Mi|Nuestro> consejo: {lead}',
-    'Para tener en cuenta: {lead}',
+    'Que no se [te|le] escape: {lead}',
     '~Ojo al dato: {lead}',
     '~Apunta esto: {lead}',
     'En pocas palabras: {lead}',
   ],
   standaloneHooks: [
-    '{topic}: conviene saberlo',
+    '{topic}: directo al grano',
     '{topic}: un dato útil',
-    'Esto conviene saberlo',
+    'Clase exprés en un post',
     'Para tener a mano',
     'Un dato que puede servir[te|le]',
     '[Toma|Tome] nota de esto',
@@ -42,7 +42,7 @@ export const tip: IntentPatterns = {
       'Con que le sirva a una sola persona, ya habrá valido la pena contarlo.',
     ],
     teach: [
-      'Es fácil pasarlo por alto, pero marca la diferencia.',
+      'Son los detalles los que marcan la diferencia.',
       '¿Alguna duda? [Pregunta|Pregunte] con confianza.',
       'Si algo no queda claro, [te|se] lo <explico|explicamos> en los comentarios.',
     ],
@@ -113,7 +113,7 @@ export const question: IntentPatterns = {
       '[Guárdalo|Guárdelo] para ver qué dice el resto.',
     ],
     share: [
-      '[Compártelo|Compártalo] con alguien que tenga algo que decir.',
+      '[Compártelo|Compártalo] con esa persona que siempre tiene opinión.',
       '[Compártelo|Compártalo] con alguien para comparar respuestas.',
     ],
   },
@@ -124,7 +124,7 @@ export const question: IntentPatterns = {
 export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
-    'El tema de hoy: {topic}',
+    '{topic}, y punto',
     'En primer plano: {topic}',
     'Hoy <tengo|tenemos> esto en mente: {topic}',
     'Protagonista del día: {topic}',
@@ -134,10 +134,10 @@ export const topic: IntentPatterns = {
     'La elección de hoy: {topic}',
     '~{topic}. ¿Hace falta decir más?',
     '~Hoy toca esto: {topic}',
-    'Hoy en [tu|su] feed: {topic}',
-    'Lo de hoy: {topic}',
-    'Hoy, un solo tema: {topic}',
-    'Con post propio: {topic}',
+    'Para mirar sin prisa: {topic}',
+    '{topic}: sobran las palabras',
+    '{topic}, porque sí',
+    'Esto merecía un post: {topic}',
     'Un poco de <mi|nuestro> mundo: {topic}',
     '{topic}',
   ],

@@ -46,4 +46,30 @@ export const factHooks: FactHook[] = [
     intents: ['event'],
     hooks: ['¿[Tienes|Tiene] planes para {fact}?', 'Ya hay plan para {fact}'],
   },
+  {
+    pattern: /(?:después de|tras) ((?:[2-9]|\d\d) (?:horas|sesiones))\b(?! y media)/i,
+    intents: ['showcase', 'behindTheScenes', 'anecdote'],
+    hooks: ['{fact} después…'],
+  },
+  {
+    pattern:
+      /^(?:ya )?(?:vuelven|volvieron|han vuelto|regresan) (l[oa]s [a-zà-ÿ]+(?: de [a-zà-ÿ]+)?)(?:$|[,.!])/i,
+    intents: ['launch'],
+    hooks: ['¿Quién extrañaba {fact}?'],
+  },
+  {
+    pattern: /\b(entrada (?:libre|gratis|gratuita))(?:$|[,.!])/i,
+    intents: ['event'],
+    hooks: ['Hay plan, y con {fact}'],
+  },
+  {
+    pattern: /^(hace (?:[2-9]|\d\d) años) (?!que )/i,
+    intents: ['anecdote', 'milestone'],
+    hooks: ['Esta historia empieza {fact}'],
+  },
+  {
+    pattern: /\bdesde (las [3-6] de la (?:mañana|madrugada))/i,
+    intents: ['behindTheScenes'],
+    hooks: ['En marcha desde {fact}'],
+  },
 ];

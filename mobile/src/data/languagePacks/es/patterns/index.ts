@@ -41,7 +41,7 @@ export const patterns: Patterns = {
     somber,
   },
   factHooks,
-  tipLines: ['Un consejo: {tip}', 'Un dato útil: {tip}'],
+  tipLines: ['Un consejo: {tip}', 'Un dato útil: {tip}', 'Por si [te|le] sirve: {tip}'],
   // Spanish posts use "tú" on LinkedIn too.
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
@@ -60,6 +60,13 @@ export const patterns: Patterns = {
     'Dónde <estoy|estamos>: {location}',
     '<Me|Nos> [encuentras|encuentra] aquí: {location}',
   ],
-  nicheHashtags: ['mundo{niche}', 'comunidad{niche}'],
-  fallbackHashtags: ['emprendimiento', 'negociolocal', 'apoyalocal', 'emprendedores', 'comunidad'],
+  // Spanish compounds need an article or agreement, which a template cannot supply.
+  nicheHashtags: [],
+  fallbackHashtags: [
+    'apoyalocal',
+    'proyectopropio',
+    'cosasdeloficio',
+    'talentolocal',
+    'amoloquehago',
+  ],
 };

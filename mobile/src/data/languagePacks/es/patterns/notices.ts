@@ -4,7 +4,7 @@ const NOTICE_HOOKS = [
   'Aviso: {lead}',
   'Importante: {lead}',
   'Un aviso rápido: {lead}',
-  'Para que lo [sepas|sepa]: {lead}',
+  'Antes de nada, un aviso: {lead}',
   'Atención: {lead}',
   'Aviso importante: {lead}',
   'Por si [te|le] afecta: {lead}',
@@ -12,9 +12,9 @@ const NOTICE_HOOKS = [
   'Para tener en cuenta: {lead}',
   'Información importante: {lead}',
   '<Quería|Queríamos> avisar[te|le]: {lead}',
-  'Una nota breve: {lead}',
+  '<Prefiero|Preferimos> avisar: {lead}',
   'Un momento, por favor: {lead}',
-  'Comunicado: {lead}',
+  'Para evitar sorpresas: {lead}',
 ];
 
 const NOTICE_TITLES = [
@@ -31,10 +31,10 @@ const NOTICE_SAVE_CTAS = [
 
 const NOTICE_SHARE_CTAS = [
   '[Compártelo|Compártalo] con quien necesite saberlo.',
-  'Por favor, [compártelo|compártalo] con las personas a las que pueda afectar.',
+  '[Compártelo|Compártalo] para que llegue a más gente.',
 ];
 
-const SOMBER_CLOSINGS = ['Gracias por dedicar un momento a leer esto.', 'Gracias por estar ahí.'];
+const SOMBER_CLOSINGS = ['Gracias por acompañar<me|nos>.', 'Gracias por estar ahí.'];
 
 export const notice: IntentPatterns = {
   leadHooks: NOTICE_HOOKS,
@@ -148,7 +148,7 @@ export const somber: IntentPatterns = {
     '<Quería|Queríamos> que lo [supieras|supiera]: {lead}',
     'Algo que <necesito|necesitamos> decir: {lead}',
     'Hoy, solo unas líneas: {lead}',
-    'Con todo respeto: {lead}',
+    'No es fácil decirlo: {lead}',
     'Hoy, un mensaje distinto: {lead}',
     'De corazón: {lead}',
     'A <mi|nuestra> comunidad: {lead}',
@@ -171,7 +171,7 @@ export const somber: IntentPatterns = {
     teach: SOMBER_CLOSINGS,
   },
   ctas: {
-    save: ['[Guarda|Guarde] este mensaje si [quieres|quiere] volver a leerlo.'],
+    save: ['Si [quieres|quiere], [guarda|guarde] este mensaje.'],
     share: ['[Puedes|Puede] compartirlo con quien deba saberlo.'],
   },
   hashtags: [],

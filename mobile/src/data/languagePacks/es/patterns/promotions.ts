@@ -7,7 +7,7 @@ const NEWS_HOOKS = [
   '~Ojo a esto: {lead}',
   '~Psst… {lead}',
   'Hay novedades: {lead}',
-  'Atención: {lead}',
+  'Que no se [te|le] escape: {lead}',
   '{lead}. Que corra la voz.',
 ];
 
@@ -145,7 +145,7 @@ export const launch: IntentPatterns = {
     ],
     story: [
       'Dar noticias como esta es de lo mejor de <mi|nuestro> trabajo.',
-      'Ojalá la noticia [te|le] alegre tanto como a <mí|todo el equipo>.',
+      'Ojalá la noticia [te|le] alegre el día.',
     ],
     teach: [
       '¿[Quieres|Quiere] saber más? [Pregunta|Pregunte] abajo y [te|le] <cuento|contamos>.',
@@ -177,7 +177,7 @@ export const event: IntentPatterns = {
     'Este es el plan: {lead}',
     'Tenemos una cita: {lead}',
     'No [te|se] lo [pierdas|pierda]: {lead}',
-    'Agenda: {lead}',
+    'Ya hay plan: {lead}',
     '{lead}. ¿Nos vemos?',
     '{lead}. ¿[Te animas|Se anima]?',
     '{lead}. Que corra la voz.',
@@ -239,7 +239,7 @@ export const booking: IntentPatterns = {
     '{lead}. Es el momento.',
     '~La señal que [esperabas|esperaba]: {lead}',
     '{lead}. Que corra la voz.',
-    'Agenda: {lead}',
+    '{lead}. ¿[Te animas|Se anima]?',
     '¿Lo [estabas|estaba] pensando? {lead}',
     '[Toma|Tome] nota: {lead}',
   ],
@@ -257,7 +257,7 @@ export const booking: IntentPatterns = {
     ],
     soft_sell: [
       '[Escríbe|Escríba]<me|nos> y dejamos lista [tu|su] reserva.',
-      'Si lo [estabas|estaba] dejando para después, es una buena ocasión.',
+      '¿[Te|Le] viene bien? Un mensaje y lo organizamos.',
     ],
     story: [
       'Sea [tu|su] primera vez o no, será un gusto saber de [ti|usted].',
@@ -323,11 +323,11 @@ export const product: IntentPatterns = {
     'Por si se [te|le] pasó: {lead}',
     'Esto merece un vistazo: {lead}',
     'Para [tu|su] lista: {lead}',
-    'Un pequeño recordatorio: {lead}',
+    'Que no se [te|le] escape: {lead}',
     '[Toma|Tome] nota: {lead}',
-    'Para tener en cuenta: {lead}',
+    '¿[Buscabas|Buscaba] algo así? {lead}',
     'En primer plano: {lead}',
-    'Para que lo [sepas|sepa]: {lead}',
+    '{lead}. Que corra la voz.',
     'Esto puede interesar[te|le]: {lead}',
     '[Mira|Mire] esto: {lead}',
     '~Psst… {lead}',
@@ -348,8 +348,8 @@ export const product: IntentPatterns = {
       '¿En quién [piensas|piensa] al ver esto?',
     ],
     soft_sell: [
-      '¿[Te|Le] gusta la idea? [Escríbe|Escríba]<me|nos> y lo vemos.',
-      'Si [buscabas|buscaba] algo así, será un gusto ayudar[te|le].',
+      '¿[Te|Le] interesa? <Estoy|Estamos> a un mensaje de distancia.',
+      'Para cualquier consulta, [escríbe|escríba]<me|nos> sin compromiso.',
       '¿Alguna duda antes de decidir? [Escríbe|Escríba]<me|nos>.',
     ],
     story: [

@@ -11,7 +11,7 @@ export const creativeSubjects: SubjectGroup[] = [
     subjects: parseSubjects(`
 taza, cerámica, barro, arcilla, gres
 El barro tiene la última palabra
-¿Hay en casa una taza que nadie más puede usar?
+¿Acabado brillante o mate?
 Una pieza hecha a mano cambia los gestos de cada día.
 Abrir el horno siempre es una sorpresa.
 Los cambios bruscos de temperatura son los que más agrietan la cerámica.
@@ -80,7 +80,7 @@ Un dibujo visto en el espejo revela sus desproporciones.
 lámina, print, póster, linograbado
 ¿Hay una pared vacía?
 ¿Una obra grande o muchas pequeñas?
-Esa pared ya esperó bastante.
+Con un marco sencillo, el rincón ya es otro.
 Ver la obra en papel nunca deja de emocionar.
 El papel se conserva mejor lejos del sol directo.
 `),
@@ -114,7 +114,7 @@ atardecer, amanecer, hora dorada
 Esta luz dura muy poco
 ¿Amanecer o atardecer?
 Hay una luz que le sienta bien a todo.
-Una hora de espera para unos minutos de luz.
+El cielo nunca repite los mismos colores.
 Al medir la luz en el cielo, los colores no se queman.
 `),
   },
@@ -132,7 +132,7 @@ Con otros zapatos, el mismo vestido sirve para otra ocasión.
 jeans, vaqueros, denim, mezclilla
 El básico que nunca falla
 ¿Rectos, anchos o ajustados?
-Un buen par combina con medio armario.
+El denim combina con casi todo.
 El denim se va amoldando a quien lo lleva.
 Lavado del revés y con agua fría, conserva mejor el color.
 

@@ -24,7 +24,7 @@ La masa madre tiene su propio horario y no lo negocia.
 Conviene dejar enfriar el pan antes de cortarlo, para que la miga se asiente.
 
 croissant, cruasán, medialuna, hojaldre
-Aviso: esto deja migas
+Capa a capa, hasta la última miga
 ¿Relleno dulce, salado o sin nada?
 Ese primer crujido arregla cualquier mañana.
 Doblar, enfriar, esperar y volver a doblar: así nace cada capa.
@@ -148,6 +148,20 @@ Hoy se come con cuchara
 Reconforta desde la primera cucharada.
 El fuego lento hace la mitad del trabajo.
 La sal se ajusta al final, porque el caldo se concentra.
+
+tortilla de patata, tortilla de papa, pincho de tortilla
+La tortilla es cosa seria
+¿Con cebolla o sin cebolla?
+Con un trozo de pan, no hace falta más.
+Al darle la vuelta, nadie respira.
+Queda más jugosa si la mezcla reposa unos minutos antes de cuajar.
+
+ceviche, aguachile, marisco, pulpo
+Hoy la mesa sabe a mar
+¿Con picante o solo con limón?
+Es lo más parecido a comer frente al mar.
+Aquí, un minuto de más se nota.
+Lo que viene del mar se mantiene en frío hasta el último momento.
 
 empanada, croqueta, arepa, tamal
 Lo mejor va por dentro

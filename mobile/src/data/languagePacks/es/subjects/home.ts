@@ -23,10 +23,17 @@ Se riegan solo cuando la tierra está seca del todo.
 
 orquídea
 La paciencia también florece
-¿Quién ha logrado que vuelva a florecer?
+¿Cuál es [tu|su] truco con las orquídeas?
 Sus flores acompañan durante semanas.
 Meses sin novedades y, de pronto, una vara nueva.
 Después de regar, hay que dejar escurrir toda el agua.
+
+esqueje, propagación
+De una planta salen muchas
+¿Enraizar en agua o directo en tierra?
+Toda selva casera empezó con un tallito.
+La primera raíz se mira diez veces al día.
+El corte se hace justo debajo de un nudo, que es de donde salen las raíces.
 
 ramo, tulipán, peonía, girasol, arreglo floral
 Las flores no necesitan motivo
@@ -60,6 +67,13 @@ Aquí empieza el descanso
 Es lo primero y lo último que se ve cada día.
 Hay espacios que invitan a bajar la voz.
 Una luz cálida y baja hace más acogedor el dormitorio.
+
+recibidor, pasillo
+La casa empieza en la puerta
+¿Dónde acaban las llaves al llegar a casa?
+Llegar a casa se disfruta desde el primer paso.
+Los espacios de paso son los que más se viven.
+Los muebles suspendidos despejan el suelo y dan amplitud.
 
 lámpara, iluminación
 La luz lo cambia todo

@@ -2,6 +2,7 @@ import { creativeSubjects } from './creative';
 import { foodSubjects } from './food';
 import { homeSubjects } from './home';
 import { serviceSubjects } from './service';
+import { tradeSubjects } from './trades';
 import { wellbeingSubjects } from './wellbeing';
 
 export const subjectGroups = [
@@ -10,4 +11,5 @@ export const subjectGroups = [
   ...creativeSubjects,
   ...homeSubjects,
   ...serviceSubjects,
+  ...tradeSubjects,
 ];

@@ -34,7 +34,7 @@ Con menos juguetes a la vista, el juego suele durar más.
     tradeCues: splitList('hotel, hostal, casa rural, cabaña*, camping, senderis*, tour*, surf*'),
     subjects: parseSubjects(`
 playa, caribe
-El mar está llamando
+Con ganas de mar
 ¿Toalla y libro o todo el día en el agua?
 Unos días junto al mar cambian el ánimo.
 La arena sigue apareciendo semanas después.
@@ -50,7 +50,7 @@ Conviene descargar el mapa y avisar de la ruta antes de salir.
 escapada, casa rural, cabaña
 Cambiar de aire sienta bien
 ¿Todo planeado o sobre la marcha?
-No hace falta ir lejos para desconectar.
+Unos días fuera se disfrutan desde que hay fecha.
 Fuera de casa, los días parecen más largos.
 En un viaje corto, un solo plan al día es suficiente.
 

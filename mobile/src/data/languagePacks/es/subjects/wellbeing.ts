@@ -29,7 +29,7 @@ La primera repetición completa no se olvida.
 Una variante fácil bien hecha enseña más que una difícil a medias.
 
 running, maratón, salir a correr, trote
-Un kilómetro cada vez
+Kilómetro a kilómetro
 ¿Correr con música o en silencio?
 Lo más difícil es cruzar la puerta.
 El primer kilómetro casi siempre miente.
@@ -191,7 +191,7 @@ Cada piel tiene sus tiempos.
 Los productos nuevos se prueban de uno en uno.
 
 protector solar, bloqueador, spf
-El paso que no se salta
+El paso que nunca sobra
 ¿A diario o solo en la playa?
 El mejor es el que da gusto ponerse cada día.
 Las orejas y el cuello son los eternos olvidados.
@@ -216,7 +216,7 @@ Decir qué presión resulta cómoda mejora toda la sesión.
     nicheIds: [],
     tradeCues: splitList('tatua*, tattoo*'),
     subjects: parseSubjects(`
-tatuaje, tattoo
+tatuaje, tattoo, tatu
 Hay historias que van en la piel
 ¿A color o en negro?
 Una idea a medias basta para empezar a dibujar.
