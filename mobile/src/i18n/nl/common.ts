@@ -12,7 +12,7 @@ export const common: Catalog['common'] = {
   openSettings: 'Open Instellingen',
   removeItem: '{{item}} verwijderen',
   retry: 'Probeer opnieuw',
-  undo: 'Herstel',
+  undo: 'Ongedaan maken',
   tabs: { Today: 'Vandaag', Create: 'Maken', Radar: 'Radar', Reels: 'Reels', Plan: 'Planning' },
   postType: { engage: 'Interactie', soft_sell: 'Soft selling', story: 'Verhaal', teach: 'Uitleg' },
   format: { feed: 'Feed', reel: 'Reel', story: 'Story' },
@@ -28,7 +28,7 @@ export const common: Catalog['common'] = {
   failure: {
     render: { title: 'Er ging iets mis', message: 'Je posts staan veilig op deze telefoon.' },
     launch: {
-      title: 'Je posts openen lukt niet',
+      title: 'Kan je posts niet openen',
       message: 'Er is niets gewijzigd. Maak ruimte vrij en probeer het opnieuw.',
     },
     deletion: {

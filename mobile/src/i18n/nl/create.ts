@@ -32,6 +32,6 @@ export const create: Catalog['create'] = {
   format: 'Formaat',
   generate: 'Genereren',
   writing: 'Je post wordt geschreven…',
-  failed: 'Schrijven lukte niet. Probeer een korter idee',
+  failed: 'Schrijven is niet gelukt. Probeer een korter idee.',
   writeManually: 'Zelf schrijven',
 };

@@ -8,7 +8,7 @@ export const editor: Catalog['editor'] = {
   mode: { label: 'Weergave', edit: 'Bewerken', preview: 'Voorbeeld' },
   field: { hook: 'Hook', title: 'Titel', caption: 'Caption', cta: 'Call-to-action' },
   placeholder: {
-    hook: 'De zin die de aandacht pakt',
+    hook: 'De zin die de aandacht trekt',
     caption: 'Wat wil je vertellen?',
     cta: 'Vraag om op te slaan of te delen',
   },
@@ -57,7 +57,7 @@ export const editor: Catalog['editor'] = {
     destination: '{{network}} · {{format}}',
     more: 'meer',
     showAll: 'Toont of verbergt de rest van de post',
-    note: 'Waar de tekst afbreekt, is een schatting op basis van {{network}} in {{month}}.',
+    note: 'Het afbreekpunt is een schatting op basis van {{network}} in {{month}}.',
   },
   alternativeHooks: 'Probeer een andere hook',
   useHook: 'Hook gebruiken: {{hook}}',
@@ -75,7 +75,7 @@ export const editor: Catalog['editor'] = {
   copyAndOpen: 'Kopieer en open {{network}}',
   handoff: {
     opened: 'Gekopieerd. Plak de tekst in je post.',
-    openFailed: 'Gekopieerd, maar er ging niets open. Open de app zelf en plak de tekst.',
+    openFailed: 'Gekopieerd, maar de app ging niet open. Open die zelf en plak de tekst.',
     copyFailed: 'Kopiëren is niet gelukt. Probeer het opnieuw.',
   },
 };

@@ -7,7 +7,7 @@ export const media: Catalog['media'] = {
   limitedAccess: 'Hookline ziet alleen wat je hebt gekozen.',
   manageAccess: 'Beheren',
   allowAccess: 'Toegang geven',
-  loadFailed: 'Je galerij openen lukt niet',
+  loadFailed: 'Kan je galerij niet openen',
   reload: 'Opnieuw zoeken',
   photo: {
     title: 'Kies een foto',

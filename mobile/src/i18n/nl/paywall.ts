@@ -9,8 +9,8 @@ export const paywall: Catalog['paywall'] = {
     shadowbanChecks: 'Je gratis check van vandaag is gebruikt. Je tags staan er nog.',
     network: 'Je 3 vaste netwerken zijn gratis. Met Premium krijg je ze alle 9.',
     premiumTool: 'Deze tool hoort bij Premium.',
-    autopilotPosts: 'Gratis plant Autopilot 3 posts tegelijk, en er staan er al 3 klaar.',
-    autopilotWeek: 'Gratis plant Autopilot 3 posts. Premium vult alle 7 dagen.',
+    autopilotPosts: 'De gratis Autopilot plant 3 posts tegelijk en er staan er al 3 klaar.',
+    autopilotWeek: 'De gratis Autopilot plant 3 posts. Premium vult alle 7 dagen.',
   },
   benefit: {
     posts: 'Onbeperkt posts en reels',
@@ -30,7 +30,7 @@ export const paywall: Catalog['paywall'] = {
     pending: 'Je aankoop wacht op goedkeuring. Premium start zodra de store die bevestigt.',
     failed: 'De aankoop is niet gelukt. Probeer het opnieuw.',
     nothingToRestore: 'Dit store-account heeft geen actief abonnement.',
-    restoreFailed: 'Je aankopen controleren is niet gelukt. Probeer het opnieuw.',
+    restoreFailed: 'Kan je aankopen niet controleren. Probeer het opnieuw.',
   },
   renewal: 'Wordt automatisch verlengd. Altijd opzegbaar.',
   terms: {

@@ -13,8 +13,8 @@ export const plan: Catalog['plan'] = {
     day_other: '{{date}}, {{count}} posts',
   },
   agenda: {
-    addPost: 'Nieuwe post · het best om {{time}}',
-    addPostOnDay: 'Post toevoegen op {{date}}, het best om {{time}}',
+    addPost: 'Nieuwe post · beste tijd {{time}}',
+    addPostOnDay: 'Post toevoegen op {{date}}, beste tijd {{time}}',
     addPostNextDay: 'Geen goed moment meer · plan een post voor {{time}}',
     noPosts: 'Geen posts',
     createWithThis: 'Maak een post',
@@ -67,7 +67,7 @@ export const plan: Catalog['plan'] = {
   autopilot: {
     name: 'Autopilot',
     title: 'Vul mijn week',
-    subtitle: 'Met inhakers, trends en je niche.',
+    subtitle: 'Op basis van inhaakdagen, trends en je niche.',
     length: 'Hoeveel je wilt plannen',
     posts_one: '{{count}} post',
     posts_other: '{{count}} posts',
@@ -81,7 +81,7 @@ export const plan: Catalog['plan'] = {
     saved_other: '{{count}} posts ingepland',
     saveFailed:
       'Opslaan is niet gelukt, dus er is niets ingepland. Maak ruimte vrij en probeer het opnieuw.',
-    failed: 'Je week plannen is niet gelukt',
+    failed: 'Kan je week niet plannen',
     noFreeDays: 'Je komende twee weken zitten vol',
     allRemoved: 'Je hebt alle posts verwijderd',
     suggestAgain: 'Stel nieuwe posts voor',
@@ -94,7 +94,7 @@ export const plan: Catalog['plan'] = {
     emptyMessage: 'Geplaatste posts komen hier te staan, klaar om opnieuw te gebruiken.',
     create: 'Maak een post',
     noMatches: 'Geen posts gevonden',
-    loadFailed: 'Oudere posts konden niet worden geladen.',
+    loadFailed: 'Kan oudere posts niet laden.',
   },
   hours: {
     title: 'Posttijden',

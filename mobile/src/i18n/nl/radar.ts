@@ -3,14 +3,14 @@ import type { Catalog } from '../en';
 export const radar: Catalog['radar'] = {
   changeCountry: 'Land wijzigen: {{country}}',
   kindLabel: 'Soort trend',
-  kinds: { search: 'Gezocht', hashtag: 'Hashtags', format: 'Formaten' },
+  kinds: { search: 'Zoektermen', hashtag: 'Hashtags', format: 'Formaten' },
   headings: {
     search: 'Vandaag veel gezocht',
     hashtag: 'Stijgers van de week',
     format: 'Populair deze week',
   },
   formats: { text: 'Tekst', link: 'Link', photo: 'Foto', carousel: 'Carrousel', video: 'Video' },
-  updatedToday: 'Bijgewerkt {{time}}',
+  updatedToday: 'Bijgewerkt om {{time}}',
   updatedOnDate: 'Bijgewerkt {{date}}, {{time}}',
   refresh: 'Vernieuwen',
   yourNiche: 'Je niche',

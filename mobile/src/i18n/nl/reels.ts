@@ -11,7 +11,7 @@ export const reels: Catalog['reels'] = {
   },
   status: {
     editing: 'In bewerking',
-    exporting: 'Exporteren',
+    exporting: 'Export loopt',
     exported: 'Geëxporteerd',
     failed: 'Export mislukt',
   },
@@ -54,17 +54,18 @@ export const reels: Catalog['reels'] = {
     notice: {
       noAudio: 'Deze video heeft geen geluid, dus er valt niets weg te knippen.',
       backgroundSound: 'Door achtergrondgeluid blijven er mogelijk stiltes in zitten.',
-      noPauses: 'Geen stiltes gevonden. Schuif naar ‘Knip meer’ om scherper te zoeken.',
+      noPauses: 'Geen stiltes gevonden. Schuif naar ‘Knip meer’ om ze toch te vinden.',
     },
   },
   subtitles: {
     toggle: 'Ondertitels tonen',
-    privacy: 'Gemaakt op deze telefoon. Die vraagt één keer om de microfoon, maar neemt niets op.',
+    privacy:
+      'Gemaakt op deze telefoon. Hookline vraagt één keer toegang tot de microfoon, maar neemt niets op.',
     styles: 'Ondertitelstijl',
     style: { highlight: 'Accent', bold: 'Vet', box: 'Kader', single: 'Per woord' },
     sampleFirstWord: 'zo',
     sampleSecondWord: 'goed',
-    transcribing: 'Woorden herkennen…',
+    transcribing: 'Tekst herkennen…',
     noWords: 'Deze reel heeft nog geen tekst.',
     findWords: 'Herken tekst',
     editWords: 'Bewerk tekst',

@@ -34,7 +34,7 @@ export const settings: Catalog['settings'] = {
     emojis: 'Gebruikt {{emojis}}',
     noEmojis: 'Geen emoji’s',
     casing: {
-      sentence: 'Gewone hoofdletters',
+      sentence: 'Normaal hoofdlettergebruik',
       lower: 'Alleen kleine letters',
       upper: 'Alleen hoofdletters',
     },
@@ -49,7 +49,7 @@ export const settings: Catalog['settings'] = {
   },
   business: {
     title: 'Bedrijfsgegevens',
-    subtitle: 'Alles is optioneel. Hookline voegt ze toe aan een post waar dat past.',
+    subtitle: 'Allemaal optioneel. Hookline voegt ze toe aan een post waar dat past.',
     link: {
       label: 'Link',
       placeholder: 'jouwwinkel.com',
@@ -118,7 +118,7 @@ export const settings: Catalog['settings'] = {
       'Je ideeën, posts, foto’s en video’s blijven op deze telefoon. Ook het schrijven en ondertitelen gebeurt hier.',
     account: 'Geen account, geen analytics en geen advertentie-ID.',
     trends:
-      'Om trends en inhakers te laden stuurt Hookline alleen je gekozen land naar de eigen server. Die bewaart geen IP-adressen.',
+      'Om trends en inhaakdagen te laden stuurt Hookline alleen je gekozen land naar de eigen server. Die bewaart geen IP-adressen.',
     purchases: 'Betalingen lopen via je appstore. Hookline ziet je betaalgegevens nooit.',
     backups:
       'Je gegevens gaan niet mee in back-ups van iCloud en Google. Gebruik ‘Back-up maken’ in Instellingen om over te stappen op een nieuwe telefoon.',
@@ -137,7 +137,7 @@ export const settings: Catalog['settings'] = {
     question: 'Alle gegevens wissen?',
     message:
       'Hiermee verwijder je je profiel, posts, reelprojecten en herinneringen van deze telefoon. Dat kun je niet ongedaan maken.',
-    note: 'De reels in je galerij en je abonnement blijven behouden.',
+    note: 'Je abonnement en de reels in je galerij blijven behouden.',
     confirm: 'Alles wissen',
   },
 };

@@ -6,9 +6,9 @@ export const tools: Catalog['tools'] = {
     message: 'Krijg alle tools, alle netwerken en onbeperkt posts.',
     action: 'Bekijk Premium',
   },
-  flag: { banned: 'Verboden', restricted: 'Beperkt', generic: 'Algemeen', fine: 'Prima' },
+  flag: { banned: 'Geblokkeerd', restricted: 'Beperkt', generic: 'Algemeen', fine: 'Prima' },
   reason: {
-    engagement_bait: 'Vraagt om volgers of likes, en dat zetten netwerken lager.',
+    engagement_bait: 'Vraagt om volgers of likes. Zulke posts krijgen minder bereik.',
     spam: 'Komt veel voor bij spam en oplichting.',
     adult: 'Hangt samen met 18+-content, die netwerken niet aanbevelen.',
     self_harm:
@@ -17,7 +17,7 @@ export const tools: Catalog['tools'] = {
   },
   shadowban: {
     title: 'Shadowbancheck',
-    heading: 'Kosten je tags je bereik?',
+    heading: 'Remmen je tags je bereik?',
     subtitle: 'Plak ze uit een eerdere post en zie welke weg kunnen en wat beter werkt.',
     field: 'Tags of caption',
     placeholder: 'Plak een lijst tags of een hele caption',
@@ -87,7 +87,7 @@ export const tools: Catalog['tools'] = {
       beginners: { label: 'Beginners', description: 'Ze willen de basis leren' },
       enthusiasts: { label: 'Liefhebbers', description: 'Ze zijn al dol op het onderwerp' },
       families: { label: 'Gezinnen', description: 'Ze hebben weinig tijd en zoeken ideeën' },
-      businesses: { label: 'Bedrijven', description: 'Ze kopen of huren zakelijk in' },
+      businesses: { label: 'Bedrijven', description: 'Ze kopen in of huren je in' },
     },
     goal: {
       title: 'Wat wil je met je posts bereiken?',
@@ -154,11 +154,11 @@ export const tools: Catalog['tools'] = {
     unknown: {
       title: 'Geen gegevens over {{tag}}',
       message:
-        'Deze staat niet in onze lijsten, dus we gokken niet naar de omvang. Het kan best een goede tag zijn.',
+        'Deze staat niet in onze lijsten, dus we kunnen de omvang niet schatten. Het kan best een goede tag zijn.',
     },
-    closeMatches: 'Lijkt erop',
+    closeMatches: 'Vergelijkbare tags',
     relatedTags: 'Verwante tags',
-    alternatives: 'Probeer liever',
+    alternatives: 'Alternatieven',
     size: {
       title: 'Geschatte omvang',
       small: {
@@ -172,7 +172,7 @@ export const tools: Catalog['tools'] = {
       large: { label: 'Groot', description: 'Veel kijkers, maar nieuwe posts zakken snel weg.' },
       unknown: {
         label: 'Geen schatting',
-        description: 'We kennen de omvang van deze tag niet en gokken er niet naar.',
+        description: 'We kennen de omvang van deze tag niet en gokken liever niet.',
       },
     },
     trend: { title: 'Trend', absent: 'Staat deze week niet bij de stijgers in Radar.' },
