@@ -11,6 +11,7 @@ export const creativeNiches = {
       'marca de roupas',
       'moda feminina',
       'moda masculina',
+      'moda fitness',
       'consultora de imagem',
       'consultor de imagem',
       'consultoria de estilo',
@@ -453,8 +454,8 @@ export const creativeNiches = {
     ],
     hashtags: {
       large: [
-        'fotografo',
-        'fotografa',
+        'fotografia',
+        'fotografiabrasil',
         'ensaiofotografico',
         'fotografiaprofissional',
         'fotografos',
@@ -468,7 +469,7 @@ export const creativeNiches = {
       ],
       small: [
         'fotografiaafetiva',
-        'vidadefotografo',
+        'vidacomfotografia',
         'portrasdaslentes',
         'fotografiacomalma',
         'historiasemfotos',

@@ -314,7 +314,7 @@ export const homeNiches = {
     ],
     hashtags: {
       large: ['pets', 'pet', 'animais', 'petlovers', 'caesegatos'],
-      medium: ['animaisdeestimacao', 'mundopet', 'amopets', 'bemestaranimal', 'petfeliz'],
+      medium: ['animaisdeestimacao', 'mundopet', 'amopets', 'bemestaranimal', 'amordepet'],
       small: [
         'cuidadoscompets',
         'vidacompets',

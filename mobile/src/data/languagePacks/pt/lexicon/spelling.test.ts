@@ -8,6 +8,11 @@ describe('Portuguese spelling', () => {
     ['isso nao e dificil', 'isso não é difícil'],
     ['faca seu pedido ate 3 de marco', 'faça seu pedido até 3 de março'],
     ['bolo c/ cafe por r$12', 'bolo com café por R$ 12'],
+    ['hoje e feriado mas passa la', 'hoje é feriado, mas passa lá'],
+    ['amanha a tarde ja esta pronto', 'amanhã à tarde já está pronto'],
+    ['3 quartos 2 vagas', '3 quartos, 2 vagas'],
+    ['vestido do p ao g', 'vestido do P ao G'],
+    ['tamanhos p, m e g', 'tamanhos P, M e G'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });
@@ -20,6 +25,9 @@ describe('Portuguese spelling', () => {
     'o preço varia por metro',
     'me contem quem pratica yoga',
     'entrada franca',
+    'divida a massa',
+    'agenda de maio',
+    'o miolo do pão',
     'podemos ajudá-la',
   ])('leaves "%s" unchanged', text => {
     expect(cleanText(text, spelling)).toBe(text);

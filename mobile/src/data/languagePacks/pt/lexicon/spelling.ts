@@ -27,21 +27,24 @@ const SUFFIX_REPAIRS: Replacement[] = [
   [/\Bencia(s?)(?![a-zà-ÿ])(?<!(?:ger|difer|influ|viv|evid)encia)/gi, 'ência$1'],
 ];
 
-/** Words that take an accent in only one of their meanings. */
+/**
+ * Words that take an accent in only one of their meanings. A literal followed by a lookbehind is
+ * several times faster than a leading alternation, which is tried at every index.
+ */
 const HOMOGRAPH_REPAIRS: Replacement[] = [
   [/(^| )n (?=[a-zà-ÿ])/g, '$1não '],
   [/\b(de|em|até) marco\b/g, '$1 março'],
-  [/\b(passa|corre|vai|vamos|por|até|bora|estar|sei) la(?![a-zà-ÿ])/gi, '$1 lá'],
+  [/ la(?![a-zà-ÿ])(?<=\b(?:passa|corre|vai|vamos|por|até|bora|estar|sei) la)/gi, ' lá'],
   [/\b(f)aca(?= (?:seu|sua|já|parte|isso|uma?|[oa]) )/gi, '$1aça'],
   [/\b((?:torta|bolo|suco|chá|vinagre) de) maca\b/gi, '$1 maçã'],
-  [/\b(a|na|da|de|uma|sua|minha|nossa) pratica\b/gi, '$1 prática'],
+  [/ pratica\b(?<=\b(?:a|na|da|de|uma|sua|minha|nossa) pratica)/gi, ' prática'],
   [/\b(o|do|um|meu|seu|para|pra|de) bebe(?![a-zà-ÿ])/gi, '$1 bebê'],
   [/\b(fique|fica|fiquem|comida|café) a vontade/gi, '$1 à vontade'],
-  [/\b(pr[eé][ -]|(?:cidade|terra) )Natal/g, '$1natal'],
+  [/Natal(?<=\b(?:pr[eé][ -]|cidade |terra )Natal)/g, 'natal'],
   [/\bas vezes\b(?<!todas as vezes)/gi, 'às vezes'],
   [/(tem \d+ (?:anos?|meses)),? [eé] (?=castrad|vacinad|muito |super |dócil)/gi, '$1, é '],
   [
-    / e (?=(?:dia de|hora de|um ato|uma forma de|uma delícia|o segredo|a chave|a base d[eoa]|o melhor remédio)(?![a-zà-ÿ])(?! e )|(?:tudo|vida)$)/g,
+    / e (?=(?:dia de|hora de|noss[oa] últim[oa]|um ato|uma forma de|uma delícia|o segredo|a chave|a base d[eoa]|o melhor remédio)(?![a-zà-ÿ])(?! e )|(?:tudo|vida)$)/g,
     ' é ',
   ],
   // After a lone noun, "e" before an adjective is the verb.
@@ -52,12 +55,12 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
   [/(\bnão [eé] [^,.!?]+), e /gi, '$1, é '],
   [/(\bnão [eé] sobre [^,.!?]+) e (?=sobre )/gi, '$1, é '],
   [
-    /(\b(?:não|qual|quem|também|como|o que)|(?:^|[,.!?:] |\b(?:mas|que|porque) )(?:isso|ess[ea]|este|agora|o segredo|a verdade|a ideia|a dica|o ideal|o importante|o melhor|o problema|a meta)) e (?!(?:aquilo|eu|você|sempre|quando|onde) )/gi,
-    '$1 é ',
+    / e (?<=(?:\b(?:não|qual|quem|também|como|o que|quase sempre|geralmente|normalmente)|(?:^|[,.!?:] |\b(?:mas|que|porque) )(?:isso|ess[ea]|este|agora|o segredo|a verdade|a ideia|a dica|o ideal|o importante|o melhor|o problema|a meta)) e )(?!(?:aquilo|eu|você|sempre|quando|onde) )/gi,
+    ' é ',
   ],
   [
-    /(^|[,.!] |\bque )(hoje|amanhã|ela|ele|você|aqui) e (?!(?:amanhã|depois|sempre|eu|ela|ele|você|segunda|terça|quarta|quinta|sexta|sábado|domingo|seu|sua)(?![a-zà-ÿ]))/gi,
-    '$1$2 é ',
+    / e (?<=(?:^|[,.!] |\bque )(?:hoje|amanhã|ela|ele|você|aqui) e )(?!(?:amanhã|depois|sempre|eu|ela|ele|você|segunda|terça|quarta|quinta|sexta|sábado|domingo|seu|sua)(?![a-zà-ÿ]))/gi,
+    ' é ',
   ],
   [
     /\be (?=(?:só (?:[a-z]+[aei]r)|hoje$|importante|essencial|fundamental|normal|possível|preciso [a-z]+r|melhor (?:que|do que)|mais importante|por nossa conta|por conta da casa|feit[oa] (?:com|de|à|a))(?![a-zà-ÿ]))/g,
@@ -68,7 +71,7 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
     /\b(e)sta(?= (?:em|n[oa]|de|com|sem|muito|mais|tão|tudo|bem|aqui|quase|fora|disponível|(?:incrível|linda)(?! [a-z]{2})|lindo|doente|(?:abert|fechad|esgotad|chei|pront|lotad|sec|cancelad|suspens|confirmad)[oa]|[a-z]+[aei]ndo)(?![a-zà-ÿ]))/gi,
     '$1stá',
   ],
-  [/\b(já|não|você|ela|ele|quem) esta(?![a-zà-ÿ])(?! semana)/gi, '$1 está'],
+  [/ esta(?<=\b(?:já|não|você|ela|ele|quem) esta)(?![a-zà-ÿ]| semana)/gi, ' está'],
   [/\b(d)a (?=(?:pra|para|certo|tempo|vontade de|uma?) )/gi, '$1á '],
   [/\b(não|me|te|que) da(?![a-zà-ÿ])/gi, '$1 dá'],
   [
@@ -78,13 +81,13 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
   [/(\bdas \d{1,2}h?) as (?=\d)/g, '$1 às '],
   [/\b(feit[oa]s?|pintad[oa]s?|bordad[oa]s?) a mão/gi, '$1 à mão'],
   [
-    /\b(hoje|amanhã|ontem|segunda|terça|quarta|quinta|sexta|sábado|domingo) a (?=noite|tarde)/gi,
-    '$1 à ',
+    / a (?=noite|tarde)(?<=\b(?:hoje|amanhã|ontem|segunda|terça|quarta|quinta|sexta|sábado|domingo) a )/gi,
+    ' à ',
   ],
   [/ a (?=(?:venda|disposição)(?![a-zà-ÿ])(?! d[eoa]))/g, ' à '],
-  [/(\d|%|desconto) a vista\b/g, '$1 à vista'],
+  [/ a vista\b(?<=(?:\d|%|desconto) a vista)/g, ' à vista'],
   [/\b(n)os (?=somos|estamos|temos|vamos|fazemos)/gi, '$1ós '],
-  [/\b(para|pra|de|por|todos|entre) nos(?=[,.!?]|$)/gi, '$1 nós'],
+  [/ nos(?=[,.!?]|$)(?<=\b(?:para|pra|de|por|todos|entre) nos)/gi, ' nós'],
   [/^(p)orque /gi, '$1or que '],
 ];
 
@@ -107,8 +110,8 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
     / (?=\d+ (?:quartos?|dormitórios|suítes?|banheiros?|m²))(?<=[a-zà-ÿ]{4} |² )(?<!(?:inclui|desde|quase|apenas|possui) )/g,
     ', ',
   ],
-  [/(m²|banheiros?|quartos|suítes?) (?=R\$|\d+ vagas?)/gi, '$1, '],
-  [/ (?=mas )(?<=[a-zà-ÿ]{2} )/g, ', '],
+  [/ (R\$|\d vaga)(?<=(?:m²|banheiros?|quartos|suítes?) (?:R\$|\d vaga))/gi, ', $1'],
+  [/ mas (?<=[a-zà-ÿ]{2} mas )/g, ', mas '],
   [/\bp\/ ?/gi, 'para '],
   [/\bc\/ ?/gi, 'com '],
   [/ s\/ ?/gi, ' sem '],
@@ -161,7 +164,6 @@ export const spelling: Spelling = {
     cmg: 'comigo',
     ngm: 'ninguém',
     gnt: 'gente',
-
     ñ: 'não',
     naum: 'não',
     eh: 'é',
@@ -188,7 +190,7 @@ export const spelling: Spelling = {
   capitalizedWords: properNouns,
   capitalizedSuffixes: [],
   namePatterns: [
-    / (?<=\btamanhos? )[pmg](?:(?:,| e| ao)? [pmg])*(?![a-zà-ÿ])/g,
+    / [pmg](?![a-zà-ÿ])(?<=\b(?:tam|tamanhos?|do)(?: [pmg],?| e| ao)* .)/g,
     /\b(?:black friday|são (?:Paulo|João|José|Luís)|belo horizonte|porto alegre|minas gerais|santa catarina|nova york|buenos aires|papai noel|vila (?:madalena|Mariana)|rio grande|rio(?= de janeiro))(?![a-zà-ÿ])/g,
     /(?:janeiro|sul)\b(?<=Rio (?:de|Grande do) \w+)/g,
     /\b(?:mães|pais|namorados|crianças|mulher)\b(?<=[Dd]ia d(?:as?|os) [a-zà-ÿ]+)/g,

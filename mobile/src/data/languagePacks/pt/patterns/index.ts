@@ -41,12 +41,12 @@ export const patterns: Patterns = {
     somber,
   },
   factHooks,
-  tipLines: ['Uma dica: {tip}', 'Vale saber: {tip}'],
+  tipLines: ['Uma dica: {tip}', 'Dica extra: {tip}'],
   // "Você" suits every register in Brazil, so no pattern has an address variant.
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
-    save: ['Salve para depois.', 'Salve este post.'],
-    share: ['Compartilhe este post.', 'Se puder, compartilhe.'],
+    save: ['Salve para depois.', 'Salve para lembrar.'],
+    share: ['Compartilhe com alguém.', 'Se puder, compartilhe.'],
   },
   professionalCtas: {
     save: ['Salve esta publicação para consultar depois.'],
@@ -57,12 +57,12 @@ export const patterns: Patterns = {
   },
   linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
   locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
-  nicheHashtags: ['{niche}brasil', 'dicasde{niche}'],
+  nicheHashtags: ['{niche}brasil', '{niche}br'],
   fallbackHashtags: [
     'pequenosnegocios',
-    'empreendedorismo',
-    'compredopequeno',
+    'rotinadetrabalho',
+    'vidaempreendedora',
     'negociolocal',
-    'comunidade',
+    'meutrabalho',
   ],
 };

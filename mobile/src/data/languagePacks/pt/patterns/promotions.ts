@@ -7,7 +7,7 @@ const NEWS_HOOKS = [
   '~Olha só: {lead}',
   '~Psiu… {lead}',
   'Tem novidade: {lead}',
-  'Atenção: {lead}',
+  'Já viu? {lead}',
   '{lead}. Pode espalhar.',
 ];
 
@@ -59,7 +59,7 @@ export const offer: IntentPatterns = {
   ctas: {
     save: ['Salve para não perder.', 'Salve este post para ter os detalhes à mão.'],
     share: [
-      'Compartilhe com quem adora uma promoção.',
+      'Compartilhe com quem vai gostar de saber.',
       'Envie para alguém que vai querer aproveitar.',
     ],
   },
@@ -113,7 +113,7 @@ export const launch: IntentPatterns = {
     '~Adivinha? {lead}',
     'Agora já dá para contar: {lead}',
     'Que alegria anunciar: {lead}',
-    'Para a sua lista: {lead}',
+    'Pode comemorar: {lead}',
     '~Que rufem os tambores: {lead}',
     '{lead}. Não <via|víamos> a hora de contar.',
     'Em primeira mão: {lead}',
@@ -137,7 +137,7 @@ export const launch: IntentPatterns = {
     soft_sell: [
       'Gostou? Mande uma mensagem que <eu conto|a gente conta> mais.',
       'Se chamou a sua atenção, é só mandar uma mensagem.',
-      'Se você esperava por algo assim, essa é a sua chance.',
+      'Qualquer dúvida, é só chamar.',
     ],
     story: [
       'Dar notícias como essa é uma das melhores partes do <meu|nosso> trabalho.',
@@ -167,7 +167,7 @@ export const event: IntentPatterns = {
     'O plano é este: {lead}',
     'Encontro marcado: {lead}',
     'Não perca: {lead}',
-    'Agenda: {lead}',
+    'Já tem programa: {lead}',
     '{lead}. Vamos?',
     '{lead}. Topa?',
     '{lead}. Pode espalhar.',
@@ -190,7 +190,7 @@ export const event: IntentPatterns = {
       '<Posso|Podemos> contar com você?',
     ],
     soft_sell: [
-      'Gostou da ideia? <Vou|Vamos> adorar contar com a sua presença.',
+      'Vai ser muito bom ter você com a gente.',
       'Está pensando em participar? Tire suas dúvidas por mensagem.',
     ],
     story: [
@@ -218,9 +218,9 @@ export const booking: IntentPatterns = {
     'Para quem ainda não viu: {lead}',
     '~Olha só: {lead}',
     '~Psiu… {lead}',
-    'Queria reservar? {lead}',
+    'Pensando em marcar? {lead}',
     'Essa é a sua chance: {lead}',
-    'Como está a agenda: {lead}',
+    'Garanta a sua vez: {lead}',
     'Programe-se: {lead}',
     '{lead}. Tem interesse?',
     '{lead}. A hora é essa.',
@@ -232,8 +232,8 @@ export const booking: IntentPatterns = {
   ],
   standaloneHooks: [
     'Agenda aberta: {topic}',
-    'Queria reservar?',
-    'Como está a agenda',
+    'Pensando em marcar?',
+    'Tem lugar para você',
     'É hora de reservar',
     'Já dá para se programar',
   ],
@@ -248,7 +248,7 @@ export const booking: IntentPatterns = {
       'É sempre bom ver mais um nome na agenda.',
     ],
     teach: [
-      'Nunca reservou? Pergunte que <eu explico|a gente explica> como funciona.',
+      'Primeira vez? Pergunte que <eu explico|a gente explica> como funciona.',
       'Se quiser saber algo antes, é só perguntar.',
     ],
   },
@@ -300,13 +300,13 @@ export const hiring: IntentPatterns = {
 
 export const product: IntentPatterns = {
   leadHooks: [
-    'Caso você não saiba: {lead}',
+    'Dá uma olhada: {lead}',
     'Para quem ainda não viu: {lead}',
     'Vale conferir: {lead}',
-    'Para a sua lista: {lead}',
+    'Já viu? {lead}',
     'Passando para lembrar: {lead}',
     'Anota aí: {lead}',
-    'Bom saber: {lead}',
+    '{lead}. Vai querer?',
     'Em destaque: {lead}',
     'Fica a sugestão: {lead}',
     'Pode ser o que você procura: {lead}',
@@ -319,15 +319,15 @@ export const product: IntentPatterns = {
     'Em destaque: {topic}',
     '{topic}: os detalhes',
     'Pode ser o que você procura',
-    'Para a sua lista',
+    'Dá uma olhada nisso',
     'Vale conferir',
-    'Caso você ainda não saiba',
+    'Olha o que tem por aqui',
   ],
   closings: {
     engage: ['O que achou? Conta nos comentários.', 'De quem você lembrou ao ver isso?'],
     soft_sell: [
-      'Gostou da ideia? Mande uma mensagem e a gente combina.',
-      'Se você procurava algo assim, vai ser um prazer ajudar.',
+      'Gostou? É só chamar que a gente combina.',
+      'Quer saber mais? É só mandar uma mensagem.',
       'Alguma dúvida antes de decidir? É só chamar.',
     ],
     story: [
@@ -345,7 +345,7 @@ export const product: IntentPatterns = {
       'Salve este post como lembrete.',
       'Salve este post para ter os detalhes à mão.',
     ],
-    share: ['Compartilhe com quem está procurando algo assim.'],
+    share: ['Envie para alguém que vai gostar.'],
   },
   hashtags: [],
 };

@@ -84,7 +84,7 @@ export const milestone: IntentPatterns = {
       'Ainda vem muita coisa por aí, e vai ser ótimo ter você junto.',
     ],
     story: [
-      'É fácil sair correndo para a próxima etapa, então hoje é dia de parar e aproveitar.',
+      'Hoje é dia de olhar para trás e comemorar cada passo.',
       'Momentos assim fazem todo o esforço valer a pena.',
       'Que bom ter você nessa história.',
     ],
@@ -283,8 +283,8 @@ export const anecdote: IntentPatterns = {
     'Uma pequena história: {lead}',
     'Aconteceu por aqui: {lead}',
     'Vida real: {lead}',
-    'Fica o registro: {lead}',
-    'Para o diário: {lead}',
+    'Olha essa: {lead}',
+    'Foi assim: {lead}',
     'Ainda pensando nisso: {lead}',
     'Uma história rápida: {lead}',
     '<Preciso|Precisamos> contar: {lead}',
@@ -310,8 +310,8 @@ export const anecdote: IntentPatterns = {
       'Se quiser fazer parte da próxima história, você já sabe onde <me|nos> encontrar.',
     ],
     story: [
-      'São momentos assim que ficam na memória.',
-      'Tem coisa que merece ficar registrada, e essa é uma delas.',
+      'Tem coisa que a gente não esquece.',
+      'Essa <eu precisava|a gente precisava> dividir com você.',
     ],
     teach: [
       'Sempre dá para aprender algo pelo caminho.',
@@ -319,7 +319,7 @@ export const anecdote: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Salve para reler outro dia.'],
+    save: ['Salve para lembrar dessa história.'],
     share: ['Compartilhe com alguém que vai entender.', 'Lembrou de alguém? Compartilhe.'],
   },
   hashtags: [],
@@ -330,22 +330,22 @@ export const update: IntentPatterns = {
   leadHooks: [
     'Rapidinho: {lead}',
     'Passando para contar: {lead}',
-    'Aliás: {lead}',
-    'Fica o registro: {lead}',
-    'Já que você está aqui: {lead}',
+    'Cá entre nós: {lead}',
+    'É o seguinte: {lead}',
+    'Só para contar: {lead}',
     '~Enquanto isso, por aqui: {lead}',
-    'Vale dizer: {lead}',
+    'Sabe de uma coisa? {lead}',
     'Deixa <eu|a gente> te contar: {lead}',
-    'Na <minha|nossa> cabeça: {lead}',
+    'Para resumir: {lead}',
     '~Antes de rolar o feed: {lead}',
     '~Só <vou|vamos> deixar isso aqui: {lead}',
-    'Um recado: {lead}',
+    '~Antes que <eu esqueça|a gente esqueça>: {lead}',
     'Em poucas palavras: {lead}',
-    'Só uma coisa: {lead}',
+    'Tem um minuto? {lead}',
   ],
   standaloneHooks: [
-    'Um recado: {topic}',
-    'Assunto de hoje: {topic}',
+    'Por aqui: {topic}',
+    'O papo de hoje: {topic}',
     'Um recado rápido',
     'Passando para contar uma coisa',
     'As últimas por aqui',
@@ -354,7 +354,7 @@ export const update: IntentPatterns = {
   closings: {
     engage: [
       'O que você acha? <Vou|Vamos> adorar saber.',
-      'Qual é a sua opinião? Conta aqui embaixo.',
+      'E por aí? Conta aqui embaixo.',
       'Os comentários estão abertos, pode chegar.',
     ],
     soft_sell: [
@@ -362,7 +362,7 @@ export const update: IntentPatterns = {
       'Se quiser saber mais, é só chamar.',
     ],
     story: [
-      'É muito bom ter você acompanhando por aqui.',
+      '<Queria|Queríamos> dividir isso com você.',
       'Por hoje é isso. Que bom ter você por perto.',
     ],
     teach: [
@@ -372,7 +372,7 @@ export const update: IntentPatterns = {
   },
   ctas: {
     save: [
-      'Salve para ler de novo.',
+      'Salve para não perder de vista.',
       'Salve para ver depois.',
       'Salve este post para achar fácil depois.',
     ],

@@ -37,11 +37,11 @@ Cabe em uma caixinha e fica na memória por anos.
 As menores peças guardam as maiores lembranças.
 Coloque por último, depois do perfume e do hidratante.
 
-crochê, tricô, amigurumi, bordado, macramê
-Linha, mãos e paciência
+crochê, tricô, amigurumi, bordado
+Feito ponto a ponto
 Um projeto por vez ou cinco ao mesmo tempo?
 Dá para sentir as horas de trabalho no toque.
-Cresce devagar e, de repente, está pronto.
+O “só mais um ponto” sempre vira mais uma hora.
 Compre toda a linha de uma vez, porque o tom varia entre lotes.
 
 madeira, marcenaria
@@ -57,6 +57,13 @@ Pautado, pontilhado ou em branco?
 Tem plano que só anda quando vai para o papel.
 A primeira página sempre ganha a letra mais bonita.
 Teste a caneta na última folha, para ver se a tinta vaza.
+
+lembrancinha, convite, topo de bolo
+A festa mora nos detalhes
+Você guarda as lembranças das festas?
+É o tipo de detalhe que aparece em todas as fotos.
+Cada encomenda é o começo da festa de alguém.
+Confira nomes e datas duas vezes antes de aprovar a arte.
 `),
   },
   {
@@ -76,13 +83,6 @@ O que você adorava desenhar na infância?
 O desenho repara no que a foto deixa passar.
 Tem ideia que só aparece com o lápis andando.
 Olhe o desenho no espelho para achar as desproporções.
-
-gravura, pôster, fine art, xilogravura
-Tem uma parede vazia aí?
-Uma obra grande ou várias pequenas?
-Aquela parede já esperou bastante.
-Ver o trabalho no papel sempre emociona.
-Pendure na altura dos olhos e longe do sol.
 `),
   },
   {
@@ -163,6 +163,20 @@ Mais justo ou bem soltinho?
 Sempre cabe uma nova peça favorita.
 A peça preferida nunca chega ao fundo da gaveta.
 Lave do avesso para proteger a cor e a estampa.
+
+pantalona, alfaiataria, blazer, linho
+Elegância sem esforço
+Com tênis ou com salto?
+Vai do trabalho ao jantar só trocando os acessórios.
+Tem peça que muda até a postura.
+Guarde no cabide e desamasse no vapor.
+
+legging, moda fitness, roupa de treino
+Look pronto, treino marcado
+Para treinar: tudo preto ou muita cor?
+Roupa nova é sempre um empurrãozinho a mais.
+A ideia era usar só no treino, mas vai para todo lugar.
+Lave sem amaciante, para o tecido não perder a elasticidade.
 `),
   },
   {
@@ -175,6 +189,42 @@ Que música você queria saber tocar?
 Nunca é tarde para fazer música.
 Um dia, o trecho impossível sai sozinho.
 Estude a parte difícil devagar e em trechos curtos.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('costur*, alfaiat*, conserto de roupa*'),
+    subjects: parseSubjects(`
+bainha, barra, zíper, ajuste, sob medida
+Caimento é tudo
+Quantas peças esperam um ajuste no seu armário?
+É a roupa que tem de servir em você.
+Um centímetro muda a peça inteira.
+Na prova, use o sapato que vai acompanhar a roupa.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('podcast*'),
+    subjects: parseSubjects(`
+episódio
+Pode pegar o fone
+Você ouve podcast fazendo o quê?
+É companhia para o trânsito ou para a louça.
+A conversa sempre continua depois que a gravação acaba.
+Baixe antes de sair para ouvir sem internet.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('game*, jogos, streamer'),
+    subjects: parseSubjects(`
+gameplay, ranqueada, chefão, speedrun
+Só mais uma partida
+Controle ou teclado e mouse?
+Com companhia, o jogo fica bem melhor.
+A última partida nunca é a última.
+Rever a própria partida mostra o que passou batido na hora.
 `),
   },
 ];

@@ -6,14 +6,14 @@ export const foodSubjects: SubjectGroup[] = [
   {
     nicheIds: ['bakery', 'cafe', 'restaurant', 'cooking'],
     tradeCues: splitList(
-      'buffet, comida*, doce*, bolo*, salgad*, marmit*, lanch*, pizzaria, hamburgueria, sorvet*, açaí*, chocolat*, bar, boteco, pousada',
+      'buffet, comida*, doce*, bolo*, salgad*, marmit*, lanch*, pamonh*, sushi, pastel*, pizzaria, hamburgueria, sorvet*, açaí*, chocolat*, bar, boteco, pousada',
     ),
     subjects: parseSubjects(`
 pão francês, pães franceses, pão caseiro, pão italiano, baguete, pãozinho
 Tem cheiro de pão quentinho
 Clarinho ou bem tostado?
 Só falta a manteiga derretendo.
-Quase nunca o saco de pão chega inteiro em casa.
+O saco de pão quase nunca chega inteiro em casa.
 Umas gotas de água e uns minutos de forno recuperam o pão de ontem.
 
 fermentação natural, levain, sourdough
@@ -37,14 +37,14 @@ O primeiro croc já melhora a manhã.
 Dobra, gela, espera e dobra de novo: é assim que nasce cada camada.
 Reaqueça no forno, porque o micro-ondas amolece a massa.
 
-bolo de cenoura, bolo de fubá, bolo de milho, bolo de laranja, bolo caseiro
+bolo de cenoura, bolo de fubá, bolo de milho, bolo de laranja, bolo caseiro, cuca
 Já pode passar o café
 Fatia fina ou fatia de respeito?
 Tem gosto de tarde na casa de vó.
 O cheiro avisa antes do timer.
 Espere amornar antes de desenformar, para não quebrar.
 
-bolo de aniversário, bolo de casamento, bolo decorado, bolo de chocolate, bentô cake
+bolo de aniversário, bolo de casamento, bolo decorado, bentô cake
 A festa começa pelo bolo
 Para quem vai o primeiro pedaço?
 Toda comemoração merece uma fatia caprichada.
@@ -59,7 +59,7 @@ A parte mais difícil da receita é esperar gelar.
 Guarde bem tampado, para não pegar cheiro de geladeira.
 
 brigadeiro, docinho, beijinho
-Só mais um, prometo
+Quem consegue comer um só?
 Enrolado ou de colher?
 Não precisa de festa para merecer um.
 Sempre some um antes do parabéns.
@@ -69,7 +69,7 @@ ovo de páscoa, ovo de colher, trufa, bombom
 Hoje quem manda é o chocolate
 Ao leite, meio amargo ou branco?
 É o presente que ninguém pede para trocar.
-Com chocolate, dois graus mudam tudo.
+Em dia de chocolate, a cozinha inteira fica perfumada.
 Chocolate gosta de ficar longe do sol e de cheiros fortes.
 
 brownie, cookie
@@ -79,7 +79,7 @@ Bordinha ou meio?
 Em toda fornada, um some misteriosamente.
 Tire do forno com o centro ainda macio, porque ele firma ao esfriar.
 
-coxinha, salgadinho, empada, esfiha, pastel, pastéis
+coxinha, salgadinho, cento de salgado, empada, esfiha, pastel, pastéis
 A hora do lanche chegou
 Qual recheio ganha?
 Melhor calcular a mais, porque todo mundo repete.
@@ -162,6 +162,48 @@ Molho branco ou vermelho?
 Tem cara de almoço de domingo em qualquer dia.
 É a mesa que espera a massa, nunca o contrário.
 Um pouco da água do cozimento ajuda a dar liga ao molho.
+
+broa, pamonha, curau, canjica
+Tudo fica melhor com milho
+Qual receita de milho tem gosto de infância para você?
+Tem gosto de tarde no interior.
+O cheiro de milho chama a casa inteira para a cozinha.
+Uma pitada de sal realça qualquer doce de milho.
+
+panetone, chocotone
+Já tem cheiro de Natal
+Frutas cristalizadas ou chocolate?
+É o presente que já chega pedindo um café.
+Quase nunca dura até a ceia.
+Se ressecar, doure as fatias na frigideira com manteiga.
+
+moqueca, camarão, frutos do mar, peixada, bobó
+Hoje a mesa tem gosto de mar
+Com coentro ou sem?
+É o jeito mais rápido de se sentir na praia.
+Quando o prato passa, a mesa ao lado sempre olha.
+Peixe e camarão cozinham em minutos, então entram por último.
+
+rabada, dobradinha, galinhada, vaca atolada, carne de panela, baião de dois, feijão tropeiro
+Comida que abraça
+Com pimenta ou sem?
+É daqueles pratos que pedem um cochilo depois.
+O cheiro do refogado avisa a vizinhança inteira.
+Doure bem a carne, porque o sabor nasce no fundo da panela.
+
+sopa, caldo verde, caldinho, canja
+Conforto de colher
+Sopa é janta?
+Só falta um pãozinho para acompanhar.
+A primeira colherada sempre vem antes de esfriar.
+Acerte o sal no fim, depois que o caldo reduzir.
+
+sushi, temaki, sashimi, hot roll
+Pode separar o hashi
+Com cream cheese ou sem?
+Tem vontade que só passa com comida japonesa.
+A última peça sempre rende negociação.
+Vá com calma no shoyu, para ele não esconder o sabor.
 `),
   },
   {
@@ -181,6 +223,13 @@ Doce, cítrico ou amargo?
 Só falta escolher com quem brindar.
 Umas gotas a mais e já é outra bebida.
 Gelo grande derrete devagar e dilui menos.
+
+vinho, espumante
+Pode separar as taças
+Tinto, branco ou rosé?
+Abrir a garrafa já cria a ocasião.
+A conversa muda de ritmo quando a rolha sai.
+Um balde com água e gelo resfria mais rápido que o freezer.
 `),
   },
   {
@@ -193,6 +242,30 @@ No pão, na fruta ou de colher?
 Uma colherada no pão quente explica tudo.
 Cada colheita tem o gosto da sua florada.
 Se o mel cristalizar, ponha o pote em água morna.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('açougue, carnes, frigorífico'),
+    subjects: parseSubjects(`
+picanha, costela, fraldinha, linguiça, maminha, churrasco
+Pode acender a churrasqueira
+Quem comanda a churrasqueira aí?
+Churrasco bom começa no balcão.
+Todo pedido no balcão vem com um plano de fim de semana.
+Espere o carvão virar brasa antes de pôr a carne na grelha.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('queij*, empório, laticínio*, fazenda'),
+    subjects: parseSubjects(`
+queijo
+Só mais um pedacinho
+Fresco ou curado?
+Com um café ou uma goiabada, não falta mais nada.
+De lasquinha em lasquinha, a peça vai embora.
+Tire da geladeira um pouco antes de servir, para o sabor aparecer.
 `),
   },
 ];

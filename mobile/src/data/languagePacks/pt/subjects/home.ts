@@ -35,7 +35,7 @@ Tem coisa que se diz melhor com flores.
 Cada haste acaba achando o seu lugar.
 Troque a água e apare os caules para as flores durarem mais.
 
-horta, colheita, semente, manjericão
+horta, colheita, semente, manjericão, alface, rúcula
 Tudo começa na terra
 O que não pode faltar na sua horta?
 O que a gente cultiva tem outro gosto.
@@ -49,7 +49,7 @@ Regue cedo, direto no pé da planta.
     subjects: parseSubjects(`
 sofá, sala de estar, poltrona
 O melhor lugar da casa
-Aí cada um tem lugar fixo no sofá?
+Na sua casa, cada um tem lugar fixo na sala?
 Dá vontade de desmarcar tudo e ficar.
 As melhores conversas acabam sempre aqui.
 Antes de comprar móvel grande, meça as portas e o elevador.
@@ -74,13 +74,20 @@ Por qual cômodo você começaria?
 Às vezes a casa ideal é a que você já tem.
 Antes do resultado, sempre tem muita poeira.
 Reserve uma parte do orçamento para imprevistos.
+
+cortina, tapete, almofada
+Aconchego se faz com tecido
+Tons neutros ou muita cor?
+É o jeito de mudar o ambiente sem quebrar nada.
+É quando os tecidos chegam que a casa ganha cara de casa.
+Veja a amostra no próprio ambiente, de dia e de noite.
 `),
   },
   {
     nicheIds: ['realEstate'],
     tradeCues: splitList('corretor*, aluguel'),
     subjects: parseSubjects(`
-apartamento, apto, apê, sobrado, cobertura, kitnet
+apartamento, apto, apê, sobrado, cobertura, kitnet, casa térrea
 Já se imaginou morando aqui?
 O que pesa mais: sol, espaço ou localização?
 Foto ajuda, mas imóvel a gente entende na visita.
@@ -102,7 +109,7 @@ Compare o custo efetivo total, e não só a parcela.
 cachorro, cão, cães, doguinho
 A vida é melhor com cachorro
 Como se chama o cachorro da casa?
-Eles dão tudo e merecem o mesmo.
+Quem faz tanta festa merece o melhor.
 Ninguém comemora uma chegada como um cachorro.
 O petisco ensina mais quando vem logo depois do acerto.
 
@@ -115,10 +122,17 @@ Muitos gatos bebem mais com a água longe da comida.
 
 banho e tosa, tosa
 Dia de spa de quatro patas
-Aí o banho é festa ou drama?
+Por aí, banho é festa ou drama?
 O abraço fica ainda melhor com o pelo cheiroso.
 A sacudida sempre chega antes da toalha.
 Desfaça os nós antes do banho, porque a água aperta todos eles.
+
+ração, petisco, sachê
+Alguém ouviu o pacote abrir?
+Seu pet come de tudo ou escolhe a dedo?
+É o caminho mais curto para o coração do seu pet.
+Nenhum barulho chama mais rápido que o da embalagem.
+Ofereça qualquer alimento novo aos poucos.
 `),
   },
   {
@@ -127,7 +141,7 @@ Desfaça os nós antes do banho, porque a água aperta todos eles.
       'mecânic*, automotiv*, auto center, limpeza, higieniza*, diarista, bicicl*',
     ),
     subjects: parseSubjects(`
-troca de óleo, freio, pneu, alinhamento
+troca de óleo, freio, pneu, alinhamento, revisão, embreagem
 Revisão em dia, cabeça tranquila
 Você revisa no prazo ou só quando faz barulho?
 A viagem é melhor sem barulho suspeito.
@@ -140,6 +154,53 @@ Que tarefa você sempre deixa por último?
 É quase como estrear de novo.
 A cor original costuma ser uma surpresa.
 Absorva a mancha com um pano, sem esfregar.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('automotiv*, lava jato, lava rápido, funilaria'),
+    subjects: parseSubjects(`
+polimento, vitrificação, lavagem, cristalização
+Brilho de carro novo
+O que incomoda mais: carro sujo por dentro ou por fora?
+Dá vontade de olhar para trás depois de estacionar.
+O reflexo na lataria conta o trabalho todo.
+Lave o carro na sombra, para o sabão não manchar a pintura.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList(
+      'eletric*, encanador*, hidráulic*, desentup*, refrigeração, climatiza*, ar condicionado, manutenção, reparo*, marido de aluguel, pintor*, pedreiro, reforma*',
+    ),
+    subjects: parseSubjects(`
+fiação, disjuntor, tomada, quadro de luz
+Com elétrica não se improvisa
+Você sabe onde fica o disjuntor geral da sua casa?
+Instalação boa é a que você esquece que existe.
+Atrás de toda parede antiga tem uma surpresa.
+Disjuntor que desarma toda hora pede a visita de um profissional.
+
+torneira, encanamento, ralo, sifão, desentupimento
+Água só onde ela deve passar
+Qual conserto você vive adiando?
+Resolver cedo costuma dar bem menos trabalho.
+Cano tem mania de dar problema no domingo.
+Descubra onde fica o registro geral antes de precisar dele.
+
+ar condicionado, split
+O calor fica lá fora
+Em quantos graus fica o ar na sua casa?
+Melhor resolver antes do próximo calorão.
+Basta esquentar para o telefone não parar.
+Limpe o filtro com frequência, para o aparelho render mais.
+
+pintura, tinta, cimento queimado
+Parede nova, casa nova
+Parede branca ou com cor?
+Poucas mudanças aparecem tanto.
+A melhor parte é tirar a fita no final.
+Teste a cor na parede e espere secar antes de decidir.
 `),
   },
 ];

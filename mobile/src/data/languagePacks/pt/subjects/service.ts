@@ -17,16 +17,37 @@ Primeiro vem a calma, depois a explicação.
 soneca, hora de dormir, sono do bebê
 Missão: hora de dormir
 História, música ou as duas?
-Uma noite tranquila a casa toda agradece.
+Quando a noite é tranquila, a casa toda agradece.
 A sede aparece bem na hora de apagar a luz.
 Repetir os mesmos passos todo dia ajuda a criança a prever o sono.
 
 brinquedo, brincadeira
 Brincar é coisa séria
-Qual é a brincadeira favorita aí?
+Qual é a brincadeira favorita por aí?
 Um tempo brincando junto vale a tarde toda.
 Às vezes a caixa ganha do brinquedo.
 Com menos brinquedos à vista, a brincadeira costuma durar mais.
+
+desfralde, penico
+Cada criança no seu tempo
+Como foi, ou como está sendo, essa fase por aí?
+Com apoio, essa fase fica mais leve.
+Ninguém mais sai de casa sem uma troca de roupa.
+Roupa fácil de tirar ajuda a criança a ganhar autonomia.
+
+introdução alimentar, papinha, lancheira
+Pequenas mordidas, grandes descobertas
+O que faz mais sucesso com as crianças aí?
+Com algumas ideias à mão, a rotina pesa menos.
+A fruta favorita de ontem é a recusada de hoje.
+Vale oferecer o mesmo alimento de novo outro dia, sem pressão.
+
+amamentação, puerpério, pós parto
+Quem cuida também precisa de colo
+O que você gostaria de ter ouvido nessa fase?
+Ninguém precisa atravessar essa fase sem apoio.
+As madrugadas são longas, e os meses passam voando.
+Pedir uma ajuda específica funciona melhor do que esperar a oferta.
 `),
   },
   {
@@ -86,6 +107,13 @@ Que livro rende horas de conversa?
 Terminar um livro é melhor tendo com quem comentar.
 Parece que cada pessoa leu um livro diferente.
 Leve um trecho marcado para quebrar o gelo.
+
+estante, lista de leitura, próxima leitura, ressaca literária, o que ler
+Sempre cabe mais um livro
+Que livro você indica de olhos fechados?
+A próxima leitura favorita pode estar bem perto.
+A pilha de livros cresce mais rápido que o tempo livre.
+Um livro curto é um bom jeito de retomar o ritmo.
 `),
   },
   {
@@ -143,6 +171,66 @@ Você rende mais de manhã ou à noite?
 Com método, o esforço rende mais.
 O melhor momento é o “ah, agora entendi”.
 Resolver questões fixa mais do que reler o resumo.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('dentista, odonto*, ortodont*'),
+    subjects: parseSubjects(`
+clareamento, aparelho, alinhador, faceta, implante, fio dental
+Sorriso também pede cuidado
+Fio dental: todo dia ou só na véspera da consulta?
+Tudo começa com uma boa conversa e uma avaliação.
+A melhor hora da consulta é a do espelho.
+Anote suas dúvidas e leve para a próxima consulta.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('psic*, terapeuta'),
+    subjects: parseSubjects(`
+terapia, psicoterapia
+Um tempo para se escutar
+O que você sempre quis perguntar sobre terapia?
+Não é preciso saber por onde começar.
+Cada processo tem o seu tempo.
+A primeira conversa também serve para tirar dúvidas.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('nutri*'),
+    subjects: parseSubjects(`
+plano alimentar, reeducação alimentar, dieta
+Comer bem cabe na rotina
+Qual refeição é a mais difícil de organizar?
+O ponto de partida é a rotina que você já tem.
+Não existem duas rotinas iguais, nem dois pratos.
+Planejar as compras facilita as escolhas da semana.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('assistência técnica, celular*, informática'),
+    subjects: parseSubjects(`
+troca de tela, película, bateria, formatação
+Vida longa ao seu aparelho
+Há quanto tempo você está com o mesmo aparelho?
+Antes de comprar outro, vale cuidar do que você já tem.
+Todo aparelho chega à bancada com uma história.
+Faça backup antes de qualquer reparo.
+`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('festa*, eventos, buffet, cerimonial*, balões'),
+    subjects: parseSubjects(`
+festa infantil, chá revelação, chá de bebê, arco de balões, mesa do bolo
+Tem festa chegando
+O que não pode faltar em uma festa?
+A sua parte é aproveitar com quem você gosta.
+Horas de montagem valem pelo olhar de quem chega.
+Fotografe a decoração antes de os convidados chegarem.
 `),
   },
 ];

@@ -21,13 +21,6 @@ Ninguém precisa começar pegando pesado.
 Um dia, a carga que assustava vira aquecimento.
 Anote cargas e repetições para enxergar a evolução.
 
-barra fixa, flexão, calistenia
-O peso do corpo já basta
-Qual exercício ainda desafia você?
-Existe uma versão para cada ponto de partida.
-A primeira repetição completa ninguém esquece.
-Uma variação fácil bem feita ensina mais que a difícil pela metade.
-
 corrida de rua, maratona, longão, treino de corrida
 Um quilômetro de cada vez
 Correr com música ou sem?
@@ -201,7 +194,7 @@ Ao ar livre, reaplique a cada duas horas.
 
 maquiagem, make, batom, delineado
 Pincéis a postos
-Bocão ou olho marcado?
+Boca marcante ou olho marcado?
 A ideia é se reconhecer no espelho e sorrir.
 O melhor momento é a primeira olhada no espelho.
 Camadas finas duram mais que uma grossa.
