@@ -5,7 +5,8 @@ import { useServices } from '../services/ServicesContext';
 import { deleteTemporaryArchives } from '../store/backupThunks';
 import { clockTicked } from '../store/clockSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { archiveOldPosts, saveChanges } from '../store/storageThunks';
+import { endStoredMediaLeases } from '../store/mediaThunks';
+import { archiveOldPosts, saveOnAppStateChange } from '../store/storageThunks';
 
 /** Keeps the clock current, and saves before the system can terminate the app. */
 export function useAppLifecycle(): void {
@@ -22,10 +23,10 @@ export function useAppLifecycle(): void {
   useEffect(
     () =>
       system.subscribeToAppState(appState => {
-        focusManager.setFocused(appState === 'foreground');
-        if (appState === 'foreground') dispatch(clockTicked(Date.now()));
-        // On foreground this repeats failed writes: the user may have freed space meanwhile.
-        void dispatch(saveChanges());
+        const isForeground = appState === 'foreground';
+        focusManager.setFocused(isForeground);
+        if (isForeground) dispatch(clockTicked(Date.now()));
+        dispatch(saveOnAppStateChange(isForeground));
       }),
     [dispatch, system],
   );
@@ -33,5 +34,6 @@ export function useAppLifecycle(): void {
   useEffect(() => {
     void dispatch(archiveOldPosts());
     void dispatch(deleteTemporaryArchives());
+    void dispatch(endStoredMediaLeases());
   }, [dispatch]);
 }

@@ -47,8 +47,8 @@ export function usePlanEffects(): void {
   useReminderReconciliation();
   useEffect(() => reminders.subscribeToTaps(openPost), [reminders, openPost]);
   useEffect(() => dispatch(saveMissedPosts(now)), [dispatch, now]);
-  useOnForeground(async () => {
-    const postId = await dispatch(dequeuePublishPrompt()).catch(() => null);
+  useOnForeground(() => {
+    const postId = dispatch(dequeuePublishPrompt());
     if (postId) navigation.navigate('PublishPrompt', { postId });
   });
 }

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { ComposerPrefill } from '../domain/posts/composer';
 import { openTab, useRootNavigation } from '../navigation/useRootNavigation';
-import { composerPrefilled } from '../store/composerSlice';
+import { applyComposerPrefill } from '../store/composerThunks';
 import { useAppDispatch } from '../store/hooks';
 
 export function useOpenCreate(): (prefill?: ComposerPrefill) => void {
@@ -10,7 +10,7 @@ export function useOpenCreate(): (prefill?: ComposerPrefill) => void {
 
   return useCallback(
     prefill => {
-      if (prefill) dispatch(composerPrefilled(prefill));
+      if (prefill) dispatch(applyComposerPrefill(prefill));
       openTab(navigation, 'Create');
     },
     [dispatch, navigation],

@@ -1,8 +1,11 @@
+import { EMPTY_COMPOSER } from '../domain/posts/composer';
 import type { ReelProject } from '../domain/reels/reelProject';
 import type { FileStore } from '../services/FileStore';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { FileRepository } from './FileRepository';
+import { composerFormat } from './formats/composerFormat';
 import { reelProjectFormat } from './formats/reelProjectFormat';
+import { listMediaPaths } from './mediaPaths';
 import { PostRepository } from './PostRepository';
 import { StorageQueue } from './StorageQueue';
 import { ValueRepository } from './ValueRepository';
@@ -29,6 +32,17 @@ export class AppStorage {
       this.posts.unreadablePaths.size +
       this.reels.unreadablePaths.size
     );
+  }
+
+  /** The media files of the stored records, without those of archived posts not loaded yet. */
+  listReferencedMediaPaths(): Promise<string[]> {
+    return this.queue.runOperation(async () => {
+      const composer = (await this.values.load(composerFormat)) ?? EMPTY_COMPOSER;
+      return listMediaPaths(
+        [composer, ...this.posts.listStoredRecords()],
+        this.reels.listStoredRecords(),
+      );
+    });
   }
 
   /** Deletes every record, media file and cache. This instance never writes again. */

@@ -60,6 +60,11 @@ export class FileRepository<Data extends { id: string }> {
     return [...newestRecordById.values()];
   }
 
+  /** The stored version of each record that has been loaded or saved. */
+  listStoredRecords(): Data[] {
+    return [...this.revisionsById.values()].flatMap(revisions => revisions.at(-1)?.record ?? []);
+  }
+
   /** True when this exact object was the last one loaded or saved under its id. */
   protected isStored(record: Data): boolean {
     return this.revisionsById.get(record.id)?.at(-1)?.record === record;

@@ -96,6 +96,17 @@ describe('batches', () => {
     expect(await relaunchRepository()).toEqual([]);
   });
 
+  test('a retry survives a relaunch although the first attempt was not rolled back', async () => {
+    const posts = [buildPost(), buildPost()];
+    const allowWrites = failWrites([fileStore], 4);
+    await expect(repository.saveBatch('first', posts)).rejects.toThrow('ENOSPC');
+    allowWrites();
+
+    await repository.saveBatch('second', posts);
+
+    expect(await relaunchRepository()).toHaveLength(2);
+  });
+
   test('a committed batch saves every post', async () => {
     await repository.saveBatch('batch', [buildPost(), buildPost()]);
 

@@ -34,6 +34,7 @@ function listUtcDates({ start, end }: InstantRange): string[] {
  */
 export class PostRepository extends FileRepository<Post> {
   private readonly batches: FileRepository<PostBatch>;
+  private abortedBatches: PostBatch[] = [];
   private unloadedArchiveDates: Set<string> | null = null;
 
   constructor(fileStore: FileStore) {
@@ -72,13 +73,16 @@ export class PostRepository extends FileRepository<Post> {
 
   /** Saves all of the new `posts` or none. Deleting the batch record commits them. */
   async saveBatch(batchId: string, posts: readonly Post[]): Promise<void> {
+    // A retry has the same post ids, so launch would roll it back with the aborted batch.
+    await this.rollBackAbortedBatches();
     const batch = { id: batchId, postIds: posts.map(post => post.id) };
     await this.batches.save(batch);
     try {
       for (const post of posts) await this.save(post);
       await this.batches.delete(batch.id);
     } catch (error) {
-      await this.rollBackBatch(batch);
+      this.abortedBatches.push(batch);
+      await this.rollBackAbortedBatches();
       throw error;
     }
   }
@@ -87,13 +91,17 @@ export class PostRepository extends FileRepository<Post> {
   async loadActive(): Promise<Post[]> {
     const [posts, interruptedBatches] = await Promise.all([this.load(), this.batches.load()]);
     const uncommittedIds = new Set(interruptedBatches.flatMap(batch => batch.postIds));
-    // A rollback that fails is repeated at the next launch.
-    await Promise.allSettled(interruptedBatches.map(batch => this.rollBackBatch(batch)));
+    this.abortedBatches = interruptedBatches;
+    // A rollback that fails is repeated before the next batch and at the next launch.
+    await Promise.allSettled([this.rollBackAbortedBatches()]);
     return posts.filter(post => !uncommittedIds.has(post.id));
   }
 
-  private async rollBackBatch(batch: PostBatch): Promise<void> {
-    for (const postId of batch.postIds) await this.delete(postId);
-    await this.batches.delete(batch.id);
+  private async rollBackAbortedBatches(): Promise<void> {
+    for (const batch of this.abortedBatches) {
+      for (const postId of batch.postIds) await this.delete(postId);
+      await this.batches.delete(batch.id);
+    }
+    this.abortedBatches = [];
   }
 }

@@ -32,6 +32,19 @@ test('a failed write does not block other keys', async () => {
   expect(deleteRecord).toHaveBeenCalledTimes(1);
 });
 
+test('a dependent write waits until every other write has succeeded', async () => {
+  const queue = new StorageQueue();
+  const writeUsage = jest.fn();
+  queue.scheduleWrite('usage', writeUsage, { isDependent: true });
+  queue.scheduleWrite('post', jest.fn().mockRejectedValueOnce(new Error('ENOSPC')));
+
+  await queue.flushWrites();
+  expect(writeUsage).not.toHaveBeenCalled();
+
+  await queue.flushWrites();
+  expect(writeUsage).toHaveBeenCalledTimes(1);
+});
+
 test('keeps a write that is scheduled while the previous one runs', async () => {
   const queue = new StorageQueue();
   const laterWrite = jest.fn();

@@ -1,6 +1,11 @@
 const WRITE_DELAY_MS = 400;
 
-type Write = () => Promise<void>;
+interface Write {
+  key: string;
+  run: () => Promise<void>;
+  /** A dependent write runs only after every independent one has succeeded. */
+  isDependent: boolean;
+}
 
 /** Runs storage operations one at a time, and coalesces repeated writes of one record. */
 export class StorageQueue {
@@ -8,6 +13,7 @@ export class StorageQueue {
   private lastOperation: Promise<unknown> = Promise.resolve();
   private flushTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
+  isWriteDelayEnabled = true;
   onFlush: ((isSaved: boolean) => void) | undefined;
 
   runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -18,10 +24,12 @@ export class StorageQueue {
   }
 
   /** Replaces the pending write of `key`. It runs within `WRITE_DELAY_MS`. */
-  scheduleWrite(key: string, write: Write): void {
+  scheduleWrite(key: string, run: Write['run'], { isDependent = false } = {}): void {
     if (this.isClosed) return;
-    this.pendingWrites.set(key, write);
-    this.flushTimer ??= setTimeout(() => void this.flushWrites(), WRITE_DELAY_MS);
+    this.pendingWrites.set(key, { key, run, isDependent });
+    if (this.isWriteDelayEnabled)
+      this.flushTimer ??= setTimeout(() => void this.flushWrites(), WRITE_DELAY_MS);
+    else void this.flushWrites();
   }
 
   /** Returns false when a write failed. A failed write stays pending for the next flush. */
@@ -29,15 +37,10 @@ export class StorageQueue {
     if (this.isClosed) return false;
     this.clearFlushTimer();
     return this.runOperation(async () => {
-      let isSaved = true;
-      for (const [key, write] of [...this.pendingWrites]) {
-        try {
-          await write();
-          if (this.pendingWrites.get(key) === write) this.pendingWrites.delete(key);
-        } catch {
-          isSaved = false;
-        }
-      }
+      const writes = [...this.pendingWrites.values()];
+      const isSaved =
+        (await this.runWrites(writes.filter(write => !write.isDependent))) &&
+        (await this.runWrites(writes.filter(write => write.isDependent)));
       this.onFlush?.(isSaved);
       return isSaved;
     });
@@ -49,6 +52,19 @@ export class StorageQueue {
     this.clearFlushTimer();
     this.pendingWrites.clear();
     await this.lastOperation;
+  }
+
+  private async runWrites(writes: Write[]): Promise<boolean> {
+    let isSaved = true;
+    for (const write of writes) {
+      try {
+        await write.run();
+        if (this.pendingWrites.get(write.key) === write) this.pendingWrites.delete(write.key);
+      } catch {
+        isSaved = false;
+      }
+    }
+    return isSaved;
   }
 
   private clearFlushTimer(): void {

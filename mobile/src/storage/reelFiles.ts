@@ -23,18 +23,14 @@ export function getExportPath(projectId: string, exportId: string): string {
   return `${MEDIA_DIRECTORY}/${projectId}-${exportId}.mp4`;
 }
 
-/** The paths on disk of each imported clip, whether or not its project still exists. */
-export async function listReelFiles(fileStore: FileStore) {
+/** The paths on disk of every imported clip, whether or not its project still exists. */
+export async function listReelPaths(fileStore: FileStore): Promise<string[]> {
   const fileNames = await fileStore.listDirectory(MEDIA_DIRECTORY);
   return fileNames
     .filter(fileName => fileName.endsWith(SOURCE_SUFFIX))
     .map(fileName => fileName.slice(0, -SOURCE_SUFFIX.length))
-    .map(projectId => ({
-      projectId,
-      paths: fileNames
-        .filter(fileName => fileName.startsWith(projectId))
-        .map(fileName => `${MEDIA_DIRECTORY}/${fileName}`),
-    }));
+    .flatMap(projectId => fileNames.filter(fileName => fileName.startsWith(projectId)))
+    .map(fileName => `${MEDIA_DIRECTORY}/${fileName}`);
 }
 
 /** Returns exactly `durationMs` of samples; an audio track that ends early is padded with silence. */

@@ -1,6 +1,7 @@
 /** Tracks long operations that write files, so that Delete all data can stop them first. */
 export class TaskGroup {
   private readonly runningTasks = new Map<AbortController, Promise<unknown>>();
+  private readonly resultByKey = new Map<string, Promise<unknown>>();
 
   /** The task's signal aborts with `callerSignal` and on `abortTasks`. */
   async runTask<Result>(
@@ -18,6 +19,17 @@ export class TaskGroup {
     } finally {
       this.runningTasks.delete(controller);
     }
+  }
+
+  /** While a task with `key` is running, a further call shares its result and starts nothing. */
+  runDeduplicatedTask<Result>(
+    key: string,
+    task: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const result =
+      this.resultByKey.get(key) ?? this.runTask(task).finally(() => this.resultByKey.delete(key));
+    this.resultByKey.set(key, result);
+    return result as Promise<Result>;
   }
 
   /** Resolves when every running task has settled. */

@@ -5,6 +5,7 @@ import { createSampleBackup } from '../../dev/sampleBackup';
 import { failWrites } from '../../test/failWrites';
 import { createRuntime } from '../app/runtime';
 import { applyRestore, planRestore, shareBackup } from './backupThunks';
+import { changeText } from './editorThunks';
 import { loadArchivedPosts, saveChanges } from './storageThunks';
 
 async function pickOnNewPhone(archiveBytes) {
@@ -81,7 +82,8 @@ test('a backup carries no entitlement and no counters', async () => {
     await createSampleBackup({ isPremium: true, usage: { postsGenerated: 2 } }),
   );
 
-  expect([...services.keyValueStore.values.keys()].sort()).toEqual(['preferences', 'profile']);
+  expect(services.keyValueStore.values.has('entitlement')).toBe(false);
+  expect(services.keyValueStore.values.has('usage')).toBe(false);
 });
 
 test('a backup leaves videos out', async () => {
@@ -160,4 +162,38 @@ test('a file over the size limit is refused before it is read', async () => {
   const { store } = await createRuntime(services);
 
   await expect(store.dispatch(planRestore())).rejects.toMatchObject({ code: 'tooLarge' });
+});
+
+describe('after a restore is planned', () => {
+  const post = buildPost({ hook: 'Original', updatedAt: getSampleInstant(-2, 9) });
+  const backupPosts = [
+    { ...post, hook: 'From the backup', updatedAt: getSampleInstant(-1, 9) },
+    buildPost({ photoPath: getSamplePhotoPath('bread') }),
+  ];
+
+  async function planRestoreOverPost() {
+    const services = createFakeServices();
+    await seedUser(services, { posts: [post] });
+    services.system.pickedDocument = await createSampleBackup({ posts: backupPosts });
+    const { store } = await createRuntime(services);
+    return { services, store, plan: await store.dispatch(planRestore()) };
+  }
+
+  test('an edit is not overwritten by it', async () => {
+    const { store, plan } = await planRestoreOverPost();
+
+    store.dispatch(changeText(post.id, 'hook', 'Edited'));
+    await store.dispatch(applyRestore(plan, false));
+
+    expect(store.getState().posts.entities[post.id].hook).toBe('Edited');
+  });
+
+  test('a backup does not delete the picked archive', async () => {
+    const { services, store, plan } = await planRestoreOverPost();
+
+    await store.dispatch(shareBackup());
+    await store.dispatch(applyRestore(plan, false));
+
+    expect(services.fileStore.listFiles('media')).toEqual([getSamplePhotoPath('bread')]);
+  });
 });

@@ -11,14 +11,15 @@ import {
 import { MEDIA_DIRECTORY } from '../storage/formats/fieldSchemas';
 import { selectToday } from './clockSlice';
 import type { AppThunk } from './createStore';
-import { releaseMedia } from './mediaThunks';
+import { runWithMediaLease } from './mediaThunks';
 import { postsSaved, selectPosts } from './postsSlice';
 import { preferencesChanged, selectPreferences } from './preferencesSlice';
 import { profileCreated, selectProfile } from './profileSlice';
 import { addPostsAtomically, loadArchivedPosts } from './storageThunks';
 
 const BACKUP_DIRECTORY = 'backup';
-const PICKED_ARCHIVE_PATH = `${BACKUP_DIRECTORY}/picked`;
+const RESTORE_DIRECTORY = 'restore';
+const PICKED_ARCHIVE_PATH = `${RESTORE_DIRECTORY}/picked`;
 
 /** What restoring a validated backup would change. */
 export interface RestorePlan extends PostMerge {
@@ -26,9 +27,9 @@ export interface RestorePlan extends PostMerge {
   missingPhotos: ArchivedPhoto[];
 }
 
-async function resetBackupDirectory(fileStore: FileStore): Promise<void> {
-  await fileStore.deletePath(BACKUP_DIRECTORY);
-  await fileStore.createDirectory(BACKUP_DIRECTORY);
+async function resetDirectory(fileStore: FileStore, directory: string): Promise<void> {
+  await fileStore.deletePath(directory);
+  await fileStore.createDirectory(directory);
 }
 
 function loadAllPosts(): AppThunk<Promise<Post[]>> {
@@ -42,16 +43,18 @@ function loadAllPosts(): AppThunk<Promise<Post[]>> {
 /** Runs at launch, because a receiving app may read the archive after the share sheet closes. */
 export function deleteTemporaryArchives(): AppThunk<Promise<unknown>> {
   return (_dispatch, _getState, { services }) =>
-    Promise.allSettled([services.fileStore.deletePath(BACKUP_DIRECTORY)]);
+    Promise.allSettled(
+      [BACKUP_DIRECTORY, RESTORE_DIRECTORY].map(path => services.fileStore.deletePath(path)),
+    );
 }
 
 export function shareBackup(): AppThunk<Promise<void>> {
   return (dispatch, getState, { services: { fileStore, system }, tasks }) =>
-    tasks.runTask(async signal => {
+    tasks.runDeduplicatedTask('shareBackup', async signal => {
       const posts = await dispatch(loadAllPosts());
       const state = getState();
       const archivePath = `${BACKUP_DIRECTORY}/Hookline-${selectToday(state)}.hookline`;
-      await resetBackupDirectory(fileStore);
+      await resetDirectory(fileStore, BACKUP_DIRECTORY);
       try {
         await writeArchive(fileStore, archivePath, {
           createdAt: new Date().toISOString(),
@@ -60,7 +63,7 @@ export function shareBackup(): AppThunk<Promise<void>> {
           posts,
         });
       } catch (error) {
-        await dispatch(deleteTemporaryArchives());
+        await Promise.allSettled([fileStore.deletePath(BACKUP_DIRECTORY)]);
         throw error;
       }
       if (!signal.aborted) await system.shareFile(archivePath, 'application/octet-stream');
@@ -69,43 +72,46 @@ export function shareBackup(): AppThunk<Promise<void>> {
 
 /** Lets the user pick a file and validates it. Returns null when they cancel. */
 export function planRestore(): AppThunk<Promise<RestorePlan | null>> {
-  return async (dispatch, _getState, { services: { fileStore, system } }) => {
-    await resetBackupDirectory(fileStore);
-    if (!(await system.pickDocument(PICKED_ARCHIVE_PATH))) return null;
-    const backup = await readArchive(fileStore, PICKED_ARCHIVE_PATH);
-    const localPosts = await dispatch(loadAllPosts());
-    const merge = mergePosts(localPosts, backup.posts);
+  return (dispatch, _getState, { services: { fileStore, system }, tasks }) =>
+    tasks.runDeduplicatedTask('planRestore', async () => {
+      await resetDirectory(fileStore, RESTORE_DIRECTORY);
+      if (!(await system.pickDocument(PICKED_ARCHIVE_PATH))) return null;
+      const backup = await readArchive(fileStore, PICKED_ARCHIVE_PATH);
+      const localPosts = await dispatch(loadAllPosts());
+      const merge = mergePosts(localPosts, backup.posts);
 
-    const requiredPaths = new Set(
-      [...localPosts, ...merge.newPosts, ...merge.updatedPosts].map(post => post.photoPath),
-    );
-    const missingPhotos: ArchivedPhoto[] = [];
-    for (const photo of backup.photos) {
-      if (requiredPaths.has(photo.path) && !(await fileStore.hasFile(photo.path)))
-        missingPhotos.push(photo);
-    }
-    return { ...merge, backup, missingPhotos };
-  };
+      const requiredPaths = new Set(
+        [...localPosts, ...merge.newPosts, ...merge.updatedPosts].map(post => post.photoPath),
+      );
+      const missingPhotos: ArchivedPhoto[] = [];
+      for (const photo of backup.photos) {
+        if (requiredPaths.has(photo.path) && !(await fileStore.hasFile(photo.path)))
+          missingPhotos.push(photo);
+      }
+      return { ...merge, backup, missingPhotos };
+    });
 }
 
 /** A failure changes nothing. Reminders follow from the restored posts. */
 export function applyRestore(plan: RestorePlan, includesProfile: boolean): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { services: { fileStore }, tasks }) =>
-    tasks.runTask(async () => {
-      try {
+  return (dispatch, getState, { services: { fileStore }, tasks }) =>
+    tasks.runDeduplicatedTask('applyRestore', async () => {
+      async function addPhotosAndPosts() {
         await fileStore.createDirectory(MEDIA_DIRECTORY);
         for (const photo of plan.missingPhotos)
           await extractPhoto(fileStore, PICKED_ARCHIVE_PATH, photo);
         await dispatch(addPostsAtomically(plan.newPosts));
-      } catch (error) {
-        await dispatch(releaseMedia(plan.missingPhotos.map(photo => photo.path)));
-        throw error;
       }
-      dispatch(postsSaved(plan.updatedPosts));
+
+      const photoPaths = plan.missingPhotos.map(photo => photo.path);
+      await dispatch(runWithMediaLease(photoPaths, addPhotosAndPosts));
+      // The user can close the sheet and edit a post while the photos are extracted.
+      const { updatedPosts } = mergePosts(selectPosts(getState()), plan.updatedPosts);
+      dispatch(postsSaved(updatedPosts));
       if (includesProfile) {
         dispatch(preferencesChanged(plan.backup.preferences));
         dispatch(profileCreated(plan.backup.profile));
       }
-      await dispatch(deleteTemporaryArchives());
+      await Promise.allSettled([fileStore.deletePath(RESTORE_DIRECTORY)]);
     });
 }

@@ -17,9 +17,13 @@ function storeEntitlement({ isPremium, expiresAt }: StoreEntitlement) {
 }
 
 export function refreshEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
+    const previousEntitlement = getState().entitlement;
     try {
-      dispatch(storeEntitlement(await services.billing.getEntitlement()));
+      const entitlement = await services.billing.getEntitlement();
+      // Closing the payment sheet starts a refresh, whose response may predate the purchase.
+      const isOutdated = !entitlement.isPremium && getState().entitlement !== previousEntitlement;
+      if (!isOutdated) dispatch(storeEntitlement(entitlement));
     } catch {
       // The store is unreachable, so the last entitlement holds until it expires.
     }
@@ -27,15 +31,16 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
 }
 
 export function purchasePremium(productId: string): AppThunk<Promise<BillingOutcome>> {
-  return async (dispatch, _getState, { services }) => {
-    try {
-      const result = await services.billing.purchase(productId);
-      if (result.status === 'purchased') dispatch(storeEntitlement(result));
-      return result.status;
-    } catch {
-      return 'failed';
-    }
-  };
+  return (dispatch, _getState, { services, tasks }) =>
+    tasks.runDeduplicatedTask('purchasePremium', async () => {
+      try {
+        const result = await services.billing.purchase(productId);
+        if (result.status === 'purchased') dispatch(storeEntitlement(result));
+        return result.status;
+      } catch {
+        return 'failed';
+      }
+    });
 }
 
 export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {

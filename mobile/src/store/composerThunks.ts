@@ -1,8 +1,8 @@
-import type { Composer } from '../domain/posts/composer';
+import type { Composer, ComposerPrefill } from '../domain/posts/composer';
 import { getPhotoTopics } from '../domain/writing/photoTopics';
-import { composerChanged, selectComposer } from './composerSlice';
+import { composerChanged, composerPrefilled, selectComposer } from './composerSlice';
 import type { AppThunk } from './createStore';
-import { createMediaPath, releaseMedia } from './mediaThunks';
+import { createMediaPath, releaseMedia, runWithMediaLease } from './mediaThunks';
 import { selectProfile } from './profileSlice';
 
 /** Applies `changes` and deletes the media files that they leave without a reference. */
@@ -14,20 +14,30 @@ export function changeComposerMedia(changes: Partial<Composer>): AppThunk {
   };
 }
 
+/** Applies `prefill` and deletes a video that it leaves without a reference. */
+export function applyComposerPrefill(prefill: ComposerPrefill): AppThunk {
+  return (dispatch, getState) => {
+    const { videoPath } = selectComposer(getState());
+    dispatch(composerPrefilled(prefill));
+    if (prefill.videoPath) void dispatch(releaseMedia([videoPath]));
+  };
+}
+
 /** Copies a library photo to app storage and derives its topics. Rejects if the copy fails. */
 export function attachPhoto(assetUri: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { services, tasks }) =>
     tasks.runTask(async signal => {
       const { language } = selectProfile(getState());
       const photoPath = await dispatch(createMediaPath('jpg'));
-      try {
+
+      async function importPhoto() {
         await services.mediaLibrary.importPhoto(assetUri, photoPath);
         // Without labels the user picks the topics, as on Android.
         const labels = await services.photoClassifier.classifyPhoto(photoPath).catch(() => []);
         if (signal.aborted) return;
         dispatch(changeComposerMedia({ photoPath, photoTopics: getPhotoTopics(labels, language) }));
-      } finally {
-        await dispatch(releaseMedia([photoPath]));
       }
+
+      await dispatch(runWithMediaLease([photoPath], importPhoto));
     });
 }

@@ -26,7 +26,7 @@ export function getReachScore(post: ReachPost): AppThunk<number> {
   };
 }
 
-function isEditable(post: Post | undefined): post is Post {
+export function isEditable(post: Post | undefined): post is Post {
   return post !== undefined && post.status !== 'published';
 }
 

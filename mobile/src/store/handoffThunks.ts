@@ -5,20 +5,18 @@ import { buildClipboardText } from '../domain/text/clipboard';
 import type { SystemService } from '../services/SystemService';
 import type { AppThunk } from './createStore';
 import { commitHashtagInput } from './editorThunks';
-import { queuePublishPrompt } from './planThunks';
 import { selectPost } from './postsSlice';
+import { publishPromptQueued } from './publishPromptSlice';
 import { saveChanges } from './storageThunks';
 
 export type HandoffResult = 'opened' | 'openFailed' | 'copyFailed';
 
-/** Saves first, because the system may terminate the app while the user is in the other one. */
 function handOffPost(
   postId: string,
   openDestination: (system: SystemService, post: Post) => Promise<void>,
 ): AppThunk<Promise<HandoffResult>> {
   return async (dispatch, getState, { services: { system } }) => {
     dispatch(commitHashtagInput(postId));
-    await dispatch(saveChanges());
     const post = selectPost(getState(), postId);
     if (!post) return 'copyFailed';
     try {
@@ -27,7 +25,9 @@ function handOffPost(
       return 'copyFailed';
     }
 
-    await dispatch(queuePublishPrompt(postId));
+    dispatch(publishPromptQueued(postId));
+    // The system may terminate the app while the user is in the other one.
+    await dispatch(saveChanges());
     try {
       await openDestination(system, post);
       return 'opened';

@@ -1,38 +1,25 @@
 import type { AppStorage } from '../storage/AppStorage';
-import { VALUE_FORMATS } from '../storage/formats/valueFormats';
+import { VALUE_FORMATS, VALUE_NAMES, type StoredValues } from '../storage/formats/valueFormats';
 import { postsAdapter } from './postsSlice';
 import { reelsAdapter } from './reelsSlice';
 import type { RootState } from './rootReducer';
 
+async function loadValues({ values }: AppStorage): Promise<Partial<StoredValues>> {
+  const entries = await Promise.all(
+    VALUE_NAMES.map(async name => [name, await values.load<unknown>(VALUE_FORMATS[name])]),
+  );
+  return Object.fromEntries(entries);
+}
+
 /** A slice without a readable record starts from its initial state. */
 export async function loadState(storage: AppStorage): Promise<Partial<RootState>> {
-  const { values, posts, reels } = storage;
-  const [
-    composer,
-    entitlement,
-    onboardingDraft,
-    preferences,
-    profile,
-    usage,
-    activePosts,
-    reelProjects,
-  ] = await Promise.all([
-    values.load(VALUE_FORMATS.composer),
-    values.load(VALUE_FORMATS.entitlement),
-    values.load(VALUE_FORMATS.onboardingDraft),
-    values.load(VALUE_FORMATS.preferences),
-    values.load(VALUE_FORMATS.profile),
-    values.load(VALUE_FORMATS.usage),
-    posts.loadActive(),
-    reels.load(),
+  const [values, activePosts, reelProjects] = await Promise.all([
+    loadValues(storage),
+    storage.posts.loadActive(),
+    storage.reels.load(),
   ]);
   return {
-    composer,
-    entitlement,
-    onboardingDraft,
-    preferences,
-    profile,
-    usage,
+    ...values,
     posts: postsAdapter.getInitialState({}, activePosts),
     reels: reelsAdapter.getInitialState({}, reelProjects),
     storageStatus: {

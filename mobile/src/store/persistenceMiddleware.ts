@@ -1,15 +1,21 @@
 import type { EntityState, Middleware } from '@reduxjs/toolkit';
 import type { AppStorage } from '../storage/AppStorage';
 import type { FileRepository } from '../storage/FileRepository';
-import { VALUE_FORMATS, type StoredValues } from '../storage/formats/valueFormats';
+import { VALUE_FORMATS, VALUE_NAMES, type StoredValues } from '../storage/formats/valueFormats';
 import type { RootState } from './rootReducer';
 
-const VALUE_NAMES = Object.keys(VALUE_FORMATS) as (keyof StoredValues)[];
+/**
+ * These records clear input or charge quota for a result, such as a generated post. Written before
+ * that result, they would lose the input or the quota to a termination.
+ */
+const DEPENDENT_VALUE_NAMES: (keyof StoredValues)[] = ['composer', 'onboardingDraft', 'usage'];
 
 /** Schedules one write for each record that an action changed. */
 export function createPersistenceMiddleware(storage: AppStorage): Middleware<object, RootState> {
   function persistValue<Name extends keyof StoredValues>(name: Name, value: StoredValues[Name]) {
-    storage.queue.scheduleWrite(name, () => storage.values.save(VALUE_FORMATS[name], value));
+    storage.queue.scheduleWrite(name, () => storage.values.save(VALUE_FORMATS[name], value), {
+      isDependent: DEPENDENT_VALUE_NAMES.includes(name),
+    });
   }
 
   function persistCollection<Data extends { id: string }>(

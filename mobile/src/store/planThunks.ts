@@ -9,6 +9,7 @@ import { createDraft, type Post } from '../domain/posts/post';
 import type { AppThunk } from './createStore';
 import { selectPlanningContext } from './planSelectors';
 import { postSaved, postsSaved, selectPost, selectPosts } from './postsSlice';
+import { publishPromptDequeued } from './publishPromptSlice';
 
 export const COPIED_POST_ID_KEY = 'copiedPostId';
 
@@ -39,10 +40,11 @@ export function dropPost(postId: string, target: DropTarget): AppThunk<DropResul
 /** Undoes a move or status change, and keeps any text that was edited since. */
 export function restoreSchedules(previousPosts: readonly Post[]): AppThunk {
   return (dispatch, getState) => {
+    const updatedAt = new Date().toISOString();
     const restoredPosts = previousPosts.flatMap(
       ({ id, status, scheduledAt, publishedAt, sortIndex }) => {
         const post = selectPost(getState(), id);
-        return post ? { ...post, status, scheduledAt, publishedAt, sortIndex } : [];
+        return post ? { ...post, status, scheduledAt, publishedAt, sortIndex, updatedAt } : [];
       },
     );
     dispatch(postsSaved(restoredPosts));
@@ -60,29 +62,25 @@ export function saveDuplicate(post: Post): AppThunk<string> {
   };
 }
 
+/** Marks overdue posts missed, and reverts those that a clock set too far ahead had marked. */
 export function saveMissedPosts(now: Date): AppThunk {
   return (dispatch, getState) => {
-    const missedPosts = markMissedPosts(selectPosts(getState()), now);
+    const posts = selectPosts(getState());
+    const missedPosts = markMissedPosts(posts, now);
     if (missedPosts.length > 0) dispatch(postsSaved(missedPosts));
+    for (const { id, status, scheduledAt } of posts) {
+      if (status === 'missed' && scheduledAt && new Date(scheduledAt) > now)
+        dispatch(changePostStatus(id, { status: 'scheduled', at: new Date(scheduledAt) }));
+    }
   };
 }
 
-/**
- * Makes the app ask "Did you post it?" on its return. The id is stored because the system may
- * terminate the app while the user is in the network's app.
- */
-export function queuePublishPrompt(postId: string): AppThunk<Promise<void>> {
-  // A failed write costs only the prompt; the post can still be marked published.
-  return (_dispatch, _getState, { services }) =>
-    services.keyValueStore.setItem(COPIED_POST_ID_KEY, postId).catch(() => undefined);
-}
-
-/** Returns the id of the post to ask about, once. */
-export function dequeuePublishPrompt(): AppThunk<Promise<string | null>> {
-  return async (_dispatch, getState, { services: { keyValueStore } }) => {
-    const postId = await keyValueStore.getItem(COPIED_POST_ID_KEY);
+/** Returns the id of the post to ask "Did you post it?" about, once. */
+export function dequeuePublishPrompt(): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const { postId } = getState().publishPrompt;
     if (!postId) return null;
-    await keyValueStore.removeItem(COPIED_POST_ID_KEY);
+    dispatch(publishPromptDequeued());
     const post = selectPost(getState(), postId);
     return post && post.status !== 'published' ? postId : null;
   };

@@ -14,10 +14,6 @@ export const profileSlice = createSlice({
 
 export const { profileCreated, profileChanged } = profileSlice.actions;
 
-export function selectOptionalProfile(state: RootState): Profile | null {
-  return state.profile;
-}
-
 /** For screens and thunks that run only after onboarding. */
 export function selectProfile(state: RootState): Profile {
   if (!state.profile) throw new Error('selectProfile was called before onboarding completed.');

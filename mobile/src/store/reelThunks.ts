@@ -6,10 +6,10 @@ import { analyzeAudio } from '../domain/reels/silence';
 import type { ReelProcessor } from '../services/ReelProcessor';
 import type { Services } from '../services/Services';
 import { MEDIA_DIRECTORY } from '../storage/formats/fieldSchemas';
-import { getExportPath, getImportPaths, listReelFiles, readSamples } from '../storage/reelFiles';
+import { getExportPath, getImportPaths, listReelPaths, readSamples } from '../storage/reelFiles';
 import { subtitleColors } from '../theme/subtitleColors';
 import type { AppThunk } from './createStore';
-import { releaseMedia } from './mediaThunks';
+import { endMediaLease, releaseMedia, startMediaLease } from './mediaThunks';
 import { reelSaved, reelUpdated, selectReel, selectReels } from './reelsSlice';
 import { saveChanges } from './storageThunks';
 import { usageCounted } from './usageSlice';
@@ -114,9 +114,10 @@ export function exportReel(
         return failure;
       }
 
+      const lease = dispatch(startMediaLease([project.exportedPath]));
       dispatch(usageCounted('reelsExported'));
       dispatch(reelUpdated({ id, changes: { status: 'exported', exportedPath: outputPath } }));
-      await dispatch(releaseMedia([project.exportedPath]));
+      await dispatch(endMediaLease(lease));
       return null;
     }, callerSignal);
 }
@@ -127,11 +128,7 @@ export function recoverReels(): AppThunk<Promise<void>> {
     for (const { id, status } of selectReels(getState())) {
       if (status === 'exporting') dispatch(reelUpdated({ id, changes: { status: 'failed' } }));
     }
-    const reelFiles = await listReelFiles(services.fileStore).catch(() => []);
-    const abandonedFiles = reelFiles.filter(({ projectId }) => {
-      const project = selectReel(getState(), projectId);
-      return !project || project.status === 'failed';
-    });
-    await dispatch(releaseMedia(abandonedFiles.flatMap(({ paths }) => paths)));
+    const paths = await listReelPaths(services.fileStore).catch(() => []);
+    await dispatch(releaseMedia(paths));
   };
 }

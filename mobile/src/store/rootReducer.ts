@@ -3,11 +3,13 @@ import { clockSlice } from './clockSlice';
 import { composerSlice } from './composerSlice';
 import { editorSlice } from './editorSlice';
 import { entitlementSlice } from './entitlementSlice';
+import { mediaLeasesSlice } from './mediaLeasesSlice';
 import { onboardingDraftSlice } from './onboardingDraftSlice';
 import { planSlice } from './planSlice';
 import { postsSlice } from './postsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { profileSlice } from './profileSlice';
+import { publishPromptSlice } from './publishPromptSlice';
 import { reelsSlice } from './reelsSlice';
 import { storageStatusSlice } from './storageStatusSlice';
 import { toolsSlice } from './toolsSlice';
@@ -18,11 +20,13 @@ export const rootReducer = combineSlices(
   composerSlice,
   editorSlice,
   entitlementSlice,
+  mediaLeasesSlice,
   onboardingDraftSlice,
   planSlice,
   postsSlice,
   preferencesSlice,
   profileSlice,
+  publishPromptSlice,
   reelsSlice,
   storageStatusSlice,
   toolsSlice,

@@ -9,6 +9,17 @@ export function saveChanges(): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { storage }) => storage.queue.flushWrites();
 }
 
+/**
+ * In the background every change is written at once, since a timer may never fire there. Entering
+ * the foreground repeats failed writes: the user may have freed space meanwhile.
+ */
+export function saveOnAppStateChange(isForeground: boolean): AppThunk {
+  return (dispatch, _getState, { storage }) => {
+    storage.queue.isWriteDelayEnabled = isForeground;
+    void dispatch(saveChanges());
+  };
+}
+
 /** Adds all of the new `posts`, or rejects and adds none. */
 export function addPostsAtomically(posts: Post[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, storage }) => {

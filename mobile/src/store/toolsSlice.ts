@@ -1,16 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NicheAnswers } from '../domain/tools/nicheQuestions';
+import type { ToolInputs } from '../storage/formats/toolsFormat';
 
-interface ToolsState {
-  shadowbanText: string;
-  /** The tags of the last shadowban check, whose result reopens without using the quota. */
-  checkedTags: string[];
-  nicheAnswers: Partial<NicheAnswers>;
-}
+const initialState: ToolInputs = { shadowbanText: '', checkedTags: [], nicheAnswers: {} };
 
-const initialState: ToolsState = { shadowbanText: '', checkedTags: [], nicheAnswers: {} };
-
-/** Keeps the tools' input when their screens close. It is not persisted. */
 export const toolsSlice = createSlice({
   name: 'tools',
   initialState,
@@ -21,7 +13,7 @@ export const toolsSlice = createSlice({
     tagsChecked(state, action: PayloadAction<string[]>) {
       state.checkedTags = action.payload;
     },
-    nicheAnswersChanged(state, action: PayloadAction<Partial<NicheAnswers>>) {
+    nicheAnswersChanged(state, action: PayloadAction<ToolInputs['nicheAnswers']>) {
       Object.assign(state.nicheAnswers, action.payload);
     },
   },

@@ -9,7 +9,7 @@ import { selectAccess } from './accessSelectors';
 import { composerCleared, selectComposer, selectComposerTarget } from './composerSlice';
 import type { AppThunk } from './createStore';
 import { omissionsChanged } from './editorSlice';
-import { editPost, getReachScore } from './editorThunks';
+import { editPost, getReachScore, isEditable } from './editorThunks';
 import { changePostStatus } from './planThunks';
 import { postSaved, selectPost } from './postsSlice';
 import { selectProfile } from './profileSlice';
@@ -70,7 +70,7 @@ function selectRegenerationSeed(state: RootState): number {
   return selectAccess(state).usage.postsGenerated;
 }
 
-/** Counts toward the quota only on success. Rejects on failure and when `callerSignal` aborts. */
+/** Rejects on failure and when `callerSignal` aborts. */
 function runWritingEngine(
   source: PostSource,
   seed: number,
@@ -93,7 +93,6 @@ function runWritingEngine(
     return tasks.runTask(async signal => {
       const writtenPost = await services.writingEngine.writePost(request, signal);
       if (signal.aborted) throw new Error('writePost resolved after its signal was aborted.');
-      dispatch(usageCounted('postsGenerated'));
       return writtenPost;
     }, callerSignal);
   };
@@ -108,6 +107,7 @@ export function generatePost(signal: AbortSignal): AppThunk<Promise<string>> {
       runWritingEngine(source, FIRST_ATTEMPT_SEED, signal),
     );
     const postId = dispatch(addPost(source, content));
+    dispatch(usageCounted('postsGenerated'));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));
     // Input that changed during the generation is not in the post, so it stays.
     if (selectComposer(getState()) === composer) dispatch(composerCleared());
@@ -137,7 +137,9 @@ export function regeneratePost(postId: string, signal: AbortSignal): AppThunk<Pr
     const { omittedFacts, omittedHashtags, ...content } = await dispatch(
       runWritingEngine({ ...post, idea, userHashtags }, selectRegenerationSeed(getState()), signal),
     );
+    if (!isEditable(selectPost(getState(), postId))) return;
     dispatch(editPost(postId, () => content));
+    dispatch(usageCounted('postsGenerated'));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));
   };
 }

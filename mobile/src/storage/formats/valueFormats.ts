@@ -8,14 +8,19 @@ import type { Entitlement, UsageCounter } from '../../domain/quota/access';
 import type { RecordFormat } from '../recordFormat';
 import { composerFormat } from './composerFormat';
 import { idSchema, instantSchema } from './fieldSchemas';
+import { mediaLeasesFormat, type MediaLease } from './mediaLeasesFormat';
+import { toolsFormat, type ToolInputs } from './toolsFormat';
 
 /** The records in the key-value store. Each key is also the name of a Redux slice. */
 export interface StoredValues {
   composer: Composer;
   entitlement: Entitlement;
+  mediaLeases: MediaLease[];
   onboardingDraft: ProfileInput | null;
   preferences: Preferences;
   profile: Profile | null;
+  publishPrompt: { postId: string | null };
+  tools: ToolInputs;
   usage: UsageCounter;
 }
 
@@ -38,6 +43,7 @@ export const VALUE_FORMATS: { [Name in keyof StoredValues]: RecordFormat<StoredV
       lastCheckedAt: instantSchema.nullable(),
     }),
   },
+  mediaLeases: mediaLeasesFormat,
   onboardingDraft: {
     name: 'onboardingDraft',
     migrations: [],
@@ -70,6 +76,12 @@ export const VALUE_FORMATS: { [Name in keyof StoredValues]: RecordFormat<StoredV
       })
       .nullable(),
   },
+  publishPrompt: {
+    name: 'publishPrompt',
+    migrations: [],
+    schema: z.object({ postId: idSchema.nullable() }),
+  },
+  tools: toolsFormat,
   usage: {
     name: 'usage',
     migrations: [],
@@ -81,3 +93,5 @@ export const VALUE_FORMATS: { [Name in keyof StoredValues]: RecordFormat<StoredV
     }),
   },
 };
+
+export const VALUE_NAMES = Object.keys(VALUE_FORMATS) as (keyof StoredValues)[];
