@@ -35,7 +35,7 @@ export const creativeNiches = {
       'camerino',
     ],
     hashtags: {
-      large: ['stile', 'outfit', 'abbigliamento', 'look', 'tendenze'],
+      large: ['abbigliamento', 'stile', 'outfit', 'look', 'tendenze'],
       medium: ['consiglidistile', 'ideeoutfit', 'stilepersonale', 'tendenzemoda', 'modaestile'],
       small: ['vestirebene', 'ispirazionemoda', 'stilequotidiano', 'questionedistile', 'ideelook'],
     },
@@ -168,7 +168,7 @@ export const creativeNiches = {
       'rifiniture',
     ],
     hashtags: {
-      large: ['fattoamano', 'artigianato', 'handmade', 'creazioni', 'fattoamanoconamore'],
+      large: ['artigianato', 'fattoamano', 'handmade', 'creazioni', 'fattoamanoconamore'],
       medium: [
         'pezziunici',
         'lavorazioneartigianale',
@@ -448,7 +448,7 @@ export const creativeNiches = {
       'inquadratura',
     ],
     hashtags: {
-      large: ['fotografo', 'shooting', 'scatti', 'fotografa', 'photographer'],
+      large: ['scatti', 'shooting', 'photographer', 'immagini', 'photoshoot'],
       medium: [
         'serviziofotografico',
         'passionefotografia',
@@ -457,7 +457,7 @@ export const creativeNiches = {
         'scattifotografici',
       ],
       small: [
-        'vitadafotografo',
+        'artefotografica',
         'dietrolobiettivo',
         'sguardofotografico',
         'raccontareperimmagini',

@@ -37,18 +37,18 @@ export const foodNiches = {
       'vetrina',
     ],
     hashtags: {
-      large: ['pasticceria', 'forno', 'panificio', 'bakery', 'artebianca'],
+      large: ['artebianca', 'forno', 'bakery', 'lievitati', 'dolciesalati'],
       medium: [
         'appenasfornato',
         'maniinpasta',
         'fornoartigianale',
         'prodottidaforno',
-        'pasticceriaartigianale',
+        'produzioneartigianale',
       ],
       small: [
         'profumodiforno',
         'sfornatooggi',
-        'vitadafornaio',
+        'vitadilaboratorio',
         'passioneartebianca',
         'bontadalforno',
       ],
@@ -315,7 +315,7 @@ export const foodNiches = {
       'brigata',
     ],
     hashtags: {
-      large: ['ristorante', 'mangiarebene', 'buoncibo', 'ristoranti', 'gastronomia'],
+      large: ['ristorante', 'ristoranti', 'gastronomia', 'mangiarebene', 'buoncibo'],
       medium: ['buonacucina', 'ristorazione', 'dovemangiare', 'buonatavola', 'mangiarefuori'],
       small: [
         'piaceridellatavola',

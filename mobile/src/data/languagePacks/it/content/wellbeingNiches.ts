@@ -305,12 +305,12 @@ export const wellbeingNiches = {
       'protezione solare',
     ],
     hashtags: {
-      large: ['skincare', 'cosmetici', 'beautyroutine', 'estetica', 'cosmesi'],
+      large: ['estetica', 'cosmesi', 'beautyroutine', 'skincare', 'beautycare'],
       medium: [
         'curadellapelle',
         'consiglidibellezza',
-        'curadelviso',
-        'pelleluminosa',
+        'bellezzaebenessere',
+        'beautyitalia',
         'prendersicuradise',
       ],
       small: [
@@ -318,7 +318,7 @@ export const wellbeingNiches = {
         'coccoledibellezza',
         'bellezzaquotidiana',
         'gestidibellezza',
-        'pellecurata',
+        'momentodibellezza',
       ],
     },
     angles: [
@@ -447,8 +447,8 @@ export const wellbeingNiches = {
       'cambio look',
     ],
     hashtags: {
-      large: ['capelli', 'parrucchiere', 'hairstyle', 'parrucchieri', 'haircare'],
-      medium: ['curadeicapelli', 'capellisani', 'capellibelli', 'parrucchiera', 'modacapelli'],
+      large: ['capelli', 'parrucchieri', 'hairstyle', 'hairstylist', 'haircare'],
+      medium: ['curadeicapelli', 'capellisani', 'capellibelli', 'hairitalia', 'modacapelli'],
       small: [
         'consiglicapelli',
         'passionecapelli',

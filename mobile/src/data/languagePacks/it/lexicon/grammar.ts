@@ -22,13 +22,16 @@ export const grammar: Grammar = {
   sentenceOpeners: [
     ...subjectOpeners,
     ...splitList(`
-    ^grazie, ^scusate, ^scusa, ^ci scusiamo, ^mi scuso, ^mi dispiace, ^ci dispiace, ^venite, ^vieni,
-    ^passate, ^prenota*, ^ordina, ^ordinate, ^scrivi*, ^scrivete*, ^chiama, ^chiamate*, ^contatta*,
-    ^manda, ^mandate*, ^invia, ^inviate, ^iscriv*, ^iscrizion*, ^portate, ^provate, ^usa, ^usate,
-    ^aggiungi, ^metti, ^evita, ^ricorda*, ^tagga*, ^commenta*, ^ditemi, ^diteci, ^fatemi, ^fateci,
-    ^vi aspett*, ^ti aspett*, ^ci vediamo, ^non vedo, ^non vediamo, ^non ci credo, ^link in,
-    ^posti limitati, ^ingresso, ^info, ^si riapre, ^spero, ^speriamo, ^che emozione,
-    ^che soddisfazione, ^estrazione`),
+    ^grazie, ^scusate, ^scusa, ^ci scusiamo, ^mi scuso, ^mi dispiace, ^ci dispiace, ^venite,
+    ^vieni, ^passate, ^prenota*, ^ordina, ^ordinate, ^scrivi*, ^scrivete*, ^chiama, ^chiamate*,
+    ^contatta*, ^manda, ^mandate*, ^invia, ^inviate, ^iscriv*, ^iscrizion*, ^portate, ^provate,
+    ^usa, ^usate, ^aggiungi, ^metti, ^evita, ^ricorda*, ^tagga*, ^commenta*, ^ditemi, ^diteci,
+    ^fatemi, ^fateci, ^vi aspett*, ^ti aspett*, ^ci vediamo, ^non vedo, ^non vediamo,
+    ^non ci credo, ^link in, ^posti limitati, ^ingresso, ^info, ^si riapre, ^spero, ^speriamo,
+    ^che emozione, ^che soddisfazione, ^estrazione, ^controllate, ^evitate, ^mettete, ^lasciate,
+    ^tenete, ^approfitta*, ^affrettatevi, ^per info, ^mi raccomando, ^complimenti, ^ne è valsa,
+    ^non so, ^vorrei, ^devo, ^dobbiamo, ^ci mancher*, ^mi mancher*, ^ora ho, ^ora abbiamo,
+    ^auguri`),
   ],
   runOnOpeners: splitList(`
     ^link in bio, ^scrivetemi, ^scriveteci, ^scrivimi, ^scrivici, ^contattaci, ^contattateci,
@@ -40,7 +43,8 @@ export const grammar: Grammar = {
     ^che emozione`),
   continuations: splitList(`
     ^e, ^ed, ^o, ^oppure, ^ma, ^però, ^quindi, ^perché, ^che, ^dove, ^con, ^senza, ^soprattutto,
-    ^poi, ^tranne, ^come, ^anche, ^per, ^invece, ^fino, ^mentre, ^così, ^cioè, ^compres*, ^a causa`),
+    ^poi, ^tranne, ^come, ^anche, ^per, ^invece, ^fino, ^mentre, ^così, ^cioè, ^compres*,
+    ^a causa, ^altrimenti, ^sennò, ^anziché, ^oltre, ^inclus*, ^esclus*`),
   subordinators: splitList(`
     ^se, ^quando, ^dopo, ^prima di, ^siccome, ^poiché, ^visto che, ^dato che, ^anche se, ^mentre,
     ^una volta, ^a causa, ^causa, ^per, ^a partire, ^nonostante, ^invece di, ^in caso, ^in occasione`),
@@ -58,7 +62,10 @@ export const grammar: Grammar = {
     ^quanti di voi, ^dove andate, preferite, preferisci, ^vi piace*, ^ti piace*, ^vi va, ^ti va,
     ^vi interess*, ^avete mai, ^hai mai, ^avete consigli, ^lo sapevi, ^lo sapevate, ^sapevi,
     ^sapevate, ^siete più, ^sei più, ^siete team, ^team, ^secondo voi, ^voi come, ^voi cosa,
-    ^voi che, ^e voi, ^e tu, ^qualcuno sa, ^qualcuno conosce`),
+    ^voi che, ^e voi, ^e tu, ^qualcuno sa, ^qualcuno conosce, ^voi quale, ^cosa mi consigliate,
+    ^qualcuno ha, ^capita anche a voi, ^succede anche a voi, ^chi c'è$, ^chi ci sarà,
+    ^secondo te, ^quanto spesso, ^cosa leggete, ^cosa cucinate, ^dove mi consigliate, ^anche voi,
+    ^sono l'unica, ^sono l'unico, ^chi si sta`),
   andWords: ['e', 'ed', '&'],
   butWords: ['ma', 'però', 'quindi'],
   choiceWords: ['o', 'oppure'],
@@ -80,18 +87,21 @@ export const calendar: Calendar = {
 export const voiceMarkers: VoiceMarkers = {
   singular: splitList(`
     io, mi, me, mio, mia, miei, mie, ho, sto, faccio, cerco, adoro, amo, sarò, aspetto, scrivimi,
-    scrivetemi`),
+    scrivetemi, so, vorrei, devo, voglio, ditemi, fatemi`),
   plural: splitList(`
     noi, nostro, nostra, nostri, nostre, *iamo, saremo, resteremo, scrivici, scriveteci, trovarci`),
   pluralNiches: splitList(`
-    panificio, panetteria, forno, pasticceria, gelateria, caffetteria, bar, ristorante, trattoria,
-    osteria, pizzeria, enoteca, birrificio, salone, studio, palestra, negozio, boutique, agenzia,
-    clinica, agriturismo, hotel, scuola, azienda, associazione, centro, libreria, officina, cantina`),
+    panificio, panetteria, forno, pasticceria, gelateria, caffetteria, bar, ristorante,
+    trattoria, osteria, pizzeria, enoteca, birrificio, salone, studio, palestra, negozio,
+    boutique, agenzia, clinica, agriturismo, hotel, scuola, azienda, associazione, centro,
+    libreria, officina, cantina, macelleria, pescheria, gastronomia, ferramenta, farmacia,
+    autoscuola, vivaio, caseificio, frantoio, pub, impresa, carrozzeria, autofficina, lavanderia,
+    falegnameria, pastificio, bistrot`),
   informal: splitList(`
     tu, ti, tuo, tua, tuoi, tue, hai, vuoi, puoi, scrivimi, scrivici`),
   // The second address variant is "voi": posts do not use "Lei".
   formal:
-    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\ba tutt[ie](?! (?:i|gli|le) )/,
+    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Cc]ontrollate|[Rr]icordate|[Ee]vitate|[Mm]ettete|[Tt]enete|[Ss]apete|[Dd]ovete|[Ss]cegliete|[a-z]+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie])|[a-z]+[aeir]reste|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\b(?:[Pp]ort|[Oo]rdin|[Uu]s|[Ll]asci|[Pp]rov|[Cc]hiam|[Pp]ass)ate (?:il|l[oae]|i|gli|una?|sempre|entro|a \w+r(?:e|[cm]i))\b|\ba tutt[ie](?! (?:i|gli|le) )/,
   greetings: splitList(`
     ^ciao, ^buongiorno, ^buonasera, ^salve, ^ehi, ^hey, ^cari, ^care, ^carissim*`),
   signOffs: splitList(`

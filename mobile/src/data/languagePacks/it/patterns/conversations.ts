@@ -6,7 +6,7 @@ export const tip: IntentPatterns = {
     'Da ricordare: {lead}',
     'Il <mio|nostro> consiglio: {lead}',
     'Non si dice abbastanza: {lead}',
-    '{lead}. Cambia tutto.',
+    'Vale la pena saperlo: {lead}',
     '~{lead}. Poi <mi|ci> [ringrazierai|ringrazierete].',
     'Il consiglio di oggi: {lead}',
     'Spesso si dimentica: {lead}',
@@ -39,10 +39,7 @@ export const tip: IntentPatterns = {
       'È una di quelle cose che si vorrebbe aver saputo prima.',
       'Se aiuta anche una sola persona, questo post ha fatto il suo dovere.',
     ],
-    teach: [
-      'Sembra poco, ma la differenza si vede.',
-      'Qualcosa non è chiaro? [Chiedi|Chiedete] pure nei commenti.',
-    ],
+    teach: ['Dubbi o domande? [Scrivili|Scriveteli] nei commenti.', 'Lo [sapevi|sapevate] già?'],
   },
   ctas: {
     save: [
@@ -85,8 +82,8 @@ export const question: IntentPatterns = {
   closings: {
     engage: [
       '[Rispondi|Rispondete] nei commenti, <leggo|leggiamo> tutto.',
-      'I commenti sono aperti: vale anche spiegare perché.',
-      'Qui non ci sono risposte sbagliate.',
+      '[Scrivilo|Scrivetelo] qui sotto nei commenti.',
+      '[Ti|Vi] <aspetto|aspettiamo> nei commenti.',
     ],
     soft_sell: [
       'La [tua|vostra] risposta <mi|ci> aiuta a decidere i prossimi passi.',
@@ -105,10 +102,10 @@ export const question: IntentPatterns = {
     save: [
       '[Salva|Salvate] il post e [torna|tornate] a leggere le risposte.',
       '[Vuoi|Volete] pensarci su? [Salva|Salvate] il post.',
-      '[Salva|Salvate] il post per seguire il dibattito.',
+      '[Salva|Salvate] il post per seguire le risposte.',
     ],
     share: [
-      '[Mandalo|Mandatelo] a chi ha di sicuro un’opinione.',
+      '[Mandalo|Mandatelo] a chi avrebbe qualcosa da dire.',
       '[Condividilo|Condividetelo] e confrontate le risposte.',
     ],
   },
@@ -118,46 +115,43 @@ export const question: IntentPatterns = {
 export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
-    'In primo piano: {topic}',
-    'Il tema di oggi: {topic}',
-    'Riflettori accesi: {topic}',
+    '{topic}: parliamone',
     '{topic}: ne parliamo?',
-    'Da vicino: {topic}',
-    'Fermo immagine: {topic}',
+    '{topic}, da vicino',
     '{topic}, semplicemente',
     'Oggi una cosa sola: {topic}',
-    '{topic}: un post ci voleva',
-    'Dal <mio|nostro> mondo: {topic}',
-    'L’ispirazione di oggi: {topic}',
-    '{topic}: serve aggiungere altro?',
-    'In questo momento: {topic}',
-    'Una pausa nel feed: {topic}',
+    '{topic}: oggi si parte da qui',
+    'Oggi parliamo di questo: {topic}',
+    '{topic}: [hai|avete] un minuto?',
+    '{topic}: facciamo due chiacchiere',
+    '{topic}: a [te|voi] la parola',
+    '{topic}: fermiamoci un attimo',
+    '{topic}, senza fretta',
+    '{topic}, in primo piano',
+    '{topic}: spazio alle curiosità',
     '{topic}',
   ],
   closings: {
     engage: [
       'Qual è la prima cosa che [ti|vi] viene in mente? Basta una parola nei commenti.',
-      'Da uno a dieci, quanto fa per [te|voi]?',
+      'A cosa [ti|vi] fa pensare?',
     ],
     soft_sell: [
-      'Se è il [tuo|vostro] genere, [sei|siete] nel posto giusto. [Scrivi|Scrivete]<mi|ci> per saperne di più.',
-      '[Ti|Vi] ispira? Un messaggio e ne parliamo.',
+      '[Vuoi|Volete] saperne di più? [Scrivi|Scrivete]<mi|ci>.',
+      'Per tutte le info basta un messaggio.',
     ],
     story: [
-      'Ci sono cose che non stancano mai. Questa è una.',
-      'Le giornate volano, e <mi|ci> andava di fermar<mi|ci> un attimo proprio qui.',
+      'Le <mie|nostre> giornate sono fatte anche di questo.',
+      'Un pezzetto del <mio|nostro> mondo, da condividere con [te|voi].',
     ],
     teach: [
       'Cosa [hai|avete] sempre voluto sapere sull’argomento? <Rispondo|Rispondiamo> nei commenti.',
-      'Alle prime armi? Nessuna domanda è troppo semplice.',
+      'Dubbi o domande? [Chiedi|Chiedete] pure.',
     ],
   },
   ctas: {
-    save: [
-      '[Salva|Salvate] il post per dopo.',
-      '[Salvalo|Salvatelo] tra le [tue|vostre] ispirazioni.',
-    ],
-    share: ['[Mandalo|Mandatelo] a chi ha la stessa passione.'],
+    save: ['[Salva|Salvate] il post per dopo.'],
+    share: ['[Mandalo|Mandatelo] a chi può interessare.'],
   },
   hashtags: [],
 };

@@ -33,7 +33,8 @@ export const factHooks: FactHook[] = [
     hooks: ['Qualcuno ha detto {fact}?'],
   },
   {
-    pattern: /(?:^| )(\d[\d,.]*k? (?:followers?|iscritti|ordini|clienti|recensioni))\b/i,
+    pattern:
+      /(?<!quasi|verso i|ai?)(?:^| )(\d[\d,.k]+ (?:followers?|iscritti|ordini|clienti|recensioni))\b/i,
     intents: ['milestone', 'thanks'],
     hooks: ['{fact}, e altrettanti grazie', '{fact}. Chi l’avrebbe detto?'],
   },
@@ -43,8 +44,36 @@ export const factHooks: FactHook[] = [
     hooks: ['{fact}, e sembra ieri', '{fact} e non sentirli'],
   },
   {
-    pattern: /\b(stasera|domani|questo (?:weekend|sabato|[a-z]{4,7}dì)|questa domenica)/i,
+    pattern:
+      /(?<!(?:entro|fino a|da) )\b(stasera|domani|questo (?:weekend|sabato|[a-z]{4,7}dì)|questa domenica)/i,
     intents: ['event'],
     hooks: ['Programmi per {fact}?', 'Ecco cosa fare {fact}'],
+  },
+  {
+    pattern:
+      /(?:sono volut[ie]|(?:ho|abbiamo) (?:messo|impiegato)) (\d+ (?:ore|giorni|settimane|mesi|sedute))(?! e mezz)\b/i,
+    intents: ['behindTheScenes', 'launch', 'showcase', 'product'],
+    hooks: ['{fact} per arrivare fin qui', '{fact}, ed ecco il risultato'],
+  },
+  {
+    pattern: /\b(prima (?:lezione|consulenza|prova)) (?:è )?(?:gratuita|gratis)$/i,
+    intents: ['offer', 'event', 'launch', 'booking'],
+    hooks: ['La {fact} la <offro io|offriamo noi>'],
+  },
+  {
+    pattern: /\b(ancora [2-9] (?:date libere|camere libere|posti liberi|tavoli liberi))/i,
+    intents: ['booking'],
+    hooks: ['{fact}: chi si fa avanti?'],
+  },
+  {
+    pattern: /\b(?:ogni|tutti i) ((?:lune|marte|mercole|giove|vener)dì)(?!,? (?:e |[a-z]+dì))/i,
+    intents: ['event', 'offer'],
+    hooks: ['Un motivo in più per amare il {fact}'],
+  },
+  {
+    pattern:
+      /\b(?:cerchiamo|cercasi) (?:una? )?(barista|camerier[ea]|cuoc[oa]|pizzaiol[oa]|commess[oa]|parrucchier[ea]|meccanico|estetista)(?= |$)(?! [eo] )/i,
+    intents: ['hiring'],
+    hooks: ['Un posto da {fact}: chi si fa avanti?'],
   },
 ];

@@ -13,6 +13,7 @@ import {
   update,
   wishes,
 } from './stories';
+import { tradeHashtags } from './tradeHashtags';
 
 export const patterns: Patterns = {
   intents: {
@@ -41,15 +42,11 @@ export const patterns: Patterns = {
     somber,
   },
   factHooks,
-  tipLines: [
-    'Una dritta in più: {tip}',
-    'Già che ci siamo, un consiglio: {tip}',
-    'Buono a sapersi: {tip}',
-  ],
+  tipLines: ['Una dritta in più: {tip}', 'Un consiglio in più: {tip}', 'Buono a sapersi: {tip}'],
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
-    save: ['Da salvare.', '[Salva|Salvate] il post.'],
-    share: ['Da condividere.', '[Condividi|Condividete] il post.'],
+    save: ['[Salvalo|Salvatelo] per dopo.', 'Se [vuoi|volete], [salvalo|salvatelo].'],
+    share: ['Se [ti|vi] va, [condividi|condividete].', '[Condividi|Condividete] pure.'],
   },
   professionalCtas: {
     save: ['[Salva|Salvate] il post per ritrovarlo quando serve.'],
@@ -60,11 +57,12 @@ export const patterns: Patterns = {
   },
   linkLines: ['Tutte le info: {link}', '[Trovi|Trovate] tutto qui: {link}'],
   locationLines: ['Dove trovar<mi|ci>: {location}', '<Mi|Ci> [trovi|trovate] qui: {location}'],
-  nicheHashtags: ['{niche}italia', 'passione{niche}'],
+  tradeHashtags,
+  nicheHashtags: ['{niche}italia'],
   fallbackHashtags: [
     'piccoleimprese',
-    'passione',
-    'fattoconamore',
+    'vitaquotidiana',
+    'giornopergiorno',
     'lavorareconpassione',
     'piccolerealta',
   ],

@@ -6,14 +6,14 @@ const NOTICE_HOOKS = [
   'Attenzione: {lead}',
   'Comunicazione di servizio: {lead}',
   'Avviso importante: {lead}',
-  'Da segnare: {lead}',
-  'Da leggere: {lead}',
+  '[Ti|Vi] <avviso|avvisiamo> subito: {lead}',
+  'Una cosa importante: {lead}',
   'Potrebbe [riguardarti|riguardarvi]: {lead}',
   'Ci <tengo|teniamo> ad [avvisarti|avvisarvi]: {lead}',
   '[Prendi|Prendete] nota: {lead}',
-  'In tutta trasparenza: {lead}',
+  'Avviso per chi <mi|ci> segue: {lead}',
   'Un minuto di attenzione: {lead}',
-  'Da tenere presente: {lead}',
+  '[Ti|Vi] <aggiorno|aggiorniamo>: {lead}',
   'Un aggiornamento importante: {lead}',
 ];
 
@@ -25,14 +25,16 @@ const NOTICE_TITLES = [
 ];
 
 const NOTICE_SAVE_CTAS = [
-  '[Salva|Salvate] il post come promemoria.',
-  '[Salva|Salvate] il post per ritrovare l’avviso.',
+  'Se [ti|vi] riguarda, [salva|salvate] questo avviso.',
+  '[Salva|Salvate] il post se può [servirti|servirvi].',
 ];
 
 const NOTICE_SHARE_CTAS = [
-  '[Condividi|Condividete] l’avviso con chi deve saperlo.',
+  '[Condividi|Condividete] l’avviso con chi potrebbe averne bisogno.',
   '[Condividi|Condividete] il post per far girare la voce.',
 ];
+
+const NOTICE_HASHTAGS = ['avviso', 'aggiornamento', 'infoutili', 'comunicazionediservizio'];
 
 const SOMBER_CLOSINGS = [
   'Grazie per aver letto queste righe.',
@@ -64,7 +66,7 @@ export const notice: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: NOTICE_HASHTAGS,
 };
 
 export const apology: IntentPatterns = {
@@ -89,7 +91,7 @@ export const apology: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: NOTICE_HASHTAGS,
 };
 
 export const setback: IntentPatterns = {
@@ -123,7 +125,7 @@ export const setback: IntentPatterns = {
     ],
     story: [
       '<Preferisco|Preferiamo> mostrare la realtà, non solo la parte bella.',
-      'Anche questo fa parte della storia.',
+      'Grazie di esserci anche in giornate così.',
     ],
     teach: [
       'Capita a più persone di quanto si creda.',
@@ -131,15 +133,15 @@ export const setback: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Salva|Salvate] il post per le giornate no.'],
-    share: ['[Condividilo|Condividetelo] con chi potrebbe ritrovarcisi.'],
+    save: ['Se [sai|sapete] cosa vuol dire, [salva|salvate] il post.'],
+    share: ['[Condividilo|Condividetelo] con chi può capire.'],
   },
-  hashtags: [],
+  hashtags: ['vitavera', 'senzafiltri', 'altiebassi', 'storievere'],
 };
 
 export const somber: IntentPatterns = {
   leadHooks: [
-    'Poche parole: {lead}',
+    'Non è facile da dire: {lead}',
     'Una nota personale: {lead}',
     'Ci <tenevo|tenevamo> a [dirtelo|dirvelo]: {lead}',
     'Con commozione: {lead}',
@@ -167,8 +169,8 @@ export const somber: IntentPatterns = {
     teach: SOMBER_CLOSINGS,
   },
   ctas: {
-    save: ['Se [vuoi|volete], [salva|salvate] queste righe per rileggerle.'],
+    save: ['Se [vuoi|volete], [salva|salvate] questo messaggio.'],
     share: ['Se [vuoi|volete], [condividi|condividete] queste righe con chi vorrebbe saperlo.'],
   },
-  hashtags: [],
+  hashtags: ['pensieri', 'vitavera', 'momentidifficili', 'vicinanza'],
 };

@@ -145,7 +145,7 @@ export const launch: IntentPatterns = {
   ctas: {
     save: [
       '[Salva|Salvate] il post per non [dimenticartene|dimenticarvene].',
-      '[Salvalo|Salvatelo] nella lista dei desideri.',
+      '[Ti|Vi] incuriosisce? [Salva|Salvate] il post.',
     ],
     share: [
       '[Condividilo|Condividetelo] con chi deve saperlo subito.',
@@ -192,7 +192,7 @@ export const event: IntentPatterns = {
     ],
     story: [
       'Il bello di questi momenti sono le persone che si incontrano.',
-      'Sentirsi qui è bello, ritrovarsi lo è ancora di più.',
+      'Non <vedo|vediamo> l’ora di viverlo con [te|voi].',
     ],
     teach: [
       'È la prima volta? [Chiedi|Chiedete]<mi|ci> pure come funziona.',
@@ -272,7 +272,7 @@ export const hiring: IntentPatterns = {
     '{lead}. Fa per [te|voi]?',
     '{lead}. Ci conosciamo?',
     'Posizione aperta: {lead}',
-    'Lavoro: {lead}',
+    'Si cresce: {lead}',
     'Voglia di una nuova sfida? {lead}',
     'È ufficiale: {lead}',
     'Curriculum alla mano: {lead}',
@@ -325,7 +325,7 @@ export const product: IntentPatterns = {
     'Merita un’occhiata: {lead}',
     '{lead}. Per chi se ne intende.',
     '~{lead}. <Io la butto|Noi la buttiamo> lì.',
-    'In primo piano: {lead}',
+    '[Guarda|Guardate] qui: {lead}',
     '{lead}. E se facesse per [te|voi]?',
     'In vetrina: {lead}',
   ],
@@ -354,7 +354,7 @@ export const product: IntentPatterns = {
   ctas: {
     save: [
       '[Salva|Salvate] il post per ritrovarlo al momento giusto.',
-      '[Salva|Salvate] il post per tenere da parte l’idea.',
+      '[Ti|Vi] interessa? [Salva|Salvate] il post.',
     ],
     share: ['[Mandalo|Mandatelo] a chi cerca proprio questo.'],
   },

@@ -14,6 +14,13 @@ Un dubbio in meno davanti all’armadio.
 Quello giusto si riconosce dal sorriso allo specchio.
 Un abito si prova con le scarpe che lo accompagneranno.
 
+cappotto, giacca, piumino
+Il capospalla fa metà del look
+Colori neutri o un tocco acceso?
+Si infila e il look è fatto.
+È la prima cosa che si vede e l’ultima che si indossa.
+Un capospalla si prova con sotto il maglione più spesso.
+
 jeans, denim
 Alla ricerca del jeans perfetto
 Dritto, largo o aderente?
@@ -117,7 +124,7 @@ Un solo quadro può cambiare una stanza.
 Il difficile è capire quando posare il pennello.
 Un quadro va appeso lontano dal sole diretto.
 
-tatuaggio, tatuaggi, tattoo
+tatuaggio, tatuaggi, tattoo, flash
 Una storia a fior di pelle
 Il prossimo tatuaggio, dove?
 Quell’idea che torna sempre forse merita un disegno.
@@ -181,7 +188,7 @@ Si apre per due pagine e si chiude alla fine.
 Una tavola si legge in un attimo e si disegna in ore.
 Una seconda lettura solo per i disegni svela mille dettagli.
 
-firmacopie, presentazione
+firmacopie
 Un libro, un incontro
 Quale dedica [conservi|conservate] con più affetto?
 Le pagine cambiano, dopo aver sentito la voce di chi le ha scritte.

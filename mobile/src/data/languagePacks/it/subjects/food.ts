@@ -107,6 +107,34 @@ Il tempo di far bollire l’acqua ed è festa.
 La sfoglia giusta si riconosce con le mani.
 La pasta fresca cuoce in fretta: il condimento va preparato prima.
 
+gnocchi
+Gnocchi, e non solo il giovedì
+Gnocchi al pomodoro o burro e salvia?
+La scarpetta è già in programma.
+Quando salgono a galla, tutti a tavola.
+Gli gnocchi si scolano con la schiumarola appena salgono a galla.
+
+bistecca, costata, tagliata, grigliata
+Qui si accende la griglia
+Al sangue o ben cotta?
+Mancano solo un contorno e la compagnia.
+Attorno alla griglia hanno tutti un parere.
+Dopo la cottura, la carne riposa qualche minuto prima del taglio.
+
+cioccolatini, praline
+Un cioccolatino tira l’altro
+Fondente o al latte?
+Da regalare, se si riesce a non aprire la scatola.
+Con il cioccolato, un grado fa la differenza.
+Il cioccolato si conserva al fresco, lontano dagli odori.
+
+menu
+Tutti a tavola
+Dal menu si sceglie al volo o si legge tutto?
+Basta portare l’appetito.
+Un menu nasce da tanti assaggi.
+Allergie e intolleranze vanno segnalate per tempo.
+
 risotto
 Il risotto merita l’attesa
 All’onda o più compatto?
@@ -163,5 +191,23 @@ Cosa [vorresti|vorreste] sapere sulle api?
 Dietro ogni vasetto ci sono migliaia di voli.
 Davanti a un’arnia si impara a muoversi piano.
 Un piattino d’acqua con dei sassi fa bere le api in sicurezza.`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('agricol*, fruttiv*, ortofrutt*, frantoio, olio, olivic*'),
+    subjects: parseSubjects(`
+olio, olive
+Tutto comincia dagli ulivi
+Olio delicato o che pizzica?
+Basta una fetta di pane.
+Un anno di lavoro si gioca nei giorni della raccolta.
+L’olio si conserva ben chiuso, lontano da luce e calore.
+
+verdura, ortaggi, frutta, cassetta
+Il menu lo decide la stagione
+Quale primizia [aspetti|aspettate] tutto l’anno?
+Con la materia prima giusta, cucinare è più facile.
+Ogni stagione ha i suoi colori.
+Frutta e verdura si lavano solo al momento di usarle.`),
   },
 ];

@@ -8,7 +8,7 @@ export const homeSubjects: SubjectGroup[] = [
     tradeCues: splitList('falegnam*, ristruttur*, edil*, imbianchin*, restaur*'),
     subjects: parseSubjects(`
 ristrutturazione, cantiere
-Ristrutturare è vedere prima
+Una casa che cambia volto
 Da quale stanza [cominceresti|comincereste]?
 Si può cambiare casa senza traslocare.
 Prima della bella foto c’è sempre tanta polvere.
@@ -92,7 +92,7 @@ Si accontentano di un davanzale al sole.
 Crescono piano, e ogni novità si nota.
 Il terriccio deve asciugare del tutto tra un’annaffiatura e l’altra.
 
-bouquet, peonie, tulipani, mazzo
+bouquet, peonie, tulipani, mazzo, ranuncoli, fiori recisi
 Fiori, anche senza un motivo
 Qual è il fiore a cui non si resiste?
 Pochi steli e la stanza cambia umore.
@@ -115,7 +115,7 @@ Si taglia appena sotto un nodo, con una lama pulita.`),
   },
   {
     nicheIds: ['pets'],
-    tradeCues: splitList('toelett*, cinofil*, veterin*'),
+    tradeCues: splitList('toelett*, cinofil*, veterin*, cane, cani, gatt*, dog*'),
     subjects: parseSubjects(`
 cucciolo
 Piccole zampe, grande avventura
@@ -131,7 +131,7 @@ Sua maestà merita qualche attenzione.
 La fiducia di un gatto va conquistata, per questo vale tanto.
 Molti gatti preferiscono bere lontano dalla ciotola del cibo.
 
-toelettatura, bagnetto, pelo
+toelettatura, bagnetto
 Bellezza a quattro zampe
 Il bagnetto: festa o tragedia?
 Pelo morbido, coccole doppie.
@@ -141,7 +141,7 @@ I nodi si sciolgono prima del bagno, perché l’acqua li stringe.
 passeggiata, guinzaglio
 La parola magica: passeggiata
 Qual è il giro preferito del [tuo|vostro] cane?
-Per lui è il momento più bello della giornata.
+Per un cane è il momento più bello della giornata.
 La stessa strada, e mille odori nuovi.
 Annusare con calma impegna un cane quanto camminare.`),
   },
@@ -168,6 +168,17 @@ Giocare è una cosa seria
 Quale giocattolo ha segnato la [tua|vostra] infanzia?
 Storie da inventare per ore.
 Il preferito non è mai quello previsto.
-Mettere via qualche gioco e ritirarlo fuori riaccende l’interesse.`),
+Alternare i giochi, pochi alla volta, riaccende l’interesse.`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('fiorai*, fiorist*, fioreria, fiori, floral*'),
+    subjects: parseSubjects(`
+fiori, rose
+Lo dicono meglio i fiori
+Qual è il [tuo|vostro] fiore preferito?
+Non serve un’occasione per portarli a casa.
+Bastano pochi steli per cambiare una giornata.
+In vaso durano di più lontano da sole e termosifoni.`),
   },
 ];

@@ -96,7 +96,7 @@ Una casa calda è un pensiero in meno.
 I guasti scelgono sempre il giorno più freddo.
 Un termosifone libero da tende e panni scalda meglio.
 
-rubinetto, sifone, scarico
+rubinetto, sifone
 Quando tutto scorre liscio
 [Sai|Sapete] dove si chiude l’acqua in casa?
 Un piccolo problema preso in tempo resta piccolo.
@@ -105,7 +105,7 @@ Se il contatore gira a rubinetti chiusi, c’è una perdita.`),
   },
   {
     nicheIds: [],
-    tradeCues: splitList('officina, autofficina, meccanic*, gommist*, bici*, cicl*'),
+    tradeCues: splitList('officina, autofficina, meccanic*, gommist*'),
     subjects: parseSubjects(`
 gomme, pneumatici
 Tutto poggia sulle gomme
@@ -114,7 +114,7 @@ Per mettersi in strada senza pensieri.
 L’usura di una gomma racconta come si guida.
 La pressione si controlla a freddo, una volta al mese.
 
-tagliando, revisione, freni
+tagliando
 Chi fa manutenzione va lontano
 Quanti chilometri segna il contachilometri?
 Meglio una sosta in officina che una a bordo strada.
@@ -171,5 +171,38 @@ Scartoffie: subito o all’ultimo giorno?
 Meno tempo tra le carte, più tempo per il lavoro.
 Manca sempre una ricevuta, ed è sempre la più importante.
 Un quarto d’ora di ordine a settimana evita giornate di recupero.`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('bici*, cicl*, mtb'),
+    subjects: parseSubjects(`
+bici, bicicletta, catena
+Pronti a pedalare?
+Asfalto o sterrato?
+Il prossimo giro comincia da qui.
+Una bici a posto si riconosce dal silenzio.
+La catena si pulisce e si asciuga prima di lubrificarla.`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('scuola guida, autoscuol*'),
+    subjects: parseSubjects(`
+patente, foglio rosa
+Prossima fermata: la patente
+Qual è la manovra più temuta?
+La libertà comincia dalla prima guida.
+La prima partenza in salita non si scorda mai.
+Pochi quiz ogni giorno rendono più di una maratona finale.`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('calzol*'),
+    subjects: parseSubjects(`
+scarpe, scarponi, stivali, suola
+Ancora tanta strada da fare
+Da quale paio di scarpe non [ti separeresti|vi separereste] mai?
+Un buon paio merita di durare.
+Ogni suola racconta come cammina chi la porta.
+Le scarpe bagnate si asciugano lontano dal termosifone.`),
   },
 ];

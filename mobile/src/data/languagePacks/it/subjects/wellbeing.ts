@@ -106,6 +106,13 @@ A volte basta un riflesso per riscoprirsi.
 Il risciacquo ha sempre la sua suspense.
 L’acqua tiepida conserva il colore meglio di quella calda.
 
+taglio, caschetto
+Questione di forbici
+Cambio netto o solo una spuntatina?
+Il taglio giusto si nota ogni mattina.
+Il momento più bello è il primo sguardo allo specchio.
+Una foto di riferimento spiega più di tante parole.
+
 frangia
 L’eterno dilemma della frangia
 Frangia: sì, no o mai più?
@@ -141,7 +148,7 @@ Una goccia d’olio ogni sera tiene morbide le cuticole.
 ciglia, sopracciglia
 È tutta questione di sguardo
 Effetto naturale o sguardo intenso?
-Qualche minuto guadagnato ogni mattina.
+Uno sguardo curato, già appena svegli.
 Un millimetro basta a cambiare un’espressione.
 Uno scovolino pulito rimette tutto in ordine in un attimo.
 
@@ -158,5 +165,16 @@ Quale prodotto non esce mai dalla trousse?
 Somigliarsi, con qualcosa in più.
 Il momento più bello è il primo sguardo allo specchio.
 Una tonalità si controlla sempre alla luce del giorno.`),
+  },
+  {
+    nicheIds: [],
+    tradeCues: splitList('fisioter*, osteopat*'),
+    subjects: parseSubjects(`
+cervicale, schiena, postura
+Ascoltare il corpo è il primo passo
+Quante ore al giorno [passi|passate] alla scrivania?
+Ogni caso è diverso: si parte da una valutazione.
+Dietro lo stesso fastidio ci sono storie molto diverse.
+Annotare quando compare un fastidio aiuta a descriverlo alla visita.`),
   },
 ];
