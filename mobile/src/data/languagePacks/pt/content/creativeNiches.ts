@@ -311,7 +311,7 @@ export const creativeNiches = {
       'obra em andamento',
     ],
     hashtags: {
-      large: ['artista', 'desenho', 'artesvisuais', 'artistas', 'obradearte'],
+      large: ['artesvisuais', 'desenho', 'artista', 'artistas', 'obradearte'],
       medium: [
         'processocriativo',
         'artistavisual',

@@ -37,7 +37,7 @@ export const foodNiches = {
     hashtags: {
       large: ['padaria', 'confeitaria', 'panificacao', 'padariaartesanal', 'confeitariaartesanal'],
       medium: ['fornada', 'saindodoforno', 'padoca', 'padariaeconfeitaria', 'feitonoforno'],
-      small: ['fornadadodia', 'diretodoforno', 'amoassar', 'fornoeafeto', 'vidadepadeiro'],
+      small: ['fornadadodia', 'diretodoforno', 'amoassar', 'fornoeafeto', 'maonamassa'],
     },
     angles: [
       {

@@ -169,11 +169,11 @@ export const serviceNiches = {
       'mudança',
     ],
     hashtags: {
-      large: ['imoveis', 'imobiliaria', 'corretordeimoveis', 'mercadoimobiliario', 'imovel'],
+      large: ['imoveis', 'imobiliaria', 'corretagem', 'mercadoimobiliario', 'imovel'],
       medium: ['novolar', 'casanova', 'consultoriaimobiliaria', 'imoveldossonhos', 'morarbem'],
       small: [
         'dicasimobiliarias',
-        'vidadecorretor',
+        'vidadeimobiliaria',
         'seunovolar',
         'procurandoimovel',
         'dicasdeimoveis',
@@ -454,7 +454,7 @@ export const serviceNiches = {
       large: ['livros', 'leitura', 'literatura', 'bookstagram', 'amoler'],
       medium: ['leitores', 'amolivros', 'livrosemaislivros', 'lerfazbem', 'dicadeleitura'],
       small: [
-        'vidadeleitor',
+        'vidaentrelivros',
         'entrelivros',
         'momentodeleitura',
         'comunidadeleitora',

@@ -301,7 +301,7 @@ export const wellbeingNiches = {
       'protetor solar',
     ],
     hashtags: {
-      large: ['skincare', 'autocuidado', 'cuidadoscomapele', 'cosmeticos', 'autoestima'],
+      large: ['autocuidado', 'skincare', 'cuidadoscomapele', 'cosmeticos', 'autoestima'],
       medium: [
         'dicasdebeleza',
         'pelebonita',
@@ -443,7 +443,7 @@ export const wellbeingNiches = {
       'mudança de visual',
     ],
     hashtags: {
-      large: ['cabelo', 'cabelos', 'cabeleireiro', 'salaodebeleza', 'cabeleireira'],
+      large: ['cabelo', 'cabelos', 'salao', 'salaodebeleza', 'hairstylist'],
       medium: [
         'cabelolindo',
         'cuidadoscomocabelo',

@@ -13,6 +13,7 @@ import {
   update,
   wishes,
 } from './stories';
+import { tradeHashtags } from './tradeHashtags';
 
 export const patterns: Patterns = {
   intents: {
@@ -57,6 +58,7 @@ export const patterns: Patterns = {
   },
   linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
   locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
+  tradeHashtags,
   nicheHashtags: ['{niche}brasil', '{niche}br'],
   fallbackHashtags: [
     'pequenosnegocios',

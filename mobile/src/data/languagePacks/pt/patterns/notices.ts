@@ -61,7 +61,7 @@ export const notice: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: ['aviso', 'comunicado', 'informacao', 'recado'],
 };
 
 export const apology: IntentPatterns = {
@@ -89,7 +89,7 @@ export const apology: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: ['aviso', 'comunicado', 'transparencia', 'recado'],
 };
 
 export const setback: IntentPatterns = {
@@ -137,7 +137,7 @@ export const setback: IntentPatterns = {
     save: ['Salve para o dia em que precisar ler isso.'],
     share: ['Compartilhe com alguém que vai entender.'],
   },
-  hashtags: [],
+  hashtags: ['vidareal', 'semfiltro', 'desabafo', 'diasdificeis'],
 };
 
 /** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
@@ -174,5 +174,5 @@ export const somber: IntentPatterns = {
     save: ['Se quiser, guarde esta mensagem.'],
     share: ['Se puder, compartilhe com quem precisa saber.'],
   },
-  hashtags: [],
+  hashtags: ['comcarinho', 'respeito', 'empatia', 'acolhimento'],
 };
