@@ -25,7 +25,7 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
   const bottomInset = useBottomInset();
   const { movePost } = usePostActions();
   const rows = useMemo(() => listAgendaRows(agenda), [agenda]);
-  const [initialRowIndex] = useState(() => findInitialRowIndex(rows));
+  const isPositionedRef = useRef(false);
   const [stripHeight, setStripHeight] = useState(0);
   const listRef = useRef<FlashListRef<AgendaRow>>(null);
   const scrollRef = useAnimatedRef<ScrollView>();
@@ -57,6 +57,14 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
     });
   }
 
+  // FlashList's `initialScrollIndex` replays outdated offsets, which moves cards under the finger.
+  function scrollToInitialRow() {
+    const frame = listRef.current?.getLayout(findInitialRowIndex(rows));
+    if (!frame) return;
+    isPositionedRef.current = frame.isHeightMeasured === true;
+    listRef.current?.scrollToOffset({ offset: frame.y, animated: false });
+  }
+
   function handleSelect(localDate: string) {
     onSelect(localDate);
     const frame = listRef.current?.getLayout(rows.findIndex(row => row.key === localDate));
@@ -82,11 +90,15 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
           getItemType={row => row.type}
           renderItem={({ item }) => <AgendaRowView row={item} isDragged={item === draggedRow} />}
           ListFooterComponent={AgendaFooter}
-          initialScrollIndex={initialRowIndex}
+
           maintainVisibleContentPosition={{ disabled: true }}
           indicatorStyle="white"
           onLoad={() => scrollRef(listRef.current?.getNativeScrollRef())}
-          onCommitLayoutEffect={publishLayout}
+          onCommitLayoutEffect={() => {
+            if (!isPositionedRef.current) scrollToInitialRow();
+            publishLayout();
+          }}
+          scrollEventThrottle={16}
           onScroll={event => {
             // During a drag the UI thread sets the offset, and these events lag behind it.
             if (!draggedPostId) scrollOffset.set(event.nativeEvent.contentOffset.y);
