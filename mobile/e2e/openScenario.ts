@@ -10,11 +10,13 @@ export async function openScenario(
   page: Page,
   name: string,
   language: Language = 'en',
+  fontScale = 1,
 ): Promise<void> {
   const scenario = SCENARIOS[name];
+  if (!scenario) throw new Error(`name is not a scenario: ${name}`);
   await page.clock.setSystemTime(SCENARIO_TIME);
   await scenario.route?.(page);
-  await page.goto(`/?scenario=${name}`);
+  await page.goto(`/?scenario=${name}&fontScale=${fontScale}`);
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
   await scenario.navigate?.(page, createI18n(language).t);
   await waitForTransitions(page);

@@ -1,10 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios';
+import { findLayoutProblems } from './findLayoutProblems';
 import { openScenario } from './openScenario';
 
-for (const name of Object.keys(SCENARIOS)) {
-  test(`${name} has no serious accessibility violation and logs no warning`, async ({ page }) => {
+for (const [name, { expectedError }] of Object.entries(SCENARIOS)) {
+  test(`${name} has no serious accessibility violation, layout problem or warning`, async ({
+    page,
+  }) => {
     const loggedProblems = [];
     page.on('pageerror', error => loggedProblems.push(error.message));
     page.on('console', message => {
@@ -22,6 +25,7 @@ for (const name of Object.keys(SCENARIOS)) {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
     expect.soft(seriousViolations).toEqual([]);
-    expect(loggedProblems).toEqual([]);
+    expect.soft(await findLayoutProblems(page)).toEqual([]);
+    expect(loggedProblems).toEqual(expectedError ? [expect.stringContaining(expectedError)] : []);
   });
 }

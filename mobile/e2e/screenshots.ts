@@ -1,9 +1,10 @@
-// Captures every scenario. LOCALE (de-DE), VIEWPORT (320x568) and FONT_SCALE (2) set the variant.
+// Captures every scenario and prints its layout problems.
+// LOCALE (de-DE), VIEWPORT (320x568) and FONT_SCALE (2) set the variant.
 import { test } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios';
 import { selectLanguage } from '../src/domain/language';
-import { applyFontScale } from './applyFontScale';
-import { openScenario, waitForTransitions } from './openScenario';
+import { findLayoutProblems } from './findLayoutProblems';
+import { openScenario } from './openScenario';
 
 const { LOCALE = 'en-GB', VIEWPORT = '390x844', FONT_SCALE = '1' } = process.env;
 const [width, height] = VIEWPORT.split('x').map(Number);
@@ -16,9 +17,8 @@ for (const name of Object.keys(SCENARIOS)) {
     page.on('pageerror', error => console.error(error));
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
-    await openScenario(page, name, selectLanguage([LOCALE]));
-    await applyFontScale(page, Number(FONT_SCALE));
-    await waitForTransitions(page);
+    await openScenario(page, name, selectLanguage([LOCALE]), Number(FONT_SCALE));
     await page.screenshot({ path: `screenshots/${LOCALE}-${VIEWPORT}-${FONT_SCALE}/${name}.png` });
+    for (const problem of await findLayoutProblems(page)) console.warn(`${name}: ${problem}`);
   });
 }

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Post } from '../../src/domain/posts/post';
-import { COPIED_POST_ID_KEY } from '../../src/store/planThunks';
+import { AppStorage } from '../../src/storage/AppStorage';
+import { VALUE_FORMATS } from '../../src/storage/formats/valueFormats';
 import { buildPost, getSampleInstant, getSamplePhotoPath, seedUser } from '../sampleData';
 import type { FakeServices } from '../standIns/createFakeServices';
 import { fillField, tapControl, type Scenarios } from './scenario';
@@ -107,10 +108,15 @@ export const planScenarios: Scenarios = {
     navigate: (page, t) =>
       openPlan(page, t, t('plan.agenda.postOptions'), t('plan.actions.moveTo')),
   },
+  'plan-undo-toast': {
+    prepare: seedWeek,
+    navigate: (page, t) => openPlan(page, t, t('plan.agenda.postOptions'), t('common.delete')),
+  },
   'plan-publish-prompt': {
     async prepare(services) {
       await seedWeek(services);
-      await services.keyValueStore.setItem(COPIED_POST_ID_KEY, 'today');
+      const { values } = new AppStorage(services.keyValueStore, services.fileStore);
+      await values.save(VALUE_FORMATS.publishPrompt, { postId: 'today' });
     },
     navigate: (page, t) => page.getByText(t('plan.prompt.title')).waitFor(),
   },

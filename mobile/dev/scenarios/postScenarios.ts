@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Post } from '../../src/domain/posts/post';
 import type { MediaPermission } from '../../src/services/MediaLibrary';
+import { failWrites } from '../../test/failWrites';
 import {
   buildPost,
   getSampleInstant,
@@ -10,7 +11,7 @@ import {
   type SampleUser,
 } from '../sampleData';
 import type { FakeServices } from '../standIns/createFakeServices';
-import { tapControl, type Scenario, type Scenarios } from './scenario';
+import { fillField, tapControl, type Scenario, type Scenarios } from './scenario';
 
 const IDEA =
   'we let our sourdough rest 48 hours, thats why the crust crackles. fresh batch saturday 8am';
@@ -96,7 +97,26 @@ export const postScenarios: Scenarios = {
     tapGenerate,
     ({ writingEngine }) => (writingEngine.behavior = 'fail'),
   ),
+  'create-post-limit': buildCreateScenario(
+    { composer: { idea: IDEA }, usage: { postsGenerated: 3 } },
+    tapGenerate,
+  ),
+  'create-save-failed': {
+    async prepare(services) {
+      await seedUser(services);
+      failWrites([services.keyValueStore]);
+    },
+    async navigate(page, t) {
+      await tapControl(page, t('common.tabs.Create'), 'tab');
+      await fillField(page, t('create.idea.label'), IDEA);
+      await page.getByRole('alert').last().waitFor();
+    },
+  },
   'create-picker': buildPickerScenario('granted'),
+  'create-picker-albums': buildCreateScenario({}, async (page, t) => {
+    await tapControl(page, t('create.photo.add'));
+    await tapControl(page, t('media.chooseAlbum', { album: t('media.recents') }));
+  }),
   'create-picker-limited': buildPickerScenario('limited'),
   'create-picker-denied': buildPickerScenario('denied'),
   'create-picker-blocked': buildPickerScenario('blocked'),

@@ -45,9 +45,9 @@ function createScenario(steps: Step[], configure?: (services: FakeServices) => u
 }
 
 const TO_PICKER: Step[] = [(page, t) => tapControl(page, t('reels.empty.action'))];
+const TO_IMPORT: Step[] = [...TO_PICKER, (page, t) => tapControl(page, t('media.next'))];
 const TO_EDITOR: Step[] = [
-  ...TO_PICKER,
-  (page, t) => tapControl(page, t('media.next')),
+  ...TO_IMPORT,
   page => page.locator('video').waitFor(),
   (page, t) => page.getByLabel(t('reels.editor.position')).click({ position: { x: 14, y: 20 } }),
 ];
@@ -68,6 +68,15 @@ export const reelScenarios: Scenarios = {
     ...TO_PICKER,
     (page, t) => page.getByLabel(t('media.video.item', { position: 3, duration: '12:34' })).click(),
   ]),
+  'reels-importing': createScenario(TO_IMPORT, ({ reelProcessor }) => {
+    reelProcessor.extractAudio = () => new Promise(() => undefined);
+  }),
+  'reels-import-failed': createScenario(
+    [...TO_IMPORT, page => page.getByRole('status').waitFor()],
+    ({ reelProcessor }) => {
+      reelProcessor.canDecode = false;
+    },
+  ),
   'reels-silences': createScenario([
     ...TO_EDITOR,
     page => page.getByRole('checkbox').nth(1).click(),

@@ -10,6 +10,8 @@ export interface Scenario {
   route?(page: Page): Promise<unknown>;
   /** Runs in Playwright after launch: taps its way to the screen. */
   navigate?(page: Page, t: TFunction): Promise<unknown>;
+  /** Part of the one console error that the scenario causes on purpose. */
+  expectedError?: string;
 }
 
 export type Scenarios = Record<string, Scenario>;

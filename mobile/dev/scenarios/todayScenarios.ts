@@ -1,6 +1,8 @@
 import { buildPost, getSampleInstant, getSamplePhotoPath, seedUser } from '../sampleData';
 import { seedTrends } from '../sampleTrends';
-import type { Scenarios } from './scenario';
+import { tapControl, type Scenarios } from './scenario';
+
+const RENDER_ERROR = 'Simulated render error';
 
 function buildPublishedPosts(postCount: number) {
   return Array.from({ length: postCount }, (_, index) =>
@@ -48,6 +50,16 @@ export const todayScenarios: Scenarios = {
       await seedUser(services);
       await services.keyValueStore.setItem('composer', '{');
     },
+  },
+  'render-failed': {
+    prepare(services) {
+      services.system.getAppVersion = () => {
+        throw new Error(RENDER_ERROR);
+      };
+      return seedUser(services);
+    },
+    navigate: (page, t) => tapControl(page, t('today.settings')),
+    expectedError: RENDER_ERROR,
   },
   'launch-failed': {
     prepare(services) {
