@@ -20,10 +20,33 @@ test('the paywall names the lock that led to it', async () => {
   expect(screen.getByText('This tool is part of Premium.')).toBeOnTheScreen();
 });
 
-test('a purchase returns to the previous screen as Premium', async () => {
+test('a purchase opens the tool that was locked', async () => {
   await openPaywall();
 
   await tapControl('Get Premium');
+
+  expect(await screen.findByText('What do you do or sell?')).toBeOnTheScreen();
+  expect(screen.queryByText('Get Premium')).toBeNull();
+});
+
+test('a purchase that completes below the terms closes the paywall after them', async () => {
+  const { billing } = await openPaywall();
+  await tapControl('Terms');
+
+  await act(async () => billing.completePurchase());
+  await tapControl('Close');
+
+  expect(await screen.findByText('What do you do or sell?')).toBeOnTheScreen();
+});
+
+test('a purchase returns to the previous screen as Premium', async () => {
+  await launchAsUser();
+  await tapControl('Settings');
+  await tapControl(/Hookline Premium/);
+  await screen.findByText('€29.99 / year');
+
+  await tapControl('Get Premium');
+  await tapControl('Back');
 
   expect(await screen.findByText('Premium · unlimited posts')).toBeOnTheScreen();
   expect(screen.queryByText('Get Premium')).toBeNull();

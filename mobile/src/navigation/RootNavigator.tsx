@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { AppEffects, OnboardedEffects } from '../effects/AppEffects';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { RestoreBackupSheet } from '../screens/RestoreBackupSheet';
@@ -30,7 +31,11 @@ export function RootNavigator() {
       onReady={handleNavigationChange}
       onStateChange={handleNavigationChange}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        // A keyboard that stayed open would cover the sheet that has just opened.
+        screenListeners={{ blur: Keyboard.dismiss }}
+      >
         {isOnboarded ? (
           <>
             <RootStack.Screen name="Tabs" component={TabNavigator} />

@@ -24,7 +24,7 @@ export function AlsoPostOnScreen({ navigation, route }: ScreenProps<'AlsoPostOn'
   );
 
   function chooseNetwork(network: NetworkId) {
-    if (!post || !navigation.isFocused() || !requestAccess({ kind: 'network', network })) return;
+    if (!post || !requestAccess({ kind: 'network', network })) return;
     navigation.replace('Editor', { postId: dispatch(adaptPostToNetwork(post, network)) });
     showToast({ message: t('editor.alsoPostOn.created', { network: NETWORK_NAMES[network] }) });
   }

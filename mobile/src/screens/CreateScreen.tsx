@@ -28,11 +28,6 @@ export function CreateScreen() {
     openEditor(await dispatch(generatePost(signal))),
   );
 
-  function writeManually() {
-    // The second tap of a double tap arrives after the editor has taken the focus.
-    if (navigation.isFocused()) openEditor(dispatch(createManualPost()));
-  }
-
   return (
     <Screen
       header={
@@ -61,7 +56,7 @@ export function CreateScreen() {
         icon={PenLine}
         label={t('create.writeManually')}
         isDisabled={generation.status === 'running'}
-        onPress={writeManually}
+        onPress={() => openEditor(dispatch(createManualPost()))}
       />
     </Screen>
   );

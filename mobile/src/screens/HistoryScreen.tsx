@@ -86,7 +86,7 @@ export function HistoryScreen() {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       />
     </Screen>
   );
@@ -94,4 +94,5 @@ export function HistoryScreen() {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

@@ -30,7 +30,7 @@ export function MovePostSheet({ navigation, route }: ScreenProps<'MovePost'>) {
   const today = useAppSelector(selectToday);
   const post = useAppSelector(state => selectPost(state, postId));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  if (!post) return null;
+  if (!post) return <Sheet title={t('editor.notFound')} />;
 
   function closeAndMove(target: DropTarget) {
     navigation.goBack();

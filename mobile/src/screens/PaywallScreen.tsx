@@ -7,8 +7,12 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PRODUCT_OPTION_HEIGHT, ProductOption } from '../components/paywall/ProductOption';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  formatPrice,
+  PRODUCT_OPTION_HEIGHT,
+  ProductOption,
+} from '../components/paywall/ProductOption';
 import { usePaywall } from '../components/paywall/usePaywall';
 import { AppIcon } from '../components/ui/AppIcon';
 import { Banner } from '../components/ui/Banner';
@@ -21,13 +25,18 @@ import { Text } from '../components/ui/Text';
 import type { ScreenProps } from '../navigation/routes';
 import { radii, spacing } from '../theme/metrics';
 
+/** In a shorter window, the icon would push the plans out of view. */
+const MIN_HEIGHT_FOR_ICON = 700;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
-  const { restriction } = route.params;
-  const { productsQuery, status, purchaseProduct, restorePurchases } = usePaywall();
+  const { restriction, nextRouteName } = route.params;
+  const { productsQuery, status, purchaseProduct, restorePurchases } = usePaywall(nextRouteName);
   const [tappedProductId, setTappedProductId] = useState<string | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const products = productsQuery.data ?? [];
-  const productId = tappedProductId ?? products[0]?.id;
+  const selectedProduct = products.find(({ id }) => id === tappedProductId) ?? products[0];
 
   const header = (
     <StackHeader dismissal="close">
@@ -52,10 +61,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       <Button
         label={t('paywall.purchase')}
         isLoading={status === 'purchasing'}
-        isDisabled={!productId || status === 'restoring'}
-        onPress={() => productId && purchaseProduct(productId)}
+        isDisabled={!selectedProduct || status === 'restoring'}
+        onPress={() => selectedProduct && purchaseProduct(selectedProduct.id)}
       />
-      <Text variant="footnote" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="footnote" color="textSecondary" align="center">
+        {selectedProduct && `${formatPrice(selectedProduct, t)} · `}
         {t('paywall.renewal')}
       </Text>
     </>
@@ -64,7 +74,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   return (
     <Screen hasGlow header={header} footer={footer}>
       <View style={styles.hero}>
-        <AppIcon size={72} />
+        {hasRoomForIcon && <AppIcon size={72} />}
         <Text role="heading" variant="largeTitle" align="center">
           {t('paywall.title')}
         </Text>
@@ -96,7 +106,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           key={product.id}
           product={product}
           allProducts={products}
-          isSelected={product.id === productId}
+          isSelected={product === selectedProduct}
           onSelect={() => setTappedProductId(product.id)}
         />
       ))}

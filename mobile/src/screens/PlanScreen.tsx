@@ -11,6 +11,7 @@ import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { TabHeader } from '../components/ui/TabHeader';
+import { PinnedContent } from '../components/ui/Text';
 import { getWeekStart, parseLocalDate } from '../domain/planning/calendar';
 import { useOpenAutopilot } from '../hooks/useOpenAutopilot';
 import { useRootNavigation } from '../navigation/useRootNavigation';
@@ -51,10 +52,12 @@ export function PlanScreen() {
         </TabHeader>
       }
     >
-      <View style={styles.banner}>
-        <ReminderBanner />
-      </View>
-      <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
+      <PinnedContent>
+        <View style={styles.banner}>
+          <ReminderBanner />
+        </View>
+        <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
+      </PinnedContent>
       <AgendaBoard
         key={weekStart}
         agenda={agenda}

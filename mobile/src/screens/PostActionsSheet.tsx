@@ -18,7 +18,7 @@ export function PostActionsSheet({ navigation, route }: ScreenProps<'PostActions
   const { t } = useTranslation();
   const { clearTime, markPublished, duplicatePost, deletePost } = usePostActions();
   const post = useAppSelector(state => selectPost(state, postId));
-  if (!post) return null;
+  if (!post) return <Sheet title={t('editor.notFound')} />;
 
   function closeAndApply(action: (postId: string) => void) {
     navigation.goBack();

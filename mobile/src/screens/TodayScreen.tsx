@@ -15,6 +15,7 @@ import { Screen } from '../components/ui/Screen';
 import { Section } from '../components/ui/Section';
 import { TabHeader } from '../components/ui/TabHeader';
 import { Text } from '../components/ui/Text';
+import { useHasLargeText } from '../components/ui/useHasLargeText';
 import { parseLocalDate } from '../domain/planning/calendar';
 import { FREE_DAILY_LIMITS, getRemainingCount } from '../domain/quota/access';
 import { useOpenCreate } from '../hooks/useOpenCreate';
@@ -36,6 +37,7 @@ export function TodayScreen() {
   const { formatDate } = useFormatters();
   const navigation = useRootNavigation();
   const openCreate = useOpenCreate();
+  const hasLargeText = useHasLargeText();
   const today = useAppSelector(selectToday);
   const access = useAppSelector(selectAccess);
   const unreadableRecordCount = useAppSelector(state => state.storageStatus.unreadableRecordCount);
@@ -67,9 +69,13 @@ export function TodayScreen() {
         />
       )}
       <NextPost />
-      <View style={styles.summaries}>
-        <WeeklyGoalCard />
-        <TopTrendCard />
+      <View style={[styles.summaries, !hasLargeText && styles.row]}>
+        <View style={!hasLargeText && styles.column}>
+          <WeeklyGoalCard />
+        </View>
+        <View style={!hasLargeText && styles.column}>
+          <TopTrendCard />
+        </View>
       </View>
       <View style={styles.create}>
         <Button icon={Sparkles} label={t('today.create')} onPress={openCreate} />
@@ -85,6 +91,8 @@ export function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
-  summaries: { flexDirection: 'row', gap: spacing.md },
+  summaries: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   create: { gap: spacing.sm },
 });

@@ -80,6 +80,12 @@ export function IdeaCard() {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
   input: { minHeight: 72, maxHeight: 192 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  chips: { flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  chips: { flexGrow: 1, maxWidth: '100%' },
 });

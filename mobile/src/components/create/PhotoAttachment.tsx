@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { suggestPhotoTopics } from '../../domain/writing/photoTopics';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { composerChanged, selectComposer } from '../../store/composerSlice';
@@ -21,12 +21,14 @@ import { Touchable } from '../ui/Touchable';
 const MAX_TOPIC_COUNT = 4;
 const MAX_TOPIC_INPUT_LENGTH = 60;
 const MAX_SUGGESTION_COUNT = 6;
+const MIN_INPUT_WIDTH = 130;
 
 export function PhotoAttachment({ photoPath }: { photoPath: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const { niche, language } = useAppSelector(selectProfile);
+  const { fontScale } = useWindowDimensions();
   const topics = useAppSelector(state => selectComposer(state).photoTopics);
   const suggestedTopics = useMemo(
     () => suggestPhotoTopics(niche, language).slice(0, MAX_SUGGESTION_COUNT),
@@ -76,7 +78,7 @@ export function PhotoAttachment({ photoPath }: { photoPath: string }) {
                 value={topicInput}
                 onChangeText={text => setTopics(chipTopics, text)}
                 onBlur={commitTopicInput}
-                style={styles.input}
+                style={[styles.input, { width: MIN_INPUT_WIDTH * fontScale }]}
               />
             )}
           </ChipGroup>
@@ -116,5 +118,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
   thumbnail: { width: sizes.touchTarget, height: sizes.touchTarget },
   topics: { flex: 1, marginLeft: spacing.sm },
-  input: { flexGrow: 1, width: 96, minHeight: sizes.touchTarget },
+  input: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget },
 });

@@ -37,7 +37,7 @@ export function AlternativeHooks({ postId }: { postId: string }) {
             onPress={() => handlePress(hook)}
             style={styles.card}
           >
-            <Text>{hook}</Text>
+            <Text maxFontSizeMultiplier={1.5}>{hook}</Text>
           </Card>
         ))}
       </ScrollView>

@@ -14,6 +14,7 @@ import { spacing } from '../../theme/metrics';
 import { ScheduleButton } from '../schedule/ScheduleButton';
 import { Button } from '../ui/Button';
 import { useShowToast } from '../ui/ToastProvider';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { usePostSelector } from './usePostSelector';
 
 interface EditorActionsProps {
@@ -31,6 +32,7 @@ export function EditorActions({ postId, network, status }: EditorActionsProps) {
   const isEmpty = usePostSelector(postId, post => buildClipboardText(post) === '');
   // On a small phone, two rows of buttons above the keyboard would cover the focused field.
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasLargeText = useHasLargeText();
 
   async function saveAndClose() {
     const isSaved = await dispatch(saveChanges());
@@ -47,7 +49,7 @@ export function EditorActions({ postId, network, status }: EditorActionsProps) {
             variant="secondary"
             size="compact"
             icon={Bookmark}
-            label={t(status === 'draft' ? 'editor.saveDraft' : 'editor.save')}
+            label={t(status === 'draft' && !hasLargeText ? 'editor.saveDraft' : 'editor.save')}
             isDisabled={isEmpty}
             onPress={saveAndClose}
             style={styles.cell}
@@ -67,5 +69,5 @@ export function EditorActions({ postId, network, status }: EditorActionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '48.5%' },
+  cell: { flexGrow: 1, minWidth: '40%' },
 });

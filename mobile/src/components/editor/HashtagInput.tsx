@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { parseHashtagInput } from '../../domain/text/hashtags';
 import { useServices } from '../../services/ServicesContext';
@@ -15,6 +15,7 @@ import { ChipGroup } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { TextInput } from '../ui/TextInput';
 
+const MIN_INPUT_WIDTH = 160;
 const HAS_COMPLETE_TAG = /[^\s,;#][\s,;#]/;
 
 const formSchema = z.object({
@@ -26,6 +27,7 @@ export function HashtagInput({ postId, children }: { postId: string; children: R
   const { t } = useTranslation();
   const { system } = useServices();
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const text = useAppSelector(state => selectEditorSession(state, postId)?.hashtagInput ?? '');
   const { handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -64,7 +66,7 @@ export function HashtagInput({ postId, children }: { postId: string; children: R
           onChangeText={handleChangeText}
           onSubmitEditing={() => submitText()}
           onBlur={() => submitText()}
-          style={styles.input}
+          style={[styles.input, { width: MIN_INPUT_WIDTH * fontScale }]}
         />
       </ChipGroup>
       <FieldError message={formState.errors.text && t('editor.hashtags.invalid')} />
@@ -73,5 +75,5 @@ export function HashtagInput({ postId, children }: { postId: string; children: R
 }
 
 const styles = StyleSheet.create({
-  input: { flexGrow: 1, width: 150, minHeight: sizes.touchTarget },
+  input: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget },
 });

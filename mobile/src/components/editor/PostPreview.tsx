@@ -62,7 +62,7 @@ function StoryPreview({ post }: { post: Post }) {
     <View style={styles.story}>
       {post.photoPath && <Photo path={post.photoPath} style={StyleSheet.absoluteFill} />}
       <View style={styles.overlay}>
-        <Text variant="label" align="center">
+        <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
           {buildClipboardText(post)}
         </Text>
       </View>

@@ -16,6 +16,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { describeIssue } from './describeIssue';
 import { useReachReport } from './useReachReport';
 
@@ -24,6 +25,7 @@ export function ReachCheck({ post }: { post: Post }) {
   const { system } = useServices();
   const dispatch = useAppDispatch();
   const { score, tone, issues } = useReachReport(post);
+  const hasLargeText = useHasLargeText();
   const summary =
     issues.length === 0
       ? t('editor.reach.ready', { network: NETWORK_NAMES[post.network] })
@@ -47,7 +49,7 @@ export function ReachCheck({ post }: { post: Post }) {
             accessibilityLabel={t('editor.reach.score', { score })}
           />
           <View style={styles.title}>
-            <Text role="heading" variant="headline">
+            <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3}>
               {t('editor.reach.title')}
             </Text>
             <Text variant="footnote" color="textSecondary">
@@ -63,6 +65,7 @@ export function ReachCheck({ post }: { post: Post }) {
             icon={WandSparkles}
             label={t('editor.reach.fixAll')}
             onPress={applyFix}
+            style={styles.fixAll}
           />
         )}
       </View>
@@ -72,7 +75,7 @@ export function ReachCheck({ post }: { post: Post }) {
         return (
           <View key={issue.code} testID={issue.code} style={styles.issue}>
             <Icon icon={TriangleAlert} size={17} color={isTooLong ? 'dangerText' : 'warning'} />
-            <View style={styles.description}>
+            <View style={[styles.description, hasLargeText && styles.wideDescription]}>
               <Text variant="label" style={styles.descriptionText}>
                 {description}
               </Text>
@@ -106,8 +109,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  // The button fills a line of its own, but leaves a shared line's free space to the summary.
+  fixAll: { flexGrow: 1 },
   summary: {
-    flexGrow: 1,
+    flexGrow: 1000,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -116,10 +121,14 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
   issue: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  description: { flex: 1, paddingVertical: spacing.xs },
+  description: { flexGrow: 1, flexBasis: '45%', paddingVertical: spacing.xs },
+  wideDescription: { flexBasis: '85%' },
   descriptionText: { fontWeight: '400' },
 });

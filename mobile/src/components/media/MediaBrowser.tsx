@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import type { MediaAsset, MediaKind } from '../../services/MediaLibrary';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
@@ -17,7 +18,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
-import { Text } from '../ui/Text';
+import { PinnedContent, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AlbumList } from './AlbumList';
 import { MediaTile } from './MediaTile';
@@ -48,6 +49,7 @@ export function MediaBrowser({
   const selectedAsset = tappedAsset ?? assetsQuery.data?.[0];
   const rejection = selectedAsset && getRejection?.(selectedAsset);
   const albumLabel = albumTitle ?? t('media.recents');
+  useHardwareBack(isAlbumListOpen, () => setIsAlbumListOpen(false));
 
   function selectAlbum(title: string | null) {
     setAlbumTitle(title);
@@ -71,7 +73,7 @@ export function MediaBrowser({
 
   const emptyView = assetsQuery.isPending ? (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors.textSecondary}
       style={styles.spinner}
     />
@@ -94,10 +96,18 @@ export function MediaBrowser({
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />
-          {rejection ? <Banner icon={TriangleAlert} message={rejection} /> : null}
+          {rejection ? (
+            <PinnedContent>
+              <Banner isAnnounced icon={TriangleAlert} message={rejection} />
+            </PinnedContent>
+          ) : null}
         </View>
       )}
-      {notice && <View style={styles.notice}>{notice}</View>}
+      {notice && (
+        <View style={styles.notice}>
+          <PinnedContent>{notice}</PinnedContent>
+        </View>
+      )}
       <Touchable
         aria-label={t('media.chooseAlbum', { album: albumLabel })}
         aria-expanded={isAlbumListOpen}

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { ProfileInput } from '../../domain/profile/profileInput';
 import { useLanguage } from '../../i18n/LocaleProvider';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/hooks';
 import { onboardingDraftChanged } from '../../store/onboardingDraftSlice';
@@ -35,14 +36,8 @@ export function useOnboardingFlow() {
     input => store.dispatch(onboardingDraftChanged(input)),
   );
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  const openPreviousStep = () => setStepIndex(stepIndex - 1);
+  useHardwareBack(stepIndex > 0, openPreviousStep);
 
   async function openNextStep() {
     if (step === 'reminders' || !(await form.trigger(step))) return;
@@ -65,7 +60,7 @@ export function useOnboardingFlow() {
     control: form.control,
     step,
     stepIndex,
-    openPreviousStep: () => setStepIndex(stepIndex - 1),
+    openPreviousStep,
     openNextStep,
     finishOnboarding,
     finishWithReminders,

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +27,14 @@ function calculateSavingPercent(product: Product, allProducts: Product[]): numbe
   return Math.floor(100 * (1 - product.priceMicros / (12 * monthlyProduct.priceMicros)));
 }
 
+export function formatPrice({ period, displayPrice }: Product, t: TFunction): string {
+  return t(`paywall.price.${period}`, { price: displayPrice });
+}
+
 export function ProductOption({ product, allProducts, isSelected, onSelect }: ProductOptionProps) {
   const { t } = useTranslation();
   const period = t(`paywall.period.${product.period}`);
-  const price = t(`paywall.price.${product.period}`, { price: product.displayPrice });
+  const price = formatPrice(product, t);
   const percent = calculateSavingPercent(product, allProducts);
   return (
     <Selectable

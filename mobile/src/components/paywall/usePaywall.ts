@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RootStackParamList } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsPremium } from '../../store/accessSelectors';
@@ -12,10 +14,11 @@ import { useShowToast } from '../ui/ToastProvider';
 type PaywallStatus = 'idle' | 'purchasing' | 'restoring' | BillingOutcome;
 
 /** Closes the paywall as soon as the user is Premium, whichever way that happened. */
-export function usePaywall() {
+export function usePaywall(nextRouteName: RootStackParamList['Paywall']['nextRouteName']) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
   const showToast = useShowToast();
   const { billing, system } = useServices();
   const isPremium = useAppSelector(selectIsPremium);
@@ -32,12 +35,14 @@ export function usePaywall() {
     showToast({
       message: t(isRestored ? 'paywall.outcome.restored' : 'paywall.outcome.purchased'),
     });
-    navigation.goBack();
+    if (nextRouteName) navigation.replace(nextRouteName);
+    else navigation.goBack();
   });
 
+  // While a sheet covers the paywall, going back would close that sheet instead.
   useEffect(() => {
-    if (isPremium) closeAsPremium();
-  }, [isPremium]);
+    if (isPremium && isFocused) closeAsPremium();
+  }, [isPremium, isFocused]);
 
   async function runBillingRequest(
     busyStatus: PaywallStatus,

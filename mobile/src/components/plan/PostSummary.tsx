@@ -10,6 +10,7 @@ import { NetworkLogo } from '../ui/NetworkLogo';
 import { Photo } from '../ui/Photo';
 import { POST_TYPE_ICONS } from '../ui/postTypeIcons';
 import { Text } from '../ui/Text';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 const POST_TYPE_TONES = {
   engage: tones.hashtag,
@@ -36,6 +37,7 @@ export function usePostLabels({ post, formatInstant }: PostSummaryProps) {
 export function PostSummary({ post, formatInstant }: PostSummaryProps) {
   const { title, time } = usePostLabels({ post, formatInstant });
   const { foreground, background } = POST_TYPE_TONES[post.postType];
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.summary}>
       {post.photoPath ? (
@@ -57,7 +59,9 @@ export function PostSummary({ post, formatInstant }: PostSummaryProps) {
           </Text>
           <StatusBadge status={post.status} />
         </View>
-        <Text numberOfLines={2}>{title}</Text>
+        <Text numberOfLines={hasLargeText ? 3 : 2} maxFontSizeMultiplier={1.6}>
+          {title}
+        </Text>
       </View>
     </View>
   );

@@ -45,7 +45,7 @@ export function WeekNavigator({ weekStart, today, onSelect }: WeekNavigatorProps
           aria-live="polite"
           variant="bodyStrong"
           align="center"
-          maxFontSizeMultiplier={1.3}
+
           style={styles.range}
         >
           {t('plan.week.range', {

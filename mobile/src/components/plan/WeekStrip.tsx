@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import type { AgendaDay } from '../../domain/planning/agenda';
 import { parseLocalDate } from '../../domain/planning/calendar';
 import { getKeyDateTitle } from '../../domain/trends/keyDate';
@@ -12,7 +12,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Selectable } from '../ui/Selectable';
 import { Text } from '../ui/Text';
-import { DAY_CELL_GAP, STRIP_PADDING } from './dragGeometry';
+import { DAY_CELL_GAP, getStripMargin, STRIP_PADDING } from './dragGeometry';
 
 const MAX_DOT_COUNT = 3;
 const MAX_FONT_SCALE = 1.3;
@@ -87,8 +87,15 @@ interface WeekStripProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function WeekStrip({ days, selectedDate, onSelect, onLayout }: WeekStripProps) {
+  const paddingHorizontal =
+    getStripMargin(useWindowDimensions().width, days.length) - DAY_CELL_GAP / 2;
   return (
-    <View role="radiogroup" testID="week-strip" onLayout={onLayout} style={styles.strip}>
+    <View
+      role="radiogroup"
+      testID="week-strip"
+      onLayout={onLayout}
+      style={[styles.strip, { paddingHorizontal }]}
+    >
       {days.map((day, index) => (
         <DayCell
           key={index}
@@ -102,11 +109,7 @@ export function WeekStrip({ days, selectedDate, onSelect, onLayout }: WeekStripP
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    paddingHorizontal: spacing.lg - DAY_CELL_GAP / 2,
-    paddingVertical: STRIP_PADDING,
-  },
+  strip: { flexDirection: 'row', paddingVertical: STRIP_PADDING },
   target: { flex: 1, paddingHorizontal: DAY_CELL_GAP / 2 },
   cell: {
     alignItems: 'center',

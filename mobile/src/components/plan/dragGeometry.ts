@@ -1,5 +1,5 @@
 import type { DropTarget } from '../../domain/planning/dropRules';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import type { AgendaRow } from './agendaRows';
 
 export const DAY_CELL_GAP = 6;
@@ -69,17 +69,21 @@ export function findRow(
   return layout.rows.find(row => contentY < row.top + row.height);
 }
 
+/** The margin beside the strip's cells. It narrows until each day is a full-size touch target. */
+export function getStripMargin(width: number, dayCount: number): number {
+  'worklet';
+  return Math.min(spacing.lg, (width - dayCount * sizes.touchTarget + DAY_CELL_GAP) / 2);
+}
+
 function findStripZone({ width, stripHeight, days }: BoardLayout, x: number): DropZone | null {
   'worklet';
-  const cellStride = (width - 2 * spacing.lg + DAY_CELL_GAP) / days.length;
-  const cellIndex = Math.max(
-    0,
-    Math.min(days.length - 1, Math.floor((x - spacing.lg) / cellStride)),
-  );
+  const margin = getStripMargin(width, days.length);
+  const cellStride = (width - 2 * margin + DAY_CELL_GAP) / days.length;
+  const cellIndex = Math.max(0, Math.min(days.length - 1, Math.floor((x - margin) / cellStride)));
   const day = days[cellIndex];
   if (!day) return null;
   return {
-    x: spacing.lg + cellIndex * cellStride,
+    x: margin + cellIndex * cellStride,
     y: STRIP_PADDING,
     width: cellStride - DAY_CELL_GAP,
     height: stripHeight - 2 * STRIP_PADDING,

@@ -65,6 +65,7 @@ export function CountryField({ heading, value, onChange }: FieldProps<string>) {
           action={{ label: t('common.clearSearch'), onPress: () => setQuery('') }}
         />
       }
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}

@@ -18,11 +18,7 @@ function TrendSummary({ trend }: { trend: Trend }) {
   const { t } = useTranslation();
   return (
     <>
-      <Text
-        variant="headline"
-        numberOfLines={trend.kind === 'hashtag' ? 1 : 2}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="headline" numberOfLines={trend.kind === 'hashtag' ? 1 : 2}>
         {trend.label}
       </Text>
       <View style={styles.row}>
@@ -49,7 +45,7 @@ function TrendPlaceholder() {
   ) : (
     <View style={styles.row}>
       <Icon icon={Radar} color="accentText" />
-      <Text variant="label" color="accentText" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color="accentText">
         {t('radar.topTrend.empty')}
       </Text>
     </View>
@@ -76,7 +72,7 @@ export function TopTrendCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -23,6 +23,7 @@ import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { useShowToast } from '../ui/ToastProvider';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 const TITLE_WORD_COUNT = 16;
 
@@ -39,6 +40,7 @@ export function ReelCard({ project }: { project: ReelProject }) {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
+  const hasLargeText = useHasLargeText();
   const title =
     joinWords(project.words.slice(0, TITLE_WORD_COUNT)) ||
     t('reels.untitled', { date: formatDate(new Date(project.createdAt), 'date') });
@@ -60,10 +62,14 @@ export function ReelCard({ project }: { project: ReelProject }) {
       >
         <Photo path={project.thumbnailPath} style={styles.thumbnail} />
         <View style={styles.details}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={hasLargeText ? 4 : 2}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </Text>
-          <Text variant="footnote" color="textSecondary">
+          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {`${formatDuration(buildTimeline(project).outputDurationMs)} · ${project.aspect}`}
           </Text>
           <Badge tone={STATUS_TONES[project.status]} label={t(`reels.status.${project.status}`)} />

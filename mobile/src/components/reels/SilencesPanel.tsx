@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { proposeCuts, toggleKeptRange, type ProposedCut } from '../../domain/reels/edits';
 import { getAudioNotice } from '../../domain/reels/silence';
+import { useServices } from '../../services/ServicesContext';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { Banner } from '../ui/Banner';
@@ -22,6 +23,7 @@ const STEP_COUNT = 5;
 export function SilencesPanel({ editing, playhead }: { editing: ReelEditing; playhead: Playhead }) {
   const { project, analysis, applyEdit } = editing;
   const { t } = useTranslation();
+  const { system } = useServices();
   const cuts = useMemo(() => proposeCuts(analysis, project), [analysis, project]);
   const notice = getAudioNotice(analysis, cuts.length);
   const currentStep = Math.round((project.thresholdOffset + 1) * STEP_COUNT);
@@ -29,7 +31,9 @@ export function SilencesPanel({ editing, playhead }: { editing: ReelEditing; pla
   function changeThreshold(step: number) {
     const thresholdOffset = step / STEP_COUNT - 1;
     // The iOS slider reports each movement of the finger, also within one step.
-    if (thresholdOffset !== project.thresholdOffset) applyEdit({ thresholdOffset }, 'threshold');
+    if (thresholdOffset === project.thresholdOffset) return;
+    system.playHaptic('selection');
+    applyEdit({ thresholdOffset }, 'threshold');
   }
 
   function toggleCut(cut: ProposedCut) {
@@ -56,7 +60,7 @@ export function SilencesPanel({ editing, playhead }: { editing: ReelEditing; pla
         {project.trimsSilences && (
           <>
             <Slider
-              aria-label={t('reels.silences.threshold')}
+              accessibilityLabel={t('reels.silences.threshold')}
               aria-valuemin={0}
               aria-valuemax={2 * STEP_COUNT}
               aria-valuenow={currentStep}

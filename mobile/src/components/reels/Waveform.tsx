@@ -67,7 +67,8 @@ export function Waveform({ editing: { project, analysis }, timeline, playback }:
     <GestureDetector gesture={scrubGesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait, so VoiceOver could not step it.
+        accessibilityRole="adjustable"
         aria-label={t('reels.editor.position')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationMs / 1000)}

@@ -25,7 +25,7 @@ export function PostStatusRow({ postId }: { postId: string }) {
   if (!status || !instant) return null;
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.status]}>
         <Text variant="bodyStrong">{formatDateTime(new Date(instant))}</Text>
         <StatusBadge status={status} />
       </View>
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
+  status: { paddingVertical: spacing.sm },
   actions: { marginHorizontal: -spacing.xs },
 });

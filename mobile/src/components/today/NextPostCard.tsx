@@ -18,6 +18,7 @@ import { NetworkLogo } from '../ui/NetworkLogo';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 function CountdownBadge({ dueAt }: { dueAt: Date }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function NextPostCard({ post }: { post: Post & { scheduledAt: string } })
   const { formatTime } = useFormatters();
   const navigation = useRootNavigation();
   const copyAndOpen = useCopyAndOpen();
+  const hasLargeText = useHasLargeText();
   const dueAt = new Date(post.scheduledAt);
   const hook = post.hook || post.caption;
 
@@ -60,7 +62,7 @@ export function NextPostCard({ post }: { post: Post & { scheduledAt: string } })
         onPress={() => navigation.navigate('Editor', { postId: post.id })}
         style={styles.summary}
       >
-        {post.photoPath && <Photo path={post.photoPath} style={styles.photo} />}
+        {post.photoPath && !hasLargeText && <Photo path={post.photoPath} style={styles.photo} />}
         <Text variant="heading" numberOfLines={3} style={styles.hook}>
           {hook}
         </Text>

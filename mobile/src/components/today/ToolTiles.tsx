@@ -12,6 +12,7 @@ import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 const TOOLS = [
   { id: 'shadowban', routeName: 'ShadowbanCheck', icon: ShieldAlert, isPremium: false },
@@ -22,6 +23,7 @@ const TOOLS = [
 export function ToolTiles() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const hasLargeText = useHasLargeText();
   const canUsePremiumTools = useAppSelector(state =>
     canUseFeature(selectAccess(state), { kind: 'premiumTool' }),
   );
@@ -33,20 +35,27 @@ export function ToolTiles() {
         const isLocked = isPremium && !canUsePremiumTools;
         const openTool = () =>
           isLocked
-            ? navigation.navigate('Paywall', { restriction: 'premiumTool' })
+            ? navigation.navigate('Paywall', {
+                restriction: 'premiumTool',
+                nextRouteName: routeName,
+              })
             : navigation.navigate(routeName);
         return (
           <Card
             key={id}
             aria-label={isLocked ? t('today.lockedTool', { tool: title }) : title}
             onPress={openTool}
-            style={styles.tile}
+            style={[styles.tile, hasLargeText && styles.wideTile]}
           >
             <View style={styles.icons}>
               <Icon icon={icon} size={22} color="accentText" />
               {isLocked && <Icon icon={Lock} size={14} color="textSecondary" />}
             </View>
-            <Text variant="label" maxFontSizeMultiplier={1.1} style={styles.title}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={hasLargeText ? undefined : 1.1}
+              style={styles.title}
+            >
               {title}
             </Text>
           </Card>
@@ -59,6 +68,7 @@ export function ToolTiles() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexBasis: 104, padding: spacing.md, paddingRight: spacing.sm },
+  wideTile: { flexBasis: '100%' },
   icons: {
     flexDirection: 'row',
     alignItems: 'center',

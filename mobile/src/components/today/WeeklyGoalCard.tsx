@@ -28,7 +28,7 @@ export function WeeklyGoalCard() {
           color={isReached ? 'success' : 'accent'}
           accessibilityLabel={t('today.goal.progress', { published, goal })}
         />
-        <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.status}>
+        <Text variant="label" style={styles.status}>
           {isReached
             ? t('today.goal.reached')
             : t('today.goal.remaining', { count: goal - published })}
@@ -39,7 +39,7 @@ export function WeeklyGoalCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   progress: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   status: { flexGrow: 1, flexBasis: 66 },
 });

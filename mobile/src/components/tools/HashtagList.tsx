@@ -20,7 +20,7 @@ export function HashtagList({ title, hashtags, onOpenTag }: HashtagListProps) {
           <ListRow
             key={tag}
             label={`#${tag}`}
-            description={size ? t(`tools.insights.size.${size}.label`) : undefined}
+            value={size ? t(`tools.insights.size.${size}.label`) : undefined}
             onPress={() => onOpenTag(tag)}
           />
         ))}

@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={12} color={foreground} />}
-      <Text variant="badge" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text variant="badge" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: radii.capsule,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 });

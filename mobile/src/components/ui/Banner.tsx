@@ -6,6 +6,10 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
+
+/** A longer message takes the whole width, with the action below it. */
+const MAX_INLINE_LENGTH = { regularText: 72, largeText: 24 };
 
 interface BannerProps {
   icon: LucideIcon;
@@ -19,9 +23,11 @@ interface BannerProps {
 export function Banner({ icon, message, tone = 'warning', action, isAnnounced }: BannerProps) {
   useAnnouncement(isAnnounced ? message : undefined);
   const { foreground, background } = tones[tone];
+  const isLong =
+    message.length > MAX_INLINE_LENGTH[useHasLargeText() ? 'largeText' : 'regularText'];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isLong && styles.fullWidth]}>
         <Icon icon={icon} size={17} color={foreground} />
         <Text variant="footnote" color={foreground} style={styles.message}>
           {message}
@@ -38,6 +44,7 @@ export function Banner({ icon, message, tone = 'warning', action, isAnnounced }:
 
 const styles = StyleSheet.create({
   banner: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -48,12 +55,13 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: '62%',
+    flexBasis: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: 10,
   },
+  fullWidth: { flexBasis: '100%' },
   message: { flex: 1, fontWeight: '500' },
   action: {
     minWidth: sizes.touchTarget,

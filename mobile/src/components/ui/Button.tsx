@@ -5,6 +5,7 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'text', background: 'primary' },
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { foreground, background } = VARIANT_COLORS[variant];
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -53,7 +55,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && <Icon icon={icon} color={foreground} />}
+      {icon && !isLoading && !hasLargeText && <Icon icon={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

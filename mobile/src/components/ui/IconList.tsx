@@ -1,15 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { getMaxFontScale, typography } from '../../theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function IconList({ items }: { items: { icon: LucideIcon; text: string }[] }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('body'));
   return (
     <View style={styles.list}>
       {items.map(({ icon, text }) => (
         <View key={text} style={styles.item}>
-          <Icon icon={icon} color="accentText" />
+          <View style={[styles.icon, { height: typography.body.lineHeight * fontScale }]}>
+            <Icon icon={icon} color="accentText" />
+          </View>
           <Text style={styles.text}>{text}</Text>
         </View>
       ))}
@@ -20,5 +24,6 @@ export function IconList({ items }: { items: { icon: LucideIcon; text: string }[
 const styles = StyleSheet.create({
   list: { gap: 14, padding: spacing.sm },
   item: { flexDirection: 'row', gap: spacing.md },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

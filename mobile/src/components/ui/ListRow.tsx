@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 interface RowLabelProps {
   label: string;
+  /** Shown opposite the label, or below it when both do not fit on one line. */
+  value?: string;
   description?: string;
   icon?: LucideIcon;
   /** Replaces `icon` with any view, such as a network logo. */
@@ -19,12 +21,21 @@ interface RowLabelProps {
   isDestructive?: boolean;
 }
 
-function RowLabel({ label, description, icon, leading, isDestructive }: RowLabelProps) {
+function RowLabel({ label, value, description, icon, leading, isDestructive }: RowLabelProps) {
   return (
     <>
       {icon ? <Icon icon={icon} color={isDestructive ? 'dangerText' : 'textMuted'} /> : leading}
       <View style={styles.label}>
-        <Text color={isDestructive ? 'dangerText' : 'text'}>{label}</Text>
+        <View style={styles.title}>
+          <Text color={isDestructive ? 'dangerText' : 'text'} style={styles.text}>
+            {label}
+          </Text>
+          {value ? (
+            <Text color="textSecondary" style={styles.text}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="footnote" color="textSecondary">
             {description}
@@ -37,7 +48,6 @@ function RowLabel({ label, description, icon, leading, isDestructive }: RowLabel
 
 interface ListRowProps extends RowLabelProps {
   onPress: () => void;
-  value?: string;
   /** Defaults to a chevron; null shows nothing. */
   trailingIcon?: LucideIcon | null;
   isDisabled?: boolean;
@@ -45,7 +55,6 @@ interface ListRowProps extends RowLabelProps {
 
 export function ListRow({
   onPress,
-  value,
   trailingIcon = ChevronRight,
   isDisabled,
   ...labelProps
@@ -53,11 +62,7 @@ export function ListRow({
   return (
     <Touchable onPress={() => onPress()} disabled={isDisabled} style={styles.row}>
       <RowLabel {...labelProps} />
-      {value ? (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+
       {trailingIcon && <Icon icon={trailingIcon} size={18} color="textSecondary" />}
     </Touchable>
   );
@@ -83,7 +88,7 @@ export function ChoiceRow({ isSelected, onPress, ...labelProps }: ChoiceRowProps
   );
 }
 
-interface SwitchRowProps extends RowLabelProps {
+interface SwitchRowProps extends Omit<RowLabelProps, 'value'> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -94,7 +99,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...labelProps }: Switch
     <View style={styles.row}>
       <RowLabel {...labelProps} />
       <Switch
-        aria-label={labelProps.label}
+        // Native controls ignore `aria-label`.
+        accessibilityLabel={labelProps.label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
@@ -116,6 +122,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   label: { flex: 1, gap: 2 },
-  value: { maxWidth: '40%' },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: { maxWidth: '100%' },
   switch: { alignSelf: 'center' },
 });

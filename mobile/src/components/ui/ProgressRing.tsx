@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { colors, type ColorName } from '../../theme/colors';
+import { TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Text } from './Text';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps {
   /** 0 to 1. */
@@ -25,6 +29,10 @@ export function ProgressRing({
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  const gapLength = useDerivedValue(() =>
+    withTiming(circumference * (1 - Math.min(progress, 1)), { duration: TRANSITION_DURATION_MS }),
+  );
+  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: gapLength.get() }));
   return (
     <View
       accessible
@@ -35,11 +43,12 @@ export function ProgressRing({
       <Svg width={size} height={size} style={styles.arcs}>
         <Circle {...circleProps} stroke={colors.border} />
         {progress > 0 && (
-          <Circle
+          <AnimatedCircle
             {...circleProps}
             stroke={colors[color]}
             strokeLinecap="round"
-            strokeDasharray={[circumference * Math.min(progress, 1), circumference]}
+            strokeDasharray={[circumference, circumference]}
+            animatedProps={arcProps}
           />
         )}
       </Svg>

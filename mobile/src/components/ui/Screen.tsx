@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { SaveFailureBanner } from '../app/SaveFailureBanner';
+import { FormScrollView } from './FormScrollView';
 import { Glow } from './Glow';
+import { PinnedContent } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ScreenProps {
@@ -34,23 +36,25 @@ export function Screen({ header, footer, isScrollable = true, hasGlow, children 
           <Glow origin="center" />
         </View>
       )}
-      {header}
-      <SaveFailureBanner />
+      <PinnedContent>
+        {header}
+        <SaveFailureBanner />
+      </PinnedContent>
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
-            contentContainerStyle={[styles.content, { paddingBottom: contentInset }]}
-          >
+          <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: contentInset }]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}
         <ToastOutlet position={{ bottom: contentInset }} />
       </View>
-      {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <PinnedContent>{footer}</PinnedContent>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
-import { radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Selectable } from './Selectable';
 import { Text } from './Text';
@@ -36,15 +37,15 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View style={styles.segment}>
+              {isSelected && (
+                <Animated.View
+                  entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+                  style={styles.selection}
+                />
+              )}
               {option.icon && <Icon icon={option.icon} size={14} color={color} />}
-              <Text
-                variant="label"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
-                style={styles.label}
-              >
+              <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
                 {option.label}
               </Text>
             </View>
@@ -56,18 +57,27 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.capsule, backgroundColor: colors.surface },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.surface,
+  },
   sunken: { backgroundColor: colors.surfaceSunken },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+  target: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, padding: 3 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
   },
-  selected: { backgroundColor: colors.border },
-  label: { flexShrink: 1 },
+  selection: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.border,
+  },
 });

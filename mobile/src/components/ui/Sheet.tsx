@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   SlideInDown,
@@ -14,10 +14,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
-import { Text } from './Text';
+import { FormScrollView } from './FormScrollView';
+import { PinnedContent, Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
 const DISMISS_DISTANCE = 90;
+const DISMISS_POINTS_PER_SECOND = 900;
 
 interface SheetProps {
   title: string;
@@ -35,14 +37,20 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
   const bottomInset = useBottomInset();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
-  const closeSheet = () => navigation.goBack();
+
+  function closeSheet() {
+    // A second call would close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   const dragGesture = usePanGesture({
     onUpdate: event => {
       dragOffset.set(Math.max(0, event.translationY));
     },
     onDeactivate: event => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(closeSheet);
+      const isDismissed =
+        event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_POINTS_PER_SECOND;
+      if (isDismissed && !event.canceled) scheduleOnRN(closeSheet);
       else dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
     },
   });
@@ -68,24 +76,26 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              <Text role="heading" variant="title" numberOfLines={3}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text color="textSecondary" numberOfLines={4} maxFontSizeMultiplier={1.5}>
-                  {subtitle}
+              <PinnedContent>
+                <Text role="heading" variant="title" numberOfLines={3}>
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text color="textSecondary" numberOfLines={4}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </PinnedContent>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          </FormScrollView>
+          {footer && (
+            <View style={styles.footer}>
+              <PinnedContent>{footer}</PinnedContent>
+            </View>
+          )}
         </Animated.View>
       </Animated.View>
       <ToastOutlet position={{ top: topInset + spacing.sm }} />

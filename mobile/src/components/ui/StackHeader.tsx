@@ -23,7 +23,7 @@ export function StackHeader({ title, dismissal = 'back', onDismiss, children }: 
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   return (
     <View style={styles.header}>
-      <View style={[styles.dismissal, { width: actionsWidth }]}>
+      <View style={[styles.dismissal, { maxWidth: actionsWidth }]}>
         <IconButton
           icon={dismissal === 'back' ? ArrowLeft : X}
           iconSize={24}
@@ -33,13 +33,7 @@ export function StackHeader({ title, dismissal = 'back', onDismiss, children }: 
       </View>
       <View style={styles.title}>
         {title ? (
-          <Text
-            role="heading"
-            variant="headline"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text role="heading" variant="headline" align="center" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
@@ -62,8 +56,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
-  // As wide as the actions, which centres the title; it shrinks first when the title is long.
-  dismissal: { flexShrink: 1000, minWidth: sizes.touchTarget },
+  // Takes the free space first, up to the width of the actions, which centres the title.
+  dismissal: { flexGrow: 1000, flexBasis: sizes.touchTarget },
   title: { flexGrow: 1, flexShrink: 1 },
   actions: {
     flexDirection: 'row',

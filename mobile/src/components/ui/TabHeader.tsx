@@ -15,7 +15,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
     <View style={styles.header}>
       <View>
         {overline ? (
-          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="footnote" color="textSecondary">
             {overline}
           </Text>
         ) : null}

@@ -8,7 +8,7 @@ import { colors } from '../../theme/colors';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { PinnedContent, Text } from './Text';
 import { CurrentToastContext } from './ToastProvider';
 
 /** Each screen renders the toast itself, because iOS presents modals above the root view. */
@@ -27,8 +27,10 @@ export function ToastOutlet({ position }: { position: { top: number } | { bottom
       ) : (
         <Icon icon={CircleCheck} color="success" />
       )}
-      <Text style={styles.message}>{toast.message}</Text>
-      {toast.action && <Button variant="text" {...toast.action} />}
+      <PinnedContent>
+        <Text style={styles.message}>{toast.message}</Text>
+        {toast.action && <Button variant="text" {...toast.action} />}
+      </PinnedContent>
     </Animated.View>
   );
 }

@@ -1,6 +1,9 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,12 +14,21 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a button role, and pressed and disabled feedback. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, ...pressableProps }: TouchableProps) {
+  const navigation = useContext(NavigationContext);
+  const isDimmed = disabled && !pressableProps['aria-busy'];
+
+  function handlePress(event: GestureResponderEvent) {
+    // After the first tap of a double tap has navigated, the second still reaches this screen.
+    if (!navigation || navigation.isFocused()) onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -11,12 +11,14 @@ import { ReminderSettingsSheet } from '../../screens/ReminderSettingsSheet';
 import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SubscriptionTermsSheet } from '../../screens/SubscriptionTermsSheet';
 import { MODAL_OPTIONS, RootStack, SHEET_OPTIONS } from '../RootStack';
+import type { ToolParamList } from './toolScreens';
 
 export type SettingsParamList = {
   Settings: undefined;
   ProfileSettings: { fieldName: keyof ProfileInput };
   BusinessDetails: undefined;
-  Paywall: { restriction: Restriction | null };
+  /** `nextRouteName` replaces the paywall once the user is Premium. */
+  Paywall: { restriction: Restriction | null; nextRouteName?: keyof ToolParamList };
   Credits: undefined;
   DeleteData: undefined;
   Language: undefined;
