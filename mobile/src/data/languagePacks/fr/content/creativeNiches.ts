@@ -453,7 +453,7 @@ export const creativeNiches = {
       'cadrage',
     ],
     hashtags: {
-      large: ['photographe', 'shooting', 'seancephoto', 'shootingphoto', 'photographer'],
+      large: ['photographe', 'photographer', 'seancephoto', 'shooting', 'shootingphoto'],
       medium: [
         'passionphoto',
         'photographeprofessionnel',

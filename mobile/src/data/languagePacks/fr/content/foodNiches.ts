@@ -306,7 +306,7 @@ export const foodNiches = {
       'fromages',
     ],
     hashtags: {
-      large: ['restaurant', 'gastronomie', 'resto', 'bonneadresse', 'bienmanger'],
+      large: ['restaurant', 'resto', 'gastronomie', 'bonneadresse', 'bienmanger'],
       medium: ['bonnetable', 'bonnesadresses', 'restauration', 'aurestaurant', 'gourmands'],
       small: [
         'sortieresto',
@@ -442,7 +442,7 @@ export const foodNiches = {
       'herbes fraîches',
     ],
     hashtags: {
-      large: ['recette', 'faitmaison', 'cuisinemaison', 'recettes', 'ideerecette'],
+      large: ['cuisinemaison', 'recette', 'faitmaison', 'recettes', 'ideerecette'],
       medium: ['cuisiner', 'jecuisine', 'recettemaison', 'passioncuisine', 'ideerepas'],
       small: [
         'cuisineduquotidien',

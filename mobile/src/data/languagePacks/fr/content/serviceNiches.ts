@@ -35,7 +35,7 @@ export const serviceNiches = {
       'escapade',
     ],
     hashtags: {
-      large: ['vacances', 'voyager', 'tourisme', 'decouverte', 'evasion'],
+      large: ['tourisme', 'voyager', 'vacances', 'decouverte', 'evasion'],
       medium: ['escapade', 'voyageurs', 'passionvoyage', 'inspirationvoyage', 'ideevoyage'],
       small: [
         'enviedailleurs',
@@ -171,7 +171,7 @@ export const serviceNiches = {
       'déménagement',
     ],
     hashtags: {
-      large: ['immobilier', 'agenceimmobiliere', 'agentimmobilier', 'immo', 'realestate'],
+      large: ['immobilier', 'agenceimmobiliere', 'agentimmobilier', 'immo', 'habitat'],
       medium: [
         'projetimmobilier',
         'conseillerimmobilier',

@@ -301,7 +301,7 @@ export const wellbeingNiches = {
       'teint',
     ],
     hashtags: {
-      large: ['skincare', 'cosmetiques', 'prendresoindesoi', 'beauteaddict', 'soins'],
+      large: ['soins', 'cosmetiques', 'skincare', 'prendresoindesoi', 'beauteaddict'],
       medium: ['routinebeaute', 'conseilbeaute', 'astucebeaute', 'bellepeau', 'instantbeaute'],
       small: [
         'rituelbeaute',
@@ -437,7 +437,7 @@ export const wellbeingNiches = {
       'soin des cheveux',
     ],
     hashtags: {
-      large: ['coiffure', 'cheveux', 'coiffeur', 'salondecoiffure', 'coiffeuse'],
+      large: ['coiffure', 'cheveux', 'coiffeur', 'salondecoiffure', 'coupedecheveux'],
       medium: [
         'beauxcheveux',
         'soincheveux',

@@ -24,7 +24,8 @@ export const grammar: Grammar = {
     ^ajoutez, ^mettez, ^évitez, ^gardez, ^laissez, ^votez, ^commentez, ^lien en, ^lien dans,
     ^places limitées, ^entrée libre, ^entrée gratuite, ^inscription*, ^réservation*, ^réouverture,
     ^rendez-vous, ^hâte, ^trop hâte, ^trop fier*, ^trop content*, ^à bientôt, ^à très vite, ^tirage,
-    ^tous niveaux, ^débutants bienvenus, ^sinon`),
+    ^tous niveaux, ^débutants bienvenus, ^félicitations, ^bravo, ^commandes au, ^livraison possible,
+    ^n'attendez, ^plus que 1, ^aidez`),
   ],
   runOnOpeners: splitList(`
     ^lien en bio, ^lien dans la bio, ^écrivez-moi, ^écrivez-nous, ^contactez, ^réservez vite,
@@ -32,11 +33,11 @@ export const grammar: Grammar = {
     ^désolé pour, ^désolée pour, ^désolés pour, ^merci de votre, ^merci pour votre,
     ^places limitées, ^entrée libre, ^dites-moi, ^dites-nous, ^qu'en pensez-vous,
     ^vous en pensez quoi, ^on vous attend, ^envoyez votre, ^mp pour, ^dm pour, ^merci à tous,
-    ^merci à vous, ^merci pour tout, ^débutants bienvenus`),
+    ^merci à vous, ^merci pour tout, ^débutants bienvenus, ^parlons-en`),
   continuations: splitList(`
     ^et, ^ou, ^mais, ^donc, ^car, ^parce, ^qui, ^que, ^qu, ^dont, ^avec, ^sans, ^surtout, ^puis,
     ^sauf, ^comme, ^même, ^pour, ^plutôt, ^jusqu, ^alors, ^pas, ^y compris, ^ce qui, ^afin,
-    ^au lieu, ^à cause`),
+    ^au lieu, ^à cause, ^sinon`),
   subordinators: splitList(`
     ^si, ^s'il, ^quand, ^lorsqu*, ^après, ^avant de, ^avant d, ^parce, ^puisqu*, ^comme, ^depuis,
     ^bien que, ^même si, ^dès que, ^une fois, ^en raison, ^suite à, ^suite au, ^à cause, ^pour,
@@ -45,7 +46,7 @@ export const grammar: Grammar = {
     est, sont, suis, sommes, êtes, ai, avons, avez, ont, on a, il a, elle a, y a, a été, était,
     avait, sera, seront, serai, serons, va, vais, vont, peut, peux, faut, doit, font, fais, arrive,
     arrivent, revient, reviennent, ouvre, commence, reste, aime, adore, change, compte, prend,
-    vient, veut, veux, recrute, approche, aide, vaut, pleut`),
+    vient, veut, veux, recrute, approche, aide, vaut, pleut, suffit, suffisent`),
   questionOpeners: splitList(`
     ^est-ce, ^qu'est-ce, ^quel est, ^quelle est, ^quels sont, ^quelles sont, ^lequel, ^laquelle,
     ^qui veut, ^qui vient, ^qui a, ^qui est, ^qui d'autre, ^combien, c'est quoi, vous préférez,
@@ -53,9 +54,13 @@ export const grammar: Grammar = {
     ^connaissez-vous, ^saviez-vous, ^savez-vous, pensez-vous, voulez-vous, faites-vous,
     ^vous êtes plutôt, ^tu es plutôt, ^t'es plutôt, ^plutôt, ^team, ^vous êtes team, ^ça vous dit,
     ^ça vous dirait, ^ça vous tente, ^des idées$, ^des conseils$, ^quelqu'un connaît, pensez quoi,
-    faites quoi, lisez quoi, ^et vous$, ^et toi$`),
+    faites quoi, lisez quoi, ^et vous$, ^et toi$, vous le préférez, vous la préférez,
+    vous les préférez, tu le préfères, tu la préfères, choisissez quoi, prenez quoi, mangez quoi,
+    conseillez quoi, choisis quoi, penses quoi, lequel$, laquelle$, ^vous l'avez, ^vous connaissez,
+    ^vous validez, ^vous avez déjà, ^t'as déjà, ^vous faites comment, ^comment vous faites,
+    ^ça vous arrive, ^ça vous intéresse*, ^des astuces$, quelle team`),
   andWords: ['et', '&'],
-  butWords: ['mais', 'donc', 'alors'],
+  butWords: ['mais', 'donc'],
   choiceWords: ['ou'],
   negations: splitList(`
     ne, n, pas, jamais, aucun, aucune, rien`),
@@ -83,7 +88,7 @@ export const voiceMarkers: VoiceMarkers = {
     salle, boutique, magasin, agence, cabinet, clinique, ferme, hôtel, école, entreprise,
     association, refuge, centre, librairie, épicerie, fromagerie, garage`),
   informal: splitList(`
-    tu, toi, te, ton, ta, tes, t'es, t'as`),
+    tu, toi, te, ton, ta, tes, t'es, t'as, t'intéresse, écris-moi, dis-moi`),
   formal: /(?<![Rr]endez-)\b(?:[Vv]ous|[Vv]otre|[Vv]os)\b/,
   greetings: splitList(`
     ^bonjour, ^bonsoir, ^salut, ^coucou, ^hello, ^hey, ^chers, ^chères`),

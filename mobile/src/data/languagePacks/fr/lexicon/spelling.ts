@@ -1,12 +1,10 @@
 import { foldText } from '../../../../domain/text/fold';
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
+import { punctuationRepairs, WEEKDAY, WORD_END } from './punctuation';
 import { accentedWords, capitalizedWords } from './words';
 
-const WEEKDAY = '(?:lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)';
 const DATE_START = `(?:${WEEKDAY}|demain|aujourd|ce |cette |du \\d|le \\d|jusqu|pour |exceptionnellement)`;
-// `\b` treats an accented letter as a boundary.
-const WORD_END = '(?![a-zà-ÿœ’-])';
 const ADVERB = '(?:(?:enfin|déjà|bien|tout|pas|jamais|beaucoup|encore|trop|presque) )?';
 /** Stems of -er verbs, whose final "e" after an auxiliary can only be "é". */
 const VERB_STEM =
@@ -92,6 +90,12 @@ export const spelling: Spelling = {
     weekend: 'week-end',
     aprem: 'après-midi',
     preferes: 'préfères',
+    lachés: 'lâchés',
+    laché: 'lâché',
+    boeuf: 'bœuf',
+    coeur: 'cœur',
+    oeuf: 'œuf',
+    oeufs: 'œufs',
     parmis: 'parmi',
     acceuil: 'accueil',
     malgres: 'malgré',
@@ -101,13 +105,21 @@ export const spelling: Spelling = {
     // Elisions. The later rules expect the typographic apostrophe.
     [/'(?<=[a-zà-ÿ]')/gi, '’'],
     [
+      /(^|\s)(?<!(?:\d|vitamine|DPE|classe|type|usb|plan|permis|bâtiment|hall) )c (?!est|étai)(?=[a-zà-ÿ]{2})/g,
+      '$1c’est ',
+    ],
+    [/\b(s)i (?=ils? )/gi, '$1’'],
+    [
       /(^|\s)(?<!\d |taille |\b(?:en|du|au) |vitamine |jour )([cdjlmns]|qu|jusqu) (?=[aeiouyhéèêà])/gi,
       '$1$2’',
     ],
     [/aujourd hui/g, 'aujourd’hui'],
     [/il il y a/g, 'il y a'],
     // "à", only where the verb "a" is impossible.
-    [/(^|[,.!:] |\n)a (?=\d|la |l’|vendre|louer|partir|bientôt|très|demain|vos|gagner)/g, '$1à '],
+    [
+      /(^|[,.!:] |\n)a (?=[\dA-Z]|la |l’|vendre|louer|partir|bientôt|très|demain|vos|gagner)/g,
+      '$1à ',
+    ],
     [
       / a (?=(?:partir|bientôt|très vite|demain|vendre|louer|emporter|gagner|découvrir|tous|toutes|vous|toi|nous|domicile|midi|minuit|cause|nouveau|faire|venir|éviter|pied|vélo|moitié|jour|base|volonté|mes|nos|vos|ceux|celles|chaque|prendre|boire|savoir|[a-zéèêû]{3,}er)(?![a-zà-ÿ]))(?<!\b(?:y|on|il|elle|qui) a )(?!super|hyper)/g,
       ' à ',
@@ -116,7 +128,10 @@ export const spelling: Spelling = {
       / a (?=\d|la |l’|[A-ZÉ]|notre |votre |ma |mon )(?<!(?:\b(?:y|[Oo]n|[Ii]l|[Ee]lle|qui|monde|chacun)|ça) a )(?!\d+ (?!euros|heures|minutes|km|pas )[a-zé]+s\b|\d+ (?:an|mois)\b|l’air|la chance)/g,
       ' à ',
     ],
-    [/\b(merci|grâce|suite|bienvenue|pensez|pense|face|sacs?|pâte|prêts?) a /gi, '$1 à '],
+    [
+      /\b(merci|bravo|grâce|suite|bienvenue|pensez|pense|face|sacs?|pâte|prêts?|est|sont|suis|sommes|serai?|serons|jours) a /gi,
+      '$1 à ',
+    ],
     [/jusqu’a /g, 'jusqu’à '],
     [/ [aà] cote\b/g, ' à côté'],
     [
@@ -131,6 +146,20 @@ export const spelling: Spelling = {
     [/\bbien sur(?=$|[,.!]| que)/g, 'bien sûr'],
     [/\b(je|on|il|elle|qui) préféré/g, '$1 préfère'],
     [/\bla gene\b/g, 'la gêne'],
+    [/([a-zé]{2}ez|\bpas|partie?|allée?) a /g, '$1 à '],
+    [
+      / a (?=(?:choisir|finir|offrir|saisir|dormir|lire|dire|voir|suivre|mettre|poils?|plusieurs$)\b)/g,
+      ' à ',
+    ],
+    [/\bde a [aà] z\b/g, 'de A à Z'],
+    [
+      /\b(ai|a|avons|ont) du (?=(?:abattre|faire|refaire|fermer|annuler|jeter|arrêter|partir)\b)/g,
+      '$1 dû ',
+    ],
+    // Accents that the spelling of any French word implies.
+    [/(^|[ ’])e(?=(?:[bcdglmnpqtv][aeiouy]|c[hlr])[a-z]{3})(?!mail|book|vent|very)/gm, '$1é'],
+    [/(?<=[a-zé]{4})(?<!ff|fr)ee(?=s?\b)/g, 'ée'],
+    [/iere(?=s?\b|ment)/g, 'ière'],
     // Past participles.
     [
       new RegExp(
@@ -161,6 +190,7 @@ export const spelling: Spelling = {
     // Hyphens and names.
     [/\b(week) (end)|\b(rendez) (vous)|\b(après) (midi)/gi, '$1$3$5-$2$4$6'],
     [/\b(le|du|de|votre|ton) bien être/g, '$1 bien-être'],
+    [/\b(parlons|profitez) en$/gi, '$1-en'],
     [/\b(e)st ce (?=qu)/gi, '$1st-ce '],
     [
       /(dites|dis|écrivez|écris|contactez|envoyez|appelez|rejoignez|retrouvez|suivez|aidez) (moi|nous)\b/gi,
@@ -170,31 +200,21 @@ export const spelling: Spelling = {
       /(avez|êtes|pensez|saviez|savez|préférez|aimez|connaissez|inscrivez|abonnez) vous\b(?<!vous \S+ vous)/gi,
       '$1-vous',
     ],
-    [/\b(?:saint|st)[ -]valentin/gi, 'Saint-Valentin'],
+    [
+      /\b(?:saint|st)[ -](?=valentin|jacques|malo|nicolas|patrick|sylvestre|nazaire|denis|jean|[eé]tienne|[eé]milion)/gi,
+      'Saint-',
+    ],
+    [/(^|[,.] )((?!chez|assez)[a-zé]+ez) vous\b/gm, '$1$2-vous'],
+    [/\b(grands?|belle|beaux?) (?=[mp]ères?\b|parents)/gi, '$1-'],
+    [/(\d)[eè]me\b/g, '$1e'],
     [/\b(a)vant après/gi, '$1vant/après'],
     [/(\d) ?m2\b/g, '$1\u00A0m²'],
     [/,? \b(?:mdr|ptdr|lol|omg)\b/g, ''],
-    // A clause that follows a date or a time without punctuation.
+    ...punctuationRepairs,
+    // A choice or a question that only its intonation would mark.
     [
-      new RegExp(
-        ` (?=(?:on|je|venez|pensez) |c’est )(?<=\\S+ \\S+ \\S+ (?:${WEEKDAY}|demain|\\dh(?:\\d\\d)?) )`,
-        'g',
-      ),
-      ', ',
-    ],
-    [/(\dh(?:\d\d)?) (?=\d+(?:,\d+)? ?(?:€|euros))/g, '$1, '],
-    [
-      / (?=places limitées|entrée libre|trop (?:fi[eè]r|content|hâte))(?<=(?:€|euros|\dh|kg|km) )/g,
-      ', ',
-    ],
-    [/(arrivée?s?|de retour|disponibles?) (?=\d+(?:,\d+)? ?(?:€|euros))/g, '$1, '],
-    [/ (?=\d{3} ?\d{3} ?€)(?<=(?:balcon|jardin|garage|terrasse|parking|chambres|m²) )/g, ', '],
-    [/((?:annulé|reporté|fermé)e?s?) (?=je |j’|on |nous )/g, '$1, '],
-    [/ (?=désolée?s?$)(?<=[a-zé\d] )(?<!(?:suis|sommes|est|vraiment|très|encore) )/gm, ', '],
-    [/ (?=merci pour tout$)(?<=\d [a-zéû]+ )/gm, '. '],
-    [
-      / (?=ça (?:évite|permet|aide|change tout))(?<=[a-zé]{5} )(?<!(?:quand|comme|comment|pourquoi|puisque|lorsque|alors) )/g,
-      ', ',
+      /^(?:vous (?:vous )?(?!pouvez|devez|avez|\S+rez)\S+ez [^,.!?\n]* ou |quel(?:le)?s? \S+ (?:avec une?|choisir))[^,.!?\n]*\w$/gi,
+      '$& ?',
     ],
     // No-break spaces, except inside times and emoticons.
     [/(\d) ?([%€])/g, '$1\u00A0$2'],
@@ -206,7 +226,8 @@ export const spelling: Spelling = {
   namePatterns: [
     /\b[sml](?=$|[ ,.])(?<=(?:taille|\bdu|\bau) .)/g,
     /black friday|new york/g,
-    /(?:bordeaux|rennes|tours|nancy)\b(?<=à \w+)/g,
+    /(?<=(?:à|sur) )(?:bordeaux|rennes|tours|nancy|porto|vannes|cannes|pau|la rochelle)\b/g,
+    /(?<=Saint-)[a-zé]+/g,
     /(?:pierre|jean|claire|rose|romain|olivier|charlotte|max)\b(?<=(?:merci à|bienvenue à|présente|voici|s’appelle|chien|chat) \w+)/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),

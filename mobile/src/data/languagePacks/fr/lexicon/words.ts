@@ -38,7 +38,20 @@ export const accentedWords = splitList(`
     arrivée, arrivées, achetée, achetés, épuisée, fatiguée, mariée, personnalisée, privé, privée,
     compréhension, diplôme, clé, clés, zéro, idéal, intéressé, espère, Noël, Pâques, Léa, Léo,
     Chloé, Zoé, Inès, Émilie, Élodie, Hélène, Céline, Amélie, Mélanie, Aurélie, Théo, Jérôme,
-    François, Stéphane, Sébastien, Clément, Gérard, André, Genève, Montréal, Québec, Grèce, Pyrénées`);
+    François, Stéphane, Sébastien, Clément, Gérard, André, Genève, Montréal, Québec, Grèce,
+    Pyrénées, grêle, détruit, détruite, tempête, sécheresse, lâché, lâchés, félicitations, métro,
+    aéroport, musée, degrés, purée, poêle, chaîne, vérifie, vérifiez, vérifier, contrôlez,
+    contrôler, arrête, arrêtons, régional, régionale, gîte, maraîcher, chaudière, dérailleur,
+    révision, réparer, dépannage, électrique, épilation, esthétique, kiné, ostéo, hygiène, huîtres,
+    entrecôte, brûlée, rôtie, clémentines, cuvée, dégradé, étagère, bibliothèque, théâtre,
+    répétition, compétition, crèche, collège, lycée, collègue, siège, système, séjour, itinéraire,
+    propriétaire, déclaration, impôts, échéance, réunion, sélection, télé, démarre, dépôt, goûtez,
+    prévoyez, préparez, préchauffez, répondez, intéresse, intérêt, bénévoles, carrément, forcément,
+    immédiatement, sûrement, nœud, tombée, acceptée, conseillée, refusée, rénovée, Séville, Orléans,
+    Nîmes, Vendée, Ardèche, Périgord, tête, libère, régime, fidèle, fidèles, défaite, crédit, impôt,
+    rétro, rétinol, pécan, embêter, sélectionnée, diplômée, réservée, préparée, décorée, réalisée,
+    dédiée, séchée, déjeuners, réduit, réduite, mélangez, mélanger, mélange, mémoire, musées,
+    châtaignier`);
 
 export const capitalizedWords = splitList(`
     Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, WhatsApp, Google, Etsy, Vinted,
@@ -54,4 +67,7 @@ export const capitalizedWords = splitList(`
     Laurent, Lina, Louis, Louise, Lucas, Lucie, Manon, Marc, Marcel, Margaux, Marie, Marion,
     Martine, Mathilde, Mathieu, Maxime, Mehdi, Michel, Monique, Nadia, Nathalie, Nathan, Nicolas,
     Nina, Olivia, Paul, Pauline, Philippe, Sandrine, Sarah, Sophie, Sylvie, Thomas, Tom, Vincent,
-    Yanis`);
+    Yanis, Jura, Vosges, Bourgogne, Loire, Dordogne, Cantal, Vercors, Camargue, Caen, Metz, Amiens,
+    Limoges, Poitiers, Toulon, Bayonne, Quimper, Lorient, Colmar, Chamonix, Arcachon, Madrid,
+    Berlin, Amsterdam, Venise, Naples, Prague, Marrakech, Sicile, Croatie, Irlande, Vietnam,
+    Mexique, FAI, CFE, CPF, BTS, AOP, VTT, BD, SAV, SNCF, T1, T5, PV, AG`);

@@ -40,7 +40,7 @@ export const tip: IntentPatterns = {
       'Si ça aide ne serait-ce qu’une personne, ce post aura fait son travail.',
     ],
     teach: [
-      'Ça n’a l’air de rien, mais la différence est bien là.',
+      'Une fois qu’on le sait, ça devient un réflexe.',
       'Un point à éclaircir ? [Pose ta|Posez votre] question en commentaire.',
     ],
   },
@@ -105,7 +105,6 @@ export const question: IntentPatterns = {
     save: [
       '[Enregistre|Enregistrez] ce post pour revenir lire les réponses.',
       'Besoin d’y réfléchir ? [Enregistre|Enregistrez] ce post.',
-      '[Enregistre|Enregistrez] ce post pour suivre le débat.',
     ],
     share: [
       '[Partage|Partagez] ce post avec quelqu’un qui a forcément un avis.',
@@ -119,10 +118,10 @@ export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
     'À l’honneur : {topic}',
-    'Le sujet du jour : {topic}',
-    'Coup de projecteur : {topic}',
+    'L’envie du moment : {topic}',
+    'Coup de cœur : {topic}',
     '{topic} : on en parle ?',
-    'Gros plan : {topic}',
+    '{topic} : qui d’autre adore ?',
     'Arrêt sur image : {topic}',
     '{topic}, tout simplement',
     'Au programme : {topic}',
@@ -155,7 +154,7 @@ export const topic: IntentPatterns = {
   ctas: {
     save: [
       '[Enregistre|Enregistrez] ce post pour plus tard.',
-      '[Enregistre|Enregistrez] ce post dans [tes|vos] inspirations.',
+      '[Enregistre|Enregistrez] ce post pour garder l’idée.',
     ],
     share: ['[Partage|Partagez] ce post avec quelqu’un à qui ça plaira.'],
   },
@@ -165,7 +164,7 @@ export const topic: IntentPatterns = {
 export const openTopic: IntentPatterns = {
   leadHooks: [
     'Parlons-en : {lead}',
-    'Le sujet du jour : {lead}',
+    'On fait le point : {lead}',
     'On en discute ? {lead}',
     'À vos questions : {lead}',
     'Place à l’échange : {lead}',

@@ -48,4 +48,20 @@ export const factHooks: FactHook[] = [
     intents: ['event'],
     hooks: ['Rien de prévu {fact} ?', '[Ton|Votre] programme pour {fact} est tout trouvé'],
   },
+  {
+    pattern: /(premier cours (?:offert|gratuit)|première séance (?:offerte|gratuite))$/i,
+    intents: ['offer', 'event', 'launch', 'booking'],
+    hooks: ['{fact} : on essaie ?'],
+  },
+  {
+    pattern: /\btous (les (?:[a-z]{3,6}dis|dimanches))\b(?!,| et)/i,
+    intents: ['event', 'offer'],
+    hooks: ['Une bonne raison d’aimer {fact}'],
+  },
+  {
+    pattern:
+      /\b(?:recrut|recherch|cherch)(?:e|ons) (une? (?:apprentie?|serveu(?:r|se)|vendeu(?:r|se)))\b(?! ou|\/|\()/i,
+    intents: ['hiring'],
+    hooks: ['[Tu connais|Vous connaissez] {fact} ?'],
+  },
 ];

@@ -13,6 +13,7 @@ import {
   update,
   wishes,
 } from './stories';
+import { tradeHashtags } from './tradeHashtags';
 
 export const patterns: Patterns = {
   intents: {
@@ -44,8 +45,8 @@ export const patterns: Patterns = {
   tipLines: ['Le conseil en plus : {tip}', 'L’astuce qui va avec : {tip}', 'Bon à savoir : {tip}'],
   defaultAddress: { social: 'formal', professional: 'formal' },
   shortCtas: {
-    save: ['À enregistrer.', '[Enregistre|Enregistrez] ce post.'],
-    share: ['À partager.', '[Partage|Partagez] ce post.'],
+    save: ['[Pense|Pensez] à l’enregistrer.', '[Enregistre|Enregistrez] ce post.'],
+    share: ['Merci de partager.', '[Pense|Pensez] à partager.'],
   },
   professionalCtas: {
     save: ['[Enregistre|Enregistrez] ce post pour le retrouver facilement.'],
@@ -56,12 +57,13 @@ export const patterns: Patterns = {
   },
   linkLines: ['Toutes les infos : {link}', 'C’est par ici : {link}'],
   locationLines: ['Où <me|nous> trouver : {location}', 'L’adresse : {location}'],
-  nicheHashtags: ['passion{niche}', 'insta{niche}'],
+  tradeHashtags,
+  nicheHashtags: ['passion{niche}'],
   fallbackHashtags: [
     'petiteentreprise',
     'savoirfaire',
-    'passion',
-    'consommerlocal',
+    'monmetier',
+    'independant',
     'entrepreneuriat',
   ],
 };

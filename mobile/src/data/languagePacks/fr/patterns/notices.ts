@@ -7,12 +7,12 @@ const NOTICE_HOOKS = [
   'Information importante : {lead}',
   'À savoir : {lead}',
   'Un point important : {lead}',
-  'À lire : {lead}',
+  'Pour information : {lead}',
   'Cela peut [te|vous] concerner : {lead}',
   '<Je tiens|Nous tenons> à [te|vous] prévenir : {lead}',
-  'Merci d’en prendre note : {lead}',
+  'Un mot pour [te|vous] prévenir : {lead}',
   'En toute transparence : {lead}',
-  'Une minute d’attention : {lead}',
+  '<Je [te|vous] tiens|Nous [te|vous] tenons> au courant : {lead}',
   'L’info à retenir : {lead}',
   '<Je préfère|Nous préférons> [te|vous] le dire : {lead}',
 ];
@@ -45,7 +45,7 @@ export const notice: IntentPatterns = {
   closings: {
     engage: [
       'Une question ? <Je réponds|Nous répondons> en commentaire.',
-      'Au moindre doute, [laisse|laissez] un commentaire.',
+      'Merci de [ta|votre] compréhension.',
     ],
     soft_sell: [
       'Pour toute question, [écris|écrivez]-<moi|nous> en message privé.',
@@ -64,7 +64,7 @@ export const notice: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: ['information', 'infopratique', 'asavoir', 'actualite'],
 };
 
 export const apology: IntentPatterns = {
@@ -73,7 +73,7 @@ export const apology: IntentPatterns = {
   closings: {
     engage: [
       'Une question ? <Je réponds|Nous répondons> en commentaire.',
-      'Au moindre doute, [laisse|laissez] un commentaire.',
+      'Merci de [ta|votre] compréhension.',
     ],
     soft_sell: [
       'Si cela [te|vous] concerne, [écris|écrivez]-<moi|nous> en message privé.',
@@ -92,7 +92,7 @@ export const apology: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: ['information', 'infopratique', 'imprevu', 'actualite'],
 };
 
 export const setback: IntentPatterns = {
@@ -108,9 +108,9 @@ export const setback: IntentPatterns = {
     'Ce qu’on montre moins : {lead}',
     'Parlons vrai : {lead}',
     'Sans détour : {lead}',
-    'L’autre côté du décor : {lead}',
+    'L’envers du décor : {lead}',
     'Pas facile à écrire : {lead}',
-    'Les choses comme elles sont : {lead}',
+    'Pour être honnête : {lead}',
   ],
   standaloneHooks: [
     'Sans filtre aujourd’hui',
@@ -129,7 +129,7 @@ export const setback: IntentPatterns = {
     ],
     story: [
       '<Je préfère|Nous préférons> montrer la réalité, pas seulement les bons côtés.',
-      'Ça aussi, ça fait partie de l’histoire.',
+      'Tout ne se passe pas toujours comme on le voudrait.',
     ],
     teach: [
       'Ça arrive à plus de monde qu’on ne le croit.',
@@ -137,10 +137,10 @@ export const setback: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour les jours sans.'],
-    share: ['[Partage|Partagez] ce post avec quelqu’un qui pourrait s’y reconnaître.'],
+    save: ['[Enregistre|Enregistrez] ce post s’il [te|vous] parle.'],
+    share: ['[Partage|Partagez] ce post s’il peut aider quelqu’un.'],
   },
-  hashtags: [],
+  hashtags: ['sansfiltre', 'vraievie', 'hautsetbas', 'enversdudecor'],
 };
 
 export const somber: IntentPatterns = {
@@ -173,8 +173,8 @@ export const somber: IntentPatterns = {
     teach: SOMBER_CLOSINGS,
   },
   ctas: {
-    save: ['[Tu peux|Vous pouvez] enregistrer ce message pour y revenir.'],
+    save: ['[Enregistre|Enregistrez] ces mots si [tu souhaites|vous souhaitez] les garder.'],
     share: ['Merci de partager ce message avec les personnes qui voudraient le lire.'],
   },
-  hashtags: [],
+  hashtags: ['quelquesmots', 'soutien', 'ensemble', 'pensees'],
 };

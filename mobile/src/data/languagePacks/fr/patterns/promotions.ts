@@ -145,7 +145,7 @@ export const launch: IntentPatterns = {
   ctas: {
     save: [
       '[Enregistre|Enregistrez] ce post pour ne pas l’oublier.',
-      '[Enregistre|Enregistrez] ce post dans [tes|vos] envies du moment.',
+      '[Enregistre|Enregistrez] ce post pour y penser.',
     ],
     share: [
       '[Partage|Partagez] ce post avec quelqu’un qui va adorer.',
@@ -319,7 +319,7 @@ export const product: IntentPatterns = {
     '<Ma|Notre> suggestion : {lead}',
     'Une idée pour [toi|vous] : {lead}',
     '{lead}. [Penses|Pensez]-y.',
-    'À ajouter à [ta|votre] liste : {lead}',
+    'En ce moment : {lead}',
     'Ça vaut le coup d’œil : {lead}',
     '{lead}. Avis aux amateurs.',
     '~{lead}. <Je dis ça, je dis rien|On dit ça, on dit rien>.',
@@ -338,7 +338,7 @@ export const product: IntentPatterns = {
     engage: ['Alors, qu’en [dis-tu|dites-vous] ?', 'À qui ça [te|vous] fait penser ?'],
     soft_sell: [
       'Envie d’en savoir plus ? Un petit message suffit.',
-      'Ça [te|vous] fait de l’œil ? [Écris|Écrivez]-<moi|nous>, on en discute.',
+      'Une envie, une question ? [Écris|Écrivez]-<moi|nous>.',
     ],
     story: [
       '<J’y mets|Nous y mettons> beaucoup de soin, et <j’espère|nous espérons> que ça se voit.',
@@ -352,7 +352,7 @@ export const product: IntentPatterns = {
   ctas: {
     save: [
       '[Enregistre|Enregistrez] ce post pour le retrouver au bon moment.',
-      '[Enregistre|Enregistrez] ce post pour garder l’idée sous la main.',
+      '[Enregistre|Enregistrez] ce post pour garder l’info sous la main.',
     ],
     share: ['[Partage|Partagez] ce post avec quelqu’un à qui ça plairait.'],
   },

@@ -23,7 +23,7 @@ Un jean se lave à froid, sur l’envers.
 
 pull, maille, gilet
 La maille, ce petit refuge
-Col roulé ou col rond\u00A0?
+Maille fine ou grosse maille\u00A0?
 Le genre de pièce qu’on ne veut plus quitter.
 Une maille se choisit d’abord avec les mains.
 La maille sèche à plat et se range pliée.
@@ -63,7 +63,7 @@ poterie, céramique, tasse, bol, grès
 De la terre, du feu et deux mains
 [As-tu|Avez-vous] une tasse que personne d’autre ne touche\u00A0?
 Le quotidien est plus doux avec un objet fait main.
-À l’ouverture du four, c’est toujours lui qui a le dernier mot.
+En céramique, c’est toujours le four qui a le dernier mot.
 La céramique n’aime pas les écarts brusques de température.
 
 bougie

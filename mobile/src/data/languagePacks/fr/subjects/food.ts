@@ -107,12 +107,40 @@ Un morceau de pain à côté, et il ne manque rien.
 Une marmite qui mijote, et toute la cuisine sent bon.
 Faire revenir les légumes avant de mouiller donne bien plus de goût.
 
-fromage, comté, camembert, reblochon
+fromage, comté, camembert, reblochon, mont d’or, tomme, brie
 De quoi en faire tout un fromage
 Fromage ou dessert\u00A0?
 Un peu de pain, et c’est déjà un repas.
 Il y a toujours quelqu’un pour en reprendre, juste pour finir son pain.
 Le fromage se sort du frigo une demi-heure avant de servir.
+
+huître, fruits de mer, saint-jacques, langoustine
+Un peu de mer dans l’assiette
+Quel produit de la mer [te|vous] fait craquer\u00A0?
+Un air de bord de mer, sans faire la route.
+Avec la mer, c’est la marée qui décide du programme.
+Les produits de la mer se transportent dans un sac isotherme.
+
+choucroute, blanquette, bourguignon, cassoulet, pot-au-feu
+Un plat qui rassemble
+Quel plat [te|vous] rappelle les dimanches en famille\u00A0?
+Le genre de plat qui fait rester à table.
+Ces recettes-là ne se pressent pas.
+Un plat mijoté se réchauffe à feu doux, à couvert.
+
+macaron
+Petit macaron, grand dilemme
+Quel parfum disparaît en premier de la boîte\u00A0?
+Deux bouchées, et on pense déjà au suivant.
+On guette toujours la collerette derrière la vitre du four.
+Un macaron se sort du frigo un quart d’heure avant la dégustation.
+
+bûche
+La bûche, clou du repas
+Bûche pâtissière ou bûche glacée\u00A0?
+Un souci de moins pour le repas de fête.
+Plus personne n’a faim, et pourtant tout le monde en prend.
+Une lame passée sous l’eau chaude donne des tranches nettes.
 
 fraise
 Le goût des fraises, tout simplement

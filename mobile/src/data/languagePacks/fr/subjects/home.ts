@@ -5,7 +5,7 @@ import { splitList } from '../../splitList';
 export const homeSubjects: SubjectGroup[] = [
   {
     nicheIds: ['interior', 'realEstate'],
-    tradeCues: splitList('menuis*, ebenist*, renov*, peintre*, bricol*'),
+    tradeCues: splitList('menuis*, ebenist*, renov*, peintre*, bricol*, tapiss*'),
     subjects: parseSubjects(`
 rénovation, chantier
 Rénover, c’est voir avant les autres
@@ -13,6 +13,13 @@ Par quelle pièce [commencerais-tu|commenceriez-vous]\u00A0?
 On peut redécouvrir son logement sans déménager.
 Il y a toujours beaucoup de poussière avant la belle photo.
 Un budget travaux doit garder une marge pour les imprévus.
+
+fauteuil, chaise
+Bien plus qu’une place assise
+Quel meuble [t’|vous ]accompagne depuis toujours\u00A0?
+Un seul siège peut donner le ton à toute une pièce.
+Les meubles gardent la mémoire d’une maison.
+Le soleil direct fait pâlir les tissus comme le bois.
 
 papier peint
 Un mur qui a du caractère
@@ -92,7 +99,7 @@ Un rebord de fenêtre ensoleillé leur suffit.
 Elles poussent lentement, et chaque changement se remarque.
 On laisse la terre sécher entièrement entre deux arrosages.
 
-bouquet, pivoine, tulipe, dahlia
+bouquet, pivoine, tulipe, dahlia, mimosa, renoncule
 Des fleurs, même sans occasion
 Quelle fleur [te|vous] fait craquer à tous les coups\u00A0?
 Quelques tiges, et toute la pièce change d’humeur.

@@ -134,8 +134,8 @@ Un passage difficile se travaille d’abord très lentement.
 
 danse, chorégraphie
 [Entre|Entrez] dans la danse
-Quelle chanson [te|vous] fait lever à tous les coups\u00A0?
-Le premier pas est le seul qui intimide.
+Quelle chanson [te|vous] fait danser à tous les coups\u00A0?
+Il n’y a que le premier pas qui coûte.
 Il y a ce moment où l’on arrête de compter.
 Se filmer aide à voir ce que le miroir ne montre pas.`),
   },

@@ -99,7 +99,7 @@ De quoi avoir l’air de rentrer de vacances.
 C’est au séchage que les reflets se révèlent.
 Des cheveux éclaircis apprécient un masque par semaine.
 
-coloration, couleur
+coloration, colo, couleur
 Une couleur, et tout change
 Quelle couleur [oserais-tu|oseriez-vous] pour une journée\u00A0?
 Parfois, un simple reflet suffit à se redécouvrir.
