@@ -24,6 +24,11 @@ describe('German pack', () => {
     ['schön dass ihr da wart', ['schön, dass ihr da wart']],
     ['die torte, die wir gebacken haben', ['die Torte, die wir gebacken haben']],
     ['danke für 1000 follower ihr seid toll', ['danke für 1000 Follower', 'ihr seid toll']],
+    ['3 zi whg mit balkon', ['3-Zimmer-Wohnung mit Balkon']],
+    [
+      'nudelwasser nicht wegkippen eine kelle davon macht die soße cremig',
+      ['Nudelwasser nicht wegkippen', 'eine Kelle davon macht die Soße cremig'],
+    ],
     ['die gebrannten mandeln sind da', ['die gebrannten Mandeln sind da']],
     [
       'wir sind zurück ab montag gibt es wieder brot',
@@ -48,6 +53,8 @@ describe('German pack', () => {
     ['croissants kosten jetzt 20 cent mehr', 'notice'],
     ['kaffeemaschine streikt heute nur tee', 'apology'],
     ['wir sind zurück aus der sommerpause', 'launch'],
+    ['rocky hat einen tumor', 'somber'],
+    ['unser azubi ist kammersieger geworden', 'milestone'],
     ['frost hat uns die halbe ernte gekostet', 'setback'],
   ])('classifies %j as %s', (idea, expectedIntent) => {
     expect(analyzeRequest(createRequest({ idea })).intent).toBe(expectedIntent);

@@ -38,9 +38,9 @@ export const creativeNiches = {
       'Mantel',
     ],
     hashtags: {
-      large: ['outfitinspiration', 'outfitinspo', 'styleinspo', 'fashionstyle', 'outfitdestages'],
+      large: ['mode', 'fashion', 'styleinspo', 'fashionstyle', 'outfitdestages'],
       medium: ['outfitideen', 'stylingtipps', 'alltagslook', 'modeliebe', 'modeinspiration'],
-      small: ['lieblingsteile', 'stilfinden', 'alltagsmode', 'modetipps', 'eigenerstil'],
+      small: ['lieblingsteile', 'stilfinden', 'alltagsmode', 'modewelt', 'eigenerstil'],
     },
     angles: [
       {
@@ -311,14 +311,8 @@ export const creativeNiches = {
       'Kunstdruck',
     ],
     hashtags: {
-      large: ['kunstwerk', 'künstler', 'artwork', 'kreativität', 'atelier'],
-      medium: [
-        'kunstliebe',
-        'kunstliebhaber',
-        'künstleraufinstagram',
-        'kunstaufinstagram',
-        'originalkunst',
-      ],
+      large: ['kunst', 'kunstwerk', 'artwork', 'kreativität', 'atelier'],
+      medium: ['kunstliebe', 'kunstszene', 'kunstwelt', 'kunstaufinstagram', 'originalkunst'],
       small: [
         'atelieralltag',
         'ausdematelier',
@@ -395,8 +389,8 @@ export const creativeNiches = {
         postType: 'engage',
         hook: 'Schnelle Skizze oder fertiges Bild?',
         lines: [
-          'Die eine zeigt den Gedanken, das andere, wohin er geführt hat. Wo [schaust du|schauen Sie|schaut ihr] länger hin?',
-          'Für beides gibt es gute Gründe.',
+          'Die eine zeigt den Gedanken, das andere, wohin er geführt hat.',
+          'Wo [schaust du|schauen Sie|schaut ihr] länger hin?',
         ],
         keywords: ['skizzenbuch', 'skizze'],
       },
@@ -454,14 +448,14 @@ export const creativeNiches = {
       'Abzüge',
     ],
     hashtags: {
-      large: ['fotoshooting', 'fotograf', 'fotografieren', 'shooting', 'photographer'],
-      medium: ['fotoliebe', 'fotografieliebe', 'momentaufnahme', 'fototipps', 'momentefesthalten'],
+      large: ['fotografie', 'fotoshooting', 'fotografieren', 'shooting', 'photographer'],
+      medium: ['fotoliebe', 'fotografieliebe', 'momentaufnahme', 'fotokunst', 'momentefesthalten'],
       small: [
         'hinterderkamera',
-        'fotografenalltag',
+        'fotomomente',
         'lichtundmoment',
         'bildergeschichten',
-        'fotowissen',
+        'bildsprache',
       ],
     },
     angles: [

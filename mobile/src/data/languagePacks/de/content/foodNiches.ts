@@ -39,7 +39,7 @@ export const foodNiches = {
     hashtags: {
       large: ['bäckerei', 'backen', 'backenmachtglücklich', 'backenistliebe', 'backliebe'],
       medium: ['backstube', 'bäckerhandwerk', 'frischgebacken', 'gebäck', 'ofenfrisch'],
-      small: ['ausderbackstube', 'backhandwerk', 'backwissen', 'backfreude', 'frischausdemofen'],
+      small: ['ausderbackstube', 'backhandwerk', 'backkunst', 'backfreude', 'frischausdemofen'],
     },
     angles: [
       {
@@ -168,9 +168,9 @@ export const foodNiches = {
       'Flat White',
     ],
     hashtags: {
-      large: ['kaffee', 'kaffeeliebe', 'kaffeezeit', 'kaffeepause', 'café'],
-      medium: ['kaffeegenuss', 'kaffeekultur', 'kaffeeliebhaber', 'kaffeetrinken', 'lieblingscafé'],
-      small: ['kaffeemomente', 'caféliebe', 'cafézeit', 'kaffeewissen', 'zeitfürkaffee'],
+      large: ['café', 'kaffee', 'kaffeeliebe', 'kaffeezeit', 'kaffeepause'],
+      medium: ['kaffeegenuss', 'kaffeekultur', 'kaffeelust', 'kaffeetrinken', 'lieblingscafé'],
+      small: ['kaffeemomente', 'caféliebe', 'cafézeit', 'kaffeeduft', 'zeitfürkaffee'],
     },
     angles: [
       {
@@ -439,7 +439,7 @@ export const foodNiches = {
     hashtags: {
       large: ['kochen', 'rezepte', 'selbstgekocht', 'kochenmachtspass', 'rezeptideen'],
       medium: ['frischgekocht', 'kochenmitliebe', 'kochideen', 'einfachkochen', 'selberkochen'],
-      small: ['alltagsküche', 'küchentipps', 'kochinspiration', 'kochwissen', 'zuhausekochen'],
+      small: ['alltagsküche', 'küchentipps', 'kochinspiration', 'ausderküche', 'zuhausekochen'],
     },
     angles: [
       {

@@ -176,11 +176,11 @@ export const homeNiches = {
         'pflanzenmachenglücklich',
         'pflanzenwelt',
         'pflanzenfreunde',
-        'pflanzenliebhaber',
+        'grünpflanzen',
       ],
       small: [
         'pflanzentipps',
-        'pflanzenwissen',
+        'pflanzenalltag',
         'lebenmitpflanzen',
         'pflanzenglück',
         'grünesglück',
@@ -316,15 +316,9 @@ export const homeNiches = {
       'Training',
     ],
     hashtags: {
-      large: ['haustiere', 'tierliebe', 'fellnase', 'vierbeiner', 'haustier'],
+      large: ['haustiere', 'vierbeiner', 'tierliebe', 'fellnase', 'haustier'],
       medium: ['haustierliebe', 'tierfreunde', 'aufvierpfoten', 'fellnasen', 'pfotenliebe'],
-      small: [
-        'lebenmittieren',
-        'haustiertipps',
-        'haustieralltag',
-        'pfotenglück',
-        'tierischerfreund',
-      ],
+      small: ['lebenmittieren', 'tierleben', 'haustieralltag', 'pfotenglück', 'tierischerfreund'],
     },
     angles: [
       {
@@ -455,7 +449,7 @@ export const homeNiches = {
     ],
     hashtags: {
       large: ['familienleben', 'lebenmitkindern', 'familienzeit', 'familienalltag', 'elternsein'],
-      medium: ['elternleben', 'erziehung', 'elterntipps', 'alltagmitkindern', 'familienglück'],
+      medium: ['elternleben', 'erziehung', 'kinder', 'alltagmitkindern', 'familienglück'],
       small: [
         'elternalltag',
         'familienmomente',

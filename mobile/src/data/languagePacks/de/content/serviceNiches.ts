@@ -36,7 +36,7 @@ export const serviceNiches = {
       'Aussicht',
     ],
     hashtags: {
-      large: ['fernweh', 'urlaub', 'wanderlust', 'reiselust', 'reisefieber'],
+      large: ['reisen', 'unterwegs', 'fernweh', 'reiselust', 'reisefieber'],
       medium: [
         'reisetipps',
         'reiseinspiration',
@@ -172,7 +172,7 @@ export const serviceNiches = {
       'Umzug',
     ],
     hashtags: {
-      large: ['immobilien', 'immobilienmakler', 'immobilie', 'eigenheim', 'traumhaus'],
+      large: ['immobilien', 'wohnen', 'immobilie', 'eigenheim', 'traumhaus'],
       medium: [
         'immobilienkauf',
         'immobilienverkauf',
@@ -181,9 +181,9 @@ export const serviceNiches = {
         'neueszuhause',
       ],
       small: [
-        'immobilientipps',
-        'immobilienwissen',
-        'makleralltag',
+        'wohnraum',
+        'wohnimmobilien',
+        'immobilienbranche',
         'immobiliensuche',
         'zuhausefinden',
       ],

@@ -39,7 +39,7 @@ export const wellbeingNiches = {
       large: ['training', 'workout', 'fitnessmotivation', 'gymlife', 'fitfamgermany'],
       medium: ['fitnesstipps', 'fitbleiben', 'fitwerden', 'dranbleiben', 'sportmachtspass'],
       small: [
-        'trainingstipps',
+        'aktivbleiben',
         'fitimalltag',
         'trainingsalltag',
         'stärkerwerden',
@@ -174,7 +174,7 @@ export const wellbeingNiches = {
     hashtags: {
       large: ['yoga', 'achtsamkeit', 'yogainspiration', 'yogaliebe', 'yogadeutschland'],
       medium: ['yogapraxis', 'yogafüralle', 'yogaimalltag', 'yogazeit', 'yogaleben'],
-      small: ['aufdermatte', 'yogamomente', 'zeitfüryoga', 'yogatipps', 'achtsambewegen'],
+      small: ['aufdermatte', 'yogamomente', 'zeitfüryoga', 'yogaweg', 'achtsambewegen'],
     },
     angles: [
       {
@@ -307,7 +307,7 @@ export const wellbeingNiches = {
     hashtags: {
       large: ['kosmetik', 'hautpflege', 'skincare', 'selfcare', 'gesichtspflege'],
       medium: ['beautytipps', 'pflegeroutine', 'beautyroutine', 'schönheitspflege', 'beautyliebe'],
-      small: ['kosmetiktipps', 'beautywissen', 'pflegeritual', 'kosmetikliebe', 'beautymomente'],
+      small: ['zeitfürmich', 'gepflegt', 'pflegeritual', 'kosmetikliebe', 'beautymomente'],
     },
     angles: [
       {
@@ -440,7 +440,7 @@ export const wellbeingNiches = {
     hashtags: {
       large: ['friseur', 'haare', 'hairstyle', 'frisuren', 'haarpflege'],
       medium: ['friseursalon', 'friseurhandwerk', 'schönehaare', 'haarliebe', 'friseurliebe'],
-      small: ['haartipps', 'friseuralltag', 'haarwissen', 'frisurenideen', 'haarinspiration'],
+      small: ['haarstyling', 'friseuralltag', 'salonalltag', 'frisurenideen', 'haarinspiration'],
     },
     angles: [
       {

@@ -74,7 +74,7 @@ export const casing: Casing = {
         spenden, rollen, decken, wissen, lachen, treffen, vertrauen, verhalten, versprechen,
         versehen, wert, zuhause, braten, bremsen, schrauben, duschen, bitte, halt, schloss,
         versuche, besuche, runden, blasen, pass, check, highlight, home, aufwärmen, wiedersehen,
-        räumen, schleifen, feier, tat`),
+        räumen, schleifen, feier, tat, plane, lokal, keulen`),
       isUsuallyNoun: false,
       exceptionContext: new RegExp(`_(?<=${NOUN_PHRASE_START}_)(?<!\\d _)`),
     },
@@ -131,6 +131,7 @@ export const casing: Casing = {
     Makramee, Hoodie, Hoodies, Cardigan, Reel, Reels, Story, Storys, Content, Feed, Follower,
     Newsletter, Webinar, Giveaway, Sale, Slots, Prints, Raku, Retinol, Hyaluron, Cafe, Café,
     Sommerfest, Hoffest, Stadtfest, Weinfest, Straßenfest, Frühlingsfest, Blumenladen,
+    Kreuzheben, Bankdrücken, Zähneputzen,
     Mittagessen, Mia, Lea, Lena, Emma, Ella, Mila, Lina, Jule, Nele, Finn, Malte, Luca, Noah,
     Luna, Bella, Balu, Milo, Nala, Bruno, Rocky, Aylin, Elif, Mehmet, Samira`),
   namePatterns: [
@@ -145,7 +146,7 @@ export const casing: Casing = {
     ),
     / (?<=\bals )(?:erstes|nächstes|letztes)\b/g,
     /(?:^|[ (])[a-zäöüß]+(?=(?:-[a-zäöüß]+)*-[A-ZÄÖÜ])/g,
-    /\b(?:black friday|blind date|happy hour|social media|flat white|cold brew|pumpkin spice|latte art|meal prep|overnight oats|open air|open mic|personal train\w+|curtain bangs|early bird|last minute|second hand|lash lifting|brow lifting|home staging|high protein|low carb|golden retriever|new york)\b/gi,
+    /\b(?:black friday|blind date|happy hour|social media|flat white|cold brew|pumpkin spice|latte art|meal prep|overnight oats|open air|open mic|personal train\w+|curtain bangs|early bird|last minute|second hand|lash lifting|brow lifting|home staging|high protein|low carb|golden retriever|pulled pork|new york)\b/gi,
     new RegExp(
       `[a-zäöüß]{3,}(?:en|[lr]n)(?<=^(?:warum|wieso) (?!(?:d|ein|mein|dein|unser|eur|viel|all|ihn)en)\\S+)${NOT_BEFORE_NOUN} (?=so |beim |im |wichtig|gesund|hilft)`,
       'g',

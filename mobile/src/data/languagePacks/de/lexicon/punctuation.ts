@@ -8,11 +8,11 @@ const AFTER_CLAUSE =
 
 /** A subject directly before its verb, or a request, occurs only at the start of a main clause. */
 const MAIN_CLAUSE_STARTS = [
-  'wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen|bleiben|werden|können|müssen|vermissen|starten|melden|arbeiten|bieten|verlosen|feiern|öffnen)',
-  'ich (?:bin|habe?|freue?|hoffe|war|kann|könnte|muss|werde|liebe|melde|zeige|weiß)',
+  'wir (?:sind|haben|freuen|bitten|danken|suchen|machen|hoffen|bleiben|werden|können|müssen|vermissen|starten|melden|arbeiten|bieten|verlosen|feiern|öffnen|wissen|fahren|gehen|brauchen|wollen|waren|hatten)',
+  'ich (?:bin|habe?|freue?|hoffe|war|kann|könnte|muss|werde|liebe|melde|zeige|weiß|mache|brauche)',
   'ihr (?:seid|habt|könnt|findet|bekommt|müsst)',
   'du (?:bist|hast|kannst|brauchst|musst|bekommst|fehlst)',
-  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat|hängt|geht|kommt|dauert)',
+  'es (?:gibt|sind|tut|war|ist|wird|lohnt|hat|hängt|geht|kommt|dauert|rechnet)',
   '(?:sie|er) (?:ist|war|hat|macht|kommt|liebt|unterstützt)',
   'das (?:war|hilft|spart|reicht|ist (?:ganz|völlig|kein|keine|nicht|aber|so|der|die|das))',
   'bitte (?:[a-zäöü]+en Sie|denkt|sagt|bringt|habt|nutzt|kommt|haltet|meldet|teilt)',
@@ -23,6 +23,13 @@ const TIME_PHRASE =
 /** A space in a clause that already has its finite verb, so that another verb starts a new clause. */
 const AFTER_FINITE_VERB =
   '(?<=\\b(?:ist|sind|bin|hat|habe?|haben|war|waren|streikt|kommt|steht) (?:[^,.:!?]{1,60} )?)';
+
+/** A predicative adjective, a participle or a negated infinitive, which ends its clause. */
+const CLAUSE_FINAL_WORD =
+  '(?:knapp|defekt|frei|leer|raus|[a-z]{3,}iert|verkauft|geworden|(?:ab|auf|aus|um|weg)ge[a-zäöüß]{3,}(?:t|en)|(?:nicht|zu) [a-zäöüß]{4,}en|lassen|vorbestellen|geschafft|hinüber|fällt aus)';
+/** Excludes a position in a sentence, where a number may be the verb's complement. */
+const IN_VERBLESS_CLAUSE =
+  '(?<!\\b(?:koste[nt]|zahl\\w+|spar\\w+|sind|ist|hat|habe?|haben|gibt|wir|ich|du|ihr)\\b[^,]{0,80})';
 
 /** Restores the commas, colons and question marks that people omit. Nouns are capitalised by now. */
 export const punctuationRepairs: Replacement[] = [
@@ -76,7 +83,7 @@ export const punctuationRepairs: Replacement[] = [
     '$1, ',
   ],
   [
-    /\b(streikt|aufgegeben|ausgefallen|kaputt|defekt) (?=(?:heute|morgen|deshalb|daher) (?:nur|kein))/g,
+    /\b(streikt|aufgegeben|ausgefallen|kaputt|defekt) (?=(?:heute|morgen|deshalb|daher) (?:leider )?(?:nur|kein))/g,
     '$1, ',
   ],
   [
@@ -121,7 +128,7 @@ export const punctuationRepairs: Replacement[] = [
   ],
   [/ (?=z\. B\. )(?<=[a-zäöüß] )(?<!\b(?:wie|mit|für|als|bei|und|oder|ist|sind) )/g, ', '],
   [
-    /^([^,:?]+ oder [^,:?]+) (?=(?:was|welche[mnrs]?) (?:\S+t (?:ihr|du)|ist (?:euer|eure|dein)))/g,
+    /^([^,:?]+ oder [^,:?]+) (?=(?:was|welche[mnrs]?) (?:\S+t (?:ihr|du)|ist (?:euer|eure|dein|euch|dir)))/g,
     '$1: ',
   ],
   [/ oder [^,:?]+: (?:was|welche[mnrs]?) [^.!?\n]*[a-zäöüß]$/gm, '$&?'],
@@ -182,7 +189,39 @@ export const punctuationRepairs: Replacement[] = [
     /(\b\d+ (?!Uhr|Euro|Prozent|Jahr|Tag|Woche|Monat|Stunde|Minute|Mal)[A-ZÄÖÜ][a-zäöüß]+) (?=\d+ (?!Uhr|Euro|Prozent|Jahr|Tag|Woche|Monat|Stunde|Minute|Mal)[A-ZÄÖÜ][a-zäöüß]+ (?:und|\d))/g,
     '$1, ',
   ],
-  [/(?<=[a-zäöüß]{3}en) (?=sonst (?:droht|gibt|wird|werden|geht|bleibt|kommt) )/g, ', '],
+  [/(?<=[a-zäöüß]{3}en) (?=sonst (?:droht|gibt|wird|werden|geht|bleibt|kommt)\b)/g, ', '],
+  [
+    /(?<=[a-zäöüß]n) (?=bis (?:d(?:er|ie|as) )?[A-ZÄÖÜ]\S+ (?:[a-zäöüß]+ )?(?:kommt|ist|sind|wird)$)/gm,
+    ', ',
+  ],
+  [/\b(da) (?=Gr\. )/g, '$1, '],
+  [
+    /(, (?:heute|morgen) (?:leider )?nur [A-ZÄÖÜ][a-zäöüß]+) (?=[A-ZÄÖÜ]\S+ (?:kommt|ist) )/g,
+    '$1, ',
+  ],
+  [
+    new RegExp(
+      ` (?=(?:d(?:er|ie|as) |eine? )?[A-ZÄÖÜ]\\S+ (?:davon |der [A-ZÄÖÜ]\\S+ )?(?:ist|sind|hat|haben|war|macht|machen|kommt|kommen|wird|werden|legen|reicht|kostet|dauert|bleib(?:t|en)|tu[nt]) (?!und |oder )[^,.]|[a-zäöü]+en reicht|einfach [a-z]|alles (?:gut|nass|weg)|musste (?!und )|wer (?:will|mag)$|\\d+ (?:Seiten|\\S+ Pause|(?:€|Euro) (?:die|pro)))(?<=\\S ${CLAUSE_FINAL_WORD} )`,
+      'gm',
+    ),
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=keine Ahnung warum|bin so (?:happy|stolz|froh)|kann mich nicht entscheiden$|alles muss raus|Hunde? (?:erlaubt|willkommen)$|Krankenkasse zahlt|max\\. \\d+ pro )${AFTER_CLAUSE}(?<!\\b(?:[Ii]ch|[Dd]ie|k?eine?|\\w+eine|eure|ist|sind|mit) )`,
+      'gm',
+    ),
+    ', ',
+  ],
+  [
+    new RegExp(
+      ` (?=\\d[\\d,]* (?:€|Euro|Termine)|(?:Karten|Tickets) (?:ab )?\\d)(?<=\\d (?:Uhr|Termine) )${IN_VERBLESS_CLAUSE}`,
+      'g',
+    ),
+    ', ',
+  ],
+  [/(?<=\S [a-zäöüß]{4,}en) (?=aber nicht (?:unter|über|bei|vor|nach) )/g, ', '],
+  [/^([Nn]eu) (?=[A-ZÄÖÜ][a-zäöüß]{3})/g, '$1: '],
   [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
   [
     /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,

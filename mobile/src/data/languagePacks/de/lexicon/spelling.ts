@@ -39,13 +39,16 @@ const STEM_REPAIRS: Replacement[] = [
 
 const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b(ca|inkl|zzgl|bzw|evtl|ggf|usw)\b(?!\.)/gi, '$1.'],
-  [/\b(max|mind)(?= \d)/gi, '$1.'],
+  [/\b(max|mind|nr)(?= \d)/gi, '$1.'],
   [/\b[Zz] ?[Bb]\b\.?/g, 'z. B.'],
   [/(\d)(qm|kg|km|cm|ml|g|€|%)(?![\wäöü])/g, '$1 $2'],
   [/(\d) ?uhr\b/gi, '$1 Uhr'],
   [/(\d) ?(?:euro|eur)\b/gi, '$1 Euro'],
   [/(\d) ?min\b(?:\.(?= [a-z]))?/gi, '$1 Minuten'],
   [/\b(\d+) ?(er) (?=Karte|Block|Pack|Set|Box)/g, '$1$2-'],
+  [/(\d) ?[Zz]i\b\.?/g, '$1 Zimmer'],
+  [/(?<!\d ?)\bgr\b\.? ?(?=\d)/g, 'Gr. '],
+  [/\b[Ww]alk[ -]in[ -][Dd]ay/g, 'Walk-in-Day'],
   [/\b(\d+(?:,5)?)[ -]Zimmer[ -](?=\S*[Ww]ohnung)/g, '$1-Zimmer-'],
   [/\b(\d+) ?-?[Jj]ährige/g, '$1-jährige'],
   [/\b[Ee][ -]?[Mm]ail/g, 'E-Mail'],
@@ -58,7 +61,8 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\bfür erwachsene(?= erste| ab | am | jeden)/g, 'für Erwachsene'],
   [/\b(\d) Tage Woche\b/g, '$1-Tage-Woche'],
   [/\b(\d) Gänge Menü/g, '$1-Gänge-Menü'],
-  [/(?<=\d )versuche\b/g, 'Versuche'],
+  [/(?<=\d )versuche(?=n?\b)/g, 'Versuche'],
+  [/Magen Darm/g, 'Magen-Darm'],
   [/\b(zum) [Ss]el(ber|bst) ?(?=[a-zäöü]+n\b)/g, '$1 Sel$2'],
   [/\b[Tt][ -]?[Ss]hirt/g, 'T-Shirt'],
   [/\b[Pp]op[ -]?up\b/g, 'Pop-up'],
@@ -66,7 +70,12 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b[Oo]nline (?=Kurs|Shop|Workshop|Coaching|Seminar)/g, 'Online-'],
   [/\b[Ll]ive (?=Musik|Jazz|Band|Konzert)/g, 'Live-'],
   [
-    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista|Januar|Herbst|Beikost|Sauerteig|Aquarell|Keramik|Makramee|Pasta|Sushi|Gin|Wein|Whisky|Bockbier|Salsa) (?=Tasting|Anstich|Aktion|Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
+    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista|Januar|Herbst|Beikost|Sauerteig|Aquarell|Keramik|Makramee|Pasta|Sushi|Gin|Wein|Whisky|Bockbier|Salsa|Kilo|Reformer) (?=Tasting|Anstich|Aktion|Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
+    '$1-',
+  ],
+  // These nouns modify a noun that follows them, unless an article makes them a complete phrase.
+  [
+    /\b(?<!\b(?:[dD](?:e[mnr]|ie|as)|i[mn]|zu[mr]|mit|aus|\w*(?:ein|unser)\w*) )(Merino|Leinen|Kita|Newsletter|Matcha|Vintage|Bio|Fineline|Dinkel|Google) (?=[A-ZÄÖÜ][a-zäöüß]{3})/g,
     '$1-',
   ],
   [/\b(Yin|Hatha|Vinyasa) (?=Yoga-)/g, '$1-'],
@@ -78,7 +87,7 @@ export const spelling: Spelling = {
   ...casing,
   abbreviations: splitList(`
     z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str,
-    tel, dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov,
+    gr, tel, dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov,
     dez`),
   hasOrdinalPeriod: true,
   wordRepairs: {

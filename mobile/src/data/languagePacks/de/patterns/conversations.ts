@@ -6,7 +6,6 @@ export const tip: IntentPatterns = {
     'Gut zu wissen: {lead}',
     'Zum Merken: {lead}',
     'Kleiner Tipp: {lead}',
-    'Tipp: {lead}',
     '<Mein|Unser> Tipp: {lead}',
     '<Mein|Unser> Rat: {lead}',
     'Aus der Praxis: {lead}',
@@ -15,7 +14,6 @@ export const tip: IntentPatterns = {
     'Fürs nächste Mal: {lead}',
     'Für den Merkzettel: {lead}',
     'Kleine Erinnerung: {lead}',
-    'Wissen für den Alltag: {lead}',
     'Kurz und knapp: {lead}',
     'Zum Mitschreiben: {lead}',
     '~Kleiner Spickzettel: {lead}',
@@ -25,28 +23,23 @@ export const tip: IntentPatterns = {
     '{topic}: Ein Tipp aus der Praxis',
     'Das ist gut zu wissen',
     'Ein Tipp aus der Praxis',
+    'Schon gewusst?',
     'Für [deinen|Ihren|euren] Merkzettel',
-    'Ein bisschen Wissen für den Alltag',
   ],
   closings: {
     engage: [
       'Was [würdest du|würden Sie|würdet ihr] ergänzen?',
       'Schon gewusst oder neu für [dich|Sie|euch]?',
-      'Wie sind [deine|Ihre|eure] Erfahrungen? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
     ],
     soft_sell: [
-      '[Du möchtest|Sie möchten|Ihr möchtet] eine persönliche Empfehlung? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
+      'Lieber persönlich beraten lassen? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
       'Bei Fragen <helfe ich|helfen wir> gern weiter.',
     ],
     story: [
-      'Das dürften ruhig mehr Menschen wissen, deshalb <gebe ich|geben wir> es gern weiter.',
+      'Das dürften ruhig mehr Menschen wissen.',
       'Wenn das auch nur einer Person hilft, hat sich der Beitrag gelohnt.',
     ],
-    teach: [
-      'Oft sind es die Kleinigkeiten, die den Unterschied machen.',
-      'Fragen dazu? Immer her damit.',
-      'Wer es einmal weiß, hat es beim nächsten Mal leichter.',
-    ],
+    teach: ['Oft steckt der Unterschied im Detail.', 'Fragen dazu? Immer her damit.'],
   },
   ctas: {
     save: [
@@ -78,7 +71,6 @@ export const question: IntentPatterns = {
     '~Kurzer Scrollstopp: {lead}',
     'Das interessiert <mich|uns>: {lead}',
     'Jetzt [du|Sie|ihr]: {lead}',
-    '<Ich möchte|Wir möchten> es wissen: {lead}',
     'Kurz gefragt: {lead}',
   ],
   standaloneHooks: [
@@ -99,7 +91,7 @@ export const question: IntentPatterns = {
       'So <weiß ich|wissen wir> noch besser, was gut ankommt.',
     ],
     story: [
-      'Die Frage geht <mir|uns> nicht aus dem Kopf, und Fragen ist besser als Raten.',
+      'Die Frage geht <mir|uns> nicht aus dem Kopf.',
       'Andere Sichtweisen zu lesen, gehört hier zum Schönsten.',
     ],
     teach: [
@@ -110,7 +102,7 @@ export const question: IntentPatterns = {
   ctas: {
     save: [
       `${SAVE_POST} und [lies|lesen Sie|lest] später die Antworten.`,
-      'Noch unentschieden? Einfach speichern und später antworten.',
+      'Gern speichern und später antworten.',
       `${SAVE_POST}, um zu sehen, was die anderen sagen.`,
     ],
     share: [
@@ -128,15 +120,13 @@ export const topic: IntentPatterns = {
     'Heute im Mittelpunkt: {topic}',
     '{topic}, aus der Nähe betrachtet',
     'Im Fokus: {topic}',
-    '{topic}: Reden wir darüber',
+    'Ein kleiner Einblick: {topic}',
     'Genauer hingeschaut: {topic}',
-    'Einen Moment wert: {topic}',
     'Vorhang auf: {topic}',
     'Bühne frei: {topic}',
     'Für [deinen|Ihren|euren] Feed: {topic}',
     'Heute bei <mir|uns>: {topic}',
-    'Einen eigenen Beitrag wert: {topic}',
-    '~Kurzer Scrollstopp: {topic}',
+    'Momentaufnahme: {topic}',
     'Aus <meinem|unserem> Alltag: {topic}',
     '~{topic}. Mehr muss man nicht sagen.',
     'Immer wieder spannend: {topic}',
@@ -144,18 +134,14 @@ export const topic: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Was fällt [dir|Ihnen|euch] dazu als Erstes ein? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
+      'Was fällt [dir|Ihnen|euch] dazu als Erstes ein?',
       'Was [verbindest du|verbinden Sie|verbindet ihr] damit?',
     ],
     soft_sell: [
-      'Genau [dein|Ihr|euer] Thema? Dann [bist du|sind Sie|seid ihr] hier richtig. [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
+      'Interesse? Eine kurze Nachricht genügt.',
       'Neugierig geworden? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
     ],
-    story: [
-      'Manches wird einfach nie langweilig, egal wie oft es <mir|uns> begegnet. Das hier gehört dazu.',
-      'Die Tage vergehen so schnell. Dafür <nehme ich mir|nehmen wir uns> heute bewusst einen Moment.',
-      'Dafür ist immer ein Moment Zeit.',
-    ],
+    story: ['Manches wird einfach nie langweilig.', 'Dafür ist immer ein Moment Zeit.'],
     teach: [
       'Was [wolltest du|wollten Sie|wolltet ihr] darüber schon immer wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
       'Neu im Thema? Jede Frage ist willkommen.',
@@ -194,10 +180,7 @@ export const openTopic: IntentPatterns = {
     'Reden wir darüber',
   ],
   closings: {
-    engage: [
-      'Wie sind [deine|Ihre|eure] Erfahrungen? [Schreib|Schreiben Sie|Schreibt] sie in die Kommentare, <ich ergänze meine|wir ergänzen unsere>.',
-      'Was fällt [dir|Ihnen|euch] dazu ein?',
-    ],
+    engage: ['Wie sind [deine|Ihre|eure] Erfahrungen?', 'Was fällt [dir|Ihnen|euch] dazu ein?'],
     soft_sell: [
       'Jede Situation ist anders. [Schreib|Schreiben Sie|Schreibt] <mir|uns>, dann schauen wir gemeinsam auf [deine|Ihre|eure].',
       '[Frag|Fragen Sie|Fragt] <mich|uns> einfach persönlich.',

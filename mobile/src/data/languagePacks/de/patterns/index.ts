@@ -14,6 +14,7 @@ import {
   update,
   wishes,
 } from './stories';
+import { tradeHashtags } from './tradeHashtags';
 
 export const patterns: Patterns = {
   intents: {
@@ -46,7 +47,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Für später speichern.', 'Gern speichern.'],
-    share: ['Gern teilen.', 'Gern weitersagen.'],
+    share: ['Gern weitersagen.', 'Gern teilen.'],
   },
   professionalCtas: {
     save: [`${SAVE_POST} zum Nachlesen.`],
@@ -60,13 +61,8 @@ export const patterns: Patterns = {
     'Hier [findest du|finden Sie|findet ihr] <mich|uns>: {location}',
     'Adresse: {location}',
   ],
-  // A compound would need a linking s after some nouns.
-  nicheHashtags: ['{niche}mitherz'],
-  fallbackHashtags: [
-    'ausleidenschaft',
-    'supportsmall',
-    'herzensprojekt',
-    'mitherzblut',
-    'kleinaberfein',
-  ],
+  tradeHashtags,
+  // A derived compound would need a linking s after some nouns.
+  nicheHashtags: [],
+  fallbackHashtags: ['neuigkeiten', 'einblick', 'ausdemalltag', 'update', 'aktuelles'],
 };

@@ -13,10 +13,9 @@ const NOTICE_HOOKS = [
   'Aktuelle Info: {lead}',
   'Damit alle Bescheid wissen: {lead}',
   'Kurzes Update: {lead}',
-  'Ein Hinweis von <mir|uns>: {lead}',
   'Bitte kurz lesen: {lead}',
   'Wichtig zu wissen: {lead}',
-  'Das [solltest du|sollten Sie|solltet ihr] wissen: {lead}',
+  'Aktueller Stand: {lead}',
 ];
 
 const NOTICE_TITLES = [
@@ -24,6 +23,11 @@ const NOTICE_TITLES = [
   'Bitte kurz lesen',
   'Eine wichtige Info',
   'Damit alle Bescheid wissen',
+];
+
+const NOTICE_QUESTION_PROMPTS = [
+  'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
+  'Falls etwas unklar ist, einfach nachfragen.',
 ];
 
 const NOTICE_CTAS: CtaPatterns = {
@@ -42,50 +46,38 @@ export const notice: IntentPatterns = {
   leadHooks: NOTICE_HOOKS,
   standaloneHooks: NOTICE_TITLES,
   closings: {
-    engage: [
-      'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
-      'Falls etwas unklar ist, einfach nachfragen.',
-    ],
+    engage: NOTICE_QUESTION_PROMPTS,
     soft_sell: [
       'Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> einfach.',
       'Danke für [deine|Ihre|eure] Treue.',
     ],
-    story: [
-      'Es war <mir|uns> wichtig, dass [du|Sie|ihr] es direkt von <mir|uns> [erfährst|erfahren|erfahrt].',
-      'Danke für [dein|Ihr|euer] Verständnis.',
-    ],
+    story: ['Bei Fragen gern melden.', 'Danke für [dein|Ihr|euer] Verständnis.'],
     teach: [
       'Bitte [denk|denken Sie|denkt] bei der Planung daran.',
       'Vielen Dank für [dein|Ihr|euer] Verständnis.',
     ],
   },
   ctas: NOTICE_CTAS,
-  hashtags: [],
+  hashtags: ['info', 'hinweis', 'aktuelles', 'gutzuwissen'],
 };
 
 export const apology: IntentPatterns = {
   leadHooks: NOTICE_HOOKS,
   standaloneHooks: NOTICE_TITLES,
   closings: {
-    engage: [
-      'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
-      'Falls etwas unklar ist, einfach nachfragen.',
-    ],
+    engage: NOTICE_QUESTION_PROMPTS,
     soft_sell: [
       'Falls [dich|Sie|euch] das betrifft, [schreib|schreiben Sie|schreibt] <mir|uns> gern.',
       'Danke für [deine|Ihre|eure] Geduld.',
     ],
-    story: [
-      '<Ich hätte|Wir hätten> gern bessere Nachrichten gehabt. Danke für [deine|Ihre|eure] Geduld.',
-      'Danke für [dein|Ihr|euer] Verständnis.',
-    ],
+    story: ['Das war anders geplant.', 'Danke für [dein|Ihr|euer] Verständnis.'],
     teach: [
       'Unsicher, ob [dich|Sie|euch] das betrifft? [Frag|Fragen Sie|Fragt] gern nach.',
       'Vielen Dank für [dein|Ihr|euer] Verständnis.',
     ],
   },
   ctas: NOTICE_CTAS,
-  hashtags: [],
+  hashtags: ['info', 'hinweis', 'ineigenersache', 'aktuelles'],
 };
 
 export const setback: IntentPatterns = {
@@ -117,17 +109,14 @@ export const setback: IntentPatterns = {
       '[Deine|Ihre|Eure] Unterstützung bedeutet <mir|uns> viel, an guten wie an schweren Tagen.',
       'Danke fürs Dabeibleiben.',
     ],
-    story: [
-      '<Ich zeige|Wir zeigen> lieber das ganze Bild als nur die schönen Seiten.',
-      'Auch das ist Teil der Geschichte.',
-    ],
+    story: ['Es gab schon leichtere Tage.', 'Das muss erst mal sacken.'],
     teach: ['Wer so etwas kennt, ist damit nicht allein.', 'Kein Feed zeigt das ganze Bild.'],
   },
   ctas: {
     save: [`${SAVE_POST} für Tage, an denen es [dir|Ihnen|euch] ähnlich geht.`],
     share: [`${SHARE_POST} mit jemandem, der das kennt.`],
   },
-  hashtags: [],
+  hashtags: ['ehrlichgesagt', 'echtesleben', 'ungeschönt', 'realtalk'],
 };
 
 const SOMBER_CLOSINGS = ['Danke fürs Lesen.', 'Danke für jedes liebe Wort.'];
@@ -164,7 +153,7 @@ export const somber: IntentPatterns = {
   },
   ctas: {
     save: ['Wer möchte, kann diesen Beitrag speichern.'],
-    share: ['Der Beitrag darf mit allen geteilt werden, die es wissen sollten.'],
+    share: ['Wer möchte, darf diesen Beitrag teilen.'],
   },
-  hashtags: [],
+  hashtags: ['persönlich', 'ingedanken', 'schwerezeit', 'leiseworte'],
 };

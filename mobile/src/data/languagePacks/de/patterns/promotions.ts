@@ -16,16 +16,11 @@ export const offer: IntentPatterns = {
     ...NEWS_HOOKS,
     '~{lead}. Ja, wirklich.',
     '~{lead}. Richtig gelesen.',
-    '{lead}. Das lohnt sich.',
     'Das lohnt sich: {lead}',
     'Nicht verpassen: {lead}',
     'Für [dich|Sie|euch]: {lead}',
     'Gute Gelegenheit: {lead}',
-    'Gern zugreifen: {lead}',
     '<Mein|Unser> Angebot für [dich|Sie|euch]: {lead}',
-    '{lead}. Wer kann da Nein sagen?',
-    'Grund zur Freude: {lead}',
-    'Gleich vormerken: {lead}',
   ],
   standaloneHooks: [
     'Im Angebot: {topic}',
@@ -35,11 +30,7 @@ export const offer: IntentPatterns = {
     'Hier lohnt sich ein Blick',
   ],
   closings: {
-    engage: [
-      'Wer hat genau darauf gewartet?',
-      'Na, wäre das etwas für [dich|Sie|euch]?',
-      'Wem [erzählst du|erzählen Sie|erzählt ihr] als Erstes davon?',
-    ],
+    engage: ['Wer hat genau darauf gewartet?', 'Na, wäre das etwas für [dich|Sie|euch]?'],
     soft_sell: [
       'Wer schon länger überlegt: Das ist die Gelegenheit.',
       'Noch Fragen? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
@@ -112,7 +103,6 @@ export const launch: IntentPatterns = {
   leadHooks: [
     ...NEWS_HOOKS,
     'Es gibt Neuigkeiten: {lead}',
-    'Jetzt ist es raus: {lead}',
     'Es ist offiziell: {lead}',
     '~Trommelwirbel: {lead}',
     'Für [deine|Ihre|eure] Merkliste: {lead}',
@@ -120,7 +110,6 @@ export const launch: IntentPatterns = {
     'Vorhang auf: {lead}',
     'Schon entdeckt? {lead}',
     '{lead}. <Ich freue mich|Wir freuen uns> sehr.',
-    'Schöne Aussichten: {lead}',
   ],
   standaloneHooks: [
     '{topic}: Es gibt Neuigkeiten',
@@ -134,22 +123,19 @@ export const launch: IntentPatterns = {
     engage: [
       'Was [sagst du|sagen Sie|sagt ihr] dazu?',
       'Wer freut sich mit?',
-      'Wäre das etwas für [dich|Sie|euch]? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
       '<Ich bin|Wir sind> gespannt auf [deine|Ihre|eure] Meinung.',
     ],
     soft_sell: [
       'Neugierig geworden? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
       'Klingt gut? Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
-      'Vielleicht ist das ja genau das Richtige für [dich|Sie|euch].',
     ],
     story: [
       'Auf diesen Beitrag <habe ich mich|haben wir uns> richtig gefreut.',
       'Solche Neuigkeiten <erzähle ich|erzählen wir> am liebsten.',
-      '<Ich hoffe|Wir hoffen>, [du freust dich|Sie freuen sich|ihr freut euch] genauso wie <ich|wir>.',
     ],
     teach: [
       '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? [Frag|Fragen Sie|Fragt] gern in den Kommentaren.',
-      'Fragen dazu <beantworte ich|beantworten wir> gern.',
+      'Fragen? Immer her damit.',
     ],
   },
   ctas: {
@@ -158,10 +144,7 @@ export const launch: IntentPatterns = {
       `${SAVE_POST} als Erinnerung.`,
       'Gleich speichern, dann geht nichts unter.',
     ],
-    share: [
-      `${SHARE_POST} mit jemandem, dem das gefallen würde.`,
-      `${SHARE_POST} mit allen, die das wissen sollten.`,
-    ],
+    share: [`${SHARE_POST} mit jemandem, dem das gefallen würde.`],
   },
   hashtags: [],
 };
@@ -181,17 +164,14 @@ export const event: IntentPatterns = {
     '{lead}. [Bist du|Sind Sie|Seid ihr] dabei?',
     '~{lead}. Ab in den Kalender damit!',
     '{lead}. Gern weitersagen!',
-    '{lead}. Das wird schön.',
-    'Zum Vormerken: {lead}',
     'Schon notiert? {lead}',
   ],
   standaloneHooks: [
     '{topic}: [Sei|Seien Sie|Seid] dabei',
-    '{topic}: Alle Infos',
     'Ein Termin für [deinen|Ihren|euren] Kalender',
     'Herzliche Einladung',
-    'Das steht als Nächstes an',
     'Ein Grund zur Vorfreude',
+    'Das steht an',
   ],
   closings: {
     engage: [
@@ -200,18 +180,15 @@ export const event: IntentPatterns = {
       'Wer hat Lust?',
     ],
     soft_sell: [
-      'Klingt gut? <Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
+      '<Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
       'Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> einfach.',
       'Es wäre schön, [dich|Sie|euch] dabeizuhaben.',
     ],
     story: [
-      'So etwas lebt von den Menschen, die dabei sind. Hoffentlich [gehörst du|gehören Sie|gehört ihr] dazu.',
+      'So etwas lebt von den Menschen, die dabei sind.',
       'Die Vorfreude ist bei <mir|uns> jetzt schon groß.',
     ],
-    teach: [
-      'Zum ersten Mal dabei? <Ich erzähle|Wir erzählen> [dir|Ihnen|euch] gern, was [dich|Sie|euch] erwartet.',
-      'Fragen vorab? Immer her damit.',
-    ],
+    teach: ['Zum ersten Mal dabei? Jede Frage ist willkommen.', 'Fragen vorab? Immer her damit.'],
   },
   ctas: {
     save: [
@@ -243,7 +220,6 @@ export const booking: IntentPatterns = {
     'Für [deine|Ihre|eure] Planung: {lead}',
     'Gute Nachrichten: {lead}',
     'Lust auf einen Termin? {lead}',
-    '{lead}. Passt das?',
   ],
   standaloneHooks: [
     'Neues aus dem Terminkalender',
@@ -258,7 +234,7 @@ export const booking: IntentPatterns = {
       '<Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
     ],
     story: [
-      'Ob neues oder vertrautes Gesicht: <Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
+      '<Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
       '<Ich bin|Wir sind> gespannt, wer als Nächstes im Kalender steht.',
     ],
     teach: [
@@ -283,7 +259,7 @@ export const hiring: IntentPatterns = {
     '{lead}. Interesse?',
     '[Komm|Kommen Sie|Kommt] ins Team: {lead}',
     'Jobangebot: {lead}',
-    'Job: {lead}',
+    'Verstärkung gesucht: {lead}',
     'Lust auf etwas Neues? {lead}',
     'Zeit für einen Wechsel? {lead}',
     'In eigener Sache: {lead}',
@@ -302,7 +278,7 @@ export const hiring: IntentPatterns = {
       'Klingt das nach [dir|Ihnen|euch] oder nach jemandem, den [du kennst|Sie kennen|ihr kennt]?',
     ],
     soft_sell: [
-      'Klingt nach [dir|Ihnen|euch]? Dann <freue ich mich|freuen wir uns>, von [dir|Ihnen|euch] zu hören.',
+      '<Ich freue mich|Wir freuen uns> aufs Kennenlernen.',
       '[Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach eine Nachricht.',
     ],
     story: [
@@ -310,7 +286,7 @@ export const hiring: IntentPatterns = {
       '<Ich freue mich|Wir freuen uns> auf ein neues Gesicht.',
     ],
     teach: [
-      '[Du möchtest|Sie möchten|Ihr möchtet] erst mehr über die Stelle wissen? [Frag|Fragen Sie|Fragt] einfach.',
+      'Erst mal nur neugierig? Nachfragen kostet nichts.',
       'Fragen zur Stelle sind jederzeit willkommen.',
     ],
   },
@@ -336,7 +312,6 @@ export const product: IntentPatterns = {
     '<Meine|Unsere> Empfehlung: {lead}',
     'Vielleicht genau das Richtige: {lead}',
     '~Psst … {lead}',
-    'Schon gewusst? {lead}',
     'Für [dich|Sie|euch]: {lead}',
     '{lead}. Interesse?',
     '{lead}. Wie wär’s?',
@@ -347,8 +322,8 @@ export const product: IntentPatterns = {
     'Einen Blick wert: {topic}',
     'Vielleicht genau das Richtige',
     'Für [deine|Ihre|eure] Merkliste',
-    'Einen zweiten Blick wert',
     'Schon entdeckt?',
+    'Einen Blick wert',
   ],
   closings: {
     engage: [
@@ -358,7 +333,6 @@ export const product: IntentPatterns = {
     soft_sell: [
       'Klingt gut? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach eine Nachricht.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
-      'Neugierig geworden? <Ich erzähle|Wir erzählen> [dir|Ihnen|euch] gern mehr.',
     ],
     story: [
       'Wenn das jemandem den Tag verschönert, hat sich die Arbeit gelohnt.',
@@ -366,7 +340,7 @@ export const product: IntentPatterns = {
     ],
     teach: [
       'Unsicher, ob es das Richtige ist? <Ich berate|Wir beraten> [dich|Sie|euch] gern.',
-      'Fragen dazu <beantworte ich|beantworten wir> gern.',
+      'Fragen? Immer her damit.',
     ],
   },
   ctas: {
@@ -375,7 +349,7 @@ export const product: IntentPatterns = {
       `${SAVE_POST} als Erinnerung.`,
       `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] alle Infos parat.`,
     ],
-    share: [`${SHARE_POST} mit jemandem, der genau so etwas sucht.`],
+    share: [`${SHARE_POST} mit jemandem, dem das gefällt.`],
   },
   hashtags: [],
 };

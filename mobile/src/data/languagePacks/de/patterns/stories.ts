@@ -16,7 +16,7 @@ export const showcase: IntentPatterns = {
     '{lead}. <Ich freue mich|Wir freuen uns> sehr darüber.',
     '{lead}. Das hat einen eigenen Beitrag verdient.',
     'Aus <meiner|unserer> Arbeit: {lead}',
-    'Zeit zum Herzeigen: {lead}',
+    'So ist es geworden: {lead}',
   ],
   standaloneHooks: [
     '{topic}: Das Ergebnis',
@@ -55,7 +55,6 @@ export const milestone: IntentPatterns = {
     'Es ist offiziell: {lead}',
     'Ein Grund zum Feiern: {lead}',
     'Ein stolzer Moment: {lead}',
-    'Meilenstein: {lead}',
     '~Bitte einmal kneifen: {lead}',
     'Schöne Neuigkeiten: {lead}',
     'Ein besonderer Moment: {lead}',
@@ -77,18 +76,13 @@ export const milestone: IntentPatterns = {
   closings: {
     engage: [
       'Seit wann [bist du|sind Sie|seid ihr] schon dabei?',
-      'Wie [hast du|haben Sie|habt ihr] eigentlich zu <mir|uns> gefunden?',
       'Was [hast du|haben Sie|habt ihr] zuletzt gefeiert?',
     ],
     soft_sell: [
       'Neu hier? Dann ist jetzt ein guter Moment zum Kennenlernen.',
       'Es geht weiter, und zwar am liebsten mit [dir|Ihnen|euch].',
     ],
-    story: [
-      'Bevor es weitergeht, <genieße ich|genießen wir> diesen Moment ganz bewusst.',
-      'Für solche Momente lohnt sich die ganze Arbeit.',
-      'Danke an alle, die diesen Weg begleiten.',
-    ],
+    story: ['So ein Tag bleibt in Erinnerung.', 'Für solche Momente lohnt sich die ganze Arbeit.'],
     teach: [
       'Wer selbst an etwas arbeitet: Dranbleiben lohnt sich.',
       'Große Momente entstehen aus vielen ganz normalen Tagen.',
@@ -277,7 +271,7 @@ export const behindTheScenes: IntentPatterns = {
       'Lust auf mehr solche Einblicke?',
     ],
     soft_sell: [
-      'So viel Sorgfalt steckt in <meiner|unserer> Arbeit. Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> gern.',
+      'So viel Sorgfalt steckt in <meiner|unserer> Arbeit.',
       'Das Ergebnis kann sich bald sehen lassen.',
     ],
     story: [
@@ -331,11 +325,11 @@ export const anecdote: IntentPatterns = {
       'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
-    story: ['Solche Momente bleiben hängen.', 'Solche Geschichten schreibt nur der Alltag.'],
+    story: ['Das vergisst man nicht so schnell.', 'So etwas erlebt man nicht jeden Tag.'],
     teach: ['Man lernt eben nie aus.', 'Fragen dazu <beantworte ich|beantworten wir> gern.'],
   },
   ctas: {
-    save: [`${SAVE_POST} zum Nachlesen.`, `${SAVE_POST} für später.`],
+    save: [`${SAVE_POST} gern für später.`],
     share: [
       `${SHARE_POST} mit jemandem, der das kennt.`,
       `${SHARE_POST}, wenn [dir|Ihnen|euch] dabei jemand einfällt.`,
@@ -351,16 +345,15 @@ export const update: IntentPatterns = {
     'Übrigens: {lead}',
     'Aus <meinem|unserem> Alltag: {lead}',
     'Mitten aus dem Leben: {lead}',
-    'Was <mich|uns> gerade beschäftigt: {lead}',
+    'Stand heute: {lead}',
     '~Unter uns: {lead}',
     '~Kurzer Scrollstopp: {lead}',
-    'Gerade Thema bei <mir|uns>: {lead}',
+    'Kleines Update: {lead}',
     'So sieht’s aus: {lead}',
     'Neues von <mir|uns>: {lead}',
     'Kurz erzählt: {lead}',
     'Ein kleiner Einblick: {lead}',
     'Kurz und knapp: {lead}',
-    'Aus <meiner|unserer> Welt: {lead}',
     'Was hier so los ist: {lead}',
   ],
   standaloneHooks: [
@@ -374,27 +367,19 @@ export const update: IntentPatterns = {
     engage: [
       'Was [sagst du|sagen Sie|sagt ihr] dazu?',
       'Was [meinst du|meinen Sie|meint ihr]? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
-      'Was geht [dir|Ihnen|euch] dabei als Erstes durch den Kopf?',
     ],
     soft_sell: [
       '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? Eine Nachricht genügt.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
-    story: [
-      'Schön, dass [du hier mitliest|Sie hier mitlesen|ihr hier mitlest].',
-      'Das <wollte ich|wollten wir> [dir|Ihnen|euch] nicht vorenthalten.',
-    ],
+    story: ['So viel für heute von <mir|uns>.', 'Danke fürs Mitlesen.'],
     teach: [
       'Fragen dazu <beantworte ich|beantworten wir> gern.',
       '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? [Frag|Fragen Sie|Fragt] einfach.',
     ],
   },
   ctas: {
-    save: [
-      `${SAVE_POST} für später.`,
-      `${SAVE_POST} zum Nachlesen.`,
-      `${SAVE_POST}, dann [findest du|finden Sie|findet ihr] ihn schnell wieder.`,
-    ],
+    save: [`${SAVE_POST} für später.`],
     share: [
       `${SHARE_POST} mit jemandem, den das interessiert.`,
       `${SHARE_POST}, wenn [dir|Ihnen|euch] dabei jemand einfällt.`,

@@ -131,7 +131,7 @@ Leicht angetaut schmeckt Eis intensiver.
 Pizza, Pizzen, Flammkuchen, Pinsa
 Heiß, knusprig, schnell weg
 Mit den Händen oder mit Besteck?
-Teilen ist erlaubt, aber keine Pflicht.
+Ein Stück abgeben? Kann man, muss man nicht.
 Am heißen Ofen zählt jede Sekunde.
 Weniger Belag heißt knusprigerer Boden.
 

@@ -78,7 +78,7 @@ Auf der Fensterbank findet sich immer ein Platz.
 Jedes neue Blatt ist ein kleines Ereignis.
 Nach dem Gießen das Wasser aus dem Übertopf kippen.
 
-Strauß, Blumenstrauß, Tulpe, Pfingstrose, Dahlie, Brautstrauß, Schnittblume
+Strauß, Blumenstrauß, Tulpe, Pfingstrose, Dahlie, Ranunkel, Brautstrauß, Schnittblume
 Blumen sagen es am schönsten
 Welche Blume ist die schönste von allen?
 Ein paar Blüten, und der Tag sieht anders aus.

@@ -96,7 +96,7 @@ Den Luftdruck am kalten Reifen prüfen.
 Inspektion, TÜV, Ölwechsel, Bremse
 Damit das Auto weiter mitspielt
 Wie viele Kilometer stehen auf dem Tacho?
-Ein geplanter Termin ist angenehmer als eine Panne.
+Lieber kurz in die Werkstatt als lange an den Straßenrand.
 In der Werkstatt ist das Geräusch natürlich weg.
 Neue Geräusche lieber früh prüfen lassen.`),
   },
@@ -107,7 +107,7 @@ Neue Geräusche lieber früh prüfen lassen.`),
 Fahrrad, Rad, Bike, Rennrad, Lastenrad
 Ab aufs Rad
 Nur bei Sonne oder bei jedem Wetter im Sattel?
-Auf dem Rad wird der Weg zum besten Teil.
+Wenn alles rundläuft, macht jeder Weg mehr Spaß.
 Nichts klingt so gut wie eine leise Kette.
 Die Kette erst säubern, dann ölen.`),
   },
