@@ -150,6 +150,7 @@ export const homeNiches = {
       'garden center',
       'negozio di piante',
       'piante da interno',
+      'piante da appartamento',
       "piante d'appartamento",
       'cura delle piante',
       'floricoltura',

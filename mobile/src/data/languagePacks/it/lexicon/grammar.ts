@@ -63,9 +63,9 @@ export const grammar: Grammar = {
     ^vi interess*, ^avete mai, ^hai mai, ^avete consigli, ^lo sapevi, ^lo sapevate, ^sapevi,
     ^sapevate, ^siete più, ^sei più, ^siete team, ^team, ^secondo voi, ^voi come, ^voi cosa,
     ^voi che, ^e voi, ^e tu, ^qualcuno sa, ^qualcuno conosce, ^voi quale, ^cosa mi consigliate,
-    ^qualcuno ha, ^capita anche a voi, ^succede anche a voi, ^chi c'è$, ^chi ci sarà,
-    ^secondo te, ^quanto spesso, ^cosa leggete, ^cosa cucinate, ^dove mi consigliate, ^anche voi,
-    ^sono l'unica, ^sono l'unico, ^chi si sta`),
+    ^capita anche a voi, ^succede anche a voi, ^chi c'è$, ^chi ci sarà, ^secondo te,
+    ^quanto spesso, ^cosa leggete, ^cosa cucinate, ^dove mi consigliate, ^chi si sta, sì o no$,
+    secondo voi$, ^a che età, ^a che ora, ^voi quant*, ^voi dove, ^sono l'unica$, ^sono l'unico$`),
   andWords: ['e', 'ed', '&'],
   butWords: ['ma', 'però', 'quindi'],
   choiceWords: ['o', 'oppure'],
@@ -101,7 +101,7 @@ export const voiceMarkers: VoiceMarkers = {
     tu, ti, tuo, tua, tuoi, tue, hai, vuoi, puoi, scrivimi, scrivici`),
   // The second address variant is "voi": posts do not use "Lei".
   formal:
-    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Cc]ontrollate|[Rr]icordate|[Ee]vitate|[Mm]ettete|[Tt]enete|[Ss]apete|[Dd]ovete|[Ss]cegliete|[a-z]+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie])|[a-z]+[aeir]reste|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\b(?:[Pp]ort|[Oo]rdin|[Uu]s|[Ll]asci|[Pp]rov|[Cc]hiam|[Pp]ass)ate (?:il|l[oae]|i|gli|una?|sempre|entro|a \w+r(?:e|[cm]i))\b|\ba tutt[ie](?! (?:i|gli|le) )/,
+    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Cc]ontrollate|[Rr]icordate|[Ee]vitate|[Mm]ettete|[Tt]enete|[Ss]apete|[Cc]hiedete|[Gg]uardate|[Dd]ovete|[Ss]cegliete|[a-z]+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie])|[a-z]+[aeir]reste|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\b(?:[Pp]ort|[Oo]rdin|[Uu]s|[Ll]asci|[Pp]rov|[Cc]hiam|[Pp]ass)ate (?:il|l[oae]|i|gli|una?|sempre|entro|a \w+r(?:e|[cm]i))\b|\b[Nn]on [a-z]+(?:ate|ete|ite) (?:il|l[oae]|i|gli|mai)\b|\ba tutt[ie](?! (?:i|gli|le) )/,
   greetings: splitList(`
     ^ciao, ^buongiorno, ^buonasera, ^salve, ^ehi, ^hey, ^cari, ^care, ^carissim*`),
   signOffs: splitList(`

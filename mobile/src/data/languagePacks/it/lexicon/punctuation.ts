@@ -14,12 +14,12 @@ const CLITIC = '(?:[mtcvs]i|[mtcv]e (?:ne|l[oaie])|ne|l[oaie])';
 
 /** These verbs need no subject, so their clause starts with them or with their clitic. */
 const FIRST_PERSON_VERB = toAlternation(`
-  (?:l’)?ho, (?:l’)?abbiamo, (?!richiamo)\\w+iamo, \\w{2,}[ei]remo, saremo, sarò, sto, so, faccio, voglio,
+  (?:l’)?ho, (?:l’)?abbiamo, (?!richiamo)\\w+iamo, \\w{2,}[ei]remo, saremo, sarò, sto, so, (?:ri)?faccio, voglio,
   vorrei, devo, posso, riesco, spero, adoro, rispondo, spedisco, riapro, vado, vengo`);
 
 const FINITE_VERB = `(?:${FIRST_PERSON_VERB}|${toAlternation(`
   è, sono, ha, hanno, era, erano, sarà, va, vanno, sta, stanno, torna, tornano, arriva, arrivano, parte,
-  resta, passa, costa, serve, dura, esce, inizia, cambia, manca, piace, fuori ora, chius[oaie], annullat[oa], rimandat[oa], finit[oaie], arrivat[oaie]`)})`;
+  non \\w+, voleva, aveva, resta, passa, costa, serve, dura, esce, inizia, cambia, manca, piace, fuori ora, chius[oaie], annullat[oa], rimandat[oa], finit[oaie], arrivat[oaie]`)})`;
 
 /** Words that require a complement, so that no clause ends with them. */
 const INCOMPLETE_WORD = `(?:${FIRST_PERSON_VERB}|${CLITIC}|${toAlternation(`
@@ -28,7 +28,8 @@ const INCOMPLETE_WORD = `(?:${FIRST_PERSON_VERB}|${CLITIC}|${toAlternation(`
   sempre, intanto, finalmente, purtroppo, forse, invece, comunque, prima, dopo, di, a, ad, da, in, con, col,
   su, per, tra, fra, senza, (?:de|a|da|ne|su)(?:l|i|gli|ll[oae]), il, i, gli, un, un[oa], [mtcv]e, io, noi,
   voi, quest[oaie], quell[oaie], mi[oae], [nv]ostr[oaie], sono, ha, hanno, era, fa, dire, dirvi, detto,
-  alla fine, per fortuna, costa(?:no)?, viene, vengono, soli, circa, prezzo, costo`)})`;
+  alla fine, per fortuna, costa(?:no)?, viene, vengono, soli, circa, prezzo, costo, maggiori, più,
+  enorme, grande, migliori, tanti`)})`;
 
 /** A date between two clauses may belong to either, and a comma would decide which. */
 const AMBIGUOUS_DATE = `(?:${WEEKDAY}|oggi|domani|ieri|stasera|stamattina|anno|volta|settimana|(?:dal|il) \\d+)`;
@@ -37,18 +38,19 @@ const AMBIGUOUS_DATE = `(?:${WEEKDAY}|oggi|domani|ieri|stasera|stamattina|anno|v
 const CLAUSE_OPENER = toAlternation(`
   [mc]i dispiace, mi raccomando, per favore$, scusate, (?:grazie|auguri|complimenti|che bello)$,
   grazie (?:per|a tutt[oaie]|a chi|davvero), bravissim[oaie]$, che (?:fatica|soddisfazione|gioia)$,
-  \\w+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie]), approfittatene, accorrete, prenotate, venite,
+  in bocca al lupo$, guardate (?:cosa|che|come), non ce la faccio,
+  (?:non )?\\w+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie]), approfittatene, accorrete, prenotate (?:presto|subito|ora), venite,
   (?:controllate|usate|lasciate|portate|chiamate|provate|evitate|mettete|tenete|mandate) (?:il|l[oae]|i|gli|una?|sempre),
   (?:ordinate|scrivete) (?:entro|in|su), passate (?:in negozio|da noi|quando),
-  per (?:info|informazioni|prenotare|prenotazioni|ordini|partecipare), info (?:in|al|su|e),
-  (?:ordini|iscrizioni|prenotazioni) entro, prenotazione (?:consigliata|gradita), fino a esaurimento,
-  (?:solo|max|massimo) \\d+ (?:posti|pezzi|persone), prima (?:lezione|prova) gratuita, ingresso gratuito,
-  (?:ne )?(?:restano|rimangono) (?:solo|poch[ie]|\\d+), ci (?:sono|è) volut[oaie], ci ho messo,
-  (?:colazione|vini|bevande|spedizione|material[ei]) (?:inclus|esclus|compres)[aei], (?<!tanti )auguri a,
-  ne è valsa, [mc]i mancher(?:ai|à), ci vediamo, non ci (?:credo|crediamo),
+  per (?:info|prenota|ordin)\\w* (?:scriv|chiam|contatt|whatsapp|\\d{3})\\w*, info (?:in|al),
+  prenotazione (?:consigliata|gradita), fino a esaurimento,
+  (?:max|massimo) \\d+ (?:posti|pezzi|persone), prima (?:lezione|prova) gratuita, ingresso gratuito,
+  ne (?:restano|rimangono) (?:solo|poch[ie]|\\d+), ci (?:sono|è) volut[oaie], ci ho messo,
+  (?:colazione|vini|voli|bevande|spedizione|material[ei]) (?:inclus|esclus|compres)[aei], (?:tanti )?auguri a,
+  ne è valsa, [mc]i mancher(?:ai|à), non ci (?:credo|crediamo),
   sono (?:troppo|così|super) \\w+, sono (?:felicissim|distrutt|stanchissim|contentissim)[oa],
-  (?:voi )?(?:quale|cosa) (?:preferite|scegliete|mi consigliate|ne pensate), voi (?:come|cosa|che|quale),
-  chi (?:viene|c’è|ci sarà)$, (?:avete )?consigli(?=\\?), qualcuno (?:ha|sa|conosce), capita anche a voi`);
+  (?:voi )?(?:quale|cosa) (?:preferite|scegliete|mi consigliate|ne pensate), voi (?:come|cosa|quale),
+  chi (?:viene|c’è|ci sarà)$, avete consigli, (?<!avete |dei |altri )consigli(?=\\?), qualcuno (?:sa|conosce), capita anche a voi`);
 
 /** Matches the space before `nextPattern`, where `previousPattern` precedes it and can end a clause. */
 function matchClauseEnd(nextPattern: string, previousPattern: string): RegExp {
@@ -66,7 +68,7 @@ export const punctuationRepairs: Replacement[] = [
   [matchClauseEnd(CLAUSE_OPENER, `${UNPUNCTUATED_WORD}{3}`), ', '],
   [
     matchClauseEnd(
-      `(?:(?:(?:adesso|ora|poi|ormai) )?(?:non )?(?:${CLITIC} )?${FIRST_PERSON_VERB}|(?:adesso|ormai) (?:è|sono|ha|c’è)|io (?:non )?\\w+vo|costa(?:no)? \\d+)`,
+      `(?:(?:(?:adesso|ora|poi|ormai|alla fine) )?(?:non )?(?:${CLITIC} )?${FIRST_PERSON_VERB}|(?:adesso|ormai) (?:è|sono|ha|c’è)|io (?:non )?\\w+vo|costa(?:no)? \\d+)`,
       `(?<!\\b(?:che|chi|cui|quant.) ${UNPUNCTUATED_WORD}{0,3})${WORD_START}${FINITE_VERB} (?:(?!che |chi |se |quando |perché |e |ma )${UNPUNCTUATED_WORD}){1,10}(?<!${AMBIGUOUS_DATE} )`,
     ),
     ', ',
@@ -83,6 +85,7 @@ export const punctuationRepairs: Replacement[] = [
     / (?=aveva |era |[mc]i ha )(?<=(?:n’è andat|ha lasciat|mancat|mort)[oai] (?:stanotte|stamattina|oggi|ieri|ieri sera) )/g,
     '. ',
   ],
+  [/(oggi (?:\w+ )?chius[oi]) (?=domani )/gi, '$1, '],
   [matchClauseEnd('(?:altrimenti|quindi|ma (?:non|poi|oggi))', `${UNPUNCTUATED_WORD}{4}`), ', '],
   [
     /^(ragazz[ie]|raga|amic[ih]e?|mamme|genitori|forfettari) (?=\w+te(?:vi)? |ho |vi |oggi )/gi,

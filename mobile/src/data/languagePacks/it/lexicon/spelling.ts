@@ -221,7 +221,7 @@ export const spelling: Spelling = {
       '$1$2 è ',
     ],
     [
-      /(^|\s)e (?=(?:appena |finalmente |già )?(?:stat|arrivat|tornat|uscit|venut|entrat|nat|diventat|andat)[oa]\b)/g,
+      /(^|\s)e (?=(?:appena |finalmente |già )?(?:stat|arrivat|tornat|uscit|venut|entrat|nat|diventat|andat)[oa]\b|passat[oa] da)/g,
       '$1è ',
     ],
     [
@@ -251,8 +251,8 @@ export const spelling: Spelling = {
       'metà ',
     ],
     [/\ba meta\b/g, 'a metà'],
-    [/\b(adesso|ormai|com|cos|dov) e (?!dopo |poi |per )/gi, '$1 è '],
-    [/\b(com|cos|dov) è/gi, '$1’è'],
+    [/\b(adesso|ormai) e (?=più |tutt[oa] |una? |ora |\d+%)/gi, '$1 è '],
+    [/\b(com|cos|dov) [eè](?= |$)/gi, '$1’è'],
     [
       /\b(l|d)(?=(?:ho|hanno|abbiamo|inverno|estate|autunno|unic[oa]|ultim[oa])\b)(?<![à-ù].)/g,
       '$1’',

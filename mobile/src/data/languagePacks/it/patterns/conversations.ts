@@ -39,7 +39,10 @@ export const tip: IntentPatterns = {
       'È una di quelle cose che si vorrebbe aver saputo prima.',
       'Se aiuta anche una sola persona, questo post ha fatto il suo dovere.',
     ],
-    teach: ['Dubbi o domande? [Scrivili|Scriveteli] nei commenti.', 'Lo [sapevi|sapevate] già?'],
+    teach: [
+      'Dubbi o domande? [Scrivili|Scriveteli] nei commenti.',
+      'Domande? [Chiedi|Chiedete] pure.',
+    ],
   },
   ctas: {
     save: [
@@ -105,7 +108,7 @@ export const question: IntentPatterns = {
       '[Salva|Salvate] il post per seguire le risposte.',
     ],
     share: [
-      '[Mandalo|Mandatelo] a chi avrebbe qualcosa da dire.',
+      '[Mandalo|Mandatelo] a chi vuole dire la sua.',
       '[Condividilo|Condividetelo] e confrontate le risposte.',
     ],
   },

@@ -145,7 +145,7 @@ export const launch: IntentPatterns = {
   ctas: {
     save: [
       '[Salva|Salvate] il post per non [dimenticartene|dimenticarvene].',
-      '[Ti|Vi] incuriosisce? [Salva|Salvate] il post.',
+      '[Salva|Salvate] il post per ritrovarlo al volo.',
     ],
     share: [
       '[Condividilo|Condividetelo] con chi deve saperlo subito.',
@@ -354,7 +354,7 @@ export const product: IntentPatterns = {
   ctas: {
     save: [
       '[Salva|Salvate] il post per ritrovarlo al momento giusto.',
-      '[Ti|Vi] interessa? [Salva|Salvate] il post.',
+      'Se [ti|vi] interessa, [salva|salvate] il post.',
     ],
     share: ['[Mandalo|Mandatelo] a chi cerca proprio questo.'],
   },

@@ -82,7 +82,7 @@ export const milestone: IntentPatterns = {
       'Il bello deve ancora venire, e <spero|speriamo> di viverlo con [te|voi].',
     ],
     story: [
-      'Dietro c’è tanto impegno, e oggi si festeggia.',
+      'Dietro c’è tanto impegno, e ora si festeggia.',
       'Sono momenti così a ripagare di tutta la fatica.',
     ],
     teach: [
@@ -313,11 +313,8 @@ export const anecdote: IntentPatterns = {
       'Le <mie|nostre> giornate sono fatte anche di questo. Per scoprire il resto, [scrivi|scrivete]<mi|ci>.',
       'La prossima storia potrebbe essere la [tua|vostra].',
     ],
-    story: ['Sono questi i momenti che restano.', 'Non c’è un giorno uguale all’altro.'],
-    teach: [
-      'Certe cose si imparano solo vivendole.',
-      'E [tu|voi], che lezione ne [trarresti|trarreste]?',
-    ],
+    story: ['Valeva la pena raccontarlo.', 'Non c’è un giorno uguale all’altro.'],
+    teach: ['Certe cose si imparano solo vivendole.', 'E [tu|voi], come [avresti|avreste] fatto?'],
   },
   ctas: {
     save: ['Se [ti|vi] va, [salva|salvate] questa storia.'],
@@ -341,7 +338,7 @@ export const update: IntentPatterns = {
     '[Ti|Vi] <aggiorno|aggiorniamo>: {lead}',
     '~Una cosa al volo: {lead}',
     'Le cose stanno così: {lead}',
-    '~Ecco<mi|ci> qui: {lead}',
+    'Due parole per [te|voi]: {lead}',
     'Vita vera: {lead}',
     '~[Senti|Sentite] qua: {lead}',
     '[Sai|Sapete] una cosa? {lead}',
@@ -361,11 +358,11 @@ export const update: IntentPatterns = {
     ],
     story: [
       'Le <mie|nostre> giornate sono fatte anche di questo.',
-      'Grazie di essere qui a legger<mi|ci>.',
+      'Se [vuoi|volete] dire la [tua|vostra], [ti|vi] <leggo|leggiamo> nei commenti.',
     ],
     teach: [
       'Una domanda in proposito? [Scrivila|Scrivetela] nei commenti.',
-      'Quale punto [vorresti|vorreste] approfondire?',
+      'Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.',
     ],
   },
   ctas: {

@@ -59,7 +59,7 @@ ferrament*, fai da te, bricolage: faidate bricolage utensili lavoriincasa attrez
 elettricist*, fotovolta*: impiantielettrici impianti energia installazione lavoriincasa
 imbianch*, decorator*: tinteggiatura pareti pitturazioni rinnovarecasa lavoriincasa
 edil*, murator*, ristruttur*, piastrell*, serrament*, fabbro: edilizia ristrutturazioni cantiere lavoriincasa artigiani
-architett*, geometr*: architettura progettazione edilizia progetti abitare
+architett*, geometr*, interior: architettura progettazione edilizia progetti abitare
 pulizi*: pulizie impresadipulizie pulizieprofessionali igiene pulito
 lavander*, tintoria: lavanderia bucato curadeicapi stiratura pulito
 bici*, cicl*, mtb: bici bicicletta ciclismo pedalare bikelife

@@ -154,14 +154,7 @@ Attimi che passano in fretta
 Quale foto di famiglia [riguardi|riguardate] più spesso?
 Sono immagini che valgono di più ogni anno.
 In queste sessioni nessuno guarda l’orologio.
-I vestiti in tinta unita lasciano spazio ai volti.
-
-analogico, rullino, pellicola
-La pellicola insegna ad aspettare
-Colore o bianco e nero?
-Una grana che sa già di ricordo.
-Con gli scatti contati si guarda in un altro modo.
-I rullini si conservano al fresco e all’asciutto.`),
+I vestiti in tinta unita lasciano spazio ai volti.`),
   },
   {
     nicheIds: ['books'],

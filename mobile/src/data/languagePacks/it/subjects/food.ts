@@ -168,7 +168,7 @@ Si dice sempre mezz’ora, poi si fa sera.
 Con tanto ghiaccio il bicchiere resta freddo e si annacqua meno.
 
 birra
-Una storia di malto e luppolo
+Ci sta una birra?
 Chiara, ambrata o scura?
 Mancano solo gli amici.
 Quattro ingredienti, e mai due birre uguali.

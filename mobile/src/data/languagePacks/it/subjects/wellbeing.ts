@@ -53,13 +53,6 @@ Qualche minuto senza niente da dimostrare.
 La mente scappa e la si riporta lì. La pratica è questa.
 Tre minuti al giorno, alla stessa ora, sono un ottimo inizio.
 
-respiro, respirazione, pranayama
-Tutto parte dal respiro
-A quando risale l’ultimo respiro profondo?
-Una pausa da portare ovunque.
-Quando il respiro rallenta, sembra calmarsi tutta la stanza.
-Una mano sulla pancia aiuta a sentire il respiro senza forzarlo.
-
 yin, nidra, rilassamento
 Anche rallentare è pratica
 Cosa [ti|vi] aiuta a rallentare?
@@ -148,7 +141,7 @@ Una goccia d’olio ogni sera tiene morbide le cuticole.
 ciglia, sopracciglia
 È tutta questione di sguardo
 Effetto naturale o sguardo intenso?
-Uno sguardo curato, già appena svegli.
+Uno sguardo curato, fin dal mattino.
 Un millimetro basta a cambiare un’espressione.
 Uno scovolino pulito rimette tutto in ordine in un attimo.
 

@@ -1,0 +1,35 @@
+import { cleanText } from '../../../../domain/writing/cleanText';
+import { spelling } from './spelling';
+
+describe('Italian spelling', () => {
+  it.each([
+    [
+      'gli ordini slittano di due giorni mi dispiace',
+      'gli ordini slittano di due giorni, mi dispiace',
+    ],
+    ['abbiamo cambiato miscela adesso e piu dolce', 'abbiamo cambiato miscela, adesso è più dolce'],
+    ['ho la febbre recuperiamo giovedi', 'ho la febbre, recuperiamo giovedì'],
+    [
+      'la calathea ha le punte secche avete consigli?',
+      'la calathea ha le punte secche, avete consigli?',
+    ],
+    ['se n e andato quest inverno', 'se n’è andato quest’inverno'],
+  ])('repairs "%s"', (text, expected) => {
+    expect(cleanText(text, spelling)).toBe(expected);
+  });
+
+  it.each([
+    'il pane che abbiamo fatto in casa lo usiamo per le polpette',
+    'dopo tanti anni di lavoro apriamo un secondo negozio',
+    'il menu completo costa 45 euro a persona',
+    'oggi vi raccontiamo come prepariamo il ragù',
+    'la prossima meta di marzo',
+    'prenota adesso e paga dopo',
+    'scrivetemi pure in privato per info',
+    'ritirate in negozio le torte prenotate',
+    'per il corso restano solo 3 posti',
+    'un abbraccio a tutti voi che ci seguite',
+  ])('leaves "%s" unchanged', text => {
+    expect(cleanText(text, spelling)).toBe(text);
+  });
+});
