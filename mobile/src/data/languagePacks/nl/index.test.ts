@@ -30,6 +30,7 @@ describe('language pack nl', () => {
     'je weet niet hoe blij we zijn met de winkel',
     'het gerecht van deze week is risotto',
     'alleen in het begin gaat er lucht bij',
+    'ik laat het schilderij hier zien omdat zoveel van jullie een lief berichtje stuurden toen het hier stil was en ik ze allemaal las',
   ])('keeps the single sentence "%s" intact', idea => {
     expect(listStatements(idea)).toEqual([idea]);
   });
@@ -39,6 +40,7 @@ describe('language pack nl', () => {
     ['door drukte kunnen pakketjes later aankomen', 'apology'],
     ['we zijn volgende week met verlof', 'notice'],
     ['voor en na van doodle teddy', 'showcase'],
+    ['dit weekend niet op de markt bus is afgekeurd', 'apology'],
     ['we zoeken een kok', 'hiring'],
     ['we zoeken een naam voor de burger', 'update'],
   ])('classifies "%s" as %s', (idea, expected) => {

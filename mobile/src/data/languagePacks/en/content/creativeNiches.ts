@@ -35,7 +35,7 @@ export const creativeNiches = {
       'coat',
     ],
     hashtags: {
-      large: ['outfitinspo', 'styleinspo', 'outfitideas', 'fashionstyle', 'whatiwore'],
+      large: ['clothing', 'outfitinspo', 'styleinspo', 'outfitideas', 'fashionstyle'],
       medium: ['personalstyle', 'styletips', 'everydaystyle', 'howtostyle', 'wardrobeessentials'],
       small: ['wearitagain', 'outfitformula', 'stylenotes', 'gettingdressed', 'wearwhatyoulove'],
     },
@@ -110,7 +110,7 @@ export const creativeNiches = {
           'And how long did it take before you owned it in two shades?',
           'Wide legs have converted a lot of people.',
         ],
-        keywords: ['trend', 'jeans'],
+        keywords: ['trend'],
       },
       {
         postType: 'story',

@@ -296,7 +296,7 @@ export const foodNiches = {
       'table',
     ],
     hashtags: {
-      large: ['restaurant', 'dinnertime', 'cheflife', 'dining', 'lunchtime'],
+      large: ['hospitality', 'restaurant', 'dinnertime', 'cheflife', 'dining'],
       medium: ['eatingout', 'restaurantlife', 'diningout', 'eatlocal', 'kitchenlife'],
       small: ['localrestaurant', 'outfordinner', 'onthemenu', 'fromthekitchen', 'atthetable'],
     },
@@ -317,7 +317,7 @@ export const foodNiches = {
           "A cold plate pulls the heat out of dinner before you've sat down. Rinse it in hot water and dry it first.",
           'For salads and cold desserts, do the opposite and chill it.',
         ],
-        keywords: ['plates', 'dinner', 'salad'],
+        keywords: ['plates'],
       },
       {
         postType: 'teach',
@@ -489,7 +489,7 @@ export const foodNiches = {
           'Everyone has a ten-minute dinner that has rescued more evenings than any cookbook.',
           'Things on toast absolutely count.',
         ],
-        keywords: ['dinner', 'toast'],
+        keywords: ['dinner'],
       },
       {
         postType: 'engage',

@@ -222,7 +222,7 @@ export const homeNiches = {
           'Everyone has one, however closely they follow the label. Ferns get mentioned a lot.',
           'How many chances have you given yours?',
         ],
-        keywords: ['fern', 'houseplants'],
+        keywords: ['houseplants'],
       },
       {
         postType: 'engage',
@@ -298,7 +298,7 @@ export const homeNiches = {
       'toys',
     ],
     hashtags: {
-      large: ['petsofinstagram', 'pets', 'petlovers', 'petstagram', 'animallovers'],
+      large: ['pets', 'petsofinstagram', 'petlovers', 'petstagram', 'animallovers'],
       medium: ['petcare', 'petlife', 'petparents', 'happypets', 'furryfriends'],
       small: ['lifewithpets', 'pettips', 'petpeople', 'fourleggedfamily', 'petcommunity'],
     },

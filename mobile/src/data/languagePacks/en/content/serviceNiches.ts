@@ -34,7 +34,7 @@ export const serviceNiches = {
       'view',
     ],
     hashtags: {
-      large: ['wanderlust', 'travelgram', 'traveltheworld', 'travelmore', 'traveladdict'],
+      large: ['travel', 'travelgram', 'wanderlust', 'traveltheworld', 'travelmore'],
       medium: [
         'traveltips',
         'travelinspiration',
@@ -236,7 +236,7 @@ export const serviceNiches = {
           'Everything else is perfect, but this one thing sends you straight back out the door.',
           'Petty answers are very welcome.',
         ],
-        keywords: ['viewing', 'house'],
+        keywords: ['viewing'],
       },
       {
         postType: 'engage',
@@ -378,7 +378,7 @@ export const serviceNiches = {
           "There's always one that makes you close the tab. “Synergy” has had a very long run.",
           'Extra credit for a plain English replacement.',
         ],
-        keywords: ['copywriting', 'jargon'],
+        keywords: ['jargon'],
       },
       {
         postType: 'engage',
@@ -443,7 +443,7 @@ export const serviceNiches = {
       'book cover',
     ],
     hashtags: {
-      large: ['bookstagram', 'books', 'booklover', 'reading', 'bookworm'],
+      large: ['books', 'bookstagram', 'booklover', 'reading', 'bookworm'],
       medium: ['bookish', 'readingtime', 'bookcommunity', 'readersofinstagram', 'readinglife'],
       small: ['booktalk', 'onemorechapter', 'readingnotes', 'bookchat', 'lifeinbooks'],
     },

@@ -34,7 +34,7 @@ export const wellbeingNiches = {
       'push-ups',
     ],
     hashtags: {
-      large: ['workout', 'training', 'fitnessmotivation', 'gymlife', 'fitlife'],
+      large: ['training', 'workout', 'fitnessmotivation', 'gymlife', 'fitlife'],
       medium: ['fitnesstips', 'fitnesscommunity', 'trainsmart', 'getstronger', 'workoutroutine'],
       small: [
         'traininghabits',
@@ -301,7 +301,7 @@ export const wellbeingNiches = {
       'mascara',
     ],
     hashtags: {
-      large: ['skincare', 'beautytips', 'selfcare', 'beautycare', 'beautycommunity'],
+      large: ['beautycare', 'skincare', 'beautytips', 'selfcare', 'beautycommunity'],
       medium: ['beautyroutine', 'beautylover', 'beautyessentials', 'beautyinspo', 'beautytalk'],
       small: ['beautyritual', 'everydaybeauty', 'beautybasics', 'simplebeauty', 'beautyadvice'],
     },
@@ -367,7 +367,7 @@ export const wellbeingNiches = {
           'Pencil-thin brows, concealer on the lips or a scrub that felt like gravel?',
           'Most of us have the photos to prove it.',
         ],
-        keywords: ['trend', 'brows'],
+        keywords: ['trend'],
       },
       {
         postType: 'engage',
@@ -431,7 +431,7 @@ export const wellbeingNiches = {
       'hair care',
     ],
     hashtags: {
-      large: ['hairstyle', 'hairstylist', 'haircare', 'hairsalon', 'hairgoals'],
+      large: ['hairsalon', 'hairstyle', 'hairstylist', 'haircare', 'hairgoals'],
       medium: ['hairinspo', 'behindthechair', 'hairtips', 'goodhairday', 'hairideas'],
       small: ['hairtalk', 'everydayhair', 'hairadvice', 'salonday', 'haircarebasics'],
     },
@@ -488,7 +488,7 @@ export const wellbeingNiches = {
           'A sharp bob, copper all over or the full buzz cut?',
           "<I'd|We'd> love to know which look you keep coming back to.",
         ],
-        keywords: ['bob', 'haircut', 'highlights'],
+        keywords: ['haircut'],
       },
       {
         postType: 'engage',
@@ -497,7 +497,7 @@ export const wellbeingNiches = {
           'It usually starts late at night, with kitchen scissors and a lot of confidence.',
           'How did yours turn out?',
         ],
-        keywords: ['haircut', 'scissors'],
+        keywords: ['scissors'],
       },
       {
         postType: 'engage',

@@ -132,6 +132,9 @@ export const spelling: Spelling = {
       "$1$2e'll ",
     ],
     [/\bill (?=(?:be|have|see|let|send|keep|get|do|pick|post|share|message)\b)/g, "I'll "],
+    [/\b(so|think|hope|until) its (?!own\b)/g, "$1 it's "],
+    [/\b(what|things?|wish|thought) id\b/g, "$1 I'd"],
+    [/\bid (?=love|like|rather|never|say)/g, "I'd "],
     [/(^|[,.!:] )(l)ets /gi, "$1$2et's "],
     [/\bmother'?s'? day\b/gi, "Mother's Day"],
     [/\bfather'?s'? day\b/gi, "Father's Day"],
@@ -171,7 +174,7 @@ export const spelling: Spelling = {
     [/(\d{3}) ?c\b/g, '$1°C'],
     [/(\d{3}) ?f\b/g, '$1°F'],
     [
-      /([£$€][\d.,]*\d(?: each| entry| per person| ?pp)?) (?=new clients|max \d|\w+ included|includes|including|free |limited|only \d)/g,
+      /([£$€][\d.,]*\d(?: each| entry| per person| ?pp)?) (?=new clients|max \d|\w+ included|includes|including|free |limited|only \d|collection only)/g,
       '$1, ',
     ],
     [/^((?:meet|say hi to|say hello to) (?!the )\w+) (?=our |my )/gi, '$1, '],
@@ -193,9 +196,13 @@ export const spelling: Spelling = {
       /^(new \w+ alert|allergy notice|lost property|price drop|lunch deal|(?:january|summer|winter) offer) (?!is |of |on |for |at |from |ends |starts |box )(?=\w)/gi,
       '$1: ',
     ],
+    [/\b(menu|sessions|package) (?=\d+ (?:courses|minutes)\b)/g, '$1: '],
+    [/(\d minutes) (?=\d+ (?!sec)[a-z])/g, '$1, '],
+    [/\bEP (?=\d+ is)/g, 'episode '],
+    [/\b(her|his|my) (gran|nan|mum|mom|dad|grandma)s (?!and |are |were )/g, "$1 $2's "],
     [/^rip (?=to )/g, 'RIP '],
     [
-      /^(if your? [^,.:!?]{10,80}?[a-z])(?<! (?:to|and|or|you|not|don't|can't|never|can|a|the|they|should|will)) (?=(?:try|use|spread|add|put|check|give|move|keep|switch|bend) (?:a|an|the|your|it|them|to)\b)/gi,
+      /^(if your? [^,.:!?]{10,80}?[a-z])(?<! (?:to|and|or|you|not|don't|can't|never|can|a|the|they|should|will)) (?=(?:try|use|spread|add|put|check|give|move|keep|switch|bend|turn|unplug) (?:a|an|the|your|it|them|to|off|everything)\b)/gi,
       '$1, ',
     ],
     // Hyphens, units and chat filler.
@@ -237,10 +244,11 @@ export const spelling: Spelling = {
   capitalizedSuffixes: [],
   namePatterns: [
     /\b(?<=based in )(?!the |an? |our |my )[a-z]+/g,
-    /\b(?:max|mark|rose|daisy|poppy|lily|ruby|grace|holly|buddy|teddy|coco|archie|alfie)\b(?<=\b(?:dog|cat|puppy|meet|son|daughter|named|client|is|to) \w+)/g,
+    /\b(?:max|mark|rose|daisy|poppy|lily|ruby|grace|holly|buddy|teddy|coco|archie|alfie)\b(?<=\b(?:dog|cat|puppy|meet|boy|girl|son|daughter|named|client|is|to) \w+)/g,
     /\b(?<=^(?:[Mm]eet|[Ss]ay hi to|[Ss]ay hello to) )(?!(?:the|our|my|us|me|a|your|up)\b)[a-z]+(?=,| our| my| the| she| he)/g,
-    /\b(?:black Friday|cyber Monday|good Friday|boxing day|Christmas (?:eve|day)|new York|los angeles|san francisco|new zealand|lake district)\b/g,
+    /\b(?:black Friday|cyber Monday|good Friday|boxing day|burns night|Christmas (?:eve|day)|new York|los angeles|san francisco|new zealand|lake district)\b/g,
     /(?<=\b(?:\d+|on|at|to) )(?!(?:the|a|our|my|your|this|that|of|minutes?|miles?|days?) )[a-z]+ (?:street|st|road|rd|avenue|ave|lane)\b(?! (?:trip|food|art))/g,
+    /(?<=\b\d+ )[a-z]+(?<!s|minute|hour|min|mile) (?:close|drive|court|crescent)(?=,|$)/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
   fragmentRewrites: [

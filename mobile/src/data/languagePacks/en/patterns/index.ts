@@ -13,6 +13,7 @@ import {
   update,
   wishes,
 } from './stories';
+import { tradeHashtags } from './tradeHashtags';
 
 export const patterns: Patterns = {
   intents: {
@@ -56,12 +57,13 @@ export const patterns: Patterns = {
   },
   linkLines: ['More here: {link}', 'Find out more: {link}'],
   locationLines: ['Find <me|us> here: {location}', 'Where to find <me|us>: {location}'],
+  tradeHashtags,
   nicheHashtags: ['{niche}life', '{niche}community'],
   fallbackHashtags: [
     'smallbusiness',
-    'lovewhatyoudo',
+    'independentbusiness',
     'supportsmall',
     'supportindependent',
-    'behindthebrand',
+    'smallbusinessowner',
   ],
 };

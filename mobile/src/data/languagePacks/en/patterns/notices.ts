@@ -5,7 +5,6 @@ const NOTICE_HOOKS = [
   'Update: {lead}',
   'A quick update: {lead}',
   'A quick heads-up: {lead}',
-  'Heads up: {lead}',
   'Important: {lead}',
   'A note from <me|us>: {lead}',
   'In case this affects you: {lead}',
@@ -26,7 +25,7 @@ const NOTICE_TITLES = [
 ];
 
 const NOTICE_CTAS: CtaPatterns = {
-  save: ['Save this post so you have the details.', 'Save this for reference.'],
+  save: ['Save this in case you need it.', 'Save this so you have it handy.'],
   share: [
     'Please share this with anyone who needs to know.',
     'Please share this with anyone it may affect.',
@@ -55,7 +54,7 @@ export const notice: IntentPatterns = {
     ],
   },
   ctas: NOTICE_CTAS,
-  hashtags: [],
+  hashtags: ['update', 'announcement', 'goodtoknow', 'pleasenote'],
 };
 
 export const apology: IntentPatterns = {
@@ -80,7 +79,7 @@ export const apology: IntentPatterns = {
     ],
   },
   ctas: NOTICE_CTAS,
-  hashtags: [],
+  hashtags: ['update', 'announcement', 'pleasenote', 'serviceupdate'],
 };
 
 export const setback: IntentPatterns = {
@@ -125,7 +124,7 @@ export const setback: IntentPatterns = {
     save: ['Save this as a reminder that hard days happen to everyone.'],
     share: ['Share this with someone who might relate.'],
   },
-  hashtags: [],
+  hashtags: ['reallife', 'honestpost', 'upsanddowns', 'realtalk'],
 };
 
 const SOMBER_CLOSINGS = [
@@ -165,7 +164,7 @@ export const somber: IntentPatterns = {
   },
   ctas: {
     save: ["Save this post if you'd like to come back to it."],
-    share: ['Please share this with anyone who would want to know.'],
+    share: ['You are welcome to share this.'],
   },
-  hashtags: [],
+  hashtags: ['personalnote', 'fromtheheart', 'personalpost', 'afewwords'],
 };

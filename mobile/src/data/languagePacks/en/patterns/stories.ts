@@ -53,7 +53,6 @@ export const showcase: IntentPatterns = {
 export const milestone: IntentPatterns = {
   leadHooks: [
     "It's official: {lead}",
-    'A moment to celebrate: {lead}',
     'Proud moment: {lead}',
     'Milestone: {lead}',
     '~Pinch <me|us>: {lead}',
@@ -310,19 +309,19 @@ export const anecdote: IntentPatterns = {
     'A moment worth sharing',
   ],
   closings: {
-    engage: ['Got a story like this? Tell <me|us> below.', "What's the story of your week so far?"],
+    engage: ['Got a story like this? Tell <me|us> below.', 'Has this ever happened to you?'],
     soft_sell: [
       "Curious about what <I|we> do? Send <me|us> a message, <I'm|we're> always happy to chat.",
       "If you'd like to be part of the next story, you know where to find <me|us>.",
     ],
-    story: ["<I|We> won't forget this one in a hurry.", 'Never a dull moment.'],
+    story: ["<I|We> won't forget this one in a hurry.", 'Some moments just stay with you.'],
     teach: [
       'What would you take from this one?',
       "Want to know more about it? Ask below and <I'll|we'll> fill you in.",
     ],
   },
   ctas: {
-    save: ['Save this one to look back on.'],
+    save: ['Save this for later.'],
     share: ["Share this with someone who'd get it.", 'Share this if someone came to mind.'],
   },
   hashtags: [],
@@ -337,15 +336,13 @@ export const update: IntentPatterns = {
     'The latest from <me|us>: {lead}',
     "While you're here: {lead}",
     '~Meanwhile, over here: {lead}',
-    'From <my|our> corner of the world: {lead}',
-    'Checking in: {lead}',
+    'A bit of news: {lead}',
+    'Quick update: {lead}',
     'On <my mind|our minds>: {lead}',
     '~Just popping in with this: {lead}',
     '~Before you scroll on: {lead}',
     '~Leaving this here: {lead}',
     '~So… {lead}',
-    'Putting it out there: {lead}',
-    'Had to share: {lead}',
     'Got a second? {lead}',
   ],
   standaloneHooks: [
@@ -366,10 +363,7 @@ export const update: IntentPatterns = {
       'Want to know more about what <I|we> do? Send <me|us> a message.',
       "If you'd like to know more, <I'm|we're> only a message away.",
     ],
-    story: [
-      "Thanks for following along. It's good to have you here.",
-      "That's the latest from <me|us>. Thanks for being here.",
-    ],
+    story: ['Thanks for reading.', 'Thanks for being here.'],
     teach: [
       "Any questions? Ask below and <I'll|we'll> answer.",
       "If you'd like more detail, just ask.",

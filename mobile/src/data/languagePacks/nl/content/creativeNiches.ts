@@ -38,7 +38,7 @@ export const creativeNiches = {
       'jas',
     ],
     hashtags: {
-      large: ['outfitinspo', 'styleinspo', 'kleding', 'fashionstyle', 'outfitideas'],
+      large: ['kleding', 'outfitinspo', 'styleinspo', 'fashionstyle', 'outfitideas'],
       medium: ['outfitinspiratie', 'stylingtips', 'kledingstijl', 'modeinspiratie', 'stijlvol'],
       small: ['eigenstijl', 'kledingtips', 'outfitvandedag', 'stijladvies', 'kledinginspiratie'],
     },
@@ -113,7 +113,7 @@ export const creativeNiches = {
           'Welke trend wilde [je|u] nooit dragen, tot hij opeens in twee kleuren in de kast hing?',
           'De wijde broek heeft al heel wat mensen bekeerd.',
         ],
-        keywords: ['trend', 'jeans'],
+        keywords: ['trend'],
       },
       {
         postType: 'story',

@@ -327,7 +327,7 @@ export const foodNiches = {
           'Op een koud bord is het eten al afgekoeld voordat iedereen zit. Even heet afspoelen en afdrogen is genoeg.',
           'Voor salade en ijs geldt het omgekeerde: dan mag het bord eerst de koelkast in.',
         ],
-        keywords: ['borden', 'diner', 'salade'],
+        keywords: ['borden'],
       },
       {
         postType: 'teach',

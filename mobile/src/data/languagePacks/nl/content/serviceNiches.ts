@@ -35,7 +35,7 @@ export const serviceNiches = {
       'uitzicht',
     ],
     hashtags: {
-      large: ['vakantie', 'wanderlust', 'opreis', 'travelgram', 'reisinspiratie'],
+      large: ['reizen', 'opreis', 'vakantie', 'wanderlust', 'travelgram'],
       medium: ['reistips', 'reizenisleuk', 'reislust', 'opvakantie', 'eropuit'],
       small: ['reisverhalen', 'reiskriebels', 'reisplannen', 'reisideeën', 'dewereldontdekken'],
     },
@@ -376,7 +376,7 @@ export const serviceNiches = {
           '“Ontzorgen” en “een stukje beleving” hebben lang genoeg gewerkt. Welk woord [nomineer jij|nomineert u]?',
           'Bonuspunten voor een vertaling in gewoon Nederlands.',
         ],
-        keywords: ['teksten', 'jargon'],
+        keywords: ['jargon'],
       },
       {
         postType: 'engage',
@@ -455,7 +455,7 @@ export const serviceNiches = {
           'Een novelle, korte verhalen of een oude favoriet: iets uitlezen brengt de vaart er weer in.',
           'De dikke pil op het nachtkastje vat dat niet persoonlijk op.',
         ],
-        keywords: ['leesdip', 'roman'],
+        keywords: ['leesdip'],
       },
       {
         postType: 'teach',

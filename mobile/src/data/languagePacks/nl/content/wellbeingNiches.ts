@@ -36,7 +36,7 @@ export const wellbeingNiches = {
       'push-ups',
     ],
     hashtags: {
-      large: ['workout', 'training', 'sporten', 'fitdutchies', 'fitfamnl'],
+      large: ['sporten', 'workout', 'training', 'fitdutchies', 'fitfamnl'],
       medium: ['fitnessmotivatie', 'fitworden', 'fitblijven', 'sterkerworden', 'sportenisleuk'],
       small: ['trainingstips', 'lekkersporten', 'blijvenbewegen', 'sportroutine', 'fitensterk'],
     },
@@ -299,7 +299,7 @@ export const wellbeingNiches = {
       'mascara',
     ],
     hashtags: {
-      large: ['skincare', 'huidverzorging', 'selfcare', 'beautytips', 'beautycare'],
+      large: ['huidverzorging', 'skincare', 'selfcare', 'beautytips', 'beautycare'],
       medium: ['verzorging', 'cosmetica', 'gezichtsverzorging', 'beautyroutine', 'schoonheid'],
       small: [
         'beautymomentje',
@@ -371,7 +371,7 @@ export const wellbeingNiches = {
           'Flinterdunne wenkbrauwen, concealer op de lippen of lichtblauwe oogschaduw tot helemaal bovenaan?',
           'Het bewijs ligt vast nog ergens in een fotoalbum.',
         ],
-        keywords: ['trend', 'wenkbrauwen'],
+        keywords: ['trend'],
       },
       {
         postType: 'engage',
@@ -494,7 +494,7 @@ export const wellbeingNiches = {
           'Wat zou [jij|u] dan proberen: een strakke bob, koperrood of meteen de tondeuse?',
           'Meestal is er één kapsel dat maar door het hoofd blijft spoken.',
         ],
-        keywords: ['bob', 'haarkleur'],
+        keywords: ['haarkleur'],
       },
       {
         postType: 'engage',

@@ -1,9 +1,19 @@
 import type { Calendar, Grammar, VoiceMarkers } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
 
-const subjectOpeners = splitList(`
-  ^ik, ^we, ^wij, ^jij, ^jullie, ^hij, ^ze, ^zij, ^er, ^het is, ^het was, ^het wordt, ^dat is,
-  ^dat was, ^dit is, ^nu, ^toen, ^daarom, ^vandaag, ^uiteindelijk, ^je kunt, ^je kan, ^je hebt`);
+const finiteVerbs = splitList(`
+  is, zijn, ben, bent, was, waren, heb, hebt, heeft, hebben, had, hadden, wordt, worden, werd,
+  zal, zullen, zou, kan, kun, kunt, kunnen, kon, moet, moeten, moest, mag, mogen, wil, wilt,
+  willen, wilde, hoeft, doet, deed, ga, gaat, gaan, ging, komt, komen, kwam, staat, staan, sta,
+  stond, ligt, liggen, zit, zitten, blijft, blijven, begint, start, opent, sluit, maakt, duurt,
+  duurde, kost, krijg, krijgt, kreeg, helpt, houdt, werkt, voelt, smaakt, ruikt, bloeit, groeit,
+  slaapt, regent, schijnt, zegt, zei, vond, vindt, geeft, geldt, zoekt, lijkt, blijkt, bleek`);
+
+const pronounOpeners = splitList('^ik, ^we, ^wij, ^jij, ^jullie, ^hij, ^ze, ^zij, ^er');
+
+const mainClauseOpeners = splitList(`
+  ^het is, ^het was, ^het wordt, ^dat is, ^dat was, ^dit is, ^nu, ^toen, ^daarom, ^vandaag,
+  ^uiteindelijk, ^je kunt, ^je kan, ^je hebt`);
 
 const runOnOpeners = splitList(`
   ^dm voor, ^dm me, ^dm ons, ^stuur een, ^stuur me, ^stuur mij, ^stuur ons, ^stuur je cv,
@@ -29,9 +39,14 @@ export const grammar: Grammar = {
     geen, heel, erg, echt, ook, nog, al, even, zo, wel, wat, welke, wie, hoe, waarom, waar, wanneer,
     s, t, n, m, veel, meer, enorm, ontzettend, super, hartelijk, alvast, allemaal, iedereen,
     nogmaals, helaas, nu`),
-  subjectOpeners,
+  // In a subordinate clause ("en ik ze las") the verb does not follow the pronoun.
+  subjectOpeners: [
+    ...mainClauseOpeners,
+    ...pronounOpeners.flatMap(pronoun => finiteVerbs.map(verb => `${pronoun} ${verb}`)),
+  ],
   sentenceOpeners: [
-    ...subjectOpeners,
+    ...pronounOpeners,
+    ...mainClauseOpeners,
     ...splitList(`
     ^sorry, ^excuses, ^bedankt, ^dank*, ^dm, ^stuur, ^bel, ^mail, ^app, ^boek je, ^bestel,
     ^reserveer, ^meld, ^schrijf, ^solliciteer, ^kom, ^loop, ^spring, ^doe, ^neem, ^haal, ^gebruik,
@@ -50,13 +65,7 @@ export const grammar: Grammar = {
     ^als, ^wanneer, ^toen ik, ^toen we, ^nadat, ^voordat, ^omdat, ^doordat, ^sinds ik, ^sinds we,
     ^hoewel, ^terwijl, ^tenzij, ^zodra, ^zolang, ^om te, ^om dat, ^ondanks, ^voor wie, ^hoe meer,
     ^hoe langer, ^wat ik, ^wat we`),
-  finiteVerbs: splitList(`
-    is, zijn, ben, bent, was, waren, heb, hebt, heeft, hebben, had, hadden, wordt, worden, werd,
-    zal, zullen, zou, kan, kun, kunt, kunnen, kon, moet, moeten, moest, mag, mogen, wil, wilt,
-    willen, wilde, hoeft, doet, deed, ga, gaat, gaan, ging, komt, komen, kwam, staat, staan, sta,
-    stond, ligt, liggen, zit, zitten, blijft, blijven, begint, start, opent, sluit, maakt, duurt,
-    duurde, kost, krijg, krijgt, kreeg, helpt, houdt, werkt, voelt, smaakt, ruikt, bloeit, groeit,
-    slaapt, regent, schijnt, zegt, zei, vond, vindt, geeft, geldt, zoekt, lijkt, blijkt, bleek`),
+  finiteVerbs,
   questionOpeners: splitList(`
     ^wat is jouw, ^wat is je, ^wat is jullie, ^wat zijn jullie, ^wat zijn jouw, ^wat was jouw,
     ^wat vind*, ^wat denk*, ^wat doe, ^wat doen, ^wat zou, ^wat zouden, ^wat wil, ^wat willen,
@@ -69,7 +78,8 @@ export const grammar: Grammar = {
     ^vinden jullie, ^gaan jullie, ^ga jij, ^kom je ook, ^kom je langs, ^kom jij, ^komen jullie,
     ^doe je mee, ^wist je, ^wisten jullie, ^zal ik, ^zullen we, ^moet ik, ^moeten we, ^iemand tips,
     ^iemand ervaring, ^iemand een, ^herkenbaar$, ^wat drink*, ^wat heb je liever, ^wat heb jij,
-    ^wat hebben jullie, ^wat gaan jullie, ^wat is lekkerder, ^wat is mooier`),
+    ^wat hebben jullie, ^wat gaan jullie, ^wat is lekkerder, ^wat is mooier, ^is jouw,
+    ^heeft jouw, ^doet jouw`),
   andWords: ['en', '&'],
   butWords: ['maar', 'dus'],
   choiceWords: ['of'],

@@ -81,7 +81,7 @@ export const punctuationRepairs: Replacement[] = [
   [new RegExp(`(\\d ${MONTH}) (?=\\d+ (?!uur|u\\b|tot|en )[A-Za-z]{4})(?!20\\d\\d)`, 'g'), '$1, '],
   [
     new RegExp(
-      `\\b((?:is|zijn|staat|staan) (?:weer |nu |net )?(?:binnen|terug|online)) (?=ook |\\d+ [a-z]+ voor |[a-z]{4,}(?<!gekomen|gegaan|handbereik) en [a-z]+(?:$|,))`,
+      `\\b((?:is|zijn|staat|staan) (?:weer |nu |net )?(?:binnen|terug|online)) (?=€|ook |\\d+ [a-z]+ voor |[a-z]{4,}(?<!gekomen|gegaan|handbereik) en [a-z]+(?:$|,))`,
       'g',
     ),
     '$1, ',
@@ -93,7 +93,7 @@ export const punctuationRepairs: Replacement[] = [
     ),
     '$1: ',
   ],
-  [/ (?=geen (?:afspraak|ervaring|reservering) nodig$)(?<=(?:\d|euro|uur|welkom) )/g, ', '],
+  [/ (?=geen [a-z]+ nodig$)(?<=(?:\d|euro|uur|welkom|per \w+) )/g, ', '],
   [/ (?=(?:ophalen|afhalen) (?:op|kan|vanaf) )(?<=(?:bestellen|euro) )/g, ', '],
   [
     / (?=alleen (?:dit weekend|vandaag|deze week)$)(?<=(?:prijs|korting|euro|gratis|alles) )/g,
@@ -115,6 +115,36 @@ export const punctuationRepairs: Replacement[] = [
     ),
     '. ',
   ],
+  [/(menu|shoots?|pakket|arrangement) (?=\d+ (?:gangen|min|minuten)\b)/g, '$1: '],
+  [/(\d min(?:uten)?|\d foto's) (?=€|\d+ (?!sec)[a-z])/g, '$1, '],
+  [
+    / (?=(?:matjes|materiaal|materialen|lunch) (?:aanwezig|inbegrepen))(?<=\d(?: [a-z]+)? )(?<! en )/g,
+    ', ',
+  ],
+  // A closing contrast: "te veel water, niet te weinig".
+  [
+    / (?=niet (?:erna|ervoor|andersom|achteraf)$)(?<=(?:\S*\w ){5})(?<! (?:en|dus|maar|is) )/g,
+    ', ',
+  ],
+  [/ (?=niet te \w+$)(?<= te \w+(?: \w+)? )(?<! (?:en|dus|maar|is|ook) )/g, ', '],
+  [/ (?=hopelijk )(?<=\b(?:af|op|uit)?ge[a-z]{3,}[dt] |kapot |ziek |dicht )/g, '. '],
+  [
+    / (?=(?:bus|auto|oven|wagen|kassa|pinautomaat|koffiemachine) (?:is|doet|heeft) )(?<=\b(?:markt|dicht|gesloten|open|door|contant) )/g,
+    '. De ',
+  ],
+  [
+    /^(als (?:[^ ,.:!?]+ ){2,10}?[a-z]+t) (?=(?:haal|zet|bel|neem|kies|doe|kom|stuur) dan )/gi,
+    '$1, ',
+  ],
+  [
+    new RegExp(`^(geen [^,.]{3,30} (?:deze week|vandaag)) (?=(?:volgende )?${DAY} weer)`, 'gi'),
+    '$1, ',
+  ],
+  [
+    / (?=dus (?:pas|\d+|even|alleen|vanaf|tot) )(?<=\w \w+ )(?<!\b(?:en|ik|we|je|er|het|dat|is|zijn|was|kan|\w+t) )/g,
+    ', ',
+  ],
+  [/ (?=(?:gefeliciteerd|proficiat)$)(?<=(?:geslaagd|gehaald|gewonnen) )/g, ', '],
   [/ (?=want )(?<=[a-zé\d] )/g, ', '],
   [
     / (?=(?:maar|dus) (?:ik|we|wij|het|ze|hij|je|dat|er|nu|wel|toen|geen|kom|wees|bestel|de|morgen|vandaag)\b)(?<=\w \w+ \w+ )(?<! (?:nog|alleen|en|is|zijn|ik|we|je|er|was|heb|heeft) )/g,

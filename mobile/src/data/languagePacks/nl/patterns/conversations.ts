@@ -39,7 +39,7 @@ export const tip: IntentPatterns = {
       'Als één iemand hier iets aan heeft, is deze post al geslaagd.',
     ],
     teach: [
-      'Het wordt snel vergeten, maar het maakt echt verschil.',
+      'Goed om in [je|uw] achterhoofd te houden.',
       'Meer weten? Vraag maar raak in de reacties.',
       'Vragen hierover? Stel ze gerust hieronder.',
     ],
@@ -122,15 +122,14 @@ export const topic: IntentPatterns = {
     'In de kijker: {topic}',
     'Van dichtbij: {topic}',
     'Vandaag in beeld: {topic}',
-
     'Een eigen post waard: {topic}',
     'Uit <mijn|onze> wereld: {topic}',
     '~Stop even met scrollen: {topic}',
     'Om bij stil te staan: {topic}',
     'Vandaag: {topic}',
     'Hier draait het vandaag om: {topic}',
-    '~{topic}. Meer woorden zijn niet nodig.',
-    'Voor in [je|uw] feed: {topic}',
+    '~Even alle aandacht hiervoor: {topic}',
+    'Kijk even mee: {topic}',
     '{topic}',
   ],
   closings: {

@@ -13,6 +13,7 @@ import {
   update,
   wishes,
 } from './stories';
+import { tradeHashtags } from './tradeHashtags';
 
 export const patterns: Patterns = {
   intents: {
@@ -57,12 +58,13 @@ export const patterns: Patterns = {
   },
   linkLines: ['Meer info: {link}', 'Kijk op {link}'],
   locationLines: ['Hier [vind je|vindt u] <me|ons>: {location}', 'Waar? {location}'],
-  nicheHashtags: ['{niche}life'],
+  tradeHashtags,
+  nicheHashtags: [],
   fallbackHashtags: [
     'kleineondernemer',
     'lokaalondernemen',
-    'passievoorhetvak',
+    'ondernemen',
     'steunlokaal',
-    'doewatjeleukvindt',
+    'eigenbedrijf',
   ],
 };

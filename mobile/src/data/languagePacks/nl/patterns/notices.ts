@@ -43,7 +43,7 @@ export const notice: IntentPatterns = {
     ],
     share: ['Deel dit met wie het ook moet weten.'],
   },
-  hashtags: [],
+  hashtags: ['mededeling', 'goedomteweten', 'update', 'praktischeinfo'],
 };
 
 export const apology: IntentPatterns = {
@@ -68,7 +68,7 @@ export const apology: IntentPatterns = {
     save: ['Bewaar deze post, dan [heb je|hebt u] de info bij de hand.'],
     share: ['Deel dit met wie het ook moet weten.'],
   },
-  hashtags: [],
+  hashtags: ['update', 'mededeling', 'goedomteweten', 'terinfo'],
 };
 
 export const setback: IntentPatterns = {
@@ -95,14 +95,14 @@ export const setback: IntentPatterns = {
     'Niet alles gaat vanzelf',
   ],
   closings: {
-    engage: ['Ook weleens zoiets meegemaakt?', 'Hoe [ga jij|gaat u] met zulke momenten om?'],
+    engage: ['Ook weleens zoiets meegemaakt?', 'Herkenbaar? <Ik hoor|We horen> het graag.'],
     soft_sell: [
       '[Je|Uw] steun betekent veel, op goede en op mindere dagen.',
       'Fijn dat [je|u] er ook op mindere dagen bij bent.',
     ],
     story: [
       '<Ik laat|We laten> liever het hele verhaal zien dan alleen de mooie stukken.',
-      'Ook dit is een stukje van het verhaal.',
+      'Niet leuk om te vertellen, wel eerlijk.',
     ],
     teach: [
       'Herkenbaar? Dan [ben je|bent u] dus niet de enige.',
@@ -113,7 +113,7 @@ export const setback: IntentPatterns = {
     save: ['Bewaar deze post voor een dag waarop het tegenzit.'],
     share: ['Deel dit met iemand die dit herkent.'],
   },
-  hashtags: [],
+  hashtags: ['eerlijkverhaal', 'hetechteleven', 'hoorterbij', 'zonderfilter'],
 };
 
 const SOMBER_CLOSINGS = [
@@ -152,8 +152,8 @@ export const somber: IntentPatterns = {
     teach: SOMBER_CLOSINGS,
   },
   ctas: {
-    save: ['Bewaar dit bericht als [je|u] het later wilt teruglezen.'],
-    share: ['Deel dit gerust met wie het zou willen weten.'],
+    save: ['Bewaar dit bericht gerust.'],
+    share: ['Delen mag.'],
   },
-  hashtags: [],
+  hashtags: ['persoonlijk', 'persoonlijkbericht', 'uithethart', 'evenstilstaan'],
 };

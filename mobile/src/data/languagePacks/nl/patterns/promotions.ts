@@ -104,7 +104,7 @@ export const giveaway: IntentPatterns = {
 export const launch: IntentPatterns = {
   leadHooks: [
     ...NEWS_HOOKS,
-    'Nieuw: {lead}',
+    'Al gehoord? {lead}',
     'Het is officieel: {lead}',
     '~Tromgeroffel… {lead}',
     'Hier <keek ik|keken we> naar uit: {lead}',
@@ -318,7 +318,10 @@ export const product: IntentPatterns = {
     'Iets voor [jou|u]?',
   ],
   closings: {
-    engage: ['Wie wordt hier ook blij van?', 'Aan wie [denk jij|denkt u] hierbij meteen?'],
+    engage: [
+      'Vragen? Stel ze gerust in de reacties.',
+      'Aan wie [denk jij|denkt u] hierbij meteen?',
+    ],
     soft_sell: [
       'Stuur gerust een berichtje voor meer info.',
       'Meer weten? <Ik vertel|We vertellen> er graag over.',

@@ -275,8 +275,8 @@ export const behindTheScenes: IntentPatterns = {
 export const anecdote: IntentPatterns = {
   leadHooks: [
     'Echt gebeurd: {lead}',
-    'Even vertellen: {lead}',
-    'Uit het leven gegrepen: {lead}',
+    'Waargebeurd: {lead}',
+    'Uit de praktijk: {lead}',
     '~Moet [je|u] horen: {lead}',
     'Zo gaat dat dan: {lead}',
     'Dit blijft <me|ons> bij: {lead}',
@@ -284,7 +284,7 @@ export const anecdote: IntentPatterns = {
     'Uit <mijn|ons> dagboek: {lead}',
     'Even terugblikken: {lead}',
     'Zo ging het: {lead}',
-    'Dit <wil ik|willen we> even kwijt: {lead}',
+    'Dit <moet ik|moeten we> even vertellen: {lead}',
     '~Nou: {lead}',
     'Even bijpraten: {lead}',
     'Om te onthouden: {lead}',
@@ -301,11 +301,11 @@ export const anecdote: IntentPatterns = {
       'Benieuwd naar wat <ik doe|we doen>? Kijk gerust even rond.',
       'Meer weten? Stuur gerust een berichtje.',
     ],
-    story: ['Het zijn van die momenten die blijven hangen.', 'Geen dag is hier hetzelfde.'],
-    teach: [
-      'Zo valt er elke dag wel iets te leren.',
-      'Sommige dingen [leer je|leert u] alleen door ze mee te maken.',
+    story: [
+      'Het zijn van die momenten die blijven hangen.',
+      'Zoiets <vergeet ik|vergeten we> niet snel.',
     ],
+    teach: ['Zo valt er elke dag wel iets te leren.', 'Meer weten? Vraag het gerust hieronder.'],
   },
   ctas: {
     save: ['Bewaar deze post om nog eens terug te lezen.'],
@@ -324,12 +324,12 @@ export const update: IntentPatterns = {
     'Dit <wil ik|willen we> even vertellen: {lead}',
     '~Voor [je|u] verder scrolt: {lead}',
     'Nieuws van hier: {lead}',
-    'Even vertellen: {lead}',
+    '[Heb je|Hebt u] even? {lead}',
     'Korte update: {lead}',
-    'Uit <mijn|onze> wereld: {lead}',
-    'Van <mijn|onze> kant: {lead}',
+    'Het laatste nieuws: {lead}',
+    'Even kort: {lead}',
     'Dit houdt <me|ons> bezig: {lead}',
-    'Tussen de bedrijven door: {lead}',
+    'Nu [je|u] er toch bent: {lead}',
   ],
   standaloneHooks: [
     'Even bijpraten: {topic}',
@@ -340,11 +340,11 @@ export const update: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Laat gerust van [je|u] horen in de reacties.',
+      'Reageer gerust hieronder, <ik lees|we lezen> mee.',
       'Wat [vind jij|vindt u]? Laat het weten in de reacties.',
     ],
     soft_sell: ['Meer weten? Stuur gerust een berichtje.', 'Vragen? <Ik hoor|We horen> het graag.'],
-    story: ['Zo [ben je|bent u] weer helemaal bij.', 'Fijn dat [je|u] meeleest.'],
+    story: ['Bedankt voor het lezen.', 'Fijn dat [je|u] meeleest.'],
     teach: ['Vragen hierover? Stel ze gerust hieronder.', 'Meer uitleg nodig? Vraag het gerust.'],
   },
   ctas: {

@@ -132,9 +132,9 @@ Draai de hoofdkraan eens per jaar dicht en open, dan blijft die soepel.`),
     tradeCues: splitList('garage*, auto*, banden*, fiets*, rijwiel*'),
     subjects: parseSubjects(`
 banden, winterbanden, zomerbanden, bandenwissel
-Alles rust op goede banden
+Met goede banden de weg op
 Wanneer [heb jij|hebt u] de bandenspanning voor het laatst gecheckt?
-Met goede grip rijdt het een stuk rustiger.
+Banden in orde? Dan rijdt het meteen een stuk fijner.
 Een band vertelt precies hoe ermee gereden is.
 Controleer de bandenspanning elke maand.
 
