@@ -77,7 +77,14 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/generated/', '**/.expo/', 'mobile/android/', 'mobile/ios/']),
   js.configs.recommended,
   tseslint.configs.strict,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      // French text has no-break spaces.
+      'no-irregular-whitespace': ['error', { skipTemplates: true }],
+    },
+  },
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },

@@ -16,4 +16,13 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Hermes reads UTF-8, and escaping the accents of seven languages would add 170 KB.
+config.transformer.minifierConfig.output.ascii_only = false;
+
+// One library requires zod's CommonJS build, which would put a second copy in the bundle.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isESMImport = context.isESMImport || /^zod($|\/)/.test(moduleName);
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+};
+
 module.exports = config;

@@ -3,7 +3,7 @@ import { splitList } from './splitList';
 
 /**
  * Reads one subject from each paragraph of `text`. Its six lines are the comma-separated terms,
- * the hook, the question, the pitch, the scene and the tip. Object keys would add 40 KB to the bundle.
+ * the hook, the question, the pitch, the scene and the tip.
  */
 export function parseSubjects(text: string): Subject[] {
   return text

@@ -49,6 +49,6 @@ export function findAnglesByTopic(
   const { grammar } = getLanguagePack(language).lexicon;
   const stemText = toStemText(topic, grammar);
   return listAngles(niche, language).nicheAngles.filter(
-    ({ keywords }) => keywords && findPhrases(stemText, keywords, grammar).length > 0,
+    ({ keywords }) => findPhrases(stemText, keywords, grammar).length > 0,
   );
 }

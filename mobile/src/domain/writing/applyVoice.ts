@@ -14,6 +14,9 @@ import type { Phrase } from './templates';
 const CONTEXTUAL_EMOJI =
   /[😢😭😞😔😡😠😩😱🤮💔💀😂🤣😅🙄🙏🎄🎅🎃🐣🎂👇👆👉👈⬇➡⚠❌🚨📍📅📞⏰🔗©®™]/u;
 
+/** Emoji that are safe only when the idea is known to be good news. */
+const JOYFUL_EMOJI = /[😍🥰🤩🥳🎉🎊😋🤤😁😄😎🙌]/u;
+
 /** The voice's rates from which each part of a post gets an emoji or an exclamation mark. */
 const MIN_RATES = {
   hook: { emoji: 0.1, exclamation: 0.25 },
@@ -56,7 +59,9 @@ function decorateText(text: string, part: keyof typeof MIN_RATES, style: Style):
   if (voice.emojiRate < minRates.emoji || text.endsWith('…') || extractEmoji(text).length > 0)
     return sentence;
 
-  const emojis = voice.emojis.filter(emoji => !CONTEXTUAL_EMOJI.test(emoji));
+  const emojis = voice.emojis.filter(
+    emoji => !CONTEXTUAL_EMOJI.test(emoji) && (tone === 'bright' || !JOYFUL_EMOJI.test(emoji)),
+  );
   const emoji = rotateItems(emojis, seed)[Object.keys(MIN_RATES).indexOf(part)];
   return emoji ? `${sentence.replace(/\.$/, '')} ${emoji}` : sentence;
 }

@@ -64,14 +64,14 @@ export function composeAnglePost(angle: IdentifiedAngle, target: PostTarget): Wr
   const plan = {
     hooks: lead
       ? [{ id: angle.id, text: lead.text }, ...writeLeadHooks(lead, intent, style)]
-      : writeStandaloneHooks(angle.keywords?.[0], intent, style),
+      : writeStandaloneHooks(angle.keywords[0], intent, style),
     blocks: [
       ...overflow,
       ...layOutAngle(angle, false, style),
       ...writeBusinessLines({ intent, postType, statements: [] }, style),
     ],
     ctas: writeCtas(intent, style),
-    ...planHashtags({ text: isGeneral ? '' : `${hookText} ${angle.keywords?.[0] ?? ''}` }, style),
+    ...planHashtags({ text: isGeneral ? '' : `${hookText} ${angle.keywords[0] ?? ''}` }, style),
   };
   return fitPost(applyVoice(plan, style), style);
 }

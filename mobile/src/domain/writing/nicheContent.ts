@@ -39,7 +39,7 @@ export interface Angle {
    */
   lines: string[];
   /** Lower-case subjects that this angle is about, for matching bare topics, photos and trends. */
-  keywords?: string[];
+  keywords: string[];
 }
 
 export interface Niche {

@@ -71,8 +71,15 @@ export function planOpening(
   }
 
   const { lead, body } = selectLead(statements, style);
-  const leadHooks = lead ? writeLeadHooks(lead, intent, style, teaserCount) : [];
+  // A hook that breaks off mid-sentence is the last resort, and never opens bad news.
+  const hasWholeHook = teasers.length > 0 || topic !== undefined || style.tone === 'serious';
+  const isLeadRejected =
+    lead?.text.endsWith('…') &&
+    body[0]?.text.startsWith('…') &&
+    hasWholeHook &&
+    style.layout !== 'overlay';
+  const leadHooks = lead && !isLeadRejected ? writeLeadHooks(lead, intent, style, teaserCount) : [];
   return leadHooks.length > 0
     ? { hooks: leadHooks, body }
-    : { hooks: standaloneHooks, body: statements };
+    : { hooks: [...standaloneHooks, ...teasers], body: statements };
 }

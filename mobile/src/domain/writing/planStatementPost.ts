@@ -31,22 +31,26 @@ function completeFragment(statement: Statement, style: Style): Statement {
   );
 }
 
-/** In notes that are all bullets, the first bullet is the news, unless they are parallel tips. */
+/** In notes that are all bullets, the first bullet is the news, unless they are parallel. */
 function promoteFirstBullet(statements: Statement[], intent: Intent): Statement[] {
   const [first, ...rest] = statements;
-  return first?.listStyle === 'bullet' && intent !== 'tip' && intent !== 'update'
+  const isPriceList = [first, rest[0]].every(statement => statement?.factKinds.includes('price'));
+  const isParallel = isPriceList || intent === 'tip' || intent === 'update';
+  return first?.listStyle === 'bullet' && !isParallel
     ? [{ ...first, listStyle: null }, ...rest]
     : statements;
 }
 
-/** A later statement often names something only in passing. */
-const SUBJECT_STATEMENT_COUNT = 2;
+/** Later words often name something only in passing: "two nights with breakfast". */
+const SUBJECT_WORD_COUNT = 8;
 
 function findIdeaSubject(statements: Statement[], photoTopics: readonly string[], style: Style) {
-  const texts = statements
-    .slice(0, SUBJECT_STATEMENT_COUNT)
-    .flatMap(({ text, isNegated, listStyle }) => (isNegated || listStyle ? [] : text));
-  return [...texts, ...photoTopics].map(text => findSubject(text, style)).find(Boolean);
+  const opening = statements
+    .slice(0, 2)
+    .flatMap(({ text, isNegated, listStyle }) => (isNegated || listStyle ? [] : text.split(' ')))
+    .slice(0, SUBJECT_WORD_COUNT)
+    .join(' ');
+  return [opening, ...photoTopics].map(text => findSubject(text, style)).find(Boolean);
 }
 
 /** Plans a post around the user's own statements. */

@@ -127,7 +127,7 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
     return completePlan(
       addSubjectHook(topicHooks, subject, topic, style),
       isInviting ? [...blocks, ...closing] : blocks,
-      ANGLE_INTENTS[postType],
+      postType === 'teach' ? 'tip' : 'topic',
     );
   }
   return completePlan(topicHooks, closing, intent);
@@ -139,7 +139,7 @@ function findAnswer(title: string, style: Style): IdentifiedAngle | undefined {
   const words = listContentWords(title, grammar).filter(
     word => !hasCue(toSearchText(word), signals.trendModifiers),
   );
-  return listUsableAngles(title, style).find(({ postType, hook, lines, keywords = [] }) => {
+  return listUsableAngles(title, style).find(({ postType, hook, lines, keywords }) => {
     const angleStems = toStemText([hook, ...lines, ...keywords].join(' '), grammar);
     return (
       postType === 'teach' &&

@@ -4,6 +4,7 @@ import type { Lexicon } from './lexicon';
 import { countWords, isStopWord } from './words';
 
 const DASH = /^[-–—•|](?: |$)/;
+const BARE_PRICE = /^(?:R?[$€£] ?[\d.,]+|[\d.,]+\s?€)\.?$/;
 const MIN_CLAUSE_WORDS = 3;
 const MIN_RAMBLE_WORDS = 24;
 const MIN_RAMBLE_PART_WORDS = 8;
@@ -81,8 +82,8 @@ function isCommaSplice(left: string, right: string, lexicon: Lexicon): boolean {
     hasCue(rightText, grammar.sentenceOpeners) ||
     hasCue(rightText, grammar.questionOpeners) ||
     (countWords(right) >= MIN_CLAUSE_WORDS && hasCue(rightText, grammar.finiteVerbs)) ||
-    findFactKinds(right, rightText, lexicon).some(
-      kind => kind !== 'quantity' || !left.includes(', '),
+    findFactKinds(right, rightText, lexicon).some(kind =>
+      kind === 'quantity' ? !left.includes(', ') : !BARE_PRICE.test(right),
     )
   );
 }

@@ -43,14 +43,15 @@ const HASHTAG_COUNTS: Record<NetworkId, number> = {
 
 const MAX_SERIOUS_HASHTAG_COUNT = 2;
 const MAX_TAG_WORDS = 3;
+const MAX_NICHE_TAG_WORDS = 4;
 const MAX_TAG_LENGTH = 25;
 const MAX_SUBJECT_COUNT = 2;
 
 /** Joins a short phrase into one tag. A long one, or one with a stop word, gives none. */
-function toHashtags(phrase: string, grammar: Grammar): string[] {
+function toHashtags(phrase: string, grammar: Grammar, maxWordCount = MAX_TAG_WORDS): string[] {
   const words = phrase.toLowerCase().trim().split(/\s+/);
   const hasLooseEnd = [words[0], words.at(-1)].some(word => isStopWord(word ?? '', grammar));
-  if (hasLooseEnd || words.length > MAX_TAG_WORDS) return [];
+  if (hasLooseEnd || words.length > maxWordCount) return [];
   return parseHashtagInput(words.join('')).filter(
     tag => tag.length > 2 && tag.length <= MAX_TAG_LENGTH,
   );
@@ -58,9 +59,13 @@ function toHashtags(phrase: string, grammar: Grammar): string[] {
 
 /** "vegan bakery in Leeds" gives `veganbakery` and `leeds`. */
 function listOwnNicheTags(niche: string, grammar: Grammar): string[] {
-  return niche.split(/[,/&+|]/).flatMap(part => {
-    if (countWords(part) <= MAX_TAG_WORDS && toHashtags(part, grammar).length > 0)
-      return toHashtags(part, grammar);
+  const parts = niche
+    .replace(/\S+/g, word => (grammar.andWords.includes(word) ? ',' : word))
+    .split(/[,/&+|]/);
+  return parts.flatMap(part => {
+    const endsWithName = / [A-ZÀ-Þ]\S*$/.test(part.trim());
+    const wholeTags = toHashtags(part, grammar, endsWithName ? MAX_TAG_WORDS : MAX_NICHE_TAG_WORDS);
+    if (wholeTags.length > 0) return wholeTags;
     const phrases = part
       .replace(/\S+/g, word => (isStopWord(word, grammar) ? ',' : word))
       .split(',');
@@ -134,7 +139,8 @@ export function suggestHashtags(request: HashtagRequest): string[] {
     toStemText(listedNiche ? text : `${text} ${niche}`, grammar),
     listedNiche ? getSubjectLister(pack)(listedNiche) : hashtagSubjects,
     grammar,
-  );
+    // A stem can be shared by unrelated words, such as the Italian "pizzo" and "pizza".
+  ).filter(subject => foldText(`${text} ${niche}`).includes(foldText(subject).replace(/s$/, '')));
   const ownTags = listOwnNicheTags(niche, grammar);
   const tagsByStem = new Map(
     [...topics, ...subjects]

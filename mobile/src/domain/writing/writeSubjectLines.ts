@@ -29,12 +29,6 @@ const FEATURING_CLOSINGS: Record<PostType, SubjectLine> = {
   teach: 'tip',
 };
 
-/** Where the mood is unknown, or the idea is itself advice, only these lines are safe. */
-const OTHER_CLOSINGS: Partial<Record<Intent, Partial<Record<PostType, SubjectLine>>>> = {
-  update: { engage: 'question', teach: 'tip' },
-  tip: { engage: 'question' },
-};
-
 const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
   engage: ['scene', 'question'],
   soft_sell: ['pitch'],
@@ -71,10 +65,11 @@ export function writeSubjectClosing(
   { subject, intent, postType, statements }: SubjectClosingRequest,
   style: Style,
 ): Block[] {
-  const line = (FEATURING_INTENTS.includes(intent) ? FEATURING_CLOSINGS : OTHER_CLOSINGS[intent])?.[
-    postType
-  ];
-  if (!subject || !line || style.layout === 'overlay' || statements.at(-1)?.isQuestion) return [];
+  const line = FEATURING_CLOSINGS[postType];
+  const suitsIntent =
+    FEATURING_INTENTS.includes(intent) || (intent === 'tip' && line === 'question');
+  if (!subject || !suitsIntent || style.layout === 'overlay' || statements.at(-1)?.isQuestion)
+    return [];
 
   const { grammar } = style.pack.lexicon;
   const block = createBlock(subject, line, style);

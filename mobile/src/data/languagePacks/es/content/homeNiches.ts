@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const homeNiches = {
   interior: {
@@ -51,98 +52,57 @@ export const homeNiches = {
         'espaciosqueinspiran',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Cortinas que levantan el techo',
-        lines: [
-          'Con la barra cerca del techo y la tela rozando el suelo, la habitación parece más alta.',
-          'Si además sobresale a los lados, la ventana queda libre y entra más luz.',
-        ],
-        keywords: ['cortinas', 'ventana', 'textiles'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Una sola lámpara de techo no basta',
-        lines: [
-          'Varios puntos de luz a distintas alturas dan profundidad y hacen acogedor el espacio.',
-          'Para las zonas de descanso, luz cálida de unos 2700 K.',
-        ],
-        keywords: ['iluminación', 'lámparas', 'dormitorio'],
-      },
-      {
-        postType: 'teach',
-        hook: 'La alfombra pequeña encoge la habitación',
-        lines: [
-          'Al menos las patas delanteras del sofá y de los sillones deberían quedar encima.',
-          '[Marca|Marque] la medida en el suelo con cinta antes de comprar.',
-        ],
-        keywords: ['alfombra', 'sofá', 'sala de estar'],
-      },
-      {
-        postType: 'teach',
-        hook: 'El color de la pared se elige en casa',
-        lines: [
-          'El mismo tono cambia con la luz. [Pinta|Pinte] una cartulina grande y [mírala|mírela] de día y de noche.',
-          'Junto al suelo y al sofá es donde revela su matiz.',
-        ],
-        keywords: ['paredes', 'color', 'pintura'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Casi todos los cuadros cuelgan demasiado alto',
-        lines: [
-          'El centro de la obra queda bien a la altura de los ojos, a un metro y medio del suelo.',
-          'Sobre un mueble, bastan unos 20 centímetros de separación.',
-        ],
-        keywords: ['cuadros', 'paredes', 'muebles'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Toda casa tiene un rincón favorito',
-        lines: [
-          '¿Cuál es el [tuyo|suyo] y a qué hora del día está más bonito?',
-          'A veces es solo una silla donde da el sol.',
-        ],
-        keywords: ['rincón de lectura', 'sala de estar'],
-      },
-      {
-        postType: 'engage',
-        hook: '¿Paredes blancas o color sin miedo?',
-        lines: [
-          'Si mañana tocara pintar [tu|su] dormitorio, ¿qué tono [elegirías|elegiría]?',
-          'Dudar entre doce blancos distintos es completamente normal.',
-        ],
-        keywords: ['paredes', 'color', 'dormitorio'],
-      },
-      {
-        postType: 'engage',
-        hook: 'El mueble que sobrevive a todas las mudanzas',
-        lines: [
-          '¿Cuál se iría [contigo|con usted] a cualquier casa, aunque no combine con nada?',
-          'Suele ser el que tiene mejor historia.',
-        ],
-        keywords: ['muebles', 'mudanza'],
-      },
-      {
-        postType: 'story',
-        hook: 'Una casa nunca se termina del todo',
-        lines: [
-          'Llega un cuadro, el sillón busca la ventana y la mesa gana una marca nueva.',
-          'Así, poco a poco, empieza a parecerse a quien vive en ella.',
-        ],
-        keywords: ['hogar', 'muebles'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: '¿Hay un espacio que no acaba de funcionar?',
-        lines: [
-          '[Mánda|Mánde]<me|nos> una foto y [explica|explique] cómo [te|le] gustaría usarlo.',
-          'Otra mirada ayuda a ver posibilidades nuevas.',
-        ],
-        keywords: ['distribución', 'sala de estar'],
-      },
-    ],
+    angles: parseAngles(`
+teach: cortinas, ventana, textiles
+Cortinas que levantan el techo
+Con la barra cerca del techo y la tela rozando el suelo, la habitación parece más alta.
+Si además sobresale a los lados, la ventana queda libre y entra más luz.
+
+teach: iluminación, lámparas, dormitorio
+Una sola lámpara de techo no basta
+Varios puntos de luz a distintas alturas dan profundidad y hacen acogedor el espacio.
+Para las zonas de descanso, luz cálida de unos 2700 K.
+
+teach: alfombra, sofá, sala de estar
+La alfombra pequeña encoge la habitación
+Al menos las patas delanteras del sofá y de los sillones deberían quedar encima.
+[Marca|Marque] la medida en el suelo con cinta antes de comprar.
+
+teach: paredes, color, pintura
+El color de la pared se elige en casa
+El mismo tono cambia con la luz. [Pinta|Pinte] una cartulina grande y [mírala|mírela] de día y de noche.
+Junto al suelo y al sofá es donde revela su matiz.
+
+teach: cuadros, paredes, muebles
+Casi todos los cuadros cuelgan demasiado alto
+El centro de la obra queda bien a la altura de los ojos, a un metro y medio del suelo.
+Sobre un mueble, bastan unos 20 centímetros de separación.
+
+engage: rincón de lectura, sala de estar
+Toda casa tiene un rincón favorito
+¿Cuál es el [tuyo|suyo] y a qué hora del día está más bonito?
+A veces es solo una silla donde da el sol.
+
+engage: paredes, color, dormitorio
+¿Paredes blancas o color sin miedo?
+Si mañana tocara pintar [tu|su] dormitorio, ¿qué tono [elegirías|elegiría]?
+Dudar entre doce blancos distintos es completamente normal.
+
+engage: muebles, mudanza
+El mueble que sobrevive a todas las mudanzas
+¿Cuál se iría [contigo|con usted] a cualquier casa, aunque no combine con nada?
+Suele ser el que tiene mejor historia.
+
+story: hogar, muebles
+Una casa nunca se termina del todo
+Llega un cuadro, el sillón busca la ventana y la mesa gana una marca nueva.
+Así, poco a poco, empieza a parecerse a quien vive en ella.
+
+soft_sell: distribución, sala de estar
+¿Hay un espacio que no acaba de funcionar?
+[Mánda|Mánde]<me|nos> una foto y [explica|explique] cómo [te|le] gustaría usarlo.
+Otra mirada ayuda a ver posibilidades nuevas.
+`),
   },
   plants: {
     name: 'Plantas y jardinería',
@@ -194,98 +154,57 @@ export const homeNiches = {
         'tipsdeplantas',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Antes de regar, un dedo en la tierra',
-        lines: [
-          'Si a unos centímetros sigue húmeda, la mayoría de las plantas puede esperar.',
-          'Cuando toque, [riega|riegue] a fondo y [vacía|vacíe] el plato después.',
-        ],
-        keywords: ['riego', 'sustrato', 'plantas de interior'],
-      },
-      {
-        postType: 'teach',
-        hook: 'La maceta nueva, solo un poco más grande',
-        lines: [
-          'Demasiada tierra retiene agua que las raíces no alcanzan a usar. Bastan de 2 a 5 centímetros más.',
-          'Y siempre con agujero de drenaje.',
-        ],
-        keywords: ['macetas', 'trasplante', 'raíces'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Sin nudo no hay planta nueva',
-        lines: [
-          'En un potos o una monstera, el esqueje necesita ese bulto del tallo del que nace la hoja.',
-          'El nudo va dentro del agua y las hojas, fuera.',
-        ],
-        keywords: ['esquejes', 'monstera', 'potos'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Una planta estirada está pidiendo luz',
-        lines: [
-          'Tallos largos, hojas pequeñas y muy separadas: es hora de acercarla a la ventana.',
-          'Mejor poco a poco, porque el sol de golpe quema las hojas.',
-        ],
-        keywords: ['luz', 'hojas', 'suculentas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Las plagas se esconden bajo las hojas',
-        lines: [
-          'Un vistazo al reverso en cada riego permite ver puntitos o telarañas antes de que se extiendan.',
-          'Las plantas recién llegadas, mejor apartadas un par de semanas.',
-        ],
-        keywords: ['plagas', 'hojas', 'jardín'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hora de hacer el censo de plantas',
-        lines: [
-          '¿Cuántas [tienes|tiene] en casa, contando los esquejes que viven en vasos?',
-          'La cifra real, por favor.',
-        ],
-        keywords: ['plantas de interior', 'esquejes'],
-      },
-      {
-        postType: 'engage',
-        hook: 'La planta que lo aguanta todo',
-        lines: [
-          '¿Cuál ha sobrevivido a [tus|sus] olvidos, viajes y mudanzas?',
-          'La respuesta puede servirle mucho a quien está empezando.',
-        ],
-        keywords: ['plantas de interior', 'riego'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hay flores que huelen a un patio concreto',
-        lines: [
-          'Jazmín, rosas, azahar: ¿cuál [te|le] trae un recuerdo al instante?',
-          'Casi siempre viene con la persona que las cuidaba.',
-        ],
-        keywords: ['flores', 'jardín'],
-      },
-      {
-        postType: 'story',
-        hook: 'La alegría de una hoja nueva',
-        lines: [
-          'Semanas sin que pase nada y, una mañana cualquiera, asoma una punta verde.',
-          'Todo ese tiempo, el trabajo iba por debajo de la tierra.',
-        ],
-        keywords: ['hojas', 'brotes'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Cada rincón tiene su planta',
-        lines: [
-          '[Cuénta|Cuénte]<me|nos> cuánta luz recibe el [tuyo|suyo] y cuánto tiempo [puedes|puede] dedicarle.',
-          'Elegir bien es la mitad del cuidado.',
-        ],
-        keywords: ['luz', 'macetas'],
-      },
-    ],
+    angles: parseAngles(`
+teach: riego, sustrato, plantas de interior
+Antes de regar, un dedo en la tierra
+Si a unos centímetros sigue húmeda, la mayoría de las plantas puede esperar.
+Cuando toque, [riega|riegue] a fondo y [vacía|vacíe] el plato después.
+
+teach: macetas, trasplante, raíces
+La maceta nueva, solo un poco más grande
+Demasiada tierra retiene agua que las raíces no alcanzan a usar. Bastan de 2 a 5 centímetros más.
+Y siempre con agujero de drenaje.
+
+teach: esquejes, monstera, potos
+Sin nudo no hay planta nueva
+En un potos o una monstera, el esqueje necesita ese bulto del tallo del que nace la hoja.
+El nudo va dentro del agua y las hojas, fuera.
+
+teach: luz, hojas, suculentas
+Una planta estirada está pidiendo luz
+Tallos largos, hojas pequeñas y muy separadas: es hora de acercarla a la ventana.
+Mejor poco a poco, porque el sol de golpe quema las hojas.
+
+teach: plagas, hojas, jardín
+Las plagas se esconden bajo las hojas
+Un vistazo al reverso en cada riego permite ver puntitos o telarañas antes de que se extiendan.
+Las plantas recién llegadas, mejor apartadas un par de semanas.
+
+engage: plantas de interior, esquejes
+Hora de hacer el censo de plantas
+¿Cuántas [tienes|tiene] en casa, contando los esquejes que viven en vasos?
+La cifra real, por favor.
+
+engage: plantas de interior, riego
+La planta que lo aguanta todo
+¿Cuál ha sobrevivido a [tus|sus] olvidos, viajes y mudanzas?
+La respuesta puede servirle mucho a quien está empezando.
+
+engage: flores, jardín
+Hay flores que huelen a un patio concreto
+Jazmín, rosas, azahar: ¿cuál [te|le] trae un recuerdo al instante?
+Casi siempre viene con la persona que las cuidaba.
+
+story: hojas, brotes
+La alegría de una hoja nueva
+Semanas sin que pase nada y, una mañana cualquiera, asoma una punta verde.
+Todo ese tiempo, el trabajo iba por debajo de la tierra.
+
+soft_sell: luz, macetas
+Cada rincón tiene su planta
+[Cuénta|Cuénte]<me|nos> cuánta luz recibe el [tuyo|suyo] y cuánto tiempo [puedes|puede] dedicarle.
+Elegir bien es la mitad del cuidado.
+`),
   },
   pets: {
     name: 'Mascotas',
@@ -330,98 +249,57 @@ export const homeNiches = {
         'animalesdecompañia',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Olfatear es la mejor parte del paseo',
-        lines: [
-          'Un perro conoce el barrio por la nariz. Dejarle oler sin prisa también le da trabajo a su cabeza.',
-          '[Reserva|Reserve] un tramo con la correa floja y a su ritmo.',
-        ],
-        keywords: ['perro', 'paseo'],
-      },
-      {
-        postType: 'teach',
-        hook: 'El premio tiene que llegar a tiempo',
-        lines: [
-          'Si llega en uno o dos segundos, el animal lo relaciona con lo que acaba de hacer.',
-          'Las sesiones cortas y frecuentes enseñan más que una larga.',
-        ],
-        keywords: ['premios', 'cachorro', 'educación'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Juguetes viejos que parecen nuevos',
-        lines: [
-          '[Deja|Deje] solo unos pocos a la vista y [cámbialos|cámbielos] cada semana. La novedad despierta las ganas de jugar.',
-          'Es buen momento para retirar los que estén rotos.',
-        ],
-        keywords: ['juguetes', 'juego'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Con un gato, primero se pide permiso',
-        lines: [
-          '[Acerca|Acerque] la mano y [espera|espere]. Si frota la cara contra ella, las caricias son bienvenidas.',
-          'Si sacude la cola o echa las orejas atrás, toca parar.',
-        ],
-        keywords: ['gato', 'caricias'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Cepillar sin persecuciones por la casa',
-        lines: [
-          'Al principio bastan un par de pasadas suaves y un premio. Se termina antes de que quiera irse.',
-          'Con los días, el cepillo pasa a anunciar algo bueno.',
-        ],
-        keywords: ['cepillado', 'pelaje'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Un nombre oficial y veinte apodos',
-        lines: [
-          '¿Cómo se llama [tu|su] mascota y cómo le [dices|dice] en realidad?',
-          'Cuanto menos se parezcan, mejor.',
-        ],
-        keywords: ['nombre', 'perro', 'gato'],
-      },
-      {
-        postType: 'engage',
-        hook: '¿De quién es realmente el sofá?',
-        lines: [
-          'Tiene su propia cama, pero ¿dónde acaba durmiendo [tu|su] mascota?',
-          'Las cajas de cartón y la ropa recién doblada también cuentan.',
-        ],
-        keywords: ['siesta', 'cama'],
-      },
-      {
-        postType: 'engage',
-        hook: 'El sonido que oye desde cualquier rincón',
-        lines: [
-          '¿Qué ruido hace que [tu|su] mascota aparezca en un segundo?',
-          'Curiosamente, casi nunca es su nombre.',
-        ],
-        keywords: ['premios', 'perro', 'gato'],
-      },
-      {
-        postType: 'story',
-        hook: 'El mejor recibimiento del día',
-        lines: [
-          'Da igual cómo haya ido todo: suena la llave y unas patitas se acercan a la puerta.',
-          'Los pelos en la ropa son un precio muy razonable.',
-        ],
-        keywords: ['patitas', 'hogar'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Cada animal tiene sus manías',
-        lines: [
-          '[Hábla|Háble]<me|nos> del [tuyo|suyo]: su edad, su carácter y lo que necesita ahora.',
-          'Si el mensaje viene con foto, todavía mejor.',
-        ],
-        keywords: ['perro', 'gato'],
-      },
-    ],
+    angles: parseAngles(`
+teach: perro, paseo
+Olfatear es la mejor parte del paseo
+Un perro conoce el barrio por la nariz. Dejarle oler sin prisa también le da trabajo a su cabeza.
+[Reserva|Reserve] un tramo con la correa floja y a su ritmo.
+
+teach: premios, cachorro, educación
+El premio tiene que llegar a tiempo
+Si llega en uno o dos segundos, el animal lo relaciona con lo que acaba de hacer.
+Las sesiones cortas y frecuentes enseñan más que una larga.
+
+teach: juguetes, juego
+Juguetes viejos que parecen nuevos
+[Deja|Deje] solo unos pocos a la vista y [cámbialos|cámbielos] cada semana. La novedad despierta las ganas de jugar.
+Es buen momento para retirar los que estén rotos.
+
+teach: gato, caricias
+Con un gato, primero se pide permiso
+[Acerca|Acerque] la mano y [espera|espere]. Si frota la cara contra ella, las caricias son bienvenidas.
+Si sacude la cola o echa las orejas atrás, toca parar.
+
+teach: cepillado, pelaje
+Cepillar sin persecuciones por la casa
+Al principio bastan un par de pasadas suaves y un premio. Se termina antes de que quiera irse.
+Con los días, el cepillo pasa a anunciar algo bueno.
+
+engage: nombre, perro, gato
+Un nombre oficial y veinte apodos
+¿Cómo se llama [tu|su] mascota y cómo le [dices|dice] en realidad?
+Cuanto menos se parezcan, mejor.
+
+engage: siesta, cama
+¿De quién es realmente el sofá?
+Tiene su propia cama, pero ¿dónde acaba durmiendo [tu|su] mascota?
+Las cajas de cartón y la ropa recién doblada también cuentan.
+
+engage: premios, perro, gato
+El sonido que oye desde cualquier rincón
+¿Qué ruido hace que [tu|su] mascota aparezca en un segundo?
+Curiosamente, casi nunca es su nombre.
+
+story: patitas, hogar
+El mejor recibimiento del día
+Da igual cómo haya ido todo: suena la llave y unas patitas se acercan a la puerta.
+Los pelos en la ropa son un precio muy razonable.
+
+soft_sell: perro, gato
+Cada animal tiene sus manías
+[Hábla|Háble]<me|nos> del [tuyo|suyo]: su edad, su carácter y lo que necesita ahora.
+Si el mensaje viene con foto, todavía mejor.
+`),
   },
   parenting: {
     name: 'Crianza y familia',
@@ -467,97 +345,56 @@ export const homeNiches = {
         'maternidadypaternidad',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: '¿La camiseta roja o la azul?',
-        lines: [
-          'Elegir entre dos opciones les da a los peques algo que decidir y acorta muchas discusiones.',
-          'La clave es que las dos [te|le] parezcan bien.',
-        ],
-        keywords: ['rutina', 'autonomía'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Irse del parque empieza un rato antes',
-        lines: [
-          '«Dos saltos más y nos vamos» se entiende mejor que «cinco minutos».',
-          'Puede haber protesta igualmente, pero el final ya no llega por sorpresa.',
-        ],
-        keywords: ['parque', 'juego'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Las instrucciones, mejor en positivo',
-        lines: [
-          '«Camina despacio» explica qué hacer. «No corras» deja esa parte sin resolver.',
-          'De cerca, a su altura y con pocas palabras, llega todavía mejor.',
-        ],
-        keywords: ['límites', 'comunicación'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Otra vez el mismo cuento',
-        lines: [
-          'Repetir les permite anticipar lo que viene y quedarse con palabras nuevas.',
-          '[Deja|Deje] una frase a medias y [verás|verá] quién la termina.',
-        ],
-        keywords: ['cuentos', 'hora de dormir'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Cuando la respuesta siempre es «bien»',
-        lines: [
-          '«¿Qué te hizo reír hoy?» abre más conversación que «¿qué tal el día?».',
-          'Suele funcionar mejor después de la merienda que a la salida de clase.',
-        ],
-        keywords: ['conversación', 'merienda', 'escuela'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Palabras que deberían estar en el diccionario',
-        lines: [
-          '¿Qué palabra mal dicha se quedó para siempre en [tu|su] familia?',
-          'Con traducción, por favor.',
-        ],
-        keywords: ['familia', 'palabras'],
-      },
-      {
-        postType: 'engage',
-        hook: '«Yo eso no lo voy a decir nunca»',
-        lines: [
-          '¿Qué frase de [tu|su] infancia [te|le] sale ahora con el mismo tono?',
-          '«¿Y si voy yo y lo encuentro?» pasa de generación en generación.',
-        ],
-        keywords: ['familia', 'infancia'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Inventario de bolsillos',
-        lines: [
-          'Piedras, media galleta, un dinosaurio: ¿qué es lo más raro que [has|ha] llevado encima?',
-          'Todo era importantísimo, por supuesto.',
-        ],
-        keywords: ['juguetes', 'parque'],
-      },
-      {
-        postType: 'story',
-        hook: 'Por fin hay silencio en casa',
-        lines: [
-          'Toda la tarde esperando la hora de dormir, para acabar en el sofá mirando sus fotos.',
-          'El cansancio y la ternura caben en el mismo día.',
-        ],
-        keywords: ['hora de dormir', 'abrazos'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Criar pesa menos cuando se habla',
-        lines: [
-          'Si hay un tema que [te|le] ronda la cabeza estos días, [escríbe|escríba]<me|nos>.',
-          'Cada familia es distinta y aquí nadie pone nota.',
-        ],
-        keywords: ['familia', 'rutina'],
-      },
-    ],
+    angles: parseAngles(`
+teach: rutina, autonomía
+¿La camiseta roja o la azul?
+Elegir entre dos opciones les da a los peques algo que decidir y acorta muchas discusiones.
+La clave es que las dos [te|le] parezcan bien.
+
+teach: parque, juego
+Irse del parque empieza un rato antes
+«Dos saltos más y nos vamos» se entiende mejor que «cinco minutos».
+Puede haber protesta igualmente, pero el final ya no llega por sorpresa.
+
+teach: límites, comunicación
+Las instrucciones, mejor en positivo
+«Camina despacio» explica qué hacer. «No corras» deja esa parte sin resolver.
+De cerca, a su altura y con pocas palabras, llega todavía mejor.
+
+teach: cuentos, hora de dormir
+Otra vez el mismo cuento
+Repetir les permite anticipar lo que viene y quedarse con palabras nuevas.
+[Deja|Deje] una frase a medias y [verás|verá] quién la termina.
+
+teach: conversación, merienda, escuela
+Cuando la respuesta siempre es «bien»
+«¿Qué te hizo reír hoy?» abre más conversación que «¿qué tal el día?».
+Suele funcionar mejor después de la merienda que a la salida de clase.
+
+engage: familia, palabras
+Palabras que deberían estar en el diccionario
+¿Qué palabra mal dicha se quedó para siempre en [tu|su] familia?
+Con traducción, por favor.
+
+engage: familia, infancia
+«Yo eso no lo voy a decir nunca»
+¿Qué frase de [tu|su] infancia [te|le] sale ahora con el mismo tono?
+«¿Y si voy yo y lo encuentro?» pasa de generación en generación.
+
+engage: juguetes, parque
+Inventario de bolsillos
+Piedras, media galleta, un dinosaurio: ¿qué es lo más raro que [has|ha] llevado encima?
+Todo era importantísimo, por supuesto.
+
+story: hora de dormir, abrazos
+Por fin hay silencio en casa
+Toda la tarde esperando la hora de dormir, para acabar en el sofá mirando sus fotos.
+El cansancio y la ternura caben en el mismo día.
+
+soft_sell: familia, rutina
+Criar pesa menos cuando se habla
+Si hay un tema que [te|le] ronda la cabeza estos días, [escríbe|escríba]<me|nos>.
+Cada familia es distinta y aquí nadie pone nota.
+`),
   },
 } satisfies Record<string, Niche>;

@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const foodNiches = {
   bakery: {
@@ -53,98 +54,57 @@ export const foodNiches = {
         'bontadalforno',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Il pane in frigo invecchia prima',
-        lines: [
-          'Il freddo lo fa diventare raffermo più in fretta. Sta meglio in un sacchetto di carta o di tela.',
-          'Se avanza, [congelalo|congelatelo] già a fette, pronte per il tostapane.',
-        ],
-        keywords: ['pane', 'conservazione'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A cosa servono i buchi della focaccia',
-        lines: [
-          'Trattengono olio e salamoia, così l’interno resta morbido mentre la superficie si colora.',
-          'Si fanno con i polpastrelli, premendo fino alla teglia senza strappare l’impasto.',
-        ],
-        keywords: ['focaccia', 'impasto', 'olio'],
-      },
-      {
-        postType: 'teach',
-        hook: 'La frolla vuole mani veloci',
-        lines: [
-          'Lavorata troppo, si scalda e diventa dura in cottura. Appena sta insieme, va in frigo per un’ora.',
-          'Il riposo aiuta anche i biscotti a tenere la forma.',
-        ],
-        keywords: ['crostata', 'frolla', 'biscotti'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Perché la torta si sgonfia al centro',
-        lines: [
-          'Aprire il forno troppo presto fa scendere la temperatura quando l’impasto non è ancora stabile.',
-          'Per la prova stecchino, [aspetta|aspettate] almeno tre quarti della cottura.',
-        ],
-        keywords: ['torta', 'cottura'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Un dito dice se la lievitazione è pronta',
-        lines: [
-          'Se l’impronta risale piano, si può infornare. Se sparisce subito, serve ancora tempo.',
-          'Quando invece l’impasto si affloscia, si è aspettato troppo.',
-        ],
-        keywords: ['lievitati', 'lievitazione', 'impasto'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Cornetto o brioche?',
-        lines: [
-          'Il nome cambia lungo lo Stivale. Come si dice dalle [tue|vostre] parti?',
-          'E già che ci siamo: vuoto, crema o marmellata?',
-        ],
-        keywords: ['cornetti', 'brioche', 'colazione'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Crosta o mollica?',
-        lines: [
-          'C’è chi litiga per la punta del filone e chi va dritto al centro. [Tu|Voi] da che parte [stai|state]?',
-          'Spiluccarlo tornando a casa vale come risposta.',
-        ],
-        keywords: ['pane', 'crosta', 'mollica'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Il vassoio della domenica',
-        lines: [
-          'Bignè, cannoli, diplomatici: quale pasta sparisce per prima a casa [tua|vostra]?',
-          'Anche quella che resta sempre ultima merita una menzione.',
-        ],
-        keywords: ['paste', 'vetrina', 'dolci'],
-      },
-      {
-        postType: 'story',
-        hook: 'L’impasto non guarda l’orologio',
-        lines: [
-          'Con il caldo corre, con il freddo si fa aspettare. La ricetta orienta, ma decidono le mani.',
-          'Poi si apre il forno e il profumo ripaga tutta l’attesa.',
-        ],
-        keywords: ['impasto', 'lievitazione'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'C’è una tavolata in arrivo?',
-        lines: [
-          '[Racconta|Raccontate]<mi|ci> l’occasione e il numero di persone, e pensiamo insieme a cosa sfornare.',
-          'Anche una semplice voglia è un ottimo motivo.',
-        ],
-        keywords: ['festa', 'torta'],
-      },
-    ],
+    angles: parseAngles(`
+teach: pane, conservazione
+Il pane in frigo invecchia prima
+Il freddo lo fa diventare raffermo più in fretta. Sta meglio in un sacchetto di carta o di tela.
+Se avanza, [congelalo|congelatelo] già a fette, pronte per il tostapane.
+
+teach: focaccia, impasto, olio
+A cosa servono i buchi della focaccia
+Trattengono olio e salamoia, così l’interno resta morbido mentre la superficie si colora.
+Si fanno con i polpastrelli, premendo fino alla teglia senza strappare l’impasto.
+
+teach: crostata, frolla, biscotti
+La frolla vuole mani veloci
+Lavorata troppo, si scalda e diventa dura in cottura. Appena sta insieme, va in frigo per un’ora.
+Il riposo aiuta anche i biscotti a tenere la forma.
+
+teach: torta, cottura
+Perché la torta si sgonfia al centro
+Aprire il forno troppo presto fa scendere la temperatura quando l’impasto non è ancora stabile.
+Per la prova stecchino, [aspetta|aspettate] almeno tre quarti della cottura.
+
+teach: lievitati, lievitazione, impasto
+Un dito dice se la lievitazione è pronta
+Se l’impronta risale piano, si può infornare. Se sparisce subito, serve ancora tempo.
+Quando invece l’impasto si affloscia, si è aspettato troppo.
+
+engage: cornetti, brioche, colazione
+Cornetto o brioche?
+Il nome cambia lungo lo Stivale. Come si dice dalle [tue|vostre] parti?
+E già che ci siamo: vuoto, crema o marmellata?
+
+engage: pane, crosta, mollica
+Crosta o mollica?
+C’è chi litiga per la punta del filone e chi va dritto al centro. [Tu|Voi] da che parte [stai|state]?
+Spiluccarlo tornando a casa vale come risposta.
+
+engage: paste, vetrina, dolci
+Il vassoio della domenica
+Bignè, cannoli, diplomatici: quale pasta sparisce per prima a casa [tua|vostra]?
+Anche quella che resta sempre ultima merita una menzione.
+
+story: impasto, lievitazione
+L’impasto non guarda l’orologio
+Con il caldo corre, con il freddo si fa aspettare. La ricetta orienta, ma decidono le mani.
+Poi si apre il forno e il profumo ripaga tutta l’attesa.
+
+soft_sell: festa, torta
+C’è una tavolata in arrivo?
+[Racconta|Raccontate]<mi|ci> l’occasione e il numero di persone, e pensiamo insieme a cosa sfornare.
+Anche una semplice voglia è un ottimo motivo.
+`),
   },
   cafe: {
     name: 'Bar e caffetteria',
@@ -189,98 +149,57 @@ export const foodNiches = {
         'profumodicaffe',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Caffè aspro o troppo amaro?',
-        lines: [
-          'Se è aspro e acquoso, serve una macinatura più fine. Se è amaro e asciuga la bocca, più grossa.',
-          'Meglio cambiare una cosa alla volta, per capire quale ha funzionato.',
-        ],
-        keywords: ['caffè', 'macinatura', 'espresso'],
-      },
-      {
-        postType: 'teach',
-        hook: 'L’acqua si beve prima del caffè',
-        lines: [
-          'Quel bicchierino pulisce il palato, così l’espresso si sente in tutte le sue sfumature.',
-          'Dopo, resta solo da godersi il retrogusto.',
-        ],
-        keywords: ['espresso', 'acqua', 'bancone'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Nella moka il caffè non si pressa',
-        lines: [
-          'Acqua sotto la valvola, filtro pieno senza schiacciare e fiamma bassa.',
-          '[Spegni|Spegnete] appena comincia a borbottare: l’ultima parte è la più amara.',
-        ],
-        keywords: ['moka', 'caffè'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il latte del cappuccino non deve bollire',
-        lines: [
-          'Tra 55 e 65 gradi resta dolce e vellutato. Oltre, prende il sapore di latte cotto.',
-          'Ecco perché un buon cappuccino si può bere subito.',
-        ],
-        keywords: ['cappuccino', 'latte', 'latte art'],
-      },
-      {
-        postType: 'teach',
-        hook: 'L’aroma scappa appena si macina',
-        lines: [
-          'In chicchi, il caffè si conserva molto più a lungo. L’ideale è macinare solo quello che serve.',
-          'Il resto va in un barattolo ermetico, lontano da luce e calore.',
-        ],
-        keywords: ['chicchi di caffè', 'aroma', 'macinatura'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Ristretto, macchiato o al vetro?',
-        lines: [
-          'Al bar non esistono due ordinazioni uguali. Qual è la [tua|vostra]?',
-          'Sono ammesse anche quelle lunghe tre righe.',
-        ],
-        keywords: ['caffè', 'espresso'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Al banco o al tavolino?',
-        lines: [
-          'Trenta secondi in piedi o mezz’ora a guardare chi passa: come [ti|vi] piace il caffè?',
-          'La risposta può cambiare nel fine settimana.',
-        ],
-        keywords: ['bancone', 'tavolini'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Il cappuccino dopo pranzo',
-        lines: [
-          'Libertà personale o sacrilegio? <Aspetto|Aspettiamo> il [tuo|vostro] verdetto.',
-          'Chi lo ordina di nascosto può confessare qui.',
-        ],
-        keywords: ['cappuccino', 'colazione'],
-      },
-      {
-        postType: 'story',
-        hook: '«Ci prendiamo un caffè?» vuol dire tante cose',
-        lines: [
-          'A volte è una notizia, a volte sono delle scuse, a volte è solo voglia di vedersi.',
-          'La tazzina finisce in due sorsi e la chiacchierata va avanti un’ora.',
-        ],
-        keywords: ['caffè', 'tazzina'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Sempre «il solito»?',
-        lines: [
-          '[Racconta|Raccontate]<mi|ci> se il caffè [ti|vi] piace dolce, intenso o delicato e troviamo qualcosa di nuovo.',
-          'Il solito, intanto, non si offende.',
-        ],
-        keywords: ['caffè', 'assaggio'],
-      },
-    ],
+    angles: parseAngles(`
+teach: caffè, macinatura, espresso
+Caffè aspro o troppo amaro?
+Se è aspro e acquoso, serve una macinatura più fine. Se è amaro e asciuga la bocca, più grossa.
+Meglio cambiare una cosa alla volta, per capire quale ha funzionato.
+
+teach: espresso, acqua, bancone
+L’acqua si beve prima del caffè
+Quel bicchierino pulisce il palato, così l’espresso si sente in tutte le sue sfumature.
+Dopo, resta solo da godersi il retrogusto.
+
+teach: moka, caffè
+Nella moka il caffè non si pressa
+Acqua sotto la valvola, filtro pieno senza schiacciare e fiamma bassa.
+[Spegni|Spegnete] appena comincia a borbottare: l’ultima parte è la più amara.
+
+teach: cappuccino, latte, latte art
+Il latte del cappuccino non deve bollire
+Tra 55 e 65 gradi resta dolce e vellutato. Oltre, prende il sapore di latte cotto.
+Ecco perché un buon cappuccino si può bere subito.
+
+teach: chicchi di caffè, aroma, macinatura
+L’aroma scappa appena si macina
+In chicchi, il caffè si conserva molto più a lungo. L’ideale è macinare solo quello che serve.
+Il resto va in un barattolo ermetico, lontano da luce e calore.
+
+engage: caffè, espresso
+Ristretto, macchiato o al vetro?
+Al bar non esistono due ordinazioni uguali. Qual è la [tua|vostra]?
+Sono ammesse anche quelle lunghe tre righe.
+
+engage: bancone, tavolini
+Al banco o al tavolino?
+Trenta secondi in piedi o mezz’ora a guardare chi passa: come [ti|vi] piace il caffè?
+La risposta può cambiare nel fine settimana.
+
+engage: cappuccino, colazione
+Il cappuccino dopo pranzo
+Libertà personale o sacrilegio? <Aspetto|Aspettiamo> il [tuo|vostro] verdetto.
+Chi lo ordina di nascosto può confessare qui.
+
+story: caffè, tazzina
+«Ci prendiamo un caffè?» vuol dire tante cose
+A volte è una notizia, a volte sono delle scuse, a volte è solo voglia di vedersi.
+La tazzina finisce in due sorsi e la chiacchierata va avanti un’ora.
+
+soft_sell: caffè, assaggio
+Sempre «il solito»?
+[Racconta|Raccontate]<mi|ci> se il caffè [ti|vi] piace dolce, intenso o delicato e troviamo qualcosa di nuovo.
+Il solito, intanto, non si offende.
+`),
   },
   restaurant: {
     name: 'Ristorante',
@@ -325,98 +244,57 @@ export const foodNiches = {
         'indirizzigolosi',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Anche la carne ha bisogno di riposare',
-        lines: [
-          'Qualche minuto di attesa prima del taglio la aiuta a trattenere i succhi.',
-          'Poi si affetta contro fibra, per avere bocconi più teneri.',
-        ],
-        keywords: ['carne', 'tagliata', 'cottura'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Un risotto si fa aspettare',
-        lines: [
-          'Tra tostatura, cottura e mantecatura passano una ventina di minuti, e non ci sono scorciatoie.',
-          'È all’onda quando, muovendo il piatto, si allarga da solo.',
-        ],
-        keywords: ['risotto', 'primi piatti'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Perché il piatto arriva caldo',
-        lines: [
-          'La ceramica fredda ruba calore al cibo e rapprende il sugo prima della prima forchettata.',
-          'A casa basta un mestolo di acqua della pasta, da togliere prima di servire.',
-        ],
-        keywords: ['piatto', 'sugo', 'primi piatti'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Così la pelle del pesce diventa croccante',
-        lines: [
-          'Pelle ben asciutta, padella calda e una leggera pressione nei primi secondi.',
-          'Poi non si tocca più: quando è dorata, si stacca da sola.',
-        ],
-        keywords: ['pesce', 'cottura'],
-      },
-      {
-        postType: 'teach',
-        hook: 'La domanda da fare prima di aprire il menù',
-        lines: [
-          '«Che cosa c’è di particolarmente buono oggi?» In sala sanno che cosa è appena arrivato.',
-          'Spesso è proprio il piatto che sarebbe passato inosservato.',
-        ],
-        keywords: ['menù', 'piatto del giorno'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Un dolce e quattro cucchiaini?',
-        lines: [
-          'C’è chi divide volentieri e chi difende il suo tiramisù. Come funziona al [tuo|vostro] tavolo?',
-          'Menzione speciale per chi dice «lo assaggio soltanto».',
-        ],
-        keywords: ['dolce', 'tiramisù'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Primo o secondo?',
-        lines: [
-          'Dopo gli antipasti resta posto per un piatto solo. Che cosa [ordini|ordinate]?',
-          'Rubare dal piatto di fronte è una strategia nota.',
-        ],
-        keywords: ['antipasti', 'primi piatti', 'menù'],
-      },
-      {
-        postType: 'engage',
-        hook: 'La scarpetta al ristorante si fa?',
-        lines: [
-          'C’è ancora sugo nel piatto e pane nel cestino. Come [ti regoli|vi regolate]?',
-          'In cucina, un piatto che torna pulito è un complimento.',
-        ],
-        keywords: ['scarpetta', 'sugo'],
-      },
-      {
-        postType: 'story',
-        hook: 'Il minuto prima del servizio',
-        lines: [
-          'I tavoli sono apparecchiati, la linea è pronta e il silenzio durerà pochissimo.',
-          'Arriva la prima comanda e ore di preparazione diventano il pasto di qualcuno.',
-        ],
-        keywords: ['servizio', 'sala', 'brigata'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: '«Dobbiamo organizzare una cena»',
-        lines: [
-          'Se la frase gira da mesi, [scrivi|scrivete]<mi|ci> con una data e il numero di persone.',
-          'La parte difficile sarà mettere d’accordo il gruppo.',
-        ],
-        keywords: ['cena', 'tavolo', 'gruppo'],
-      },
-    ],
+    angles: parseAngles(`
+teach: carne, tagliata, cottura
+Anche la carne ha bisogno di riposare
+Qualche minuto di attesa prima del taglio la aiuta a trattenere i succhi.
+Poi si affetta contro fibra, per avere bocconi più teneri.
+
+teach: risotto, primi piatti
+Un risotto si fa aspettare
+Tra tostatura, cottura e mantecatura passano una ventina di minuti, e non ci sono scorciatoie.
+È all’onda quando, muovendo il piatto, si allarga da solo.
+
+teach: piatto, sugo, primi piatti
+Perché il piatto arriva caldo
+La ceramica fredda ruba calore al cibo e rapprende il sugo prima della prima forchettata.
+A casa basta un mestolo di acqua della pasta, da togliere prima di servire.
+
+teach: pesce, cottura
+Così la pelle del pesce diventa croccante
+Pelle ben asciutta, padella calda e una leggera pressione nei primi secondi.
+Poi non si tocca più: quando è dorata, si stacca da sola.
+
+teach: menù, piatto del giorno
+La domanda da fare prima di aprire il menù
+«Che cosa c’è di particolarmente buono oggi?» In sala sanno che cosa è appena arrivato.
+Spesso è proprio il piatto che sarebbe passato inosservato.
+
+engage: dolce, tiramisù
+Un dolce e quattro cucchiaini?
+C’è chi divide volentieri e chi difende il suo tiramisù. Come funziona al [tuo|vostro] tavolo?
+Menzione speciale per chi dice «lo assaggio soltanto».
+
+engage: antipasti, primi piatti, menù
+Primo o secondo?
+Dopo gli antipasti resta posto per un piatto solo. Che cosa [ordini|ordinate]?
+Rubare dal piatto di fronte è una strategia nota.
+
+engage: scarpetta, sugo
+La scarpetta al ristorante si fa?
+C’è ancora sugo nel piatto e pane nel cestino. Come [ti regoli|vi regolate]?
+In cucina, un piatto che torna pulito è un complimento.
+
+story: servizio, sala, brigata
+Il minuto prima del servizio
+I tavoli sono apparecchiati, la linea è pronta e il silenzio durerà pochissimo.
+Arriva la prima comanda e ore di preparazione diventano il pasto di qualcuno.
+
+soft_sell: cena, tavolo, gruppo
+«Dobbiamo organizzare una cena»
+Se la frase gira da mesi, [scrivi|scrivete]<mi|ci> con una data e il numero di persone.
+La parte difficile sarà mettere d’accordo il gruppo.
+`),
   },
   cooking: {
     name: 'Cucina e ricette',
@@ -467,97 +345,56 @@ export const foodNiches = {
         'cucinareacasa',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Quando al piatto manca qualcosa',
-        lines: [
-          'Prima di aggiungere sale, [prova|provate] qualche goccia di limone o di aceto. L’acidità sveglia i sapori.',
-          'Va messa alla fine, a fuoco spento.',
-        ],
-        keywords: ['zuppa', 'limone', 'ingredienti'],
-      },
-      {
-        postType: 'teach',
-        hook: 'La pasta finisce di cuocere in padella',
-        lines: [
-          'Scolata due minuti prima e saltata con un mestolo della sua acqua, si lega al condimento.',
-          'È l’amido a creare la cremina.',
-        ],
-        keywords: ['pasta', 'sugo'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Per dorarsi, le verdure vogliono spazio',
-        lines: [
-          'Ammucchiate cuociono nel loro vapore. Asciutte e in un solo strato, arrostiscono.',
-          'Forno a 220 gradi e un filo d’olio fanno il resto.',
-        ],
-        keywords: ['verdure', 'forno'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il risotto si manteca a fuoco spento',
-        lines: [
-          'Burro freddo, formaggio e una mescolata energica lo rendono cremoso senza farlo scuocere.',
-          'Un minuto di riposo con il coperchio, poi subito in tavola.',
-        ],
-        keywords: ['risotto', 'mantecatura'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Ogni erba ha il suo momento',
-        lines: [
-          'Rosmarino e alloro reggono le cotture lunghe. Basilico e prezzemolo entrano solo alla fine.',
-          'I gambi del prezzemolo, invece, profumano benissimo il brodo.',
-        ],
-        keywords: ['erbe aromatiche', 'basilico', 'arrosto'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Penne lisce o rigate?',
-        lines: [
-          'Poche domande scaldano tanto una tavola. Da che parte [stai|state]?',
-          'Chi difende le lisce ha tutto lo spazio per spiegarsi.',
-        ],
-        keywords: ['pasta', 'penne'],
-      },
-      {
-        postType: 'engage',
-        hook: 'La cena del frigo vuoto',
-        lines: [
-          'Dieci minuti, tanta fame e nessuna voglia di uscire: che cosa [prepari|preparate]?',
-          'Aglio, olio e peperoncino parte in vantaggio.',
-        ],
-        keywords: ['cena', 'dispensa'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Quel piatto che a nessuno viene uguale',
-        lines: [
-          'Quale ricetta di famiglia [stai|state] ancora cercando di rifare?',
-          'Le dosi tramandate, di solito, sono «a occhio» e «quanto basta».',
-        ],
-        keywords: ['ricetta', 'sugo'],
-      },
-      {
-        postType: 'story',
-        hook: 'Tutto comincia da un soffritto',
-        lines: [
-          'Il piatto ancora non esiste e già qualcuno si affaccia per dire che c’è un buon profumo.',
-          'Poche cose riuniscono una casa così in fretta.',
-        ],
-        keywords: ['soffritto', 'cipolla'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'C’è una ricetta che proprio non riesce?',
-        lines: [
-          '[Scrivi|Scrivete]<mi|ci> qual è il piatto e in quale passaggio si complica.',
-          'Spesso basta correggere la fiamma o i tempi.',
-        ],
-        keywords: ['ricetta', 'cottura'],
-      },
-    ],
+    angles: parseAngles(`
+teach: zuppa, limone, ingredienti
+Quando al piatto manca qualcosa
+Prima di aggiungere sale, [prova|provate] qualche goccia di limone o di aceto. L’acidità sveglia i sapori.
+Va messa alla fine, a fuoco spento.
+
+teach: pasta, sugo
+La pasta finisce di cuocere in padella
+Scolata due minuti prima e saltata con un mestolo della sua acqua, si lega al condimento.
+È l’amido a creare la cremina.
+
+teach: verdure, forno
+Per dorarsi, le verdure vogliono spazio
+Ammucchiate cuociono nel loro vapore. Asciutte e in un solo strato, arrostiscono.
+Forno a 220 gradi e un filo d’olio fanno il resto.
+
+teach: risotto, mantecatura
+Il risotto si manteca a fuoco spento
+Burro freddo, formaggio e una mescolata energica lo rendono cremoso senza farlo scuocere.
+Un minuto di riposo con il coperchio, poi subito in tavola.
+
+teach: erbe aromatiche, basilico, arrosto
+Ogni erba ha il suo momento
+Rosmarino e alloro reggono le cotture lunghe. Basilico e prezzemolo entrano solo alla fine.
+I gambi del prezzemolo, invece, profumano benissimo il brodo.
+
+engage: pasta, penne
+Penne lisce o rigate?
+Poche domande scaldano tanto una tavola. Da che parte [stai|state]?
+Chi difende le lisce ha tutto lo spazio per spiegarsi.
+
+engage: cena, dispensa
+La cena del frigo vuoto
+Dieci minuti, tanta fame e nessuna voglia di uscire: che cosa [prepari|preparate]?
+Aglio, olio e peperoncino parte in vantaggio.
+
+engage: ricetta, sugo
+Quel piatto che a nessuno viene uguale
+Quale ricetta di famiglia [stai|state] ancora cercando di rifare?
+Le dosi tramandate, di solito, sono «a occhio» e «quanto basta».
+
+story: soffritto, cipolla
+Tutto comincia da un soffritto
+Il piatto ancora non esiste e già qualcuno si affaccia per dire che c’è un buon profumo.
+Poche cose riuniscono una casa così in fretta.
+
+soft_sell: ricetta, cottura
+C’è una ricetta che proprio non riesce?
+[Scrivi|Scrivete]<mi|ci> qual è il piatto e in quale passaggio si complica.
+Spesso basta correggere la fiamma o i tempi.
+`),
   },
 } satisfies Record<string, Niche>;

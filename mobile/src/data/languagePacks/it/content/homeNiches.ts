@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const homeNiches = {
   interior: {
@@ -45,98 +46,57 @@ export const homeNiches = {
         'abitarebene',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Tende che alzano il soffitto',
-        lines: [
-          'Con il bastone montato in alto e il tessuto a filo del pavimento, la stanza sembra più slanciata.',
-          'Se il bastone sporge ai lati, la finestra resta libera ed entra più luce.',
-        ],
-        keywords: ['tende', 'finestra', 'tessili'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il lampadario da solo non basta',
-        lines: [
-          'Più punti luce ad altezze diverse danno profondità e rendono la stanza accogliente.',
-          'Nelle zone di riposo funziona una luce calda, intorno ai 2700 K.',
-        ],
-        keywords: ['illuminazione', 'lampade', 'camera da letto'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Un tappeto piccolo rimpicciolisce il soggiorno',
-        lines: [
-          'Almeno i piedi anteriori di divano e poltrone dovrebbero poggiarci sopra.',
-          '[Segna|Segnate] le misure a terra con il nastro di carta prima di comprarlo.',
-        ],
-        keywords: ['tappeto', 'divano', 'soggiorno'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il colore delle pareti si sceglie a casa',
-        lines: [
-          'La tinta cambia con la luce. [Dipingi|Dipingete] un cartoncino grande e [guardalo|guardatelo] di giorno e di sera.',
-          'Accanto al pavimento e al divano rivela il suo sottotono.',
-        ],
-        keywords: ['pareti', 'colore', 'pittura'],
-      },
-      {
-        postType: 'teach',
-        hook: 'I quadri sono spesso appesi troppo in alto',
-        lines: [
-          'Il centro dell’immagine sta bene all’altezza degli occhi, a circa un metro e mezzo da terra.',
-          'Sopra un mobile basta una ventina di centimetri di distanza.',
-        ],
-        keywords: ['quadri', 'pareti', 'mobili'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Ogni casa ha un angolo preferito',
-        lines: [
-          'Qual è il [tuo|vostro], e a che ora del giorno è più bello?',
-          'A volte è solo una sedia dove batte il sole.',
-        ],
-        keywords: ['angolo lettura', 'soggiorno'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Pareti bianche o colore deciso?',
-        lines: [
-          'Se domani si ridipingesse la [tua|vostra] camera, quale tinta vincerebbe?',
-          'Esitare tra dodici sfumature di tortora è normale.',
-        ],
-        keywords: ['pareti', 'colore', 'camera da letto'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Un pezzo dalla casa dei nonni',
-        lines: [
-          'La credenza, il pavimento in graniglia o il servizio buono: che cosa [porteresti|portereste] con [te|voi]?',
-          'Il cellophane sul divano può restare dov’è.',
-        ],
-        keywords: ['mobili', 'credenza'],
-      },
-      {
-        postType: 'story',
-        hook: 'Una casa non è mai davvero finita',
-        lines: [
-          'Arriva un quadro, la poltrona cerca la finestra, il tavolo guadagna un altro segno.',
-          'Un po’ alla volta comincia a somigliare a chi la abita.',
-        ],
-        keywords: ['casa', 'mobili'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'C’è una stanza che non funziona?',
-        lines: [
-          '[Manda|Mandate]<mi|ci> una foto e due righe su come [ti|vi] piacerebbe viverla.',
-          'Uno sguardo esterno aiuta a vedere nuove possibilità.',
-        ],
-        keywords: ['disposizione', 'soggiorno'],
-      },
-    ],
+    angles: parseAngles(`
+teach: tende, finestra, tessili
+Tende che alzano il soffitto
+Con il bastone montato in alto e il tessuto a filo del pavimento, la stanza sembra più slanciata.
+Se il bastone sporge ai lati, la finestra resta libera ed entra più luce.
+
+teach: illuminazione, lampade, camera da letto
+Il lampadario da solo non basta
+Più punti luce ad altezze diverse danno profondità e rendono la stanza accogliente.
+Nelle zone di riposo funziona una luce calda, intorno ai 2700 K.
+
+teach: tappeto, divano, soggiorno
+Un tappeto piccolo rimpicciolisce il soggiorno
+Almeno i piedi anteriori di divano e poltrone dovrebbero poggiarci sopra.
+[Segna|Segnate] le misure a terra con il nastro di carta prima di comprarlo.
+
+teach: pareti, colore, pittura
+Il colore delle pareti si sceglie a casa
+La tinta cambia con la luce. [Dipingi|Dipingete] un cartoncino grande e [guardalo|guardatelo] di giorno e di sera.
+Accanto al pavimento e al divano rivela il suo sottotono.
+
+teach: quadri, pareti, mobili
+I quadri sono spesso appesi troppo in alto
+Il centro dell’immagine sta bene all’altezza degli occhi, a circa un metro e mezzo da terra.
+Sopra un mobile basta una ventina di centimetri di distanza.
+
+engage: angolo lettura, soggiorno
+Ogni casa ha un angolo preferito
+Qual è il [tuo|vostro], e a che ora del giorno è più bello?
+A volte è solo una sedia dove batte il sole.
+
+engage: pareti, colore, camera da letto
+Pareti bianche o colore deciso?
+Se domani si ridipingesse la [tua|vostra] camera, quale tinta vincerebbe?
+Esitare tra dodici sfumature di tortora è normale.
+
+engage: mobili, credenza
+Un pezzo dalla casa dei nonni
+La credenza, il pavimento in graniglia o il servizio buono: che cosa [porteresti|portereste] con [te|voi]?
+Il cellophane sul divano può restare dov’è.
+
+story: casa, mobili
+Una casa non è mai davvero finita
+Arriva un quadro, la poltrona cerca la finestra, il tavolo guadagna un altro segno.
+Un po’ alla volta comincia a somigliare a chi la abita.
+
+soft_sell: disposizione, soggiorno
+C’è una stanza che non funziona?
+[Manda|Mandate]<mi|ci> una foto e due righe su come [ti|vi] piacerebbe viverla.
+Uno sguardo esterno aiuta a vedere nuove possibilità.
+`),
   },
   plants: {
     name: 'Piante e giardinaggio',
@@ -182,98 +142,57 @@ export const homeNiches = {
         'vitatralepiante',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Prima di annaffiare, un dito nel terriccio',
-        lines: [
-          'Se a qualche centimetro è ancora umido, la maggior parte delle piante può aspettare.',
-          'Al momento giusto [bagna|bagnate] a fondo, poi [svuota|svuotate] il sottovaso.',
-        ],
-        keywords: ['annaffiatura', 'terriccio', 'piante da interno'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il vaso nuovo, solo un po’ più grande',
-        lines: [
-          'Troppa terra trattiene acqua che le radici non riescono a usare. Bastano da 2 a 5 centimetri in più.',
-          'Il foro di drenaggio, invece, non è facoltativo.',
-        ],
-        keywords: ['rinvaso', 'vasi', 'radici'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Senza nodo non c’è talea',
-        lines: [
-          'Per pothos e monstera serve quel piccolo rigonfiamento del fusto da cui parte la foglia.',
-          'Il nodo sta in acqua e le foglie restano fuori.',
-        ],
-        keywords: ['talee', 'monstera', 'pothos'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Una pianta che fila sta chiedendo luce',
-        lines: [
-          'Fusti lunghi, foglie piccole e distanti: è ora di avvicinarla alla finestra.',
-          'Meglio per gradi, perché il sole improvviso scotta.',
-        ],
-        keywords: ['luce', 'foglie', 'piante grasse'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il basilico si raccoglie dalla cima',
-        lines: [
-          'Tagliando sopra una coppia di foglie, spuntano due rametti nuovi e la pianta si infoltisce.',
-          'Togliere i fiori appena compaiono allunga il raccolto.',
-        ],
-        keywords: ['basilico', 'balcone', 'aromatiche'],
-      },
-      {
-        postType: 'engage',
-        hook: 'È ora del censimento delle piante',
-        lines: [
-          'Quante ne vivono a casa [tua|vostra], contando le talee nei bicchieri?',
-          'Il numero vero, per favore.',
-        ],
-        keywords: ['piante da interno', 'talee'],
-      },
-      {
-        postType: 'engage',
-        hook: 'La pianta che perdona tutto',
-        lines: [
-          'Quale è sopravvissuta alle [tue|vostre] dimenticanze, alle ferie e ai traslochi?',
-          'La risposta può aiutare chi sta cominciando.',
-        ],
-        keywords: ['piante da interno', 'piante grasse'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Certi fiori profumano d’infanzia',
-        lines: [
-          'Gelsomino, glicine, zagara: quale [ti|vi] riporta subito in un cortile preciso?',
-          'Di solito torna in mente anche chi li curava.',
-        ],
-        keywords: ['fiori', 'giardino'],
-      },
-      {
-        postType: 'story',
-        hook: 'La gioia di una foglia nuova',
-        lines: [
-          'Per settimane non succede niente, poi una mattina spunta una puntina verde.',
-          'Per tutto quel tempo, il lavoro andava avanti sotto terra.',
-        ],
-        keywords: ['foglie', 'germogli'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Ogni angolo ha la sua pianta',
-        lines: [
-          '[Racconta|Raccontate]<mi|ci> quanta luce arriva nel [tuo|vostro] e quanto tempo [puoi|potete] dedicargli.',
-          'Il pollice verde comincia da una buona scelta.',
-        ],
-        keywords: ['luce', 'vasi'],
-      },
-    ],
+    angles: parseAngles(`
+teach: annaffiatura, terriccio, piante da interno
+Prima di annaffiare, un dito nel terriccio
+Se a qualche centimetro è ancora umido, la maggior parte delle piante può aspettare.
+Al momento giusto [bagna|bagnate] a fondo, poi [svuota|svuotate] il sottovaso.
+
+teach: rinvaso, vasi, radici
+Il vaso nuovo, solo un po’ più grande
+Troppa terra trattiene acqua che le radici non riescono a usare. Bastano da 2 a 5 centimetri in più.
+Il foro di drenaggio, invece, non è facoltativo.
+
+teach: talee, monstera, pothos
+Senza nodo non c’è talea
+Per pothos e monstera serve quel piccolo rigonfiamento del fusto da cui parte la foglia.
+Il nodo sta in acqua e le foglie restano fuori.
+
+teach: luce, foglie, piante grasse
+Una pianta che fila sta chiedendo luce
+Fusti lunghi, foglie piccole e distanti: è ora di avvicinarla alla finestra.
+Meglio per gradi, perché il sole improvviso scotta.
+
+teach: basilico, balcone, aromatiche
+Il basilico si raccoglie dalla cima
+Tagliando sopra una coppia di foglie, spuntano due rametti nuovi e la pianta si infoltisce.
+Togliere i fiori appena compaiono allunga il raccolto.
+
+engage: piante da interno, talee
+È ora del censimento delle piante
+Quante ne vivono a casa [tua|vostra], contando le talee nei bicchieri?
+Il numero vero, per favore.
+
+engage: piante da interno, piante grasse
+La pianta che perdona tutto
+Quale è sopravvissuta alle [tue|vostre] dimenticanze, alle ferie e ai traslochi?
+La risposta può aiutare chi sta cominciando.
+
+engage: fiori, giardino
+Certi fiori profumano d’infanzia
+Gelsomino, glicine, zagara: quale [ti|vi] riporta subito in un cortile preciso?
+Di solito torna in mente anche chi li curava.
+
+story: foglie, germogli
+La gioia di una foglia nuova
+Per settimane non succede niente, poi una mattina spunta una puntina verde.
+Per tutto quel tempo, il lavoro andava avanti sotto terra.
+
+soft_sell: luce, vasi
+Ogni angolo ha la sua pianta
+[Racconta|Raccontate]<mi|ci> quanta luce arriva nel [tuo|vostro] e quanto tempo [puoi|potete] dedicargli.
+Il pollice verde comincia da una buona scelta.
+`),
   },
   pets: {
     name: 'Animali domestici',
@@ -325,98 +244,57 @@ export const homeNiches = {
         'animalidicasa',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Annusare è il bello della passeggiata',
-        lines: [
-          'Un cane legge il quartiere con il naso. Lasciarlo fiutare con calma gli impegna anche la mente.',
-          '[Dedica|Dedicate] un tratto al suo ritmo, con il guinzaglio morbido.',
-        ],
-        keywords: ['cane', 'passeggiata'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Il premio deve arrivare in tempo',
-        lines: [
-          'Se arriva entro un paio di secondi, l’animale lo collega a quello che ha appena fatto.',
-          'Tante sessioni brevi insegnano più di una lunga.',
-        ],
-        keywords: ['premietti', 'cucciolo', 'educazione'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Giochi vecchi che tornano nuovi',
-        lines: [
-          '[Lasciane|Lasciatene] in giro pochi e [cambiali|cambiateli] ogni settimana. La novità riaccende la voglia di giocare.',
-          'È anche l’occasione per togliere quelli rotti.',
-        ],
-        keywords: ['giochi', 'gioco'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Con un gatto si chiede permesso',
-        lines: [
-          '[Avvicina|Avvicinate] la mano e [aspetta|aspettate]. Se ci strofina il muso, le carezze sono gradite.',
-          'Coda che sbatte o orecchie indietro chiudono l’udienza.',
-        ],
-        keywords: ['gatto', 'coccole'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Spazzolare senza inseguimenti',
-        lines: [
-          'All’inizio bastano due passate leggere e un premietto. Si smette prima che voglia andarsene.',
-          'Con i giorni, la spazzola diventa una buona notizia.',
-        ],
-        keywords: ['spazzolatura', 'pelo'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Un nome ufficiale e venti soprannomi',
-        lines: [
-          'Come si chiama il [tuo|vostro] animale, e come lo [chiami|chiamate] davvero?',
-          'Meno c’entrano tra loro, meglio è.',
-        ],
-        keywords: ['soprannome', 'cane', 'gatto'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Di chi è davvero il divano?',
-        lines: [
-          'La cuccia c’è, ma dove dorme in realtà il [tuo|vostro] animale?',
-          'Contano anche gli scatoloni e i panni appena piegati.',
-        ],
-        keywords: ['pisolino', 'cuccia'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Il rumore che sente da qualsiasi stanza',
-        lines: [
-          'Quale suono fa comparire il [tuo|vostro] animale in un secondo?',
-          'Stranamente, non è quasi mai il suo nome.',
-        ],
-        keywords: ['premietti', 'cane', 'gatto'],
-      },
-      {
-        postType: 'story',
-        hook: 'Il benvenuto migliore della giornata',
-        lines: [
-          'Non importa com’è andata fuori: gira la chiave e quattro zampe si avvicinano alla porta.',
-          'I peli sul cappotto sono un prezzo onesto.',
-        ],
-        keywords: ['zampe', 'casa'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Ogni animale ha le sue fissazioni',
-        lines: [
-          '[Parla|Parlate]<mi|ci> del [tuo|vostro]: l’età, il carattere e quello che gli serve adesso.',
-          'Se il messaggio arriva con una foto, ancora meglio.',
-        ],
-        keywords: ['cane', 'gatto'],
-      },
-    ],
+    angles: parseAngles(`
+teach: cane, passeggiata
+Annusare è il bello della passeggiata
+Un cane legge il quartiere con il naso. Lasciarlo fiutare con calma gli impegna anche la mente.
+[Dedica|Dedicate] un tratto al suo ritmo, con il guinzaglio morbido.
+
+teach: premietti, cucciolo, educazione
+Il premio deve arrivare in tempo
+Se arriva entro un paio di secondi, l’animale lo collega a quello che ha appena fatto.
+Tante sessioni brevi insegnano più di una lunga.
+
+teach: giochi, gioco
+Giochi vecchi che tornano nuovi
+[Lasciane|Lasciatene] in giro pochi e [cambiali|cambiateli] ogni settimana. La novità riaccende la voglia di giocare.
+È anche l’occasione per togliere quelli rotti.
+
+teach: gatto, coccole
+Con un gatto si chiede permesso
+[Avvicina|Avvicinate] la mano e [aspetta|aspettate]. Se ci strofina il muso, le carezze sono gradite.
+Coda che sbatte o orecchie indietro chiudono l’udienza.
+
+teach: spazzolatura, pelo
+Spazzolare senza inseguimenti
+All’inizio bastano due passate leggere e un premietto. Si smette prima che voglia andarsene.
+Con i giorni, la spazzola diventa una buona notizia.
+
+engage: soprannome, cane, gatto
+Un nome ufficiale e venti soprannomi
+Come si chiama il [tuo|vostro] animale, e come lo [chiami|chiamate] davvero?
+Meno c’entrano tra loro, meglio è.
+
+engage: pisolino, cuccia
+Di chi è davvero il divano?
+La cuccia c’è, ma dove dorme in realtà il [tuo|vostro] animale?
+Contano anche gli scatoloni e i panni appena piegati.
+
+engage: premietti, cane, gatto
+Il rumore che sente da qualsiasi stanza
+Quale suono fa comparire il [tuo|vostro] animale in un secondo?
+Stranamente, non è quasi mai il suo nome.
+
+story: zampe, casa
+Il benvenuto migliore della giornata
+Non importa com’è andata fuori: gira la chiave e quattro zampe si avvicinano alla porta.
+I peli sul cappotto sono un prezzo onesto.
+
+soft_sell: cane, gatto
+Ogni animale ha le sue fissazioni
+[Parla|Parlate]<mi|ci> del [tuo|vostro]: l’età, il carattere e quello che gli serve adesso.
+Se il messaggio arriva con una foto, ancora meglio.
+`),
   },
   parenting: {
     name: 'Genitori e famiglia',
@@ -462,97 +340,56 @@ export const homeNiches = {
         'quotidianoconibambini',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'La maglietta rossa o quella blu?',
-        lines: [
-          'Scegliere tra due opzioni lascia ai bambini una decisione e accorcia molte trattative.',
-          'L’importante è che [ti|vi] vadano bene entrambe.',
-        ],
-        keywords: ['routine', 'autonomia'],
-      },
-      {
-        postType: 'teach',
-        hook: 'L’uscita dal parco si prepara prima',
-        lines: [
-          '«Ancora due scivolate e andiamo» si capisce meglio di «tra cinque minuti».',
-          'Qualche protesta ci sarà lo stesso, ma la fine non arriva a sorpresa.',
-        ],
-        keywords: ['parco giochi', 'gioco'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Le indicazioni funzionano meglio in positivo',
-        lines: [
-          '«Cammina piano» dice che cosa fare. «Non correre» lo lascia indovinare.',
-          'Da vicino, alla loro altezza e con poche parole, arriva ancora meglio.',
-        ],
-        keywords: ['regole', 'comunicazione'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Ancora la stessa favola',
-        lines: [
-          'Ripetere permette ai bambini di anticipare quello che succede e di imparare parole nuove.',
-          '[Lascia|Lasciate] una frase a metà e [vedrai|vedrete] chi la finisce.',
-        ],
-        keywords: ['favole', 'nanna'],
-      },
-      {
-        postType: 'teach',
-        hook: '«Che cosa hai fatto a scuola?» «Niente»',
-        lines: [
-          'Una domanda precisa, come «che cosa ti ha fatto ridere oggi?», apre molte più porte.',
-          'Di solito funziona meglio dopo la merenda che davanti al cancello.',
-        ],
-        keywords: ['scuola', 'merenda', 'dialogo'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Parole che meritano il dizionario',
-        lines: [
-          'Quale parola storpiata è entrata per sempre nel [tuo|vostro] lessico di famiglia?',
-          'Con traduzione, per favore.',
-        ],
-        keywords: ['famiglia', 'parole'],
-      },
-      {
-        postType: 'engage',
-        hook: '«Io questa frase non la dirò mai»',
-        lines: [
-          'Quale frase dei [tuoi|vostri] genitori oggi [ti|vi] esce con lo stesso identico tono?',
-          '«Questa casa non è un albergo» attraversa le generazioni.',
-        ],
-        keywords: ['famiglia', 'infanzia'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Inventario delle tasche',
-        lines: [
-          'Sassi, mezzo biscotto, un dinosauro: qual è la cosa più strana che ci [hai|avete] trovato?',
-          'Era tutto importantissimo, ovviamente.',
-        ],
-        keywords: ['giocattoli', 'parco giochi'],
-      },
-      {
-        postType: 'story',
-        hook: 'Finalmente in casa c’è silenzio',
-        lines: [
-          'Si aspetta la nanna per tutta la sera e poi si finisce sul divano a guardare le loro foto.',
-          'Stanchezza e tenerezza stanno nella stessa giornata.',
-        ],
-        keywords: ['nanna', 'abbracci'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Crescere figli pesa meno quando se ne parla',
-        lines: [
-          'Se in questi giorni un pensiero [ti|vi] gira in testa, [scrivi|scrivete]<mi|ci>.',
-          'Ogni famiglia è diversa e qui nessuno dà i voti.',
-        ],
-        keywords: ['famiglia', 'routine'],
-      },
-    ],
+    angles: parseAngles(`
+teach: routine, autonomia
+La maglietta rossa o quella blu?
+Scegliere tra due opzioni lascia ai bambini una decisione e accorcia molte trattative.
+L’importante è che [ti|vi] vadano bene entrambe.
+
+teach: parco giochi, gioco
+L’uscita dal parco si prepara prima
+«Ancora due scivolate e andiamo» si capisce meglio di «tra cinque minuti».
+Qualche protesta ci sarà lo stesso, ma la fine non arriva a sorpresa.
+
+teach: regole, comunicazione
+Le indicazioni funzionano meglio in positivo
+«Cammina piano» dice che cosa fare. «Non correre» lo lascia indovinare.
+Da vicino, alla loro altezza e con poche parole, arriva ancora meglio.
+
+teach: favole, nanna
+Ancora la stessa favola
+Ripetere permette ai bambini di anticipare quello che succede e di imparare parole nuove.
+[Lascia|Lasciate] una frase a metà e [vedrai|vedrete] chi la finisce.
+
+teach: scuola, merenda, dialogo
+«Che cosa hai fatto a scuola?» «Niente»
+Una domanda precisa, come «che cosa ti ha fatto ridere oggi?», apre molte più porte.
+Di solito funziona meglio dopo la merenda che davanti al cancello.
+
+engage: famiglia, parole
+Parole che meritano il dizionario
+Quale parola storpiata è entrata per sempre nel [tuo|vostro] lessico di famiglia?
+Con traduzione, per favore.
+
+engage: famiglia, infanzia
+«Io questa frase non la dirò mai»
+Quale frase dei [tuoi|vostri] genitori oggi [ti|vi] esce con lo stesso identico tono?
+«Questa casa non è un albergo» attraversa le generazioni.
+
+engage: giocattoli, parco giochi
+Inventario delle tasche
+Sassi, mezzo biscotto, un dinosauro: qual è la cosa più strana che ci [hai|avete] trovato?
+Era tutto importantissimo, ovviamente.
+
+story: nanna, abbracci
+Finalmente in casa c’è silenzio
+Si aspetta la nanna per tutta la sera e poi si finisce sul divano a guardare le loro foto.
+Stanchezza e tenerezza stanno nella stessa giornata.
+
+soft_sell: famiglia, routine
+Crescere figli pesa meno quando se ne parla
+Se in questi giorni un pensiero [ti|vi] gira in testa, [scrivi|scrivete]<mi|ci>.
+Ogni famiglia è diversa e qui nessuno dà i voti.
+`),
   },
 } satisfies Record<string, Niche>;

@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const foodNiches = {
   bakery: {
@@ -41,98 +42,57 @@ export const foodNiches = {
       medium: ['bakkenisleuk', 'ambachtelijk', 'versuitdeoven', 'ovenvers', 'vandebakker'],
       small: ['bakkersvak', 'uitdebakkerij', 'baktips', 'bakplezier', 'metliefdegebakken'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Brood hoort niet in de koelkast',
-        lines: [
-          'In de kou wordt het juist sneller oud. Op kamertemperatuur, met het snijvlak naar beneden, blijft het lekkerder.',
-          'Wat overblijft kan gesneden de vriezer in, en van daaruit zo de broodrooster in.',
-        ],
-        keywords: ['brood', 'desembrood', 'zuurdesem'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Een tweede kans voor de croissant van gisteren',
-        lines: [
-          'Na een minuut of vijf in een oven van 170 graden is hij weer krokant. Even laten afkoelen en klaar.',
-          'De magnetron is geen goed idee, want die maakt al die laagjes taai.',
-        ],
-        keywords: ['croissants', 'croissant', 'ontbijt'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Zo krijgt elke taartpunt een strakke rand',
-        lines: [
-          'Het geheim is een goed gekoelde taart en een warm mes: even in heet water, afdrogen en dan pas snijden.',
-          'Wie het mes steeds schoonveegt, ziet ook bij de laatste punt nog elk laagje.',
-        ],
-        keywords: ['taart', 'gebak'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Deeg laat zelf weten wanneer het de oven in wil',
-        lines: [
-          'Zachtjes indrukken met een vinger is genoeg. Veert het kuiltje langzaam terug, dan is het zover.',
-          'Springt het meteen terug, dan heeft het meer tijd nodig. Wat het recept ook zegt.',
-        ],
-        keywords: ['deeg', 'rijzen', 'gist'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Koekjes bakken buiten de oven nog even door',
-        lines: [
-          'Ze mogen eruit als de rand stevig is en het midden nog zacht lijkt. De hete plaat doet de rest.',
-          'Daarna vijf minuten afblijven. Dat is meteen de moeilijkste stap.',
-        ],
-        keywords: ['koekjes', 'oven'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Wie krijgt bij [jou|u] thuis het kapje?',
-        lines: [
-          'In het ene huis wordt erom gevochten, in het andere blijft het eenzaam achter in de zak.',
-          'En hoe heet het eigenlijk: kapje, kontje of korstje?',
-        ],
-        keywords: ['brood', 'korst'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hoe [eet jij|eet u] een tompouce?',
-        lines: [
-          'Dakje eraf, op zijn kant of gewoon happen en er het beste van hopen?',
-          'Een nette methode is nog altijd niet gevonden, dus alle tips zijn welkom.',
-        ],
-        keywords: ['tompouce', 'gebak'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Welke taart smaakt naar vroeger?',
-        lines: [
-          'Appeltaart, slagroomtaart of vlaai: er was er altijd één die op elke verjaardag op tafel kwam.',
-          'Welke was dat bij [jou|u], en wie zorgde ervoor?',
-        ],
-        keywords: ['appeltaart', 'taart', 'verjaardag'],
-      },
-      {
-        postType: 'story',
-        hook: 'Deeg trekt zich niets aan van de klok',
-        lines: [
-          'Op een warme dag heeft het haast, op een koude dag treuzelt het. Bakken is elke keer opnieuw goed kijken.',
-          'Daarom verveelt het moment dat de ovendeur opengaat nooit.',
-        ],
-        keywords: ['deeg', 'oven'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Visite op komst en nog niets in huis?',
-        lines: [
-          '<Ik denk|We denken> graag mee over wat er op tafel kan en hoeveel. De gelegenheid en het aantal gasten zijn genoeg.',
-          'Ook vragen over ingrediënten zijn welkom.',
-        ],
-        keywords: ['visite', 'feest', 'bestelling'],
-      },
-    ],
+    angles: parseAngles(`
+teach: brood, desembrood, zuurdesem
+Brood hoort niet in de koelkast
+In de kou wordt het juist sneller oud. Op kamertemperatuur, met het snijvlak naar beneden, blijft het lekkerder.
+Wat overblijft kan gesneden de vriezer in, en van daaruit zo de broodrooster in.
+
+teach: croissants, croissant, ontbijt
+Een tweede kans voor de croissant van gisteren
+Na een minuut of vijf in een oven van 170 graden is hij weer krokant. Even laten afkoelen en klaar.
+De magnetron is geen goed idee, want die maakt al die laagjes taai.
+
+teach: taart, gebak
+Zo krijgt elke taartpunt een strakke rand
+Het geheim is een goed gekoelde taart en een warm mes: even in heet water, afdrogen en dan pas snijden.
+Wie het mes steeds schoonveegt, ziet ook bij de laatste punt nog elk laagje.
+
+teach: deeg, rijzen, gist
+Deeg laat zelf weten wanneer het de oven in wil
+Zachtjes indrukken met een vinger is genoeg. Veert het kuiltje langzaam terug, dan is het zover.
+Springt het meteen terug, dan heeft het meer tijd nodig. Wat het recept ook zegt.
+
+teach: koekjes, oven
+Koekjes bakken buiten de oven nog even door
+Ze mogen eruit als de rand stevig is en het midden nog zacht lijkt. De hete plaat doet de rest.
+Daarna vijf minuten afblijven. Dat is meteen de moeilijkste stap.
+
+engage: brood, korst
+Wie krijgt bij [jou|u] thuis het kapje?
+In het ene huis wordt erom gevochten, in het andere blijft het eenzaam achter in de zak.
+En hoe heet het eigenlijk: kapje, kontje of korstje?
+
+engage: tompouce, gebak
+Hoe [eet jij|eet u] een tompouce?
+Dakje eraf, op zijn kant of gewoon happen en er het beste van hopen?
+Een nette methode is nog altijd niet gevonden, dus alle tips zijn welkom.
+
+engage: appeltaart, taart, verjaardag
+Welke taart smaakt naar vroeger?
+Appeltaart, slagroomtaart of vlaai: er was er altijd één die op elke verjaardag op tafel kwam.
+Welke was dat bij [jou|u], en wie zorgde ervoor?
+
+story: deeg, oven
+Deeg trekt zich niets aan van de klok
+Op een warme dag heeft het haast, op een koude dag treuzelt het. Bakken is elke keer opnieuw goed kijken.
+Daarom verveelt het moment dat de ovendeur opengaat nooit.
+
+soft_sell: visite, feest, bestelling
+Visite op komst en nog niets in huis?
+<Ik denk|We denken> graag mee over wat er op tafel kan en hoeveel. De gelegenheid en het aantal gasten zijn genoeg.
+Ook vragen over ingrediënten zijn welkom.
+`),
   },
   cafe: {
     name: 'Koffiebar',
@@ -171,98 +131,57 @@ export const foodNiches = {
       medium: ['koffiemomentje', 'koffiebar', 'koffiepauze', 'koffieliefhebber', 'kopjekoffie'],
       small: ['goedekoffie', 'koffieleut', 'koffietentje', 'tijdvoorkoffie', 'koffieliefde'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Cappuccino, flat white of latte?',
-        lines: [
-          'Een cappuccino heeft het meeste schuim, een flat white smaakt het sterkst en een latte is het zachtst.',
-          'Het is allemaal espresso met melk. De verhouding maakt het verschil.',
-        ],
-        keywords: ['cappuccino', 'flat white', 'latte'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Koffiebonen staan het liefst in een donkere kast',
-        lines: [
-          'Luchtdicht en droog houden ze hun smaak. In de koelkast nemen ze vocht en geurtjes op.',
-          'Malen gebeurt het best vlak voor het zetten.',
-        ],
-        keywords: ['koffiebonen', 'bonen'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Zuur of bitter? Vaak ligt het aan de maling',
-        lines: [
-          'Smaakt de koffie zuur en dun, dan mag de maling fijner. Bij bitter en wrang mag hij juist grover.',
-          'Wie één ding tegelijk verandert, weet ook wat er hielp.',
-        ],
-        keywords: ['koffie', 'espresso', 'maling'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Latte art begint in het melkkannetje',
-        lines: [
-          'Goed schuim glanst als natte verf en heeft geen zichtbare bellen.',
-          'Alleen in het begin gaat er lucht bij. Daarna draait de melk rond tot een graad of zestig.',
-        ],
-        keywords: ['latte art', 'melkschuim'],
-      },
-      {
-        postType: 'teach',
-        hook: 'IJskoffie die tot de laatste slok sterk blijft',
-        lines: [
-          'Een restje koffie invriezen in een ijsblokjesvorm, en gewone ijsklontjes zijn niet meer nodig.',
-          'Als ze smelten, komt er alleen maar meer koffie bij.',
-        ],
-        keywords: ['ijskoffie', 'cold brew'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hetzelfde als altijd, graag',
-        lines: [
-          'Wat staat er na die zin voor [je|u] op tafel?',
-          'Alle details zijn welkom, van de melk tot dat halve schepje suiker.',
-        ],
-        keywords: ['koffie', 'bestelling'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Aan het raam of in het rustige hoekje?',
-        lines: [
-          'De ene plek is gemaakt om mensen te kijken, de andere om in een boek te verdwijnen. Waar [ga jij|gaat u] zitten?',
-          'Een snelle espresso aan de bar telt ook.',
-        ],
-        keywords: ['raam', 'tafeltje'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Welk kopje is het lekkerste van de dag?',
-        lines: [
-          'Het allereerste, dat van half elf met iets erbij of dat na het avondeten?',
-          'Theedrinkers hebben ook stemrecht.',
-        ],
-        keywords: ['ontbijt', 'thee', 'taart'],
-      },
-      {
-        postType: 'story',
-        hook: 'Er begint veel met een kop koffie',
-        lines: [
-          'Eerste dates, nieuwe banen en bijgelegde ruzies: vaak stonden er eerst gewoon twee kopjes op tafel.',
-          'Mooi om daar een klein aandeel in te hebben.',
-        ],
-        keywords: ['koffie', 'bijpraten'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Zin in iets anders dan anders?',
-        lines: [
-          'Hoe [drink jij je|drinkt u uw] koffie het liefst? Dan <raad ik|raden we> graag iets nieuws aan dat daarbij past.',
-          'Vaktaal is niet nodig. “Sterk maar niet bitter” zegt genoeg.',
-        ],
-        keywords: ['koffie', 'kaart'],
-      },
-    ],
+    angles: parseAngles(`
+teach: cappuccino, flat white, latte
+Cappuccino, flat white of latte?
+Een cappuccino heeft het meeste schuim, een flat white smaakt het sterkst en een latte is het zachtst.
+Het is allemaal espresso met melk. De verhouding maakt het verschil.
+
+teach: koffiebonen, bonen
+Koffiebonen staan het liefst in een donkere kast
+Luchtdicht en droog houden ze hun smaak. In de koelkast nemen ze vocht en geurtjes op.
+Malen gebeurt het best vlak voor het zetten.
+
+teach: koffie, espresso, maling
+Zuur of bitter? Vaak ligt het aan de maling
+Smaakt de koffie zuur en dun, dan mag de maling fijner. Bij bitter en wrang mag hij juist grover.
+Wie één ding tegelijk verandert, weet ook wat er hielp.
+
+teach: latte art, melkschuim
+Latte art begint in het melkkannetje
+Goed schuim glanst als natte verf en heeft geen zichtbare bellen.
+Alleen in het begin gaat er lucht bij. Daarna draait de melk rond tot een graad of zestig.
+
+teach: ijskoffie, cold brew
+IJskoffie die tot de laatste slok sterk blijft
+Een restje koffie invriezen in een ijsblokjesvorm, en gewone ijsklontjes zijn niet meer nodig.
+Als ze smelten, komt er alleen maar meer koffie bij.
+
+engage: koffie, bestelling
+Hetzelfde als altijd, graag
+Wat staat er na die zin voor [je|u] op tafel?
+Alle details zijn welkom, van de melk tot dat halve schepje suiker.
+
+engage: raam, tafeltje
+Aan het raam of in het rustige hoekje?
+De ene plek is gemaakt om mensen te kijken, de andere om in een boek te verdwijnen. Waar [ga jij|gaat u] zitten?
+Een snelle espresso aan de bar telt ook.
+
+engage: ontbijt, thee, taart
+Welk kopje is het lekkerste van de dag?
+Het allereerste, dat van half elf met iets erbij of dat na het avondeten?
+Theedrinkers hebben ook stemrecht.
+
+story: koffie, bijpraten
+Er begint veel met een kop koffie
+Eerste dates, nieuwe banen en bijgelegde ruzies: vaak stonden er eerst gewoon twee kopjes op tafel.
+Mooi om daar een klein aandeel in te hebben.
+
+soft_sell: koffie, kaart
+Zin in iets anders dan anders?
+Hoe [drink jij je|drinkt u uw] koffie het liefst? Dan <raad ik|raden we> graag iets nieuws aan dat daarbij past.
+Vaktaal is niet nodig. “Sterk maar niet bitter” zegt genoeg.
+`),
   },
   restaurant: {
     name: 'Restaurant',
@@ -277,7 +196,6 @@ export const foodNiches = {
       'brasserie',
       'pizzeria',
       'trattoria',
-
       'kokkin',
       'chef',
       'chef-kok',
@@ -310,98 +228,57 @@ export const foodNiches = {
         'culinairgenieten',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Waarom smaakt het in een restaurant zo fris?',
-        lines: [
-          'Vaak komt het door een beetje zuur op het eind. Wat citroensap of azijn maakt een heel gerecht wakker.',
-          'Ook thuis het proberen waard, nog voordat er extra zout bij gaat.',
-        ],
-        keywords: ['smaak', 'citroen', 'soep'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Warme borden zijn die ene minuut waard',
-        lines: [
-          'Op een koud bord is het eten al afgekoeld voordat iedereen zit. Even heet afspoelen en afdrogen is genoeg.',
-          'Voor salade en ijs geldt het omgekeerde: dan mag het bord eerst de koelkast in.',
-        ],
-        keywords: ['borden'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Deze koksgewoonte werkt thuis net zo goed',
-        lines: [
-          'Mise en place betekent dat alles gesneden, afgewogen en binnen handbereik is voordat het vuur aangaat.',
-          'Zo brandt er niets aan terwijl [je|u] de knoflook zoekt.',
-        ],
-        keywords: ['keuken', 'voorbereiding'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Een saus krijgt zijn glans in de laatste minuut',
-        lines: [
-          'De pan gaat van het vuur en dan gaat er ijskoude boter door, klontje voor klontje.',
-          'Daarna mag de saus niet meer koken, anders schift hij.',
-        ],
-        keywords: ['saus', 'boter'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Met een groep uit eten?',
-        lines: [
-          'Wie aantallen en dieetwensen vooraf doorgeeft, maakt de avond voor iedereen relaxter.',
-          'Een vaste eindtijd is ook handig om te melden. Dan kan de keuken het tempo erop afstemmen.',
-        ],
-        keywords: ['groep', 'reservering', 'tafel'],
-      },
-      {
-        postType: 'engage',
-        hook: '[Lees jij|Leest u] de menukaart thuis al?',
-        lines: [
-          'De een weet het sinds dinsdag. De ander raakt in paniek en bestelt hetzelfde als de buren.',
-          'Bij welke groep [hoor jij|hoort u]?',
-        ],
-        keywords: ['menukaart', 'diner'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Voorgerecht of toetje?',
-        lines: [
-          'Er is nog plek voor precies één extra gang. Welke wordt het?',
-          '“Alleen een extra lepeltje” telt als toetje.',
-        ],
-        keywords: ['voorgerecht', 'dessert'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Aan welk gerecht [denk je|denkt u] nog steeds?',
-        lines: [
-          'Meestal is er één bord dat jaren later nog tot de laatste kruimel te beschrijven is.',
-          'Wat lag erop, en wie zat er mee aan tafel?',
-        ],
-        keywords: ['gerecht', 'lunch', 'diner'],
-      },
-      {
-        postType: 'story',
-        hook: 'De stilte vlak voor de eerste gasten',
-        lines: [
-          'Alles staat klaar, de pannen wachten en heel even zegt niemand iets.',
-          'Dan komt de eerste bon en zet de hele keuken zich in beweging.',
-        ],
-        keywords: ['keuken', 'team'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: "Weer eens met z'n allen aan tafel?",
-        lines: [
-          'Met een datum en het aantal personen <kijk ik|kijken we> graag wat er mogelijk is.',
-          'Een gewone doordeweekse dag is reden genoeg.',
-        ],
-        keywords: ['tafel', 'reservering'],
-      },
-    ],
+    angles: parseAngles(`
+teach: smaak, citroen, soep
+Waarom smaakt het in een restaurant zo fris?
+Vaak komt het door een beetje zuur op het eind. Wat citroensap of azijn maakt een heel gerecht wakker.
+Ook thuis het proberen waard, nog voordat er extra zout bij gaat.
+
+teach: borden
+Warme borden zijn die ene minuut waard
+Op een koud bord is het eten al afgekoeld voordat iedereen zit. Even heet afspoelen en afdrogen is genoeg.
+Voor salade en ijs geldt het omgekeerde: dan mag het bord eerst de koelkast in.
+
+teach: keuken, voorbereiding
+Deze koksgewoonte werkt thuis net zo goed
+Mise en place betekent dat alles gesneden, afgewogen en binnen handbereik is voordat het vuur aangaat.
+Zo brandt er niets aan terwijl [je|u] de knoflook zoekt.
+
+teach: saus, boter
+Een saus krijgt zijn glans in de laatste minuut
+De pan gaat van het vuur en dan gaat er ijskoude boter door, klontje voor klontje.
+Daarna mag de saus niet meer koken, anders schift hij.
+
+teach: groep, reservering, tafel
+Met een groep uit eten?
+Wie aantallen en dieetwensen vooraf doorgeeft, maakt de avond voor iedereen relaxter.
+Een vaste eindtijd is ook handig om te melden. Dan kan de keuken het tempo erop afstemmen.
+
+engage: menukaart, diner
+[Lees jij|Leest u] de menukaart thuis al?
+De een weet het sinds dinsdag. De ander raakt in paniek en bestelt hetzelfde als de buren.
+Bij welke groep [hoor jij|hoort u]?
+
+engage: voorgerecht, dessert
+Voorgerecht of toetje?
+Er is nog plek voor precies één extra gang. Welke wordt het?
+“Alleen een extra lepeltje” telt als toetje.
+
+engage: gerecht, lunch, diner
+Aan welk gerecht [denk je|denkt u] nog steeds?
+Meestal is er één bord dat jaren later nog tot de laatste kruimel te beschrijven is.
+Wat lag erop, en wie zat er mee aan tafel?
+
+story: keuken, team
+De stilte vlak voor de eerste gasten
+Alles staat klaar, de pannen wachten en heel even zegt niemand iets.
+Dan komt de eerste bon en zet de hele keuken zich in beweging.
+
+soft_sell: tafel, reservering
+Weer eens met z'n allen aan tafel?
+Met een datum en het aantal personen <kijk ik|kijken we> graag wat er mogelijk is.
+Een gewone doordeweekse dag is reden genoeg.
+`),
   },
   cooking: {
     name: 'Koken en recepten',
@@ -440,97 +317,56 @@ export const foodNiches = {
       medium: ['lekkerkoken', 'kokenisleuk', 'zelfkoken', 'thuiskoken', 'watetenwevandaag'],
       small: ['kookinspiratie', 'kooktips', 'uitmijnkeuken', 'kookplezier', 'versgekookt'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Ho, dat pastawater is nog nodig',
-        lines: [
-          'Een kopje kookwater doet wonderen. Door het zetmeel blijft de saus veel beter aan de pasta hangen.',
-          'Scheutje voor scheutje erbij en omscheppen tot alles glanst.',
-        ],
-        keywords: ['pasta', 'saus', 'spaghetti'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Groenten uit de oven hebben ruimte nodig',
-        lines: [
-          'Op een volle plaat gaan ze stomen. Droog, met wat olie en los van elkaar krijgen ze bruine randjes.',
-          'Dat is het afwassen van een tweede bakplaat wel waard.',
-        ],
-        keywords: ['groenten', 'oven'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Wanneer gaan de kruiden de pan in?',
-        lines: [
-          'Rozemarijn, tijm en laurier mogen meekoken. Basilicum, dille en bieslook gaan er pas op het laatst bij.',
-          'De vuistregel: hoe zachter het blad, hoe later.',
-        ],
-        keywords: ['kruiden', 'basilicum'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Specerijen moeten even wakker worden',
-        lines: [
-          'Een halve minuut in warme olie, voordat er vocht bij gaat, haalt er veel meer smaak uit.',
-          'Zodra het geurt, is het goed. Veel langer en gemalen specerijen worden bitter.',
-        ],
-        keywords: ['specerijen', 'curry'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Luchtige puree begint na het afgieten',
-        lines: [
-          'De aardappels eerst droog laten stomen en dan pas stampen, met warme melk en boter.',
-          'De staafmixer blijft in de la, want die maakt er behanglijm van.',
-        ],
-        keywords: ['puree', 'stamppot', 'aardappels'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Wat eten we als niemand zin heeft om te koken?',
-        lines: [
-          'Elk huis heeft een gerecht van tien minuten dat al heel wat avonden heeft gered. Wat is het bij [jou|u]?',
-          'Een tosti telt gewoon mee.',
-        ],
-        keywords: ['avondeten', 'tosti'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Het recept zegt één teentje knoflook',
-        lines: [
-          'Hoeveel gaan er bij [jou|u] echt in?',
-          'Wie gestopt is met tellen, mag dat hier gerust toegeven.',
-        ],
-        keywords: ['knoflook', 'recept'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Wat is de volgende dag nog lekkerder?',
-        lines: [
-          'Erwtensoep heeft sterke papieren, stoofvlees ook. Waarvan [maak jij|maakt u] expres te veel?',
-          'Als er tenminste echt iets overblijft.',
-        ],
-        keywords: ['restjes', 'soep', 'stoofpot'],
-      },
-      {
-        postType: 'story',
-        hook: 'De beste recepten zitten onder de vlekken',
-        lines: [
-          'Een bespetterde bladzijde met krabbels in de kantlijn is de hoogste eer voor een gerecht.',
-          'Het betekent dat iemand vroeg wanneer het weer op tafel komt.',
-        ],
-        keywords: ['recept', 'kookboek'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Een ingrediënt over en geen plan?',
-        lines: [
-          '<Ik hoor|We horen> graag wat er nog in [je|uw] koelkast ligt. Daar valt vast een maaltijd van te bedenken.',
-          'Halve potjes zijn extra welkom.',
-        ],
-        keywords: ['ingrediënten', 'koelkast'],
-      },
-    ],
+    angles: parseAngles(`
+teach: pasta, saus, spaghetti
+Ho, dat pastawater is nog nodig
+Een kopje kookwater doet wonderen. Door het zetmeel blijft de saus veel beter aan de pasta hangen.
+Scheutje voor scheutje erbij en omscheppen tot alles glanst.
+
+teach: groenten, oven
+Groenten uit de oven hebben ruimte nodig
+Op een volle plaat gaan ze stomen. Droog, met wat olie en los van elkaar krijgen ze bruine randjes.
+Dat is het afwassen van een tweede bakplaat wel waard.
+
+teach: kruiden, basilicum
+Wanneer gaan de kruiden de pan in?
+Rozemarijn, tijm en laurier mogen meekoken. Basilicum, dille en bieslook gaan er pas op het laatst bij.
+De vuistregel: hoe zachter het blad, hoe later.
+
+teach: specerijen, curry
+Specerijen moeten even wakker worden
+Een halve minuut in warme olie, voordat er vocht bij gaat, haalt er veel meer smaak uit.
+Zodra het geurt, is het goed. Veel langer en gemalen specerijen worden bitter.
+
+teach: puree, stamppot, aardappels
+Luchtige puree begint na het afgieten
+De aardappels eerst droog laten stomen en dan pas stampen, met warme melk en boter.
+De staafmixer blijft in de la, want die maakt er behanglijm van.
+
+engage: avondeten, tosti
+Wat eten we als niemand zin heeft om te koken?
+Elk huis heeft een gerecht van tien minuten dat al heel wat avonden heeft gered. Wat is het bij [jou|u]?
+Een tosti telt gewoon mee.
+
+engage: knoflook, recept
+Het recept zegt één teentje knoflook
+Hoeveel gaan er bij [jou|u] echt in?
+Wie gestopt is met tellen, mag dat hier gerust toegeven.
+
+engage: restjes, soep, stoofpot
+Wat is de volgende dag nog lekkerder?
+Erwtensoep heeft sterke papieren, stoofvlees ook. Waarvan [maak jij|maakt u] expres te veel?
+Als er tenminste echt iets overblijft.
+
+story: recept, kookboek
+De beste recepten zitten onder de vlekken
+Een bespetterde bladzijde met krabbels in de kantlijn is de hoogste eer voor een gerecht.
+Het betekent dat iemand vroeg wanneer het weer op tafel komt.
+
+soft_sell: ingrediënten, koelkast
+Een ingrediënt over en geen plan?
+<Ik hoor|We horen> graag wat er nog in [je|uw] koelkast ligt. Daar valt vast een maaltijd van te bedenken.
+Halve potjes zijn extra welkom.
+`),
   },
 } satisfies Record<string, Niche>;

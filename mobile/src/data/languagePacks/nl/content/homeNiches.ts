@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const homeNiches = {
   interior: {
@@ -46,98 +47,57 @@ export const homeNiches = {
       ],
       small: ['interieurtips', 'woonideeën', 'thuisgevoel', 'interieurliefde', 'woontips'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Het grote licht heeft vanavond vrij',
-        lines: [
-          'Een paar lampen op verschillende hoogtes maken een kamer gezelliger dan één felle aan het plafond.',
-          'Rond de 2700 kelvin is het licht lekker warm. De eerste lamp gaat naar de donkerste hoek.',
-        ],
-        keywords: ['verlichting', 'lampen', 'woonkamer'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Een klein vloerkleed maakt de kamer kleiner',
-        lines: [
-          'In elk geval de voorpoten van de bank en de stoelen horen erop te passen.',
-          'Met schilderstape op de vloer [zie je|ziet u] vooraf of de maat klopt.',
-        ],
-        keywords: ['vloerkleed', 'bank', 'woonkamer'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Gordijnen hangen het mooist hoog en breed',
-        lines: [
-          'De rail komt vlak onder het plafond en loopt aan beide kanten door tot voorbij het kozijn.',
-          'Het raam lijkt groter, en open gordijnen nemen geen daglicht meer weg.',
-        ],
-        keywords: ['gordijnen', 'raam', 'slaapkamer'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Een muurkleur mag eerst komen proefwonen',
-        lines: [
-          "Een groot geverfd stuk karton dat door de kamer verhuist, zegt overdag en 's avonds meer dan een staaltje.",
-          'Dezelfde tint kan op de muur ertegenover heel anders uitvallen.',
-        ],
-        keywords: ['muurkleur', 'verf', 'moodboard'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Ook een open kast heeft lucht nodig',
-        lines: [
-          'Oneven groepjes, verschillende hoogtes en wat lege ruimte ertussen brengen rust.',
-          'Tot slot een stap achteruit en één ding weer weghalen. Dat helpt bijna altijd.',
-        ],
-        keywords: ['kast', 'styling', 'accessoires'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Wat is thuis [je|uw] fijnste plekje?',
-        lines: [
-          'Die ene hoek van de bank misschien, of de keukenstoel waar de ochtendzon op valt?',
-          'En wie pikt die plek steeds in?',
-        ],
-        keywords: ['bank', 'keuken'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Morgenochtend is één kamer als nieuw',
-        lines: [
-          'Zonder stof, zonder rekening en zonder bouwpakket. Welke [kies je|kiest u]?',
-          'En wat gaat er als eerste uit?',
-        ],
-        keywords: ['verbouwing', 'metamorfose'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Rustige tinten of kleur op de muur?',
-        lines: [
-          'De een komt tot rust in wit en zand. De ander is pas thuis als er iets donkergroen is geverfd.',
-          'Hoe zit dat bij [jou|u], en is de rest van het huis het daarmee eens?',
-        ],
-        keywords: ['muurkleur', 'kleuren'],
-      },
-      {
-        postType: 'story',
-        hook: 'Een kamer is pas af als er geleefd wordt',
-        lines: [
-          'Het open boek, de plaid over de stoel en de mok op tafel staan op geen enkele plattegrond.',
-          'Een goed interieur laat daar ruimte voor.',
-        ],
-        keywords: ['thuis', 'woonkamer'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Is er een kamer die maar niet wil kloppen?',
-        lines: [
-          'Als <ik weet|we weten> hoe [je|u] de ruimte gebruikt en wat er stoort, <denk ik|denken we> graag mee over de eerste stap.',
-          'Een foto helpt. Opruimen hoeft niet.',
-        ],
-        keywords: ['advies', 'indeling'],
-      },
-    ],
+    angles: parseAngles(`
+teach: verlichting, lampen, woonkamer
+Het grote licht heeft vanavond vrij
+Een paar lampen op verschillende hoogtes maken een kamer gezelliger dan één felle aan het plafond.
+Rond de 2700 kelvin is het licht lekker warm. De eerste lamp gaat naar de donkerste hoek.
+
+teach: vloerkleed, bank, woonkamer
+Een klein vloerkleed maakt de kamer kleiner
+In elk geval de voorpoten van de bank en de stoelen horen erop te passen.
+Met schilderstape op de vloer [zie je|ziet u] vooraf of de maat klopt.
+
+teach: gordijnen, raam, slaapkamer
+Gordijnen hangen het mooist hoog en breed
+De rail komt vlak onder het plafond en loopt aan beide kanten door tot voorbij het kozijn.
+Het raam lijkt groter, en open gordijnen nemen geen daglicht meer weg.
+
+teach: muurkleur, verf, moodboard
+Een muurkleur mag eerst komen proefwonen
+Een groot geverfd stuk karton dat door de kamer verhuist, zegt overdag en 's avonds meer dan een staaltje.
+Dezelfde tint kan op de muur ertegenover heel anders uitvallen.
+
+teach: kast, styling, accessoires
+Ook een open kast heeft lucht nodig
+Oneven groepjes, verschillende hoogtes en wat lege ruimte ertussen brengen rust.
+Tot slot een stap achteruit en één ding weer weghalen. Dat helpt bijna altijd.
+
+engage: bank, keuken
+Wat is thuis [je|uw] fijnste plekje?
+Die ene hoek van de bank misschien, of de keukenstoel waar de ochtendzon op valt?
+En wie pikt die plek steeds in?
+
+engage: verbouwing, metamorfose
+Morgenochtend is één kamer als nieuw
+Zonder stof, zonder rekening en zonder bouwpakket. Welke [kies je|kiest u]?
+En wat gaat er als eerste uit?
+
+engage: muurkleur, kleuren
+Rustige tinten of kleur op de muur?
+De een komt tot rust in wit en zand. De ander is pas thuis als er iets donkergroen is geverfd.
+Hoe zit dat bij [jou|u], en is de rest van het huis het daarmee eens?
+
+story: thuis, woonkamer
+Een kamer is pas af als er geleefd wordt
+Het open boek, de plaid over de stoel en de mok op tafel staan op geen enkele plattegrond.
+Een goed interieur laat daar ruimte voor.
+
+soft_sell: advies, indeling
+Is er een kamer die maar niet wil kloppen?
+Als <ik weet|we weten> hoe [je|u] de ruimte gebruikt en wat er stoort, <denk ik|denken we> graag mee over de eerste stap.
+Een foto helpt. Opruimen hoeft niet.
+`),
   },
   plants: {
     name: 'Planten en tuin',
@@ -178,98 +138,57 @@ export const homeNiches = {
       medium: ['plantenliefde', 'plantenliefhebber', 'plantjes', 'plantenverzorging', 'plantengek'],
       small: ['plantentips', 'plantenweetjes', 'levenmetplanten', 'groengeluk', 'meergroen'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Eerst voelen, dan water geven',
-        lines: [
-          'Is de aarde een paar centimeter diep nog vochtig, dan kunnen de meeste potplanten prima wachten.',
-          'Optillen helpt ook: een dorstige pot is verrassend licht.',
-        ],
-        keywords: ['water geven', 'potgrond', 'kamerplanten'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Bij verpotten is één maat groter genoeg',
-        lines: [
-          'Een veel te grote pot houdt meer natte aarde vast dan de wortels aankunnen.',
-          'Een paar centimeter breder is prima. Een gat in de bodem hoort er altijd bij.',
-        ],
-        keywords: ['verpotten', 'pot', 'wortels'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Zonder knoop geen stekje',
-        lines: [
-          'Bij een monstera of scindapsus komt nieuwe groei uit het bobbeltje waar het blad aan de stengel zit.',
-          'Net daaronder knippen dus. De knoop gaat in het water, het blad blijft erboven.',
-        ],
-        keywords: ['stekjes', 'stekken', 'monstera'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Onder het blad kijken loont',
-        lines: [
-          'Daar zitten veel beestjes het eerst. Fijne webjes, lichte stipjes en plakkerige plekken verraden ze.',
-          'Nieuwe planten staan daarom het best twee weken apart.',
-        ],
-        keywords: ['blad', 'ongedierte'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Ook planten kunnen verbranden',
-        lines: [
-          'Gaan ze naar buiten of naar een zonnig raam, dan hebben ze een week of twee nodig om te wennen.',
-          'Eerst schaduw, daarna zachte ochtendzon.',
-        ],
-        keywords: ['balkon', 'zaailingen', 'vetplanten', 'tuin'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Welke plant wil het bij [jou|u] maar niet doen?',
-        lines: [
-          'Er is er altijd één, hoe goed de zorg ook is. De basilicum uit de supermarkt wordt opvallend vaak genoemd.',
-          'De hoeveelste poging loopt er nu?',
-        ],
-        keywords: ['basilicum', 'kamerplanten'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Tijd voor een eerlijke plantentelling',
-        lines: [
-          'Hoeveel staan er bij [jou|u], en bij hoeveel zou het eigenlijk ophouden?',
-          'Stekjes in een glas water tellen mee.',
-        ],
-        keywords: ['verzameling', 'stekjes'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hoe oud is [je|uw] oudste plant?',
-        lines: [
-          'Sommige zijn al vijf keer meeverhuisd. Andere stonden nog bij oma op de vensterbank.',
-          'Zulke verhalen <lees ik|lezen we> graag.',
-        ],
-        keywords: ['kamerplanten', 'tuin'],
-      },
-      {
-        postType: 'story',
-        hook: 'Een nieuw blad blijft groot nieuws',
-        lines: [
-          'Wekenlang lijkt er niets te gebeuren. En op een ochtend zit daar opeens een piepklein groen puntje.',
-          'Planten doen hun belangrijkste werk nu eenmaal als niemand kijkt.',
-        ],
-        keywords: ['blad', 'groei'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Eerst de plek, dan de plant',
-        lines: [
-          'Hoeveel licht is er, en hoe vaak [denk je|denkt u] aan water geven? <Ik zoek|We zoeken> er graag een passende plant bij.',
-          '“Bijna nooit” is ook een bruikbaar antwoord.',
-        ],
-        keywords: ['standplaats', 'advies'],
-      },
-    ],
+    angles: parseAngles(`
+teach: water geven, potgrond, kamerplanten
+Eerst voelen, dan water geven
+Is de aarde een paar centimeter diep nog vochtig, dan kunnen de meeste potplanten prima wachten.
+Optillen helpt ook: een dorstige pot is verrassend licht.
+
+teach: verpotten, pot, wortels
+Bij verpotten is één maat groter genoeg
+Een veel te grote pot houdt meer natte aarde vast dan de wortels aankunnen.
+Een paar centimeter breder is prima. Een gat in de bodem hoort er altijd bij.
+
+teach: stekjes, stekken, monstera
+Zonder knoop geen stekje
+Bij een monstera of scindapsus komt nieuwe groei uit het bobbeltje waar het blad aan de stengel zit.
+Net daaronder knippen dus. De knoop gaat in het water, het blad blijft erboven.
+
+teach: blad, ongedierte
+Onder het blad kijken loont
+Daar zitten veel beestjes het eerst. Fijne webjes, lichte stipjes en plakkerige plekken verraden ze.
+Nieuwe planten staan daarom het best twee weken apart.
+
+teach: balkon, zaailingen, vetplanten, tuin
+Ook planten kunnen verbranden
+Gaan ze naar buiten of naar een zonnig raam, dan hebben ze een week of twee nodig om te wennen.
+Eerst schaduw, daarna zachte ochtendzon.
+
+engage: basilicum, kamerplanten
+Welke plant wil het bij [jou|u] maar niet doen?
+Er is er altijd één, hoe goed de zorg ook is. De basilicum uit de supermarkt wordt opvallend vaak genoemd.
+De hoeveelste poging loopt er nu?
+
+engage: verzameling, stekjes
+Tijd voor een eerlijke plantentelling
+Hoeveel staan er bij [jou|u], en bij hoeveel zou het eigenlijk ophouden?
+Stekjes in een glas water tellen mee.
+
+engage: kamerplanten, tuin
+Hoe oud is [je|uw] oudste plant?
+Sommige zijn al vijf keer meeverhuisd. Andere stonden nog bij oma op de vensterbank.
+Zulke verhalen <lees ik|lezen we> graag.
+
+story: blad, groei
+Een nieuw blad blijft groot nieuws
+Wekenlang lijkt er niets te gebeuren. En op een ochtend zit daar opeens een piepklein groen puntje.
+Planten doen hun belangrijkste werk nu eenmaal als niemand kijkt.
+
+soft_sell: standplaats, advies
+Eerst de plek, dan de plant
+Hoeveel licht is er, en hoe vaak [denk je|denkt u] aan water geven? <Ik zoek|We zoeken> er graag een passende plant bij.
+“Bijna nooit” is ook een bruikbaar antwoord.
+`),
   },
   pets: {
     name: 'Huisdieren',
@@ -318,98 +237,57 @@ export const homeNiches = {
         'trouwemaatjes',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Bij belonen telt elke seconde',
-        lines: [
-          'Komt de beloning meteen, dan snapt [je|uw] dier ook waar die voor was.',
-          'Een kort woordje als “yes”, altijd gevolgd door iets lekkers, markeert precies het goede moment.',
-        ],
-        keywords: ['training', 'snoepjes', 'puppy'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Zo wordt oud speelgoed weer spannend',
-        lines: [
-          'De helft opbergen en elke week wisselen. Wat even weg was, is opeens groot nieuws.',
-          'Alleen de lievelingsknuffel blijft waar hij is.',
-        ],
-        keywords: ['speelgoed', 'spelen'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Het dier zet de eerste stap',
-        lines: [
-          'Bij een onbekende hond of kat werkt dit het best: een beetje opzij draaien en wachten tot die zelf komt.',
-          'Dan kort aaien en even stoppen. Wie meer wil, schuift vanzelf dichterbij.',
-        ],
-        keywords: ['hond', 'kat', 'lichaamstaal'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Wennen aan de borstel gaat in kleine stapjes',
-        lines: [
-          'Een paar zachte halen, iets lekkers en stoppen terwijl het nog goed gaat.',
-          'Met wat geduld wordt de borstel vanzelf goed nieuws.',
-        ],
-        keywords: ['vachtverzorging', 'borstelen', 'kitten'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Vandaag wordt het eten een speurtocht',
-        lines: [
-          'Een deel van de gewone brokjes door de kamer verstoppen, en die neus heeft er flink werk aan.',
-          'Eerst goed in het zicht, later mag het moeilijker.',
-        ],
-        keywords: ['brokjes', 'snuffelen', 'hersenwerk'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hoe heet [je|uw] huisdier nou echt?',
-        lines: [
-          'Er is de officiële naam, en er is wat daar in de loop der jaren van is geworden.',
-          'Graag allebei, met de tussenstappen erbij.',
-        ],
-        keywords: ['naam', 'bijnaam'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Als [je|uw] huisdier één appje kon sturen',
-        lines: [
-          'Wat zou erin staan, en hoeveel daarvan zou over eten gaan?',
-          'Typefouten zijn met pootjes toegestaan.',
-        ],
-        keywords: ['hond', 'kat'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Welke huisregel sneuvelde als eerste?',
-        lines: [
-          '“Niet op de bank” haalt zelden het einde van de week. Kort daarna volgt meestal “nooit op bed”.',
-          'Wie gaf er bij [jou|u] thuis het eerst toe?',
-        ],
-        keywords: ['bank', 'dutje', 'puppy'],
-      },
-      {
-        postType: 'story',
-        hook: 'De sleutel zit nog niet in het slot',
-        lines: [
-          'En achter de deur wacht al iemand voor wie deze thuiskomst het hoogtepunt van de dag is.',
-          'Al zat de kat natuurlijk puur toevallig in de gang.',
-        ],
-        keywords: ['thuis', 'hond', 'kat'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Elk dier heeft een eigen gebruiksaanwijzing',
-        lines: [
-          '<Ik hoor|We horen> graag wat er in die van [jouw|uw] dier staat en waar [je|u] wel wat hulp bij kunt gebruiken.',
-          "Foto's zijn nooit verplicht en altijd welkom.",
-        ],
-        keywords: ['advies', 'verzorging'],
-      },
-    ],
+    angles: parseAngles(`
+teach: training, snoepjes, puppy
+Bij belonen telt elke seconde
+Komt de beloning meteen, dan snapt [je|uw] dier ook waar die voor was.
+Een kort woordje als “yes”, altijd gevolgd door iets lekkers, markeert precies het goede moment.
+
+teach: speelgoed, spelen
+Zo wordt oud speelgoed weer spannend
+De helft opbergen en elke week wisselen. Wat even weg was, is opeens groot nieuws.
+Alleen de lievelingsknuffel blijft waar hij is.
+
+teach: hond, kat, lichaamstaal
+Het dier zet de eerste stap
+Bij een onbekende hond of kat werkt dit het best: een beetje opzij draaien en wachten tot die zelf komt.
+Dan kort aaien en even stoppen. Wie meer wil, schuift vanzelf dichterbij.
+
+teach: vachtverzorging, borstelen, kitten
+Wennen aan de borstel gaat in kleine stapjes
+Een paar zachte halen, iets lekkers en stoppen terwijl het nog goed gaat.
+Met wat geduld wordt de borstel vanzelf goed nieuws.
+
+teach: brokjes, snuffelen, hersenwerk
+Vandaag wordt het eten een speurtocht
+Een deel van de gewone brokjes door de kamer verstoppen, en die neus heeft er flink werk aan.
+Eerst goed in het zicht, later mag het moeilijker.
+
+engage: naam, bijnaam
+Hoe heet [je|uw] huisdier nou echt?
+Er is de officiële naam, en er is wat daar in de loop der jaren van is geworden.
+Graag allebei, met de tussenstappen erbij.
+
+engage: hond, kat
+Als [je|uw] huisdier één appje kon sturen
+Wat zou erin staan, en hoeveel daarvan zou over eten gaan?
+Typefouten zijn met pootjes toegestaan.
+
+engage: bank, dutje, puppy
+Welke huisregel sneuvelde als eerste?
+“Niet op de bank” haalt zelden het einde van de week. Kort daarna volgt meestal “nooit op bed”.
+Wie gaf er bij [jou|u] thuis het eerst toe?
+
+story: thuis, hond, kat
+De sleutel zit nog niet in het slot
+En achter de deur wacht al iemand voor wie deze thuiskomst het hoogtepunt van de dag is.
+Al zat de kat natuurlijk puur toevallig in de gang.
+
+soft_sell: advies, verzorging
+Elk dier heeft een eigen gebruiksaanwijzing
+<Ik hoor|We horen> graag wat er in die van [jouw|uw] dier staat en waar [je|u] wel wat hulp bij kunt gebruiken.
+Foto's zijn nooit verplicht en altijd welkom.
+`),
   },
   parenting: {
     name: 'Ouderschap',
@@ -456,97 +334,56 @@ export const homeNiches = {
         'gezinstijd',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'De rode of de blauwe beker?',
-        lines: [
-          'Een kleine keuze geeft een kind inspraak, zonder dat meteen het hele plan ter discussie staat.',
-          'Twee opties zijn genoeg, zolang [je|u] ze allebei prima vindt.',
-        ],
-        keywords: ['peuter', 'kiezen'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Met minder tranen weg uit de speeltuin',
-        lines: [
-          '“Nog vijf minuten” zegt een jong kind weinig. “Nog twee keer van de glijbaan” kan het zelf tellen.',
-          'Het helpt ook om te vertellen wat er daarna komt.',
-        ],
-        keywords: ['speeltuin', 'overgangen'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Zeggen wat wél de bedoeling is',
-        lines: [
-          '“Voeten op de grond” is voor een klein kind makkelijker te volgen dan “niet klimmen”.',
-          'Het komt het best aan van dichtbij, op ooghoogte en in weinig woorden.',
-        ],
-        keywords: ['peuter', 'luisteren'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Plaatjes nemen de ochtendspits over',
-        lines: [
-          'Aankleden, eten, poetsen, schoenen: elke stap krijgt een tekening, opgehangen op kinderhoogte.',
-          'Dan is vragen wat er nu komt vaak genoeg, in plaats van alles vijf keer te zeggen.',
-        ],
-        keywords: ['ochtendspits', 'routine'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Minder speelgoed, meer spelen',
-        lines: [
-          'Een deel gaat een paar weken naar zolder en wordt daarna onthaald als nieuw.',
-          'Er ligt in het donker ook minder om op te stappen.',
-        ],
-        keywords: ['speelgoed', 'spelen'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Welk kinderwoord is in het gezin gebleven?',
-        lines: [
-          'De kinderen zeggen het allang goed, maar de volwassenen eten nog steeds “pasketti”.',
-          'Welk woord is het bij [jou|u] thuis? Graag met vertaling.',
-        ],
-        keywords: ['uitspraken', 'peuter'],
-      },
-      {
-        postType: 'engage',
-        hook: 'De beste smoes om niet te hoeven slapen?',
-        lines: [
-          'Plotselinge dorst is een klassieker. De dringende vraag hoe vissen eigenlijk slapen ook.',
-          'Wat is er bij [jou|u] al van boven naar beneden geroepen?',
-        ],
-        keywords: ['bedtijd', 'slapen'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Welk prentenboek [ken je|kent u] uit het hoofd?',
-        lines: [
-          'Dat ene, waarbij elke overgeslagen bladzijde direct wordt opgemerkt.',
-          'Staat het nog in de kast, of is het op raadselachtige wijze zoekgeraakt?',
-        ],
-        keywords: ['voorlezen', 'prentenboek'],
-      },
-      {
-        postType: 'story',
-        hook: 'De grote momenten kondigen zich zelden aan',
-        lines: [
-          'Er is een heel dagje uit gepland, en achteraf gaat het alleen over de tak op de parkeerplaats.',
-          'Eigenlijk best geruststellend. Erbij zijn was al genoeg.',
-        ],
-        keywords: ['gezin', 'uitje'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Wat is thuis nu het lastigste moment van de dag?',
-        lines: [
-          'Of het nu de ochtend is, het avondeten of bedtijd: <ik luister|we luisteren> graag en <denk|denken> mee.',
-          'Een opgeheven vingertje komt er niet aan te pas.',
-        ],
-        keywords: ['routine', 'opvoeden'],
-      },
-    ],
+    angles: parseAngles(`
+teach: peuter, kiezen
+De rode of de blauwe beker?
+Een kleine keuze geeft een kind inspraak, zonder dat meteen het hele plan ter discussie staat.
+Twee opties zijn genoeg, zolang [je|u] ze allebei prima vindt.
+
+teach: speeltuin, overgangen
+Met minder tranen weg uit de speeltuin
+“Nog vijf minuten” zegt een jong kind weinig. “Nog twee keer van de glijbaan” kan het zelf tellen.
+Het helpt ook om te vertellen wat er daarna komt.
+
+teach: peuter, luisteren
+Zeggen wat wél de bedoeling is
+“Voeten op de grond” is voor een klein kind makkelijker te volgen dan “niet klimmen”.
+Het komt het best aan van dichtbij, op ooghoogte en in weinig woorden.
+
+teach: ochtendspits, routine
+Plaatjes nemen de ochtendspits over
+Aankleden, eten, poetsen, schoenen: elke stap krijgt een tekening, opgehangen op kinderhoogte.
+Dan is vragen wat er nu komt vaak genoeg, in plaats van alles vijf keer te zeggen.
+
+teach: speelgoed, spelen
+Minder speelgoed, meer spelen
+Een deel gaat een paar weken naar zolder en wordt daarna onthaald als nieuw.
+Er ligt in het donker ook minder om op te stappen.
+
+engage: uitspraken, peuter
+Welk kinderwoord is in het gezin gebleven?
+De kinderen zeggen het allang goed, maar de volwassenen eten nog steeds “pasketti”.
+Welk woord is het bij [jou|u] thuis? Graag met vertaling.
+
+engage: bedtijd, slapen
+De beste smoes om niet te hoeven slapen?
+Plotselinge dorst is een klassieker. De dringende vraag hoe vissen eigenlijk slapen ook.
+Wat is er bij [jou|u] al van boven naar beneden geroepen?
+
+engage: voorlezen, prentenboek
+Welk prentenboek [ken je|kent u] uit het hoofd?
+Dat ene, waarbij elke overgeslagen bladzijde direct wordt opgemerkt.
+Staat het nog in de kast, of is het op raadselachtige wijze zoekgeraakt?
+
+story: gezin, uitje
+De grote momenten kondigen zich zelden aan
+Er is een heel dagje uit gepland, en achteraf gaat het alleen over de tak op de parkeerplaats.
+Eigenlijk best geruststellend. Erbij zijn was al genoeg.
+
+soft_sell: routine, opvoeden
+Wat is thuis nu het lastigste moment van de dag?
+Of het nu de ochtend is, het avondeten of bedtijd: <ik luister|we luisteren> graag en <denk|denken> mee.
+Een opgeheven vingertje komt er niet aan te pas.
+`),
   },
 } satisfies Record<string, Niche>;

@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const creativeNiches = {
   fashion: {
@@ -39,98 +40,57 @@ export const creativeNiches = {
       medium: ['dicasdemoda', 'estilopessoal', 'modaeestilo', 'dicasdeestilo', 'inspiracaodelook'],
       small: ['ideiasdelooks', 'vestirbem', 'modavidareal', 'estilonodiaadia', 'estilocomconforto'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'A pergunta que evita roupa encalhada',
-        lines: [
-          'A peça combina com pelo menos três que você já tem? Então ela vai passear bastante.',
-          'Se precisa de outra compra para funcionar, vale pensar mais um dia.',
-        ],
-        keywords: ['peças básicas', 'compras', 'guarda-roupa'],
-      },
-      {
-        postType: 'teach',
-        hook: 'No provador, vale até sentar',
-        lines: [
-          'Sente, ande e levante os braços. O tamanho certo continua confortável em movimento.',
-          'O número da etiqueta muda de uma marca para outra.',
-        ],
-        keywords: ['provador', 'tamanho', 'vestido'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Tricô e malha se guardam dobrados',
-        lines: [
-          'No cabide, o próprio peso estica a peça e deixa bico nos ombros.',
-          'Depois de lavar, seque na horizontal, em cima de uma toalha.',
-        ],
-        keywords: ['tricô', 'tecidos', 'malha'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Blazer se escolhe pelo ombro',
-        lines: [
-          'No corte clássico, a costura fica bem onde o seu ombro termina.',
-          'Manga e cintura têm ajuste fácil. Ombro, quase nunca.',
-        ],
-        keywords: ['blazer', 'caimento'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Para o jeans não desbotar',
-        lines: [
-          'Lave do avesso, com água fria e só quando precisar de verdade.',
-          'Secar à sombra também ajuda a segurar a cor.',
-        ],
-        keywords: ['jeans', 'lavagem'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A peça mais antiga do guarda-roupa',
-        lines: [
-          'Qual está com você há mais tempo e continua saindo de casa?',
-          'As herdadas e as “emprestadas” para sempre também contam.',
-        ],
-        keywords: ['guarda-roupa', 'peças'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Por onde começa o seu look?',
-        lines: [
-          'Tem quem escolha primeiro o sapato e quem só decida na porta. E você?',
-          'Começar pelo que não precisa passar também é método.',
-        ],
-        keywords: ['look do dia', 'sapatos', 'acessórios'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Uma cor só durante um mês inteiro',
-        lines: [
-          'Se fosse para vestir da cabeça aos pés, qual você escolheria?',
-          'Modo difícil: não vale preto.',
-        ],
-        keywords: ['cor', 'look do dia'],
-      },
-      {
-        postType: 'story',
-        hook: 'Roupa tem boa memória',
-        lines: [
-          'A camisa daquela entrevista, o casaco daquela viagem, o sapato de dançar até tarde.',
-          'Por isso é tão difícil desapegar de algumas peças.',
-        ],
-        keywords: ['camisa', 'peças'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Compromisso marcado e nada para vestir?',
-        lines: [
-          'Conte qual é a ocasião e com o que você se sente bem, e <eu ajudo|a gente ajuda> com ideias.',
-          'Às vezes falta uma peça só para tudo se encaixar.',
-        ],
-        keywords: ['look do dia', 'vestido'],
-      },
-    ],
+    angles: parseAngles(`
+teach: peças básicas, compras, guarda-roupa
+A pergunta que evita roupa encalhada
+A peça combina com pelo menos três que você já tem? Então ela vai passear bastante.
+Se precisa de outra compra para funcionar, vale pensar mais um dia.
+
+teach: provador, tamanho, vestido
+No provador, vale até sentar
+Sente, ande e levante os braços. O tamanho certo continua confortável em movimento.
+O número da etiqueta muda de uma marca para outra.
+
+teach: tricô, tecidos, malha
+Tricô e malha se guardam dobrados
+No cabide, o próprio peso estica a peça e deixa bico nos ombros.
+Depois de lavar, seque na horizontal, em cima de uma toalha.
+
+teach: blazer, caimento
+Blazer se escolhe pelo ombro
+No corte clássico, a costura fica bem onde o seu ombro termina.
+Manga e cintura têm ajuste fácil. Ombro, quase nunca.
+
+teach: jeans, lavagem
+Para o jeans não desbotar
+Lave do avesso, com água fria e só quando precisar de verdade.
+Secar à sombra também ajuda a segurar a cor.
+
+engage: guarda-roupa, peças
+A peça mais antiga do guarda-roupa
+Qual está com você há mais tempo e continua saindo de casa?
+As herdadas e as “emprestadas” para sempre também contam.
+
+engage: look do dia, sapatos, acessórios
+Por onde começa o seu look?
+Tem quem escolha primeiro o sapato e quem só decida na porta. E você?
+Começar pelo que não precisa passar também é método.
+
+engage: cor, look do dia
+Uma cor só durante um mês inteiro
+Se fosse para vestir da cabeça aos pés, qual você escolheria?
+Modo difícil: não vale preto.
+
+story: camisa, peças
+Roupa tem boa memória
+A camisa daquela entrevista, o casaco daquela viagem, o sapato de dançar até tarde.
+Por isso é tão difícil desapegar de algumas peças.
+
+soft_sell: look do dia, vestido
+Compromisso marcado e nada para vestir?
+Conte qual é a ocasião e com o que você se sente bem, e <eu ajudo|a gente ajuda> com ideias.
+Às vezes falta uma peça só para tudo se encaixar.
+`),
   },
   handmade: {
     name: 'Artesanato',
@@ -184,98 +144,57 @@ export const creativeNiches = {
         'artesanatocomafeto',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Peça artesanal se conhece pelo avesso',
-        lines: [
-          'O verso, a base e as emendas mostram quanto cuidado entrou no trabalho.',
-          'Na próxima vez que pegar uma, vire do outro lado.',
-        ],
-        keywords: ['acabamento', 'detalhes', 'peça artesanal'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Por que nunca saem duas iguais',
-        lines: [
-          'O material varia de um lote para outro e a mão nunca repete o gesto exato.',
-          'Se você quer peças combinando, o melhor é escolher todas juntas.',
-        ],
-        keywords: ['peça artesanal', 'materiais', 'texturas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Primeiro a amostra, depois a peça',
-        lines: [
-          'Testar uma cor ou uma técnica em uma sobra leva minutos e pode poupar dias.',
-          'Anote o que usou e cada teste vira consulta para o próximo projeto.',
-        ],
-        keywords: ['amostra', 'processo', 'materiais'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O feito à mão dura mais na sombra',
-        lines: [
-          'O sol direto desbota muitas cores, e a umidade estraga fibras, madeiras e metais.',
-          'Guarde a peça limpa, seca e sem peso em cima.',
-        ],
-        keywords: ['cuidados', 'materiais'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Foto engana no tamanho',
-        lines: [
-          'Antes de escolher uma peça pela internet, desenhe as medidas dela em um papel.',
-          'Coloque no lugar onde ela vai ficar e a dúvida acaba.',
-        ],
-        keywords: ['medidas', 'presente'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Aquilo que alguém fez à mão para você',
-        lines: [
-          'Que objeto você guarda por causa das mãos que o fizeram?',
-          'Pano de prato de vó tem lugar de honra aqui.',
-        ],
-        keywords: ['presente', 'peça artesanal'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Um ofício aprendido da noite para o dia',
-        lines: [
-          'Barro, madeira, linha ou metal: qual você queria acordar dominando?',
-          'As ferramentas estão incluídas no sonho.',
-        ],
-        keywords: ['ofício', 'ferramentas'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Quantos projetos pela metade moram aí?',
-        lines: [
-          'Quase sempre tem um esperando na gaveta. Qual é o seu mais antigo?',
-          'Comprar o material e não começar também conta.',
-        ],
-        keywords: ['projeto', 'materiais', 'bancada'],
-      },
-      {
-        postType: 'story',
-        hook: 'As horas que não aparecem na foto',
-        lines: [
-          'Medir, testar, desmanchar e começar de novo. A peça pronta não conta nada disso.',
-          'Mas quem pega na mão percebe.',
-        ],
-        keywords: ['processo', 'ateliê'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Toda peça tem mais para contar',
-        lines: [
-          'Se alguma chamou a sua atenção, fale <comigo|com a gente> para saber dos materiais e das medidas.',
-          'Explicar como é feita é parte do gosto de fazer.',
-        ],
-        keywords: ['peça artesanal', 'materiais'],
-      },
-    ],
+    angles: parseAngles(`
+teach: acabamento, detalhes, peça artesanal
+Peça artesanal se conhece pelo avesso
+O verso, a base e as emendas mostram quanto cuidado entrou no trabalho.
+Na próxima vez que pegar uma, vire do outro lado.
+
+teach: peça artesanal, materiais, texturas
+Por que nunca saem duas iguais
+O material varia de um lote para outro e a mão nunca repete o gesto exato.
+Se você quer peças combinando, o melhor é escolher todas juntas.
+
+teach: amostra, processo, materiais
+Primeiro a amostra, depois a peça
+Testar uma cor ou uma técnica em uma sobra leva minutos e pode poupar dias.
+Anote o que usou e cada teste vira consulta para o próximo projeto.
+
+teach: cuidados, materiais
+O feito à mão dura mais na sombra
+O sol direto desbota muitas cores, e a umidade estraga fibras, madeiras e metais.
+Guarde a peça limpa, seca e sem peso em cima.
+
+teach: medidas, presente
+Foto engana no tamanho
+Antes de escolher uma peça pela internet, desenhe as medidas dela em um papel.
+Coloque no lugar onde ela vai ficar e a dúvida acaba.
+
+engage: presente, peça artesanal
+Aquilo que alguém fez à mão para você
+Que objeto você guarda por causa das mãos que o fizeram?
+Pano de prato de vó tem lugar de honra aqui.
+
+engage: ofício, ferramentas
+Um ofício aprendido da noite para o dia
+Barro, madeira, linha ou metal: qual você queria acordar dominando?
+As ferramentas estão incluídas no sonho.
+
+engage: projeto, materiais, bancada
+Quantos projetos pela metade moram aí?
+Quase sempre tem um esperando na gaveta. Qual é o seu mais antigo?
+Comprar o material e não começar também conta.
+
+story: processo, ateliê
+As horas que não aparecem na foto
+Medir, testar, desmanchar e começar de novo. A peça pronta não conta nada disso.
+Mas quem pega na mão percebe.
+
+soft_sell: peça artesanal, materiais
+Toda peça tem mais para contar
+Se alguma chamou a sua atenção, fale <comigo|com a gente> para saber dos materiais e das medidas.
+Explicar como é feita é parte do gosto de fazer.
+`),
   },
   art: {
     name: 'Arte e ilustração',
@@ -327,98 +246,57 @@ export const creativeNiches = {
         'apoieartistas',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'O espelho acha os erros do desenho',
-        lines: [
-          'Com a imagem invertida, o olho enxerga tudo como novo e as desproporções aparecem.',
-          'Espelhar uma foto no celular faz o mesmo serviço.',
-        ],
-        keywords: ['desenho', 'retrato', 'proporção'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A pintura parece chapada?',
-        lines: [
-          'Veja em preto e branco. Se tudo virar o mesmo cinza, falta contraste entre luz e sombra.',
-          'Deixe o contraste mais forte onde você quer que o olhar pare.',
-        ],
-        keywords: ['contraste', 'tela', 'obra em andamento'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Sombra com cor, sem usar preto',
-        lines: [
-          'Um pouco da complementar rebaixa o tom sem tirar a vida: verde no vermelho, violeta no amarelo.',
-          'Para um escuro profundo, misture azul ultramar com sombra queimada.',
-        ],
-        keywords: ['cor', 'paleta', 'aquarela'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Desenhar os vazios também é desenhar',
-        lines: [
-          'O espaço entre o braço e o corpo tem forma própria. Copiando essa forma, a figura se encaixa.',
-          'Uma cadeira é um ótimo modelo para treinar.',
-        ],
-        keywords: ['desenho', 'esboço', 'espaço negativo'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Menos cores, mais harmonia',
-        lines: [
-          'Quando todas as misturas saem de três cores, elas conversam entre si e a imagem ganha unidade.',
-          'Faça uma cartela antes de começar para ver até onde a paleta vai.',
-        ],
-        keywords: ['paleta', 'ilustração', 'pincéis'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O que aparece no canto do seu caderno?',
-        lines: [
-          'Olhos, flores, cubos, espirais: todo mundo tem um rabisco que sai sozinho.',
-          'Reunião longa já rendeu grandes obras.',
-        ],
-        keywords: ['sketchbook', 'esboço'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Um quadro de qualquer museu na sua sala',
-        lines: [
-          'Se pudesse escolher um para ver toda manhã, qual seria?',
-          'O tamanho da parede não é problema.',
-        ],
-        keywords: ['quadro', 'museu', 'tela'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O esboço ou a obra pronta?',
-        lines: [
-          'Um guarda as dúvidas, a outra mostra as decisões. Qual você gosta mais de olhar?',
-          'Tem traço solto que dá até pena de cobrir.',
-        ],
-        keywords: ['esboço', 'obra em andamento'],
-      },
-      {
-        postType: 'story',
-        hook: 'Toda obra passa pela fase feia',
-        lines: [
-          'Chega uma hora em que nada se encaixa e dá vontade de começar outra coisa.',
-          'Boa parte do ofício é ficar mais um pouco.',
-        ],
-        keywords: ['obra em andamento', 'tela'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Não precisa entender de arte para perguntar',
-        lines: [
-          'Se alguma imagem fez você olhar duas vezes, venha conversar <comigo|com a gente> sobre ela.',
-          'Curiosidade já basta.',
-        ],
-        keywords: ['obra', 'ilustração'],
-      },
-    ],
+    angles: parseAngles(`
+teach: desenho, retrato, proporção
+O espelho acha os erros do desenho
+Com a imagem invertida, o olho enxerga tudo como novo e as desproporções aparecem.
+Espelhar uma foto no celular faz o mesmo serviço.
+
+teach: contraste, tela, obra em andamento
+A pintura parece chapada?
+Veja em preto e branco. Se tudo virar o mesmo cinza, falta contraste entre luz e sombra.
+Deixe o contraste mais forte onde você quer que o olhar pare.
+
+teach: cor, paleta, aquarela
+Sombra com cor, sem usar preto
+Um pouco da complementar rebaixa o tom sem tirar a vida: verde no vermelho, violeta no amarelo.
+Para um escuro profundo, misture azul ultramar com sombra queimada.
+
+teach: desenho, esboço, espaço negativo
+Desenhar os vazios também é desenhar
+O espaço entre o braço e o corpo tem forma própria. Copiando essa forma, a figura se encaixa.
+Uma cadeira é um ótimo modelo para treinar.
+
+teach: paleta, ilustração, pincéis
+Menos cores, mais harmonia
+Quando todas as misturas saem de três cores, elas conversam entre si e a imagem ganha unidade.
+Faça uma cartela antes de começar para ver até onde a paleta vai.
+
+engage: sketchbook, esboço
+O que aparece no canto do seu caderno?
+Olhos, flores, cubos, espirais: todo mundo tem um rabisco que sai sozinho.
+Reunião longa já rendeu grandes obras.
+
+engage: quadro, museu, tela
+Um quadro de qualquer museu na sua sala
+Se pudesse escolher um para ver toda manhã, qual seria?
+O tamanho da parede não é problema.
+
+engage: esboço, obra em andamento
+O esboço ou a obra pronta?
+Um guarda as dúvidas, a outra mostra as decisões. Qual você gosta mais de olhar?
+Tem traço solto que dá até pena de cobrir.
+
+story: obra em andamento, tela
+Toda obra passa pela fase feia
+Chega uma hora em que nada se encaixa e dá vontade de começar outra coisa.
+Boa parte do ofício é ficar mais um pouco.
+
+soft_sell: obra, ilustração
+Não precisa entender de arte para perguntar
+Se alguma imagem fez você olhar duas vezes, venha conversar <comigo|com a gente> sobre ela.
+Curiosidade já basta.
+`),
   },
   photography: {
     name: 'Fotografia',
@@ -475,97 +353,56 @@ export const creativeNiches = {
         'historiasemfotos',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'A melhor luz da casa vem da janela',
-        lines: [
-          'Com a pessoa virada para ela e as lâmpadas apagadas, o retrato ganha suavidade e volume.',
-          'Se bater sol direto, uma cortina branca resolve.',
-        ],
-        keywords: ['luz natural', 'retrato'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O que fazer com as mãos na foto?',
-        lines: [
-          'Dê uma tarefa a elas: um bolso, uma xícara, a gola da camisa.',
-          'Com as mãos ocupadas, os ombros relaxam sozinhos.',
-        ],
-        keywords: ['poses', 'ensaio'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Uns passos para trás melhoram o retrato',
-        lines: [
-          'De muito perto, a perspectiva aumenta o nariz e a testa. Afaste-se e use o zoom.',
-          'No celular, o 2x costuma dar conta.',
-        ],
-        keywords: ['retrato', 'câmera', 'zoom'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Ao meio-dia, procure a sombra',
-        lines: [
-          'O sol alto marca olheiras e faz todo mundo apertar os olhos. Na beirada da sombra, a luz é uniforme.',
-          'Para tons dourados, espere a última hora da tarde.',
-        ],
-        keywords: ['luz natural', 'pôr do sol', 'sombra'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Confira as bordas antes do clique',
-        lines: [
-          'É ali que se escondem o pé cortado, o horizonte torto e aquela lixeira ao fundo.',
-          'Um passo para o lado economiza muita edição.',
-        ],
-        keywords: ['enquadramento', 'paisagem', 'edição'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A foto que você nunca apagaria',
-        lines: [
-          'Ela pode estar tremida e ainda assim ser a favorita. O que aparece na sua?',
-          'As melhores costumam vir com história.',
-        ],
-        keywords: ['lembranças', 'álbum'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Colorida ou em preto e branco?',
-        lines: [
-          'Para uma foto que vai passar vinte anos na parede, qual seria a sua escolha?',
-          'Uma guarda o clima, a outra destaca a expressão.',
-        ],
-        keywords: ['preto e branco', 'retrato'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Alguém apontou uma câmera',
-        lines: [
-          'Você faz pose, se esconde ou se oferece para tirar a foto só para não aparecer?',
-          'Todo grupo tem os três tipos.',
-        ],
-        keywords: ['câmera', 'poses'],
-      },
-      {
-        postType: 'story',
-        hook: 'A foto boa vem logo depois',
-        lines: [
-          'A pose se desfaz, alguém ri e por um segundo ninguém lembra da câmera.',
-          'É por isso que vale continuar olhando pelo visor.',
-        ],
-        keywords: ['ensaio', 'retrato'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: '“Mas eu não saio bem em foto”',
-        lines: [
-          'Se essa frase é sua, conte <para mim|para a gente> que imagens você gostaria de ter.',
-          'Com boa luz e um pouco de direção, ninguém precisa saber posar.',
-        ],
-        keywords: ['ensaio', 'poses'],
-      },
-    ],
+    angles: parseAngles(`
+teach: luz natural, retrato
+A melhor luz da casa vem da janela
+Com a pessoa virada para ela e as lâmpadas apagadas, o retrato ganha suavidade e volume.
+Se bater sol direto, uma cortina branca resolve.
+
+teach: poses, ensaio
+O que fazer com as mãos na foto?
+Dê uma tarefa a elas: um bolso, uma xícara, a gola da camisa.
+Com as mãos ocupadas, os ombros relaxam sozinhos.
+
+teach: retrato, câmera, zoom
+Uns passos para trás melhoram o retrato
+De muito perto, a perspectiva aumenta o nariz e a testa. Afaste-se e use o zoom.
+No celular, o 2x costuma dar conta.
+
+teach: luz natural, pôr do sol, sombra
+Ao meio-dia, procure a sombra
+O sol alto marca olheiras e faz todo mundo apertar os olhos. Na beirada da sombra, a luz é uniforme.
+Para tons dourados, espere a última hora da tarde.
+
+teach: enquadramento, paisagem, edição
+Confira as bordas antes do clique
+É ali que se escondem o pé cortado, o horizonte torto e aquela lixeira ao fundo.
+Um passo para o lado economiza muita edição.
+
+engage: lembranças, álbum
+A foto que você nunca apagaria
+Ela pode estar tremida e ainda assim ser a favorita. O que aparece na sua?
+As melhores costumam vir com história.
+
+engage: preto e branco, retrato
+Colorida ou em preto e branco?
+Para uma foto que vai passar vinte anos na parede, qual seria a sua escolha?
+Uma guarda o clima, a outra destaca a expressão.
+
+engage: câmera, poses
+Alguém apontou uma câmera
+Você faz pose, se esconde ou se oferece para tirar a foto só para não aparecer?
+Todo grupo tem os três tipos.
+
+story: ensaio, retrato
+A foto boa vem logo depois
+A pose se desfaz, alguém ri e por um segundo ninguém lembra da câmera.
+É por isso que vale continuar olhando pelo visor.
+
+soft_sell: ensaio, poses
+“Mas eu não saio bem em foto”
+Se essa frase é sua, conte <para mim|para a gente> que imagens você gostaria de ter.
+Com boa luz e um pouco de direção, ninguém precisa saber posar.
+`),
   },
 } satisfies Record<string, Niche>;

@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const foodNiches = {
   bakery: {
@@ -39,98 +40,57 @@ export const foodNiches = {
       medium: ['fornada', 'saindodoforno', 'padoca', 'padariaeconfeitaria', 'feitonoforno'],
       small: ['fornadadodia', 'diretodoforno', 'amoassar', 'fornoeafeto', 'maonamassa'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Lugar de pão não é na geladeira',
-        lines: [
-          'No frio da geladeira, ele endurece mais rápido. O que for sobrar fica melhor no congelador.',
-          'Congele já fatiado e leve direto para a torradeira ou para a chapa.',
-        ],
-        keywords: ['pão', 'geladeira', 'conservação'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Uma xícara de farinha nunca pesa igual',
-        lines: [
-          'Dependendo de como você enche, entra farinha a mais e a massa resseca. Na balança, a receita se repete.',
-          'Pese também os líquidos e ainda sobra menos louça.',
-        ],
-        keywords: ['farinha', 'massa', 'balança'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Por que o bolo afunda no meio?',
-        lines: [
-          'Abrir o forno cedo demais derruba a temperatura antes de a massa firmar.',
-          'Espere passar três quartos do tempo para fazer o teste do palito.',
-        ],
-        keywords: ['bolo', 'forno'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Biscoito que esparrama pede geladeira',
-        lines: [
-          'Meia hora de frio antes de assar firma a manteiga e ajuda a manter o formato.',
-          'Deixe a assadeira esfriar entre uma fornada e outra.',
-        ],
-        keywords: ['biscoitos', 'cookies', 'manteiga'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Polvilho doce ou azedo no pão de queijo?',
-        lines: [
-          'O azedo faz crescer e dá casquinha. O doce deixa o miolo mais denso e puxa-puxa.',
-          'Metade de cada é um ótimo ponto de partida.',
-        ],
-        keywords: ['pão de queijo', 'polvilho'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Pão francês, cacetinho ou pão de sal?',
-        lines: [
-          'O pão é o mesmo, mas o nome muda pelo caminho. Como se pede aí na sua cidade?',
-          'Aproveite e diga se prefere clarinho ou bem tostado.',
-        ],
-        keywords: ['pão', 'pão francês'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O doce que tem gosto de infância',
-        lines: [
-          'O que você pedia na padaria quando mal alcançava o balcão?',
-          'O sonho costuma largar na frente.',
-        ],
-        keywords: ['doces', 'vitrine', 'sonho'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Sobrou uma única fatia de bolo',
-        lines: [
-          'De que sabor ela teria que ser para você não dividir com ninguém?',
-          'Cenoura com chocolate, fubá, milho: pode defender o seu.',
-        ],
-        keywords: ['bolo', 'fatia'],
-      },
-      {
-        postType: 'story',
-        hook: 'A massa não olha o relógio',
-        lines: [
-          'No calor ela corre, no frio faz esperar. A receita orienta, mas quem decide é a mão.',
-          'Aí o forno abre e o cheiro paga toda a espera.',
-        ],
-        keywords: ['massa', 'fornada', 'fermentação'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Vai ter gente em volta da mesa?',
-        lines: [
-          'Conte <para mim|para a gente> qual é a ocasião e quantas pessoas vêm, e vamos pensar no que sai do forno.',
-          'Vontade sem motivo também é um bom motivo.',
-        ],
-        keywords: ['festa', 'fornada'],
-      },
-    ],
+    angles: parseAngles(`
+teach: pão, geladeira, conservação
+Lugar de pão não é na geladeira
+No frio da geladeira, ele endurece mais rápido. O que for sobrar fica melhor no congelador.
+Congele já fatiado e leve direto para a torradeira ou para a chapa.
+
+teach: farinha, massa, balança
+Uma xícara de farinha nunca pesa igual
+Dependendo de como você enche, entra farinha a mais e a massa resseca. Na balança, a receita se repete.
+Pese também os líquidos e ainda sobra menos louça.
+
+teach: bolo, forno
+Por que o bolo afunda no meio?
+Abrir o forno cedo demais derruba a temperatura antes de a massa firmar.
+Espere passar três quartos do tempo para fazer o teste do palito.
+
+teach: biscoitos, cookies, manteiga
+Biscoito que esparrama pede geladeira
+Meia hora de frio antes de assar firma a manteiga e ajuda a manter o formato.
+Deixe a assadeira esfriar entre uma fornada e outra.
+
+teach: pão de queijo, polvilho
+Polvilho doce ou azedo no pão de queijo?
+O azedo faz crescer e dá casquinha. O doce deixa o miolo mais denso e puxa-puxa.
+Metade de cada é um ótimo ponto de partida.
+
+engage: pão, pão francês
+Pão francês, cacetinho ou pão de sal?
+O pão é o mesmo, mas o nome muda pelo caminho. Como se pede aí na sua cidade?
+Aproveite e diga se prefere clarinho ou bem tostado.
+
+engage: doces, vitrine, sonho
+O doce que tem gosto de infância
+O que você pedia na padaria quando mal alcançava o balcão?
+O sonho costuma largar na frente.
+
+engage: bolo, fatia
+Sobrou uma única fatia de bolo
+De que sabor ela teria que ser para você não dividir com ninguém?
+Cenoura com chocolate, fubá, milho: pode defender o seu.
+
+story: massa, fornada, fermentação
+A massa não olha o relógio
+No calor ela corre, no frio faz esperar. A receita orienta, mas quem decide é a mão.
+Aí o forno abre e o cheiro paga toda a espera.
+
+soft_sell: festa, fornada
+Vai ter gente em volta da mesa?
+Conte <para mim|para a gente> qual é a ocasião e quantas pessoas vêm, e vamos pensar no que sai do forno.
+Vontade sem motivo também é um bom motivo.
+`),
   },
   cafe: {
     name: 'Cafeteria',
@@ -175,98 +135,57 @@ export const foodNiches = {
       ],
       small: ['vidadebarista', 'culturadocafe', 'cafecomprosa', 'momentodocafe', 'rotadocafe'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Café azedo ou amargo demais?',
-        lines: [
-          'Se ficou azedo e ralo, moa mais fino. Se amargou e secou a boca, moa mais grosso.',
-          'Mude uma coisa de cada vez para saber o que funcionou.',
-        ],
-        keywords: ['café', 'moagem', 'espresso'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O aroma começa a ir embora na moagem',
-        lines: [
-          'Em grãos, o café dura bem mais. O ideal é moer só o que vai ser preparado na hora.',
-          'O resto fica em pote bem fechado, longe da luz e do fogão.',
-        ],
-        keywords: ['grãos', 'moagem', 'aroma'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A medida de um bom café coado',
-        lines: [
-          'Com 15 gramas de pó para 250 ml de água, a xícara sai equilibrada.',
-          'Escalde o filtro de papel antes e ajuste um grama por vez até achar o seu ponto.',
-        ],
-        keywords: ['café coado', 'filtro', 'café'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Leite de cappuccino não pode ferver',
-        lines: [
-          'Entre 55 e 65 graus ele fica sedoso e parece mais doce. Passou disso, ganha gosto de leite fervido.',
-          'Sem termômetro, pare quando ficar difícil manter a mão na leiteira.',
-        ],
-        keywords: ['cappuccino', 'leite', 'latte art'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Café gelado que não fica aguado',
-        lines: [
-          'Congele o café que sobrar em forminhas e use no lugar do gelo.',
-          'O último gole fica tão bom quanto o primeiro.',
-        ],
-        keywords: ['café gelado', 'gelo'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Com açúcar ou sem?',
-        lines: [
-          'Poucas perguntas rendem tanto em volta de um café. Como você toma o seu?',
-          'Aqui ninguém fiscaliza a xícara alheia.',
-        ],
-        keywords: ['café', 'açúcar'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Xícara, caneca ou copo americano?',
-        lines: [
-          'Tem gente que jura que o gosto muda. Onde o seu café fica melhor?',
-          'A caneca lascada de estimação também concorre.',
-        ],
-        keywords: ['xícara', 'caneca', 'café'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Se só desse para tomar um café por dia',
-        lines: [
-          'Você ficaria com o da manhã, o de depois do almoço ou o do fim da tarde?',
-          'Calma, é só uma hipótese.',
-        ],
-        keywords: ['café da manhã', 'café da tarde', 'café'],
-      },
-      {
-        postType: 'story',
-        hook: '“Vamos tomar um café?” quer dizer muita coisa',
-        lines: [
-          'Às vezes é novidade, às vezes é pedido de desculpa, às vezes é só saudade.',
-          'Conversa boa é aquela que deixa a xícara esfriar.',
-        ],
-        keywords: ['café', 'xícara', 'balcão'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Sempre o mesmo pedido?',
-        lines: [
-          'Diga se você gosta de café suave, intenso ou docinho, e <eu sugiro|a gente sugere> outro para provar.',
-          'Não precisa decorar nenhum nome em italiano.',
-        ],
-        keywords: ['café', 'espresso'],
-      },
-    ],
+    angles: parseAngles(`
+teach: café, moagem, espresso
+Café azedo ou amargo demais?
+Se ficou azedo e ralo, moa mais fino. Se amargou e secou a boca, moa mais grosso.
+Mude uma coisa de cada vez para saber o que funcionou.
+
+teach: grãos, moagem, aroma
+O aroma começa a ir embora na moagem
+Em grãos, o café dura bem mais. O ideal é moer só o que vai ser preparado na hora.
+O resto fica em pote bem fechado, longe da luz e do fogão.
+
+teach: café coado, filtro, café
+A medida de um bom café coado
+Com 15 gramas de pó para 250 ml de água, a xícara sai equilibrada.
+Escalde o filtro de papel antes e ajuste um grama por vez até achar o seu ponto.
+
+teach: cappuccino, leite, latte art
+Leite de cappuccino não pode ferver
+Entre 55 e 65 graus ele fica sedoso e parece mais doce. Passou disso, ganha gosto de leite fervido.
+Sem termômetro, pare quando ficar difícil manter a mão na leiteira.
+
+teach: café gelado, gelo
+Café gelado que não fica aguado
+Congele o café que sobrar em forminhas e use no lugar do gelo.
+O último gole fica tão bom quanto o primeiro.
+
+engage: café, açúcar
+Com açúcar ou sem?
+Poucas perguntas rendem tanto em volta de um café. Como você toma o seu?
+Aqui ninguém fiscaliza a xícara alheia.
+
+engage: xícara, caneca, café
+Xícara, caneca ou copo americano?
+Tem gente que jura que o gosto muda. Onde o seu café fica melhor?
+A caneca lascada de estimação também concorre.
+
+engage: café da manhã, café da tarde, café
+Se só desse para tomar um café por dia
+Você ficaria com o da manhã, o de depois do almoço ou o do fim da tarde?
+Calma, é só uma hipótese.
+
+story: café, xícara, balcão
+“Vamos tomar um café?” quer dizer muita coisa
+Às vezes é novidade, às vezes é pedido de desculpa, às vezes é só saudade.
+Conversa boa é aquela que deixa a xícara esfriar.
+
+soft_sell: café, espresso
+Sempre o mesmo pedido?
+Diga se você gosta de café suave, intenso ou docinho, e <eu sugiro|a gente sugere> outro para provar.
+Não precisa decorar nenhum nome em italiano.
+`),
   },
   restaurant: {
     name: 'Restaurante',
@@ -317,98 +236,57 @@ export const foodNiches = {
         'roteirogastronomico',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'A carne também precisa descansar',
-        lines: [
-          'Alguns minutos de espera antes de fatiar ajudam o suco a ficar na carne.',
-          'Depois, corte contra as fibras para cada pedaço ficar mais macio.',
-        ],
-        keywords: ['carne', 'churrasco', 'grelha'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Como pedir quando a mesa vai dividir tudo',
-        lines: [
-          'Algo fresco, algo crocante e algo mais encorpado: com contraste, nenhum prato enjoa.',
-          'Comece pelos sabores leves e deixe os intensos para o fim.',
-        ],
-        keywords: ['cardápio', 'entradas', 'mesa'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Prato aquecido faz diferença',
-        lines: [
-          'A louça fria rouba o calor da comida e engrossa o molho antes da primeira garfada.',
-          'Em casa, basta passar os pratos na água bem quente e secar.',
-        ],
-        keywords: ['prato', 'molho', 'massa'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O que deixa a pele do peixe crocante',
-        lines: [
-          'Pele bem seca, frigideira quente e uma leve pressão nos primeiros segundos.',
-          'Depois é não mexer: quando doura, ela solta sozinha.',
-        ],
-        keywords: ['peixe', 'frigideira'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A melhor pergunta antes de abrir o cardápio',
-        lines: [
-          '“O que está especialmente bom hoje?” Quem atende a mesa sabe o que chegou no ponto.',
-          'Muitas vezes é justo o prato que passaria batido.',
-        ],
-        keywords: ['cardápio', 'prato do dia', 'almoço'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Sobremesa se divide?',
-        lines: [
-          'Tem mesa de um doce com quatro colheres e mesa de cada um com o seu. Qual é a sua?',
-          'Menção honrosa para quem diz que só vai provar.',
-        ],
-        keywords: ['sobremesa', 'mesa'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O de sempre ou uma novidade?',
-        lines: [
-          'Quando volta a um restaurante, você repete o prato favorito ou arrisca?',
-          'Ler o cardápio inteiro para pedir o mesmo é um clássico.',
-        ],
-        keywords: ['cardápio', 'prato'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O acompanhamento que rouba a cena',
-        lines: [
-          'Farofa, fritas, purê ou vinagrete: qual deles faz você escolher o prato?',
-          'Vale aquele que você pega do prato dos outros.',
-        ],
-        keywords: ['acompanhamento', 'almoço'],
-      },
-      {
-        postType: 'story',
-        hook: 'O minuto antes de a casa abrir',
-        lines: [
-          'Mesas postas, facas afiadas e um silêncio que dura bem pouco.',
-          'Chega a primeira pessoa e horas de preparo viram a refeição de alguém.',
-        ],
-        keywords: ['salão', 'equipe'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Aquele “vamos marcar” merece uma data',
-        lines: [
-          'Mande uma mensagem com o dia e o número de pessoas, e <eu ajudo|a gente ajuda> a organizar.',
-          'O mais difícil vai ser o grupo chegar a um acordo.',
-        ],
-        keywords: ['mesa', 'jantar', 'grupo'],
-      },
-    ],
+    angles: parseAngles(`
+teach: carne, churrasco, grelha
+A carne também precisa descansar
+Alguns minutos de espera antes de fatiar ajudam o suco a ficar na carne.
+Depois, corte contra as fibras para cada pedaço ficar mais macio.
+
+teach: cardápio, entradas, mesa
+Como pedir quando a mesa vai dividir tudo
+Algo fresco, algo crocante e algo mais encorpado: com contraste, nenhum prato enjoa.
+Comece pelos sabores leves e deixe os intensos para o fim.
+
+teach: prato, molho, massa
+Prato aquecido faz diferença
+A louça fria rouba o calor da comida e engrossa o molho antes da primeira garfada.
+Em casa, basta passar os pratos na água bem quente e secar.
+
+teach: peixe, frigideira
+O que deixa a pele do peixe crocante
+Pele bem seca, frigideira quente e uma leve pressão nos primeiros segundos.
+Depois é não mexer: quando doura, ela solta sozinha.
+
+teach: cardápio, prato do dia, almoço
+A melhor pergunta antes de abrir o cardápio
+“O que está especialmente bom hoje?” Quem atende a mesa sabe o que chegou no ponto.
+Muitas vezes é justo o prato que passaria batido.
+
+engage: sobremesa, mesa
+Sobremesa se divide?
+Tem mesa de um doce com quatro colheres e mesa de cada um com o seu. Qual é a sua?
+Menção honrosa para quem diz que só vai provar.
+
+engage: cardápio, prato
+O de sempre ou uma novidade?
+Quando volta a um restaurante, você repete o prato favorito ou arrisca?
+Ler o cardápio inteiro para pedir o mesmo é um clássico.
+
+engage: acompanhamento, almoço
+O acompanhamento que rouba a cena
+Farofa, fritas, purê ou vinagrete: qual deles faz você escolher o prato?
+Vale aquele que você pega do prato dos outros.
+
+story: salão, equipe
+O minuto antes de a casa abrir
+Mesas postas, facas afiadas e um silêncio que dura bem pouco.
+Chega a primeira pessoa e horas de preparo viram a refeição de alguém.
+
+soft_sell: mesa, jantar, grupo
+Aquele “vamos marcar” merece uma data
+Mande uma mensagem com o dia e o número de pessoas, e <eu ajudo|a gente ajuda> a organizar.
+O mais difícil vai ser o grupo chegar a um acordo.
+`),
   },
   cooking: {
     name: 'Culinária e receitas',
@@ -453,97 +331,56 @@ export const foodNiches = {
         'prazeremcozinhar',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Quando parece que falta alguma coisa',
-        lines: [
-          'Antes de pôr mais sal na panela, tente umas gotas de limão ou vinagre. A acidez acorda o sabor.',
-          'Coloque no final, com o fogo já desligado.',
-        ],
-        keywords: ['sopa', 'temperos', 'limão'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A água do macarrão é ingrediente',
-        lines: [
-          'Uma concha na frigideira dá liga ao molho por causa do amido e deixa tudo cremoso.',
-          'Separe uma xícara antes de escorrer e junte aos poucos.',
-        ],
-        keywords: ['macarrão', 'molho'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Legume precisa de espaço para dourar',
-        lines: [
-          'Amontoado na assadeira, cozinha no vapor. Seco e em uma camada só, fica tostadinho.',
-          'Forno a 220 graus, azeite e sal resolvem o resto.',
-        ],
-        keywords: ['legumes', 'forno'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Caldo de feijão grosso sem farinha',
-        lines: [
-          'Amasse uma concha de grãos no refogado e deixe o feijão ferver com a panela aberta.',
-          'Acerte o sal só no fim, porque o caldo reduz.',
-        ],
-        keywords: ['feijão', 'caldo', 'refogado'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O arroz termina de cozinhar fora do fogo',
-        lines: [
-          'Cinco a dez minutos de panela tampada distribuem a umidade e deixam o grão inteiro.',
-          'Depois, é só soltar com um garfo.',
-        ],
-        keywords: ['arroz', 'panela'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Feijão por cima ou por baixo do arroz?',
-        lines: [
-          'O assunto é sério e divide famílias. Como você monta o prato?',
-          'A turma do “do lado” também pode se manifestar.',
-        ],
-        keywords: ['feijão', 'arroz'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O jantar dos dias de preguiça',
-        lines: [
-          'O que você faz quando tem fome, dez minutos e quase nada na geladeira?',
-          'Pôr um ovo em cima do que sobrou conta como receita.',
-        ],
-        keywords: ['jantar', 'ovo'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Coentro: um maço ou nem uma folha?',
-        lines: [
-          'Poucos temperos dividem tanto uma mesa. De que lado você está?',
-          'A discussão da uva-passa fica para outro dia.',
-        ],
-        keywords: ['coentro', 'temperos', 'ingredientes'],
-      },
-      {
-        postType: 'story',
-        hook: 'Tudo começa com alho e cebola na panela',
-        lines: [
-          'Ainda nem existe prato e já aparece alguém dizendo que o cheiro está ótimo.',
-          'Pouca coisa junta uma casa tão rápido quanto um refogado.',
-        ],
-        keywords: ['cebola', 'alho', 'refogado'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Qual receita nunca dá certo por aí?',
-        lines: [
-          'Mande <para mim|para a gente> o nome do prato e a etapa em que ele desanda.',
-          'Muitas vezes, um ajuste de fogo ou de tempo resolve.',
-        ],
-        keywords: ['receita', 'prato'],
-      },
-    ],
+    angles: parseAngles(`
+teach: sopa, temperos, limão
+Quando parece que falta alguma coisa
+Antes de pôr mais sal na panela, tente umas gotas de limão ou vinagre. A acidez acorda o sabor.
+Coloque no final, com o fogo já desligado.
+
+teach: macarrão, molho
+A água do macarrão é ingrediente
+Uma concha na frigideira dá liga ao molho por causa do amido e deixa tudo cremoso.
+Separe uma xícara antes de escorrer e junte aos poucos.
+
+teach: legumes, forno
+Legume precisa de espaço para dourar
+Amontoado na assadeira, cozinha no vapor. Seco e em uma camada só, fica tostadinho.
+Forno a 220 graus, azeite e sal resolvem o resto.
+
+teach: feijão, caldo, refogado
+Caldo de feijão grosso sem farinha
+Amasse uma concha de grãos no refogado e deixe o feijão ferver com a panela aberta.
+Acerte o sal só no fim, porque o caldo reduz.
+
+teach: arroz, panela
+O arroz termina de cozinhar fora do fogo
+Cinco a dez minutos de panela tampada distribuem a umidade e deixam o grão inteiro.
+Depois, é só soltar com um garfo.
+
+engage: feijão, arroz
+Feijão por cima ou por baixo do arroz?
+O assunto é sério e divide famílias. Como você monta o prato?
+A turma do “do lado” também pode se manifestar.
+
+engage: jantar, ovo
+O jantar dos dias de preguiça
+O que você faz quando tem fome, dez minutos e quase nada na geladeira?
+Pôr um ovo em cima do que sobrou conta como receita.
+
+engage: coentro, temperos, ingredientes
+Coentro: um maço ou nem uma folha?
+Poucos temperos dividem tanto uma mesa. De que lado você está?
+A discussão da uva-passa fica para outro dia.
+
+story: cebola, alho, refogado
+Tudo começa com alho e cebola na panela
+Ainda nem existe prato e já aparece alguém dizendo que o cheiro está ótimo.
+Pouca coisa junta uma casa tão rápido quanto um refogado.
+
+soft_sell: receita, prato
+Qual receita nunca dá certo por aí?
+Mande <para mim|para a gente> o nome do prato e a etapa em que ele desanda.
+Muitas vezes, um ajuste de fogo ou de tempo resolve.
+`),
   },
 } satisfies Record<string, Niche>;

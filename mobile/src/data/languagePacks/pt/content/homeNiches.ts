@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const homeNiches = {
   interior: {
@@ -50,98 +51,57 @@ export const homeNiches = {
         'ambientesqueinspiram',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Cortina que aumenta o pé-direito',
-        lines: [
-          'Com o varão perto do teto e o tecido rente ao chão, o ambiente parece mais alto.',
-          'Deixe uma sobra nas laterais para a janela ficar livre.',
-        ],
-        keywords: ['cortinas', 'janela'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Uma luz no meio do teto não dá conta',
-        lines: [
-          'Vários pontos de luz em alturas diferentes trazem profundidade e aconchego.',
-          'Nas áreas de descanso, prefira lâmpadas quentes, de 2700 K a 3000 K.',
-        ],
-        keywords: ['iluminação', 'luminária', 'quarto'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Tapete pequeno encolhe a sala',
-        lines: [
-          'Pelo menos os pés da frente do sofá e das poltronas devem ficar em cima dele.',
-          'Marque a medida no chão com fita crepe antes de comprar.',
-        ],
-        keywords: ['tapete', 'sofá', 'sala'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Cor de parede se escolhe em casa',
-        lines: [
-          'O mesmo tom muda com a luz. Pinte uma cartolina grande e observe de dia e de noite.',
-          'Perto do piso e do sofá é que ele mostra o subtom.',
-        ],
-        keywords: ['paredes', 'cor', 'tinta'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Tem muito quadro pendurado alto demais',
-        lines: [
-          'O centro da obra fica bem na altura dos olhos, a cerca de 1,55 m do chão.',
-          'Acima de um móvel, uns 20 centímetros de respiro bastam.',
-        ],
-        keywords: ['quadros', 'paredes', 'móveis'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Toda casa tem um cantinho favorito',
-        lines: [
-          'Qual é o seu, e em que hora do dia ele fica mais bonito?',
-          'Às vezes é só uma rede na varanda.',
-        ],
-        keywords: ['cantinho de leitura', 'varanda'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Parede branca ou cor sem medo?',
-        lines: [
-          'Se amanhã fosse dia de pintar o seu quarto, que tom você escolheria?',
-          'Ficar em dúvida entre doze brancos é normal.',
-        ],
-        keywords: ['paredes', 'cor', 'quarto'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Um clássico de casa de vó',
-        lines: [
-          'Filtro de barro, piso de caquinho ou cristaleira: qual você levaria para a sua casa?',
-          'Vale sugerir outro.',
-        ],
-        keywords: ['móveis', 'piso'],
-      },
-      {
-        postType: 'story',
-        hook: 'Casa nunca fica totalmente pronta',
-        lines: [
-          'Chega um quadro, a poltrona procura a janela e a mesa ganha mais uma marca.',
-          'Aos poucos, ela fica com a cara de quem mora ali.',
-        ],
-        keywords: ['casa', 'móveis'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Tem um ambiente que não funciona?',
-        lines: [
-          'Mande uma foto <para mim|para a gente> e conte como você gostaria de usar o espaço.',
-          'Um olhar de fora ajuda a enxergar possibilidades.',
-        ],
-        keywords: ['layout', 'sala'],
-      },
-    ],
+    angles: parseAngles(`
+teach: cortinas, janela
+Cortina que aumenta o pé-direito
+Com o varão perto do teto e o tecido rente ao chão, o ambiente parece mais alto.
+Deixe uma sobra nas laterais para a janela ficar livre.
+
+teach: iluminação, luminária, quarto
+Uma luz no meio do teto não dá conta
+Vários pontos de luz em alturas diferentes trazem profundidade e aconchego.
+Nas áreas de descanso, prefira lâmpadas quentes, de 2700 K a 3000 K.
+
+teach: tapete, sofá, sala
+Tapete pequeno encolhe a sala
+Pelo menos os pés da frente do sofá e das poltronas devem ficar em cima dele.
+Marque a medida no chão com fita crepe antes de comprar.
+
+teach: paredes, cor, tinta
+Cor de parede se escolhe em casa
+O mesmo tom muda com a luz. Pinte uma cartolina grande e observe de dia e de noite.
+Perto do piso e do sofá é que ele mostra o subtom.
+
+teach: quadros, paredes, móveis
+Tem muito quadro pendurado alto demais
+O centro da obra fica bem na altura dos olhos, a cerca de 1,55 m do chão.
+Acima de um móvel, uns 20 centímetros de respiro bastam.
+
+engage: cantinho de leitura, varanda
+Toda casa tem um cantinho favorito
+Qual é o seu, e em que hora do dia ele fica mais bonito?
+Às vezes é só uma rede na varanda.
+
+engage: paredes, cor, quarto
+Parede branca ou cor sem medo?
+Se amanhã fosse dia de pintar o seu quarto, que tom você escolheria?
+Ficar em dúvida entre doze brancos é normal.
+
+engage: móveis, piso
+Um clássico de casa de vó
+Filtro de barro, piso de caquinho ou cristaleira: qual você levaria para a sua casa?
+Vale sugerir outro.
+
+story: casa, móveis
+Casa nunca fica totalmente pronta
+Chega um quadro, a poltrona procura a janela e a mesa ganha mais uma marca.
+Aos poucos, ela fica com a cara de quem mora ali.
+
+soft_sell: layout, sala
+Tem um ambiente que não funciona?
+Mande uma foto <para mim|para a gente> e conte como você gostaria de usar o espaço.
+Um olhar de fora ajuda a enxergar possibilidades.
+`),
   },
   plants: {
     name: 'Plantas e jardinagem',
@@ -186,98 +146,57 @@ export const homeNiches = {
       ],
       small: ['vidacomplantas', 'cantinhoverde', 'dicasdeplantas', 'dedoverde', 'cultivandoemcasa'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Antes de regar, ponha o dedo na terra',
-        lines: [
-          'Se ainda estiver úmida a alguns centímetros, a maioria das plantas pode esperar.',
-          'Na hora certa, regue bem e esvazie o pratinho depois.',
-        ],
-        keywords: ['rega', 'substrato', 'plantas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Vaso novo, só um pouco maior',
-        lines: [
-          'Terra demais segura uma água que as raízes não conseguem usar. De 2 a 5 centímetros a mais bastam.',
-          'E sempre com furo no fundo.',
-        ],
-        keywords: ['vasos', 'replantio', 'raízes'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Sem nó não tem muda',
-        lines: [
-          'Na jiboia e na costela-de-adão, a estaca precisa daquele calombo do caule de onde sai a folha.',
-          'O nó fica dentro da água e as folhas, fora. Troque a água com frequência.',
-        ],
-        keywords: ['mudas', 'jiboia', 'costela-de-adão'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Planta esticada está pedindo luz',
-        lines: [
-          'Caule comprido, folhas pequenas e espaçadas: é hora de chegar mais perto da janela.',
-          'Mude aos poucos, porque sol de repente queima.',
-        ],
-        keywords: ['luz', 'folhagens', 'suculentas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A raiz da orquídea avisa quando regar',
-        lines: [
-          'Na phalaenopsis, raiz verde ainda tem água. Quando fica prateada, chegou a hora.',
-          'Molhe bem e deixe escorrer tudo antes de devolver ao cachepô.',
-        ],
-        keywords: ['orquídeas', 'raízes', 'rega'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Hora do censo das plantas',
-        lines: [
-          'Quantas moram na sua casa, contando as mudas que vivem em copos?',
-          'O número verdadeiro, por favor.',
-        ],
-        keywords: ['plantas', 'mudas'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A planta que aguenta tudo',
-        lines: [
-          'Qual sobreviveu aos seus esquecimentos, viagens e mudanças?',
-          'Sua resposta pode ajudar quem está começando.',
-        ],
-        keywords: ['plantas', 'rega'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Tem planta que lembra um quintal',
-        lines: [
-          'Samambaia, roseira, pé de manga: qual leva você direto para a infância?',
-          'Quase sempre vem junto a pessoa que cuidava dela.',
-        ],
-        keywords: ['flores', 'jardim', 'quintal'],
-      },
-      {
-        postType: 'story',
-        hook: 'A alegria de uma folha nova',
-        lines: [
-          'Semanas sem nada acontecer e, numa manhã qualquer, aparece uma pontinha verde.',
-          'Esse tempo todo, o trabalho seguia debaixo da terra.',
-        ],
-        keywords: ['folhagens', 'brotos'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Todo canto tem a planta certa',
-        lines: [
-          'Conte quanta luz bate aí e quanto tempo você tem, e <eu ajudo|a gente ajuda> a escolher.',
-          'Uma boa escolha já é metade do cuidado.',
-        ],
-        keywords: ['luz', 'vasos'],
-      },
-    ],
+    angles: parseAngles(`
+teach: rega, substrato, plantas
+Antes de regar, ponha o dedo na terra
+Se ainda estiver úmida a alguns centímetros, a maioria das plantas pode esperar.
+Na hora certa, regue bem e esvazie o pratinho depois.
+
+teach: vasos, replantio, raízes
+Vaso novo, só um pouco maior
+Terra demais segura uma água que as raízes não conseguem usar. De 2 a 5 centímetros a mais bastam.
+E sempre com furo no fundo.
+
+teach: mudas, jiboia, costela-de-adão
+Sem nó não tem muda
+Na jiboia e na costela-de-adão, a estaca precisa daquele calombo do caule de onde sai a folha.
+O nó fica dentro da água e as folhas, fora. Troque a água com frequência.
+
+teach: luz, folhagens, suculentas
+Planta esticada está pedindo luz
+Caule comprido, folhas pequenas e espaçadas: é hora de chegar mais perto da janela.
+Mude aos poucos, porque sol de repente queima.
+
+teach: orquídeas, raízes, rega
+A raiz da orquídea avisa quando regar
+Na phalaenopsis, raiz verde ainda tem água. Quando fica prateada, chegou a hora.
+Molhe bem e deixe escorrer tudo antes de devolver ao cachepô.
+
+engage: plantas, mudas
+Hora do censo das plantas
+Quantas moram na sua casa, contando as mudas que vivem em copos?
+O número verdadeiro, por favor.
+
+engage: plantas, rega
+A planta que aguenta tudo
+Qual sobreviveu aos seus esquecimentos, viagens e mudanças?
+Sua resposta pode ajudar quem está começando.
+
+engage: flores, jardim, quintal
+Tem planta que lembra um quintal
+Samambaia, roseira, pé de manga: qual leva você direto para a infância?
+Quase sempre vem junto a pessoa que cuidava dela.
+
+story: folhagens, brotos
+A alegria de uma folha nova
+Semanas sem nada acontecer e, numa manhã qualquer, aparece uma pontinha verde.
+Esse tempo todo, o trabalho seguia debaixo da terra.
+
+soft_sell: luz, vasos
+Todo canto tem a planta certa
+Conte quanta luz bate aí e quanto tempo você tem, e <eu ajudo|a gente ajuda> a escolher.
+Uma boa escolha já é metade do cuidado.
+`),
   },
   pets: {
     name: 'Pets',
@@ -323,98 +242,57 @@ export const homeNiches = {
         'rotinapet',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Farejar é a melhor parte do passeio',
-        lines: [
-          'O cachorro conhece o bairro pelo focinho. Cheirar sem pressa também põe a cabeça dele para trabalhar.',
-          'Reserve um trecho com a guia frouxa, no ritmo dele.',
-        ],
-        keywords: ['cachorro', 'passeio'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O petisco tem hora certa',
-        lines: [
-          'Quando chega em um ou dois segundos, o pet liga a recompensa ao que acabou de fazer.',
-          'Treinos curtos e frequentes ensinam mais do que um longo.',
-        ],
-        keywords: ['petiscos', 'filhote', 'adestramento'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Brinquedo velho com cara de novo',
-        lines: [
-          'Deixe só alguns à vista e faça um rodízio por semana. A novidade dá vontade de brincar.',
-          'Aproveite a troca para tirar os que estão rasgados.',
-        ],
-        keywords: ['brinquedos', 'brincadeira'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Com gato, primeiro se pede licença',
-        lines: [
-          'Aproxime a mão e espere. Se ele esfregar o rosto nela, o carinho está liberado.',
-          'Rabo batendo ou orelhas para trás querem dizer que já deu.',
-        ],
-        keywords: ['gato', 'carinho'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Escovação sem perseguição pela casa',
-        lines: [
-          'No começo, bastam duas passadas leves e um petisco. Pare antes de o pet querer sair.',
-          'Com o tempo, a escova vira sinal de coisa boa.',
-        ],
-        keywords: ['escovação', 'pelagem'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Um nome oficial e vinte apelidos',
-        lines: [
-          'Qual é o nome do seu pet, e como você chama de verdade?',
-          'Quanto menos sentido fizer, melhor.',
-        ],
-        keywords: ['nome', 'cachorro', 'gato'],
-      },
-      {
-        postType: 'engage',
-        hook: 'De quem é o sofá, afinal?',
-        lines: [
-          'A caminha existe, mas onde o seu pet dorme de fato?',
-          'Caixa de papelão e roupa recém-dobrada também contam.',
-        ],
-        keywords: ['soneca', 'caminha'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O barulho que ele ouve de qualquer canto',
-        lines: [
-          'Que som faz o seu pet aparecer em um segundo?',
-          'Curiosamente, quase nunca é o próprio nome.',
-        ],
-        keywords: ['petiscos', 'cachorro', 'gato'],
-      },
-      {
-        postType: 'story',
-        hook: 'A melhor recepção do dia',
-        lines: [
-          'Não importa como foi lá fora: a chave gira e já dá para ouvir as patinhas chegando.',
-          'Pelo na roupa é um preço bem justo.',
-        ],
-        keywords: ['patinhas', 'casa'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Cada bicho tem as suas manias',
-        lines: [
-          'Conte <para mim|para a gente> como é o seu: a idade, o jeito e do que ele precisa agora.',
-          'Se a mensagem vier com foto, melhor ainda.',
-        ],
-        keywords: ['cachorro', 'gato'],
-      },
-    ],
+    angles: parseAngles(`
+teach: cachorro, passeio
+Farejar é a melhor parte do passeio
+O cachorro conhece o bairro pelo focinho. Cheirar sem pressa também põe a cabeça dele para trabalhar.
+Reserve um trecho com a guia frouxa, no ritmo dele.
+
+teach: petiscos, filhote, adestramento
+O petisco tem hora certa
+Quando chega em um ou dois segundos, o pet liga a recompensa ao que acabou de fazer.
+Treinos curtos e frequentes ensinam mais do que um longo.
+
+teach: brinquedos, brincadeira
+Brinquedo velho com cara de novo
+Deixe só alguns à vista e faça um rodízio por semana. A novidade dá vontade de brincar.
+Aproveite a troca para tirar os que estão rasgados.
+
+teach: gato, carinho
+Com gato, primeiro se pede licença
+Aproxime a mão e espere. Se ele esfregar o rosto nela, o carinho está liberado.
+Rabo batendo ou orelhas para trás querem dizer que já deu.
+
+teach: escovação, pelagem
+Escovação sem perseguição pela casa
+No começo, bastam duas passadas leves e um petisco. Pare antes de o pet querer sair.
+Com o tempo, a escova vira sinal de coisa boa.
+
+engage: nome, cachorro, gato
+Um nome oficial e vinte apelidos
+Qual é o nome do seu pet, e como você chama de verdade?
+Quanto menos sentido fizer, melhor.
+
+engage: soneca, caminha
+De quem é o sofá, afinal?
+A caminha existe, mas onde o seu pet dorme de fato?
+Caixa de papelão e roupa recém-dobrada também contam.
+
+engage: petiscos, cachorro, gato
+O barulho que ele ouve de qualquer canto
+Que som faz o seu pet aparecer em um segundo?
+Curiosamente, quase nunca é o próprio nome.
+
+story: patinhas, casa
+A melhor recepção do dia
+Não importa como foi lá fora: a chave gira e já dá para ouvir as patinhas chegando.
+Pelo na roupa é um preço bem justo.
+
+soft_sell: cachorro, gato
+Cada bicho tem as suas manias
+Conte <para mim|para a gente> como é o seu: a idade, o jeito e do que ele precisa agora.
+Se a mensagem vier com foto, melhor ainda.
+`),
   },
   parenting: {
     name: 'Filhos e família',
@@ -460,97 +338,56 @@ export const homeNiches = {
         'coisasdecrianca',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'A camiseta vermelha ou a azul?',
-        lines: [
-          'Escolher entre duas opções dá à criança algo para decidir e encurta muita negociação.',
-          'O importante é que as duas sirvam para você.',
-        ],
-        keywords: ['rotina', 'autonomia'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A saída do parquinho começa antes',
-        lines: [
-          '“Mais duas descidas e vamos” é mais fácil de entender do que “cinco minutos”.',
-          'Pode ter protesto mesmo assim, mas o fim já não chega de surpresa.',
-        ],
-        keywords: ['parquinho', 'brincadeira'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Diga à criança o que fazer',
-        lines: [
-          '“Ande devagar” mostra o caminho. “Não corra” deixa essa parte em aberto.',
-          'De perto, na altura dela e com poucas palavras, funciona ainda melhor.',
-        ],
-        keywords: ['limites', 'comunicação'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A mesma história de novo',
-        lines: [
-          'Com a repetição, a criança antecipa o que vem e guarda palavras novas.',
-          'Deixe uma frase pela metade e veja quem completa.',
-        ],
-        keywords: ['histórias', 'hora de dormir'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Quando a resposta é sempre “foi legal”',
-        lines: [
-          '“O que fez você rir hoje?” rende mais conversa do que “como foi a escola?”.',
-          'Costuma funcionar melhor depois do lanche do que no portão.',
-        ],
-        keywords: ['conversa', 'lanche', 'escola'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Palavras que mereciam entrar no dicionário',
-        lines: [
-          'Que palavra falada errado ficou para sempre na sua família?',
-          'Com tradução, por favor.',
-        ],
-        keywords: ['família', 'palavras'],
-      },
-      {
-        postType: 'engage',
-        hook: '“Eu nunca vou falar isso”',
-        lines: [
-          'Que frase da sua infância hoje sai da sua boca com o mesmo tom?',
-          '“Na volta a gente compra” atravessa gerações.',
-        ],
-        keywords: ['família', 'infância'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Inventário dos bolsos',
-        lines: [
-          'Pedrinhas, meio biscoito, um dinossauro: qual foi a coisa mais estranha que você já carregou?',
-          'Tudo importantíssimo, claro.',
-        ],
-        keywords: ['brinquedos', 'parquinho'],
-      },
-      {
-        postType: 'story',
-        hook: 'Finalmente, silêncio em casa',
-        lines: [
-          'A tarde inteira esperando as crianças dormirem para acabar no sofá vendo fotos delas.',
-          'Cansaço e ternura cabem no mesmo dia.',
-        ],
-        keywords: ['hora de dormir', 'colo'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Criar filhos pesa menos com conversa',
-        lines: [
-          'Se tem um assunto rondando a sua cabeça por estes dias, fale <comigo|com a gente>.',
-          'Cada família é de um jeito, e aqui ninguém dá nota.',
-        ],
-        keywords: ['família', 'rotina'],
-      },
-    ],
+    angles: parseAngles(`
+teach: rotina, autonomia
+A camiseta vermelha ou a azul?
+Escolher entre duas opções dá à criança algo para decidir e encurta muita negociação.
+O importante é que as duas sirvam para você.
+
+teach: parquinho, brincadeira
+A saída do parquinho começa antes
+“Mais duas descidas e vamos” é mais fácil de entender do que “cinco minutos”.
+Pode ter protesto mesmo assim, mas o fim já não chega de surpresa.
+
+teach: limites, comunicação
+Diga à criança o que fazer
+“Ande devagar” mostra o caminho. “Não corra” deixa essa parte em aberto.
+De perto, na altura dela e com poucas palavras, funciona ainda melhor.
+
+teach: histórias, hora de dormir
+A mesma história de novo
+Com a repetição, a criança antecipa o que vem e guarda palavras novas.
+Deixe uma frase pela metade e veja quem completa.
+
+teach: conversa, lanche, escola
+Quando a resposta é sempre “foi legal”
+“O que fez você rir hoje?” rende mais conversa do que “como foi a escola?”.
+Costuma funcionar melhor depois do lanche do que no portão.
+
+engage: família, palavras
+Palavras que mereciam entrar no dicionário
+Que palavra falada errado ficou para sempre na sua família?
+Com tradução, por favor.
+
+engage: família, infância
+“Eu nunca vou falar isso”
+Que frase da sua infância hoje sai da sua boca com o mesmo tom?
+“Na volta a gente compra” atravessa gerações.
+
+engage: brinquedos, parquinho
+Inventário dos bolsos
+Pedrinhas, meio biscoito, um dinossauro: qual foi a coisa mais estranha que você já carregou?
+Tudo importantíssimo, claro.
+
+story: hora de dormir, colo
+Finalmente, silêncio em casa
+A tarde inteira esperando as crianças dormirem para acabar no sofá vendo fotos delas.
+Cansaço e ternura cabem no mesmo dia.
+
+soft_sell: família, rotina
+Criar filhos pesa menos com conversa
+Se tem um assunto rondando a sua cabeça por estes dias, fale <comigo|com a gente>.
+Cada família é de um jeito, e aqui ninguém dá nota.
+`),
   },
 } satisfies Record<string, Niche>;

@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const serviceNiches = {
   travel: {
@@ -44,98 +45,57 @@ export const serviceNiches = {
         'planejandoaviagem',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Roupa de uma semana dá para um mês',
-        lines: [
-          'Com peças que combinam entre si e uma lavanderia no caminho, a mala pesa bem menos.',
-          'O calçado mais volumoso viaja no pé.',
-        ],
-        keywords: ['mala', 'bagagem'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O que baixar antes de sair de casa',
-        lines: [
-          'O mapa da região, as reservas e os cartões de embarque, para abrir tudo sem internet.',
-          'Leve o endereço da hospedagem em papel, caso a bateria acabe.',
-        ],
-        keywords: ['mapa', 'aeroporto', 'estrada'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Um passeio grande por dia já basta',
-        lines: [
-          'Deslocamento e fila sempre demoram mais que o previsto. Com folga, a viagem rende mais.',
-          'O resto do dia se preenche com o que aparecer por perto.',
-        ],
-        keywords: ['roteiro', 'cidade', 'passeio'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Para conhecer uma cidade, vá ao mercado',
-        lines: [
-          'De manhã dá para ver o que se come, quanto custa e onde os moradores fazem fila.',
-          'Pergunte em uma banca onde o pessoal almoça.',
-        ],
-        keywords: ['mercado local', 'cidade'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Hospedagem barata pode sair cara',
-        lines: [
-          'Some à diária o transporte e o tempo de cada ida e volta.',
-          'Antes de reservar, veja também como é voltar para lá à noite.',
-        ],
-        keywords: ['hospedagem', 'hotel', 'orçamento'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Janela ou corredor?',
-        lines: [
-          'A vista lá de cima ou a liberdade de levantar sem pedir licença: o que você escolhe?',
-          'Quem prefere o meio, por favor, se explique.',
-        ],
-        keywords: ['avião', 'aeroporto'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Aquele lugar que sempre chama de volta',
-        lines: [
-          'Com o mundo inteiro para conhecer, que destino você repetiria amanhã?',
-          'Pode ficar a dez horas de voo ou a um bate e volta de casa.',
-        ],
-        keywords: ['destino', 'estrada'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Pé na areia ou friozinho de serra?',
-        lines: [
-          'O feriadão é imaginário, mas a mala está pronta. Para onde você vai?',
-          'Nomes de lugares são muito bem-vindos.',
-        ],
-        keywords: ['praia', 'serra', 'mirante'],
-      },
-      {
-        postType: 'story',
-        hook: 'A primeira manhã em um lugar novo',
-        lines: [
-          'A rua tem outro som, o café tem outro gosto e até o supermercado vira passeio.',
-          'Viajar devolve a vontade de reparar em tudo.',
-        ],
-        keywords: ['cidade', 'destino'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'A viagem do “um dia eu vou”',
-        lines: [
-          'Conte <para mim|para a gente> qual é o destino e que dúvida falta resolver para marcar a data.',
-          'Muita viagem começa com uma pergunta.',
-        ],
-        keywords: ['destino', 'roteiro'],
-      },
-    ],
+    angles: parseAngles(`
+teach: mala, bagagem
+Roupa de uma semana dá para um mês
+Com peças que combinam entre si e uma lavanderia no caminho, a mala pesa bem menos.
+O calçado mais volumoso viaja no pé.
+
+teach: mapa, aeroporto, estrada
+O que baixar antes de sair de casa
+O mapa da região, as reservas e os cartões de embarque, para abrir tudo sem internet.
+Leve o endereço da hospedagem em papel, caso a bateria acabe.
+
+teach: roteiro, cidade, passeio
+Um passeio grande por dia já basta
+Deslocamento e fila sempre demoram mais que o previsto. Com folga, a viagem rende mais.
+O resto do dia se preenche com o que aparecer por perto.
+
+teach: mercado local, cidade
+Para conhecer uma cidade, vá ao mercado
+De manhã dá para ver o que se come, quanto custa e onde os moradores fazem fila.
+Pergunte em uma banca onde o pessoal almoça.
+
+teach: hospedagem, hotel, orçamento
+Hospedagem barata pode sair cara
+Some à diária o transporte e o tempo de cada ida e volta.
+Antes de reservar, veja também como é voltar para lá à noite.
+
+engage: avião, aeroporto
+Janela ou corredor?
+A vista lá de cima ou a liberdade de levantar sem pedir licença: o que você escolhe?
+Quem prefere o meio, por favor, se explique.
+
+engage: destino, estrada
+Aquele lugar que sempre chama de volta
+Com o mundo inteiro para conhecer, que destino você repetiria amanhã?
+Pode ficar a dez horas de voo ou a um bate e volta de casa.
+
+engage: praia, serra, mirante
+Pé na areia ou friozinho de serra?
+O feriadão é imaginário, mas a mala está pronta. Para onde você vai?
+Nomes de lugares são muito bem-vindos.
+
+story: cidade, destino
+A primeira manhã em um lugar novo
+A rua tem outro som, o café tem outro gosto e até o supermercado vira passeio.
+Viajar devolve a vontade de reparar em tudo.
+
+soft_sell: destino, roteiro
+A viagem do “um dia eu vou”
+Conte <para mim|para a gente> qual é o destino e que dúvida falta resolver para marcar a data.
+Muita viagem começa com uma pergunta.
+`),
   },
   realEstate: {
     name: 'Imóveis',
@@ -179,98 +139,57 @@ export const serviceNiches = {
         'dicasdeimoveis',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Faça a segunda visita em outro horário',
-        lines: [
-          'Sol, barulho e trânsito mudam muito entre uma terça de manhã e uma sexta à noite.',
-          'Aproveite para andar pelo bairro a pé.',
-        ],
-        keywords: ['visita', 'bairro'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A primeira visita acontece nas fotos',
-        lines: [
-          'Bancadas livres, cortinas abertas e luz do dia ajudam a entender o imóvel.',
-          'Com menos objetos pessoais, fica mais fácil se imaginar morando ali.',
-        ],
-        keywords: ['anúncio', 'imóvel', 'venda'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O que nenhuma reforma muda',
-        lines: [
-          'Localização, andar e posição do sol ficam como estão. Olhe para isso antes do acabamento.',
-          'Parede feia se resolve em um fim de semana.',
-        ],
-        keywords: ['localização', 'vista', 'varanda'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A mesma metragem pode render bem diferente',
-        lines: [
-          'Um corredor comprido ocupa quase o espaço de um quarto. A planta diz mais que o número do anúncio.',
-          'Leve para a visita uma trena e as medidas dos seus móveis.',
-        ],
-        keywords: ['planta baixa', 'apartamento', 'metragem'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O prédio também merece visita',
-        lines: [
-          'Portaria, garagem e escadas mostram como se cuida do que é de todo mundo.',
-          'Pergunte o valor do condomínio e se há obras previstas.',
-        ],
-        keywords: ['condomínio', 'fachada', 'visita'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Mais espaço ou melhor localização?',
-        lines: [
-          'Com o mesmo orçamento, você prefere um quarto a mais ou fazer tudo a pé?',
-          'Poucas perguntas rendem tanto no almoço de domingo.',
-        ],
-        keywords: ['localização', 'bairro', 'imóvel'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O luxo da casa dos sonhos',
-        lines: [
-          'Quintal, varanda com churrasqueira ou vista para o mar: se fosse um só, qual seria?',
-          'Hoje o orçamento não conta.',
-        ],
-        keywords: ['vista', 'varanda', 'casa'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O primeiro jantar entre as caixas',
-        lines: [
-          'O que você comeu na primeira noite na sua casa atual?',
-          'Pizza no chão tem tudo para ganhar.',
-        ],
-        keywords: ['mudança', 'chaves'],
-      },
-      {
-        postType: 'story',
-        hook: 'Um molho de chaves pesa tão pouco',
-        lines: [
-          'Por trás dele tem visita, conta, dúvida e alguma noite sem dormir.',
-          'Aí a porta abre e alguém já começa a dizer onde vai o sofá.',
-        ],
-        keywords: ['chaves', 'imóvel'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Pensando em mudar de endereço?',
-        lines: [
-          'Mesmo que ainda seja só uma ideia, conte <para mim|para a gente> o bairro e o prazo que você imagina.',
-          'Uma conversa no começo ajuda a pôr os passos em ordem.',
-        ],
-        keywords: ['imóvel', 'mudança'],
-      },
-    ],
+    angles: parseAngles(`
+teach: visita, bairro
+Faça a segunda visita em outro horário
+Sol, barulho e trânsito mudam muito entre uma terça de manhã e uma sexta à noite.
+Aproveite para andar pelo bairro a pé.
+
+teach: anúncio, imóvel, venda
+A primeira visita acontece nas fotos
+Bancadas livres, cortinas abertas e luz do dia ajudam a entender o imóvel.
+Com menos objetos pessoais, fica mais fácil se imaginar morando ali.
+
+teach: localização, vista, varanda
+O que nenhuma reforma muda
+Localização, andar e posição do sol ficam como estão. Olhe para isso antes do acabamento.
+Parede feia se resolve em um fim de semana.
+
+teach: planta baixa, apartamento, metragem
+A mesma metragem pode render bem diferente
+Um corredor comprido ocupa quase o espaço de um quarto. A planta diz mais que o número do anúncio.
+Leve para a visita uma trena e as medidas dos seus móveis.
+
+teach: condomínio, fachada, visita
+O prédio também merece visita
+Portaria, garagem e escadas mostram como se cuida do que é de todo mundo.
+Pergunte o valor do condomínio e se há obras previstas.
+
+engage: localização, bairro, imóvel
+Mais espaço ou melhor localização?
+Com o mesmo orçamento, você prefere um quarto a mais ou fazer tudo a pé?
+Poucas perguntas rendem tanto no almoço de domingo.
+
+engage: vista, varanda, casa
+O luxo da casa dos sonhos
+Quintal, varanda com churrasqueira ou vista para o mar: se fosse um só, qual seria?
+Hoje o orçamento não conta.
+
+engage: mudança, chaves
+O primeiro jantar entre as caixas
+O que você comeu na primeira noite na sua casa atual?
+Pizza no chão tem tudo para ganhar.
+
+story: chaves, imóvel
+Um molho de chaves pesa tão pouco
+Por trás dele tem visita, conta, dúvida e alguma noite sem dormir.
+Aí a porta abre e alguém já começa a dizer onde vai o sofá.
+
+soft_sell: imóvel, mudança
+Pensando em mudar de endereço?
+Mesmo que ainda seja só uma ideia, conte <para mim|para a gente> o bairro e o prazo que você imagina.
+Uma conversa no começo ajuda a pôr os passos em ordem.
+`),
   },
   marketing: {
     name: 'Marketing',
@@ -323,98 +242,57 @@ export const serviceNiches = {
         'comunicacaodemarca',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'O melhor texto quem escreveu foi o cliente',
-        lines: [
-          'Avaliações e mensagens trazem as palavras exatas que as pessoas usam para dizer do que precisam.',
-          'Ache a frase que mais se repete e teste como título.',
-        ],
-        keywords: ['texto', 'avaliações', 'conteúdo'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Um post, um pedido só',
-        lines: [
-          'Quando a legenda pede para comentar, comprar e se inscrever, o mais fácil é não fazer nada.',
-          'Defina o próximo passo antes de escrever a primeira linha.',
-        ],
-        keywords: ['conteúdo', 'redes sociais'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O teste dos cinco segundos',
-        lines: [
-          'Mostre seu site rapidinho a quem não conhece. A pessoa sabe dizer o que você oferece e para quem?',
-          'Se ela hesitar, o título precisa ficar mais claro.',
-        ],
-        keywords: ['site', 'marca'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Cada objetivo tem a sua métrica',
-        lines: [
-          'Para ganhar visibilidade, olhe o alcance. Para vender, olhe as conversas e os pedidos.',
-          'Escolher antes da campanha evita ficar só com o número mais bonito.',
-        ],
-        keywords: ['métricas', 'campanha', 'estratégia'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Uma boa ideia rende semanas',
-        lines: [
-          'A mesma dúvida de cliente pode virar tutorial, exemplo e comparação.',
-          'Quase ninguém vê tudo o que uma marca publica, então repetir ajuda.',
-        ],
-        keywords: ['planejamento', 'conteúdo'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A propaganda que não sai da cabeça',
-        lines: [
-          'Que jingle antigo você ainda sabe cantar inteirinho?',
-          'Enquanto isso, a senha criada ontem continua sumida.',
-        ],
-        keywords: ['propaganda', 'campanha'],
-      },
-      {
-        postType: 'engage',
-        hook: 'O que trava mais na hora de postar?',
-        lines: [
-          'Ter a ideia, escrever a legenda ou aparecer no vídeo?',
-          'A pasta de rascunhos sabe a verdade.',
-        ],
-        keywords: ['conteúdo', 'redes sociais'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Marca que ganha propaganda de graça',
-        lines: [
-          'Qual você indica sem receber nada, e o que ela fez para merecer?',
-          'Raramente a resposta é o logo.',
-        ],
-        keywords: ['marca', 'indicação'],
-      },
-      {
-        postType: 'story',
-        hook: 'Por trás de uma frase simples',
-        lines: [
-          'Tem vinte versões descartadas, uma reunião longa e um debate por causa de uma vírgula.',
-          'Quando finalmente parece óbvia, está pronta.',
-        ],
-        keywords: ['texto', 'reunião', 'escritório'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Explicar o próprio negócio é difícil',
-        lines: [
-          'Conte <para mim|para a gente> o que você faz e quem quer alcançar, do jeito que sair.',
-          'De fora costuma ser mais fácil enxergar o diferencial.',
-        ],
-        keywords: ['estratégia', 'marca'],
-      },
-    ],
+    angles: parseAngles(`
+teach: texto, avaliações, conteúdo
+O melhor texto quem escreveu foi o cliente
+Avaliações e mensagens trazem as palavras exatas que as pessoas usam para dizer do que precisam.
+Ache a frase que mais se repete e teste como título.
+
+teach: conteúdo, redes sociais
+Um post, um pedido só
+Quando a legenda pede para comentar, comprar e se inscrever, o mais fácil é não fazer nada.
+Defina o próximo passo antes de escrever a primeira linha.
+
+teach: site, marca
+O teste dos cinco segundos
+Mostre seu site rapidinho a quem não conhece. A pessoa sabe dizer o que você oferece e para quem?
+Se ela hesitar, o título precisa ficar mais claro.
+
+teach: métricas, campanha, estratégia
+Cada objetivo tem a sua métrica
+Para ganhar visibilidade, olhe o alcance. Para vender, olhe as conversas e os pedidos.
+Escolher antes da campanha evita ficar só com o número mais bonito.
+
+teach: planejamento, conteúdo
+Uma boa ideia rende semanas
+A mesma dúvida de cliente pode virar tutorial, exemplo e comparação.
+Quase ninguém vê tudo o que uma marca publica, então repetir ajuda.
+
+engage: propaganda, campanha
+A propaganda que não sai da cabeça
+Que jingle antigo você ainda sabe cantar inteirinho?
+Enquanto isso, a senha criada ontem continua sumida.
+
+engage: conteúdo, redes sociais
+O que trava mais na hora de postar?
+Ter a ideia, escrever a legenda ou aparecer no vídeo?
+A pasta de rascunhos sabe a verdade.
+
+engage: marca, indicação
+Marca que ganha propaganda de graça
+Qual você indica sem receber nada, e o que ela fez para merecer?
+Raramente a resposta é o logo.
+
+story: texto, reunião, escritório
+Por trás de uma frase simples
+Tem vinte versões descartadas, uma reunião longa e um debate por causa de uma vírgula.
+Quando finalmente parece óbvia, está pronta.
+
+soft_sell: estratégia, marca
+Explicar o próprio negócio é difícil
+Conte <para mim|para a gente> o que você faz e quem quer alcançar, do jeito que sair.
+De fora costuma ser mais fácil enxergar o diferencial.
+`),
   },
   books: {
     name: 'Livros e leitura',
@@ -461,97 +339,56 @@ export const serviceNiches = {
         'habitodeleitura',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Para sair da ressaca literária',
-        lines: [
-          'Um livro fino, de capítulos curtos, devolve rapidinho o gosto de avançar.',
-          'Reler um favorito também funciona, e abandonar uma leitura é permitido.',
-        ],
-        keywords: ['leitura atual', 'romance'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Uma página ao acaso diz mais que a capa',
-        lines: [
-          'Abra o livro no primeiro terço e leia um pouco. Se der vontade de virar a folha, é bom sinal.',
-          'É essa voz que vai acompanhar você por horas.',
-        ],
-        keywords: ['capa', 'páginas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Livro envelhece melhor na sombra',
-        lines: [
-          'O sol desbota a lombada e a umidade mancha o papel. Guarde em pé, sem apertar, em lugar arejado.',
-          'Para tirar da estante, segure pelo meio da lombada.',
-        ],
-        keywords: ['estante', 'biblioteca', 'livros'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Nos clássicos, a tradução faz diferença',
-        lines: [
-          'O mesmo romance pode fluir ou se arrastar, dependendo de quem traduziu.',
-          'Compare a primeira página de duas edições antes de escolher.',
-        ],
-        keywords: ['clássicos', 'tradução', 'romance'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Poesia se entende melhor em voz alta',
-        lines: [
-          'O ritmo aparece na fala, e muitas vezes o sentido vem junto.',
-          'Um poema por dia, lido duas vezes, é um bom começo.',
-        ],
-        keywords: ['poesia', 'poema'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Ler de novo pela primeira vez',
-        lines: [
-          'Que livro você queria esquecer só para descobrir tudo outra vez?',
-          'Sem spoiler, que alguém aqui ainda tem essa sorte.',
-        ],
-        keywords: ['romance', 'livros'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Grifar livro é carinho ou crime?',
-        lines: [
-          'Tem quem anote tudo e quem mal abra para não marcar a lombada. E você?',
-          'Nota fiscal como marcador é território neutro.',
-        ],
-        keywords: ['páginas', 'livros'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A pilha de não lidos só cresce',
-        lines: [
-          'Qual título está esperando a vez há mais tempo na sua casa?',
-          'Quem sabe alguém aqui dá o empurrão que falta.',
-        ],
-        keywords: ['próximas leituras', 'estante'],
-      },
-      {
-        postType: 'story',
-        hook: '“Só mais um capítulo e eu durmo”',
-        lines: [
-          'Poucas promessas são quebradas com tanto gosto.',
-          'No dia seguinte vem o sono, e os personagens vão junto para todo lado.',
-        ],
-        keywords: ['leitura atual', 'capítulo'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Um livro puxa o outro',
-        lines: [
-          'Conte qual foi o último que você não conseguiu largar, e <eu ajudo|a gente ajuda> a pensar no próximo.',
-          'Saber qual você abandonou também dá boas pistas.',
-        ],
-        keywords: ['indicação', 'livros'],
-      },
-    ],
+    angles: parseAngles(`
+teach: leitura atual, romance
+Para sair da ressaca literária
+Um livro fino, de capítulos curtos, devolve rapidinho o gosto de avançar.
+Reler um favorito também funciona, e abandonar uma leitura é permitido.
+
+teach: capa, páginas
+Uma página ao acaso diz mais que a capa
+Abra o livro no primeiro terço e leia um pouco. Se der vontade de virar a folha, é bom sinal.
+É essa voz que vai acompanhar você por horas.
+
+teach: estante, biblioteca, livros
+Livro envelhece melhor na sombra
+O sol desbota a lombada e a umidade mancha o papel. Guarde em pé, sem apertar, em lugar arejado.
+Para tirar da estante, segure pelo meio da lombada.
+
+teach: clássicos, tradução, romance
+Nos clássicos, a tradução faz diferença
+O mesmo romance pode fluir ou se arrastar, dependendo de quem traduziu.
+Compare a primeira página de duas edições antes de escolher.
+
+teach: poesia, poema
+Poesia se entende melhor em voz alta
+O ritmo aparece na fala, e muitas vezes o sentido vem junto.
+Um poema por dia, lido duas vezes, é um bom começo.
+
+engage: romance, livros
+Ler de novo pela primeira vez
+Que livro você queria esquecer só para descobrir tudo outra vez?
+Sem spoiler, que alguém aqui ainda tem essa sorte.
+
+engage: páginas, livros
+Grifar livro é carinho ou crime?
+Tem quem anote tudo e quem mal abra para não marcar a lombada. E você?
+Nota fiscal como marcador é território neutro.
+
+engage: próximas leituras, estante
+A pilha de não lidos só cresce
+Qual título está esperando a vez há mais tempo na sua casa?
+Quem sabe alguém aqui dá o empurrão que falta.
+
+story: leitura atual, capítulo
+“Só mais um capítulo e eu durmo”
+Poucas promessas são quebradas com tanto gosto.
+No dia seguinte vem o sono, e os personagens vão junto para todo lado.
+
+soft_sell: indicação, livros
+Um livro puxa o outro
+Conte qual foi o último que você não conseguiu largar, e <eu ajudo|a gente ajuda> a pensar no próximo.
+Saber qual você abandonou também dá boas pistas.
+`),
   },
 } satisfies Record<string, Niche>;

@@ -1,4 +1,5 @@
 import type { Niche } from '../../../../domain/writing/nicheContent';
+import { parseAngles } from '../../parseAngles';
 
 export const wellbeingNiches = {
   fitness: {
@@ -44,98 +45,57 @@ export const wellbeingNiches = {
         'treinarfazbem',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Dá para evoluir sem aumentar a carga',
-        lines: [
-          'Uma repetição a mais, uma descida mais lenta ou uma amplitude maior também são progresso.',
-          'Anote cada treino para saber o que superar no próximo.',
-        ],
-        keywords: ['carga', 'musculação', 'halteres'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Bom aquecimento tem a cara do exercício',
-        lines: [
-          'Antes da série pesada, faça o mesmo movimento com pouca carga e suba aos poucos.',
-          'Assim a técnica chega ensaiada à série que vale.',
-        ],
-        keywords: ['aquecimento', 'treino'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O agachamento começa nos pés',
-        lines: [
-          'Calcanhar e base dos dedos ficam firmes no chão do início ao fim do movimento.',
-          'Os joelhos acompanham a direção das pontas dos pés.',
-        ],
-        keywords: ['agachamento', 'técnica', 'pernas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A primeira flexão ainda não saiu?',
-        lines: [
-          'Apoie as mãos em uma superfície alta e firme, com o corpo reto como uma prancha.',
-          'Quando fizer dez com controle, baixe um pouco o apoio.',
-        ],
-        keywords: ['flexão', 'técnica'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O intervalo faz parte do treino',
-        lines: [
-          'Nos exercícios pesados, dois ou três minutos de pausa ajudam a repetir a série com boa técnica.',
-          'O cronômetro evita a pressa e também os dez minutos perdidos no celular.',
-        ],
-        keywords: ['descanso', 'séries', 'musculação'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Treino cedinho ou no fim do dia?',
-        lines: [
-          'Tem quem resolva antes do café e quem só engrene à noite. Qual é o seu horário?',
-          '“Quando dá” é uma resposta muito digna.',
-        ],
-        keywords: ['treino', 'rotina'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Um exercício vai sumir para sempre',
-        lines: [
-          'Se você pudesse riscar um de todas as fichas do mundo, qual seria?',
-          'O búlgaro e o burpee já estão preocupados.',
-        ],
-        keywords: ['exercício', 'cardio'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A música da última série',
-        lines: [
-          'O que precisa tocar no fone para sair mais uma repetição?',
-          'Pagode e sofrência estão liberados.',
-        ],
-        keywords: ['música', 'academia'],
-      },
-      {
-        postType: 'story',
-        hook: 'O treino que ninguém aplaude',
-        lines: [
-          'Sem recorde, sem foto e sem muita vontade. Só chegar, fazer e voltar para casa.',
-          'Quase toda evolução é feita de dias assim.',
-        ],
-        keywords: ['constância', 'treino'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Ninguém precisa estar em forma para começar',
-        lines: [
-          'Conte <para mim|para a gente> qual é o seu objetivo e quanto tempo você tem na semana.',
-          'Com isso já dá para pensar em um primeiro passo possível.',
-        ],
-        keywords: ['objetivo', 'rotina'],
-      },
-    ],
+    angles: parseAngles(`
+teach: carga, musculação, halteres
+Dá para evoluir sem aumentar a carga
+Uma repetição a mais, uma descida mais lenta ou uma amplitude maior também são progresso.
+Anote cada treino para saber o que superar no próximo.
+
+teach: aquecimento, treino
+Bom aquecimento tem a cara do exercício
+Antes da série pesada, faça o mesmo movimento com pouca carga e suba aos poucos.
+Assim a técnica chega ensaiada à série que vale.
+
+teach: agachamento, técnica, pernas
+O agachamento começa nos pés
+Calcanhar e base dos dedos ficam firmes no chão do início ao fim do movimento.
+Os joelhos acompanham a direção das pontas dos pés.
+
+teach: flexão, técnica
+A primeira flexão ainda não saiu?
+Apoie as mãos em uma superfície alta e firme, com o corpo reto como uma prancha.
+Quando fizer dez com controle, baixe um pouco o apoio.
+
+teach: descanso, séries, musculação
+O intervalo faz parte do treino
+Nos exercícios pesados, dois ou três minutos de pausa ajudam a repetir a série com boa técnica.
+O cronômetro evita a pressa e também os dez minutos perdidos no celular.
+
+engage: treino, rotina
+Treino cedinho ou no fim do dia?
+Tem quem resolva antes do café e quem só engrene à noite. Qual é o seu horário?
+“Quando dá” é uma resposta muito digna.
+
+engage: exercício, cardio
+Um exercício vai sumir para sempre
+Se você pudesse riscar um de todas as fichas do mundo, qual seria?
+O búlgaro e o burpee já estão preocupados.
+
+engage: música, academia
+A música da última série
+O que precisa tocar no fone para sair mais uma repetição?
+Pagode e sofrência estão liberados.
+
+story: constância, treino
+O treino que ninguém aplaude
+Sem recorde, sem foto e sem muita vontade. Só chegar, fazer e voltar para casa.
+Quase toda evolução é feita de dias assim.
+
+soft_sell: objetivo, rotina
+Ninguém precisa estar em forma para começar
+Conte <para mim|para a gente> qual é o seu objetivo e quanto tempo você tem na semana.
+Com isso já dá para pensar em um primeiro passo possível.
+`),
   },
   yoga: {
     name: 'Yoga',
@@ -174,98 +134,57 @@ export const wellbeingNiches = {
       medium: ['yogaparatodos', 'praticadeyoga', 'auladeyoga', 'pratiqueyoga', 'amoyoga'],
       small: ['yoganodiaadia', 'vidacomyoga', 'yogaemeditacao', 'notapetinho', 'yogaconsciente'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Pode dobrar os joelhos no cachorro olhando para baixo',
-        lines: [
-          'A prioridade é alongar a coluna. Os calcanhares não precisam encostar no chão.',
-          'Empurre com a mão inteira e leve o quadril para cima e para trás.',
-        ],
-        keywords: ['posturas', 'coluna'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O equilíbrio começa no olhar',
-        lines: [
-          'Um ponto fixo na altura dos olhos faz a postura da árvore balançar bem menos.',
-          'No yoga, isso se chama drishti. Uma parede por perto também ajuda.',
-        ],
-        keywords: ['equilíbrio', 'drishti', 'posturas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'O bloco traz o chão para mais perto',
-        lines: [
-          'Com ele sob a mão no triângulo, o peito consegue girar sem a lateral do corpo desabar.',
-          'São três alturas possíveis: comece pela maior.',
-        ],
-        keywords: ['bloco', 'flexibilidade', 'triângulo'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A respiração mostra até onde ir',
-        lines: [
-          'Se a postura faz você prender o ar, volte um pouco até ele fluir de novo.',
-          'Essa versão mais simples é a prática de hoje.',
-        ],
-        keywords: ['respiração', 'posturas'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Uma almofada muda o jeito de meditar',
-        lines: [
-          'Com o quadril mais alto que os joelhos, a coluna se sustenta com menos esforço.',
-          'Cadeira também serve, com os pés bem apoiados no chão.',
-        ],
-        keywords: ['meditação', 'almofada'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Aquela postura que não acaba nunca',
-        lines: [
-          'Em qual delas cinco respirações parecem uma eternidade para você?',
-          'A cadeira costuma ganhar muitos votos.',
-        ],
-        keywords: ['posturas', 'aula de yoga'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Yoga para acordar ou para desacelerar?',
-        lines: [
-          'Saudação ao sol bem cedo ou prática lenta à meia-luz: o que o seu corpo pede?',
-          'A resposta pode mudar amanhã.',
-        ],
-        keywords: ['saudação ao sol', 'relaxamento'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Confissões do savasana',
-        lines: [
-          'Mente tranquila, lista do mercado ou cochilo completo?',
-          'Toda turma tem os três.',
-        ],
-        keywords: ['savasana', 'relaxamento'],
-      },
-      {
-        postType: 'story',
-        hook: 'A mesma postura nunca é a mesma',
-        lines: [
-          'Ontem saiu fácil, hoje treme tudo. Um lado cede e o outro pede tempo.',
-          'Abrir o tapetinho é também descobrir como o corpo chegou naquele dia.',
-        ],
-        keywords: ['tapetinho', 'prática'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Não precisa alcançar os pés para fazer yoga',
-        lines: [
-          'Se você tem curiosidade e alguma dúvida está segurando o começo, fale <comigo|com a gente>.',
-          'A prática se adapta ao ponto de partida de cada pessoa.',
-        ],
-        keywords: ['flexibilidade', 'aula de yoga'],
-      },
-    ],
+    angles: parseAngles(`
+teach: posturas, coluna
+Pode dobrar os joelhos no cachorro olhando para baixo
+A prioridade é alongar a coluna. Os calcanhares não precisam encostar no chão.
+Empurre com a mão inteira e leve o quadril para cima e para trás.
+
+teach: equilíbrio, drishti, posturas
+O equilíbrio começa no olhar
+Um ponto fixo na altura dos olhos faz a postura da árvore balançar bem menos.
+No yoga, isso se chama drishti. Uma parede por perto também ajuda.
+
+teach: bloco, flexibilidade, triângulo
+O bloco traz o chão para mais perto
+Com ele sob a mão no triângulo, o peito consegue girar sem a lateral do corpo desabar.
+São três alturas possíveis: comece pela maior.
+
+teach: respiração, posturas
+A respiração mostra até onde ir
+Se a postura faz você prender o ar, volte um pouco até ele fluir de novo.
+Essa versão mais simples é a prática de hoje.
+
+teach: meditação, almofada
+Uma almofada muda o jeito de meditar
+Com o quadril mais alto que os joelhos, a coluna se sustenta com menos esforço.
+Cadeira também serve, com os pés bem apoiados no chão.
+
+engage: posturas, aula de yoga
+Aquela postura que não acaba nunca
+Em qual delas cinco respirações parecem uma eternidade para você?
+A cadeira costuma ganhar muitos votos.
+
+engage: saudação ao sol, relaxamento
+Yoga para acordar ou para desacelerar?
+Saudação ao sol bem cedo ou prática lenta à meia-luz: o que o seu corpo pede?
+A resposta pode mudar amanhã.
+
+engage: savasana, relaxamento
+Confissões do savasana
+Mente tranquila, lista do mercado ou cochilo completo?
+Toda turma tem os três.
+
+story: tapetinho, prática
+A mesma postura nunca é a mesma
+Ontem saiu fácil, hoje treme tudo. Um lado cede e o outro pede tempo.
+Abrir o tapetinho é também descobrir como o corpo chegou naquele dia.
+
+soft_sell: flexibilidade, aula de yoga
+Não precisa alcançar os pés para fazer yoga
+Se você tem curiosidade e alguma dúvida está segurando o começo, fale <comigo|com a gente>.
+A prática se adapta ao ponto de partida de cada pessoa.
+`),
   },
   beauty: {
     name: 'Beleza e cuidados com a pele',
@@ -317,98 +236,57 @@ export const wellbeingNiches = {
         'belezanodiaadia',
       ],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'O que vem primeiro no skincare?',
-        lines: [
-          'Com a pele limpa, vá do mais leve ao mais denso: sérum, hidratante e, de dia, protetor solar.',
-          'A maquiagem entra por último, quando tudo já assentou.',
-        ],
-        keywords: ['skincare', 'sérum', 'protetor solar'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Quando a base começa a esfarelar',
-        lines: [
-          'Geralmente tem produto demais por baixo ou tempo de menos entre as camadas.',
-          'Use menos hidratante, espere um minuto e aplique com batidinhas.',
-        ],
-        keywords: ['maquiagem', 'base', 'hidratante'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Pincel seca deitado',
-        lines: [
-          'Em pé, a água escorre até a cola e as cerdas começam a cair.',
-          'Lave com sabão neutro e deixe a ponta para fora da bancada.',
-        ],
-        keywords: ['pincéis', 'maquiagem'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Tom de base se testa no maxilar',
-        lines: [
-          'A mão costuma ter outra cor. O tom certo some entre o rosto e o pescoço.',
-          'Confira na luz natural depois de alguns minutos, porque a base pode escurecer.',
-        ],
-        keywords: ['base', 'tom', 'maquiagem'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Produto novo, um de cada vez',
-        lines: [
-          'Estreando vários juntos, não dá para saber de qual a sua pele gostou.',
-          'Teste em uma área pequena e espere umas duas semanas antes do próximo.',
-        ],
-        keywords: ['pele', 'cosméticos', 'sérum'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Só cabe um produto na nécessaire',
-        lines: [
-          'Qual vai com você sem pensar duas vezes?',
-          'Aquele que faz você cortar a embalagem para usar até o fim é uma boa pista.',
-        ],
-        keywords: ['nécessaire', 'cosméticos'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Bocão ou olho marcado?',
-        lines: [
-          'Com cinco minutos na frente do espelho, em que você aposta?',
-          'Cara lavada e hidratante também é escolha.',
-        ],
-        keywords: ['batom', 'maquiagem', 'olhos'],
-      },
-      {
-        postType: 'engage',
-        hook: 'A moda de beleza que não precisa voltar',
-        lines: [
-          'Sobrancelha fininha, boca apagada, sombra cintilante até em cima: por qual você passou?',
-          'Não é necessário apresentar provas.',
-        ],
-        keywords: ['sobrancelha', 'maquiagem'],
-      },
-      {
-        postType: 'story',
-        hook: 'Os minutos mais calmos do dia',
-        lines: [
-          'Água fresca, toalha limpa e o celular longe porque a mão está cheia de creme.',
-          'Às vezes, o melhor de cuidar da pele é esse tempo sem ninguém chamando.',
-        ],
-        keywords: ['limpeza de pele', 'pele', 'máscara facial'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Tanto potinho, tanta dúvida',
-        lines: [
-          'Conte <para mim|para a gente> o que você usa hoje e que resultado procura.',
-          'Pergunta básica é sempre bem-vinda.',
-        ],
-        keywords: ['skincare', 'pele'],
-      },
-    ],
+    angles: parseAngles(`
+teach: skincare, sérum, protetor solar
+O que vem primeiro no skincare?
+Com a pele limpa, vá do mais leve ao mais denso: sérum, hidratante e, de dia, protetor solar.
+A maquiagem entra por último, quando tudo já assentou.
+
+teach: maquiagem, base, hidratante
+Quando a base começa a esfarelar
+Geralmente tem produto demais por baixo ou tempo de menos entre as camadas.
+Use menos hidratante, espere um minuto e aplique com batidinhas.
+
+teach: pincéis, maquiagem
+Pincel seca deitado
+Em pé, a água escorre até a cola e as cerdas começam a cair.
+Lave com sabão neutro e deixe a ponta para fora da bancada.
+
+teach: base, tom, maquiagem
+Tom de base se testa no maxilar
+A mão costuma ter outra cor. O tom certo some entre o rosto e o pescoço.
+Confira na luz natural depois de alguns minutos, porque a base pode escurecer.
+
+teach: pele, cosméticos, sérum
+Produto novo, um de cada vez
+Estreando vários juntos, não dá para saber de qual a sua pele gostou.
+Teste em uma área pequena e espere umas duas semanas antes do próximo.
+
+engage: nécessaire, cosméticos
+Só cabe um produto na nécessaire
+Qual vai com você sem pensar duas vezes?
+Aquele que faz você cortar a embalagem para usar até o fim é uma boa pista.
+
+engage: batom, maquiagem, olhos
+Bocão ou olho marcado?
+Com cinco minutos na frente do espelho, em que você aposta?
+Cara lavada e hidratante também é escolha.
+
+engage: sobrancelha, maquiagem
+A moda de beleza que não precisa voltar
+Sobrancelha fininha, boca apagada, sombra cintilante até em cima: por qual você passou?
+Não é necessário apresentar provas.
+
+story: limpeza de pele, pele, máscara facial
+Os minutos mais calmos do dia
+Água fresca, toalha limpa e o celular longe porque a mão está cheia de creme.
+Às vezes, o melhor de cuidar da pele é esse tempo sem ninguém chamando.
+
+soft_sell: skincare, pele
+Tanto potinho, tanta dúvida
+Conte <para mim|para a gente> o que você usa hoje e que resultado procura.
+Pergunta básica é sempre bem-vinda.
+`),
   },
   hair: {
     name: 'Cabelos',
@@ -453,97 +331,56 @@ export const wellbeingNiches = {
       ],
       small: ['cabelobemcuidado', 'vidadesalao', 'amorporcabelos', 'rotinacapilar', 'diadesalao'],
     },
-    angles: [
-      {
-        postType: 'teach',
-        hook: 'Xampu em cima, condicionador embaixo',
-        lines: [
-          'O xampu é para massagear o couro cabeludo. O condicionador vai do meio às pontas.',
-          'Assim a raiz fica solta e o comprimento, macio.',
-        ],
-        keywords: ['xampu', 'lavagem', 'hidratação'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Chapinha só no cabelo seco',
-        lines: [
-          'Aquele chiado é água fervendo dentro do fio, e ele sai dali mais quebradiço.',
-          'Passe protetor térmico, seque tudo e use a menor temperatura que funcionar.',
-        ],
-        keywords: ['chapinha', 'escova', 'secador'],
-      },
-      {
-        postType: 'teach',
-        hook: 'A foto que mais ajuda antes do corte',
-        lines: [
-          'É a de alguém com textura e volume de cabelo parecidos com os seus.',
-          'Outra mostrando o que você não quer esclarece mais ainda.',
-        ],
-        keywords: ['corte', 'mudança de visual'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Cacho se define molhado',
-        lines: [
-          'Aplique o finalizador com o cabelo bem úmido, amassando das pontas para a raiz.',
-          'Depois, mãos longe até secar, porque mexer desmancha a forma.',
-        ],
-        keywords: ['cachos', 'finalização'],
-      },
-      {
-        postType: 'teach',
-        hook: 'Banho pelando leva a cor embora',
-        lines: [
-          'Com água morna e lavagens mais espaçadas, o tom dura mais tempo.',
-          'Sol e cloro também desbotam, então o chapéu é um bom aliado.',
-        ],
-        keywords: ['coloração', 'mechas', 'cor'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Franja: sim, não ou nunca mais?',
-        lines: [
-          'Quase todo mundo tem uma história com ela. Como terminou a sua?',
-          'Ponto extra se teve tesoura de cozinha.',
-        ],
-        keywords: ['franja', 'corte'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Uma cor de cabelo por um dia só',
-        lines: [
-          'Se amanhã tudo voltasse ao normal, qual você teria coragem de usar?',
-          'Ruivo, platinado, azul: vale tudo.',
-        ],
-        keywords: ['coloração', 'mudança de visual'],
-      },
-      {
-        postType: 'engage',
-        hook: 'Quanto medem “dois dedinhos”?',
-        lines: [
-          'Para uns é quase nada, para outros já é mudança radical. E para você?',
-          'Deve ser a unidade de medida mais discutida de qualquer salão.',
-        ],
-        keywords: ['pontas', 'corte'],
-      },
-      {
-        postType: 'story',
-        hook: 'Aquele segundo na frente do espelho',
-        lines: [
-          'A capa sai, a cabeça vira para o lado e a mão vai sozinha para o cabelo.',
-          'Um bom corte aparece até no jeito de sair pela porta.',
-        ],
-        keywords: ['espelho', 'corte'],
-      },
-      {
-        postType: 'soft_sell',
-        hook: 'Com vontade de mudar o visual?',
-        lines: [
-          'Mande uma foto do seu cabelo hoje e outra da inspiração, e <eu digo|a gente diz> o que é possível.',
-          'Perguntar não custa nem um centímetro.',
-        ],
-        keywords: ['mudança de visual', 'coloração'],
-      },
-    ],
+    angles: parseAngles(`
+teach: xampu, lavagem, hidratação
+Xampu em cima, condicionador embaixo
+O xampu é para massagear o couro cabeludo. O condicionador vai do meio às pontas.
+Assim a raiz fica solta e o comprimento, macio.
+
+teach: chapinha, escova, secador
+Chapinha só no cabelo seco
+Aquele chiado é água fervendo dentro do fio, e ele sai dali mais quebradiço.
+Passe protetor térmico, seque tudo e use a menor temperatura que funcionar.
+
+teach: corte, mudança de visual
+A foto que mais ajuda antes do corte
+É a de alguém com textura e volume de cabelo parecidos com os seus.
+Outra mostrando o que você não quer esclarece mais ainda.
+
+teach: cachos, finalização
+Cacho se define molhado
+Aplique o finalizador com o cabelo bem úmido, amassando das pontas para a raiz.
+Depois, mãos longe até secar, porque mexer desmancha a forma.
+
+teach: coloração, mechas, cor
+Banho pelando leva a cor embora
+Com água morna e lavagens mais espaçadas, o tom dura mais tempo.
+Sol e cloro também desbotam, então o chapéu é um bom aliado.
+
+engage: franja, corte
+Franja: sim, não ou nunca mais?
+Quase todo mundo tem uma história com ela. Como terminou a sua?
+Ponto extra se teve tesoura de cozinha.
+
+engage: coloração, mudança de visual
+Uma cor de cabelo por um dia só
+Se amanhã tudo voltasse ao normal, qual você teria coragem de usar?
+Ruivo, platinado, azul: vale tudo.
+
+engage: pontas, corte
+Quanto medem “dois dedinhos”?
+Para uns é quase nada, para outros já é mudança radical. E para você?
+Deve ser a unidade de medida mais discutida de qualquer salão.
+
+story: espelho, corte
+Aquele segundo na frente do espelho
+A capa sai, a cabeça vira para o lado e a mão vai sozinha para o cabelo.
+Um bom corte aparece até no jeito de sair pela porta.
+
+soft_sell: mudança de visual, coloração
+Com vontade de mudar o visual?
+Mande uma foto do seu cabelo hoje e outra da inspiração, e <eu digo|a gente diz> o que é possível.
+Perguntar não custa nem um centímetro.
+`),
   },
 } satisfies Record<string, Niche>;
