@@ -11,8 +11,6 @@ import { selectPlanningContext } from './planSelectors';
 import { postSaved, postsSaved, selectPost, selectPosts } from './postsSlice';
 import { publishPromptDequeued } from './publishPromptSlice';
 
-export const COPIED_POST_ID_KEY = 'copiedPostId';
-
 /** Returns false, and changes nothing, when the transition is not allowed. */
 export function changePostStatus(postId: string, change: StatusChange): AppThunk<boolean> {
   return (dispatch, getState) => {
