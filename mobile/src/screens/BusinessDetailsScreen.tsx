@@ -45,7 +45,7 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
       <Button
         variant="text"
         label={t('common.done')}
-        onPress={handleSubmit(() => navigation.goBack())}
+        onPress={handleSubmit(() => navigation.isFocused() && navigation.goBack())}
       />
     </StackHeader>
   );

@@ -29,7 +29,7 @@ export function ProfileSettingsScreen({ navigation, route }: ScreenProps<'Profil
       <Button
         variant="text"
         label={t('common.done')}
-        onPress={form.handleSubmit(() => navigation.goBack())}
+        onPress={form.handleSubmit(() => navigation.isFocused() && navigation.goBack())}
       />
     </StackHeader>
   );

@@ -1,6 +1,8 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 import { useKeyDates } from '../../api/keyDates';
 import { buildAgenda, type Agenda } from '../../domain/planning/agenda';
+import type { PlanningContext } from '../../domain/planning/bestTime';
 import { getWeekRange, parseLocalDate } from '../../domain/planning/calendar';
 import { groupPostsBySection } from '../../domain/planning/postOrder';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -9,12 +11,19 @@ import { selectPlanningContext } from '../../store/planSelectors';
 import { selectProfile } from '../../store/profileSlice';
 import { loadArchivedPosts } from '../../store/storageThunks';
 
+/** A post's local date depends on the time zone, so a new UTC offset regroups the posts. */
+const selectPostsBySection = createSelector(
+  [({ posts }: PlanningContext) => posts, ({ now }: PlanningContext) => now.getTimezoneOffset()],
+  posts => groupPostsBySection(posts),
+);
+
 export function useAgenda(weekStart: string): Agenda {
   const dispatch = useAppDispatch();
-  const { posts, postingHours, now } = useFocusedSelector(selectPlanningContext);
+  const context = useFocusedSelector(selectPlanningContext);
+  const { postingHours, now } = context;
   const [network = 'instagram'] = useAppSelector(selectProfile).networks;
   const keyDates = useKeyDates();
-  const postsBySection = useMemo(() => groupPostsBySection(posts), [posts]);
+  const postsBySection = selectPostsBySection(context);
 
   useEffect(() => {
     void dispatch(loadArchivedPosts(getWeekRange(parseLocalDate(weekStart))));

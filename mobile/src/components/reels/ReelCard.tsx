@@ -1,19 +1,14 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  getReelMediaPaths,
-  type ReelProject,
-  type ReelStatus,
-} from '../../domain/reels/reelProject';
+import type { ReelProject, ReelStatus } from '../../domain/reels/reelProject';
 import { buildTimeline } from '../../domain/reels/timeline';
 import { joinWords } from '../../domain/reels/words';
 import { formatDuration } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { startReelDeletion } from '../../store/deletionThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { releaseMedia } from '../../store/mediaThunks';
-import { reelDeleted, reelSaved } from '../../store/reelsSlice';
 import type { Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
@@ -46,11 +41,11 @@ export function ReelCard({ project }: { project: ReelProject }) {
     t('reels.untitled', { date: formatDate(new Date(project.createdAt), 'date') });
 
   function deleteProject() {
-    dispatch(reelDeleted(project.id));
+    const { undoDeletion, commitDeletion } = dispatch(startReelDeletion(project));
     showToast({
       message: t('reels.deleted'),
-      action: { label: t('common.undo'), onPress: () => dispatch(reelSaved(project)) },
-      onExpire: () => dispatch(releaseMedia(getReelMediaPaths(project))),
+      action: { label: t('common.undo'), onPress: undoDeletion },
+      onExpire: commitDeletion,
     });
   }
 

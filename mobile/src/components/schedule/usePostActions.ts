@@ -3,15 +3,15 @@ import type { DropTarget } from '../../domain/planning/dropRules';
 import type { StatusChange } from '../../domain/planning/postStatus';
 import type { Post } from '../../domain/posts/post';
 import { useServices } from '../../services/ServicesContext';
+import { startPostDeletion } from '../../store/deletionThunks';
 import { useAppStore } from '../../store/hooks';
-import { releaseMedia } from '../../store/mediaThunks';
 import {
   changePostStatus,
   dropPost,
   restoreSchedules,
   saveDuplicate,
 } from '../../store/planThunks';
-import { postDeleted, postSaved, selectPosts } from '../../store/postsSlice';
+import { selectPosts } from '../../store/postsSlice';
 import { useShowToast } from '../ui/ToastProvider';
 import { useFormatDateTime } from './useFormatDateTime';
 
@@ -83,11 +83,11 @@ export function usePostActions() {
     },
 
     deletePost(post: Post): void {
-      dispatch(postDeleted(post.id));
+      const { undoDeletion, commitDeletion } = dispatch(startPostDeletion(post));
       showToast({
         message: t('plan.results.deleted'),
-        action: { label: t('common.undo'), onPress: () => dispatch(postSaved(post)) },
-        onExpire: () => void dispatch(releaseMedia([post.photoPath, post.videoPath])),
+        action: { label: t('common.undo'), onPress: undoDeletion },
+        onExpire: commitDeletion,
       });
     },
   };
