@@ -188,7 +188,7 @@ La gioia di una foglia nuova
 Per settimane non succede niente, poi una mattina spunta una puntina verde.
 Per tutto quel tempo, il lavoro andava avanti sotto terra.
 
-soft_sell: luce, vasi
+soft_sell: luce, angolo
 Ogni angolo ha la sua pianta
 [Racconta|Raccontate]<mi|ci> quanta luce arriva nel [tuo|vostro] e quanto tempo [puoi|potete] dedicargli.
 Il pollice verde comincia da una buona scelta.

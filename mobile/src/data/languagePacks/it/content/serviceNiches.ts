@@ -372,7 +372,7 @@ La poesia si capisce meglio ad alta voce
 Il ritmo viene fuori quando la si pronuncia, e spesso il senso arriva con lui.
 Una poesia al giorno, letta due volte, è un buon inizio.
 
-engage: romanzo, libri
+engage: romanzo, rilettura
 Rileggerlo per la prima volta
 Quale libro [vorresti|vorreste] dimenticare solo per poterlo riscoprire?
 Senza svelare il finale, perché qualcuno ha ancora questa fortuna.
@@ -382,7 +382,7 @@ Fare le orecchie alle pagine è reato?
 C’è chi sottolinea a penna e chi apre appena il libro per non segnare il dorso. E [tu|voi]?
 Lo scontrino come segnalibro è territorio neutrale.
 
-engage: libri da leggere, comodino
+engage: libri, comodino
 La pila sul comodino cresce ancora
 Quale titolo aspetta il suo turno da più tempo a casa [tua|vostra]?
 Magari qualcuno qui gli dà la spinta che manca.

@@ -51,11 +51,12 @@ export const grammar: Grammar = {
   // Cues ignore accents, so "è" needs context to differ from the conjunction "e".
   finiteVerbs: splitList(`
     ^è, c'è, non è, si è, è stat*, è arrivat*, è tornat*, è pront*, è meglio, è qui, è sempre,
-    è già, è online, sono, sei, siamo, siete, ho, hai, ha, abbiamo, avete, hanno, era, erano, sarà,
-    saranno, saremo, sto, sta, stiamo, fa, fanno, faccio, va, vanno, può, puoi, deve, devi, serve,
-    servono, basta, arriva, arrivano, torna, tornano, apre, apriamo, chiude, chiudiamo, inizia,
-    resta, restano, amo, adoro, piace, cambia, aiuta, cerco, cerchiamo, manca, mancano, piove,
-    voglio`),
+    è già, è online, sono, sei, siamo, siete, ho, hai, ha, abbiamo, avete, hanno, era, erano,
+    sarà, saranno, saremo, sto, sta, stiamo, fa, fanno, faccio, va, vanno, può, puoi, deve, devi,
+    serve, servono, basta, arriva, arrivano, torna, tornano, apre, apriamo, chiude, chiudiamo,
+    inizia, resta, restano, amo, adoro, piace, cambia, aiuta, cerco, cerchiamo, manca, mancano,
+    piove, voglio, sarò, starò, costano, durano, sembra, diventa, funziona, viene, vengono,
+    vuole, possono, devono`),
   questionOpeners: splitList(`
     ^qual è, ^quale, ^quali, ^chi viene, ^chi vuole, ^chi di voi, ^cosa ne, ^che ne, ^cosa fate,
     ^cosa fai, ^cosa state, ^cosa vorreste, ^cosa vi, ^come fate, ^come vi, ^quante volte,
@@ -65,7 +66,11 @@ export const grammar: Grammar = {
     ^voi che, ^e voi, ^e tu, ^qualcuno sa, ^qualcuno conosce, ^voi quale, ^cosa mi consigliate,
     ^capita anche a voi, ^succede anche a voi, ^chi c'è$, ^chi ci sarà, ^secondo te,
     ^quanto spesso, ^cosa leggete, ^cosa cucinate, ^dove mi consigliate, ^chi si sta, sì o no$,
-    secondo voi$, ^a che età, ^a che ora, ^voi quant*, ^voi dove, ^sono l'unica$, ^sono l'unico$`),
+    secondo voi$, ^a che età, ^a che ora, ^voi quant*, ^voi dove, ^sono l'unica$, ^sono l'unico$,
+    *ate o no$, *ete o no$, *ite o no$, oppure no$, ^chi indovina, ^che nome, ^cosa preparo,
+    ^cosa faccio$, ^cosa facciamo$, ^chi altro, ^chi si ricorda, ^vi ricordate, ^vi è mai,
+    ^ti è mai, ^è normale$, ^solo io$, ^che dite, ^che faccio$, ^voi quando, ^voi lo, ^voi la,
+    ^voi li, ^voi le, ^voi ci, si può o, o è reato, ^voi riuscite, ^quanti ne, ^quante ne`),
   andWords: ['e', 'ed', '&'],
   butWords: ['ma', 'però', 'quindi'],
   choiceWords: ['o', 'oppure'],
@@ -101,7 +106,7 @@ export const voiceMarkers: VoiceMarkers = {
     tu, ti, tuo, tua, tuoi, tue, hai, vuoi, puoi, scrivimi, scrivici`),
   // The second address variant is "voi": posts do not use "Lei".
   formal:
-    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Cc]ontrollate|[Rr]icordate|[Ee]vitate|[Mm]ettete|[Tt]enete|[Ss]apete|[Cc]hiedete|[Gg]uardate|[Dd]ovete|[Ss]cegliete|[a-z]+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie])|[a-z]+[aeir]reste|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\b(?:[Pp]ort|[Oo]rdin|[Uu]s|[Ll]asci|[Pp]rov|[Cc]hiam|[Pp]ass)ate (?:il|l[oae]|i|gli|una?|sempre|entro|a \w+r(?:e|[cm]i))\b|\b[Nn]on [a-z]+(?:ate|ete|ite) (?:il|l[oae]|i|gli|mai)\b|\ba tutt[ie](?! (?:i|gli|le) )/,
+    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Cc]ontrollate|[Rr]icordate|[Ee]vitate|[Mm]ettete|[Tt]enete|[Ss]apete|[Bb]evete|[Ll]eggete|[Cc]hiedete|[Gg]uardate|[Dd]ovete|[Ss]cegliete|[a-z]+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie])|[a-z]+[aeir]reste|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\b(?:[Pp]ort|[Oo]rdin|[Uu]s|[Ll]asci|[Pp]rov|[Cc]hiam|[Pp]ass)ate (?:il|l[oae]|i|gli|una?|sempre|entro|a \w+r(?:e|[cm]i))\b|\b[Nn]on [a-z]+(?:ate|ete|ite) (?:il|l[oae]|i|gli|mai)\b|\ba tutt[ie](?! (?:i|gli|le) )/,
   greetings: splitList(`
     ^ciao, ^buongiorno, ^buonasera, ^salve, ^ehi, ^hey, ^cari, ^care, ^carissim*`),
   signOffs: splitList(`

@@ -21,4 +21,6 @@ export const hashtagSubjects = splitList(`
     primavera, gnocchi, polenta, arancini, piadina, carciofi, asparagi, pastiera, zeppole,
     frittelle, nebbiolo, barolo, prosecco, olio nuovo, laminazione ciglia, sopracciglia,
     capelli bianchi, frangia, cappotti, jeans, amigurumi, pothos, piante grasse, svezzamento,
-    trilocale, bilocale, parquet, matera, fantasy`);
+    trilocale, bilocale, parquet, matera, fantasy, isee, pressoterapia, ficus, calathea,
+    gomme invernali, basilicata, calabria, umbria, abruzzo, liguria, salento, islanda, marocco,
+    castagnole, cotechino, maglione, barboncino`);

@@ -13,6 +13,14 @@ describe('Italian spelling', () => {
       'la calathea ha le punte secche avete consigli?',
       'la calathea ha le punte secche, avete consigli?',
     ],
+    ['Franca, 67 anni, ha iniziato a correre', 'Franca (67 anni) ha iniziato a correre'],
+    ['due colori verde o panna quale prendo', 'due colori verde o panna, quale prendo'],
+    [
+      'non serve postare ogni giorno serve costanza',
+      'non serve postare ogni giorno, serve costanza',
+    ],
+    ['piega 18€ taglio 25€', 'piega 18€ / taglio 25€'],
+    ['quanti caffe bevete al giorno', 'quanti caffè bevete al giorno?'],
     ['se n e andato quest inverno', 'se n’è andato quest’inverno'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
@@ -24,6 +32,12 @@ describe('Italian spelling', () => {
     'il menu completo costa 45 euro a persona',
     'oggi vi raccontiamo come prepariamo il ragù',
     'la prossima meta di marzo',
+    'aiutatemi oggi a decidere quale teniamo',
+    'abbiamo visto Bari, Lecce, Matera e Taranto',
+    'non buttate il pane che serve per le polpette',
+    'da marzo la ricotta costerà 9 euro al kg',
+    'spendi 50 euro ricevi 10 euro di sconto',
+    'quanti regali avete portato',
     'prenota adesso e paga dopo',
     'scrivetemi pure in privato per info',
     'ritirate in negozio le torte prenotate',

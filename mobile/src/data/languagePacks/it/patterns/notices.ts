@@ -30,11 +30,11 @@ const NOTICE_SAVE_CTAS = [
 ];
 
 const NOTICE_SHARE_CTAS = [
-  '[Condividi|Condividete] l’avviso con chi potrebbe averne bisogno.',
+  '[Condividi|Condividete] il post con chi deve saperlo.',
   '[Condividi|Condividete] il post per far girare la voce.',
 ];
 
-const NOTICE_HASHTAGS = ['avviso', 'aggiornamento', 'infoutili', 'comunicazionediservizio'];
+const NOTICE_HASHTAGS = ['avviso', 'aggiornamento', 'comunicazionediservizio', 'infoutili'];
 
 const SOMBER_CLOSINGS = [
   'Grazie per aver letto queste righe.',
@@ -55,7 +55,7 @@ export const notice: IntentPatterns = {
     ],
     story: [
       'Ci <tenevo|tenevamo> a [dirtelo|dirvelo] direttamente.',
-      'Grazie per la comprensione e per la fiducia.',
+      'Grazie, come sempre, di esserci.',
     ],
     teach: [
       '[Tienine|Tenetene] conto per [organizzarti|organizzarvi].',
@@ -128,12 +128,12 @@ export const setback: IntentPatterns = {
       'Grazie di esserci anche in giornate così.',
     ],
     teach: [
-      'Capita a più persone di quanto si creda.',
-      'Un feed non racconta mai tutta la storia.',
+      'Se [hai|avete] domande, [scrivi|scrivete]<mi|ci>.',
+      'Ne <parlo|parliamo> perché può servire a qualcuno.',
     ],
   },
   ctas: {
-    save: ['Se [sai|sapete] cosa vuol dire, [salva|salvate] il post.'],
+    save: ['Se [ti|vi] va, [salva|salvate] il post.'],
     share: ['[Condividilo|Condividetelo] con chi può capire.'],
   },
   hashtags: ['vitavera', 'senzafiltri', 'altiebassi', 'storievere'],

@@ -196,7 +196,7 @@ export const event: IntentPatterns = {
     ],
     teach: [
       'È la prima volta? [Chiedi|Chiedete]<mi|ci> pure come funziona.',
-      'Domande prima del grande giorno? C’è spazio nei commenti.',
+      'Domande? C’è spazio nei commenti.',
     ],
   },
   ctas: {
@@ -243,7 +243,7 @@ export const booking: IntentPatterns = {
     ],
     soft_sell: [
       'Basta un messaggio e organizziamo tutto.',
-      'Se [rimandi|rimandate] da settimane, questo è il segnale che [aspettavi|aspettavate].',
+      'Se ci [stai|state] pensando, questo è un buon momento.',
     ],
     story: [
       'Vedere l’agenda riempirsi dei vostri nomi è sempre una gioia.',
@@ -256,7 +256,7 @@ export const booking: IntentPatterns = {
   },
   ctas: {
     save: ['[Salva|Salvate] il post per [ricordarti|ricordarvi] di prenotare.'],
-    share: ['[Mandalo|Mandatelo] a chi stava aspettando un posto.'],
+    share: ['[Mandalo|Mandatelo] a chi può interessare.'],
   },
   hashtags: [],
 };
@@ -317,17 +317,17 @@ export const product: IntentPatterns = {
     '{lead}. Che ne [dici|dite]?',
     'Da scoprire: {lead}',
     'Potrebbe [piacerti|piacervi]: {lead}',
-    '~Psst… {lead}',
+    '[Ti|Vi] <segnalo|segnaliamo>: {lead}',
     'La <mia|nostra> proposta: {lead}',
     'Un’idea per [te|voi]: {lead}',
     '{lead}. [Facci|Fateci] un pensiero.',
     'Da mettere in lista: {lead}',
     'Merita un’occhiata: {lead}',
-    '{lead}. Per chi se ne intende.',
+    'In evidenza: {lead}',
     '~{lead}. <Io la butto|Noi la buttiamo> lì.',
-    '[Guarda|Guardate] qui: {lead}',
+    'Da segnare: {lead}',
     '{lead}. E se facesse per [te|voi]?',
-    'In vetrina: {lead}',
+    '[Ti|Vi] interessa? {lead}',
   ],
   standaloneHooks: [
     'Da scoprire: {topic}',
@@ -337,10 +337,10 @@ export const product: IntentPatterns = {
     'La <mia|nostra> proposta di oggi',
   ],
   closings: {
-    engage: ['Allora, [ti|vi] ispira?', 'A chi [ti|vi] fa pensare?'],
+    engage: ['Allora, [ti|vi] ispira?', 'Che [te|ve] ne pare?'],
     soft_sell: [
       'Per saperne di più basta un messaggio.',
-      '[Ti|Vi] incuriosisce? [Scrivi|Scrivete]<mi|ci> e ne parliamo.',
+      'Per qualsiasi domanda, [scrivi|scrivete]<mi|ci> pure.',
     ],
     story: [
       'Ci <metto|mettiamo> tanta cura, e <spero|speriamo> che si veda.',

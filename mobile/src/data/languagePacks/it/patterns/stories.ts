@@ -9,13 +9,13 @@ export const showcase: IntentPatterns = {
     'Piccolo orgoglio: {lead}',
     '[Guarda|Guardate] qui: {lead}',
     'Da guardare da vicino: {lead}',
-    '{lead}. Che soddisfazione.',
+    '{lead}. Ed eccoci qui.',
     '{lead}. Che [te|ve] ne pare?',
     '{lead}. Il risultato parla da sé.',
     '{lead}. [Giudica tu|Giudicate voi].',
     'Eccolo, il risultato: {lead}',
     '{lead}. Missione compiuta.',
-    'Le belle soddisfazioni: {lead}',
+    'Meritava un post: {lead}',
   ],
   standaloneHooks: [
     'In primo piano: {topic}',
@@ -31,7 +31,7 @@ export const showcase: IntentPatterns = {
       'Se [ti|vi] ha fatto venire un’idea, parliamone.',
     ],
     story: [
-      'Vedere tutto prendere forma resta il momento più bello.',
+      'Una bella soddisfazione, di quelle da raccontare.',
       'Sono risultati così a ricordar<mi|ci> perché <faccio|facciamo> questo lavoro.',
     ],
     teach: [
@@ -91,7 +91,7 @@ export const milestone: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Salva|Salvate] il post per quando serve una bella notizia.'],
+    save: ['Se [ti|vi] va, [salva|salvate] il post per ricordo.'],
     share: ['[Condividilo|Condividetelo] e [festeggia|festeggiate] con <me|noi>.'],
   },
   hashtags: ['traguardo'],
@@ -263,8 +263,8 @@ export const behindTheScenes: IntentPatterns = {
   ],
   closings: {
     engage: [
-      '[Te|Ve] lo [immaginavi|immaginavate] così?',
-      'Quale altro passaggio [vorresti|vorreste] vedere?',
+      'Qualche curiosità? [Chiedi|Chiedete] nei commenti.',
+      'Cos’altro [vorresti|vorreste] vedere del <mio|nostro> lavoro?',
     ],
     soft_sell: [
       'È la stessa cura che finisce in tutto quello che <faccio|facciamo>.',
@@ -298,79 +298,73 @@ export const anecdote: IntentPatterns = {
     '{lead}. Ci <penso|pensiamo> ancora.',
     '{lead}. Tutto vero.',
     '[Te|Ve] la <devo|dobbiamo> raccontare: {lead}',
-    'Piccola storia: {lead}',
+    'Per la cronaca: {lead}',
     '{lead}. È andata proprio così.',
     '[Hai|Avete] un minuto? {lead}',
-    '~[Senti|Sentite] questa: {lead}',
+    'In poche parole: {lead}',
   ],
   standaloneHooks: ['Storia vera', 'Vita vissuta', 'È andata così', 'Questa va raccontata'],
   closings: {
     engage: [
-      '[Ti|Vi] ricorda qualcosa? [Racconta|Raccontate] nei commenti.',
-      '[Hai|Avete] una storia simile? Ora tocca a [te|voi].',
+      '[Ti|Vi] <leggo|leggiamo> nei commenti.',
+      '[Ti|Vi] è mai capitato qualcosa di simile?',
     ],
     soft_sell: [
-      'Le <mie|nostre> giornate sono fatte anche di questo. Per scoprire il resto, [scrivi|scrivete]<mi|ci>.',
-      'La prossima storia potrebbe essere la [tua|vostra].',
+      'Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.',
+      'Per saperne di più basta un messaggio.',
     ],
-    story: ['Valeva la pena raccontarlo.', 'Non c’è un giorno uguale all’altro.'],
-    teach: ['Certe cose si imparano solo vivendole.', 'E [tu|voi], come [avresti|avreste] fatto?'],
+    story: ['Ci <tenevo|tenevamo> a scriverlo anche qui.', 'Sono cose che non si dimenticano.'],
+    teach: ['Domande? [Chiedi|Chiedete] pure.', '[Ti|Vi] è mai capitato qualcosa di simile?'],
   },
   ctas: {
     save: ['Se [ti|vi] va, [salva|salvate] questa storia.'],
-    share: [
-      '[Mandalo|Mandatelo] a chi ama le storie vere.',
-      '[Ti|Vi] ha fatto pensare a qualcuno? [Condividi|Condividete] il post.',
-    ],
+    share: ['Se [ti|vi] va, [condividi|condividete] questa storia.'],
   },
   hashtags: [],
 };
 
 export const update: IntentPatterns = {
   leadHooks: [
-    'Le ultime da qui: {lead}',
+    'Due righe al volo: {lead}',
     'Detto tra noi: {lead}',
     '[Te|Ve] lo <devo|dobbiamo> dire: {lead}',
-    '[Ti|Vi] <racconto|raccontiamo> una cosa: {lead}',
-    'Intanto, da queste parti: {lead}',
-    'Ci <tenevo|tenevamo> a [dirtelo|dirvelo]: {lead}',
-    '[Hai|Avete] un minuto? {lead}',
+    'Oggi va così: {lead}',
+    'A chi <mi|ci> segue: {lead}',
+    'Per chi passa di qui: {lead}',
+    'Per la cronaca: {lead}',
     '[Ti|Vi] <aggiorno|aggiorniamo>: {lead}',
-    '~Una cosa al volo: {lead}',
-    'Le cose stanno così: {lead}',
-    'Due parole per [te|voi]: {lead}',
+    '~Eccoci qua: {lead}',
+    'In breve: {lead}',
+    'In poche parole: {lead}',
     'Vita vera: {lead}',
-    '~[Senti|Sentite] qua: {lead}',
+    'Un aggiornamento: {lead}',
     '[Sai|Sapete] una cosa? {lead}',
   ],
   standaloneHooks: [
     'Parliamone: {topic}',
     'Le ultime da qui',
-    '[Ti|Vi] <racconto|raccontiamo> una cosa',
+    'Due righe al volo',
     '[Hai|Avete] un minuto?',
     'Detto tra noi',
   ],
   closings: {
-    engage: ['E [tu|voi], che <mi|ci> [dici|dite]?', '[Di’ la tua|Dite la vostra] nei commenti.'],
+    engage: ['[Ti|Vi] <leggo|leggiamo> nei commenti.', 'Come sempre, i commenti sono aperti.'],
     soft_sell: [
       'Per saperne di più basta un messaggio.',
       'Se [ti|vi] va di parlarne, <mi|ci> [trovi|trovate] nei messaggi.',
     ],
     story: [
-      'Le <mie|nostre> giornate sono fatte anche di questo.',
-      'Se [vuoi|volete] dire la [tua|vostra], [ti|vi] <leggo|leggiamo> nei commenti.',
+      'Ci <tenevo|tenevamo> a [raccontartelo|raccontarvelo].',
+      'Grazie di esserci, come sempre.',
     ],
     teach: [
-      'Una domanda in proposito? [Scrivila|Scrivetela] nei commenti.',
+      'Domande? [Scrivile|Scrivetele] nei commenti.',
       'Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.',
     ],
   },
   ctas: {
     save: ['Se [ti|vi] va, [salva|salvate] il post.'],
-    share: [
-      '[Ti|Vi] è venuto in mente qualcuno? [Condividi|Condividete] il post.',
-      'Se [ti|vi] va, [condividi|condividete] il post.',
-    ],
+    share: ['Se [ti|vi] va, [condividi|condividete] il post.'],
   },
   hashtags: [],
 };

@@ -1,6 +1,11 @@
 import { parseTradeHashtags } from '../../parseTradeHashtags';
 
 export const tradeHashtags = parseTradeHashtags(`
+sci, snowboard: sci neve montagna sportinvernali sciare
+fabbro: fabbro ferro lavorazioneferro artigiani mestieri
+edicola: edicola giornali riviste commerciolocale negozidivicinato
+fumett*: fumetto fumetti fumettoitaliano disegno comics
+logoped*: logopedia logopedista linguaggio comunicazione riabilitazione
 pizz*: pizzeria pizza pizzaitaliana pizzalovers pizzatime
 gelat*: gelateria gelato gelatoartigianale gelatoitaliano gelatolovers
 cioccolat*: cioccolato cioccolateria cioccolatoartigianale cacao golosita
@@ -58,7 +63,7 @@ ferrament*, fai da te, bricolage: faidate bricolage utensili lavoriincasa attrez
 *idraulic*, caldai*: idraulica termoidraulica impianti manutenzione lavoriincasa
 elettricist*, fotovolta*: impiantielettrici impianti energia installazione lavoriincasa
 imbianch*, decorator*: tinteggiatura pareti pitturazioni rinnovarecasa lavoriincasa
-edil*, murator*, ristruttur*, piastrell*, serrament*, fabbro: edilizia ristrutturazioni cantiere lavoriincasa artigiani
+edil*, murator*, ristruttur*, piastrell*, serrament*: edilizia ristrutturazioni cantiere lavoriincasa artigiani
 architett*, geometr*, interior: architettura progettazione edilizia progetti abitare
 pulizi*: pulizie impresadipulizie pulizieprofessionali igiene pulito
 lavander*, tintoria: lavanderia bucato curadeicapi stiratura pulito

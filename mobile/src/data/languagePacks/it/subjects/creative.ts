@@ -17,7 +17,7 @@ Un abito si prova con le scarpe che lo accompagneranno.
 cappotto, giacca, piumino
 Il capospalla fa metà del look
 Colori neutri o un tocco acceso?
-Si infila e il look è fatto.
+Quello giusto si indossa per anni.
 È la prima cosa che si vede e l’ultima che si indossa.
 Un capospalla si prova con sotto il maglione più spesso.
 

@@ -140,8 +140,8 @@ Una goccia d’olio ogni sera tiene morbide le cuticole.
 
 ciglia, sopracciglia
 È tutta questione di sguardo
-Effetto naturale o sguardo intenso?
-Uno sguardo curato, fin dal mattino.
+Effetto naturale o più intenso?
+Al mattino, un pensiero in meno davanti allo specchio.
 Un millimetro basta a cambiare un’espressione.
 Uno scovolino pulito rimette tutto in ordine in un attimo.
 
