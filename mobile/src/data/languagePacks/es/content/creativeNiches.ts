@@ -36,14 +36,14 @@ export const creativeNiches = {
       'probador',
     ],
     hashtags: {
-      large: ['estilo', 'ropa', 'outfit', 'tendencias', 'looks'],
-      medium: ['estilopersonal', 'estilismo', 'tipsdemoda', 'modayestilo', 'estilopropio'],
+      large: ['moda', 'ropa', 'estilo', 'outfit', 'looks'],
+      medium: ['estilopersonal', 'estilismo', 'fashion', 'modayestilo', 'estilopropio'],
       small: [
         'ideasdelooks',
         'vestirconestilo',
         'inspiraciondemoda',
         'vestirbien',
-        'consejosdeestilo',
+        'amantesdelamoda',
       ],
     },
     angles: parseAngles(`
@@ -134,13 +134,13 @@ A veces solo falta una pieza para que todo encaje.
       'acabados',
     ],
     hashtags: {
-      large: ['hechoamano', 'artesania', 'artesanal', 'artesanos', 'hechoconamor'],
+      large: ['artesania', 'hechoamano', 'artesanal', 'artesanos', 'handmade'],
       medium: [
-        'piezasunicas',
         'trabajoartesanal',
         'tallerartesanal',
         'diseñoartesanal',
         'productosartesanales',
+        'procesoartesanal',
       ],
       small: [
         'valoralohechoamano',
@@ -237,13 +237,13 @@ Hablar de cómo se hace es parte del gusto de hacerla.
       'obra en proceso',
     ],
     hashtags: {
-      large: ['artista', 'dibujo', 'artesvisuales', 'artistas', 'obradearte'],
+      large: ['arte', 'artesvisuales', 'artista', 'artistas', 'creatividad'],
       medium: [
         'procesocreativo',
         'artistavisual',
         'arteoriginal',
         'artistasindependientes',
-        'artistasemergentes',
+        'creacionartistica',
       ],
       small: [
         'procesoartistico',
@@ -338,20 +338,20 @@ Con la curiosidad es suficiente.
       'encuadre',
     ],
     hashtags: {
-      large: ['fotografo', 'fotografa', 'sesiondefotos', 'fotografiaprofesional', 'fotografos'],
+      large: ['fotografia', 'fotos', 'fotografos', 'fotografiaprofesional', 'photography'],
       medium: [
-        'sesionfotografica',
+        'detrasdelacamara',
         'amorporlafotografia',
         'fotografiacreativa',
         'capturandomomentos',
-        'detrasdelacamara',
+        'fotografiando',
       ],
       small: [
-        'fotosconalma',
-        'vidadefotografo',
-        'miradafotografica',
         'historiasenfotos',
-        'fotografiaemocional',
+        'miradafotografica',
+        'fotosconalma',
+        'pasionporlafotografia',
+        'mundofotografico',
       ],
     },
     angles: parseAngles(`

@@ -37,20 +37,14 @@ export const foodNiches = {
       'vitrina',
     ],
     hashtags: {
-      large: ['panaderia', 'pasteleria', 'reposteria', 'obrador', 'panaderiaartesanal'],
-      medium: [
-        'recienhorneado',
-        'pasteleriaartesanal',
-        'panaderiaypasteleria',
-        'horneando',
-        'panaderos',
-      ],
+      large: ['panaderia', 'obrador', 'pasteleria', 'reposteria', 'panaderiaartesanal'],
+      medium: ['horneando', 'panaderiaypasteleria', 'delhorno', 'antojo', 'panaderos'],
       small: [
-        'reciensalidodelhorno',
         'amorporhornear',
         'oficiopanadero',
         'pasionporhornear',
         'horneandoando',
+        'vidadeobrador',
       ],
     },
     angles: parseAngles(`
@@ -234,7 +228,7 @@ No hace falta saberse ningún nombre en italiano.
       'equipo de cocina',
     ],
     hashtags: {
-      large: ['restaurante', 'gastronomia', 'restaurantes', 'comerbien', 'buenacomida'],
+      large: ['gastronomia', 'restaurante', 'restaurantes', 'comerbien', 'buenacomida'],
       medium: ['dondecomer', 'experienciagastronomica', 'buenamesa', 'comerfuera', 'buencomer'],
       small: [
         'saliracomer',

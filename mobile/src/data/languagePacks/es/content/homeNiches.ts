@@ -138,7 +138,7 @@ Otra mirada ayuda a ver posibilidades nuevas.
       'sustrato',
     ],
     hashtags: {
-      large: ['plantas', 'jardineria', 'jardin', 'botanica', 'plantlover'],
+      large: ['plantas', 'jardineria', 'naturaleza', 'botanica', 'plantlover'],
       medium: [
         'amantesdelasplantas',
         'plantasencasa',
@@ -151,7 +151,7 @@ Otra mirada ayuda a ver posibilidades nuevas.
         'rinconverde',
         'pasionporlasplantas',
         'jardineriaencasa',
-        'tipsdeplantas',
+        'mundoplantas',
       ],
     },
     angles: parseAngles(`
@@ -239,11 +239,11 @@ Elegir bien es la mitad del cuidado.
       'patitas',
     ],
     hashtags: {
-      large: ['mascotas', 'animales', 'perrosygatos', 'petlovers', 'mascota'],
-      medium: ['mascotasfelices', 'amoranimal', 'peludos', 'bienestaranimal', 'amordemascotas'],
+      large: ['mascotas', 'animales', 'pets', 'petlovers', 'mascota'],
+      medium: ['amoranimal', 'peludos', 'bienestaranimal', 'amordemascotas', 'mundoanimal'],
       small: [
-        'cuidadodemascotas',
         'vidaconmascotas',
+        'cuidadodemascotas',
         'familiapeluda',
         'amigosdecuatropatas',
         'animalesdecompañia',

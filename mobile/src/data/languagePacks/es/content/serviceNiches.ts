@@ -35,8 +35,8 @@ export const serviceNiches = {
       'escapada',
     ],
     hashtags: {
-      large: ['viajeros', 'turismo', 'vacaciones', 'viajando', 'destinos'],
-      medium: ['viajaresvivir', 'viajerosporelmundo', 'amoviajar', 'escapadas', 'tipsdeviaje'],
+      large: ['viajes', 'turismo', 'viajeros', 'viajando', 'destinos'],
+      medium: ['viajar', 'viajerosporelmundo', 'amoviajar', 'viajaresvivir', 'deviaje'],
       small: [
         'inspiracionviajera',
         'ganasdeviajar',
@@ -132,18 +132,18 @@ Muchos viajes empiezan con una simple pregunta.
     hashtags: {
       large: ['inmobiliaria', 'bienesraices', 'propiedades', 'inmuebles', 'vivienda'],
       medium: [
-        'agenteinmobiliario',
-        'asesorinmobiliario',
-        'mercadoinmobiliario',
         'sectorinmobiliario',
-        'nuevohogar',
+        'mercadoinmobiliario',
+        'asesoriainmobiliaria',
+        'realestate',
+        'inmobiliarias',
       ],
       small: [
-        'consejosinmobiliarios',
-        'buscandocasa',
-        'tuproximohogar',
+        'serviciosinmobiliarios',
+        'mundoinmobiliario',
+        'gestioninmobiliaria',
         'vidainmobiliaria',
-        'tipsinmobiliarios',
+        'agentesinmobiliarios',
       ],
     },
     angles: parseAngles(`

@@ -35,7 +35,7 @@ export const wellbeingNiches = {
       'descanso',
     ],
     hashtags: {
-      large: ['fitness', 'entrenamiento', 'ejercicio', 'gimnasio', 'vidafitness'],
+      large: ['fitness', 'entrenamiento', 'ejercicio', 'deporte', 'vidafitness'],
       medium: ['entrenar', 'vidaactiva', 'motivacionfitness', 'ponteenforma', 'actividadfisica'],
       small: [
         'entrenaconcabeza',
@@ -131,7 +131,7 @@ Con eso ya se puede pensar en un primer paso realista.
       'relajación',
     ],
     hashtags: {
-      large: ['yoga', 'yogui', 'asanas', 'yogaenespañol', 'yogaparatodos'],
+      large: ['yoga', 'yogaenespañol', 'yogui', 'bienestar', 'yogaparatodos'],
       medium: ['practicadeyoga', 'yogadiario', 'clasesdeyoga', 'yogaymeditacion', 'practicayoga'],
       small: ['yogacadadia', 'vidayogui', 'yogaconsciente', 'comunidadyoga', 'amoelyoga'],
     },
@@ -222,15 +222,21 @@ La práctica se adapta al punto de partida de cada persona.
       'protector solar',
     ],
     hashtags: {
-      large: ['cuidadodelapiel', 'cosmetica', 'cuidadofacial', 'skincare', 'cosmeticos'],
+      large: ['belleza', 'estetica', 'beauty', 'autocuidado', 'cuidadopersonal'],
       medium: [
-        'rutinadebelleza',
-        'tipsdebelleza',
-        'consejosdebelleza',
-        'cuidatupiel',
-        'pielradiante',
+        'bellezaycuidado',
+        'mundobelleza',
+        'esteticaybelleza',
+        'tiempoparati',
+        'bellezaybienestar',
       ],
-      small: ['pielbonita', 'ritualdebelleza', 'pielcuidada', 'bellezaconsciente', 'mimatupiel'],
+      small: [
+        'momentodebelleza',
+        'ritualdebelleza',
+        'amantesdelabelleza',
+        'bellezaconsciente',
+        'pasionporlabelleza',
+      ],
     },
     angles: parseAngles(`
 teach: rutina facial, sérum, protector solar
@@ -318,8 +324,8 @@ Las preguntas básicas son siempre bienvenidas.
       'cambio de look',
     ],
     hashtags: {
-      large: ['peluqueria', 'cabello', 'pelo', 'estilista', 'peinados'],
-      medium: ['cuidadodelcabello', 'cuidadocapilar', 'peluqueros', 'cabellosano', 'pelobonito'],
+      large: ['cabello', 'peluqueria', 'pelo', 'estilista', 'hair'],
+      medium: ['estilistas', 'cuidadodelcabello', 'peluqueros', 'salondebelleza', 'pelobonito'],
       small: [
         'peluqueriaprofesional',
         'amorporelcabello',

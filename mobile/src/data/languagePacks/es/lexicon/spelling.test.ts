@@ -11,6 +11,13 @@ describe('Spanish spelling', () => {
     ['no se que leer', 'no sé qué leer'],
     ['estoy con fiebre muevo las citas', 'estoy con fiebre, muevo las citas'],
     ['si te duele la rodilla baja el peso', 'si te duele la rodilla, baja el peso'],
+    ['no lo dejeis pal ultimo dia', 'no lo dejéis para el último día'],
+    ['el pedido llegara el lunes', 'el pedido llegará el lunes'],
+    ['menu del dia lentejas y merluza', 'menú del día: lentejas y merluza'],
+    ['si tiene hojas amarillas puede ser el riego', 'si tiene hojas amarillas, puede ser el riego'],
+    ['ustedes madrugan o trasnochan', 'ustedes madrugan o trasnochan?'],
+    ['sigue recuperandose', 'sigue recuperándose'],
+    ['probando un latte nuevo, os gusta?', 'probando un latte nuevo, ¿os gusta?'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });
@@ -27,6 +34,10 @@ describe('Spanish spelling', () => {
     'cerramos el lunes el martes abrimos antes',
     'tenemos unos preciosos ramos de novia',
     'mono de lino',
+    'deseando que llegara este día',
+    'vinisteis cuando estabais de viaje',
+    'ustedes son lo mejor',
+    'vos elegís envío o retiro',
   ])('leaves "%s" unchanged', text => {
     expect(cleanText(text, spelling)).toBe(text);
   });

@@ -28,10 +28,20 @@ const SUFFIX_REPAIRS = [
     'ería$1',
   ),
   createRepair(`isim([oa]s?)${WORD_END}`, 'ísim$1'),
+  createRepair(`ando(?<=[a-zñ]{3}ando)(?=(?:[mts]e|nos|l[oae]s?)${WORD_END})`, 'ándo'),
+  createRepair(`iendo(?=(?:[mts]e|nos|l[oae]s?)${WORD_END})`, 'iéndo'),
+  createRepair(`eis${WORD_END}(?<=[a-zñ]{2}eis)(?<!(?:st|as|es)eis)`, 'éis'),
+  createRepair(`ais${WORD_END}(?<=[a-zñ]{2}ais)(?<!(?:ab|[ir]|th|\\ban)ais)`, 'áis'),
+  createRepair(`eir(?<=reir)(?=(?:l[oa]s?|[mts]e)?${WORD_END})`, 'eír'),
 ];
 
 /** Words that take an accent or a tilde in only one of their meanings. */
 const HOMOGRAPH_REPAIRS = [
+  // After a conjunction, "llegara" may be the past subjunctive.
+  createRepair(
+    `\\b(lleg|cerr|empez|cost|pas|qued)ara(n?)${WORD_END}(?<!\\b(?:que|si|ojalá|cuando|aunque|quien) [^.!?\\n]*)`,
+    '$1ará$2',
+  ),
   createRepair(
     '\\b(e)sta(?= (?:genial|perfect[oa]|increíble|feliz|lista|(?:buenísim|riquísim|delicios|precios|hermos)[oa])(?:$|[,.!]| y ))',
     '$1stá',
@@ -65,7 +75,7 @@ const HOMOGRAPH_REPAIRS = [
     '$1 hacía ',
   ),
   createRepair(
-    `\\b(e)sta(?= (?:en|de (?:vuelta|moda|oferta|vacaciones)|a|al|el|la|lo|por|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|terminad|pensad|vacunad|esterilizad|castrad|ubicad|amueblad|reformad|rellen|cancelad|prohibid|permitid|reservad|vendid|húmed)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
+    `\\b(e)sta(?= (?:en|de (?:vuelta|moda|oferta|vacaciones)|a|al|el|la|lo|por|muy|más|tan|todo|bien|mal|aquí|ya|casi|siendo|listo|disponible|(?:abiert|cerrad|agotad|llen|hech|enferm|incluid|rot|sec|complet|terminad|pensad|vacunad|esterilizad|castrad|ubicad|amueblad|reformad|rellen|cancelad|prohibid|permitid|reservad|vendid|húmed|delicad|ingresad|perdid|cansad|dormid|vací)[oa]|[a-z]+(?:ando|iendo))${WORD_END})`,
     '$1stá',
   ),
   createRepair(
@@ -81,7 +91,7 @@ const HOMOGRAPH_REPAIRS = [
     `(^|[¿:] ?)(c)omo(?= (?!ayer|mujer|primer|cualquier|taller|lugar|parte|líder)(?:[a-zñ]+(?:ar|er|ir)(?:te|se|l[oa]s?)?|hago|hacemos|empecé|se hace)${WORD_END}| [^.,!\\n]*\\?)`,
     '$1$2ómo',
   ),
-  createRepair(`\\b(sobre|^mira|miren|aprende|enseño|explico|sabes) como `, '$1 cómo '),
+  createRepair(`\\b(sobre|^mira|mirad|miren|aprende|enseño|explico|sabes) como `, '$1 cómo '),
   createRepair(`${CLAUSE_START}(c)ual(es)?(?= )`, '$1$2uál$3'),
   createRepair(
     `${CLAUSE_START}(q)uien(?= (?:se (?:apunta|anima|suma|viene)|viene|más|quiere)${WORD_END}| [^.!\\n]*\\?)`,
@@ -95,7 +105,7 @@ const HOMOGRAPH_REPAIRS = [
   createRepair(`${CLAUSE_START}((?:cada )?c)uant([oa]s?)(?= (?!más|menos|antes))`, '$1$2uánt$3'),
   createRepair('(^|¿)(p)or(?: que |que (?=[^.!]*\\?))', '$1$2or qué '),
   createRepair('\\b(y) tu(?=[,?]| (?:qu[eé]|c[oó]mo|cu[aá]l|eres|ya) |$)', '$1 tú'),
-  createRepair('\\b(y tú,? )que ', '$1qué '),
+  createRepair('(\\by tú,? |^(?:y )?(?:ustedes|vosotr[oa]s|vos) (?![^?]*,))que ', '$1qué '),
   createRepair('\\b(y tú,? )cual ', '$1cuál '),
   createRepair('\\b(para|a|de|en|por) mi(?=[,.!?]|$| (?:me|es) )', '$1 mí'),
   createRepair('\\b(s)i(?= o no\\b)', '$1í'),
@@ -110,9 +120,15 @@ const HOMOGRAPH_REPAIRS = [
     '$1 qué',
   ),
   createRepair('\\b(no (?:sé|sabemos|sabes|sabía)) como ', '$1 cómo '),
-  createRepair('\\b(no (?:sé|sabemos|sabes|sabía)) cual ', '$1 cuál '),
+  createRepair(
+    '\\b(no (?:sé|sabemos|sabes|sabía)|decido|decidir|dime|díganme|adivina) cual ',
+    '$1 cuál ',
+  ),
   createRepair('\\b(alguien sabe|no sé) donde ', '$1 dónde '),
-  createRepair('^(me) equivoque ', '$1 equivoqué '),
+  createRepair(
+    '(^(?:hoy |ayer )?me (?:equivoqu|fractur|lesion|enferm|qued|quem|anim|tard))e ',
+    '$1é ',
+  ),
   createRepair('\\b(por) si(?= (?:sol|mism)[oa]s?(?:$|[,.!]))', '$1 sí'),
   createRepair('\\b(mi|tu|su|para) papa\\b', '$1 papá'),
   createRepair('\\b(las|tus|mis|sus) unas\\b', '$1 uñas'),
@@ -147,13 +163,34 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
     /^(si (?:te [a-zà-ÿ]+|quieres|tienes)(?: (?!que )[a-zà-ÿ]+){0,6}?)(?<=[a-zà-ÿ]{4}) (?=(?:baja|usa|prueba|pon|llama|revisa|evita|pide|añade|tienes) (?:el |l[oa]s? |una? |al? |\d))/gi,
     '$1, ',
   ],
+  [
+    /^(si (?:[^\s,.:]+ ){2,9}?[^\s,.:]{3,})(?<! que) (?=(?:seguramente|probablemente|es porque|puede ser|puede que|lo más probable|es hora de|es señal|te recomiendo|no l[oae]s? [a-zñ]+[ae]s) )/gi,
+    '$1, ',
+  ],
+  [
+    /^((?:menú|plato) (?:del día|de hoy)) (?=[a-zà-ÿ]{5})(?!desde|hasta|incluye|cuesta|tiene|lleva|cambia|vuelve|complet|disponible|lunes|martes|miércoles|jueves|viernes|sábado|domingo)/gi,
+    '$1: ',
+  ],
+  // The opening mark of a closing question follows the statement that precedes it.
+  [
+    /^(?!qu[eéi]|cu[aá]|c[oó]mo|d[oó]nde|por qu)([^¿?,\n]{12,}, )(?=(?:l[oa]s? [a-zñ]+mos|te|os|les|verdad)\b[^,.?¿]*\?)/gi,
+    '$1¿',
+  ],
+  // A choice addressed to the readers is a question, even without marks.
+  [
+    /^((?:ustedes|vosotr[oa]s|vos|sois|son team|eres team) (?!el[ei]g|decid|pued|pod|escog)[^.!?:\n]+ o [^.!?:\n]+)$/gi,
+    '$1?',
+  ],
   [/^(nuevo (?:episodio|video|vídeo|capítulo)) (?=habl|te |os |les )/gi, '$1: '],
   // The options after a question are a question too.
   [
     /(\? (?!escr[ií]b|llam|mand|ven |pásate|reserva|pide|comenta)(?:[a-zà-ÿ]+,? ){1,3}o(?: [a-zà-ÿ]+){1,3})$/gi,
     '$1?',
   ],
-  [/(\d(?: ?(?:€|hs?|[ap]m))?) (?=(?:solo )?quedan \d|envíos? (?:gratis|a ))/g, '$1, '],
+  [
+    /(\d(?: ?(?:€|hs?|[ap]m))?) (?=(?:solo )?quedan \d|entradas? \$?\d|envíos? (?:gratis|a ))/g,
+    '$1, ',
+  ],
   [
     /(\$\d+(?:[.,]\d+)*|\d ?€) (?=(?!(?:a|al|y|o|en|de|por|con|para|hasta|más|si|cada|el|la) )(?:[a-zà-ÿ]+ ){1,3}(?:\$\d|\d[\d.,]* ?€))/g,
     '$1, ',
@@ -176,8 +213,14 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
     / (?=\d+ (?:habitaciones|dormitorios|recámaras|ambientes|baños?|m²))(?<=[a-zà-ÿ]{4} |² )(?<!(?:tiene|incluye|desde|hasta|solo|casi|unos) )/g,
     ', ',
   ],
-  [/(m²|baños?|habitaciones|dormitorios|recámaras) (?=\$\d|\d[\d.]* ?(?:€|euros|pesos))/g, '$1, '],
-  [/ (?=pero |así que )(?<=[a-zà-ÿ]{2} )(?<=(?:[^\s,.]+ ){5})/g, ', '],
+  [
+    /(m²|baños?|habitaciones|dormitorios|recámaras|\d (?:personas|plazas|cupos|horas|días)) (?=\$\d|\d[\d.]* ?(?:€|euros|pesos))/g,
+    '$1, ',
+  ],
+  [
+    / (?=pero |así que |ojo (?:con|que) )(?<! (?:el|un|mucho) )(?<=[a-zà-ÿ]{2} )(?<=(?:[^\s,.]+ ){5})/g,
+    ', ',
+  ],
   [/ x (?=[a-zà-ÿ])(?<!\d x )/gi, ' por '],
   [/ d (?=[a-zà-ÿ])(?<!vitamina d )/g, ' de '],
   [/% (?:dto|desc|dcto|descuento)\b(?:\.(?= [a-z]))?/g, '% de descuento'],
@@ -212,6 +255,7 @@ export const spelling: Spelling = {
     xk: 'porque',
     xa: 'para',
     pa: 'para',
+    pal: 'para el',
     tb: 'también',
     tmb: 'también',
     tbn: 'también',
@@ -245,6 +289,7 @@ export const spelling: Spelling = {
   capitalizedWords: properNouns,
   capitalizedSuffixes: [],
   namePatterns: [
+    / (?<=\b[Dd]oña |^[Dd]on )[a-zà-ÿ]+/g,
     / (?<=\btallas? )[sml](?:(?:,| y| a la)? [sml])*(?![a-zà-ÿ])/g,
     /\b(?:luna|coco|max|canela|rosa|sol|pilar|alba|clara|paloma|leo)\b(?<=(?:gat[oa]|perr[oa]|perrit[oa]|clienta|alumn[oa]|hij[oa]|compañer[oa]) \w+)/g,
     /\b(?:black friday|cyber monday|hot sale|semana santa|san (?:valent[ií]n|[A-Z][a-zà-ÿ]+)|año nuevo|reyes magos|buenos aires|nueva york|costa rica|puerto rico|plaza mayor)(?![a-zà-ÿ])/g,

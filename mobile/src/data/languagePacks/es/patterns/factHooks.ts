@@ -13,12 +13,6 @@ export const factHooks: FactHook[] = [
     hooks: ['{fact} después…', 'Hay cosas que piden {fact}'],
   },
   {
-    pattern:
-      /quedan (\d+ (?:plazas|lugares|cupos|huecos|turnos|unidades|mesas|entradas|piezas))\b/i,
-    intents: ['offer', 'booking', 'product', 'event', 'launch'],
-    hooks: ['Todavía hay {fact}', '{fact}: ¿quién se anima?'],
-  },
-  {
     // A discount on a second item would mislead without its condition.
     pattern: /((?:hasta (?:un |el )?)?\b\d+ ?% de descuento)(?! en (?:la|el) (?:segund|2))/i,
     intents: ['offer'],

@@ -3,16 +3,9 @@ import { openTopic, question, tip, topic } from './conversations';
 import { factHooks } from './factHooks';
 import { apology, notice, setback, somber } from './notices';
 import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { behindTheScenes, introduction, milestone, showcase, thanks, wishes } from './stories';
+import { tradeHashtags } from './tradeHashtags';
+import { anecdote, update } from './updates';
 
 export const patterns: Patterns = {
   intents: {
@@ -46,7 +39,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
     save: ['[Guárdalo|Guárdelo] para después.', '[Guarda|Guarde] este post.'],
-    share: ['[Compártelo|Compártalo] con alguien.', '[Comparte|Comparta] este post.'],
+    share: ['[Compártelo|Compártalo] con alguien.', '[Puedes|Puede] compartirlo.'],
   },
   professionalCtas: {
     save: ['[Guarda|Guarde] esta publicación para consultarla más adelante.'],
@@ -60,13 +53,8 @@ export const patterns: Patterns = {
     'Dónde <estoy|estamos>: {location}',
     '<Me|Nos> [encuentras|encuentra] aquí: {location}',
   ],
+  tradeHashtags,
   // Spanish compounds need an article or agreement, which a template cannot supply.
   nicheHashtags: [],
-  fallbackHashtags: [
-    'apoyalocal',
-    'proyectopropio',
-    'cosasdeloficio',
-    'talentolocal',
-    'amoloquehago',
-  ],
+  fallbackHashtags: ['negociolocal', 'pequeñosnegocios', 'diaadia', 'proyectopropio', 'oficios'],
 };

@@ -5,7 +5,7 @@ const NOTICE_HOOKS = [
   'Importante: {lead}',
   'Un aviso rápido: {lead}',
   'Antes de nada, un aviso: {lead}',
-  'Atención: {lead}',
+  '[Te|Le] <cuento|contamos>: {lead}',
   'Aviso importante: {lead}',
   'Por si [te|le] afecta: {lead}',
   'Para que [estés|esté] al tanto: {lead}',
@@ -13,8 +13,8 @@ const NOTICE_HOOKS = [
   'Información importante: {lead}',
   '<Quería|Queríamos> avisar[te|le]: {lead}',
   '<Prefiero|Preferimos> avisar: {lead}',
-  'Un momento, por favor: {lead}',
-  'Para evitar sorpresas: {lead}',
+  'Para que lo [sepas|sepa]: {lead}',
+  '[Te|Le] <pongo|ponemos> al día: {lead}',
 ];
 
 const NOTICE_TITLES = [
@@ -33,6 +33,8 @@ const NOTICE_SHARE_CTAS = [
   '[Compártelo|Compártalo] con quien necesite saberlo.',
   '[Compártelo|Compártalo] para que llegue a más gente.',
 ];
+
+const NOTICE_HASHTAGS = ['aviso', 'informacion', 'comunicado', 'avisoimportante'];
 
 const SOMBER_CLOSINGS = ['Gracias por acompañar<me|nos>.', 'Gracias por estar ahí.'];
 
@@ -54,14 +56,14 @@ export const notice: IntentPatterns = {
     ],
     teach: [
       '[Tenlo|Téngalo] en cuenta al organizar[te|se].',
-      'Conviene anotarlo para evitar sorpresas.',
+      'Si [tienes|tiene] alguna duda, [pregúnta|pregúnte]<me|nos>.',
     ],
   },
   ctas: {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: NOTICE_HASHTAGS,
 };
 
 export const apology: IntentPatterns = {
@@ -89,7 +91,7 @@ export const apology: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: [],
+  hashtags: NOTICE_HASHTAGS,
 };
 
 export const setback: IntentPatterns = {
@@ -130,14 +132,14 @@ export const setback: IntentPatterns = {
     ],
     teach: [
       'Si también [te|le] ha pasado, no [eres|es] la única persona.',
-      'Ningún perfil cuenta la historia completa.',
+      'Lo <cuento|contamos> por si a alguien le sirve.',
     ],
   },
   ctas: {
     save: ['[Guárdalo|Guárdelo] por si algún día [necesitas|necesita] leerlo.'],
     share: ['[Compártelo|Compártalo] con alguien que pueda entenderlo.'],
   },
-  hashtags: [],
+  hashtags: ['vidareal', 'diaadia', 'sinfiltros', 'cosasquepasan'],
 };
 
 /** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
@@ -174,5 +176,5 @@ export const somber: IntentPatterns = {
     save: ['Si [quieres|quiere], [guarda|guarde] este mensaje.'],
     share: ['[Puedes|Puede] compartirlo con quien deba saberlo.'],
   },
-  hashtags: [],
+  hashtags: ['momentosdificiles', 'decorazon', 'unaspalabras', 'apoyo'],
 };

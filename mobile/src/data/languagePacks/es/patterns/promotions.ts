@@ -44,7 +44,6 @@ export const offer: IntentPatterns = {
     ],
     soft_sell: [
       'Si lo [tenías|tenía] en mente, es una buena ocasión.',
-      '¿No [sabes|sabe] qué elegir? [Escríbe|Escríba]<me|nos> y [te|le] <ayudo|ayudamos>.',
       '¿Alguna duda antes de decidir? [Escríbe|Escríba]<me|nos>.',
     ],
     story: [
@@ -330,9 +329,9 @@ export const product: IntentPatterns = {
     '{lead}. Que corra la voz.',
     'Esto puede interesar[te|le]: {lead}',
     '[Mira|Mire] esto: {lead}',
-    '~Psst… {lead}',
+    'Por si [te|le] interesa: {lead}',
     '~Lo <dejo|dejamos> por aquí: {lead}',
-    '{lead}. ¿[Te|Le] interesa?',
+    'Para tener en cuenta: {lead}',
   ],
   standaloneHooks: [
     'En primer plano: {topic}',
@@ -345,7 +344,7 @@ export const product: IntentPatterns = {
   closings: {
     engage: [
       '¿Qué [te|le] parece? [Cuénta|Cuénte]<me|nos> en los comentarios.',
-      '¿En quién [piensas|piensa] al ver esto?',
+      'Si [tienes|tiene] alguna pregunta, [te|le] <leo|leemos> abajo.',
     ],
     soft_sell: [
       '¿[Te|Le] interesa? <Estoy|Estamos> a un mensaje de distancia.',
@@ -353,8 +352,8 @@ export const product: IntentPatterns = {
       '¿Alguna duda antes de decidir? [Escríbe|Escríba]<me|nos>.',
     ],
     story: [
-      'Es de esas cosas que <me|nos> encanta poder ofrecer.',
-      'Se merecía un post propio, y aquí está.',
+      'Cualquier pregunta es bienvenida.',
+      'Si [quieres|quiere] saber más, aquí <estoy|estamos>.',
     ],
     teach: [
       '¿No [sabes|sabe] si es para [ti|usted]? [Pregunta|Pregunte] abajo y [te|le] <respondo|respondemos> con sinceridad.',

@@ -59,16 +59,16 @@ export const milestone: IntentPatterns = {
     'Hoy toca celebrar: {lead}',
     'Qué orgullo: {lead}',
     'Un paso más: {lead}',
-    '~Que alguien <me|nos> pellizque: {lead}',
+    'Buenas noticias: {lead}',
     'Qué alegría: {lead}',
     'Para el recuerdo: {lead}',
     'Esto significa mucho: {lead}',
     'Hay motivo para brindar: {lead}',
     '{lead}. Qué emoción.',
-    '{lead}. Todavía cuesta creerlo.',
-    '~{lead}. ¡Sí, en serio!',
+    '{lead}. Qué felicidad.',
+    'Esto había que contarlo: {lead}',
     '{lead}. Esto hay que celebrarlo.',
-    'Parece mentira: {lead}',
+    'Una gran noticia: {lead}',
   ],
   standaloneHooks: [
     'Hoy toca celebrar',
@@ -78,8 +78,7 @@ export const milestone: IntentPatterns = {
   ],
   closings: {
     engage: [
-      '¿Desde cuándo <me|nos> [acompañas|acompaña]? [Cuénta|Cuénte]<me|nos> abajo.',
-      '¿Cómo [llegaste|llegó] hasta aquí? <Me|Nos> encantaría saberlo.',
+      '¿Lo celebramos en los comentarios?',
       '¿Qué logro [estás|está] celebrando [tú|usted]?',
     ],
     soft_sell: [
@@ -87,9 +86,8 @@ export const milestone: IntentPatterns = {
       'Queda mucho por delante, y <me|nos> encantaría que [fueras|fuera] parte.',
     ],
     story: [
-      'Es fácil pasar corriendo a lo siguiente, así que hoy toca parar y disfrutarlo.',
+      'Noticias así da gusto contarlas.',
       'Momentos así hacen que todo el esfuerzo valga la pena.',
-      'Gracias por ser parte de esta historia.',
     ],
     teach: [
       'Si [tienes|tiene] un proyecto entre manos, [sigue|siga] adelante: los pasos pequeños suman.',
@@ -250,11 +248,11 @@ export const behindTheScenes: IntentPatterns = {
     'Lo que no se suele ver: {lead}',
     'Un vistazo al proceso: {lead}',
     'Mientras tanto, por aquí: {lead}',
-    'Así es el trabajo de verdad: {lead}',
+    'En plena tarea: {lead}',
     'Desde este lado: {lead}',
     'Por dentro: {lead}',
     'Manos a la obra: {lead}',
-    'La vida real, sin retoques: {lead}',
+    'Paso a paso: {lead}',
     'Un pedacito de <mi|nuestro> día: {lead}',
     '{lead}. Todo es parte del proceso.',
     '{lead}. Cosas del oficio.',
@@ -277,10 +275,7 @@ export const behindTheScenes: IntentPatterns = {
       'Este es el cuidado que hay detrás de lo que <hago|hacemos>. [Escríbe|Escríba]<me|nos> si [quieres|quiere] saber más.',
       'Si [te|le] gusta ver el proceso, [quédate|quédese] para ver el resultado.',
     ],
-    story: [
-      'No siempre tiene glamur, pero no lo <cambiaría|cambiaríamos> por nada.',
-      'Casi todo el trabajo ocurre en momentos así, mucho antes de que se vea el resultado.',
-    ],
+    story: ['Poco a poco, todo va tomando forma.', 'Esta parte del trabajo también merece verse.'],
     teach: [
       '¿[Te|Le] da curiosidad algún paso? [Pregunta|Pregunte] abajo y [te|se] lo <explico|explicamos>.',
       'Siempre hay más trabajo del que deja ver el resultado.',
@@ -291,105 +286,4 @@ export const behindTheScenes: IntentPatterns = {
     share: ['[Compártelo|Compártalo] con alguien a quien le guste ver cómo se hacen las cosas.'],
   },
   hashtags: ['detrasdecamaras'],
-};
-
-export const anecdote: IntentPatterns = {
-  leadHooks: [
-    'Historia real: {lead}',
-    'Hoy toca anécdota: {lead}',
-    'Una pequeña historia: {lead}',
-    'Pasó esto: {lead}',
-    'La vida misma: {lead}',
-    '{lead}. Tal cual.',
-    'Para el recuerdo: {lead}',
-    '<Sigo|Seguimos> pensando en esto: {lead}',
-    '{lead}. Sí, pasó.',
-    '<Tenía|Teníamos> que contarlo: {lead}',
-    '[Te|Le] <cuento|contamos>: {lead}',
-    'Cosas que pasan: {lead}',
-    '¿[Te|Le] <cuento|contamos> algo? {lead}',
-    '~Basado en hechos reales: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: una historia real',
-    'Una pequeña historia',
-    'Hoy toca anécdota',
-    '<Sigo|Seguimos> pensando en esto',
-    '<Tenía|Teníamos> que contarlo',
-  ],
-  closings: {
-    engage: [
-      '¿[Tienes|Tiene] una historia parecida? [Cuéntala|Cuéntela] en los comentarios.',
-      '¿Alguien más ha vivido algo así?',
-    ],
-    soft_sell: [
-      '¿[Te|Le] da curiosidad lo que <hago|hacemos>? [Escríbe|Escríba]<me|nos> y hablamos.',
-      'Si [quieres|quiere] ser parte de la próxima historia, ya [sabes|sabe] dónde <estoy|estamos>.',
-    ],
-    story: ['Hay días que no se olvidan.', 'De esto también está hecho el camino.'],
-    teach: [
-      'Siempre se aprende algo por el camino.',
-      '¿[Quieres|Quiere] saber más? [Pregunta|Pregunte] abajo y [te|le] <cuento|contamos>.',
-    ],
-  },
-  ctas: {
-    save: ['[Guárdalo|Guárdelo] si [te|le] gustan las historias reales.'],
-    share: [
-      '[Compártelo|Compártalo] con alguien que lo vaya a entender.',
-      '[Compártelo|Compártalo] si [pensaste|pensó] en alguien.',
-    ],
-  },
-  hashtags: [],
-};
-
-/** The statement may be news, an opinion, a mood or a photo caption, and it may be unhappy. */
-export const update: IntentPatterns = {
-  leadHooks: [
-    '[Te|Le] <cuento|contamos>: {lead}',
-    '{lead}. Tal cual.',
-    'En confianza: {lead}',
-    'Así están las cosas: {lead}',
-    '{lead}. Así como lo [lees|lee].',
-    'Lo último por aquí: {lead}',
-    '¿[Te|Le] <cuento|contamos> algo? {lead}',
-    'Sin rodeos: {lead}',
-    '~Situación actual: {lead}',
-    '¿[Sabes|Sabe] qué? {lead}',
-    '<Tenía|Teníamos> que contarlo: {lead}',
-    '~Pues sí: {lead}',
-    '[Te|Le] <pongo|ponemos> al día: {lead}',
-    '~En el capítulo de hoy: {lead}',
-  ],
-  standaloneHooks: [
-    'Hablemos de esto: {topic}',
-    '{topic}: [te|le] <cuento|contamos>',
-    'Así están las cosas',
-    '<Quería|Queríamos> contar[te|le] algo',
-    'Lo último por aquí',
-    '¿[Tienes|Tiene] un minuto?',
-  ],
-  closings: {
-    engage: [
-      '¿Y [tú|usted] qué [dices|dice]?',
-      '¿Qué [te|le] parece? [Cuénta|Cuénte]<me|nos> abajo.',
-      '[Te|Le] <leo|leemos> en los comentarios.',
-    ],
-    soft_sell: [
-      '¿[Quieres|Quiere] saber más sobre lo que <hago|hacemos>? [Escríbe|Escríba]<me|nos>.',
-      'Si [quieres|quiere] saber más, <estoy|estamos> a un mensaje de distancia.',
-    ],
-    story: ['Un capítulo más de esta historia.', 'Gracias por estar al otro lado.'],
-    teach: [
-      '¿Alguna duda? [Pregunta|Pregunte] abajo y [te|le] <respondo|respondemos>.',
-      'Si [quieres|quiere] más detalles, solo [tienes|tiene] que preguntar.',
-    ],
-  },
-  ctas: {
-    save: ['[Guárdalo|Guárdelo] para no perderlo de vista.', '[Guárdalo|Guárdelo] para después.'],
-    share: [
-      '[Compártelo|Compártalo] con alguien a quien le pueda interesar.',
-      '[Compártelo|Compártalo] si [pensaste|pensó] en alguien.',
-    ],
-  },
-  hashtags: [],
 };

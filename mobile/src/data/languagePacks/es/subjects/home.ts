@@ -35,7 +35,7 @@ Toda selva casera empezó con un tallito.
 La primera raíz se mira diez veces al día.
 El corte se hace justo debajo de un nudo, que es de donde salen las raíces.
 
-ramo, tulipán, peonía, girasol, arreglo floral
+ramo, tulipán, peonía, girasol, ranúnculo, dalia, clavel, arreglo floral
 Las flores no necesitan motivo
 ¿Cuál es [tu|su] flor favorita?
 Hay cosas que se dicen mejor con flores.

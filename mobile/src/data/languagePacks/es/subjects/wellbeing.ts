@@ -216,7 +216,7 @@ Decir qué presión resulta cómoda mejora toda la sesión.
     nicheIds: [],
     tradeCues: splitList('tatua*, tattoo*'),
     subjects: parseSubjects(`
-tatuaje, tattoo, tatu
+tatuaje, tattoo, tatu, flash
 Hay historias que van en la piel
 ¿A color o en negro?
 Una idea a medias basta para empezar a dibujar.
