@@ -37,8 +37,8 @@ export const creativeNiches = {
     ],
     hashtags: {
       large: ['clothing', 'outfitinspo', 'styleinspo', 'outfitideas', 'fashionstyle'],
-      medium: ['personalstyle', 'styletips', 'everydaystyle', 'howtostyle', 'wardrobeessentials'],
-      small: ['wearitagain', 'outfitformula', 'stylenotes', 'gettingdressed', 'wearwhatyoulove'],
+      medium: ['personalstyle', 'style', 'everydaystyle', 'whattowear', 'wardrobeessentials'],
+      small: ['wearitagain', 'outfitformula', 'stylenotes', 'wardrobe', 'wearwhatyoulove'],
     },
     angles: parseAngles(`
 teach: outfit, shopping, wardrobe
@@ -130,7 +130,7 @@ An everyday outfit deserves as much thought as a big event.
     ],
     hashtags: {
       large: ['handmade', 'handcrafted', 'handmadewithlove', 'shophandmade', 'supporthandmade'],
-      medium: ['madebyhand', 'makersgonnamake', 'buyhandmade', 'makerlife', 'makersofinstagram'],
+      medium: ['madebyhand', 'makersgonnamake', 'buyhandmade', 'makerlife', 'makercommunity'],
       small: ['slowmade', 'makersatwork', 'craftprocess', 'handmadedetails', 'independentmaker'],
     },
     angles: parseAngles(`
@@ -219,7 +219,7 @@ That's the nice thing about handmade: you can go straight to the source.
       'print',
     ],
     hashtags: {
-      large: ['artwork', 'artistsoninstagram', 'instaart', 'artgallery', 'creativeprocess'],
+      large: ['artwork', 'artcommunity', 'artist', 'artgallery', 'creativeprocess'],
       medium: ['artprocess', 'originalart', 'artistlife', 'supportartists', 'artstudio'],
       small: ['studionotes', 'makingart', 'artpractice', 'fromthestudio', 'independentart'],
     },
@@ -309,7 +309,7 @@ You don't need to know anything about art to know what you like.
     hashtags: {
       large: ['photographer', 'photoshoot', 'photographylovers', 'photosession', 'photographylife'],
       medium: [
-        'photographytips',
+        'photographycommunity',
         'behindthelens',
         'chasinglight',
         'photographerlife',

@@ -38,7 +38,7 @@ export const foodNiches = {
     ],
     hashtags: {
       large: ['bakery', 'baking', 'baker', 'freshlybaked', 'bakedgoods'],
-      medium: ['bakerylife', 'bakersofinstagram', 'freshfromtheoven', 'bakinglove', 'bakerslife'],
+      medium: ['bakerylife', 'bakingcommunity', 'freshfromtheoven', 'bakinglove', 'bakerslife'],
       small: ['bakerylove', 'bakingday', 'ovenfresh', 'freshbakes', 'bakerytreats'],
     },
     angles: parseAngles(`

@@ -37,7 +37,7 @@ export const homeNiches = {
     hashtags: {
       large: ['interiordesign', 'homedecor', 'interiors', 'homedesign', 'interiorstyling'],
       medium: ['interiorinspo', 'homestyling', 'decorideas', 'homeinspiration', 'interiordetails'],
-      small: ['roomideas', 'homewithcharacter', 'livedinhome', 'decoratingtips', 'interiornotes'],
+      small: ['roomideas', 'homewithcharacter', 'livedinhome', 'decorating', 'interiornotes'],
     },
     angles: parseAngles(`
 teach: lighting, lamps, living room
@@ -125,9 +125,9 @@ A photo helps. No need to tidy up first.
       'pots',
     ],
     hashtags: {
-      large: ['plants', 'plantsofinstagram', 'plantlover', 'plantlife', 'greenery'],
-      medium: ['plantcare', 'plantcommunity', 'planttips', 'plantpeople', 'plantparenthood'],
-      small: ['growingthings', 'plantcaretips', 'lifewithplants', 'planttalk', 'happyplants'],
+      large: ['plants', 'plantlove', 'plantlover', 'plantlife', 'greenery'],
+      medium: ['plantcare', 'plantcommunity', 'growing', 'plantpeople', 'plantparenthood'],
+      small: ['growingthings', 'greenthumb', 'lifewithplants', 'planttalk', 'plantparent'],
     },
     angles: parseAngles(`
 teach: watering, soil, houseplants
@@ -217,9 +217,9 @@ Tell <me|us> how much light you get and how often you remember to water, and <I'
       'toys',
     ],
     hashtags: {
-      large: ['pets', 'petsofinstagram', 'petlovers', 'petstagram', 'animallovers'],
-      medium: ['petcare', 'petlife', 'petparents', 'happypets', 'furryfriends'],
-      small: ['lifewithpets', 'pettips', 'petpeople', 'fourleggedfamily', 'petcommunity'],
+      large: ['pets', 'animals', 'petlovers', 'petlove', 'animallovers'],
+      medium: ['petcare', 'petlife', 'petparents', 'petfamily', 'furryfriends'],
+      small: ['lifewithpets', 'petowners', 'petpeople', 'fourleggedfamily', 'petcommunity'],
     },
     angles: parseAngles(`
 teach: training, treats, puppy
@@ -308,7 +308,7 @@ Photos are never required and always appreciated.
     ],
     hashtags: {
       large: ['parenting', 'familylife', 'parenthood', 'familytime', 'familyfirst'],
-      medium: ['parentingtips', 'parentlife', 'raisingkids', 'lifewithkids', 'honestparenting'],
+      medium: ['parents', 'parentlife', 'raisingkids', 'lifewithkids', 'honestparenting'],
       small: [
         'everydayparenting',
         'parentingmoments',

@@ -35,9 +35,9 @@ export const serviceNiches = {
       'view',
     ],
     hashtags: {
-      large: ['travel', 'travelgram', 'wanderlust', 'traveltheworld', 'travelmore'],
+      large: ['travel', 'traveling', 'wanderlust', 'traveltheworld', 'travelmore'],
       medium: [
-        'traveltips',
+        'travellife',
         'travelinspiration',
         'travelideas',
         'travelcommunity',
@@ -131,8 +131,8 @@ You don't even need a destination yet.
     ],
     hashtags: {
       large: ['realestate', 'property', 'realestateagent', 'househunting', 'dreamhome'],
-      medium: ['realestatetips', 'homebuying', 'homeselling', 'homesearch', 'realestatelife'],
-      small: ['propertysearch', 'movinghome', 'propertytips', 'findyourhome', 'nextmove'],
+      medium: ['realty', 'homebuying', 'homes', 'homesearch', 'realestatelife'],
+      small: ['propertysearch', 'movinghome', 'localproperty', 'findyourhome', 'nextmove'],
     },
     angles: parseAngles(`
 teach: viewing, house, street
@@ -219,7 +219,7 @@ An early conversation can make the rest feel much more manageable.
       'copywriting',
     ],
     hashtags: {
-      large: ['marketing', 'digitalmarketing', 'marketingtips', 'branding', 'marketingstrategy'],
+      large: ['marketing', 'digitalmarketing', 'marketers', 'branding', 'marketingstrategy'],
       medium: [
         'contentstrategy',
         'smallbusinessmarketing',
@@ -232,7 +232,7 @@ An early conversation can make the rest feel much more manageable.
         'brandmessaging',
         'marketingmadesimple',
         'knowyouraudience',
-        'marketingadvice',
+        'marketinglife',
       ],
     },
     angles: parseAngles(`
@@ -322,7 +322,7 @@ The long, rambling version is a fine place to start.
     ],
     hashtags: {
       large: ['books', 'bookstagram', 'booklover', 'reading', 'bookworm'],
-      medium: ['bookish', 'readingtime', 'bookcommunity', 'readersofinstagram', 'readinglife'],
+      medium: ['bookish', 'readingtime', 'bookcommunity', 'readers', 'readinglife'],
       small: ['booktalk', 'onemorechapter', 'readingnotes', 'bookchat', 'lifeinbooks'],
     },
     angles: parseAngles(`

@@ -36,7 +36,7 @@ export const wellbeingNiches = {
     ],
     hashtags: {
       large: ['training', 'workout', 'fitnessmotivation', 'gymlife', 'fitlife'],
-      medium: ['fitnesstips', 'fitnesscommunity', 'trainsmart', 'getstronger', 'workoutroutine'],
+      medium: ['fitnessjourney', 'fitnesscommunity', 'trainsmart', 'getstronger', 'workoutroutine'],
       small: [
         'traininghabits',
         'everydayfitness',
@@ -220,9 +220,9 @@ Beginner questions are very welcome here.
       'mascara',
     ],
     hashtags: {
-      large: ['beautycare', 'skincare', 'beautytips', 'selfcare', 'beautycommunity'],
+      large: ['beautycare', 'skincare', 'beautylife', 'selfcare', 'beautycommunity'],
       medium: ['beautyroutine', 'beautylover', 'beautyessentials', 'beautyinspo', 'beautytalk'],
-      small: ['beautyritual', 'everydaybeauty', 'beautybasics', 'simplebeauty', 'beautyadvice'],
+      small: ['beautyritual', 'everydaybeauty', 'beautybasics', 'simplebeauty', 'beautytime'],
     },
     angles: parseAngles(`
 teach: skincare, serum, sunscreen
@@ -310,8 +310,8 @@ The answer may be simpler than you expect.
     ],
     hashtags: {
       large: ['hairsalon', 'hairstyle', 'hairstylist', 'haircare', 'hairgoals'],
-      medium: ['hairinspo', 'behindthechair', 'hairtips', 'goodhairday', 'hairideas'],
-      small: ['hairtalk', 'everydayhair', 'hairadvice', 'salonday', 'haircarebasics'],
+      medium: ['hairinspo', 'behindthechair', 'hairlove', 'goodhairday', 'hairideas'],
+      small: ['hairtalk', 'everydayhair', 'hairdressing', 'salonday', 'salonlife'],
     },
     angles: parseAngles(`
 teach: shampoo, conditioner, hair care

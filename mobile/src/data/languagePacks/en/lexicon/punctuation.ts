@@ -25,7 +25,7 @@ const INCOMPLETE_WORD = `(?:${LINKING_WORD}|${toAlternation(`
   \\w+'\\w+, please, very, always, never, usually, absolutely, totally, honestly, maybe, sometimes,
   costs?, says?, said, think, thought, knows?, knew, hope, hoping, wish, means?, sure, glad, sorry, guess, feels?,
   felt, looks?, believe, promise, reali[sz]ed, reminder, signs?, reasons?, way, time, things?, told \\w+,
-  tell \\w+, turns out, found out, (?<!(?:day|week|weekend|month)s? )only`)})`;
+  the (?:more|less|longer|better|harder|older), tell \\w+, turns out, found out, (?<!(?:day|week|weekend|month)s? )only`)})`;
 
 /** What may follow a date or a time within the same clause. */
 const DATE_COMPLEMENT = `(?:${LINKING_WORD}|${toAlternation(`
@@ -37,8 +37,8 @@ const DATE_COMPLEMENT = `(?:${LINKING_WORD}|${toAlternation(`
 
 /** Phrases that start a new thought wherever the preceding words are complete. */
 const CLAUSE_OPENER = toAlternation(`
-  open as (?:normal|usual), that's why, it (?:is|was|sounds|takes|took|saves|makes|helps|keeps|will|only|means), it's, there's,
-  s?he will be missed,
+  open as (?:normal|usual), that's why, it (?:is|was|sounds|takes|took|saves|makes|helps|keeps|will|only|means|soaks|stops|lasts|works|goes|dries|stays|tastes|kills|looks|feels|doesn't|won't), it's, there's,
+  s?he will be missed, even the \\w+ ones, collection only, (?:usually|normally) \\d+$,
   (?:I'm|I am|we're|we are|s?he's|they're|s?he (?:is|was)) (?:so|not|only|still|having|\\d+),
   (?:I|we|s?he|they) (?:loved? (?:it|them|you)|can't (?:wait|believe)|come to you), can't (?:believe|decide),
   please (?:share|book|bring|call|note|be|bear|don't|use|let|message|DM), hope (?:to|you), well done,
@@ -81,10 +81,10 @@ function matchPhraseEnd(previousPattern: string, nextPattern: string): RegExp {
  */
 export const punctuationRepairs: Replacement[] = [
   [matchClauseEnd(CLAUSE_OPENER, 2), ', '],
-  [matchClauseEnd(`${PRICE} (?:an? [a-z]+|per [a-z]+|each)`, 5), ', '],
+  [matchClauseEnd(`${PRICE} (?:an? [a-z]+|per [a-z]+|each|shipped|posted|delivered|ono)`, 5), ', '],
   [matchClauseEnd('not (?:too|an?|the|your|just|in|on|at|after|before|\\d+)', 4), ', '],
   [
-    / (?=(?:but|so) (?:I|we|you|s?he|it|they|there|please|don't|no|my|our)\b|but (?:the|this|that|now|today|only|not)\b)(?<=(?:\S*[\w%] ){3})(?<!\b(?:\w+thing|all|last|and|or|even) )/g,
+    / (?=(?:but|so) (?:I|we|you|s?he|it|they|there|please|don't|no|my|our)\b|but (?:the|this|that|now|today|only|not)\b|so (?!that|many|much|far|few|long)(?<!(?:is|are|was|were|'s|'m|'re) so )(?:\w+ ){1,2}(?:is|are|will)\b)(?<=(?:\S*[\w%] ){3})(?<!\b(?:\w+thing|all|last|and|or|even) )/g,
     ', ',
   ],
   [

@@ -12,16 +12,16 @@ export const tip: IntentPatterns = {
     'Simple but useful: {lead}',
     'For next time: {lead}',
     'From <my|our> notes: {lead}',
-    'Back to basics: {lead}',
+    'Quick tip: {lead}',
     'A quick refresher: {lead}',
-    '~{lead}. Thank <me|us> later.',
-    '~Steal this tip: {lead}',
+    'A friendly reminder: {lead}',
+    'Worth remembering: {lead}',
   ],
   standaloneHooks: [
     '{topic}: good to know',
     '{topic}: a little know-how',
     'Quick advice: {topic}',
-    'This is worth knowing',
+    'A quick tip',
     'A little know-how for you',
     'One to remember',
     'Some advice worth keeping',
@@ -37,13 +37,12 @@ export const tip: IntentPatterns = {
       "If you'd like a hand with this, <I'm|we're> happy to help.",
     ],
     story: [
-      "It's the kind of thing <I|we> wish more people knew, so <I'm|we're> passing it on.",
-      "If this helps even one person, <I'll|we'll> be glad <I|we> posted it.",
+      "It's one of those things <I|we> wish more people knew.",
+      'Passing it on in case it helps.',
     ],
     teach: [
-      "It's easy to overlook, and it makes a real difference.",
-      'Questions about any of this? Ask away.',
-      "Anything unclear? Ask below and <I'll|we'll> explain.",
+      'Any questions? Ask in the comments.',
+      "Want to know more? Ask below and <I'll|we'll> answer.",
     ],
   },
   ctas: {
@@ -88,17 +87,14 @@ export const question: IntentPatterns = {
   closings: {
     engage: [
       'Drop your answer in the comments.',
-      'Tell <me|us> below. Bonus points if you say why.',
-      'There are no wrong answers here.',
+      "Tell <me|us> in the comments. <I'm|We're> all ears.",
+      'Let <me|us> know below.',
     ],
     soft_sell: [
       "Your answers help shape what <I|we> do next, so don't be shy.",
       'Let <me|us> know below. It helps <me|us> bring you more of what you like.',
     ],
-    story: [
-      "It's been on <my mind|our minds>, and <I'd|we'd> rather ask you than guess.",
-      'Hearing how you see things is one of the best parts of being here.',
-    ],
+    story: ["<I'd|We'd> really like to hear what you think.", 'Let <me|us> know in the comments.'],
     teach: [
       'Add the reason behind your answer, so we can all learn something.',
       'Say why, too. Your answer might help someone else.',
@@ -112,7 +108,7 @@ export const question: IntentPatterns = {
     ],
     share: [
       "Share this with a friend who'll have an opinion.",
-      'Share this with a friend and compare answers.',
+      "Share this with a friend who'd want to weigh in.",
     ],
   },
   hashtags: [],
@@ -122,42 +118,39 @@ export const question: IntentPatterns = {
 export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
-    '{topic}: an appreciation post',
+    "Today's subject: {topic}",
     'In the spotlight: {topic}',
     'On <my mind|our minds> today: {topic}',
     'In focus: {topic}',
     "{topic}: let's talk about it",
     'A closer look: {topic}',
-    "Today's pick: {topic}",
+    "Today's focus: {topic}",
     '~{topic}, anyone?',
     '~Currently: {topic}',
     'Today: {topic}',
-    'Star of the day: {topic}',
+    'One for today: {topic}',
     'Worth its own post: {topic}',
-    '~Pause the scroll: {topic}',
+    "Let's talk: {topic}",
     '{topic}',
   ],
   closings: {
     engage: [
-      "What's the first thing that comes to mind for you? Tell <me|us> in the comments.",
-      "Is this your kind of thing? <I'd|We'd> love to hear why, or why not.",
+      "Thoughts, stories or questions? <I'd|We'd> love to hear them.",
+      'What comes to mind for you? Tell <me|us> in the comments.',
     ],
     soft_sell: [
-      "If this is your kind of thing, you're in the right place. Message <me|us> to find out more.",
-      "Caught your eye? Send <me|us> a message and <I'll|we'll> tell you more.",
+      'Want the details? Just send <me|us> a message.',
+      "Interested? Send <me|us> a message and <I'll|we'll> tell you more.",
     ],
-    story: [
-      "Some things never get old, however often they're part of <my|our> day. This is one of them.",
-      'The days go by quickly, so <I|we> wanted to stop and give this one a moment.',
-    ],
+    story: ['A little glimpse of <my|our> day.', '<I|We> thought this deserved its own post.'],
     teach: [
       "What have you always wanted to know about this? Ask below and <I'll|we'll> answer.",
       'New to this? Ask <me|us> anything. No question is too basic.',
     ],
   },
   ctas: {
-    save: ['Save this for later.', 'Save this to come back to.'],
-    share: ["Share this with someone who'd enjoy it."],
+    save: ["Save this if you'd like to come back to it."],
+    share: ["Share this with someone who'd be interested.", 'Share this if someone came to mind.'],
   },
   hashtags: [],
 };

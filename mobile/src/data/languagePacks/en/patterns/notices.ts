@@ -1,11 +1,11 @@
 import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/patterns';
 
 const NOTICE_HOOKS = [
-  'Please note: {lead}',
+  'Just so you know: {lead}',
   'Update: {lead}',
   'A quick update: {lead}',
   'A quick heads-up: {lead}',
-  'Important: {lead}',
+  'A quick note: {lead}',
   'A note from <me|us>: {lead}',
   'In case this affects you: {lead}',
   'To keep you in the loop: {lead}',
@@ -46,7 +46,7 @@ export const notice: IntentPatterns = {
     ],
     story: [
       '<I|We> wanted you to hear it from <me|us> directly.',
-      'Thank you for understanding, and for sticking with <me|us>.',
+      'Thank you, as always, for your support.',
     ],
     teach: [
       'Not sure what this means for you? Just ask.',
@@ -54,7 +54,7 @@ export const notice: IntentPatterns = {
     ],
   },
   ctas: NOTICE_CTAS,
-  hashtags: ['update', 'announcement', 'goodtoknow', 'pleasenote'],
+  hashtags: ['update', 'smallbusiness', 'goodtoknow', 'community'],
 };
 
 export const apology: IntentPatterns = {
@@ -69,51 +69,48 @@ export const apology: IntentPatterns = {
       'If this affects you, please send <me|us> a message.',
       'Thank you for bearing with <me|us>.',
     ],
-    story: [
-      "It's not the update <I|we> wanted to post, and your patience means a lot.",
-      'Thank you for your patience and understanding.',
-    ],
+    story: ['Thanks for bearing with <me|us>.', 'Your patience is much appreciated.'],
     teach: [
       "If you're not sure whether this affects you, please ask.",
       'Thank you for understanding.',
     ],
   },
   ctas: NOTICE_CTAS,
-  hashtags: ['update', 'announcement', 'pleasenote', 'serviceupdate'],
+  hashtags: ['update', 'smallbusiness', 'thanksforyourpatience', 'community'],
 };
 
 export const setback: IntentPatterns = {
   leadHooks: [
     'Honestly: {lead}',
-    'An honest moment: {lead}',
+    'This happened: {lead}',
     '~Real talk: {lead}',
     '~Keeping it real: {lead}',
-    'No filter today: {lead}',
-    'The unpolished version: {lead}',
+    'Catching you up: {lead}',
+    'Long story short: {lead}',
     'Truth be told: {lead}',
-    'Being open with you: {lead}',
+    'The latest: {lead}',
     'Not one for the highlight reel: {lead}',
     'Checking in: {lead}',
-    'Telling it like it is: {lead}',
-    'Saying it out loud: {lead}',
+    '~So… {lead}',
+    'A quick update: {lead}',
     'Real life: {lead}',
-    'No sugarcoating: {lead}',
+    '~Well… {lead}',
   ],
   standaloneHooks: [
-    'An honest moment',
-    'Not one for the highlight reel',
-    'No filter today',
-    'Being open with you',
+    "Here's what happened",
+    'Catching you up',
+    'A bit of real life',
+    'A true story',
   ],
   closings: {
-    engage: ['Have you been there too?', "If you can relate, <I'd|we'd> like to hear from you."],
+    engage: ['Has anyone else been there?', 'Been there too? Tell <me|us> below.'],
     soft_sell: [
       'Your support means a lot, on the good days and the hard ones.',
       'Thank you for sticking around for all of it.',
     ],
     story: [
-      "<I'd|We'd> rather show the real picture than only the good parts.",
-      'This is part of the story too.',
+      'Thanks for sticking with <me|us> through the ups and downs.',
+      'Not everything goes to plan.',
     ],
     teach: [
       "If you've been there too, you're not the only one.",
@@ -121,10 +118,13 @@ export const setback: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Save this as a reminder that hard days happen to everyone.'],
-    share: ['Share this with someone who might relate.'],
+    save: ['Save this if it struck a chord.'],
+    share: [
+      'Share this with someone who might relate.',
+      "Share this with someone who'd understand.",
+    ],
   },
-  hashtags: ['reallife', 'honestpost', 'upsanddowns', 'realtalk'],
+  hashtags: ['reallife', 'upsanddowns', 'keepingitreal', 'realtalk'],
 };
 
 const SOMBER_CLOSINGS = [
@@ -148,7 +148,7 @@ export const somber: IntentPatterns = {
     'Something personal: {lead}',
     'A quieter post today: {lead}',
     'To all of you: {lead}',
-    'If you have a moment: {lead}',
+    'Some news to share: {lead}',
   ],
   standaloneHooks: [
     'A note from <me|us>',
@@ -164,7 +164,11 @@ export const somber: IntentPatterns = {
   },
   ctas: {
     save: ["Save this post if you'd like to come back to it."],
-    share: ['You are welcome to share this.'],
+    share: [
+      'Please share this with anyone who would want to know.',
+      'You are welcome to share this.',
+      'Feel free to pass this on to anyone who should know.',
+    ],
   },
-  hashtags: ['personalnote', 'fromtheheart', 'personalpost', 'afewwords'],
+  hashtags: ['community', 'fromtheheart', 'lifeupdate', 'support'],
 };

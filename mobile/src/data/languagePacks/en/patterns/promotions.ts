@@ -6,7 +6,7 @@ const NEWS_HOOKS = [
   "It's official: {lead}",
   '~Heads up: {lead}',
   '~Psst… {lead}',
-  'News from <me|us>: {lead}',
+  'Some news: {lead}',
   '~You heard it here first: {lead}',
   '{lead}. Spread the word.',
 ];
@@ -274,7 +274,7 @@ export const hiring: IntentPatterns = {
     'This could be your next job',
   ],
   closings: {
-    engage: ['Who comes to mind?', 'Sound like you, or someone you know?'],
+    engage: ['Know anyone who might be interested?', 'Sound like you, or someone you know?'],
     soft_sell: [
       "If that sounds like you, <I'd|we'd> love to hear from you.",
       'Interested? Send <me|us> a message.',
@@ -324,9 +324,9 @@ export const product: IntentPatterns = {
   closings: {
     engage: ['Is this your kind of thing? Tell <me|us> below.', 'Who does this make you think of?'],
     soft_sell: [
-      "Like the sound of it? Send <me|us> a message and <I'll|we'll> take it from there.",
-      "If you've been looking for something like this, <I'd|we'd> love to help.",
-      'Any questions before you decide? Just message <me|us>.',
+      'Like the sound of it? Message <me|us> to find out more.',
+      'Any questions? Just send <me|us> a message.',
+      "Want to know more? <I'm|We're> only a message away.",
     ],
     story: [
       "It's one of those things <I|we> love being able to offer.",
@@ -343,7 +343,7 @@ export const product: IntentPatterns = {
       'Save this as a reminder.',
       'Save this post to keep the details handy.',
     ],
-    share: ["Share this with someone who's been looking."],
+    share: ["Share this with someone who'd be interested."],
   },
   hashtags: [],
 };

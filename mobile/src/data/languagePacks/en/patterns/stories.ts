@@ -54,8 +54,8 @@ export const milestone: IntentPatterns = {
   leadHooks: [
     "It's official: {lead}",
     'Proud moment: {lead}',
-    'Milestone: {lead}',
-    '~Pinch <me|us>: {lead}',
+    'Good news: {lead}',
+    '~Big smiles here: {lead}',
     'Happy news: {lead}',
     'One to remember: {lead}',
     'This one means a lot: {lead}',
@@ -80,13 +80,12 @@ export const milestone: IntentPatterns = {
       "What's a win you're celebrating lately?",
     ],
     soft_sell: [
-      "New here? It's a great time to see what <I|we> do.",
-      "There's more to come, and <I'd|we'd> love you to be part of it.",
+      'Want to know more about what <I|we> do? Just send a message.',
+      'News like this is why <I|we> love what <I|we> do.',
     ],
     story: [
-      "It's easy to rush on to the next thing, so <I'm|we're> stopping to enjoy this one.",
+      "<I|We> couldn't be happier about this one.",
       'Moments like this make all the work worth it.',
-      'Thank you for being part of the story so far.',
     ],
     teach: [
       "If you're working on something of your own, keep going. Small steps add up.",
@@ -100,7 +99,7 @@ export const milestone: IntentPatterns = {
       "Share this with someone who'd be happy to hear it.",
     ],
   },
-  hashtags: ['milestone'],
+  hashtags: ['proudmoment'],
 };
 
 export const thanks: IntentPatterns = {
@@ -245,7 +244,7 @@ export const behindTheScenes: IntentPatterns = {
     'From <my|our> side of things: {lead}',
     'A look inside: {lead}',
     'Lately: {lead}',
-    'Real life, unpolished: {lead}',
+    'Behind the work: {lead}',
     'A slice of <my|our> day: {lead}',
     '{lead}. All part of the process.',
     "{lead}. All in a day's work.",
@@ -270,7 +269,7 @@ export const behindTheScenes: IntentPatterns = {
     ],
     story: [
       "It's not always glamorous, but <I|we> wouldn't swap it.",
-      'Most of the work happens in moments like this, long before anyone sees the result.',
+      "It's the side of the job that most people never see.",
     ],
     teach: [
       "Curious about any of the steps? Ask below and <I'll|we'll> explain.",
@@ -286,43 +285,47 @@ export const behindTheScenes: IntentPatterns = {
 
 export const anecdote: IntentPatterns = {
   leadHooks: [
-    'True story: {lead}',
-    'Story time: {lead}',
-    'A little story: {lead}',
     'This happened: {lead}',
+    'Long story short: {lead}',
+    'The short version: {lead}',
+    "Here's what happened: {lead}",
     'Real life: {lead}',
-    '{lead}. True story.',
-    'File under real life: {lead}',
     'Still thinking about this: {lead}',
-    'A quick story: {lead}',
     '<I|We> have to tell you: {lead}',
     'Had to share: {lead}',
-    'Picture this: {lead}',
     'Catching you up: {lead}',
+    'The latest: {lead}',
+    'In case you missed it: {lead}',
+    'A bit of news: {lead}',
+    '~Well… {lead}',
     '~So… {lead}',
   ],
   standaloneHooks: [
     '{topic}: a true story',
-    'A little story for you',
-    'Story time',
+    "Here's what happened",
+    'A true story',
     'Still thinking about this one',
-    'A moment worth sharing',
+    'A story worth telling',
   ],
   closings: {
-    engage: ['Got a story like this? Tell <me|us> below.', 'Has this ever happened to you?'],
+    engage: ['Can anyone relate?', 'Anyone else? Tell <me|us> below.'],
     soft_sell: [
-      "Curious about what <I|we> do? Send <me|us> a message, <I'm|we're> always happy to chat.",
-      "If you'd like to be part of the next story, you know where to find <me|us>.",
+      'Want to know more? Just send <me|us> a message.',
+      "Any questions, <I'm|we're> only a message away.",
     ],
-    story: ["<I|We> won't forget this one in a hurry.", 'Some moments just stay with you.'],
+    story: ["Thought you'd want to hear about it.", '<I|We> thought that deserved its own post.'],
     teach: [
-      'What would you take from this one?',
+      'Any questions? Ask in the comments.',
       "Want to know more about it? Ask below and <I'll|we'll> fill you in.",
     ],
   },
   ctas: {
-    save: ['Save this for later.'],
-    share: ["Share this with someone who'd get it.", 'Share this if someone came to mind.'],
+    save: ['Save this if it struck a chord.'],
+    share: [
+      "Share this with someone who'd get it.",
+      'Share this if someone came to mind.',
+      "Send this to someone who'd want to hear it.",
+    ],
   },
   hashtags: [],
 };
@@ -332,16 +335,16 @@ export const update: IntentPatterns = {
   leadHooks: [
     'A quick one: {lead}',
     'Just wanted to share: {lead}',
-    'By the way: {lead}',
+    'A quick note: {lead}',
     'The latest from <me|us>: {lead}',
-    "While you're here: {lead}",
-    '~Meanwhile, over here: {lead}',
+    'Just so you know: {lead}',
+    'Checking in: {lead}',
     'A bit of news: {lead}',
     'Quick update: {lead}',
     'On <my mind|our minds>: {lead}',
-    '~Just popping in with this: {lead}',
-    '~Before you scroll on: {lead}',
-    '~Leaving this here: {lead}',
+    'Worth a mention: {lead}',
+    'In case you missed it: {lead}',
+    'A note from <me|us>: {lead}',
     '~So… {lead}',
     'Got a second? {lead}',
   ],
@@ -354,28 +357,24 @@ export const update: IntentPatterns = {
     'Worth a minute of your day',
   ],
   closings: {
-    engage: [
-      "Thoughts? <I'd|We'd> love to hear them.",
-      'What do you think? Tell <me|us> below.',
-      'Over to you: what do you think?',
-    ],
+    engage: ["Thoughts? <I'd|We'd> love to hear them.", 'Let <me|us> know what you think.'],
     soft_sell: [
-      'Want to know more about what <I|we> do? Send <me|us> a message.',
+      'Any questions, just send <me|us> a message.',
       "If you'd like to know more, <I'm|we're> only a message away.",
     ],
-    story: ['Thanks for reading.', 'Thanks for being here.'],
+    story: ["That's the latest from here.", 'Thanks for following along.'],
     teach: [
       "Any questions? Ask below and <I'll|we'll> answer.",
       "If you'd like more detail, just ask.",
     ],
   },
   ctas: {
-    save: [
-      'Save this to come back to.',
-      'Save this for later.',
-      "Save this so it's easy to find again.",
+    save: ["Save this if you'd like to come back to it."],
+    share: [
+      "Share this with someone who'd want to see it.",
+      'Share this if someone came to mind.',
+      'Feel free to pass this on.',
     ],
-    share: ["Share this with someone who'd appreciate it.", 'Share this if someone came to mind.'],
   },
   hashtags: [],
 };

@@ -20,8 +20,8 @@ tattoo*: tattoo tattooartist tattoostudio tattooart inked
 massage*, spa: bodywork massagetherapy wellbeing relaxation selfcare
 physio*, osteo*, chiro*: movement mobility rehab movewell recovery
 pilates: pilates pilatesclass pilatesinstructor corestrength movement
-nutrition*, dietitian: nutrition eatwell nutritiontips balanceddiet wellbeing
-counsel*, psych*: therapy mentalhealth wellbeing emotionalhealth therapist
+nutrition*, dietitian: nutrition eatwell nutritionist balanceddiet wellbeing
+counsel*, psych*, ^therapist$: therapy mentalhealth wellbeing emotionalhealth therapist
 run, runn*: running runners runningcommunity runtraining runnerlife
 boxing, martial, karate: martialarts training combatsports sparring discipline
 surf*: surfing surf surflife waves surfers
@@ -34,7 +34,7 @@ author, writer, poet*: writing amwriting writingcommunity writerslife books
 video*, film*: videography filmmaking videographer videoproduction onset
 candle*: candles candlemaker homefragrance candlelover handpoured
 soap*: soapmaking handmadesoap soapmaker artisansoap bathandbody
-jewel*: jewelry jewellery jewelrydesign jeweler accessories
+jewel*: jewelry jewelrydesign jewelrymaking metalsmith accessories
 wood*, carpent*, joiner*: woodworking carpentry joinery woodwork craftsmanship
 plumb*, heating, hvac: plumbingandheating plumbing heating homerepair trades
 electrician*, electrical: electrical electrician electricalwork homeimprovement trades
@@ -42,18 +42,31 @@ roof*: roofing roofer roofrepair homeimprovement trades
 build*, contractor, tiler, plaster*, decorator, handyman: homeimprovement renovation trades homerepair construction
 landscap*, lawn*, tree*: landscaping gardening gardencare outdoorspace gardens
 window clean*: windowcleaning windowcleaner cleanwindows cleaningservice localbusiness
-clean*: cleaningservice cleaning cleaners cleanhome cleaningtips
+clean*: cleaningservice cleaning cleaners cleanhome housekeeping
 bike*, bicycle*, cycl*: cycling bikes bicycle cyclist cyclinglife
 driving: drivinglessons drivinginstructor learntodrive drivingschool learnerdriver
 mechanic*, garage, car, auto, detailing: carcare cars automotive carmaintenance carservice
-phone*, computer*: techrepair techsupport repair techtips righttorepair
+phone*, computer*: techrepair techsupport repair tech righttorepair
 vet, vets, veterinar*, animal*: animalcare animalwelfare animals petcare pets
 horse*, equestrian, riding: equestrian horses horseriding horsecare stablelife
+mum*, mom, mommy, dad, motherhood: parenting parenthood familylife parentlife raisingkids
 child*, daycare, nanny: childcare earlyyears earlylearning learningthroughplay playtime
-tutor*, teacher: education learning teaching lessons studytips
-account*, bookkeep*, tax: accounting bookkeeping businessfinance taxtips smallbusiness
-financ*, mortgage*, insurance: personalfinance financialplanning finance moneytips moneymatters
+tutor*, teacher: education learning teaching lessons tutoring
+account*, bookkeep*, tax: accounting bookkeeping businessfinance tax smallbusiness
+financ*, mortgage*, insurance: personalfinance financialplanning finance money moneymatters
 web*, graphic*: design designer digitaldesign designstudio designprocess
 coach*: coaching coach personalgrowth mindset goalsetting
 wedding*, event*: eventplanning events celebration eventdesign eventideas
+dent*, hygienist, orthodont*: dentistry dentalcare oralhealth dentalpractice teeth
+optic*, optom*: eyecare optician eyehealth eyewear optometry
+doula, midwi*, lactation: birthsupport pregnancy postpartum newparents maternity
+swim*: swimming swimlessons swimschool learntoswim swimmers
+climb*, boulder*: climbing bouldering climbers climbinggym climbinglife
+tailor*, alteration*, seamstress, dressmak*: tailoring alterations sewing dressmaking mending
+upholster*, furniture: furniture upholstery furniturerestoration craftsmanship interiors
+antique*, thrift*: antiques vintage secondhand vintagefinds preloved
+removal*, mover*, moving: removals movers movinghouse movingday localbusiness
+law, lawyer*, solicitor*, attorney: law legal lawfirm legalservices lawyer
+recruit*, hr: recruitment careers humanresources workplace peopleandculture
+charity, nonprofit, food bank: charity nonprofit community volunteering givingback
 hotel, guesthouse, b b, camp*: hospitality placestostay getaway staycation shortbreak`);
