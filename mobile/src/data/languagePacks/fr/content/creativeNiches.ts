@@ -37,14 +37,8 @@ export const creativeNiches = {
     ],
     hashtags: {
       large: ['style', 'look', 'tenue', 'outfit', 'vetements'],
-      medium: ['ideelook', 'inspirationmode', 'pretaporter', 'conseilmode', 'ideetenue'],
-      small: [
-        'styleauquotidien',
-        'trouversonstyle',
-        'astucesmode',
-        'bienshabiller',
-        'conseilstyle',
-      ],
+      medium: ['ideelook', 'inspirationmode', 'pretaporter', 'passionmode', 'ideetenue'],
+      small: ['styleauquotidien', 'trouversonstyle', 'modeaddict', 'bienshabiller', 'dressing'],
     },
     angles: parseAngles(`
 teach: basiques, garde-robe, achats
@@ -135,7 +129,13 @@ Il ne manque parfois qu’une seule pièce.
     ],
     hashtags: {
       large: ['faitmain', 'artisanat', 'creation', 'handmade', 'artisanal'],
-      medium: ['creationartisanale', 'savoirfaire', 'pieceunique', 'faitavecamour', 'metiersdart'],
+      medium: [
+        'creationartisanale',
+        'savoirfaire',
+        'artisanatdart',
+        'faitavecamour',
+        'metiersdart',
+      ],
       small: [
         'viedatelier',
         'soutenirlartisanat',
@@ -231,7 +231,7 @@ Expliquer comment c’est fait prolonge le plaisir de le faire.
       'œuvre en cours',
     ],
     hashtags: {
-      large: ['artiste', 'dessin', 'artwork', 'creativite', 'artistique'],
+      large: ['artiste', 'instaart', 'artwork', 'creativite', 'artistique'],
       medium: [
         'oeuvredart',
         'atelierdartiste',

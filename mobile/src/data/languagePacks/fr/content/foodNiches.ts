@@ -35,7 +35,7 @@ export const foodNiches = {
       'vitrine',
     ],
     hashtags: {
-      large: ['boulangerie', 'patisserie', 'gourmandise', 'faitmaison', 'boulanger'],
+      large: ['boulangerie', 'patisserie', 'gourmandise', 'faitmaison', 'artisan'],
       medium: [
         'boulangeriepatisserie',
         'artisanboulanger',
@@ -327,7 +327,7 @@ Le plus dur sera de mettre le groupe d’accord.
         'auxfourneaux',
         'plaisirdecuisiner',
         'cuisineralamaison',
-        'astucescuisine',
+        'dansmacuisine',
       ],
     },
     angles: parseAngles(`

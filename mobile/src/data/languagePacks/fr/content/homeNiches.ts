@@ -38,7 +38,7 @@ export const homeNiches = {
     hashtags: {
       large: ['deco', 'decoration', 'decorationinterieur', 'interieur', 'homedecor'],
       medium: ['ideedeco', 'inspirationdeco', 'decoaddict', 'amenagementinterieur', 'decomaison'],
-      small: ['conseildeco', 'bienchezsoi', 'astucedeco', 'interieurchaleureux', 'ambiancedeco'],
+      small: ['passiondeco', 'bienchezsoi', 'universdeco', 'interieurchaleureux', 'ambiancedeco'],
     },
     angles: parseAngles(`
 teach: rideaux, fenêtre, textiles
@@ -126,10 +126,10 @@ Un regard neuf fait souvent apparaître des possibilités.
       'rempotage',
     ],
     hashtags: {
-      large: ['plantes', 'jardin', 'jardinage', 'vegetal', 'plantlover'],
-      medium: ['mainverte', 'plantesaddict', 'passionplantes', 'botanique', 'jardiner'],
+      large: ['plantes', 'verdure', 'jardinage', 'vegetal', 'plantlover'],
+      medium: ['mainverte', 'plantesaddict', 'passionplantes', 'botanique', 'vegetaux'],
       small: [
-        'conseilsplantes',
+        'passionvegetal',
         'amoureuxdesplantes',
         'coinvert',
         'entretiendesplantes',
@@ -225,7 +225,7 @@ La main verte commence par un bon choix.
       medium: [
         'animauxdecompagnie',
         'bienetreanimal',
-        'chienetchat',
+        'nosanimaux',
         'bouledepoils',
         'amisdesanimaux',
       ],
@@ -234,7 +234,7 @@ La main verte commence par un bon choix.
         'nosamislesbetes',
         'passionanimaux',
         'vieavecdesanimaux',
-        'conseilsanimaux',
+        'amourdesanimaux',
       ],
     },
     angles: parseAngles(`
@@ -327,7 +327,7 @@ Avec une photo, c’est encore mieux.
       medium: ['viedefamille', 'viedeparents', 'enfamille', 'etreparent', 'momentsenfamille'],
       small: [
         'quotidiendeparents',
-        'astucesparents',
+        'quotidienenfamille',
         'grandirensemble',
         'entreparents',
         'parentsimparfaits',

@@ -40,7 +40,7 @@ export const serviceNiches = {
       medium: ['escapade', 'voyageurs', 'passionvoyage', 'inspirationvoyage', 'ideevoyage'],
       small: [
         'enviedailleurs',
-        'conseilsvoyage',
+        'carnetdevoyage',
         'partirenvoyage',
         'enviedevoyage',
         'prochainedestination',
@@ -140,8 +140,8 @@ Bien des départs commencent par une simple question.
         'logement',
       ],
       small: [
-        'conseilsimmo',
-        'nouveauchezsoi',
+        'actuimmo',
+        'metierimmobilier',
         'viedagentimmobilier',
         'projetimmo',
         'passionimmobilier',
@@ -243,9 +243,9 @@ Un premier échange aide à mettre les étapes dans l’ordre.
         'visibilite',
       ],
       small: [
-        'conseilsmarketing',
-        'astucesmarketing',
-        'conseilscommunication',
+        'passionmarketing',
+        'metiersdelacom',
+        'parlonsmarketing',
         'strategiedemarque',
         'mieuxcommuniquer',
       ],

@@ -43,7 +43,7 @@ export const wellbeingNiches = {
         'activitephysique',
         'seancedesport',
       ],
-      small: ['sportauquotidien', 'bougerplus', 'routinesportive', 'conseilsport', 'objectifforme'],
+      small: ['sportauquotidien', 'bougerplus', 'routinesportive', 'passionsport', 'objectifforme'],
     },
     angles: parseAngles(`
 teach: musculation, haltères, progression
@@ -221,7 +221,7 @@ La pratique s’adapte au point de départ de chaque personne.
     ],
     hashtags: {
       large: ['soins', 'cosmetiques', 'skincare', 'prendresoindesoi', 'beauteaddict'],
-      medium: ['routinebeaute', 'conseilbeaute', 'astucebeaute', 'bellepeau', 'instantbeaute'],
+      medium: ['routinebeaute', 'miseenbeaute', 'momentbeaute', 'universbeaute', 'instantbeaute'],
       small: [
         'rituelbeaute',
         'beauteauquotidien',
@@ -319,15 +319,15 @@ Les questions toutes simples sont les bienvenues.
       medium: [
         'beauxcheveux',
         'soincheveux',
-        'routinecapillaire',
+        'coiffurefrance',
         'passioncoiffure',
         'soincapillaire',
       ],
       small: [
-        'conseilscheveux',
+        'passioncheveux',
         'inspirationcoiffure',
         'viedesalon',
-        'astucescheveux',
+        'universcoiffure',
         'metiercoiffure',
       ],
     },

@@ -26,7 +26,7 @@ const LINKING_WORD = toAlternation(`
 const INCOMPLETE_WORD = `(?:${LINKING_WORD}|${toAlternation(`
   ce, cet, cette, ces, [mts]on, [mts]a, [mts]es, [nv]otre, [nv]os, leurs?, quel(?:le)?s?, je, tu, ils?,
   elles?, on, nous, vous, moi, toi, [mtsn]e, lui, y, ça, ai, as, avons, avez, ont, suis, es, sommes, êtes,
-  étai[st], été, être, très, trop, vraiment, tellement, super, aussi, encore, toujours, maintenant,
+  étai[st], été, être, très, trop, vraiment, tant, tellement, super, aussi, encore, toujours, maintenant,
   parfois, souvent, franchement, finalement, ensuite, là, du coup, cette fois, grand, toutes?,
   moins, (?<=^plus .+)plus, (?:dit|répondu|crié)(?: \\S+)?`)})`;
 
@@ -40,6 +40,17 @@ const ADVERBIAL_OPENER = toAlternation(`
 const RELATIVE_CLAUSE_START = '(?:l[ae]s?|ce|mon|ma|une?) (?:\\S+ ){0,2}(?:qu[ei’]|dont|où)';
 const SUBJECT_OR_VERB = `${WORD_START}(?:(?:je|on|tu|ils?|elles?|nous|a|est|sont|ont|sera|${WORD}ez) |j’)`;
 
+/** After these, "ça" is a subject that resumes the preceding phrase, never an object. */
+const EFFECT_VERB = toAlternation(`
+  évite, permet, change, aide, fait, marche, suffit, abîme, agrandit, donne, sert, prend, coûte,
+  protège, peut, vaut, réduit, limite, tient, sent`);
+
+/** Words that take a price as their complement. */
+const PRICE_LABEL = toAlternation(`
+  formule, menu, prix, tarif, budget, total, loyer, valeur, charges, environ, soit, presque, contre,
+  avant, unique, jusqu’à, qu’à, coûte(?:nt)?, vaut, valent, fait, font, revient, port, reste, payée?s?, vendue?s?, gagné, récoltés?,
+  ${WORD}e[rz]`);
+
 /** Phrases that start a new thought wherever the preceding words are complete. */
 const CLAUSE_OPENER = toAlternation(`
   (?:ne (?:l[ae]s? )?|n’)?(?!chez|assez|nez|rez|rendez)${WORD}ez, places limitées, entrée (?:libre|gratuite),
@@ -47,10 +58,11 @@ const CLAUSE_OPENER = toAlternation(`
   merci (?:à|aux|pour|de|d’être), désolée?s?, réouverture,
   (?:commande|réservation|inscription|info)s? (?:au 0\\d+|par|en MP|sur(?= $)|obligatoire|conseillée),
   rendez-vous (?:en MP|sur), visites? (?:${WEEKDAY}|sur),
-  livraison (?:possible|offerte|gratuite), premi(?:er cours|ère séance) (?:offerte?|gratuite?),
+  (?:livraison|envoi|retrait) (?:possible|offerte?|gratuite?), (?:très bon|excellent|parfait) état,
+  formule \\d+(?=\\S* ?€), premi(?:er cours|ère séance) (?:offerte?|gratuite?),
   plus que \\d+ (?:places|pièces|exemplaires|créneaux), débutants? (?:acceptés?|bienvenus?), tous niveaux,
-  matériel fourni, logé, tirage(?: au sort)? (?:le|${WEEKDAY}), (?:stock|quantités?) limitée?s?, sinon,
-  mais, parlons-en, (?:${WORD}ez|dites|dis|écris)-(?:moi|nous), des (?:idées|conseils|astuces)$, qui (?:vient|veut|est partant)$`);
+  matériel fourni, poste à pourvoir, logé, tirage(?: au sort)? (?:le|${WEEKDAY}), (?:stock|quantités?) limitée?s?, sinon,
+  mais, donc (?:pas|plus) de, parlons-en, (?:${WORD}ez|dites|dis|écris)-(?:moi|nous), des (?:idées|conseils|astuces)$, qui (?:vient|veut|est partant)$`);
 
 /** Matches the space before `nextPattern`, after three words that can end a clause. */
 function matchClauseEnd(nextPattern: string, condition = ''): RegExp {
@@ -66,13 +78,20 @@ function matchClauseEnd(nextPattern: string, condition = ''): RegExp {
  * end a sentence.
  */
 export const punctuationRepairs: Replacement[] = [
-  [new RegExp(`(${DATE}|${TIME}) (?=${PRICE}|\\d+ (?:min|parts|places)\\b)`, 'g'), '$1, '],
+  [
+    new RegExp(`(${DATE}|${TIME}) (?=${PRICE}|\\d+ (?:min|parts|places|couchages)\\b)`, 'g'),
+    '$1, ',
+  ],
   [
     new RegExp(
-      `(${PRICE}(?: l[ae] ${WORD}| FAI|/${WORD})?) (?=\\d+ (?:parts|pers)|(?:il|on|je|dispo|sur commande|sur réservation)\\b)`,
+      `(${PRICE}(?: l[ae] ${WORD}| FAI|/${WORD})?) (?=\\d+ (?!fois)[a-zé]{4}|(?:il|on|je|dispo|sur commande|sur réservation)\\b)`,
       'g',
     ),
     '$1, ',
+  ],
+  [
+    /^(?!Depuis|Déjà|Après|Pendant|Bientôt|Voilà|Encore|Presque|Mes|Nos)([A-ZÉ][a-zà-ÿ]{2,}) (\d+ (?:ans?|mois)) (?=a |est |cherche|attend|vient)/g,
+    '$1 ($2) ',
   ],
   [new RegExp(`(arrivée?s?|de retour|disponibles?) (?=${PRICE})`, 'g'), '$1, '],
   [/ (?=\d{3} ?\d{3} ?€)(?<=(?:balcon|jardin|garage|terrasse|parking|chambres|m²) )/g, ', '],
@@ -80,7 +99,7 @@ export const punctuationRepairs: Replacement[] = [
   [matchClauseEnd(CLAUSE_OPENER), ', '],
   [
     matchClauseEnd(
-      `(?:je|j’${WORD}|on|nous (?:sommes|${WORD}ons)|il (?:(?:[nm]e |en |nous )?reste|fait|y a))`,
+      `(?:je|j’${WORD}|on|nous (?:sommes|${WORD}ons)|il (?:(?:[nm]e |en |nous )?reste|fait|y a)|(?:il|elle) (?:est|était|avait)|(?<!tout )ça ${EFFECT_VERB})`,
       `(?<!(?:^|[,.!?:] )${ADVERBIAL_OPENER} ${CLAUSE_TEXT})`,
     ),
     ', ',
@@ -88,12 +107,31 @@ export const punctuationRepairs: Replacement[] = [
   // After a bare noun phrase, "c’est" and "ça" continue the sentence.
   [
     matchClauseEnd(
-      `(?:je|j’${WORD}|on|ils?|elles?|c’(?:est|était)|ça (?!${LINKING_WORD} )${WORD}|vous (?:l’)?${WORD}ez)`,
+      `(?:je|j’${WORD}|on|ils?|elles?|c’(?:est|était)|(?<!tout )ça (?!${LINKING_WORD} )${WORD}|vous (?:l’)?${WORD}ez)`,
       `(?<=${SUBJECT_OR_VERB}${CLAUSE_TEXT})(?<!^(?:il y a |${RELATIVE_CLAUSE_START})${CLAUSE_TEXT})`,
     ),
     ', ',
   ],
-  [/ (?=pas d[e’])(?<=\S+ \S+ (?:ce matin|aujourd’hui|en panne) )/g, ', '],
+  // A second clause whose subject is a noun.
+  [
+    matchClauseEnd(
+      `(?:l[ae] |les |l’|mon |ma |mes |notre |nos )${WORD} (?:d[eu] (?:la )?${WORD} )?(?:est|sont|sera|seront|ont)`,
+      `(?<=${SUBJECT_OR_VERB}${CLAUSE_TEXT})(?<!${WORD_START}(?:qu[ei’]|dont|où|si |quand|comme|pourquoi|il y a)${CLAUSE_TEXT})`,
+    ),
+    ', ',
+  ],
+  // The price that follows a listing with no verb.
+  [
+    matchClauseEnd(
+      `${PRICE}(?=$|,| l[ae]s? | par | pièce)`,
+      `(?<!(?:\\d| ${PRICE_LABEL}) )(?<!${SUBJECT_OR_VERB}${CLAUSE_TEXT})`,
+    ),
+    ', ',
+  ],
+  [
+    / (?=pas d[e’]|désolé)(?<=\S+ \S+ (?:ce matin|aujourd’hui|en panne|(?<!(?:et|mais|donc|car|que|le) )(?:demain|[a-z]{3,6}di|dimanche)) )/g,
+    ', ',
+  ],
   [
     new RegExp(
       ` (?=(?:l[ae]s? |l’|mon |ma |notre )${WORD} (?:a|est|ont|sont) )(?<=\\S+ \\S+ (?:${DATE}|cette semaine|aujourd’hui) )(?<!\\b(?:que|et|mais|car|le) (?:\\S+ ){1,2})`,

@@ -15,6 +15,7 @@ const PREAMBLES = [
   '(?:dire|rappeler|annoncer|prévenir) (?:(?:aux|les) (?:clients|clientes|gens|abonnés) )?(?:que |qu’)',
   '(?:annoncer|promouvoir|parler de) (?=la |le |les |mon |ma |mes |notre |nos )',
   '(?:petite? )?(?:rappel|astuce|conseil|question|sondage|info|annonce|important)\\s*[:,–-]\\s+',
+  '(?:petit )?rappel (?=l[ae] |les |l’|on |je |pas )',
   '(?:bonne|grande|super) nouvelle\\s*[:,!–-]+\\s*',
 ];
 
@@ -81,6 +82,7 @@ export const spelling: Spelling = {
     mrc: 'merci',
     pb: 'problème',
     msg: 'message',
+    resas: 'réservations',
     resa: 'réservation',
     résa: 'réservation',
     reduc: 'réduction',
@@ -96,6 +98,13 @@ export const spelling: Spelling = {
     coeur: 'cœur',
     oeuf: 'œuf',
     oeufs: 'œufs',
+    tshirt: 't-shirt',
+    qqch: 'quelque chose',
+    noeud: 'nœud',
+    soeur: 'sœur',
+    voeux: 'vœux',
+    oeuvre: 'œuvre',
+    oeil: 'œil',
     parmis: 'parmi',
     acceuil: 'accueil',
     malgres: 'malgré',
@@ -146,9 +155,10 @@ export const spelling: Spelling = {
     [/\bbien sur(?=$|[,.!]| que)/g, 'bien sûr'],
     [/\b(je|on|il|elle|qui) préféré/g, '$1 préfère'],
     [/\bla gene\b/g, 'la gêne'],
+    [/\b(b)ain[ -]Marie/gi, '$1ain-marie'],
     [/([a-zé]{2}ez|\bpas|partie?|allée?) a /g, '$1 à '],
     [
-      / a (?=(?:choisir|finir|offrir|saisir|dormir|lire|dire|voir|suivre|mettre|poils?|plusieurs$)\b)/g,
+      / a (?=(?:(?!plaisir)[a-zé]+(?:ir|[nur]dre|uire)|lire|dire|suivre|vivre|mettre|poils?|plusieurs$|quelle heure|quel (?:point|moment)|café|espresso|bois|chaleur|vins?|dents|mains?|dos|lèvres|ongles|gaz|outils|elles?$|eux|-\d+)(?![a-zà-ÿ]))(?<!\b(?:y|on) a )/g,
       ' à ',
     ],
     [/\bde a [aà] z\b/g, 'de A à Z'],
@@ -158,7 +168,11 @@ export const spelling: Spelling = {
     ],
     // Accents that the spelling of any French word implies.
     [/(^|[ ’])e(?=(?:[bcdglmnpqtv][aeiouy]|c[hlr])[a-z]{3})(?!mail|book|vent|very)/gm, '$1é'],
-    [/(?<=[a-zé]{4})(?<!ff|fr)ee(?=s?\b)/g, 'ée'],
+    [
+      /(^|[ ’])(d(?=e(?:[cfjt][aeiouhlr]|g[aeou]|p[aeolr]|[lr][aeio]|s[aeo])[a-zé]{2})|pr(?=e(?:[cfp][aeiouh]|v[eou]|sen))|r(?=e(?:ali|act|ag|us|par[ea]|nov|serv[eaé]|colt|du[ci]|gul|pon|vei|cent(?!r)|cem|cep|sid|sis))|m(?=e(?:can|dec|dic|tal|nag))|sp(?=eci))e/gm,
+      '$1$2é',
+    ],
+    [/(?<=[a-zé]{4})(?<!ff|fr|burp)ee(?=s?\b)/g, 'ée'],
     [/iere(?=s?\b|ment)/g, 'ière'],
     // Past participles.
     [
@@ -184,14 +198,17 @@ export const spelling: Spelling = {
       '$1é ',
     ],
     [/\b(annul|report)e\b(?<!(?:j’|je |on |il |elle |qui )\w+)/g, '$1é'],
-    [/(\d (?:[a-zà-ÿ]+ )?achet|enfin termin|stock limit|beurre sal|café glac|thé glac)e\b/g, '$1é'],
+    [
+      /(\d (?:[a-zà-ÿ]+ )?achet|enfin termin|stock limit|beurre sal|café glac|thé glac|intéress(?=e par ))e\b/g,
+      '$1é',
+    ],
     [/\b(au|du|le|un) marche\b/g, '$1 marché'],
     [/\b(m)arche (?=de Noël|des créateurs|de producteurs|nocturne)/gi, '$1arché '],
     // Hyphens and names.
     [/\b(week) (end)|\b(rendez) (vous)|\b(après) (midi)/gi, '$1$3$5-$2$4$6'],
     [/\b(le|du|de|votre|ton) bien être/g, '$1 bien-être'],
     [/\b(parlons|profitez) en$/gi, '$1-en'],
-    [/\b(e)st ce (?=qu)/gi, '$1st-ce '],
+    [/\b(?<!c’)(e)st ce (?=qu)/gi, '$1st-ce '],
     [
       /(dites|dis|écrivez|écris|contactez|envoyez|appelez|rejoignez|retrouvez|suivez|aidez) (moi|nous)\b/gi,
       '$1-$2',
@@ -204,20 +221,20 @@ export const spelling: Spelling = {
       /\b(?:saint|st)[ -](?=valentin|jacques|malo|nicolas|patrick|sylvestre|nazaire|denis|jean|[eé]tienne|[eé]milion)/gi,
       'Saint-',
     ],
-    [/(^|[,.] )((?!chez|assez)[a-zé]+ez) vous\b/gm, '$1$2-vous'],
     [/\b(grands?|belle|beaux?) (?=[mp]ères?\b|parents)/gi, '$1-'],
     [/(\d)[eè]me\b/g, '$1e'],
     [/\b(a)vant après/gi, '$1vant/après'],
     [/(\d) ?m2\b/g, '$1\u00A0m²'],
     [/,? \b(?:mdr|ptdr|lol|omg)\b/g, ''],
     ...punctuationRepairs,
+    [/(^|[,.] )((?!chez|assez)[a-zé]+ez) vous\b/gm, '$1$2-vous'],
     // A choice or a question that only its intonation would mark.
     [
       /^(?:vous (?:vous )?(?!pouvez|devez|avez|\S+rez)\S+ez [^,.!?\n]* ou |quel(?:le)?s? \S+ (?:avec une?|choisir))[^,.!?\n]*\w$/gi,
       '$& ?',
     ],
     // No-break spaces, except inside times and emoticons.
-    [/(\d) ?([%€])/g, '$1\u00A0$2'],
+    [/(\d) ?([%€]|(?:kg|km|cm)\b)/g, '$1\u00A0$2'],
     [/([^\s!?]) ?([!?])/g, '$1\u00A0$2'],
     [/(\S) ?([:;])(?=\s|$)/g, '$1\u00A0$2'],
   ],

@@ -51,7 +51,21 @@ export const accentedWords = splitList(`
     Nîmes, Vendée, Ardèche, Périgord, tête, libère, régime, fidèle, fidèles, défaite, crédit, impôt,
     rétro, rétinol, pécan, embêter, sélectionnée, diplômée, réservée, préparée, décorée, réalisée,
     dédiée, séchée, déjeuners, réduit, réduite, mélangez, mélanger, mélange, mémoire, musées,
-    châtaignier`);
+    châtaignier, âme, état, étal, égout, épi, épais, épaisse, étang, âgé, âgée, frêne, hêtre,
+    mélèze, béton, plâtre, façade, câble, hésite, hésiter, hésitation, fièvre, vélux, lèvres, crâne,
+    mâche, céleri, pépites, pépinière, sésame, légère, léger, légers, généreux, général, génial,
+    géant, géante, vérité, véritable, véhicule, végétale, variété, variétés, société, propriété,
+    humidité, priorité, visibilité, créativité, régularité, curiosité, actualité, possibilité,
+    opportunité, publicité, proximité, comptabilité, trésorerie, nécessaire, numérique, sérum,
+    sérieux, sérénité, séchage, sécher, scène, poème, poésie, héros, cinéma, caméra, rôle, contrôle,
+    drôle, côtes, hôtes, boîte, boîtes, maître, paraît, tâches, bête, bêtise, bêtises, honnêtement,
+    enquête, colère, galère, misère, fougère, bruyère, gruyère, chère, chèque, chèques, espèces,
+    règlement, achète, amène, emmène, enlève, lève, protège, protéger, grève, mètre, mètres,
+    kilomètres, quatrième, élevé, intéressant, intéressés, expérimenté, supplément, supplémentaire,
+    complément, complètement, précieux, témoignage, télécharger, télétravail, bénéfice, opération,
+    matériaux, crèmerie, crêperie, pâté, pâtissière, maraîchère, fraîcheur, brûlure, croûte,
+    glaçage, glaçons, commerçant, commerçants, lançons, commençons, reçois, déçus, mariés, invités,
+    privés, récré, récupérer, génération, générations, véto, Écosse, rétractés`);
 
 export const capitalizedWords = splitList(`
     Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, WhatsApp, Google, Etsy, Vinted,
@@ -70,4 +84,10 @@ export const capitalizedWords = splitList(`
     Yanis, Jura, Vosges, Bourgogne, Loire, Dordogne, Cantal, Vercors, Camargue, Caen, Metz, Amiens,
     Limoges, Poitiers, Toulon, Bayonne, Quimper, Lorient, Colmar, Chamonix, Arcachon, Madrid,
     Berlin, Amsterdam, Venise, Naples, Prague, Marrakech, Sicile, Croatie, Irlande, Vietnam,
-    Mexique, FAI, CFE, CPF, BTS, AOP, VTT, BD, SAV, SNCF, T1, T5, PV, AG`);
+    Mexique, FAI, CFE, CPF, BTS, AOP, VTT, BD, SAV, SNCF, T1, T5, PV, AG, Ardennes, Aveyron, Ariège,
+    Morbihan, Finistère, Luberon, Verdon, Cévennes, Occitanie, Gironde, Angleterre, Norvège,
+    Autriche, Tunisie, Turquie, Brésil, Pérou, Kenya, Guatemala, Guadeloupe, Martinique, Perpignan,
+    Mulhouse, Versailles, Ajaccio, Adrien, Alexis, Anaïs, Audrey, Baptiste, Bruno, Catherine,
+    Christine, Christophe, Elsa, Enzo, Fanny, Florian, Justine, Kevin, Lola, Margot, Morgane,
+    Patrick, Quentin, Samir, Simon, Sonia, Victor, Yasmine, Colissimo, Chronopost, Leboncoin,
+    Spotify, HS, RH, SARL, SASU`);

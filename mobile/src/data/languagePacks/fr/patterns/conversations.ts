@@ -4,19 +4,18 @@ export const tip: IntentPatterns = {
   leadHooks: [
     'Bon à savoir : {lead}',
     'À retenir : {lead}',
-    '<Mon|Notre> conseil : {lead}',
-    'On ne le dit pas assez : {lead}',
-    '{lead}. Ça change tout.',
-    '~{lead}. [Tu <me|nous> remercieras|Vous <me|nous> remercierez] plus tard.',
-    'Le conseil du jour : {lead}',
-    'On l’oublie souvent : {lead}',
+    'Ça peut servir : {lead}',
     'À garder en tête : {lead}',
-    'Retour aux bases : {lead}',
-    'Le détail qui compte : {lead}',
     'Pense-bête : {lead}',
-    'Parole de pro : {lead}',
-    'Pour la prochaine fois : {lead}',
-    'Simple et utile : {lead}',
+    'À noter : {lead}',
+    'Le mémo du jour : {lead}',
+    'À garder sous le coude : {lead}',
+    'Pour mémoire : {lead}',
+    'Côté pratique : {lead}',
+    'Si ça peut aider : {lead}',
+    '[Prends|Prenez] note : {lead}',
+    'L’essentiel en quelques mots : {lead}',
+    'En pratique : {lead}',
   ],
   standaloneHooks: [
     '{topic} : ce qu’il faut savoir',
@@ -36,12 +35,12 @@ export const tip: IntentPatterns = {
       'Besoin d’un coup de main ? <Je suis|Nous sommes> là pour ça.',
     ],
     story: [
-      'C’est le genre de chose qu’on aimerait avoir su plus tôt.',
-      'Si ça aide ne serait-ce qu’une personne, ce post aura fait son travail.',
+      '<J’espère|Nous espérons> que ça [te|vous] sera utile.',
+      'Voilà, [tu sais|vous savez] tout.',
     ],
     teach: [
-      'Une fois qu’on le sait, ça devient un réflexe.',
-      'Un point à éclaircir ? [Pose ta|Posez votre] question en commentaire.',
+      'Une question ? <Je réponds|Nous répondons> en commentaire.',
+      '<J’espère|Nous espérons> que ça [te|vous] sera utile.',
     ],
   },
   ctas: {
@@ -51,8 +50,8 @@ export const tip: IntentPatterns = {
       '[Enregistre|Enregistrez] ce post, il resservira.',
     ],
     share: [
-      '[Partage|Partagez] ce post avec quelqu’un à qui ça servira.',
-      'Un bon conseil, ça circule : [partage|partagez]-le.',
+      '[Partage|Partagez] ce post avec quelqu’un que ça peut aider.',
+      '[N’hésite|N’hésitez] pas à partager autour de [toi|vous].',
     ],
   },
   hashtags: [],
@@ -61,7 +60,7 @@ export const tip: IntentPatterns = {
 export const question: IntentPatterns = {
   leadHooks: [
     'Petite question : {lead}',
-    '~Franchement : {lead}',
+    '<Je me demandais|On se demandait> : {lead}',
     '[Dis|Dites]-<moi|nous> : {lead}',
     'La question du jour : {lead}',
     'Simple curiosité : {lead}',
@@ -71,7 +70,7 @@ export const question: IntentPatterns = {
     '[Tu as|Vous avez] une seconde ? {lead}',
     '<J’ai|Nous avons> besoin de [ton|votre] avis : {lead}',
     'Vraie question : {lead}',
-    'Sans trop réfléchir : {lead}',
+    'Une question pour [toi|vous] : {lead}',
     '<Je veux|On veut> savoir : {lead}',
     'La grande question : {lead}',
   ],
@@ -85,16 +84,16 @@ export const question: IntentPatterns = {
   closings: {
     engage: [
       '[Réponds|Répondez] en commentaire, <je lis|on lit> tout.',
-      'Les commentaires sont à [toi|vous], arguments bienvenus.',
-      'Ici, il n’y a pas de mauvaise réponse.',
+      '[Dis|Dites]-<moi|nous> tout en commentaire.',
+      '<J’ai|On a> hâte de [te|vous] lire.',
     ],
     soft_sell: [
       '[Ta|Votre] réponse <m’|nous >aidera à préparer la suite.',
-      'Mieux <je [te|vous] connais|nous [te|vous] connaissons>, mieux <je peux|nous pouvons> [te|vous] faire plaisir.',
+      '[Dis|Dites]-<moi|nous> tout en commentaire.',
     ],
     story: [
-      'La question <me|nous> trotte dans la tête, alors autant [te|vous] la poser.',
-      'Lire vos réponses, c’est ce que <je préfère|nous préférons> ici.',
+      '<J’ai|On a> hâte de [te|vous] lire.',
+      '<Je [te|vous] lis|On [te|vous] lit> en commentaire.',
     ],
     teach: [
       '[Explique|Expliquez] aussi pourquoi : ça peut aider quelqu’un.',
@@ -102,13 +101,10 @@ export const question: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post pour revenir lire les réponses.',
-      'Besoin d’y réfléchir ? [Enregistre|Enregistrez] ce post.',
-    ],
+    save: ['[Enregistre|Enregistrez] ce post pour retrouver les réponses.'],
     share: [
-      '[Partage|Partagez] ce post avec quelqu’un qui a forcément un avis.',
-      '[Partage|Partagez] ce post pour comparer vos réponses.',
+      '[Partage|Partagez] ce post avec quelqu’un qui aura son idée sur la question.',
+      '[Partage|Partagez] la question autour de [toi|vous].',
     ],
   },
   hashtags: [],
@@ -118,10 +114,10 @@ export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
     'À l’honneur : {topic}',
-    'L’envie du moment : {topic}',
+    'Zoom du jour : {topic}',
     'Coup de cœur : {topic}',
     '{topic} : on en parle ?',
-    '{topic} : qui d’autre adore ?',
+    'Aujourd’hui : {topic}',
     'Arrêt sur image : {topic}',
     '{topic}, tout simplement',
     'Au programme : {topic}',
@@ -130,22 +126,19 @@ export const topic: IntentPatterns = {
     'L’inspiration du jour : {topic}',
     '{topic} : ça [te|vous] parle ?',
     'En ce moment : {topic}',
-    'Une pause dans [ton|votre] fil : {topic}',
+    'Le sujet du jour : {topic}',
     '{topic}',
   ],
   closings: {
     engage: [
       'Qu’est-ce que ça [t’|vous ]évoque ? Un mot suffit en commentaire.',
-      'Et [toi|vous] : un peu, beaucoup ou à la folie ?',
+      '[Tu aimes|Vous aimez] ? [Dis|Dites]-le en commentaire.',
     ],
     soft_sell: [
-      'Si c’est [ton|votre] truc, [tu es|vous êtes] au bon endroit. [Écris|Écrivez]-<moi|nous> pour en savoir plus.',
+      'Envie d’en savoir plus ? [Écris|Écrivez]-<moi|nous>.',
       'Ça [te|vous] fait envie ? Un petit message et on en parle.',
     ],
-    story: [
-      'Il y a des choses dont on ne se lasse pas. En voilà une.',
-      'Les journées filent, alors <j’ai|nous avons> eu envie de <m’|nous >arrêter un instant là-dessus.',
-    ],
+    story: ['Un aperçu de <mon|notre> quotidien.', 'Parfois, quelques mots suffisent.'],
     teach: [
       'Qu’[as-tu|avez-vous] toujours voulu savoir sur le sujet ? <Je réponds|Nous répondons> en commentaire.',
       '[Tu découvres|Vous découvrez] le sujet ? Aucune question n’est trop simple.',

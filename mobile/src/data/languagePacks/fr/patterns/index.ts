@@ -3,17 +3,9 @@ import { openTopic, question, tip, topic } from './conversations';
 import { factHooks } from './factHooks';
 import { apology, notice, setback, somber } from './notices';
 import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { behindTheScenes, introduction, milestone, showcase, thanks, wishes } from './stories';
 import { tradeHashtags } from './tradeHashtags';
+import { anecdote, update } from './updates';
 
 export const patterns: Patterns = {
   intents: {
@@ -52,18 +44,12 @@ export const patterns: Patterns = {
     save: ['[Enregistre|Enregistrez] ce post pour le retrouver facilement.'],
     share: [
       '[Partage|Partagez] ce post avec [ton|votre] réseau.',
-      'Cela peut servir à quelqu’un de [ton|votre] réseau ? [Partage|Partagez] ce post.',
+      '[Envoie|Envoyez] ce post à un contact que le sujet intéresse.',
     ],
   },
   linkLines: ['Toutes les infos : {link}', 'C’est par ici : {link}'],
   locationLines: ['Où <me|nous> trouver : {location}', 'L’adresse : {location}'],
   tradeHashtags,
   nicheHashtags: ['passion{niche}'],
-  fallbackHashtags: [
-    'petiteentreprise',
-    'savoirfaire',
-    'monmetier',
-    'independant',
-    'entrepreneuriat',
-  ],
+  fallbackHashtags: ['auquotidien', 'communaute', 'coulisses', 'actualite', 'savoirfaire'],
 };

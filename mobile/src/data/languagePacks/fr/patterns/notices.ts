@@ -34,10 +34,7 @@ const NOTICE_SHARE_CTAS = [
   '[Partage|Partagez] ce post pour que l’info circule.',
 ];
 
-const SOMBER_CLOSINGS = [
-  'Merci d’avoir pris le temps de lire ces mots.',
-  '[Ta|Votre] bienveillance compte beaucoup.',
-];
+const SOMBER_CLOSINGS = ['Merci d’être là.', '[Ta|Votre] bienveillance compte beaucoup.'];
 
 export const notice: IntentPatterns = {
   leadHooks: NOTICE_HOOKS,
@@ -52,13 +49,10 @@ export const notice: IntentPatterns = {
       'Merci pour [ta|votre] confiance.',
     ],
     story: [
-      '<Je tenais|Nous tenions> à [te|vous] l’annoncer directement.',
-      'Merci pour [ta|votre] compréhension et [ta|votre] fidélité.',
+      'Merci de [ta|votre] compréhension.',
+      '<Je préférais|Nous préférions> [te|vous] prévenir.',
     ],
-    teach: [
-      '[Pense|Pensez] à en tenir compte pour [t’|vous ]organiser.',
-      'Mieux vaut le noter maintenant pour éviter les surprises.',
-    ],
+    teach: ['Merci d’en prendre note.', 'Pour toute question, [écris|écrivez]-<moi|nous>.'],
   },
   ctas: {
     save: NOTICE_SAVE_CTAS,
@@ -79,10 +73,7 @@ export const apology: IntentPatterns = {
       'Si cela [te|vous] concerne, [écris|écrivez]-<moi|nous> en message privé.',
       'Merci pour [ta|votre] patience.',
     ],
-    story: [
-      '<J’aurais|Nous aurions> préféré annoncer autre chose. Merci pour [ta|votre] patience.',
-      '[Ta|Votre] compréhension compte beaucoup.',
-    ],
+    story: ['Merci pour [ta|votre] compréhension.', 'Merci d’avance pour [ta|votre] patience.'],
     teach: [
       'Pour savoir si cela [te|vous] concerne, un message suffit.',
       'Merci de [ta|votre] compréhension.',
@@ -92,7 +83,7 @@ export const apology: IntentPatterns = {
     save: NOTICE_SAVE_CTAS,
     share: NOTICE_SHARE_CTAS,
   },
-  hashtags: ['information', 'infopratique', 'imprevu', 'actualite'],
+  hashtags: ['imprevu', 'infopratique', 'actualite', 'information'],
 };
 
 export const setback: IntentPatterns = {
@@ -128,17 +119,14 @@ export const setback: IntentPatterns = {
       'Merci d’être là, même quand tout n’est pas rose.',
     ],
     story: [
-      '<Je préfère|Nous préférons> montrer la réalité, pas seulement les bons côtés.',
-      'Tout ne se passe pas toujours comme on le voudrait.',
+      'Pas simple, mais <j’avance|on avance>.',
+      'Merci d’être là, dans les bons jours comme dans les autres.',
     ],
-    teach: [
-      'Ça arrive à plus de monde qu’on ne le croit.',
-      'Un fil d’actualité ne raconte jamais toute l’histoire.',
-    ],
+    teach: ['Ça [t’|vous ]est déjà arrivé ?', 'Si ça peut servir à quelqu’un, autant en parler.'],
   },
   ctas: {
     save: ['[Enregistre|Enregistrez] ce post s’il [te|vous] parle.'],
-    share: ['[Partage|Partagez] ce post s’il peut aider quelqu’un.'],
+    share: ['[Partage|Partagez] ce post si le cœur [t’|vous ]en dit.'],
   },
   hashtags: ['sansfiltre', 'vraievie', 'hautsetbas', 'enversdudecor'],
 };
@@ -173,8 +161,8 @@ export const somber: IntentPatterns = {
     teach: SOMBER_CLOSINGS,
   },
   ctas: {
-    save: ['[Enregistre|Enregistrez] ces mots si [tu souhaites|vous souhaitez] les garder.'],
-    share: ['Merci de partager ce message avec les personnes qui voudraient le lire.'],
+    save: ['[Tu peux|Vous pouvez] enregistrer ce message si [tu le souhaites|vous le souhaitez].'],
+    share: ['[Tu peux|Vous pouvez] partager ce message si [tu le souhaites|vous le souhaitez].'],
   },
-  hashtags: ['quelquesmots', 'soutien', 'ensemble', 'pensees'],
+  hashtags: ['momentdifficile', 'pensees', 'emotion', 'soutien'],
 };

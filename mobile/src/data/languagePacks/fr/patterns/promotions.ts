@@ -107,8 +107,8 @@ export const launch: IntentPatterns = {
     ...NEWS_HOOKS,
     '{when} : {what}',
     '~Roulement de tambour… {lead}',
-    'Fin du suspense : {lead}',
-    'Ce n’est plus un secret : {lead}',
+    'Avis aux curieux : {lead}',
+    'La bonne nouvelle du jour : {lead}',
     '{lead}. <J’avais|Nous avions> hâte de [te|vous] le dire.',
     'À découvrir : {lead}',
     '[Tu connais|Vous connaissez] la nouvelle ? {lead}',
@@ -134,7 +134,7 @@ export const launch: IntentPatterns = {
       'Si ça [te|vous] tente, un petit message suffit.',
     ],
     story: [
-      'Annoncer ce genre de nouvelle, c’est l’un de <mes|nos> moments préférés.',
+      '<J’espère|Nous espérons> que ça [te|vous] plaira.',
       'Il ne manque plus qu’une chose : [ton|votre] avis.',
     ],
     teach: [
@@ -152,7 +152,7 @@ export const launch: IntentPatterns = {
       '[Partage|Partagez] la nouvelle autour de [toi|vous].',
     ],
   },
-  hashtags: ['nouveaute'],
+  hashtags: [],
 };
 
 export const event: IntentPatterns = {
@@ -188,13 +188,10 @@ export const event: IntentPatterns = {
       '[Tu en es|Vous en êtes] ? [Fais|Faites] signe en commentaire.',
     ],
     soft_sell: [
-      'Ça [te|vous] tente ? Ce sera un plaisir de [t’y|vous y] voir.',
+      'Ce sera un plaisir de [t’y|vous y] voir.',
       'Envie de venir ? [Écris|Écrivez]-<moi|nous> pour les détails pratiques.',
     ],
-    story: [
-      'Ces moments-là valent surtout pour les gens qu’on y croise.',
-      'Échanger ici, c’est bien. Se retrouver, c’est encore mieux.',
-    ],
+    story: ['<J’espère|Nous espérons> [t’y|vous y] voir.', 'Au plaisir de [t’y|vous y] retrouver.'],
     teach: [
       'C’est une première pour [toi|vous] ? [Demande|Demandez]-<moi|nous> comment ça se passe.',
       'Une question avant le jour J ? [Pose|Posez]-la en commentaire.',
@@ -241,7 +238,7 @@ export const booking: IntentPatterns = {
     engage: ['Qui attendait ça ?', 'Ça [t’|vous ]intéresse ? [Fais|Faites] signe en commentaire.'],
     soft_sell: [
       'Un petit message et on organise ça ensemble.',
-      'Si [tu repousses|vous repoussez] depuis des semaines, voilà le signe qu’il [te|vous] fallait.',
+      'Pour réserver, [écris|écrivez]-<moi|nous>.',
     ],
     story: [
       'Voir le planning se remplir de vos noms, c’est toujours un plaisir.',
@@ -254,7 +251,7 @@ export const booking: IntentPatterns = {
   },
   ctas: {
     save: ['[Enregistre|Enregistrez] ce post pour penser à réserver.'],
-    share: ['[Partage|Partagez] ce post avec quelqu’un qui attendait une place.'],
+    share: ['[Partage|Partagez] ce post avec quelqu’un que ça peut intéresser.'],
   },
   hashtags: [],
 };
@@ -335,14 +332,17 @@ export const product: IntentPatterns = {
     '<Ma|Notre> suggestion du moment',
   ],
   closings: {
-    engage: ['Alors, qu’en [dis-tu|dites-vous] ?', 'À qui ça [te|vous] fait penser ?'],
+    engage: [
+      'Alors, qu’en [dis-tu|dites-vous] ?',
+      'Ça [t’|vous ]intéresse ? [Dis|Dites]-le en commentaire.',
+    ],
     soft_sell: [
       'Envie d’en savoir plus ? Un petit message suffit.',
       'Une envie, une question ? [Écris|Écrivez]-<moi|nous>.',
     ],
     story: [
-      '<J’y mets|Nous y mettons> beaucoup de soin, et <j’espère|nous espérons> que ça se voit.',
-      'C’est le genre de chose que <j’aime|nous aimons> [te|vous] proposer.',
+      '<J’espère|Nous espérons> que ça [te|vous] plaira.',
+      'Si ça [te|vous] tente, [fais|faites]-<moi|nous> signe.',
     ],
     teach: [
       'Pour savoir si c’est fait pour [toi|vous], [demande|demandez]-<moi|nous> conseil.',

@@ -27,12 +27,12 @@ export const showcase: IntentPatterns = {
   closings: {
     engage: ['Alors, [ton|votre] verdict ?', 'Quel détail [te|vous] plaît le plus ?'],
     soft_sell: [
-      '[Tu as|Vous avez] un projet du même genre ? [Écris|Écrivez]-<moi|nous>.',
+      'Une envie, un projet ? [Écris|Écrivez]-<moi|nous>.',
       'Si ça [te|vous] donne des idées, parlons-en.',
     ],
     story: [
-      'Voir tout prendre forme, c’est le moment que <je préfère|nous préférons>.',
-      'C’est pour ce genre de résultat que <je fais|nous faisons> tout ça.',
+      '<J’espère|Nous espérons> que le résultat [te|vous] plaît.',
+      'Alors, qu’en [penses-tu|pensez-vous] ?',
     ],
     teach: [
       'Envie de connaître les étapes ? [Demande|Demandez] en commentaire.',
@@ -40,11 +40,8 @@ export const showcase: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post dans [tes|vos] inspirations.',
-      '[Enregistre|Enregistrez] ce post pour [ton|votre] prochain projet.',
-    ],
-    share: ['[Partage|Partagez] ce post avec quelqu’un qui cherche l’inspiration.'],
+    save: ['[Enregistre|Enregistrez] ce post pour garder l’idée.'],
+    share: ['[Partage|Partagez] ce post avec quelqu’un qui aimerait voir ça.'],
   },
   hashtags: [],
 };
@@ -56,11 +53,11 @@ export const milestone: IntentPatterns = {
     'Un cap est franchi : {lead}',
     'Quelle fierté : {lead}',
     'Ça y est : {lead}',
-    '~[Pince|Pincez]-<moi|nous> : {lead}',
+    'La bonne nouvelle du jour : {lead}',
     '{lead}. Quelle émotion.',
     '{lead}. Que de chemin parcouru.',
-    '{lead}. <J’ai|Nous avons> encore du mal à y croire.',
-    'Qui l’aurait cru ? {lead}',
+    '{lead}. Quelle joie.',
+    'Belle nouvelle : {lead}',
     'À marquer d’une pierre blanche : {lead}',
     '{lead}. Et l’aventure continue.',
     'Grand moment : {lead}',
@@ -74,25 +71,25 @@ export const milestone: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Et [toi|vous], depuis quand [suis-tu|suivez-vous] l’aventure ?',
-      'Et [toi|vous], quelle est [ta|votre] dernière victoire ?',
+      'Un petit mot en commentaire pour marquer le coup ?',
+      'Les commentaires sont ouverts aux applaudissements.',
     ],
     soft_sell: [
-      '[Tu viens|Vous venez] d’arriver ? C’est le moment idéal pour découvrir <mon|notre> univers.',
-      'La suite s’écrit maintenant, et <j’espère|nous espérons> qu’elle se fera avec [toi|vous].',
+      'Merci pour [ta|votre] confiance.',
+      'Envie d’en savoir plus ? [Écris|Écrivez]-<moi|nous>.',
     ],
-    story: [
-      'On passe si vite à la suite. Cette fois, <je prends|nous prenons> le temps d’en profiter.',
-      'Ce sont ces moments-là qui récompensent tous les efforts.',
-    ],
+    story: ['Ça fait chaud au cœur.', 'De quoi garder le sourire un bon moment.'],
     teach: [
       'Si [tu construis|vous construisez] quelque chose, [tiens|tenez] bon : les petits pas finissent par compter.',
       'Les grands caps se franchissent à coups de journées ordinaires.',
     ],
   },
   ctas: {
-    save: ['[Enregistre|Enregistrez] ce post en souvenir de ce moment.'],
-    share: ['[Partage|Partagez] ce post pour fêter ça avec <moi|nous>.'],
+    save: ['[Enregistre|Enregistrez] ce post en souvenir.'],
+    share: [
+      '[Partage|Partagez] ce post pour fêter ça avec <moi|nous>.',
+      '[Partage|Partagez] la bonne nouvelle autour de [toi|vous].',
+    ],
   },
   hashtags: [],
 };
@@ -129,18 +126,15 @@ export const thanks: IntentPatterns = {
       'C’est ce soutien qui <me|nous> permet de continuer.',
       'La suite arrive, et <j’espère|nous espérons> la vivre avec [toi|vous].',
     ],
-    story: [
-      'Ce sont les gens qui donnent du sens à tout ça.',
-      'Rien de tout cela ne va de soi, et <je le sais|nous le savons>.',
-    ],
+    story: ['Ça <me|nous> touche beaucoup.', 'Ça donne de l’énergie pour la suite.'],
     teach: [
       'Un petit geste de soutien va souvent plus loin qu’on ne l’imagine.',
       'On avance toujours mieux à plusieurs.',
     ],
   },
   ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour les jours gris.'],
-    share: ['[Partage|Partagez] ce post pour faire circuler les bonnes ondes.'],
+    save: ['[Enregistre|Enregistrez] ce post en souvenir.'],
+    share: ['[Partage|Partagez] ce post si le cœur [t’|vous ]en dit.'],
   },
   hashtags: ['merci'],
 };
@@ -187,7 +181,7 @@ export const introduction: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour retenir le prénom.'],
+    save: ['[Enregistre|Enregistrez] ce post en souvenir.'],
     share: ['[Partage|Partagez] ce post en guise de bienvenue.'],
   },
   hashtags: [],
@@ -283,108 +277,8 @@ export const behindTheScenes: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour comparer avec le résultat.'],
+    save: ['[Enregistre|Enregistrez] ce post si [tu aimes|vous aimez] les coulisses.'],
     share: ['[Partage|Partagez] ce post avec quelqu’un qui aime voir comment les choses se font.'],
   },
   hashtags: ['coulisses'],
-};
-
-export const anecdote: IntentPatterns = {
-  leadHooks: [
-    'Histoire vraie : {lead}',
-    'Il faut que <je [te|vous] raconte|nous [te|vous] racontions> : {lead}',
-    'Tranche de vie : {lead}',
-    'C’est du vécu : {lead}',
-    'Pour la petite histoire : {lead}',
-    '<Je [te|vous] raconte|On [te|vous] raconte> : {lead}',
-    'Entre nous : {lead}',
-    'Arrêt sur image : {lead}',
-    '{lead}. <J’y pense|Nous y pensons> encore.',
-    '{lead}. Ça ne s’invente pas.',
-    'Carnet de bord : {lead}',
-    'Petit retour en arrière : {lead}',
-    '{lead}. Ça méritait bien un post.',
-    'Ça s’est passé comme ça : {lead}',
-  ],
-  standaloneHooks: [
-    'Histoire vraie',
-    'Tranche de vie',
-    'C’est du vécu',
-    'Ça mérite d’être raconté',
-  ],
-  closings: {
-    engage: [
-      'Ça [te|vous] rappelle quelque chose ? [Raconte|Racontez] en commentaire.',
-      '[Tu as|Vous avez] une histoire du même genre ? À [ton|votre] tour.',
-    ],
-    soft_sell: [
-      'C’est aussi ça, <mon|notre> quotidien. Pour découvrir le reste, [écris|écrivez]-<moi|nous>.',
-      'La prochaine histoire s’écrira peut-être avec [toi|vous].',
-    ],
-    story: [
-      '<Je ne suis|Nous ne sommes> pas près de l’oublier.',
-      'Décidément, les jours se suivent et ne se ressemblent pas.',
-    ],
-    teach: [
-      'Il y a des choses qu’on n’apprend qu’en les vivant.',
-      'Et [toi|vous], qu’en [aurais-tu|auriez-vous] retenu ?',
-    ],
-  },
-  ctas: {
-    save: ['[Enregistre|Enregistrez] ce post si cette histoire [te|vous] parle.'],
-    share: ['[Partage|Partagez] ce post avec quelqu’un qui s’y reconnaîtra.'],
-  },
-  hashtags: [],
-};
-
-export const update: IntentPatterns = {
-  leadHooks: [
-    'Quoi de neuf ? {lead}',
-    'De <mon|notre> côté : {lead}',
-    'Entre nous : {lead}',
-    'Le mot du jour : {lead}',
-    'En quelques mots : {lead}',
-    'Au fait : {lead}',
-    'Carnet de bord : {lead}',
-    'Quelques nouvelles : {lead}',
-    '<Je [te|vous] raconte|On [te|vous] raconte> : {lead}',
-    '<Je voulais|Nous voulions> [te|vous] le dire : {lead}',
-    'L’actu du moment : {lead}',
-    'Pour tout [te|vous] dire : {lead}',
-    'Un mot en passant : {lead}',
-    'À savoir : {lead}',
-  ],
-  standaloneHooks: [
-    '{topic} : quelques nouvelles',
-    'Quelques nouvelles d’ici',
-    'Le mot du jour',
-    'L’actu du moment',
-    'Entre nous',
-  ],
-  closings: {
-    engage: [
-      'Un avis, une question ? Rendez-vous en commentaire.',
-      'Ça [te|vous] parle ? [Dis|Dites]-le en commentaire.',
-    ],
-    soft_sell: [
-      'Envie d’en savoir plus ? Un petit message suffit.',
-      'Une question ? [Écris|Écrivez]-<moi|nous>.',
-    ],
-    story: [
-      '<J’avais|Nous avions> envie de [t’|vous ]en parler.',
-      'Merci de suivre tout ça avec <moi|nous>.',
-    ],
-    teach: [
-      'Une question là-dessus ? [Pose|Posez]-la en commentaire.',
-      '[Dis|Dites]-<moi|nous> quel point mérite d’être creusé.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post pour y revenir.',
-      '[Enregistre|Enregistrez] ce post pour le garder sous la main.',
-    ],
-    share: ['[Partage|Partagez] ce post avec quelqu’un que ça peut intéresser.'],
-  },
-  hashtags: [],
 };

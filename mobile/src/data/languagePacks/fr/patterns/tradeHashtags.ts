@@ -18,9 +18,10 @@ maraich*, primeur: legumes fruitsetlegumes legumesdesaison maraichage mangerdesa
 ferme, agricult*, eleveu*: agriculture ferme mondeagricole campagne vieagricole
 fleur*: fleuriste fleurs artfloral artisanfleuriste compositionflorale
 paysag*, elag*: paysagiste jardin espacesverts amenagementexterieur entretienjardin
-ongl*, nail*, manucure: ongles manucure prothesisteongulaire onglerie nailart
+ongl*, ongulaire, nail*, manucure: ongles manucure prothesisteongulaire onglerie nailart
 barb*: barbier barbershop barbe coiffurehomme coupehomme
 tatou*, tattoo*: tatouage tattoo tatouagefrance tattooart encre
+institut: institutdebeaute esthetique estheticienne soins prendresoindesoi
 cils, sourcils: beauteduregard cils sourcils regard institutdebeaute
 massage*, masseu*, spa, reflexo*: massage bienetre massagebienetre detente relaxation
 sophro*, hypno*, naturo*: bienetre accompagnement equilibre prendresoindesoi mieuxetre
@@ -28,10 +29,11 @@ kine*, osteo*: sante mouvement prevention posture therapiemanuelle
 dietet*, nutrition*: nutrition alimentation dietetique bienmanger equilibrealimentaire
 psy*, therapeute: psychologie santementale therapie emotions accompagnement
 toilett*: toilettage toiletteur salondetoilettage toilettagecanin bienetreanimal
+chien, chiot: chien viedechien instachien amourdechien chiens
 canin*: chien educationcanine comportementcanin viedechien bienetreanimal
 refuge, chats, chiens, veterin*: animaux bienetreanimal protectionanimale animauxdecompagnie amisdesanimaux
 bar, pub, cocktail*: bar comptoir apero sortie entreamis
-peintre*: peinture peintre couleur pinceau savoirfaire
+peintre*, peinture: peinture peintre couleur pinceau savoirfaire
 equestre, equitation, ecurie*: equitation cheval chevaux ecurie cavalier
 plomb*, chauffag*: plomberie chauffage plombier artisan depannage
 electric*: electricite electricien artisan installationelectrique batiment
@@ -56,7 +58,7 @@ musi*, chant, chanteu*, guitar*, piano, dj: musique musicien passionmusique inst
 theatre, humor*: spectacle scene spectaclevivant theatre comedien
 podcast*: podcast podcastfrancais podcasteur audio aecouter
 gaming, jeux video, stream*: jeuxvideo gaming gamingfr gamer jeuvideo
-foot*, rugby, tennis, basket*, judo, boxe, handball: sport club entrainement sportamateur espritdequipe
+foot*, rugby, tennis, basket*, judo, boxe, hand, handball, volley*, natation, padel, escalade: sport club entrainement sportamateur espritdequipe
 soutien scolaire, prof, professeur*, formateur, formatrice, formation: apprendre pedagogie education enseignement apprentissage
 creche, nounou, maternelle: petiteenfance enfance eveil modedegarde activitesenfants
 compta*: comptabilite gestion entreprise fiscalite tpe
@@ -66,4 +68,15 @@ graphis*: graphisme designgraphique graphiste identitevisuelle design
 informati*, developpeu*, web: informatique numerique tech technologie digital
 opticien*, optique: opticien lunettes optique vue montures
 wedding, evenement*: evenementiel evenement reception organisation mariage
-association, benevol*: association vieassociative benevolat solidarite engagement`);
+salon de the, thes: salondethe teatime pausethe heureduthe pausegourmande
+creperie: creperie crepes galettes crepier sarrasin
+pharmac*: pharmacie pharmacien officine sante santeauquotidien
+infirmi*, sage femme, dentiste, dentaire, podolog*, orthophon*: sante soins prevention soignants cabinetliberal
+van, vanlife, fourgon: vanlife vanlifefrance fourgonamenage vieenvan surlaroute
+rando*, trail, montagne: randonnee pleinair sentiers outdoor nature
+coach*: coaching accompagnement developpementpersonnel objectifs changement
+rh, recrut*: ressourceshumaines rh recrutement carriere travail
+cordonn*, maroquin*: cuir travailducuir artisan artisanat savoirfaire
+serrur*, vitrier, ramon*, piscin*: artisan depannage entretien habitat artisanlocal
+boutique, magasin, commerce: commercelocal petitcommerce commercedeproximite boutique commercant
+asso, association, comite, benevol*: association vieassociative benevolat solidarite engagement`);

@@ -54,7 +54,7 @@ Le bois massif se tient à distance des radiateurs.`),
     tradeCues: splitList('courtier*, courtage'),
     subjects: parseSubjects(`
 appartement, t2, t3, t4
-Et si c’était la prochaine adresse\u00A0?
+Et si c’était [ta|votre] future adresse\u00A0?
 Dans un appartement, quel critère passe avant tout\u00A0?
 Les photos donnent une idée, la visite donne la réponse.
 On sait souvent dès l’entrée si l’on s’y voit.
