@@ -36,8 +36,8 @@ export const foodNiches = {
       'vitrine',
     ],
     hashtags: {
-      large: ['padaria', 'confeitaria', 'panificacao', 'padariaartesanal', 'confeitariaartesanal'],
-      medium: ['fornada', 'saindodoforno', 'padoca', 'padariaeconfeitaria', 'feitonoforno'],
+      large: ['padaria', 'delicias', 'panificacao', 'feitocomcarinho', 'gastronomia'],
+      medium: ['fornada', 'saindodoforno', 'horadolanche', 'padariaeconfeitaria', 'feitonoforno'],
       small: ['fornadadodia', 'diretodoforno', 'amoassar', 'fornoeafeto', 'maonamassa'],
     },
     angles: parseAngles(`

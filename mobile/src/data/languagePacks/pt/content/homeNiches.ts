@@ -232,7 +232,7 @@ Uma boa escolha já é metade do cuidado.
       'patinhas',
     ],
     hashtags: {
-      large: ['pets', 'pet', 'animais', 'petlovers', 'caesegatos'],
+      large: ['pets', 'instapet', 'animais', 'petlovers', 'caesegatos'],
       medium: ['animaisdeestimacao', 'mundopet', 'amopets', 'bemestaranimal', 'amordepet'],
       small: [
         'cuidadoscompets',

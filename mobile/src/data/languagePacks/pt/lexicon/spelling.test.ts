@@ -13,6 +13,11 @@ describe('Portuguese spelling', () => {
     ['3 quartos 2 vagas', '3 quartos, 2 vagas'],
     ['vestido do p ao g', 'vestido do P ao G'],
     ['tamanhos p, m e g', 'tamanhos P, M e G'],
+    ['sem olhar pra tras', 'sem olhar pra trás'],
+    ['fora do pais', 'fora do país'],
+    ['aula domingo 17/01, 8h30', 'aula domingo 17/01 às 8h30'],
+    ['sonho de creme 6 reais cada', 'sonho de creme por 6 reais cada'],
+    ['broa com erva doce', 'broa com erva-doce'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });
@@ -29,6 +34,11 @@ describe('Portuguese spelling', () => {
     'agenda de maio',
     'o miolo do pão',
     'podemos ajudá-la',
+    'reunião de pais',
+    'sábado 9h às 12h',
+    'amanhã 12h de fermentação',
+    'o sonho custa 6 reais cada',
+    'doaram 10 reais cada',
   ])('leaves "%s" unchanged', text => {
     expect(cleanText(text, spelling)).toBe(text);
   });

@@ -46,7 +46,13 @@ export const accentedWords = splitList(`
   vírus, alérgico, véspera, dívidas, empréstimo, jurídico, auxílio, divórcio, sócio, sócia, céu,
   chalé, chalés, açougue, almoços, caçula, sétimo, incêndio, trânsito, pássaro, específico,
   orgânicas, elétricos, rústico, rústica, românticos, fantástico, matéria, matérias, apê,
-  vigilância, ruído, benefício, karaokê`);
+  vigilância, ruído, benefício, karaokê, hérnia, catuaí, cupuaçu, guaraná, vatapá, dendê,
+  tucunaré, tilápia, filés, picolé, picolés, moído, moída, recém, mármore, cômoda, cômodos,
+  úmida, úmidos, síndrome, estômago, fígado, pálpebra, lábio, colágeno, hialurônico,
+  antibiótico, vermífugo, fêmea, dócil, dóceis, ipê, antúrio, begônia, lírio, bromélia, espécie,
+  espécies, sutiã, chapéu, poliéster, elástico, rígido, âmbar, lilás, cartório, edifício,
+  indústria, gráfico, públicos, prejuízo, juízo, países, pátio, sílaba, gás, nível, troféu,
+  herói, cãibra, fôlego, aeróbico, cerimônia, gêmeos, grávida, bênção, máxima, mínima`);
 
 /** Names that are also common words (Rosa, Clara, Mel, Vitória) are omitted. */
 export const properNouns = splitList(`
@@ -72,4 +78,15 @@ export const properNouns = splitList(`
   Pirenópolis, Petrópolis, Guarujá, Aracaju, Cuiabá, Teresina, Londrina, Joinville, Sorocaba,
   Osasco, Guarulhos, Tijuca, Tatuapé, Maranhão, Alagoas, Tocantins, Bariloche, Orlando, Disney,
   Netflix, Kindle, Twitch, Enem, OAB, CNH, IPTU, IPVA, TDAH, LED, MDF, G1, G2, G3, Raimundo,
-  Célia, Fátima, Lourdes, Neide, Sebastião`);
+  Célia, Fátima, Lourdes, Neide, Sebastião, Alessandra, Alexandre, Anderson, Andréia, Benício,
+  Bernardo, Cris, Denise, Douglas, Edson, Eliane, Elisa, Enzo, Fabi, Fabiana, Gael, Geraldo,
+  Giovana, Gisele, Heitor, Heloísa, Igor, Isa, Isabel, Isadora, Ivone, Jaque, Joaquim, Josefa,
+  Karina, Kátia, Lari, Leandro, Lívia, Lorena, Lorenzo, Maitê, Malu, Manu, Manuela, Marcela,
+  Mari, Marlene, Marta, Murilo, Nair, Nath, Noah, Otávio, Pati, Regina, Renato, Rita, Roberta,
+  Rogério, Rosana, Samuel, Sílvia, Simone, Solange, Sueli, Tânia, Tati, Tereza, Terezinha,
+  Thaís, Theo, Vitor, Viviane, Wagner, Yasmin, Zeca, Frida, Meg, Simba, Tobias, Atibaia,
+  Barigui, Barueri, Bauru, Bertioga, Blumenau, Botafogo, Camboriú, Caparaó, Capitólio, Caraíva,
+  Caruaru, Diamantina, Guarapari, Holambra, Iguaçu, Ilhéus, Ipiranga, Itacaré, Itaim, Itajaí,
+  Jundiaí, Leblon, Mantiqueira, Maringá, Mooca, Morumbi, Pampulha, Piracicaba, Savassi, Taubaté,
+  Uberlândia, Veadeiros, Atacama, Cusco, Patagônia, Santiago, Samsung, Motorola, Xiaomi,
+  Android, Anvisa, SUS, Detran, Procon, PJ, RH, MG`);

@@ -14,7 +14,7 @@ export const tip: IntentPatterns = {
     'De volta ao básico: {lead}',
     'Vale relembrar: {lead}',
     'Nunca é demais lembrar: {lead}',
-    'Simples e útil: {lead}',
+    'Informação útil: {lead}',
     '~Pega essa: {lead}',
     '{lead}. Você sabia?',
     'Direto ao ponto: {lead}',
@@ -38,13 +38,13 @@ export const tip: IntentPatterns = {
       'Se precisar de ajuda com isso, pode contar <comigo|com a gente>.',
     ],
     story: [
-      'É o tipo de coisa que mais gente deveria saber, por isso <resolvi|resolvemos> passar adiante.',
+      'É o tipo de coisa que vale passar adiante.',
       'Se ajudar uma pessoa que seja, já valeu o post.',
     ],
     teach: [
       'Parece detalhe, mas faz diferença.',
       'Ficou alguma dúvida? Pode perguntar.',
-      'Se algo não ficou claro, <eu explico|a gente explica> nos comentários.',
+      'Já sabia dessa? Conta nos comentários.',
     ],
   },
   ctas: {
@@ -53,10 +53,7 @@ export const tip: IntentPatterns = {
       'Salve este post para achar fácil depois.',
       'Salve para rever com calma.',
     ],
-    share: [
-      'Compartilhe com quem precisa saber disso.',
-      'Envie para alguém que vai gostar da dica.',
-    ],
+    share: ['Compartilhe com quem precisa saber disso.', 'Envie para alguém que precisa ler isso.'],
   },
   hashtags: [],
 };
@@ -90,17 +87,14 @@ export const question: IntentPatterns = {
   closings: {
     engage: [
       'Deixe sua resposta nos comentários.',
-      'Conta aqui embaixo. Se vier com o porquê, melhor ainda.',
-      '<Quero|Queremos> ler as respostas nos comentários.',
+      'Conta aqui embaixo.',
+      'Conta para <mim|a gente> nos comentários.',
     ],
     soft_sell: [
       'Sua resposta <me|nos> ajuda a decidir os próximos passos.',
       'Conta aqui embaixo: assim <eu trago|a gente traz> mais do que você gosta.',
     ],
-    story: [
-      '<Ando|Andamos> pensando nisso, e perguntar é melhor do que adivinhar.',
-      'Conhecer outros pontos de vista é uma das melhores partes de estar aqui.',
-    ],
+    story: ['<Quero|Queremos> muito saber como é por aí.', 'Vamos conversar nos comentários.'],
     teach: [
       'Conta também o motivo, que assim todo mundo aprende.',
       'A sua resposta pode ajudar outra pessoa.',
@@ -109,13 +103,9 @@ export const question: IntentPatterns = {
   ctas: {
     save: [
       'Salve o post e volte para ver as respostas.',
-      'Precisa pensar? Salve e responda depois.',
       'Salve para ver o que o pessoal vai dizer.',
     ],
-    share: [
-      'Compartilhe com quem tem opinião sobre isso.',
-      'Envie para alguém e comparem as respostas.',
-    ],
+    share: ['Compartilhe para mais gente responder.', 'Envie para alguém e comparem as respostas.'],
   },
   hashtags: [],
 };
@@ -130,11 +120,11 @@ export const topic: IntentPatterns = {
     '{topic}: como é por aí?',
     '{topic}: vamos falar disso?',
     '{topic}, do <meu|nosso> jeito',
-    'Pausa no feed: {topic}',
+    'Uma pausa para isso: {topic}',
     'O papo de hoje: {topic}',
     '~{topic}. Precisa dizer mais?',
     '~Por aqui hoje: {topic}',
-    'Passando no seu feed: {topic}',
+    'Passando para mostrar: {topic}',
     '{topic}: merecia um post',
     'Hoje, um assunto só: {topic}',
     'Com direito a post próprio: {topic}',
@@ -142,17 +132,14 @@ export const topic: IntentPatterns = {
     '{topic}',
   ],
   closings: {
-    engage: [
-      'Qual é a primeira coisa que vem à sua cabeça? Conta nos comentários.',
-      'Qual é a sua experiência com isso? Conta aqui embaixo.',
-    ],
+    engage: ['O que você acha? Conta nos comentários.', 'E por aí? Conta aqui embaixo.'],
     soft_sell: [
       'Quer saber como funciona? É só mandar uma mensagem.',
       'Chamou sua atenção? Mande uma mensagem que <eu conto|a gente conta> mais.',
     ],
     story: [
       'Faz parte do <meu|nosso> dia a dia e merecia aparecer por aqui.',
-      'Os dias passam voando, então hoje <eu quis|a gente quis> parar e dar atenção a isso.',
+      '<Queria|Queríamos> deixar registrado por aqui.',
     ],
     teach: [
       'O que você sempre quis saber sobre esse assunto? Pergunte que <eu respondo|a gente responde>.',

@@ -35,8 +35,8 @@ const NOTICE_SHARE_CTAS = [
 ];
 
 const SOMBER_CLOSINGS = [
-  '<Agradeço|Agradecemos> por você ter parado para ler.',
-  'O seu carinho significa muito.',
+  '<Agradeço|Agradecemos> a quem está por perto neste momento.',
+  '<Agradeço|Agradecemos> desde já pelo apoio.',
 ];
 
 export const notice: IntentPatterns = {
@@ -55,7 +55,7 @@ export const notice: IntentPatterns = {
       'Qualquer dúvida, <estou|estamos> por aqui.',
       '<Agradeço|Agradecemos> pela compreensão e pela parceria de sempre.',
     ],
-    teach: ['<Agradeço|Agradecemos> pela atenção.', 'Vale anotar para evitar surpresas.'],
+    teach: ['Qualquer dúvida, é só perguntar.', 'Vale anotar para evitar surpresas.'],
   },
   ctas: {
     save: NOTICE_SAVE_CTAS,
@@ -98,13 +98,13 @@ export const setback: IntentPatterns = {
     'Um desabafo: {lead}',
     'Falando sério: {lead}',
     'Hoje, sem filtro: {lead}',
-    'A versão sem retoque: {lead}',
-    'Verdade seja dita: {lead}',
+    'Nem tudo são flores: {lead}',
+    '<Preciso|Precisamos> contar: {lead}',
     'Com toda a franqueza: {lead}',
     'Isso também acontece: {lead}',
     'O que quase ninguém mostra: {lead}',
     'Abrindo o jogo: {lead}',
-    'Dizendo em voz alta: {lead}',
+    'Dividindo com vocês: {lead}',
     'Vida real: {lead}',
     'Sem rodeios: {lead}',
     'O outro lado: {lead}',
@@ -125,8 +125,8 @@ export const setback: IntentPatterns = {
       'É bom ter você por perto também nessas horas.',
     ],
     story: [
-      '<Prefiro|Preferimos> mostrar a realidade, e não só a parte bonita.',
-      'Isso também faz parte da história.',
+      'Nem todo dia é fácil, e é bom ter vocês por perto.',
+      'Agora é respirar fundo e seguir.',
     ],
     teach: [
       'Se já aconteceu com você, saiba que não foi só com você.',
@@ -134,7 +134,7 @@ export const setback: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Salve para o dia em que precisar ler isso.'],
+    save: ['Se quiser, salve para reler depois.'],
     share: ['Compartilhe com alguém que vai entender.'],
   },
   hashtags: ['vidareal', 'semfiltro', 'desabafo', 'diasdificeis'],
@@ -146,7 +146,7 @@ export const somber: IntentPatterns = {
     'Algumas palavras: {lead}',
     'Uma nota pessoal: {lead}',
     '<Queria|Queríamos> que você soubesse: {lead}',
-    'Algo que <preciso|precisamos> dizer: {lead}',
+    '<Preciso|Precisamos> contar: {lead}',
     'Hoje, só algumas linhas: {lead}',
     'Para quem está por aqui: {lead}',
     'Hoje, uma mensagem diferente: {lead}',
@@ -174,5 +174,5 @@ export const somber: IntentPatterns = {
     save: ['Se quiser, guarde esta mensagem.'],
     share: ['Se puder, compartilhe com quem precisa saber.'],
   },
-  hashtags: ['comcarinho', 'respeito', 'empatia', 'acolhimento'],
+  hashtags: ['momentodificil', 'umdiadecadavez', 'apoio', 'vidareal'],
 };

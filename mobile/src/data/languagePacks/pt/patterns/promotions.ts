@@ -44,8 +44,8 @@ export const offer: IntentPatterns = {
     ],
     soft_sell: [
       'Se você já estava de olho, vale aproveitar.',
-      'Não sabe o que escolher? Mande uma mensagem que <eu ajudo|a gente ajuda>.',
-      'Alguma dúvida antes de decidir? É só chamar.',
+      'Quer aproveitar? É só mandar uma mensagem.',
+      'Qualquer dúvida, é só chamar.',
     ],
     story: [
       'É o <meu|nosso> jeito de agradecer por você estar aqui.',
@@ -139,10 +139,7 @@ export const launch: IntentPatterns = {
       'Se chamou a sua atenção, é só mandar uma mensagem.',
       'Qualquer dúvida, é só chamar.',
     ],
-    story: [
-      'Dar notícias como essa é uma das melhores partes do <meu|nosso> trabalho.',
-      'Tomara que você goste da novidade tanto quanto <eu|a gente>.',
-    ],
+    story: ['<Queria|Queríamos> contar logo para vocês.', 'Se quiser saber mais, é só perguntar.'],
     teach: [
       'Quer saber mais? Pergunte aqui embaixo que <eu conto|a gente conta>.',
       'Faltou algum detalhe? Pode perguntar.',
@@ -150,7 +147,7 @@ export const launch: IntentPatterns = {
   },
   ctas: {
     save: ['Salve para não esquecer.', 'Salve este post como lembrete.'],
-    share: ['Compartilhe com alguém que vai amar.', 'Envie para quem precisa ficar sabendo.'],
+    share: ['Compartilhe com alguém que vai amar.', 'Envie para quem vai gostar de saber.'],
   },
   hashtags: [],
 };
@@ -326,16 +323,16 @@ export const product: IntentPatterns = {
   closings: {
     engage: ['O que achou? Conta nos comentários.', 'De quem você lembrou ao ver isso?'],
     soft_sell: [
-      'Gostou? É só chamar que a gente combina.',
+      'Tem interesse? É só chamar.',
       'Quer saber mais? É só mandar uma mensagem.',
-      'Alguma dúvida antes de decidir? É só chamar.',
+      'Qualquer dúvida, é só chamar.',
     ],
     story: [
       'É daquelas coisas que <eu adoro|a gente adora> poder oferecer.',
       'Já merecia um post próprio, e aqui está.',
     ],
     teach: [
-      'Não sabe se é para você? Pergunte que <eu respondo|a gente responde> com sinceridade.',
+      'Alguma dúvida? Pergunte que <eu respondo|a gente responde>.',
       'Quer mais detalhes antes de decidir? É só perguntar.',
     ],
   },

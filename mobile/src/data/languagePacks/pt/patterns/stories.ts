@@ -74,11 +74,7 @@ export const milestone: IntentPatterns = {
     'Para ficar na memória',
   ],
   closings: {
-    engage: [
-      'Há quanto tempo você <me|nos> acompanha? Conta aqui embaixo.',
-      'Como você chegou até aqui? <Vou|Vamos> adorar saber.',
-      'E você, que conquista anda comemorando?',
-    ],
+    engage: ['Quem comemora <comigo|com a gente>?', 'E você, que conquista anda comemorando?'],
     soft_sell: [
       'Chegou agora? É uma ótima hora para conhecer o que <eu faço|a gente faz>.',
       'Ainda vem muita coisa por aí, e vai ser ótimo ter você junto.',
@@ -86,7 +82,7 @@ export const milestone: IntentPatterns = {
     story: [
       'Hoje é dia de olhar para trás e comemorar cada passo.',
       'Momentos assim fazem todo o esforço valer a pena.',
-      'Que bom ter você nessa história.',
+      'É muito bom poder dividir isso com vocês.',
     ],
     teach: [
       'Se você também tem um projeto, continue: os passos pequenos se somam.',
@@ -94,7 +90,7 @@ export const milestone: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Salve para o dia em que precisar de uma notícia boa.'],
+    save: ['Salve para lembrar desse momento.'],
     share: [
       'Compartilhe e comemore <comigo|com a gente>.',
       'Compartilhe com alguém que vai ficar feliz em saber.',
@@ -279,24 +275,24 @@ export const behindTheScenes: IntentPatterns = {
 export const anecdote: IntentPatterns = {
   leadHooks: [
     'História real: {lead}',
-    'Senta que lá vem história: {lead}',
+    '<Queria|Queríamos> contar: {lead}',
     'Uma pequena história: {lead}',
     'Aconteceu por aqui: {lead}',
     'Vida real: {lead}',
-    'Olha essa: {lead}',
+    'Do lado de cá: {lead}',
     'Foi assim: {lead}',
     'Ainda pensando nisso: {lead}',
     'Uma história rápida: {lead}',
     '<Preciso|Precisamos> contar: {lead}',
     'Deixa <eu|a gente> te contar: {lead}',
-    'Coisas da vida: {lead}',
-    'Colocando o papo em dia: {lead}',
-    '~Baseado em fatos reais: {lead}',
+    'Contando para vocês: {lead}',
+    'Passando para contar: {lead}',
+    'Aconteceu assim: {lead}',
   ],
   standaloneHooks: [
     '{topic}: uma história real',
     'Uma pequena história',
-    'Senta que lá vem história',
+    'Aconteceu por aqui',
     'Ainda pensando nisso',
     'Essa <eu preciso|a gente precisa> contar',
   ],
@@ -306,20 +302,14 @@ export const anecdote: IntentPatterns = {
       'Mais alguém já viveu algo assim?',
     ],
     soft_sell: [
-      'Quer conhecer o que <eu faço|a gente faz>? Mande uma mensagem e vamos conversar.',
-      'Se quiser fazer parte da próxima história, você já sabe onde <me|nos> encontrar.',
+      'Se quiser conversar, é só mandar uma mensagem.',
+      'Qualquer coisa, <estou|estamos> por aqui.',
     ],
-    story: [
-      'Tem coisa que a gente não esquece.',
-      'Essa <eu precisava|a gente precisava> dividir com você.',
-    ],
-    teach: [
-      'Sempre dá para aprender algo pelo caminho.',
-      'Quer saber mais? Pergunte que <eu conto|a gente conta>.',
-    ],
+    story: ['Fica o registro por aqui.', '<Precisava|A gente precisava> dividir isso com vocês.'],
+    teach: ['Já aconteceu por aí?', 'Quer saber mais? Pergunte que <eu conto|a gente conta>.'],
   },
   ctas: {
-    save: ['Salve para lembrar dessa história.'],
+    save: ['Se quiser, salve para reler depois.'],
     share: ['Compartilhe com alguém que vai entender.', 'Lembrou de alguém? Compartilhe.'],
   },
   hashtags: [],
@@ -328,20 +318,20 @@ export const anecdote: IntentPatterns = {
 /** The statement may be news, an opinion, a mood or a photo caption, and it may be unhappy. */
 export const update: IntentPatterns = {
   leadHooks: [
-    'Rapidinho: {lead}',
+    'Por aqui: {lead}',
     'Passando para contar: {lead}',
-    'Cá entre nós: {lead}',
+    'Contando para vocês: {lead}',
     'É o seguinte: {lead}',
-    'Só para contar: {lead}',
-    '~Enquanto isso, por aqui: {lead}',
-    'Sabe de uma coisa? {lead}',
+    '<Queria|Queríamos> contar: {lead}',
+    'Do lado de cá: {lead}',
+    'Para quem <me|nos> acompanha: {lead}',
     'Deixa <eu|a gente> te contar: {lead}',
-    'Para resumir: {lead}',
-    '~Antes de rolar o feed: {lead}',
-    '~Só <vou|vamos> deixar isso aqui: {lead}',
-    '~Antes que <eu esqueça|a gente esqueça>: {lead}',
+    'Passando para dizer: {lead}',
+    'Um recado: {lead}',
+    'Para vocês saberem: {lead}',
+    '<Vim|Viemos> contar: {lead}',
     'Em poucas palavras: {lead}',
-    'Tem um minuto? {lead}',
+    'Direto ao ponto: {lead}',
   ],
   standaloneHooks: [
     'Por aqui: {topic}',
@@ -353,30 +343,20 @@ export const update: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'O que você acha? <Vou|Vamos> adorar saber.',
+      'Conta para <mim|a gente> nos comentários.',
       'E por aí? Conta aqui embaixo.',
-      'Os comentários estão abertos, pode chegar.',
+      'Vamos conversar nos comentários?',
     ],
-    soft_sell: [
-      'Quer saber mais sobre o que <eu faço|a gente faz>? Mande uma mensagem.',
-      'Se quiser saber mais, é só chamar.',
-    ],
-    story: [
-      '<Queria|Queríamos> dividir isso com você.',
-      'Por hoje é isso. Que bom ter você por perto.',
-    ],
+    soft_sell: ['Qualquer dúvida, é só mandar uma mensagem.', 'Se quiser saber mais, é só chamar.'],
+    story: ['<Queria|Queríamos> dividir isso com vocês.', 'Fica o registro por aqui.'],
     teach: [
       'Alguma dúvida? Pergunte que <eu respondo|a gente responde>.',
       'Se quiser mais detalhes, é só perguntar.',
     ],
   },
   ctas: {
-    save: [
-      'Salve para não perder de vista.',
-      'Salve para ver depois.',
-      'Salve este post para achar fácil depois.',
-    ],
-    share: ['Compartilhe com quem pode se interessar.', 'Lembrou de alguém? Compartilhe.'],
+    save: ['Se quiser, salve este post.', 'Salve para lembrar depois.'],
+    share: ['Se quiser, compartilhe com alguém.', 'Lembrou de alguém? Compartilhe.'],
   },
   hashtags: [],
 };

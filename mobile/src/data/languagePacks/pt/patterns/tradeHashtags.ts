@@ -62,5 +62,20 @@ game*, jogos, streamer: games gamer gamerbr jogos videogame
 pousada, hotel, hostel, chalé*: hospedagem turismo viagem hotelaria ondeficar
 festa*, eventos, buffet, cerimonial*: festas eventos comemoracao festaseeventos celebrar
 designer, design gráfico: design designgrafico designer criatividade processocriativo
+autoescola, cfc: autoescola cnh habilitacao transito auladedirecao
+fono*: fonoaudiologia fono fonoaudiologiabrasil comunicacao saude
+podolog*: podologia saudedospes cuidadoscomospes podologiabrasil saude
+ótica, óculos: otica oculos oculosdegrau saudevisual armacoes
+seguros: seguros corretoradeseguros seguro protecao planejamento
+chaveiro: chaveiro chaves fechaduras servicodechaveiro seguranca
+serralh*: serralheria serralheiro solda estruturasmetalicas metalurgia
+vidraç*: vidracaria vidros vidraceiro vidrotemperado reforma
+pintor, pintura residencial: pinturaresidencial pintorprofissional pintura acabamento reforma
+solar: energiasolar energiafotovoltaica energialimpa energiarenovavel painelsolar
+lavanderia: lavanderia roupalimpa cuidadoscomasroupas lavanderiaprofissional praticidade
+frete*, mudanças: fretes mudancas fretesemudancas transporte carreto
+peixaria, pescado*: peixaria peixe pescados frutosdomar receitascompeixe
+borrach*, pneu*: borracharia pneus carros manutencaoautomotiva cuidadoscomocarro
+adestra*: adestramento adestramentodecaes comportamentocanino educacaocanina cachorros
 loja, mercad*: comerciolocal varejo loja compredopequeno vidadelojista
 `);

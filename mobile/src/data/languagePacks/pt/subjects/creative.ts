@@ -167,7 +167,7 @@ Lave do avesso para proteger a cor e a estampa.
 pantalona, alfaiataria, blazer, linho
 Elegância sem esforço
 Com tênis ou com salto?
-Vai do trabalho ao jantar só trocando os acessórios.
+Já dá para imaginar o look completo.
 Tem peça que muda até a postura.
 Guarde no cabide e desamasse no vapor.
 

@@ -142,9 +142,9 @@ Ofereça qualquer alimento novo aos poucos.
     ),
     subjects: parseSubjects(`
 troca de óleo, freio, pneu, alinhamento, revisão, embreagem
-Revisão em dia, cabeça tranquila
+Carro em dia, viagem tranquila
 Você revisa no prazo ou só quando faz barulho?
-A viagem é melhor sem barulho suspeito.
+Cuidar do carro agora evita dor de cabeça depois.
 Todo ruído conta algo a quem sabe ouvir.
 Anote a data de cada revisão para não perder a próxima.
 

@@ -132,7 +132,7 @@ Desembarace com o cabelo molhado e com condicionador.
 barba, degradê, navalha
 Tudo na régua
 De quanto em quanto tempo você passa na barbearia?
-É um tempo na cadeira que aparece a semana toda.
+Visual em dia muda a semana.
 Os últimos milímetros são os que mais demoram.
 Água morna amacia os fios antes da lâmina.
 
@@ -202,7 +202,7 @@ Camadas finas duram mais que uma grossa.
 massagem, drenagem
 Pode soltar os ombros
 Pressão leve ou firme?
-É um tempo sem celular e sem pendências.
+Você merece um tempo só seu.
 Às vezes a gente só nota a tensão quando ela vai embora.
 Diga qual pressão é confortável, e a sessão fica melhor.
 `),
