@@ -24,6 +24,9 @@ describe('German pack', () => {
     ['schön dass ihr da wart', ['schön, dass ihr da wart']],
     ['die torte, die wir gebacken haben', ['die Torte, die wir gebacken haben']],
     ['danke für 1000 follower ihr seid toll', ['danke für 1000 Follower', 'ihr seid toll']],
+    ['heute wg krankheit zu', ['heute wegen Krankheit zu']],
+    ['neues sofa für unsere wg', ['neues Sofa für unsere WG']],
+    ['sessel in senfgelbem samt', ['Sessel in senfgelbem Samt']],
     ['3 zi whg mit balkon', ['3-Zimmer-Wohnung mit Balkon']],
     [
       'nudelwasser nicht wegkippen eine kelle davon macht die soße cremig',
@@ -53,6 +56,8 @@ describe('German pack', () => {
     ['croissants kosten jetzt 20 cent mehr', 'notice'],
     ['kaffeemaschine streikt heute nur tee', 'apology'],
     ['wir sind zurück aus der sommerpause', 'launch'],
+    ['bruno ist mit 13 jahren eingeschlafen', 'somber'],
+    ['kugel kostet ab märz 1,90', 'notice'],
     ['rocky hat einen tumor', 'somber'],
     ['unser azubi ist kammersieger geworden', 'milestone'],
     ['frost hat uns die halbe ernte gekostet', 'setback'],

@@ -8,6 +8,9 @@ const listStatements = idea => parseIdea(idea, lexicon).statements.map(({ text }
 describe('language pack nl', () => {
   it.each([
     ['mn fotos uit belgie', "m'n foto's uit België"],
+    ['plek voor n kleine tattoo', 'plek voor een kleine tattoo'],
+    ['onze pony bles is jarig', 'onze pony Bles is jarig'],
+    ['hond uitlaten is gezond', 'hond uitlaten is gezond'],
     ['verse pompoen soep', 'verse pompoensoep'],
     ['een bon twv 50 eu', 'een bon ter waarde van 50 euro'],
   ])('repairs the spelling of "%s"', (idea, expected) => {
@@ -28,6 +31,7 @@ describe('language pack nl', () => {
     'ik kan een taart voor je maken met aardbeien',
     'we zoeken samen een kapsel dat werkt voor jou',
     'je weet niet hoe blij we zijn met de winkel',
+    'hij hing zijn jas op, zag de bouwhoek en zei doei',
     'het gerecht van deze week is risotto',
     'alleen in het begin gaat er lucht bij',
     'ik laat het schilderij hier zien omdat zoveel van jullie een lief berichtje stuurden toen het hier stil was en ik ze allemaal las',
@@ -41,6 +45,8 @@ describe('language pack nl', () => {
     ['we zijn volgende week met verlof', 'notice'],
     ['voor en na van doodle teddy', 'showcase'],
     ['dit weekend niet op de markt bus is afgekeurd', 'apology'],
+    ['henk werkt 25 jaar bij ons, nog nooit een kast laten vallen', 'milestone'],
+    ['bolletje kost vanaf maart 2 euro', 'notice'],
     ['we zoeken een kok', 'hiring'],
     ['we zoeken een naam voor de burger', 'update'],
   ])('classifies "%s" as %s', (idea, expected) => {

@@ -231,7 +231,7 @@ Das ist das Schöne an Handarbeit: Die Antwort kommt aus erster Hand.
     ],
     hashtags: {
       large: ['kunst', 'kunstwerk', 'artwork', 'kreativität', 'atelier'],
-      medium: ['kunstliebe', 'kunstszene', 'kunstwelt', 'kunstaufinstagram', 'originalkunst'],
+      medium: ['kunstliebe', 'kunstszene', 'kunstwelt', 'bildendekunst', 'originalkunst'],
       small: [
         'atelieralltag',
         'ausdematelier',

@@ -130,7 +130,7 @@ Ein Foto hilft. Aufräumen ist dafür nicht nötig.
       'Blätter',
     ],
     hashtags: {
-      large: ['pflanzen', 'pflanzenliebe', 'plantlover', 'grünerdaumen', 'plantsofinstagram'],
+      large: ['pflanzen', 'pflanzenliebe', 'plantlover', 'grünerdaumen', 'plantlife'],
       medium: [
         'pflanzenpflege',
         'pflanzenmachenglücklich',

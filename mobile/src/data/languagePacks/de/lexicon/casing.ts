@@ -14,7 +14,8 @@ function matchWords(words: string): string {
 const DETERMINERS =
   'de[mnrs]|die|das|ein|eine[mnrs]?|[mdsk]ein|[MDSK]ein|[mdskMDSK]eine[mnrs]?|unser|unsere[mnrs]?|euer|eure[mnrs]?|ihre[mnrs]?|diese[mnrs]?|jede[mnrs]?|welche[mnrs]?|am|im|ins|beim|vom|zu[mr]|fürs|aufs|ums';
 const PREPOSITIONS = 'inkl\\.?|mit|ohne|für|bei|von|aus|auf|in|nach|gegen|über|voller|viel';
-const COLORS = 'schwarz|weiß|blau|grün|rot|gelb|beige|rosa|grau|braun|pink|lila|oliv';
+const COLORS =
+  'schwarz|beige|pink|lila|oliv|türkis|petrol|[a-zäöü]{0,9}(?:weiß|blau|grün|rot|gelb|rosa|grau|braun)';
 const ADJECTIVES =
   '(?:(?!(?:bitte|gerne|heute|immer|wieder|aber|oder|hier|leider|gerade|besser|lieber|selber|alles?|zusammen|morgen) )[a-zäöüß]{3,}e[mnrs]? ){0,2}';
 const NOUN_PHRASE_START = `${matchWords(`${DETERMINERS}|${PREPOSITIONS}|\\d+`)} ${ADJECTIVES}`;
@@ -46,8 +47,8 @@ export const casing: Casing = {
       session, sessions, tasting, workout, workouts, bstfest, ofladen, uchladen, ioladen, welpen,
       hashtags, ^betrug, ^nischen, ^exposé, *in, *innen, _innen, törtchen, ^latte, ebraten,
       erbraten, sbraten, klößen, ranunkeln, knödeln, nudeln, waffeln, brezeln, semmeln, mandeln,
-      nägeln, wimpern, strähnen, beeren, pralinen, stauden, nelken, kräutern, hanteln,
-      ^gesellen, chschräge`),
+      nägeln, wimpern, strähnen, beeren, pralinen, stauden, nelken, kräutern, hanteln, ^gesellen,
+      chschräge, laugenecken, nussecken, ^tartes, ^printen, ^feigen, ^rüben, ^most, narzissen`),
   ],
   lowerCaseSuffixes: [
     ...LOWER_CASE_SUFFIXES.split(' '),
@@ -56,7 +57,8 @@ export const casing: Casing = {
       ^inkl, ^zzgl, ^evtl, ^bzw, ^to, ^go, ^up, ^ups, ^happy, ^cozy, ^handmade, ^online, ^offline,
       ^live, ^gratis, ^mega, ^super, ^sorry, ^lol, ^omg, ^haha, ^yay, ^juhu, ^vllt, ^vlt, ^eig,
       ^hauptsache, ^cm, ^kg, ^km, ^ml, ^qm, ^kcal, ^pp, ^vs, ^veggie, ^dunkeln, ^verbraten,
-      ^ausbraten, ^strecken, ^filmen, ^kreisen, zukosten`),
+      ^ausbraten, ^strecken, ^filmen, ^kreisen, zukosten, aputter, ^wg, ^besohlen, ^mulchen,
+      ^filzen`),
   ],
   homographs: [
     {
@@ -120,20 +122,20 @@ export const casing: Casing = {
     TikTok, YouTube, LinkedIn, WhatsApp, PayPal, iPhone, iPad, ChatGPT, eBay, CrossFit, IKEA,
     Insta, Instagram, iCloud, Pinterest, Snapchat, Etsy, Canva, Airbnb, Shopify, Spotify,
     Lightroom, Lieferando, DM, DMs, PN, FAQ, DIY, SEO, KI, HIIT, BBQ, LSF, UV, TV, VIP, PDF, DJ,
-    TÜV, IHK, AGB, DSGVO, GmbH, MwSt, DHL, USA, EU, NRW, WLAN, WG, EC, LED, IT, HR, PC, WC, EBK,
-    XS, XL, XXL, A3, A4, A5, B2B, CHF, Mo, Di, Mi, Do, Fr, Sa, Std, Nr, Str, Tel, Dr, Okt, Nov,
-    Dez, Feb, Sept, Grad, Griff, Fett, Bar, Bedarf, Bescheid, Auftritt, Alternativen, Sprachen,
-    Wiesen, Klang, Naht, Strich, Umkleide, Deko, Dessert, Sesam, Concealer, Passepartout,
-    Balayage, Babylights, Glossing, Shellac, Microblading, Matcha, Chai, Macchiato, Focaccia,
-    Brioche, Burrata, Ramen, Macarons, Brownies, Bagels, Kardamom, Kombucha, Aperol, Spritz,
-    Porridge, Granola, Hummus, Tiramisu, Risotto, Gnocchi, Barista, Brunch, Vinyasa, Hatha, Yin,
-    Pilates, Kettlebell, Burpees, Squats, Mobility, Mindset, Monstera, Efeutute, Calathea, Pilea,
-    Makramee, Hoodie, Hoodies, Cardigan, Reel, Reels, Story, Storys, Content, Feed, Follower,
-    Newsletter, Webinar, Giveaway, Sale, Slots, Prints, Raku, Retinol, Hyaluron, Cafe, Café,
-    Sommerfest, Hoffest, Stadtfest, Weinfest, Straßenfest, Frühlingsfest, Blumenladen,
-    Kreuzheben, Bankdrücken, Zähneputzen,
-    Mittagessen, Mia, Lea, Lena, Emma, Ella, Mila, Lina, Jule, Nele, Finn, Malte, Luca, Noah,
-    Luna, Bella, Balu, Milo, Nala, Bruno, Rocky, Aylin, Elif, Mehmet, Samira`),
+    TÜV, IHK, AGB, DSGVO, GmbH, MwSt, DHL, USA, EU, NRW, WLAN, EC, LED, IT, HR, PC, WC, EBK, XS,
+    XL, XXL, A3, A4, A5, B2B, CHF, Mo, Di, Mi, Do, Fr, Sa, Std, Nr, Str, Tel, Dr, Okt, Nov, Dez,
+    Feb, Sept, Grad, Griff, Fett, Bar, Bedarf, Bescheid, Auftritt, Alternativen, Sprachen, Wiesen,
+    Klang, Naht, Strich, Umkleide, Deko, Dessert, Sesam, Concealer, Passepartout, Balayage,
+    Babylights, Glossing, Shellac, Microblading, Matcha, Chai, Macchiato, Focaccia, Brioche,
+    Burrata, Ramen, Macarons, Brownies, Bagels, Kardamom, Kombucha, Aperol, Spritz, Porridge,
+    Granola, Hummus, Tiramisu, Risotto, Gnocchi, Barista, Brunch, Vinyasa, Hatha, Yin, Pilates,
+    Kettlebell, Burpees, Squats, Mobility, Mindset, Monstera, Efeutute, Calathea, Pilea, Makramee,
+    Hoodie, Hoodies, Cardigan, Reel, Reels, Story, Storys, Content, Feed, Follower, Newsletter,
+    Webinar, Giveaway, Sale, Slots, Prints, Raku, Retinol, Hyaluron, Cafe, Café, Sommerfest,
+    Hoffest, Stadtfest, Weinfest, Straßenfest, Frühlingsfest, Blumenladen, Kreuzheben,
+    Bankdrücken, Zähneputzen, Mittagessen, Mia, Lea, Lena, Emma, Ella, Mila, Lina, Jule, Nele,
+    Finn, Malte, Luca, Noah, Luna, Bella, Balu, Milo, Nala, Bruno, Rocky, Aylin, Elif, Mehmet,
+    Samira, KW, OP, HU, PV, PS, BH, LKW, PKW, MRT, VHS, DLRG, ADAC, BMW, VW, QR, Pers`),
   namePatterns: [
     // An infinitive or an adjective that is used as a noun: "zum Mitnehmen", "etwas Neues".
     new RegExp(
@@ -144,6 +146,9 @@ export const casing: Casing = {
       ` (?<=${matchWords('etwas|nichts|was|viel')} )(?!(?:ander|all|dies|jed|ein|welch)es)[a-zäöüß]{3,}es\\b${NOT_BEFORE_NOUN}`,
       'g',
     ),
+    // A dative adjective is followed by a noun: "in senfgelbem Samt".
+    / (?<=\b(?:in|aus|mit) (?!allem|jedem|ihrem|diesem|\w?einem)[a-zäöüß]{3,}em )[a-zäöüß]+(?=$|[,.!?])/g,
+    /\b[Rr]ote[nr]? bete\b/g,
     / (?<=\bals )(?:erstes|nächstes|letztes)\b/g,
     /(?:^|[ (])[a-zäöüß]+(?=(?:-[a-zäöüß]+)*-[A-ZÄÖÜ])/g,
     /\b(?:black friday|blind date|happy hour|social media|flat white|cold brew|pumpkin spice|latte art|meal prep|overnight oats|open air|open mic|personal train\w+|curtain bangs|early bird|last minute|second hand|lash lifting|brow lifting|home staging|high protein|low carb|golden retriever|pulled pork|new york)\b/gi,

@@ -39,6 +39,14 @@ const STEM_REPAIRS: Replacement[] = [
 
 const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b(ca|inkl|zzgl|bzw|evtl|ggf|usw)\b(?!\.)/gi, '$1.'],
+  // "wg" is "Wohngemeinschaft" after a determiner or in a compound, and otherwise "wegen".
+  [
+    /\b[Ww]g\b(?:(?<=(?:\b(?:[Dd]ie|der|in|als|für|neuen?|alten?|\w?einer?|[Uu]nserer?)|\der) ..)|(?=-| Zimmer| Küche| Party|$))/g,
+    'WG',
+  ],
+  [/\b([Ww])g\b\.?/g, '$1egen'],
+  [/(?<=[02-9]|\d1) ?[Ss]td\b(?:\.(?= [a-z]))?/g, ' Stunden'],
+  [/(?<=[2-9]) Pers\b(?:\.(?= [a-z]))?/g, ' Personen'],
   [/\b(max|mind|nr)(?= \d)/gi, '$1.'],
   [/\b[Zz] ?[Bb]\b\.?/g, 'z. B.'],
   [/(\d)(qm|kg|km|cm|ml|g|€|%)(?![\wäöü])/g, '$1 $2'],
@@ -75,7 +83,7 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   ],
   // These nouns modify a noun that follows them, unless an article makes them a complete phrase.
   [
-    /\b(?<!\b(?:[dD](?:e[mnr]|ie|as)|i[mn]|zu[mr]|mit|aus|\w*(?:ein|unser)\w*) )(Merino|Leinen|Kita|Newsletter|Matcha|Vintage|Bio|Fineline|Dinkel|Google) (?=[A-ZÄÖÜ][a-zäöüß]{3})/g,
+    /\b(?<!\b(?:[dD](?:e[mnr]|ie|as)|i[mn]|zu[mr]|mit|aus|\w*(?:ein|unser)\w*) )(E-Bike|Merino|Leinen|Kita|Newsletter|Matcha|Vintage|Bio|Fineline|Dinkel|Google) (?=[A-ZÄÖÜ][a-zäöüß]{3})/g,
     '$1-',
   ],
   [/\b(Yin|Hatha|Vinyasa) (?=Yoga-)/g, '$1-'],
@@ -136,6 +144,19 @@ export const spelling: Spelling = {
     capuccino: 'Cappuccino',
     cafe: 'Café',
     whg: 'Wohnung',
+    efh: 'Einfamilienhaus',
+    dhh: 'Doppelhaushälfte',
+    wfl: 'Wohnfläche',
+    tgl: 'täglich',
+    mtl: 'monatlich',
+    hats: "hat's",
+    wärs: "wär's",
+    läufts: "läuft's",
+    schmeckts: "schmeckt's",
+    machs: "mach's",
+    grade: 'gerade',
+    iwann: 'irgendwann',
+    iwas: 'irgendwas',
     bday: 'Geburtstag',
     bts: 'hinter den Kulissen',
   },
@@ -163,6 +184,12 @@ export const spelling: Spelling = {
       /\b(für|auf|um) ihr(e?n?) (?=Verständnis|Vertrauen|Geduld|Besuch|Bewerbung|Treue)/g,
       '$1 Ihr$2 ',
     ],
+    [/ (?=bitte )(?<=(?:\d,\d\d|€|\d Euro) )/g, '. '],
+    [
+      / (?=jetzt [a-zäöü]+ (?:er|sie|es|ich|wir|man) )(?<=\b(?:war|waren|hatte|hatten) [^,.!?]+ )(?<!\b(?:und|aber|doch|denn|oder|ab|bis|erst|auch|also) )/g,
+      '. ',
+    ],
+    [/ (?=Gr\. \d)(?<=\bin [^,.]{3,30} )(?<! (?:in|ab|bis|und|nur|noch|der|für) )/g, ', '],
     ...punctuationRepairs,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),

@@ -39,7 +39,7 @@ export const tip: IntentPatterns = {
       'Das dürften ruhig mehr Menschen wissen.',
       'Wenn das auch nur einer Person hilft, hat sich der Beitrag gelohnt.',
     ],
-    teach: ['Oft steckt der Unterschied im Detail.', 'Fragen dazu? Immer her damit.'],
+    teach: ['Bei Fragen dazu <helfe ich|helfen wir> gern.', 'Fragen dazu? Immer her damit.'],
   },
   ctas: {
     save: [
@@ -82,7 +82,7 @@ export const question: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Ab in die Kommentare mit der Antwort.',
+      '[Schreib|Schreiben Sie|Schreibt] es gern in die Kommentare.',
       '<Ich bin|Wir sind> gespannt auf die Antworten.',
       '<Ich freue mich|Wir freuen uns> über jede Antwort.',
     ],
@@ -92,7 +92,7 @@ export const question: IntentPatterns = {
     ],
     story: [
       'Die Frage geht <mir|uns> nicht aus dem Kopf.',
-      'Andere Sichtweisen zu lesen, gehört hier zum Schönsten.',
+      '<Ich freue mich|Wir freuen uns> über jede Antwort.',
     ],
     teach: [
       'Gern mit Begründung, dann haben alle etwas davon.',
@@ -141,7 +141,7 @@ export const topic: IntentPatterns = {
       'Interesse? Eine kurze Nachricht genügt.',
       'Neugierig geworden? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
     ],
-    story: ['Manches wird einfach nie langweilig.', 'Dafür ist immer ein Moment Zeit.'],
+    story: ['Ein kleiner Ausschnitt aus <meinem|unserem> Tag.', 'Lust auf mehr solche Einblicke?'],
     teach: [
       'Was [wolltest du|wollten Sie|wolltet ihr] darüber schon immer wissen? <Ich antworte|Wir antworten> in den Kommentaren.',
       'Neu im Thema? Jede Frage ist willkommen.',
@@ -149,7 +149,7 @@ export const topic: IntentPatterns = {
   },
   ctas: {
     save: [`${SAVE_POST} für später.`, `${SAVE_POST} als Inspiration.`],
-    share: [`${SHARE_POST} mit jemandem, dem das gefällt.`],
+    share: [`${SHARE_POST} mit jemandem, den das interessiert.`],
   },
   hashtags: [],
 };

@@ -27,17 +27,16 @@ const NOTICE_TITLES = [
 
 const NOTICE_QUESTION_PROMPTS = [
   'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
-  'Falls etwas unklar ist, einfach nachfragen.',
+  'Bei Fragen [melde dich|melden Sie sich|meldet euch] gern.',
 ];
 
 const NOTICE_CTAS: CtaPatterns = {
   save: [
     `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] die Info parat.`,
-    'Am besten gleich speichern.',
     `${SAVE_POST} zum Nachlesen.`,
   ],
   share: [
-    'Bitte [teile|teilen Sie|teilt] den Beitrag mit allen, die es betrifft.',
+    `${SHARE_POST} gern mit allen, die das wissen sollten.`,
     'Gern teilen, damit es alle erfahren.',
   ],
 };
@@ -84,18 +83,18 @@ export const setback: IntentPatterns = {
   leadHooks: [
     'Ganz ehrlich: {lead}',
     'Ein ehrlicher Moment: {lead}',
-    '~Klartext: {lead}',
+    'Kurzes Update: {lead}',
     'Heute ohne Filter: {lead}',
-    'Ungeschönt: {lead}',
+    'Aus <meinem|unserem> Alltag: {lead}',
     'Offen gesagt: {lead}',
     'Auch das gehört dazu: {lead}',
     'Kein Hochglanzmoment: {lead}',
     'So ist es gerade: {lead}',
-    'Das muss mal raus: {lead}',
+    'Anders als geplant: {lead}',
     'Aus dem echten Leben: {lead}',
-    'Ohne Schönreden: {lead}',
-    'Ehrlich: {lead}',
-    'Ein paar offene Worte: {lead}',
+    'Was hier los ist: {lead}',
+    'So sieht es aus: {lead}',
+    'Mitten aus dem Leben: {lead}',
   ],
   standaloneHooks: [
     'Ein ehrlicher Moment',
@@ -109,17 +108,23 @@ export const setback: IntentPatterns = {
       '[Deine|Ihre|Eure] Unterstützung bedeutet <mir|uns> viel, an guten wie an schweren Tagen.',
       'Danke fürs Dabeibleiben.',
     ],
-    story: ['Es gab schon leichtere Tage.', 'Das muss erst mal sacken.'],
-    teach: ['Wer so etwas kennt, ist damit nicht allein.', 'Kein Feed zeigt das ganze Bild.'],
+    story: ['Es läuft nicht immer alles nach Plan.', 'Manches kann man sich nicht aussuchen.'],
+    teach: [
+      'Wer so etwas kennt, ist damit nicht allein.',
+      'Wer Erfahrung damit hat: Tipps sind willkommen.',
+    ],
   },
   ctas: {
-    save: [`${SAVE_POST} für Tage, an denen es [dir|Ihnen|euch] ähnlich geht.`],
-    share: [`${SHARE_POST} mit jemandem, der das kennt.`],
+    save: [`${SAVE_POST}, wenn [du magst|Sie mögen|ihr mögt].`],
+    share: [`${SHARE_POST}, wenn [du magst|Sie mögen|ihr mögt].`],
   },
-  hashtags: ['ehrlichgesagt', 'echtesleben', 'ungeschönt', 'realtalk'],
+  hashtags: ['echtesleben', 'ausdemalltag', 'update', 'ehrlichgesagt'],
 };
 
-const SOMBER_CLOSINGS = ['Danke fürs Lesen.', 'Danke für jedes liebe Wort.'];
+const SOMBER_CLOSINGS = [
+  'Danke an alle, die in Gedanken dabei sind.',
+  'Danke für jedes liebe Wort.',
+];
 
 /** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
 export const somber: IntentPatterns = {

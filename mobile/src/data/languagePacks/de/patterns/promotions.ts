@@ -32,7 +32,6 @@ export const offer: IntentPatterns = {
   closings: {
     engage: ['Wer hat genau darauf gewartet?', 'Na, wäre das etwas für [dich|Sie|euch]?'],
     soft_sell: [
-      'Wer schon länger überlegt: Das ist die Gelegenheit.',
       'Noch Fragen? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
       '<Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
     ],
@@ -126,8 +125,8 @@ export const launch: IntentPatterns = {
       '<Ich bin|Wir sind> gespannt auf [deine|Ihre|eure] Meinung.',
     ],
     soft_sell: [
-      'Neugierig geworden? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.',
-      'Klingt gut? Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
+      'Neugierig geworden? [Schau|Schauen Sie|Schaut] gern vorbei.',
+      '<Ich bin|Wir sind> gespannt, was [du sagst|Sie sagen|ihr sagt].',
     ],
     story: [
       'Auf diesen Beitrag <habe ich mich|haben wir uns> richtig gefreut.',
@@ -302,7 +301,7 @@ export const hiring: IntentPatterns = {
 
 export const product: IntentPatterns = {
   leadHooks: [
-    'Nicht verpassen: {lead}',
+    'Bei <mir|uns>: {lead}',
     'Schon gesehen? {lead}',
     'Schon entdeckt? {lead}',
     'Einen Blick wert: {lead}',

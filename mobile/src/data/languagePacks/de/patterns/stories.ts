@@ -35,7 +35,7 @@ export const showcase: IntentPatterns = {
       'Neugierig geworden? <Ich erzähle|Wir erzählen> gern mehr dazu.',
     ],
     story: [
-      'Der Moment, in dem alles zusammenpasst, wird nie langweilig.',
+      '<Ich freue mich|Wir freuen uns> sehr über das Ergebnis.',
       'Genau dafür <mache ich|machen wir> das.',
     ],
     teach: [
@@ -74,15 +74,12 @@ export const milestone: IntentPatterns = {
     'Ein ganz besonderer Moment',
   ],
   closings: {
-    engage: [
-      'Seit wann [bist du|sind Sie|seid ihr] schon dabei?',
-      'Was [hast du|haben Sie|habt ihr] zuletzt gefeiert?',
-    ],
+    engage: ['Wer freut sich mit?', 'In den Kommentaren ist Platz für Glückwünsche.'],
     soft_sell: [
       'Neu hier? Dann ist jetzt ein guter Moment zum Kennenlernen.',
       'Es geht weiter, und zwar am liebsten mit [dir|Ihnen|euch].',
     ],
-    story: ['So ein Tag bleibt in Erinnerung.', 'Für solche Momente lohnt sich die ganze Arbeit.'],
+    story: ['So ein Tag bleibt in Erinnerung.', 'Das darf gefeiert werden.'],
     teach: [
       'Wer selbst an etwas arbeitet: Dranbleiben lohnt sich.',
       'Große Momente entstehen aus vielen ganz normalen Tagen.',
@@ -292,22 +289,28 @@ export const behindTheScenes: IntentPatterns = {
   hashtags: ['hinterdenkulissen'],
 };
 
+/** Valid after good, bad or funny news that no cue matched. */
+const NEUTRAL_STORY_CLOSINGS = [
+  'Das <wollte ich|wollten wir> [dir|Ihnen|euch] nicht vorenthalten.',
+  '[Lass|Lassen Sie|Lasst] gern einen Kommentar da.',
+];
+
 export const anecdote: IntentPatterns = {
   leadHooks: [
-    'Wahre Geschichte: {lead}',
-    'Kleine Geschichte: {lead}',
+    '{lead}',
+    'Mitten aus dem Leben: {lead}',
     'Genau so passiert: {lead}',
     'Aus dem echten Leben: {lead}',
-    'So kann’s gehen: {lead}',
+    'Was hier los war: {lead}',
     'Fürs Tagebuch: {lead}',
     'Das geht <mir|uns> nicht aus dem Kopf: {lead}',
     'Kurz erzählt: {lead}',
     'Das <muss ich|müssen wir> erzählen: {lead}',
     'Kleiner Rückblick: {lead}',
     'Aus <meinem|unserem> Alltag: {lead}',
-    '~Storytime: {lead}',
-    '~{lead}. Ja, wirklich.',
-    'Ein Moment, der bleibt: {lead}',
+    'Neues von <mir|uns>: {lead}',
+    'So war es: {lead}',
+    'Kleines Update: {lead}',
   ],
   standaloneHooks: [
     '{topic}: Eine kleine Geschichte',
@@ -325,15 +328,12 @@ export const anecdote: IntentPatterns = {
       'Neugierig auf <meine|unsere> Arbeit? [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
-    story: ['Das vergisst man nicht so schnell.', 'So etwas erlebt man nicht jeden Tag.'],
+    story: NEUTRAL_STORY_CLOSINGS,
     teach: ['Man lernt eben nie aus.', 'Fragen dazu <beantworte ich|beantworten wir> gern.'],
   },
   ctas: {
     save: [`${SAVE_POST} gern für später.`],
-    share: [
-      `${SHARE_POST} mit jemandem, der das kennt.`,
-      `${SHARE_POST}, wenn [dir|Ihnen|euch] dabei jemand einfällt.`,
-    ],
+    share: [`${SHARE_POST} gern.`, `${SHARE_POST}, wenn [dir|Ihnen|euch] dabei jemand einfällt.`],
   },
   hashtags: [],
 };
@@ -346,14 +346,14 @@ export const update: IntentPatterns = {
     'Aus <meinem|unserem> Alltag: {lead}',
     'Mitten aus dem Leben: {lead}',
     'Stand heute: {lead}',
-    '~Unter uns: {lead}',
-    '~Kurzer Scrollstopp: {lead}',
+    'Aktuell bei <mir|uns>: {lead}',
+    'Das Neueste: {lead}',
     'Kleines Update: {lead}',
     'So sieht’s aus: {lead}',
     'Neues von <mir|uns>: {lead}',
     'Kurz erzählt: {lead}',
     'Ein kleiner Einblick: {lead}',
-    'Kurz und knapp: {lead}',
+    'Es gibt etwas zu erzählen: {lead}',
     'Was hier so los ist: {lead}',
   ],
   standaloneHooks: [
@@ -372,7 +372,7 @@ export const update: IntentPatterns = {
       '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? Eine Nachricht genügt.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
-    story: ['So viel für heute von <mir|uns>.', 'Danke fürs Mitlesen.'],
+    story: NEUTRAL_STORY_CLOSINGS,
     teach: [
       'Fragen dazu <beantworte ich|beantworten wir> gern.',
       '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? [Frag|Fragen Sie|Fragt] einfach.',

@@ -64,9 +64,45 @@ finanz*, versicherung*: finanzen vorsorge finanzwissen finanzplanung geld
 grafik*, webdesign*: design gestaltung grafikdesign designstudio kreativbranche
 it, software*, edv: digitalisierung software technologie tech informatik
 bestatt*, trauer*: bestattung abschied trauer erinnerung trauerkultur
+polster*, sattler*: polsterei handwerk polstern möbelstoffe ausaltmachneu
+schuhmach*, schuster*: schuhmacherei schuhreparatur handwerk schuhe reparieren
+uhr*: uhren uhrmacherhandwerk uhrwerk handwerk uhrenliebe
+kita, kindergarten, tagesmutter, *tagespflege, erzieher*: kitaalltag kinder kinderbetreuung pädagogik kindheit
+logopäd*, ergother*, heilprakt*: therapie praxisalltag gesundheit therapiealltag praxis
+psych*, *therapeut*: therapie mentalegesundheit psychologie selbstfürsorge praxisalltag
+schornstein*, kamin*: schornsteinfeger handwerk kamin heizen brandschutz
+käse*, *käserei, molkerei: käse käseliebe käsehandwerk genuss regional
+tee*: tee teezeit teeliebe teegenuss teekultur
+kletter*, boulder*: klettern bouldern kletterhalle klettersport boulderliebe
+kampfsport*, box*, kickbox*, karate*, judo*: kampfsport training kampfkunst sport disziplin
+schwimm*: schwimmen schwimmkurs schwimmenlernen schwimmbad wassersport
+*theater*, *kino, museum, *galerie: kultur kulturtipp kunstundkultur kulturleben ausgehen
+architekt*: architektur bauen planung baukultur entwurf
+woll*, stoff*, strick*, häkel*: handarbeit selbermachen diy kreativsein handgemacht
+wander*, berg*, outdoor*, camp*, van*: draußen natur outdoor unterwegs draußenzeit
+*mode, *moden, *boutique, *kleidung*: mode outfit modeliebe outfitideen lieblingsteile
+*fotograf*, foto*: fotografie fotografieren fotoliebe momentaufnahme hinterderkamera
+*yoga*: yoga yogapraxis yogaliebe achtsamkeit yogazeit
+*fitness*, sport*: training fitbleiben sport bewegung trainingsalltag
+*bäcker*, *konditor*: backen backhandwerk backstube bäckerhandwerk frischgebacken
+*cafe, kaffee*: café kaffee kaffeezeit kaffeepause lieblingscafé
+*restaurant, *küche, *rezepte, koch*: gutesessen genuss kulinarik kochen frischgekocht
+*kosmetik*, beauty*: kosmetik beautyroutine pflegeroutine selfcare schönheitspflege
+hund*, katze*, tier*: haustiere tierliebe vierbeiner tierfreunde lebenmittieren
+*friseur*, haar*: friseur haare friseurhandwerk salonalltag frisuren
+*keramik*, *töpfer*: keramik töpfern handgemacht keramikliebe kunsthandwerk
+*pflanze*, *garten*, *gärtner*: pflanzen gärtnern pflanzenliebe grünerdaumen pflanzenwelt
+*reise*: reisen unterwegs reiselust fernweh reisemomente
+*immobilie*, hausverwalt*: immobilien wohnen immobilie wohnraum immobilienbranche
+mama*, papa*, eltern*, familien*: familienleben familienalltag lebenmitkindern elternsein elternalltag
+*möbel*, wohn*, deko*, küchen*: einrichtung wohnen wohnideen einrichten zuhause
+*buch*, *bücher*: bücher lesen bookstagram buchliebe lesezeit
+*marketing*, *agentur, seo: marketing kommunikation agenturleben sichtbarkeit strategie
 *coach*: coaching weiterentwicklung klarheit veränderung impulse
 *verein, *feuerwehr: ehrenamt gemeinschaft engagement zusammenhalt vereinsleben
 *praxis, pflegedienst: gesundheit gesundheitswesen versorgung arbeitsalltag vorort
 handwerk*, *bau, schlosser*: handwerk handwerksbetrieb handwerkskunst handwerksalltag vomfach
-*laden, *geschäft: einzelhandel lokaleinkaufen kauflokal supportyourlocal vorort
+*werkstatt, *manufaktur, *macher*, glaser*, *schmied*: handwerk werkstatt handarbeit werkstattalltag vomfach
+*hof, *zucht, schäfer*: landleben hofleben landwirtschaft regional hofalltag
+*laden, *geschäft, *handel, *shop, kiosk: einzelhandel lokaleinkaufen kauflokal supportyourlocal vorort
 `);

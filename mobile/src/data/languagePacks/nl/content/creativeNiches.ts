@@ -314,7 +314,7 @@ Verstand van kunst is niet nodig. Het mooi vinden is genoeg.
     ],
     hashtags: {
       large: ['fotograaf', 'fotoshoot', 'photographer', 'photoshoot', 'dutchphotographer'],
-      medium: ['fotograferen', 'fotografietips', 'fotosessie', 'fotoreportage', 'momentopname'],
+      medium: ['fotograferen', 'fotoliefde', 'fotosessie', 'fotoreportage', 'momentopname'],
       small: [
         'achterdecamera',
         'momentenvastleggen',

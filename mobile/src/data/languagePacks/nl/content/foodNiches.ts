@@ -39,7 +39,7 @@ export const foodNiches = {
     ],
     hashtags: {
       large: ['bakkerij', 'bakken', 'bakker', 'versgebakken', 'baking'],
-      medium: ['bakkenisleuk', 'ambachtelijk', 'versuitdeoven', 'ovenvers', 'vandebakker'],
+      medium: ['bakliefde', 'ambachtelijk', 'versuitdeoven', 'ovenvers', 'vandebakker'],
       small: ['bakkersvak', 'uitdebakkerij', 'baktips', 'bakplezier', 'metliefdegebakken'],
     },
     angles: parseAngles(`

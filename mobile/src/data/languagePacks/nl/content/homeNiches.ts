@@ -134,9 +134,9 @@ Een foto helpt. Opruimen hoeft niet.
       'blad',
     ],
     hashtags: {
-      large: ['planten', 'plantlover', 'plantsofinstagram', 'groenevingers', 'plantlife'],
+      large: ['planten', 'plantlover', 'groen', 'groenevingers', 'plantlife'],
       medium: ['plantenliefde', 'plantenliefhebber', 'plantjes', 'plantenverzorging', 'plantengek'],
-      small: ['plantentips', 'plantenweetjes', 'levenmetplanten', 'groengeluk', 'meergroen'],
+      small: ['plantentips', 'plantenwereld', 'levenmetplanten', 'groengeluk', 'meergroen'],
     },
     angles: parseAngles(`
 teach: water geven, potgrond, kamerplanten
@@ -169,7 +169,7 @@ Welke plant wil het bij [jou|u] maar niet doen?
 Er is er altijd één, hoe goed de zorg ook is. De basilicum uit de supermarkt wordt opvallend vaak genoemd.
 De hoeveelste poging loopt er nu?
 
-engage: verzameling, stekjes
+engage: verzameling
 Tijd voor een eerlijke plantentelling
 Hoeveel staan er bij [jou|u], en bij hoeveel zou het eigenlijk ophouden?
 Stekjes in een glas water tellen mee.
@@ -227,15 +227,9 @@ Hoeveel licht is er, en hoe vaak [denk je|denkt u] aan water geven? <Ik zoek|We 
       'training',
     ],
     hashtags: {
-      large: ['huisdieren', 'dieren', 'petsofinstagram', 'huisdier', 'petlovers'],
+      large: ['huisdieren', 'dieren', 'dierenwereld', 'huisdier', 'petlovers'],
       medium: ['dierenliefde', 'dierenvriend', 'viervoeter', 'dierenliefhebber', 'viervoeters'],
-      small: [
-        'levenmetdieren',
-        'huisdiertips',
-        'huisdierenliefde',
-        'blijebaasjes',
-        'trouwemaatjes',
-      ],
+      small: ['levenmetdieren', 'dierenleven', 'huisdierenliefde', 'blijebaasjes', 'trouwemaatjes'],
     },
     angles: parseAngles(`
 teach: training, snoepjes, puppy
@@ -325,7 +319,7 @@ Foto's zijn nooit verplicht en altijd welkom.
     ],
     hashtags: {
       large: ['ouderschap', 'kinderen', 'gezin', 'opvoeden', 'familylife'],
-      medium: ['gezinsleven', 'opvoeding', 'opvoedtips', 'ouders', 'opgroeien'],
+      medium: ['gezinsleven', 'opvoeding', 'ouderzijn', 'ouders', 'opgroeien'],
       small: [
         'levenmetkinderen',
         'eerlijkouderschap',

@@ -69,7 +69,7 @@ export const punctuationRepairs: Replacement[] = [
   ],
   [
     new RegExp(
-      ` (?=eerste [a-z]+ gratis|\\d+ euro$)${CLAUSE_CAN_END}(?<!\\b(?:${DETERMINER}|${PREPOSITION}|jouw|uw|slechts|nog|kosten) )`,
+      ` (?=eerste [a-z]+ gratis|\\d+ euro$)${CLAUSE_CAN_END}(?<!\\b(?:${DETERMINER}|${PREPOSITION}|jouw|uw|slechts|nog|entree|inkom|toegang|deelname|\\w*prijs|kaartjes?|tickets?|samen|alles|eerste les|proefles|\\d+ [a-z]+(?:en|s)|(?:kost|kosten|wordt|worden|betaalt?)(?: [^ ,.]+){0,4}) )`,
       'g',
     ),
     ', ',
@@ -188,6 +188,15 @@ export const punctuationRepairs: Replacement[] = [
       ` (?=${PRICE} per |\\d+ uur werk)(?<=\\w \\w{2,} )(?<!\\b(?:voor|maar|slechts|nu|vanaf|van|aan|naar|tot|met|na|en|of|je|ruim|bijna|kosten|betaalt?|${FINITE_VERB}) )`,
       'g',
     ),
+    ', ',
+  ],
+  [
+    / (?=op is op$|vol is vol$|(?:entree|inkom|deelname|kaartjes|tickets) [€\d])(?<=(?:\d|\du|uur|euro) )/g,
+    ', ',
+  ],
+  [/ (?=graag (?:even |vooraf )?(?:reserveren|aanmelden|bestellen))(?<=(?:\d|euro|uur) )/g, '. '],
+  [
+    / (?=maat [\dSMLX])(?<=\bin [^,.]{3,30} )(?<! (?:in|vanaf|tot|t\/m|en|alleen|nog|de|voor|van) )/g,
     ', ',
   ],
   [/(m²|kamers) (?=\d+ (?:slaap)?kamers|€|vraagprijs)/g, '$1, '],

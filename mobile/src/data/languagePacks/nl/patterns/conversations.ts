@@ -11,7 +11,7 @@ export const tip: IntentPatterns = {
     'Voor de volgende keer: {lead}',
     '<Mijn|Ons> advies: {lead}',
     'Even opfrissen: {lead}',
-    '~{lead}. Graag gedaan.',
+    'Kleine tip: {lead}',
     'Doe er [je|uw] voordeel mee: {lead}',
     'Van <mij|ons> voor [jou|u]: {lead}',
     'Spiekbriefje: {lead}',
@@ -39,7 +39,6 @@ export const tip: IntentPatterns = {
       'Als één iemand hier iets aan heeft, is deze post al geslaagd.',
     ],
     teach: [
-      'Goed om in [je|uw] achterhoofd te houden.',
       'Meer weten? Vraag maar raak in de reacties.',
       'Vragen hierover? Stel ze gerust hieronder.',
     ],
@@ -142,7 +141,7 @@ export const topic: IntentPatterns = {
       'Nieuwsgierig geworden? Vraag gerust wat er mogelijk is.',
     ],
     story: [
-      'Sommige dingen vervelen nooit, hoe vaak ze ook voorbijkomen. Dit is er zo een.',
+      'Een klein stukje van <mijn|onze> dag.',
       'De dagen vliegen voorbij, dus hier <sta ik|staan we> graag even bij stil.',
     ],
     teach: [
@@ -152,7 +151,7 @@ export const topic: IntentPatterns = {
   },
   ctas: {
     save: ['Bewaar deze post voor later.', 'Sla dit op als inspiratie.'],
-    share: ['Deel dit met iemand die hiervan houdt.'],
+    share: ['Deel dit met iemand die dit ook wil zien.'],
   },
   hashtags: [],
 };

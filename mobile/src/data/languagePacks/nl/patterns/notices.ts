@@ -73,17 +73,17 @@ export const apology: IntentPatterns = {
 
 export const setback: IntentPatterns = {
   leadHooks: [
-    'Eerlijk: {lead}',
+    'Korte update: {lead}',
     'Even eerlijk: {lead}',
     'Zonder filter: {lead}',
     'Ook dit hoort erbij: {lead}',
-    'De eerlijke versie: {lead}',
+    'Anders dan gepland: {lead}',
     'Het zit niet altijd mee: {lead}',
     'Zoals het is: {lead}',
-    'Even hardop: {lead}',
-    'De andere kant: {lead}',
-    'Geen mooi plaatje vandaag: {lead}',
-    'Dit moet er even uit: {lead}',
+    'Even bijpraten: {lead}',
+    'Zo staat het ervoor: {lead}',
+    'Intussen hier: {lead}',
+    'Dit speelt er: {lead}',
     'Zonder omwegen: {lead}',
     'Open kaart: {lead}',
     'Niet alles gaat vanzelf: {lead}',
@@ -100,26 +100,20 @@ export const setback: IntentPatterns = {
       '[Je|Uw] steun betekent veel, op goede en op mindere dagen.',
       'Fijn dat [je|u] er ook op mindere dagen bij bent.',
     ],
-    story: [
-      '<Ik laat|We laten> liever het hele verhaal zien dan alleen de mooie stukken.',
-      'Niet leuk om te vertellen, wel eerlijk.',
-    ],
+    story: ['Het loopt niet altijd zoals gepland.', 'Sommige dingen heeft niemand in de hand.'],
     teach: [
       'Herkenbaar? Dan [ben je|bent u] dus niet de enige.',
-      'Geen enkele feed laat het hele plaatje zien.',
+      'Ervaring hiermee? Tips zijn welkom.',
     ],
   },
   ctas: {
-    save: ['Bewaar deze post voor een dag waarop het tegenzit.'],
-    share: ['Deel dit met iemand die dit herkent.'],
+    save: ['Bewaar deze post als [je|u] wilt.'],
+    share: ['Deel dit bericht gerust.'],
   },
-  hashtags: ['eerlijkverhaal', 'hetechteleven', 'hoorterbij', 'zonderfilter'],
+  hashtags: ['hetechteleven', 'update', 'zonderfilter', 'eerlijkverhaal'],
 };
 
-const SOMBER_CLOSINGS = [
-  'Bedankt dat [je|u] de tijd neemt om dit te lezen.',
-  'Alle steun betekent veel.',
-];
+const SOMBER_CLOSINGS = ['Dank aan iedereen die meeleeft.', 'Alle steun betekent veel.'];
 
 /** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
 export const somber: IntentPatterns = {
@@ -152,8 +146,8 @@ export const somber: IntentPatterns = {
     teach: SOMBER_CLOSINGS,
   },
   ctas: {
-    save: ['Bewaar dit bericht gerust.'],
-    share: ['Delen mag.'],
+    save: ['Wie wil, kan dit bericht bewaren.'],
+    share: ['Wie wil, mag dit bericht delen.'],
   },
   hashtags: ['persoonlijk', 'persoonlijkbericht', 'uithethart', 'evenstilstaan'],
 };

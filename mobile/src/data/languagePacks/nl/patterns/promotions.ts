@@ -37,10 +37,7 @@ export const offer: IntentPatterns = {
       'Aan wie [vertel jij|vertelt u] dit als eerste?',
       'Al in de verleiding?',
     ],
-    soft_sell: [
-      '[Twijfelde je|Twijfelde u] nog? Dan is dit een mooi moment.',
-      'Eerst nog iets vragen? Stuur gerust een berichtje.',
-    ],
+    soft_sell: ['Doe er [je|uw] voordeel mee.', 'Vragen? Stuur gerust een berichtje.'],
     story: [
       'Zie het als <mijn|onze> manier om dank [je|u] wel te zeggen.',
       "Af en toe iets extra's kunnen doen: daar <word ik|worden we> zelf ook blij van.",
@@ -126,12 +123,12 @@ export const launch: IntentPatterns = {
       'Wat is [je|uw] eerste indruk?',
     ],
     soft_sell: [
-      'Klinkt dat goed? Stuur gerust een berichtje.',
+      'Benieuwd? Neem gerust een kijkje.',
       'Meer weten? <Ik vertel|We vertellen> er graag over.',
     ],
     story: [
       'Dit soort nieuws <deel ik|delen we> het allerliefst.',
-      'Het blijft elke keer een beetje spannend om zoiets te vertellen.',
+      '<Ik ben|We zijn> benieuwd wat [je|u] ervan vindt.',
     ],
     teach: [
       'Wat [wil je|wilt u] erover weten? Vraag het hieronder.',
@@ -179,7 +176,7 @@ export const event: IntentPatterns = {
     engage: ['Wie is erbij? Laat het weten in de reacties.', 'Wie heeft er ook al zin in?'],
     soft_sell: [
       'Klinkt dat goed? Het zou leuk zijn als [je|u] erbij bent.',
-      'Nog aan het twijfelen? Stuur gerust een berichtje.',
+      'Vragen? Stuur gerust een berichtje.',
     ],
     story: [
       '<Ik heb|We hebben> er nu al zin in.',
@@ -334,7 +331,7 @@ export const product: IntentPatterns = {
   },
   ctas: {
     save: ['Bewaar deze post, dan [vind je|vindt u] het zo terug.', 'Sla dit op voor later.'],
-    share: ['Deel dit met iemand die hiernaar op zoek is.'],
+    share: ['Deel dit met iemand voor wie dit iets is.'],
   },
   hashtags: [],
 };

@@ -6,7 +6,7 @@ export const showcase: IntentPatterns = {
     'Kijk even mee: {lead}',
     'Dit mag gezien worden: {lead}',
     '~Tadaa: {lead}',
-    'Hier <word ik|worden we> blij van: {lead}',
+    'Het resultaat: {lead}',
     'Uitgelicht: {lead}',
     'Even laten zien: {lead}',
     'Hier <doe ik|doen we> het voor: {lead}',
@@ -30,10 +30,7 @@ export const showcase: IntentPatterns = {
       'Ook zoiets in gedachten? Stuur gerust een berichtje.',
       'Zelf een idee? <Ik denk|We denken> graag mee.',
     ],
-    story: [
-      'Het moment waarop alles samenkomt, blijft het mooiste.',
-      'Op zulke dagen <weet ik|weten we> weer precies waarom <ik dit doe|we dit doen>.',
-    ],
+    story: ['<Ik ben|We zijn> blij met het resultaat.', 'Hier <word ik|worden we> nou blij van.'],
     teach: [
       'Benieuwd hoe zoiets tot stand komt? Vraag maar raak.',
       'Vragen over de aanpak? Stel ze hieronder.',
@@ -70,22 +67,19 @@ export const milestone: IntentPatterns = {
     'Hier <sta ik|staan we> even bij stil',
   ],
   closings: {
-    engage: ['Sinds wanneer [volg jij|volgt u] <mij|ons> al?', 'Wie viert er mee?'],
+    engage: ['Felicitaties zijn welkom in de reacties.', 'Wie viert er mee?'],
     soft_sell: [
       'Fijn dat [je|u] erbij bent. Op naar wat nog komt.',
       'Of [je|u] hier nu al lang meeleest of pas net: fijn dat [je|u] er bent.',
     ],
-    story: [
-      'Meestal gaat alles gewoon door, maar vandaag <geniet ik|genieten we> er even van.',
-      "Heel veel kleine stappen, en dan ineens zo'n moment.",
-    ],
+    story: ['Daar <ben ik|zijn we> best een beetje trots op.', 'Dat is wel een feestje waard.'],
     teach: [
       'De les? Kleine stappen tellen op.',
       'Ook ergens naartoe aan het werken? Blijf gaan, stap voor stap.',
     ],
   },
   ctas: {
-    save: ['Bewaar deze post voor als [je|u] een duwtje nodig hebt.'],
+    save: ['Bewaar deze post als herinnering.'],
     share: ['Deel dit en vier het mee.'],
   },
   hashtags: ['mijlpaal'],
@@ -272,22 +266,28 @@ export const behindTheScenes: IntentPatterns = {
   hashtags: ['achterdeschermen'],
 };
 
+/** Valid after good, bad or funny news that no cue matched. */
+const NEUTRAL_STORY_CLOSINGS = [
+  'Dat <wilde ik|wilden we> [je|u] even vertellen.',
+  'Laat gerust een reactie achter.',
+];
+
 export const anecdote: IntentPatterns = {
   leadHooks: [
     'Echt gebeurd: {lead}',
     'Waargebeurd: {lead}',
     'Uit de praktijk: {lead}',
-    '~Moet [je|u] horen: {lead}',
-    'Zo gaat dat dan: {lead}',
+    '{lead}',
+    'Uit het leven gegrepen: {lead}',
     'Dit blijft <me|ons> bij: {lead}',
     'Klein verhaal: {lead}',
     'Uit <mijn|ons> dagboek: {lead}',
     'Even terugblikken: {lead}',
     'Zo ging het: {lead}',
-    'Dit <moet ik|moeten we> even vertellen: {lead}',
-    '~Nou: {lead}',
+    'Intussen bij <mij|ons>: {lead}',
+    'Korte update: {lead}',
     'Even bijpraten: {lead}',
-    'Om te onthouden: {lead}',
+    'Dit gebeurde er: {lead}',
   ],
   standaloneHooks: [
     'Dit <moet ik|moeten we> even vertellen',
@@ -301,15 +301,12 @@ export const anecdote: IntentPatterns = {
       'Benieuwd naar wat <ik doe|we doen>? Kijk gerust even rond.',
       'Meer weten? Stuur gerust een berichtje.',
     ],
-    story: [
-      'Het zijn van die momenten die blijven hangen.',
-      'Zoiets <vergeet ik|vergeten we> niet snel.',
-    ],
-    teach: ['Zo valt er elke dag wel iets te leren.', 'Meer weten? Vraag het gerust hieronder.'],
+    story: NEUTRAL_STORY_CLOSINGS,
+    teach: ['Vragen hierover? Stel ze gerust.', 'Meer weten? Vraag het gerust hieronder.'],
   },
   ctas: {
-    save: ['Bewaar deze post om nog eens terug te lezen.'],
-    share: ['Deel dit met iemand die dit herkent.'],
+    save: ['Bewaar deze post gerust voor later.'],
+    share: ['Doet dit [je|u] aan iemand denken? Stuur het door.'],
   },
   hashtags: [],
 };
@@ -319,17 +316,17 @@ export const update: IntentPatterns = {
     'Even bijpraten: {lead}',
     'Intussen hier: {lead}',
     'Even dit: {lead}',
-    'Trouwens: {lead}',
+    '{lead}',
     'Even tussendoor: {lead}',
-    'Dit <wil ik|willen we> even vertellen: {lead}',
-    '~Voor [je|u] verder scrolt: {lead}',
+    'Zo staat het ervoor: {lead}',
+    'Een berichtje van <mij|ons>: {lead}',
     'Nieuws van hier: {lead}',
-    '[Heb je|Hebt u] even? {lead}',
+    'Dit speelt er: {lead}',
     'Korte update: {lead}',
     'Het laatste nieuws: {lead}',
     'Even kort: {lead}',
-    'Dit houdt <me|ons> bezig: {lead}',
-    'Nu [je|u] er toch bent: {lead}',
+    'Uit <mijn|onze> dag: {lead}',
+    'Update: {lead}',
   ],
   standaloneHooks: [
     'Even bijpraten: {topic}',
@@ -344,12 +341,12 @@ export const update: IntentPatterns = {
       'Wat [vind jij|vindt u]? Laat het weten in de reacties.',
     ],
     soft_sell: ['Meer weten? Stuur gerust een berichtje.', 'Vragen? <Ik hoor|We horen> het graag.'],
-    story: ['Bedankt voor het lezen.', 'Fijn dat [je|u] meeleest.'],
+    story: NEUTRAL_STORY_CLOSINGS,
     teach: ['Vragen hierover? Stel ze gerust hieronder.', 'Meer uitleg nodig? Vraag het gerust.'],
   },
   ctas: {
     save: ['Bewaar deze post voor later.', 'Sla dit op, dan [vind je|vindt u] het zo terug.'],
-    share: ['Deel dit met iemand die dit wil weten.'],
+    share: ['Deel dit bericht gerust.', 'Stuur dit gerust door.'],
   },
   hashtags: [],
 };

@@ -1,8 +1,9 @@
 import { parseTradeHashtags } from '../../parseTradeHashtags';
 
+/** The first matching line applies, so specific cues precede general ones. */
 export const tradeHashtags = parseTradeHashtags(`
 *slager, *slagerij: slagerij slager slagersvak ambachtelijk kooplokaal
-vishandel, visboer, viswinkel: vishandel vis versevis visspecialist kooplokaal
+vishandel, visboer, viswinkel, viskraam, visspecia*: vishandel vis versevis visspecialist kooplokaal
 kaas*: kaas kaaswinkel kaasspecialist kaasliefhebber kooplokaal
 chocola*: chocolade chocolatier chocolaterie bonbons ambachtelijk
 ijssalon, ijs, ijsmaker*: ijssalon ijs ijsje schepijs ijsliefhebber
@@ -30,6 +31,7 @@ boks*, kickboks*, vechtsport*, judo*: vechtsport training martialarts sporten di
 surf*, kitesurf*: watersport surfen surf surflife ophetwater
 zwem*: zwemmen zwemles zwembad zwemplezier zwemschool
 dans*, ballet*: dans dansen dansles dansschool dansplezier
+pianostemmer, vioolbouw*, gitaarbouw*: muziek muziekinstrument ambacht vakwerk vakmanschap
 piano*, gitaar*, muziekles*, muziekschool, muziekdocent*, zangles*: muziek muziekles muziekmaken muziekonderwijs muziekdocent
 band, muzi*, zang*, dj: muziek livemuziek muzikant muziekmaken muziekliefhebber
 podcast*: podcast podcastmaker podcasttip luistertip podcasts
@@ -40,7 +42,7 @@ kaars*: kaarsen kaarslicht sfeerinhuis kaarsenmaken woonaccessoires
 zeep*: zeep zeepmaken handgemaaktezeep verzorging ambachtelijk
 sieraden*, goudsmid, edelsmid, juwel*: sieraden juwelen sieraad jewelry accessoires
 hout*, meubelmaker*, timmer*, schrijnwerk*: houtbewerking vakwerk hout maatwerk vakmanschap
-naai*, kleermaker*, stoffeer*: atelier stoffen maatwerk vakwerk handwerk
+naai*, kleermaker*, kledingrepar*, *stoffeer*: atelier stoffen maatwerk vakwerk handwerk
 loodgieter*, install*, verwarming*: installatietechniek loodgieter installateur sanitair vakwerk
 elektri*, elektro*, zonnepanelen: elektrotechniek elektricien elektra installatietechniek vakwerk
 dak*: dakwerken dakdekker dakonderhoud bouw vakwerk
@@ -65,4 +67,47 @@ web*, grafisch*: ontwerp design vormgeving ontwerper designstudio
 *coach, coach*: coaching coach persoonlijkegroei ontwikkeling mindset
 wedding*, trouw*, evenement*, event*: evenementen eventplanning feest vieren organisatie
 hotel, b b, bed and breakfast, camping, vakantie*: overnachten gastvrijheid eropuit weekendjeweg vakantie
-kringloop*, tweedehands*, antiek*, brocante: tweedehands hergebruik vintage tweedeleven schatzoeken`);
+kringloop*, tweedehands*, antiek*, brocante: tweedehands hergebruik vintage tweedeleven schatzoeken
+opticien, optiek*, brillen*: bril brillen optiek oogzorg goedzien
+audicien, hoor*: horen gehoor hoorzorg hoortoestel beterhoren
+tand*, mondhyg*, orthodont*: mondzorg gebit tandarts mondgezondheid tanden
+apothe*, drogist*, huisarts*: gezondheid zorg advies indebuurt welzijn
+logoped*, ergother*, podother*, *zorg: zorg gezondheid welzijn werkenindezorg uitdepraktijk
+uitvaart*, begrafenis*: uitvaart afscheid uitvaartzorg herinneren rouw
+advoca*, notari*, jurist*: recht juridisch juridischadvies wetgeving goedgeregeld
+verhui*, transport*, koerier*: transport verhuizen onderweg logistiek teamwerk
+*koor, fanfare, harmonie, *orkest: muziek samenmuziekmaken repetitie muziekmaken verenigingsleven
+scouting, stichting, buurt*, vrijwillig*, dagbesteding, voedselbank: samen vrijwilligers indebuurt meedoen voorelkaar
+taxi*: taxi onderweg vervoer taxichauffeur personenvervoer
+schoorsteen*, glaszet*, glashandel, sloten*, metsel*, stratenmaker, vloer*: vakwerk vakman onderhoud woning vakmanschap
+schoenmaker*: schoenmakerij schoenreparatie schoenen ambacht vakwerk
+klok*, horloge*, uurwerk*: uurwerk klokken horloges ambacht vakwerk
+schaats*: schaatsen schaatssport ijsbaan ophetijs wintersport
+voetbal*, hockey*, tennis*, padel*, *vereniging: sport club samensporten clubliefde verenigingsleven
+klim*, boulder*: klimmen boulderen klimhal klimsport sporten
+groente*, fruit*, *teler, *kwekerij: vers vanhetland seizoen kooplokaal streekproducten
+thee*: thee theetijd theeliefhebber kopjethee lossethee
+*theater*, museum, bioscoop, filmhuis, galerie: cultuur uittip kunstencultuur cultuurtip eropuit
+speelgoed*, *spellen*: spelen speelgoed spelletjes speelplezier samenspelen
+architect*: architectuur ontwerp bouwen wonen vormgeving
+druk*, *drukkerij: drukwerk drukkerij print papier vormgeving
+wol*, stoffen*, brei*, haak*: handwerken zelfmaken creatiefbezig handgemaakt hobby
+*kleding*, *mode, mode*, *boetiek, schoen*, lingerie*: kleding outfitinspiratie stijl outfit kledingstijl
+*fotogra*, foto*: fotografie fotograaf fotograferen momentopname achterdecamera
+*yoga*: yoga yogales ontspanning opdemat yogamoment
+*fitness*, sport*: sporten training bewegen fitblijven sport
+*bakker*, *taart*: bakken bakkerij versgebakken ambachtelijk bakkersvak
+koffie*, *cafe: koffie horeca koffietijd gastvrijheid koffiepauze
+*restaurant, *keuken, kook*, strand*, *toko: lekkereten culinair uitdekeuken smaak aantafel
+*huid*, beauty*, schoonheid*: huidverzorging verzorging skincare huid schoonheid
+hond*, katten*, dier*: huisdieren dieren dierenliefde viervoeter dierenvriend
+*kapper, *kapsalon, haar*: kapper kapsel kappersvak haarverzorging mooihaar
+*keramiek*, pottenbak*: keramiek pottenbakken handgemaakt klei ambacht
+*plant*, *tuin: planten tuinieren groenevingers groen plantenliefde
+*reis*, *reizen, wandel*, camper*: reizen eropuit onderweg opreis buitenleven
+mama*, papa*, moeder*, vader*, gezin*: ouderschap gezinsleven levenmetkinderen gezin opvoeden
+*interieur*, woon*, meubel*: interieur wonen wooninspiratie woonideeën thuisgevoel
+*boek*: boeken lezen leesplezier boekenliefde leestijd
+*marketing*, communicatie*, seo: marketing communicatie zichtbaarheid strategie ondernemen
+*winkel, *zaak, *shop, *kraam, *handel: kooplokaal winkelen steunlokaal lokaalondernemen indebuurt
+*maker, *makerij, *reparatie, *smid: ambacht vakwerk vakmanschap werkplaats handwerk`);

@@ -143,7 +143,7 @@ Was jeans binnenstebuiten en koud, dan blijft de kleur mooi.
 jas, jassen, blazer, winterjas, winterjassen
 De jas maakt de outfit
 Neutraal of een opvallende kleur?
-Het eerste wat iedereen ziet, mag best mooi zijn.
+Van een goede jas [heb je|hebt u] jaren plezier.
 Eén laag erover en alles klopt ineens.
 Let bij het passen eerst op de schouders.
 
