@@ -66,11 +66,9 @@ it, software*, edv: digitalisierung software technologie tech informatik
 bestatt*, trauer*: bestattung abschied trauer erinnerung trauerkultur
 polster*, sattler*: polsterei handwerk polstern möbelstoffe ausaltmachneu
 schuhmach*, schuster*: schuhmacherei schuhreparatur handwerk schuhe reparieren
-uhr*: uhren uhrmacherhandwerk uhrwerk handwerk uhrenliebe
 kita, kindergarten, tagesmutter, *tagespflege, erzieher*: kitaalltag kinder kinderbetreuung pädagogik kindheit
 logopäd*, ergother*, heilprakt*: therapie praxisalltag gesundheit therapiealltag praxis
 psych*, *therapeut*: therapie mentalegesundheit psychologie selbstfürsorge praxisalltag
-schornstein*, kamin*: schornsteinfeger handwerk kamin heizen brandschutz
 käse*, *käserei, molkerei: käse käseliebe käsehandwerk genuss regional
 tee*: tee teezeit teeliebe teegenuss teekultur
 kletter*, boulder*: klettern bouldern kletterhalle klettersport boulderliebe
@@ -101,7 +99,7 @@ mama*, papa*, eltern*, familien*: familienleben familienalltag lebenmitkindern e
 *coach*: coaching weiterentwicklung klarheit veränderung impulse
 *verein, *feuerwehr: ehrenamt gemeinschaft engagement zusammenhalt vereinsleben
 *praxis, pflegedienst: gesundheit gesundheitswesen versorgung arbeitsalltag vorort
-handwerk*, *bau, schlosser*: handwerk handwerksbetrieb handwerkskunst handwerksalltag vomfach
+handwerk*, *bau, schlosser*, schornstein*: handwerk handwerksbetrieb handwerkskunst handwerksalltag vomfach
 *werkstatt, *manufaktur, *macher*, glaser*, *schmied*: handwerk werkstatt handarbeit werkstattalltag vomfach
 *hof, *zucht, schäfer*: landleben hofleben landwirtschaft regional hofalltag
 *laden, *geschäft, *handel, *shop, kiosk: einzelhandel lokaleinkaufen kauflokal supportyourlocal vorort
