@@ -12,6 +12,7 @@ import { ListRow } from '../components/ui/ListRow';
 import { Sheet } from '../components/ui/Sheet';
 import { listMoveOptions, type DropTarget } from '../domain/planning/dropRules';
 import { DRAFTS_SECTION_ID } from '../domain/planning/postOrder';
+import { capitalizeText } from '../domain/writing/prose';
 import { useFormatters } from '../i18n/LocaleProvider';
 import type { ScreenProps } from '../navigation/routes';
 import { selectToday } from '../store/clockSlice';
@@ -53,7 +54,9 @@ export function MovePostSheet({ navigation, route }: ScreenProps<'MovePost'>) {
             key={sectionId}
             icon={Calendar}
             trailingIcon={null}
-            label={sectionId === today ? t('plan.today') : formatDate(at, 'weekdayDate')}
+            label={
+              sectionId === today ? t('plan.today') : capitalizeText(formatDate(at, 'weekdayDate'))
+            }
             value={formatTime(at)}
             onPress={() => closeAndMove({ sectionId })}
           />

@@ -9,15 +9,16 @@ import { NextPostCard } from '../components/today/NextPostCard';
 import { ToolTiles } from '../components/today/ToolTiles';
 import { WeeklyGoalCard } from '../components/today/WeeklyGoalCard';
 import { Banner } from '../components/ui/Banner';
+import { useHasLargeText } from '../components/ui/breakpoints';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { Section } from '../components/ui/Section';
 import { TabHeader } from '../components/ui/TabHeader';
 import { Text } from '../components/ui/Text';
-import { useHasLargeText } from '../components/ui/useHasLargeText';
 import { parseLocalDate } from '../domain/planning/calendar';
 import { FREE_DAILY_LIMITS, getRemainingCount } from '../domain/quota/access';
+import { capitalizeText } from '../domain/writing/prose';
 import { useOpenCreate } from '../hooks/useOpenCreate';
 import { useFormatters } from '../i18n/LocaleProvider';
 import { useRootNavigation } from '../navigation/useRootNavigation';
@@ -49,7 +50,7 @@ export function TodayScreen() {
   const header = (
     <TabHeader
       title={t('common.tabs.Today')}
-      overline={formatDate(parseLocalDate(today), 'weekdayDate')}
+      overline={capitalizeText(formatDate(parseLocalDate(today), 'weekdayDate'))}
     >
       <IconButton
         isFilled

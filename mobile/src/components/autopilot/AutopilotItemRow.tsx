@@ -60,7 +60,7 @@ export function AutopilotItemRow({
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.text}
         >
-          <Text>{post.hook}</Text>
+          <Text maxFontSizeMultiplier={1.7}>{post.hook}</Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={isExpanded ? undefined : 1}>
             {post.caption}
           </Text>

@@ -12,9 +12,9 @@ import { useAppDispatch } from '../../store/hooks';
 import { saveChanges } from '../../store/storageThunks';
 import { spacing } from '../../theme/metrics';
 import { ScheduleButton } from '../schedule/ScheduleButton';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { useShowToast } from '../ui/ToastProvider';
-import { useHasLargeText } from '../ui/useHasLargeText';
 import { usePostSelector } from './usePostSelector';
 
 interface EditorActionsProps {

@@ -11,12 +11,12 @@ import { useServices } from '../../services/ServicesContext';
 import { fixPost } from '../../store/editorThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { sizes, spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
-import { useHasLargeText } from '../ui/useHasLargeText';
 import { describeIssue } from './describeIssue';
 import { useReachReport } from './useReachReport';
 

@@ -12,12 +12,7 @@ export function PrivacyNote() {
   return (
     <View style={styles.note}>
       <Icon icon={ShieldCheck} size={16} color="textSecondary" />
-      <Text
-        variant="footnote"
-        color="textSecondary"
-
-        style={styles.text}
-      >
+      <Text variant="footnote" color="textSecondary" style={styles.text}>
         {t('onboarding.privacy')}
       </Text>
     </View>

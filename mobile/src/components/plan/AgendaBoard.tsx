@@ -65,6 +65,12 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
     listRef.current?.scrollToOffset({ offset: frame.y, animated: false });
   }
 
+  function handleLoad() {
+    scrollRef(listRef.current?.getNativeScrollRef());
+    // The first scroll can reach the native view before its content has a size.
+    scrollToInitialRow();
+  }
+
   function handleSelect(localDate: string) {
     onSelect(localDate);
     const frame = listRef.current?.getLayout(rows.findIndex(row => row.key === localDate));
@@ -90,10 +96,9 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
           getItemType={row => row.type}
           renderItem={({ item }) => <AgendaRowView row={item} isDragged={item === draggedRow} />}
           ListFooterComponent={AgendaFooter}
-
           maintainVisibleContentPosition={{ disabled: true }}
           indicatorStyle="white"
-          onLoad={() => scrollRef(listRef.current?.getNativeScrollRef())}
+          onLoad={handleLoad}
           onCommitLayoutEffect={() => {
             if (!isPositionedRef.current) scrollToInitialRow();
             publishLayout();

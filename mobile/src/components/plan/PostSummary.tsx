@@ -5,12 +5,12 @@ import { getPostInstant, type Post } from '../../domain/posts/post';
 import { colors, tones } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { StatusBadge } from '../schedule/StatusBadge';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Icon } from '../ui/Icon';
 import { NetworkLogo } from '../ui/NetworkLogo';
 import { Photo } from '../ui/Photo';
 import { POST_TYPE_ICONS } from '../ui/postTypeIcons';
 import { Text } from '../ui/Text';
-import { useHasLargeText } from '../ui/useHasLargeText';
 
 const POST_TYPE_TONES = {
   engage: tones.hashtag,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AgendaDay } from '../../domain/planning/agenda';
 import { formatLocalDate, parseLocalDate } from '../../domain/planning/calendar';
 import { getKeyDateTitle } from '../../domain/trends/keyDate';
+import { capitalizeText } from '../../domain/writing/prose';
 import { useOpenCreate } from '../../hooks/useOpenCreate';
 import { useFormatters, useLanguage } from '../../i18n/LocaleProvider';
 import { selectToday } from '../../store/clockSlice';
@@ -82,7 +83,9 @@ export function DayRow({ day }: { day: AgendaDay }) {
           color={day.isPast ? 'textSecondary' : 'text'}
           style={styles.heading}
         >
-          {isToday ? t('plan.today') : formatDate(parseLocalDate(day.localDate), 'weekdayDate')}
+          {isToday
+            ? t('plan.today')
+            : capitalizeText(formatDate(parseLocalDate(day.localDate), 'weekdayDate'))}
         </Text>
         {day.isPast &&
           keyDateTitles.map((title, index) => <Badge key={index} label={title} tone="warning" />)}

@@ -41,13 +41,7 @@ export function WeekNavigator({ weekStart, today, onSelect }: WeekNavigatorProps
         onPress={() => moveByWeeks(-1)}
       />
       <View style={styles.center}>
-        <Text
-          aria-live="polite"
-          variant="bodyStrong"
-          align="center"
-
-          style={styles.range}
-        >
+        <Text aria-live="polite" variant="bodyStrong" align="center" style={styles.range}>
           {t('plan.week.range', {
             start: formatDate(parseLocalDate(weekStart), 'shortDate'),
             end: formatDate(sunday, isCurrentYear ? 'shortDate' : 'dateWithYear'),

@@ -46,7 +46,7 @@ export function NetworksField({ heading, value, onChange, isInvalid }: FieldProp
               style={[styles.tile, isSelected && styles.selectedTile]}
             >
               <NetworkLogo network={network} size={46} />
-              <Text variant="label" maxFontSizeMultiplier={1.2}>
+              <Text variant="label" maxFontSizeMultiplier={1.1}>
                 {NETWORK_NAMES[network]}
               </Text>
               {isSelected && <CheckMark />}

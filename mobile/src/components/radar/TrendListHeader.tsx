@@ -53,6 +53,12 @@ export function TrendListHeader({ trend, hasRefreshFailed }: TrendListHeaderProp
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingBottom: spacing.xs },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
 });

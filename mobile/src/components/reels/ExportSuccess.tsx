@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { getFitScale, OUTPUT_SIZES, scaleSize } from '../../domain/reels/crop';
 import { remapWords } from '../../domain/reels/cues';
 import type { ReelProject } from '../../domain/reels/reelProject';
@@ -21,6 +22,9 @@ import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
 import { useShowToast } from '../ui/ToastProvider';
 
+/** The height of everything but the thumbnail on a small phone. */
+const RESERVED_HEIGHT = 380;
+
 export function ExportSuccess({ project, videoPath }: { project: ReelProject; videoPath: string }) {
   const { t } = useTranslation();
   const { system } = useServices();
@@ -29,7 +33,10 @@ export function ExportSuccess({ project, videoPath }: { project: ReelProject; vi
   const { width, height } = useWindowDimensions();
   const timeline = buildTimeline(project);
   const outputSize = OUTPUT_SIZES[project.aspect];
-  const thumbnailScale = getFitScale(outputSize, { width: 0.76 * width, height: 0.42 * height });
+  const thumbnailScale = getFitScale(outputSize, {
+    width: 0.76 * width,
+    height: clamp(height - RESERVED_HEIGHT, 0.2 * height, 0.42 * height),
+  });
   useAnnouncement(t('reels.export.saved'));
 
   function writeCaption() {

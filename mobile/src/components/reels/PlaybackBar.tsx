@@ -28,15 +28,8 @@ export function PlaybackBar({ playback, timeline }: { playback: Playback; timeli
         label={t(isPlaying ? 'reels.editor.pause' : 'reels.editor.play')}
         onPress={isPlaying ? pausePlayback : startPlayback}
       />
-      <Text
-        variant="footnote"
-        color="textSecondary"
-        maxFontSizeMultiplier={1.3}
-        style={styles.time}
-      >
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-          {elapsedText}
-        </Text>
+      <Text variant="footnote" color="textSecondary" style={styles.time}>
+        <Text variant="bodyStrong">{elapsedText}</Text>
         {` / ${formatDuration(timeline.outputDurationMs)}`}
       </Text>
       {timeline.cuts.length > 0 && (
@@ -55,7 +48,7 @@ export function PlaybackBar({ playback, timeline }: { playback: Playback; timeli
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   time: { flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums'] },
   summary: { flexShrink: 1 },
 });

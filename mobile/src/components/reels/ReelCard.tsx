@@ -12,13 +12,13 @@ import { useAppDispatch } from '../../store/hooks';
 import type { Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { useShowToast } from '../ui/ToastProvider';
 import { Touchable } from '../ui/Touchable';
-import { useHasLargeText } from '../ui/useHasLargeText';
 
 const TITLE_WORD_COUNT = 16;
 

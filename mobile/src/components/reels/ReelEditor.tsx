@@ -14,6 +14,7 @@ import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StackHeader } from '../ui/StackHeader';
+import { PinnedContent } from '../ui/Text';
 import { PlaybackBar } from './PlaybackBar';
 import { ReelPreview } from './ReelPreview';
 import { SilencesPanel } from './SilencesPanel';
@@ -78,35 +79,39 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
           />
         </View>
       </View>
-      <View style={styles.controls}>
-        <PlaybackBar playback={playback} timeline={timeline} />
-        <Waveform editing={editing} timeline={timeline} playback={playback} />
-        <SegmentedControl
-          label={t('reels.editor.tools')}
-          options={TOOLS.map(value => ({ value, label: t(`reels.editor.tool.${value}`) }))}
-          value={tool}
-          onChange={setTool}
-        />
-      </View>
-      <View style={styles.panel}>
-        <ScrollView
-          key={tool}
-          alwaysBounceVertical={false}
-          indicatorStyle="white"
-          contentContainerStyle={[styles.panelContent, { paddingBottom: bottomInset }]}
-        >
-          {tool === 'silences' && <SilencesPanel editing={editing} playhead={playback.playhead} />}
-          {tool === 'subtitles' && (
-            <SubtitlesPanel
-              editing={editing}
-              transcription={transcription}
-              playhead={playback.playhead}
-            />
-          )}
-          {tool === 'size' && <SizePanel editing={editing} />}
-          {tool === 'trim' && <TrimPanel editing={editing} playhead={playback.playhead} />}
-        </ScrollView>
-      </View>
+      <PinnedContent>
+        <View style={styles.controls}>
+          <PlaybackBar playback={playback} timeline={timeline} />
+          <Waveform editing={editing} timeline={timeline} playback={playback} />
+          <SegmentedControl
+            label={t('reels.editor.tools')}
+            options={TOOLS.map(value => ({ value, label: t(`reels.editor.tool.${value}`) }))}
+            value={tool}
+            onChange={setTool}
+          />
+        </View>
+        <View style={styles.panel}>
+          <ScrollView
+            key={tool}
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+            contentContainerStyle={[styles.panelContent, { paddingBottom: bottomInset }]}
+          >
+            {tool === 'silences' && (
+              <SilencesPanel editing={editing} playhead={playback.playhead} />
+            )}
+            {tool === 'subtitles' && (
+              <SubtitlesPanel
+                editing={editing}
+                transcription={transcription}
+                playhead={playback.playhead}
+              />
+            )}
+            {tool === 'size' && <SizePanel editing={editing} />}
+            {tool === 'trim' && <TrimPanel editing={editing} playhead={playback.playhead} />}
+          </ScrollView>
+        </View>
+      </PinnedContent>
     </Screen>
   );
 }

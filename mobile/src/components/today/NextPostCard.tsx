@@ -11,6 +11,7 @@ import { selectNow } from '../../store/clockSlice';
 import { useAppSelector } from '../../store/hooks';
 import { sizes, spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Glow } from '../ui/Glow';
@@ -18,7 +19,6 @@ import { NetworkLogo } from '../ui/NetworkLogo';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useHasLargeText } from '../ui/useHasLargeText';
 
 function CountdownBadge({ dueAt }: { dueAt: Date }) {
   const { t } = useTranslation();

@@ -9,10 +9,10 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { selectAccess } from '../../store/accessSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useHasLargeText } from '../ui/useHasLargeText';
 
 const TOOLS = [
   { id: 'shadowban', routeName: 'ShadowbanCheck', icon: ShieldAlert, isPremium: false },

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../ui/breakpoints';
 import { CheckMark } from '../ui/CheckMark';
 import { Icon } from '../ui/Icon';
 import { Selectable } from '../ui/Selectable';
@@ -16,6 +17,7 @@ interface AnswerTileProps {
 }
 
 export function AnswerTile({ icon, label, description, isSelected, onPress }: AnswerTileProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Selectable
       role="radio"
@@ -24,9 +26,11 @@ export function AnswerTile({ icon, label, description, isSelected, onPress }: An
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
-      <View style={styles.icon}>
-        <Icon icon={icon} color="accentText" />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <Icon icon={icon} color="accentText" />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="bodyStrong">{label}</Text>
         <Text variant="footnote" color="textSecondary">

@@ -1,15 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, tones, type Tone } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHasLargeText } from './useHasLargeText';
-
-/** A longer message takes the whole width, with the action below it. */
-const MAX_INLINE_LENGTH = { regularText: 72, largeText: 24 };
 
 interface BannerProps {
   icon: LucideIcon;
@@ -23,11 +20,11 @@ interface BannerProps {
 export function Banner({ icon, message, tone = 'warning', action, isAnnounced }: BannerProps) {
   useAnnouncement(isAnnounced ? message : undefined);
   const { foreground, background } = tones[tone];
-  const isLong =
-    message.length > MAX_INLINE_LENGTH[useHasLargeText() ? 'largeText' : 'regularText'];
+  // A longer message claims more of the width, until the action wraps below it.
+  const widthPercent = clamp(message.length * useWindowDimensions().fontScale, 40, 100);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View style={[styles.content, isLong && styles.fullWidth]}>
+      <View style={[styles.content, { flexBasis: `${widthPercent}%` }]}>
         <Icon icon={icon} size={17} color={foreground} />
         <Text variant="footnote" color={foreground} style={styles.message}>
           {message}
@@ -55,13 +52,11 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: 10,
   },
-  fullWidth: { flexBasis: '100%' },
   message: { flex: 1, fontWeight: '500' },
   action: {
     minWidth: sizes.touchTarget,

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, tones } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { useHasLargeText, useIsNarrow } from './breakpoints';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHasLargeText } from './useHasLargeText';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'text', background: 'primary' },
@@ -41,6 +41,9 @@ export function Button({
 }: ButtonProps) {
   const { foreground, background } = VARIANT_COLORS[variant];
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
+  // The smaller sizes share a row, so they run out of room sooner.
+  const hasRoomForIcon = size === 'regular' ? !hasLargeText : !isNarrow;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -55,7 +58,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && !hasLargeText && <Icon icon={icon} color={foreground} />}
+      {icon && !isLoading && hasRoomForIcon && <Icon icon={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

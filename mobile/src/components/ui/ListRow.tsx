@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from './breakpoints';
 import { Icon } from './Icon';
 import { Selectable } from './Selectable';
 import { Text } from './Text';
@@ -22,9 +23,14 @@ interface RowLabelProps {
 }
 
 function RowLabel({ label, value, description, icon, leading, isDestructive }: RowLabelProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon ? <Icon icon={icon} color={isDestructive ? 'dangerText' : 'textMuted'} /> : leading}
+      {icon && !hasLargeText ? (
+        <Icon icon={icon} color={isDestructive ? 'dangerText' : 'textMuted'} />
+      ) : (
+        leading
+      )}
       <View style={styles.label}>
         <View style={styles.title}>
           <Text color={isDestructive ? 'dangerText' : 'text'} style={styles.text}>

@@ -29,6 +29,7 @@ export function SearchField({ label, value, onChangeText, onSubmit }: SearchFiel
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

@@ -1,11 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, FadeIn } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Selectable } from './Selectable';
 import { Text } from './Text';
+
+const MAX_FONT_SCALE = 1.4;
+const AVERAGE_CHARACTER_WIDTH = 8;
+const TARGET_PADDING = 3;
+
+/** Estimates how far `labels` can scale on one line. If they still do not fit, the track wraps. */
+function getFittingFontScale(labels: string[], windowWidth: number): number {
+  const paddingWidth = 2 * (spacing.lg + labels.length * (TARGET_PADDING + spacing.xs));
+  const textWidth = labels.join('').length * AVERAGE_CHARACTER_WIDTH;
+  return (windowWidth - paddingWidth) / textWidth;
+}
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -23,6 +34,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   isSunken,
 }: SegmentedControlProps<Value>) {
+  const labels = options.map(option => option.label);
+  const fittingFontScale = getFittingFontScale(labels, useWindowDimensions().width);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isSunken && styles.sunken]}>
       {options.map(option => {
@@ -45,7 +58,11 @@ export function SegmentedControl<Value extends string | number>({
                 />
               )}
               {option.icon && <Icon icon={option.icon} size={14} color={color} />}
-              <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
+              <Text
+                variant={fittingFontScale < 1 ? 'badge' : 'label'}
+                color={color}
+                maxFontSizeMultiplier={clamp(fittingFontScale, 1, MAX_FONT_SCALE)}
+              >
                 {option.label}
               </Text>
             </View>
@@ -64,7 +81,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   sunken: { backgroundColor: colors.surfaceSunken },
-  target: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, padding: 3 },
+  target: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    padding: TARGET_PADDING,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

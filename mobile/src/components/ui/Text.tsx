@@ -7,7 +7,7 @@ const MAX_PINNED_FONT_SCALE = 1.3;
 
 const MaxFontScaleContext = createContext(Infinity);
 
-/** Limits the text size of content that does not scroll, as the system does in its own bars. */
+/** Limits the text size of content that stays on screen, as the system does in its own bars. */
 export function PinnedContent({ children }: { children: ReactNode }) {
   return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }

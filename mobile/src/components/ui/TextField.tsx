@@ -67,8 +67,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { flexGrow: 1, maxWidth: '100%' },
   input: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
