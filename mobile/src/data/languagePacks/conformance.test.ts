@@ -155,7 +155,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
   it('has only valid, unflagged hashtags', () => {
     const tags = [
       ...patterns.fallbackHashtags,
-      ...(patterns.tradeHashtags ?? []).flatMap(trade => trade.hashtags),
+      ...patterns.tradeHashtags.flatMap(trade => trade.hashtags),
       ...intents.flatMap(([, value]) => value.hashtags),
       ...niches.flatMap(([, niche]) => Object.values(niche.hashtags).flat()),
     ];

@@ -27,6 +27,7 @@ const SALES_INTENTS: CueIntent[] = ['giveaway', 'hiring', 'offer', 'booking', 'p
 
 const MAX_TOPIC_WORDS = 4;
 const MAX_TEASER_WORDS = 3;
+const LONG_STORY_STATEMENT_COUNT = 4;
 
 function findPositiveIntent(statements: Statement[], { signals }: Lexicon): Intent | undefined {
   const isUpcoming = () =>
@@ -110,15 +111,22 @@ export function classifyIntent(
 
   const positiveIntent = findPositiveIntent(statements, lexicon);
   if (isTip && !positiveIntent) return 'tip';
-  if (hasCue(searchText, cues.notice) && !(isAlone && lead.isQuestion)) return 'notice';
-  if (hasCue(searchText, cues.setback) && !lead.isQuestion) {
-    // Advice often names the trouble that it prevents.
-    if (classifyByPostType(statements, postType, lexicon) === 'tip') return 'tip';
+  // A mishap in the middle of a long story does not set its tone.
+  const isLongStory = postType === 'story' && statements.length >= LONG_STORY_STATEMENT_COUNT;
+  const toneText = isLongStory ? joinSearchTexts(statements.slice(0, 2)) : searchText;
+  const isNotice = hasCue(toneText, cues.notice) && !(isAlone && lead.isQuestion);
+  const isSetback = hasCue(toneText, cues.setback) && !lead.isQuestion;
+  // Advice often names the trouble that it prevents.
+  if ((isNotice || isSetback) && classifyByPostType(statements, postType, lexicon) === 'tip')
+    return 'tip';
+  if (isNotice) return 'notice';
+  if (isSetback)
     return positiveIntent && positiveIntent !== 'behindTheScenes' ? 'update' : 'setback';
-  }
   if (positiveIntent) return positiveIntent;
   if (statements.at(-1)?.isQuestion) return 'question';
-  if (lead.isQuestion && hasCue(searchText, lexicon.signals.themes.comment)) return 'question';
+  const expectsReplies =
+    postType === 'engage' || hasCue(searchText, lexicon.signals.themes.comment);
+  if (lead.isQuestion && expectsReplies) return 'question';
   return isAlone && isNounPhrase(lead, lexicon)
     ? 'topic'
     : classifyByPostType(statements, postType, lexicon);

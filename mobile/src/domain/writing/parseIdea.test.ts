@@ -14,6 +14,8 @@ describe('parseIdea', () => {
     ['we bake rye, spelt and wheat', ['we bake rye, spelt and wheat']],
     ['two loaves left dm to order', ['two loaves left', 'DM to order']],
     ['SALE ON FRIDAY WITH CODE CRUST', ['sale on Friday with code CRUST']],
+    ['Rye is back, we missed it.', ['Rye is back, we missed it']],
+    ['our oldest loaf, the dark rye, is back', ['our oldest loaf, the dark rye, is back']],
     ['tea or coffee', ['tea or coffee?']],
     ['write a post about our new oven', ['our new oven']],
   ])('splits and cleans %j', (idea, expectedTexts) => {
@@ -66,6 +68,7 @@ describe('classifyIntent', () => {
     ['our founder passed away, 20% off goes to charity', 'somber'],
     ['no sale this black friday, we keep prices fair', 'update'],
     ['rye or spelt', 'question'],
+    ['rye or spelt? we keep changing our minds', 'question'],
     ['sourdough', 'topic'],
   ])('classifies %j as %s', (idea, expectedIntent) => {
     expect(classifyIntent(parseIdea(idea, lexicon), 'engage', lexicon)).toBe(expectedIntent);

@@ -77,13 +77,14 @@ export function planStatementPost(
     subjectLines.length > 0
       ? subjectLines
       : writeClosing({ intent, postType, statements, topic, isRequired: body.length === 0 }, style);
-  // "Not vegan" must not be tagged #vegan, and bad news needs no tags beyond the niche's.
+  // "Not vegan" must not be tagged #vegan, nor a story with what it mentions in passing. Bad news
+  // needs no tags beyond the niche's.
   const taggedStatements =
     style.tone === 'serious'
       ? []
-      : statements.filter(
-          ({ isNegated, isQuestion }) => !isNegated || isQuestion || intent === 'tip',
-        );
+      : statements
+          .slice(0, postType === 'story' ? 2 : undefined)
+          .filter(({ isNegated, isQuestion }) => !isNegated || isQuestion || intent === 'tip');
   return {
     hooks,
     blocks: [

@@ -28,19 +28,24 @@ import type { WritingRequest } from './writingRequest';
 
 /** Below this limit a topic and an angle do not fit together. */
 const MIN_ANGLE_CAPTION_MAX = 280;
-/** A longer topic is too specific for an angle that shares one keyword with it. */
-const MAX_ANGLE_TOPIC_WORDS = 2;
 
+/** Lists the angles that mention every word of `topic`, not merely its subject. */
 function listUsableAngles(
   topic: string,
-  { target, layout, limits, seed }: Style,
+  { target, layout, limits, seed, pack }: Style,
 ): IdentifiedAngle[] {
   if (layout === 'overlay' || limits.captionMax < MIN_ANGLE_CAPTION_MAX) return [];
-  return orderByFreshness(
-    findAnglesByTopic(topic, target.niche, target.language),
-    seed,
-    target.recentPatternIds ?? [],
+  const { grammar, signals } = pack.lexicon;
+  const words = listContentWords(topic, grammar).filter(
+    word => !hasCue(toSearchText(word), signals.trendModifiers),
   );
+  const angles = findAnglesByTopic(topic, target.niche, target.language).filter(
+    ({ hook, lines, keywords }) => {
+      const angleStems = toStemText([hook, ...lines, ...keywords].join(' '), grammar);
+      return words.every(word => angleStems.includes(toStemText(word, grammar).trimEnd()));
+    },
+  );
+  return orderByFreshness(angles, seed, target.recentPatternIds ?? []);
 }
 
 /** Returns `template`, preceded by `topic` unless it names it, or null if that is too long. */
@@ -83,10 +88,7 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
   ].filter(Boolean);
   const topic = topics[0] ?? idea.hashtags[0] ?? '';
 
-  const angles =
-    listContentWords(topic, style.pack.lexicon.grammar).length <= MAX_ANGLE_TOPIC_WORDS
-      ? listUsableAngles(topic, style)
-      : [];
+  const angles = listUsableAngles(topic, style);
   const subject = findSubject(topic, style);
   // A lesson also starts a conversation, but it is no story and sells nothing.
   const angle =
@@ -133,21 +135,6 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
   return completePlan(topicHooks, closing, intent);
 }
 
-/** Finds a lesson that mentions every word of `title`, not merely its subject. */
-function findAnswer(title: string, style: Style): IdentifiedAngle | undefined {
-  const { grammar, signals } = style.pack.lexicon;
-  const words = listContentWords(title, grammar).filter(
-    word => !hasCue(toSearchText(word), signals.trendModifiers),
-  );
-  return listUsableAngles(title, style).find(({ postType, hook, lines, keywords }) => {
-    const angleStems = toStemText([hook, ...lines, ...keywords].join(' '), grammar);
-    return (
-      postType === 'teach' &&
-      words.every(word => angleStems.includes(toStemText(word, grammar).trimEnd()))
-    );
-  });
-}
-
 /** Plans a post for a title with no content. "5 tips" loses its count, which nothing delivers. */
 export function planOpenTopicPost(
   request: WritingRequest,
@@ -160,7 +147,7 @@ export function planOpenTopicPost(
     ...idea,
     statements: [createStatement({ text: title, listStyle: null }, lexicon)],
   };
-  const answer = findAnswer(title, style);
+  const answer = listUsableAngles(title, style).find(angle => angle.postType === 'teach');
   const plan = planStatementPost(request, titleIdea, answer ? 'tip' : 'openTopic', style);
   return answer ? { ...plan, blocks: [...layOutAngle(answer, true, style), ...plan.blocks] } : plan;
 }

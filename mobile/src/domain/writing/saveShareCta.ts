@@ -23,7 +23,8 @@ export function writeCtas(intent: Intent, style: Style): Phrase[] {
   };
   const selectCta = (patterns: CtaPatterns) =>
     renderTemplates(listTemplates(patterns), {}, style).slice(0, 1);
-  const fullCtas = isProfessional && tone !== 'serious' ? professionalCtas : intents[intent].ctas;
+  const needsOwnCta = tone === 'serious' || intent === 'hiring';
+  const fullCtas = isProfessional && !needsOwnCta ? professionalCtas : intents[intent].ctas;
   return [
     ...(layout === 'overlay' ? [] : selectCta(fullCtas)),
     ...selectCta(shortCtas),

@@ -22,6 +22,8 @@ const MIN_LEAD_WORDS = 3;
 const FRAME_LENGTH = 22;
 /** A longer hook reads as a paragraph, even where the network shows all of it. */
 const MAX_LEAD_LENGTH = 100;
+/** Up to this length, a whole sentence reads better than one that trails off. */
+const MAX_UNCUT_LEAD_LENGTH = 140;
 
 /** The cut at the first comma or colon, if both parts can stand alone. */
 function findPunctuationCut(
@@ -116,10 +118,17 @@ export function selectLead(statements: Statement[], style: Style): LeadSplit {
       ? applyCut(cut)
       : { lead: first, body: rest };
   }
-  const cut =
-    [findDetailCut(first, style), findPunctuationCut(first, style)].find(
-      candidate => candidate && isHookWithinLimits(candidate[0], limits),
-    ) ?? findTrailingCut(first, Math.min(limits.hookVisibleChars, MAX_LEAD_LENGTH), style);
+  const cut = [findDetailCut(first, style), findPunctuationCut(first, style)].find(
+    candidate => candidate && isHookWithinLimits(candidate[0], limits),
+  );
   if (cut) return applyCut(cut);
+  if (isWithinLimit && first.text.length <= MAX_UNCUT_LEAD_LENGTH)
+    return { lead: first, body: rest };
+  const trailingCut = findTrailingCut(
+    first,
+    Math.min(limits.hookVisibleChars, MAX_LEAD_LENGTH),
+    style,
+  );
+  if (trailingCut) return applyCut(trailingCut);
   return isWithinLimit ? { lead: first, body: rest } : { lead: null, body: statements };
 }

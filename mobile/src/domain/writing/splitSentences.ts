@@ -4,7 +4,8 @@ import type { Lexicon } from './lexicon';
 import { countWords, isStopWord } from './words';
 
 const DASH = /^[-–—•|](?: |$)/;
-const BARE_PRICE = /^(?:R?[$€£] ?[\d.,]+|[\d.,]+\s?€)\.?$/;
+const BARE_PRICE = /^(?:R?[$€£] ?[\d.,]+|[\d.,]+\s?(?:€|[Ee]uros?))\.?$/;
+const FINISHED_SENTENCE = /^[¿¡]?[A-ZÀ-Þ].*[.!?]$/;
 const MIN_CLAUSE_WORDS = 3;
 const MIN_RAMBLE_WORDS = 24;
 const MIN_RAMBLE_PART_WORDS = 8;
@@ -76,6 +77,10 @@ function isCommaSplice(left: string, right: string, lexicon: Lexicon): boolean {
   const rightText = toSearchText(right);
   if (hasCue(rightText, grammar.runOnOpeners)) return true;
   if (hasCue(rightText, grammar.continuations)) return false;
+  // In "my mother, who taught me to sew, retired" the verb belongs to the first segment.
+  const startsWithVerb = hasCue(toSearchText(right.split(' ')[0] ?? ''), grammar.finiteVerbs);
+  if (startsWithVerb && left.includes(', ') && !hasCue(rightText, grammar.questionOpeners))
+    return false;
   if (countWords(left) < MIN_CLAUSE_WORDS && isStopWord(left.split(' ')[0] ?? '', grammar))
     return false;
   return (
@@ -83,7 +88,9 @@ function isCommaSplice(left: string, right: string, lexicon: Lexicon): boolean {
     hasCue(rightText, grammar.questionOpeners) ||
     (countWords(right) >= MIN_CLAUSE_WORDS && hasCue(rightText, grammar.finiteVerbs)) ||
     findFactKinds(right, rightText, lexicon).some(kind =>
-      kind === 'quantity' ? !left.includes(', ') : !BARE_PRICE.test(right),
+      kind === 'quantity'
+        ? !left.includes(', ') && countWords(left) >= MIN_CLAUSE_WORDS
+        : !BARE_PRICE.test(right),
     )
   );
 }
@@ -124,6 +131,8 @@ function splitRamble(text: string, { grammar }: Lexicon): string[] {
 
 /** Splits a sentence that strings several statements together with commas or with nothing. */
 export function splitClauses(sentence: string, lexicon: Lexicon): string[] {
+  // A writer who set the capital and the period has also set the commas.
+  if (FINISHED_SENTENCE.test(sentence) && sentence.includes(', ')) return [sentence];
   const [firstSegment = '', ...segments] = sentence.split(/[,;] /);
   const clauses: string[] = [];
   let clause = firstSegment;

@@ -105,7 +105,7 @@ function listTradeTags(
   { lexicon: { grammar }, patterns }: LanguagePack,
 ): readonly string[] {
   const nicheText = toSearchText(niche);
-  const trade = (patterns.tradeHashtags ?? []).find(({ cues }) => hasCue(nicheText, cues));
+  const trade = patterns.tradeHashtags.find(({ cues }) => hasCue(nicheText, cues));
   if (trade) return trade.hashtags;
   const [ownTag] = listOwnNicheTags(niche, grammar);
   const templates = patterns.nicheHashtags.slice(0, countWords(niche) > 1 ? 1 : undefined);

@@ -17,16 +17,19 @@ import type { Phrase, RenderedTemplate } from './templates';
 import { renderTemplates, resolveVariants } from './templates';
 import { listStems, splitFoldedWords } from './words';
 
-const getCommonWords = cacheByKey(({ lexicon: { grammar, signals }, content }: LanguagePack) => {
-  const topics = Object.values(content.niches).flatMap(niche => niche.topics);
-  const phrases = [
-    grammar.stopWords,
-    grammar.sentenceOpeners,
-    topics,
-    ...Object.values(signals.intents),
-  ];
-  return new Set(splitFoldedWords(phrases.flat().join(' ')));
-});
+const getCommonWords = cacheByKey(
+  ({ lexicon: { calendar, grammar, signals }, content }: LanguagePack) => {
+    const topics = Object.values(content.niches).flatMap(niche => niche.topics);
+    const phrases = [
+      calendar.dateWords,
+      grammar.stopWords,
+      grammar.sentenceOpeners,
+      topics,
+      ...Object.values(signals.intents),
+    ];
+    return new Set(splitFoldedWords(phrases.flat().join(' ')));
+  },
+);
 
 /** Prepares `text` to follow a colon. An unknown first word may be a name and keeps its capital. */
 export function toInlineCase(text: string, { pack }: Style): string {
