@@ -215,9 +215,9 @@ No tasting vocabulary needed. “Strong but not bitter” is plenty to go on.
       'table',
     ],
     hashtags: {
-      large: ['hospitality', 'restaurant', 'dinnertime', 'cheflife', 'dining'],
+      large: ['hospitality', 'restaurant', 'foodlover', 'cheflife', 'dining'],
       medium: ['eatingout', 'restaurantlife', 'diningout', 'eatlocal', 'kitchenlife'],
-      small: ['localrestaurant', 'outfordinner', 'onthemenu', 'fromthekitchen', 'atthetable'],
+      small: ['localrestaurant', 'goodfood', 'onthemenu', 'fromthekitchen', 'atthetable'],
     },
     angles: parseAngles(`
 teach: seasoning, lemon, sauce

@@ -221,7 +221,7 @@ An early conversation can make the rest feel much more manageable.
     hashtags: {
       large: ['marketing', 'digitalmarketing', 'marketers', 'branding', 'marketingstrategy'],
       medium: [
-        'contentstrategy',
+        'businessgrowth',
         'smallbusinessmarketing',
         'brandstrategy',
         'marketingideas',

@@ -25,7 +25,9 @@ const INCOMPLETE_WORD = `(?:${LINKING_WORD}|${toAlternation(`
   \\w+'\\w+, please, very, always, never, usually, absolutely, totally, honestly, maybe, sometimes,
   costs?, says?, said, think, thought, knows?, knew, hope, hoping, wish, means?, sure, glad, sorry, guess, feels?,
   felt, looks?, believe, promise, reali[sz]ed, reminder, signs?, reasons?, way, time, things?, told \\w+,
-  the (?:more|less|longer|better|harder|older), tell \\w+, turns out, found out, (?<!(?:day|week|weekend|month)s? )only`)})`;
+  the (?:more|less|longer|better|harder|older), tell \\w+, turns out, found out,
+  (?:[Hh]ow(?: many| much)?|[Ww]hat|[Ww]hich) \\w+, whatever, whether, everything, effort, patience,
+  (?<!(?:day|week|weekend|month)s? )only`)})`;
 
 /** What may follow a date or a time within the same clause. */
 const DATE_COMPLEMENT = `(?:${LINKING_WORD}|${toAlternation(`
@@ -57,7 +59,10 @@ const CLAUSE_OPENER = toAlternation(`
   swipe (?:for|to see), see you (?:on |next )?\\w+day, worth every \\w+$, you've got this, voting closes,
   congrats, what should (?:I|we), no more \\w+, must (?:drive|love), emergencies only,
   (?<=(?:closed|sold out|away) .+)back (?:on )?(?:\\w+day|tomorrow),
-  who's (?:in|coming), any (?:tips|ideas|suggestions)$, (?:gutted|obsessed)$`);
+  who's (?:in|coming), any (?:tips|ideas|suggestions|advice|recommendations)\\??$,
+  (?:would you|(?:would|does|has) anyone)(?<!\\b(?:[Ww]h[aeioy][tncr ]|[Hh]ow ).*),
+  guess (?:how|what|which|who),
+  (?:gutted|obsessed)$`);
 
 /** Matches the space before `nextPattern`, after at least `wordCount` words that can end a clause. */
 function matchClauseEnd(nextPattern: string, wordCount: number): RegExp {
@@ -82,7 +87,7 @@ function matchPhraseEnd(previousPattern: string, nextPattern: string): RegExp {
 export const punctuationRepairs: Replacement[] = [
   [matchClauseEnd(CLAUSE_OPENER, 2), ', '],
   [matchClauseEnd(`${PRICE} (?:an? [a-z]+|per [a-z]+|each|shipped|posted|delivered|ono)`, 5), ', '],
-  [matchClauseEnd('not (?:too|an?|the|your|just|in|on|at|after|before|\\d+)', 4), ', '],
+  [matchClauseEnd('not (?:too|an?|the|your|just|in|on|at|after|before|when|\\d+)', 4), ', '],
   [
     / (?=(?:but|so) (?:I|we|you|s?he|it|they|there|please|don't|no|my|our)\b|but (?:the|this|that|now|today|only|not)\b|so (?!that|many|much|far|few|long)(?<!(?:is|are|was|were|'s|'m|'re) so )(?:\w+ ){1,2}(?:is|are|will)\b)(?<=(?:\S*[\w%] ){3})(?<!\b(?:\w+thing|all|last|and|or|even) )/g,
     ', ',

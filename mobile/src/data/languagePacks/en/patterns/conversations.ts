@@ -125,11 +125,11 @@ export const topic: IntentPatterns = {
     "{topic}: let's talk about it",
     'A closer look: {topic}',
     "Today's focus: {topic}",
-    '~{topic}, anyone?',
+    'A quick look: {topic}',
     '~Currently: {topic}',
     'Today: {topic}',
     'One for today: {topic}',
-    'Worth its own post: {topic}',
+    'Up close: {topic}',
     "Let's talk: {topic}",
     '{topic}',
   ],
@@ -142,7 +142,7 @@ export const topic: IntentPatterns = {
       'Want the details? Just send <me|us> a message.',
       "Interested? Send <me|us> a message and <I'll|we'll> tell you more.",
     ],
-    story: ['A little glimpse of <my|our> day.', '<I|We> thought this deserved its own post.'],
+    story: ['A little glimpse of <my|our> day.', 'Thanks for following along.'],
     teach: [
       "What have you always wanted to know about this? Ask below and <I'll|we'll> answer.",
       'New to this? Ask <me|us> anything. No question is too basic.',
@@ -150,7 +150,7 @@ export const topic: IntentPatterns = {
   },
   ctas: {
     save: ["Save this if you'd like to come back to it."],
-    share: ["Share this with someone who'd be interested.", 'Share this if someone came to mind.'],
+    share: ["Share this with someone who'd be interested."],
   },
   hashtags: [],
 };
@@ -169,8 +169,8 @@ export const openTopic: IntentPatterns = {
     'Q&A: {lead}',
     'Join the conversation: {lead}',
     "{lead}. Let's talk.",
-    '{lead}. Ask away.',
-    '{lead}. Bring your questions.',
+    "Today's topic: {lead}",
+    'On <my mind|our minds>: {lead}',
     'One for the comments: {lead}',
   ],
   standaloneHooks: [
@@ -194,13 +194,13 @@ export const openTopic: IntentPatterns = {
       "This has been on <my mind|our minds>, and <I'd|we'd> love to hear your side first.",
     ],
     teach: [
-      "What would you most like to know? Leave your question below and <I'll|we'll> answer it.",
-      "Tell <me|us> which part you're curious about and <I'll|we'll> break it down in the comments.",
+      "Want the details? Ask below and <I'll|we'll> talk you through it.",
+      'Any questions? Ask in the comments.',
     ],
   },
   ctas: {
     save: ['Save this and check back for the answers.'],
-    share: ["Share this with someone who'd want to join in."],
+    share: ["Share this with someone who's been wondering."],
   },
   hashtags: [],
 };

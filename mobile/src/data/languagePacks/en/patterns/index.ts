@@ -49,10 +49,10 @@ export const patterns: Patterns = {
     share: ['Feel free to share.', 'Pass it on.'],
   },
   professionalCtas: {
-    save: ['Save this post for future reference.'],
+    save: ['Feel free to save or share this post.'],
     share: [
       'Feel free to share this with your network.',
-      'If someone in your network should see this, please share it.',
+      "Share this with someone who'd be interested.",
     ],
   },
   linkLines: ['More here: {link}', 'Find out more: {link}'],

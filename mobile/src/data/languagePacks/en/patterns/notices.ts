@@ -48,10 +48,7 @@ export const notice: IntentPatterns = {
       '<I|We> wanted you to hear it from <me|us> directly.',
       'Thank you, as always, for your support.',
     ],
-    teach: [
-      'Not sure what this means for you? Just ask.',
-      "It's worth making a note now so it doesn't catch you out.",
-    ],
+    teach: ['Not sure what this means for you? Just ask.', 'If anything is unclear, please ask.'],
   },
   ctas: NOTICE_CTAS,
   hashtags: ['update', 'smallbusiness', 'goodtoknow', 'community'],
@@ -84,12 +81,12 @@ export const setback: IntentPatterns = {
     'Honestly: {lead}',
     'This happened: {lead}',
     '~Real talk: {lead}',
-    '~Keeping it real: {lead}',
+    'An honest update: {lead}',
     'Catching you up: {lead}',
     'Long story short: {lead}',
     'Truth be told: {lead}',
     'The latest: {lead}',
-    'Not one for the highlight reel: {lead}',
+    'Keeping you posted: {lead}',
     'Checking in: {lead}',
     '~So… {lead}',
     'A quick update: {lead}',
@@ -108,29 +105,20 @@ export const setback: IntentPatterns = {
       'Your support means a lot, on the good days and the hard ones.',
       'Thank you for sticking around for all of it.',
     ],
-    story: [
-      'Thanks for sticking with <me|us> through the ups and downs.',
-      'Not everything goes to plan.',
-    ],
+    story: ['Thanks for sticking with <me|us> through the ups and downs.', 'Thanks for reading.'],
     teach: [
       "If you've been there too, you're not the only one.",
-      "A reminder that nobody's feed shows the whole picture.",
+      'Passing it on in case it helps.',
     ],
   },
   ctas: {
-    save: ['Save this if it struck a chord.'],
-    share: [
-      'Share this with someone who might relate.',
-      "Share this with someone who'd understand.",
-    ],
+    save: ["Save this if you'd like to come back to it."],
+    share: ['Feel free to share this.', "Share this with someone who'd understand."],
   },
-  hashtags: ['reallife', 'upsanddowns', 'keepingitreal', 'realtalk'],
+  hashtags: ['reallife', 'update', 'behindthescenes', 'community'],
 };
 
-const SOMBER_CLOSINGS = [
-  'Thank you for taking a moment to read this.',
-  'Your kindness means a great deal.',
-];
+const SOMBER_CLOSINGS = ['Thank you for taking a moment to read this.', 'Thank you for reading.'];
 
 /** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
 export const somber: IntentPatterns = {
@@ -138,7 +126,7 @@ export const somber: IntentPatterns = {
     'A note from <me|us>: {lead}',
     'A personal note: {lead}',
     '<I|We> wanted you to know: {lead}',
-    'Something <I|we> need to share: {lead}',
+    'Something to share: {lead}',
     'A few words today: {lead}',
     'On a serious note: {lead}',
     'A different kind of post today: {lead}',

@@ -20,7 +20,6 @@ export const offer: IntentPatterns = {
     '~{lead}. Consider this your sign.',
     "Here's the deal: {lead}",
     "Don't miss this: {lead}",
-    '~Need an excuse? {lead}',
     'A little something for you: {lead}',
     'Love a good deal? {lead}',
   ],
@@ -37,7 +36,6 @@ export const offer: IntentPatterns = {
       "Who's been waiting for this one?",
       'Tempted? Tell <me|us> in the comments.',
       "Who's taking <me|us> up on it?",
-      "Who's the first person you're telling?",
     ],
     soft_sell: [
       "If you've been thinking about it, this is a good time.",
@@ -47,7 +45,6 @@ export const offer: IntentPatterns = {
     story: [
       'Think of it as <my|our> way of saying thanks for being here.',
       '<I|We> wanted to give you something to look forward to, so here it is.',
-      'Your support keeps this going, and it feels good to give a little back.',
     ],
     teach: [
       "Not sure how it works? Ask below and <I'll|we'll> walk you through it.",
@@ -107,7 +104,6 @@ export const launch: IntentPatterns = {
     'Big news: {lead}',
     '~Guess what? {lead}',
     '~Ready for this? {lead}',
-    '~Drumroll, please: {lead}',
     "{lead}. <I|We> couldn't wait to tell you.",
     'Have you heard? {lead}',
     'Just in: {lead}',
@@ -125,16 +121,13 @@ export const launch: IntentPatterns = {
       'What do you think? Tell <me|us> in the comments.',
       "Who's as excited as <I am|we are>?",
       'Is this your kind of thing? Let <me|us> know below.',
-      "First impressions? <I'd|We'd> love to hear them.",
     ],
     soft_sell: [
       'Sound like your kind of thing? Message <me|us> to find out more.',
-      "If it's caught your eye, <I'm|we're> only a message away.",
-      "If you've been waiting for something like this, here's your chance.",
+      'Any questions, just ask.',
     ],
     story: [
       "<I've|We've> been looking forward to sharing this, and now it's over to you.",
-      'Getting to share news like this is one of the best parts of what <I|we> do.',
       "<I'm|We're> really pleased about this one and hope you will be too.",
     ],
     teach: [
@@ -188,10 +181,9 @@ export const event: IntentPatterns = {
     soft_sell: [
       "Like the sound of it? <I'd|We'd> love to have you there.",
       'Thinking of coming? Message <me|us> with any questions.',
-      'If it sounds like your thing, <I|we> hope you can make it.',
     ],
     story: [
-      "It's the people who make these things, so <I|we> hope you'll be one of them.",
+      'Hope to see you there.',
       "<I'm|We're> already looking forward to it, and it'll be even better with you there.",
     ],
     teach: [
@@ -224,7 +216,7 @@ export const booking: IntentPatterns = {
     '~{lead}. Consider this your sign.',
     '{lead}. Spread the word.',
     'Good timing: {lead}',
-    'Been waiting for the right moment? {lead}',
+    'Up for grabs: {lead}',
     'Get it in the calendar: {lead}',
   ],
   standaloneHooks: [

@@ -74,11 +74,7 @@ export const milestone: IntentPatterns = {
     'One to remember',
   ],
   closings: {
-    engage: [
-      'Help <me|us> celebrate in the comments.',
-      'How would you celebrate this one?',
-      "What's a win you're celebrating lately?",
-    ],
+    engage: ['Help <me|us> celebrate in the comments.', 'How would you celebrate this one?'],
     soft_sell: [
       'Want to know more about what <I|we> do? Just send a message.',
       'News like this is why <I|we> love what <I|we> do.',
@@ -93,7 +89,7 @@ export const milestone: IntentPatterns = {
     ],
   },
   ctas: {
-    save: ['Save this for a day when you need some good news.'],
+    save: ['Save this for when you need some good news.'],
     share: [
       'Share this and celebrate with <me|us>.',
       "Share this with someone who'd be happy to hear it.",
@@ -308,24 +304,20 @@ export const anecdote: IntentPatterns = {
     'A story worth telling',
   ],
   closings: {
-    engage: ['Can anyone relate?', 'Anyone else? Tell <me|us> below.'],
+    engage: ['Can anyone relate?', 'Over to you in the comments.'],
     soft_sell: [
       'Want to know more? Just send <me|us> a message.',
       "Any questions, <I'm|we're> only a message away.",
     ],
-    story: ["Thought you'd want to hear about it.", '<I|We> thought that deserved its own post.'],
+    story: ['Just had to tell you.', 'Thanks for following along.'],
     teach: [
       'Any questions? Ask in the comments.',
       "Want to know more about it? Ask below and <I'll|we'll> fill you in.",
     ],
   },
   ctas: {
-    save: ['Save this if it struck a chord.'],
-    share: [
-      "Share this with someone who'd get it.",
-      'Share this if someone came to mind.',
-      "Send this to someone who'd want to hear it.",
-    ],
+    save: ['Save this one for later.'],
+    share: ["Share this with someone who'd get it.", "Send this to someone who'd want to hear it."],
   },
   hashtags: [],
 };
@@ -370,11 +362,7 @@ export const update: IntentPatterns = {
   },
   ctas: {
     save: ["Save this if you'd like to come back to it."],
-    share: [
-      "Share this with someone who'd want to see it.",
-      'Share this if someone came to mind.',
-      'Feel free to pass this on.',
-    ],
+    share: ["Share this with someone who'd want to see it.", 'Feel free to pass this on.'],
   },
   hashtags: [],
 };

@@ -57,7 +57,7 @@ Wipe spills quickly and keep wood away from radiators.
     tradeCues: splitList('illustrat*, printmak*, mural*'),
     subjects: parseSubjects(`
 painting, watercolour, watercolor, gouache, mural
-It started as a blank surface
+Every brushstroke counts
 What do you notice first when you look at a painting?
 The right piece changes how a whole room feels.
 Knowing when to put the brush down is the hardest part.

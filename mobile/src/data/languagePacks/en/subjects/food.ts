@@ -33,7 +33,7 @@ A few minutes in a warm oven brings a day-old pastry back to life.
 cinnamon bun, cinnamon roll, cardamom bun, sticky bun
 Sticky fingers are part of the deal
 Outside in, or straight for the soft middle?
-Soft, sticky and very hard to share.
+Just add a coffee.
 You can smell them long before you see them.
 Warm a bun under foil, so that it softens without drying out.
 
