@@ -331,7 +331,7 @@ La curiosité suffit largement.
       'cadrage',
     ],
     hashtags: {
-      large: ['photographe', 'photographer', 'seancephoto', 'shooting', 'shootingphoto'],
+      large: ['photographe', 'artphoto', 'seancephoto', 'shooting', 'shootingphoto'],
       medium: [
         'passionphoto',
         'photographeprofessionnel',

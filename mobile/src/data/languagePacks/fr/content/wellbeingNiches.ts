@@ -220,7 +220,7 @@ La pratique s’adapte au point de départ de chaque personne.
       'teint',
     ],
     hashtags: {
-      large: ['soins', 'cosmetiques', 'skincare', 'prendresoindesoi', 'beauteaddict'],
+      large: ['soins', 'instabeaute', 'skincare', 'prendresoindesoi', 'beauteaddict'],
       medium: ['routinebeaute', 'miseenbeaute', 'momentbeaute', 'universbeaute', 'instantbeaute'],
       small: [
         'rituelbeaute',

@@ -28,7 +28,8 @@ const INCOMPLETE_WORD = `(?:${LINKING_WORD}|${toAlternation(`
   elles?, on, nous, vous, moi, toi, [mtsn]e, lui, y, ça, ai, as, avons, avez, ont, suis, es, sommes, êtes,
   étai[st], été, être, très, trop, vraiment, tant, tellement, super, aussi, encore, toujours, maintenant,
   parfois, souvent, franchement, finalement, ensuite, là, du coup, cette fois, grand, toutes?,
-  moins, (?<=^plus .+)plus, (?:dit|répondu|crié)(?: \\S+)?`)})`;
+  moins, même, surtout, absolument, air, semble, sens, rend, vaut, valait, a(?:ur|vai)${WORD},
+  (?<=^plus .+)plus, (?:dit|répondu|crié)(?: \\S+)?`)})`;
 
 /** What opens an adverbial phrase or clause, which needs the main clause that follows it. */
 const ADVERBIAL_OPENER = toAlternation(`
@@ -51,6 +52,9 @@ const PRICE_LABEL = toAlternation(`
   avant, unique, jusqu’à, qu’à, coûte(?:nt)?, vaut, valent, fait, font, revient, port, reste, payée?s?, vendue?s?, gagné, récoltés?,
   ${WORD}e[rz]`);
 
+/** The service that follows the time in "désistement demain 14h massage". */
+const FREED_SLOT_SERVICE = `(?<=ésistement [^,]{0,20}${TIME} )(?!${LINKING_WORD} |${DATE}|cette|dispo)[a-zé]{4}`;
+
 /** Phrases that start a new thought wherever the preceding words are complete. */
 const CLAUSE_OPENER = toAlternation(`
   (?:ne (?:l[ae]s? )?|n’)?(?!chez|assez|nez|rez|rendez)${WORD}ez, places limitées, entrée (?:libre|gratuite),
@@ -62,7 +66,7 @@ const CLAUSE_OPENER = toAlternation(`
   formule \\d+(?=\\S* ?€), premi(?:er cours|ère séance) (?:offerte?|gratuite?),
   plus que \\d+ (?:places|pièces|exemplaires|créneaux), débutants? (?:acceptés?|bienvenus?), tous niveaux,
   matériel fourni, poste à pourvoir, logé, tirage(?: au sort)? (?:le|${WEEKDAY}), (?:stock|quantités?) limitée?s?, sinon,
-  mais, donc (?:pas|plus) de, parlons-en, (?:${WORD}ez|dites|dis|écris)-(?:moi|nous), des (?:idées|conseils|astuces)$, qui (?:vient|veut|est partant)$`);
+  pas (?:la peine|besoin)(?= d), mais, donc (?:pas|plus) de, parlons-en, (?:${WORD}ez|dites|dis|écris)-(?:moi|nous), des (?:idées|conseils|astuces)$, qui (?:vient|veut|est partant)$`);
 
 /** Matches the space before `nextPattern`, after three words that can end a clause. */
 function matchClauseEnd(nextPattern: string, condition = ''): RegExp {
@@ -79,7 +83,10 @@ function matchClauseEnd(nextPattern: string, condition = ''): RegExp {
  */
 export const punctuationRepairs: Replacement[] = [
   [
-    new RegExp(`(${DATE}|${TIME}) (?=${PRICE}|\\d+ (?:min|parts|places|couchages)\\b)`, 'g'),
+    new RegExp(
+      `(${DATE}|${TIME}) (?=${PRICE}|\\d+ (?:min|parts|places|couchages)\\b|${FREED_SLOT_SERVICE})`,
+      'g',
+    ),
     '$1, ',
   ],
   [

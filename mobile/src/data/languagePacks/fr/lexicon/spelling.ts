@@ -163,7 +163,7 @@ export const spelling: Spelling = {
     ],
     [/\bde a [aà] z\b/g, 'de A à Z'],
     [
-      /\b(ai|a|avons|ont) du (?=(?:abattre|faire|refaire|fermer|annuler|jeter|arrêter|partir)\b)/g,
+      /\b(ai|a|avons|ont) du (?=(?:tout )?(?:abattre|faire|refaire|fermer|annuler|jeter|arrêter|partir)\b)/g,
       '$1 dû ',
     ],
     // Accents that the spelling of any French word implies.
@@ -242,7 +242,7 @@ export const spelling: Spelling = {
   capitalizedSuffixes: [],
   namePatterns: [
     /\b[sml](?=$|[ ,.])(?<=(?:taille|\bdu|\bau) .)/g,
-    /black friday|new york/g,
+    /black friday|new york|mont(?= d’or\b)|or\b(?<=[Mm]ont d’or)/g,
     /(?<=(?:à|sur) )(?:bordeaux|rennes|tours|nancy|porto|vannes|cannes|pau|la rochelle)\b/g,
     /(?<=Saint-)[a-zé]+/g,
     /(?:pierre|jean|claire|rose|romain|olivier|charlotte|max)\b(?<=(?:merci à|bienvenue à|présente|voici|s’appelle|chien|chat) \w+)/g,

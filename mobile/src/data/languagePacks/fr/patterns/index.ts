@@ -51,5 +51,5 @@ export const patterns: Patterns = {
   locationLines: ['Où <me|nous> trouver : {location}', 'L’adresse : {location}'],
   tradeHashtags,
   nicheHashtags: ['passion{niche}'],
-  fallbackHashtags: ['auquotidien', 'communaute', 'coulisses', 'actualite', 'savoirfaire'],
+  fallbackHashtags: ['auquotidien', 'communaute', 'coulisses', 'partage', 'savoirfaire'],
 };

@@ -52,7 +52,10 @@ export const notice: IntentPatterns = {
       'Merci de [ta|votre] compréhension.',
       '<Je préférais|Nous préférions> [te|vous] prévenir.',
     ],
-    teach: ['Merci d’en prendre note.', 'Pour toute question, [écris|écrivez]-<moi|nous>.'],
+    teach: [
+      'Une question ? Un message suffit.',
+      'Pour toute question, [écris|écrivez]-<moi|nous>.',
+    ],
   },
   ctas: {
     save: NOTICE_SAVE_CTAS,
@@ -95,7 +98,7 @@ export const setback: IntentPatterns = {
     'Entre nous : {lead}',
     'La réalité, c’est aussi ça : {lead}',
     'Sans enjoliver : {lead}',
-    'Autant le dire : {lead}',
+    'Côté coulisses : {lead}',
     'Ce qu’on montre moins : {lead}',
     'Parlons vrai : {lead}',
     'Sans détour : {lead}',

@@ -3,10 +3,10 @@ import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/pat
 // Ideas that match no cue get these intents, so each pattern must suit good, bad and funny news.
 
 const NEUTRAL_CTAS: CtaPatterns = {
-  save: ['[Enregistre|Enregistrez] ce post si [tu veux|vous voulez] le retrouver.'],
+  save: ['[Enregistre|Enregistrez] ce post pour le retrouver.'],
   share: [
     '[Envoie|Envoyez] ce post à quelqu’un à qui ça parlera.',
-    '[Envoie|Envoyez] ce post à un proche si le cœur [t’|vous ]en dit.',
+    '[N’hésite|N’hésitez] pas à partager ce post.',
   ],
 };
 
@@ -61,20 +61,20 @@ export const anecdote: IntentPatterns = {
 
 export const update: IntentPatterns = {
   leadHooks: [
-    'Quelques nouvelles : {lead}',
-    'Des nouvelles d’ici : {lead}',
-    'Les dernières nouvelles : {lead}',
+    'Par ici : {lead}',
+    'De <mon|notre> côté : {lead}',
+    'Entre nous : {lead}',
     'En quelques mots : {lead}',
     'En bref : {lead}',
     '<Je [te|vous] raconte|On [te|vous] raconte> : {lead}',
-    'Les nouvelles du jour : {lead}',
-    '<Je [te|vous] tiens|On [te|vous] tient> au courant : {lead}',
+    'En résumé : {lead}',
+    'Tranche de vie : {lead}',
     'Pour tout [te|vous] dire : {lead}',
     'Pour celles et ceux qui <me|nous> suivent : {lead}',
     'Ce qui se passe par ici : {lead}',
     '[Tu as|Vous avez] une minute ? {lead}',
     'Quoi de neuf ? {lead}',
-    '<Mon|Notre> actualité : {lead}',
+    'Un petit mot : {lead}',
   ],
   standaloneHooks: [
     '{topic} : quelques nouvelles',
@@ -84,10 +84,7 @@ export const update: IntentPatterns = {
     '<Je [te|vous] raconte|On [te|vous] raconte>',
   ],
   closings: {
-    engage: [
-      'Une réaction, une question ? Rendez-vous en commentaire.',
-      '<Je [te|vous] lis|On [te|vous] lit> en commentaire.',
-    ],
+    engage: ['On en parle en commentaire ?', '<Je [te|vous] lis|On [te|vous] lit> en commentaire.'],
     soft_sell: CONTACT_CLOSINGS,
     story: [
       '<Je voulais|On voulait> partager ça avec [toi|vous].',

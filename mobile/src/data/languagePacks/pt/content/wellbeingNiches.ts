@@ -220,7 +220,7 @@ A prática se adapta ao ponto de partida de cada pessoa.
       'protetor solar',
     ],
     hashtags: {
-      large: ['autocuidado', 'skincare', 'cuidadoscomapele', 'cosmeticos', 'autoestima'],
+      large: ['autocuidado', 'skincare', 'cuidadoscomapele', 'instabeleza', 'autoestima'],
       medium: [
         'dicasdebeleza',
         'pelebonita',

@@ -18,6 +18,8 @@ describe('Portuguese spelling', () => {
     ['aula domingo 17/01, 8h30', 'aula domingo 17/01 às 8h30'],
     ['sonho de creme 6 reais cada', 'sonho de creme por 6 reais cada'],
     ['broa com erva doce', 'broa com erva-doce'],
+    ['casa com 3 qts', 'casa com 3 quartos'],
+    ['agenda aberta escova r$50', 'agenda aberta: escova R$ 50'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });
@@ -32,6 +34,7 @@ describe('Portuguese spelling', () => {
     'entrada franca',
     'divida a massa',
     'agenda de maio',
+    'agenda aberta para escova por R$ 50',
     'o miolo do pão',
     'podemos ajudá-la',
     'reunião de pais',

@@ -43,7 +43,7 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
   [/ matricula\b(?<=\b(?:a|de|da|na|sua|sem) matricula)/gi, ' matrícula'],
   [/\b(volta) as (?=aulas)/gi, '$1 às '],
   [/ pais\b(?<=\b(?:[dn]?o|pelo|outro|um) pais)/gi, ' país'],
-  [/\b(fique|fica|fiquem|comida|café) a vontade/gi, '$1 à vontade'],
+  [/\b(fiquem?|fica|comida|café|(?:feit|pintad|bordad)[oa]s?) a (?=vontade|mão)/gi, '$1 à '],
   [/Natal(?<=\b(?:pr[eé][ -]|cidade |terra )Natal)/g, 'natal'],
   [/\bas vezes\b(?<!todas as vezes)/gi, 'às vezes'],
   [/(tem \d+ (?:anos?|meses)),? [eé] (?=castrad|vacinad|muito |super |dócil)/gi, '$1, é '],
@@ -83,7 +83,7 @@ const HOMOGRAPH_REPAIRS: Replacement[] = [
     'às ',
   ],
   [/(\bdas \d{1,2}h?) as (?=\d)/g, '$1 às '],
-  [/\b(feit[oa]s?|pintad[oa]s?|bordad[oa]s?) a mão/gi, '$1 à mão'],
+
   [
     / a (?=noite|tarde)(?<=\b(?:hoje|amanhã|ontem|segunda|terça|quarta|quinta|sexta|sábado|domingo|de (?:manhã|dia|tarde) ou) a )/gi,
     ' à ',
@@ -103,7 +103,11 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
   ],
   [/(\dh?|\d reais) (?=(?:só )?restam \d|frete grátis|\d\d? (?:vagas|unidades))/g, '$1, '],
   [/(às \d\d?h(?:\d\d)?) (?=(?:sexta|sábados?|domingos?) (?:das \d|\d|fechad))/g, '$1, '],
-  [/\btodo Brasil/g, 'todo o Brasil'],
+  [/(\d) ?qto?s\b/g, '$1 quartos'],
+  [
+    /^(agenda (?:d[eo] \S+ )?aberta) (?!para|desde|ness|nest|ess|est[ae] |apenas|somente|amanhã|hoje|novamente)(?=[a-zà-ÿ]{4}[^,.!?]*R\$)/gi,
+    '$1: ',
+  ],
   [/ p (?=[a-zà-ÿ]{4}|[oa]s? )(?<!(?:tamanhos?|tam|[dn]o) p )/gi, ' para '],
   [
     /(\d:\d\d|\dh(?:\d\d)?|\d reais) (?=vamos |vai ter |te(?:nho|mos) \d|não precisa |[oa] [a-zà-ÿ]+ (?:es)?tá )(?<=(?:[^\s,.]+ ){5})/g,

@@ -11,7 +11,7 @@ export const tip: IntentPatterns = {
     'Dica rápida: {lead}',
     'Bom saber: {lead}',
     'Guarde essa: {lead}',
-    'De volta ao básico: {lead}',
+
     'Vale relembrar: {lead}',
     'Nunca é demais lembrar: {lead}',
     'Informação útil: {lead}',
@@ -42,7 +42,7 @@ export const tip: IntentPatterns = {
       'Se ajudar uma pessoa que seja, já valeu o post.',
     ],
     teach: [
-      'Parece detalhe, mas faz diferença.',
+      '<Espero|Esperamos> que ajude.',
       'Ficou alguma dúvida? Pode perguntar.',
       'Já sabia dessa? Conta nos comentários.',
     ],
@@ -71,7 +71,7 @@ export const question: IntentPatterns = {
     'Vamos tirar a dúvida: {lead}',
     '~Pergunta séria: {lead}',
     '~Diz aí: {lead}',
-    'Tem um segundo? {lead}',
+
     'Sua vez: {lead}',
     '<Quero|Queremos> saber: {lead}',
     'Bateu uma dúvida: {lead}',
@@ -122,12 +122,12 @@ export const topic: IntentPatterns = {
     '{topic}, do <meu|nosso> jeito',
     'Uma pausa para isso: {topic}',
     'O papo de hoje: {topic}',
-    '~{topic}. Precisa dizer mais?',
+
     '~Por aqui hoje: {topic}',
     'Passando para mostrar: {topic}',
-    '{topic}: merecia um post',
+    'Assunto do dia: {topic}',
     'Hoje, um assunto só: {topic}',
-    'Com direito a post próprio: {topic}',
+    'Em pauta: {topic}',
     'Um pouco do <meu|nosso> mundo: {topic}',
     '{topic}',
   ],

@@ -47,7 +47,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
     save: ['Salve para depois.', 'Salve para lembrar.'],
-    share: ['Compartilhe com alguém.', 'Se puder, compartilhe.'],
+    share: ['Compartilhe com alguém.', 'Compartilhe este post.'],
   },
   professionalCtas: {
     save: ['Salve esta publicação para consultar depois.'],

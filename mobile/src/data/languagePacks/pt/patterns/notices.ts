@@ -77,7 +77,7 @@ export const apology: IntentPatterns = {
       '<Agradeço|Agradecemos> pela paciência.',
     ],
     story: [
-      'Não é a notícia que <eu queria|a gente queria> dar, e a sua paciência significa muito.',
+      'Qualquer coisa, <estou|estamos> por aqui.',
       '<Agradeço|Agradecemos> pela paciência e pela compreensão.',
     ],
     teach: [
@@ -174,5 +174,5 @@ export const somber: IntentPatterns = {
     save: ['Se quiser, guarde esta mensagem.'],
     share: ['Se puder, compartilhe com quem precisa saber.'],
   },
-  hashtags: ['momentodificil', 'umdiadecadavez', 'apoio', 'vidareal'],
+  hashtags: ['momentodificil', 'apoio', 'uniao', 'solidariedade'],
 };

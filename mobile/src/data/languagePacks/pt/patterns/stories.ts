@@ -305,7 +305,7 @@ export const anecdote: IntentPatterns = {
       'Se quiser conversar, é só mandar uma mensagem.',
       'Qualquer coisa, <estou|estamos> por aqui.',
     ],
-    story: ['Fica o registro por aqui.', '<Precisava|A gente precisava> dividir isso com vocês.'],
+    story: ['É bom ter vocês por aqui.', '<Precisava|A gente precisava> dividir isso com vocês.'],
     teach: ['Já aconteceu por aí?', 'Quer saber mais? Pergunte que <eu conto|a gente conta>.'],
   },
   ctas: {
@@ -348,7 +348,7 @@ export const update: IntentPatterns = {
       'Vamos conversar nos comentários?',
     ],
     soft_sell: ['Qualquer dúvida, é só mandar uma mensagem.', 'Se quiser saber mais, é só chamar.'],
-    story: ['<Queria|Queríamos> dividir isso com vocês.', 'Fica o registro por aqui.'],
+    story: ['<Queria|Queríamos> dividir isso com vocês.', 'É bom ter vocês por aqui.'],
     teach: [
       'Alguma dúvida? Pergunte que <eu respondo|a gente responde>.',
       'Se quiser mais detalhes, é só perguntar.',
