@@ -22,6 +22,8 @@ describe('language pack nl', () => {
     ['het gaat vriezen', 'sluit je buitenkraan af'],
     ['we hebben weer verse speculaas', 'de hele winkel ruikt ernaar'],
     ['tijd voor winterbanden', 'maak nu een afspraak'],
+    ['ik kom er niet uit', 'wat zouden jullie doen?'],
+    ['twee glazuren getest', 'welke vinden jullie mooier?'],
   ])('splits "%s" from "%s" without punctuation', (first, second) => {
     expect(listStatements(`${first} ${second}`)).toEqual([first, second]);
   });
@@ -34,6 +36,10 @@ describe('language pack nl', () => {
     'hij hing zijn jas op, zag de bouwhoek en zei doei',
     'het gerecht van deze week is risotto',
     'alleen in het begin gaat er lucht bij',
+    'je kunt de taarten bestellen via de website',
+    'kinderen krijgen in de vakantie gratis toegang',
+    'we hebben de vrijwilligers gisteren bedankt met taart',
+    'er zijn voor zaterdag nog maar 3 tafels vrij',
     'ik laat het schilderij hier zien omdat zoveel van jullie een lief berichtje stuurden toen het hier stil was en ik ze allemaal las',
   ])('keeps the single sentence "%s" intact', idea => {
     expect(listStatements(idea)).toEqual([idea]);

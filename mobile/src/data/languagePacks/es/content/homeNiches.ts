@@ -224,6 +224,9 @@ Elegir bien es la mitad del cuidado.
       'veterinaria',
       'veterinario',
       'clínica veterinaria',
+      'peluquería canina',
+      'peluquera canina',
+      'estética canina',
       'tienda de animales',
     ],
     topics: [

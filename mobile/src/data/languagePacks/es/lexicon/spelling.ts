@@ -10,8 +10,8 @@ const CLAUSE_START = '(^|[¿¡\\n]|[.,:!?] |\\by (?:tú|vos|ustedes|vosotros|a t
 
 const PREAMBLES = [
   '(?:(?:escribe|escríbeme|haz|hazme|crea|hacer|necesito|quiero) )?(?:una? )?(?:post|publicación|texto) (?:sobre|para (?:anunciar|decir|avisar|promocionar)(?: de)?(?: que)?|(?:diciendo|anunciando|avisando)(?: que)?) ',
-  '(?:quiero )?(?:avisar|decir|recordar|contar|anunciar|comunicar)(?:les?)? (?:a (?:la gente|todos|(?:los|mis|las) (?:client[ea]s|seguidores)) )?(?:de )?que ',
-  '(?:quiero )?(?:anunciar|promocionar|hablar (?:de|sobre)) ',
+  '(?:quiero )?(?:avisar|decir|recordar|contar|anunciar|comunicar)(?:les?)? (?:a (?:la gente|todos|(?:los|mis|las) (?:client[ea]s|seguidores)) )?(?:de )?que (?!(?:no|s[ií])(?: (?:también|es|no|a|sin|cuesta) |[,.]|$))',
+  '(?:quiero )?(?:anunciar|promocionar|hablar (?:de|sobre)(?![^,.:]* (?:es|ayuda|cuesta) )) ',
   '(?:tip|consejo|truco|pregunta|encuesta|aviso|recordatorio|importante|atención|ojo)(?: importante| rápid[oa]| del día)?\\s*[:,!–-]\\s+',
   '¡?(?:buenas noticias|gran noticia|notición)\\s*[:,!–-]+\\s*',
   '(?:bueno pues|pues nada|oigan|uf+),? ',
@@ -69,7 +69,6 @@ const HOMOGRAPH_REPAIRS = [
     '$1ó',
   ),
   createRepair('\\b((?:me|nos) (?:llev|tom|cost))o(?= \\d+ (?:horas|semanas|meses))', '$1ó'),
-  createRepair('\\b(y (?:termin|acab))e(?= [a-z]+ndo )', '$1é'),
   createRepair(
     '\\b(yo|no|l[oa]s?|me|se|y) hacia (?!a(?:rriba|bajo|trás|delante|dentro|fuera)|delante|dentro|fuera)',
     '$1 hacía ',
@@ -86,7 +85,10 @@ const HOMOGRAPH_REPAIRS = [
     `${CLAUSE_START}(q)ue(?= (?:[a-zà-ÿ]+ )?(?:prefier[a-z]+|preferís|opin[a-zá]+|(?:te|os|les) (?:gusta[a-zí]*|parece[n]?|apetece)|(?:me|nos) recom[a-zá]+|quieres|quieren|queréis|tal|ganas|ilusión|alegría|emoción|orgullo|bonit[oa]|locura|hacer|ver en|estás leyendo)${WORD_END})`,
     '$1$2ué',
   ),
-  createRepair('(^|¿)(q)ue(?= [^.!\\n]*\\?)', '$1$2ué'),
+  createRepair(
+    '(^|¿)(q)ue(?= [^.!\\n]*\\?| (?:libro|sabor|color|nombre|planes|haces|har[ií]a[a-z]*) )',
+    '$1$2ué',
+  ),
   createRepair(
     `(^|[¿:] ?)(c)omo(?= (?!ayer|mujer|primer|cualquier|taller|lugar|parte|líder)(?:[a-zñ]+(?:ar|er|ir)(?:te|se|l[oa]s?)?|hago|hacemos|empecé|se hace)${WORD_END}| [^.,!\\n]*\\?)`,
     '$1$2ómo',
@@ -105,8 +107,14 @@ const HOMOGRAPH_REPAIRS = [
   createRepair(`${CLAUSE_START}((?:cada )?c)uant([oa]s?)(?= (?!más|menos|antes))`, '$1$2uánt$3'),
   createRepair('(^|¿)(p)or(?: que |que (?=[^.!]*\\?))', '$1$2or qué '),
   createRepair('\\b(y) tu(?=[,?]| (?:qu[eé]|c[oó]mo|cu[aá]l|eres|ya) |$)', '$1 tú'),
-  createRepair('(\\by tú,? |^(?:y )?(?:ustedes|vosotr[oa]s|vos) (?![^?]*,))que ', '$1qué '),
-  createRepair('\\b(y tú,? )cual ', '$1cuál '),
+  createRepair(
+    '(\\by tú,? |^(?:y )?(?:ustedes|vosotr[oa]s|vos) (?![^?]*,)| (?=que (?:opin[a-zá]+[sn]|(?:te|os|les) parece)\\??$)(?<!\\b(?:el|l[oa]s?) ))que ',
+    '$1qué ',
+  ),
+  createRepair(
+    ' cual (?:(?<=(?:y tú,?|con) cual )|(?=prefi?er|el[ie]g|(?:te|os|les) gusta)(?<!\\b(?:el|l[ao]|tal|cada) cual ))',
+    ' cuál ',
+  ),
   createRepair('\\b(para|a|de|en|por) mi(?=[,.!?]|$| (?:me|es) )', '$1 mí'),
   createRepair('\\b(s)i(?= o no\\b)', '$1í'),
   createRepair(
@@ -131,6 +139,7 @@ const HOMOGRAPH_REPAIRS = [
   ),
   createRepair('\\b(por) si(?= (?:sol|mism)[oa]s?(?:$|[,.!]))', '$1 sí'),
   createRepair('\\b(mi|tu|su|para) papa\\b', '$1 papá'),
+  createRepair('\\b(el|examen|curso|taller|muy|más|es) practico\\b', '$1 práctico'),
   createRepair('\\b(las|tus|mis|sus) unas\\b', '$1 uñas'),
   createRepair('\\b(u)nas(?= (?:acrílicas|de gel|semipermanentes|esculpidas))', '$1ñas'),
   createRepair(
@@ -226,7 +235,7 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
   [/% (?:dto|desc|dcto|descuento)\b(?:\.(?= [a-z]))?/g, '% de descuento'],
   [/,? \b(?:(?:ja){2,}j?|(?:je){2,}|xd|lol)\b/g, ''],
   [
-    /(\d ?€|\$\d[\d.,]*(?<![.,])|\d (?:euros|pesos|soles)) (?=incluye|todo incluido|te l[oa] |te [a-z]+mos |plazas|cupos?|máximo|solo |reserva|material)/g,
+    /(\d ?€|\$\d[\d.,]*(?<![.,])|\d (?:euros|pesos|soles)) (?=incluye|hacemos env|todo incluido|te l[oa] |te [a-z]+mos |plazas|cupos?|máximo|solo |reserva|material)/g,
     '$1, ',
   ],
   [/(\d ?(?:hs?|[ap]m)|\d:\d\d) (?=\$\d|\d+ ?(?:€|euros|pesos))/g, '$1, '],

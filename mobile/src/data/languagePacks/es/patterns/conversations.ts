@@ -36,10 +36,7 @@ export const tip: IntentPatterns = {
       '¿[Quieres|Quiere] un consejo para [tu|su] caso? [Escríbe|Escríba]<me|nos>.',
       'Si [necesitas|necesita] una mano con esto, aquí <estoy|estamos>.',
     ],
-    story: [
-      'Ojalá [te|le] sirva.',
-      'Con que le sirva a una sola persona, ya habrá valido la pena contarlo.',
-    ],
+    story: ['Ojalá [te|le] sirva.', 'Lo <comparto|compartimos> por si ayuda.'],
     teach: [
       'Si [tienes|tiene] alguna pregunta, [te|le] <leo|leemos> en los comentarios.',
       '<Espero|Esperamos> que [te|le] sirva.',
@@ -174,7 +171,7 @@ export const openTopic: IntentPatterns = {
     'Ronda de preguntas: {lead}',
     'Hablemos de esto: {lead}',
     '[Tienes|Tiene] la palabra: {lead}',
-    'Hablemos: {lead}',
+    'El tema de hoy: {lead}',
     '[Únete|Únase] a la conversación: {lead}',
     '{lead}. ¿Lo hablamos?',
     '{lead}. ¿Qué [quieres|quiere] saber?',

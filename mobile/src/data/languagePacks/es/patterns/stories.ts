@@ -272,7 +272,7 @@ export const behindTheScenes: IntentPatterns = {
       '¿[Quieres|Quiere] ver más de este lado? [Cuénta|Cuénte]<me|nos> abajo.',
     ],
     soft_sell: [
-      'Este es el cuidado que hay detrás de lo que <hago|hacemos>. [Escríbe|Escríba]<me|nos> si [quieres|quiere] saber más.',
+      '[Escríbe|Escríba]<me|nos> si [quieres|quiere] saber más.',
       'Si [te|le] gusta ver el proceso, [quédate|quédese] para ver el resultado.',
     ],
     story: ['Poco a poco, todo va tomando forma.', 'Esta parte del trabajo también merece verse.'],

@@ -51,7 +51,7 @@ export const update: IntentPatterns = {
 };
 
 export const anecdote: IntentPatterns = {
-  leadHooks: [...NEUTRAL_HOOKS, 'Pasó esto: {lead}', '<Sigo|Seguimos> pensando en esto: {lead}'],
+  leadHooks: [...NEUTRAL_HOOKS, 'Pasó esto: {lead}', 'Así fue: {lead}'],
   standaloneHooks: [
     '{topic}: [te|le] <cuento|contamos>',
     '<Quería|Queríamos> contar[te|le] algo',

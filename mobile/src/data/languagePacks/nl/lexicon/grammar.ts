@@ -18,15 +18,16 @@ const mainClauseOpeners = splitList(`
 const runOnOpeners = splitList(`
   ^dm voor, ^dm me, ^dm ons, ^stuur een, ^stuur me, ^stuur mij, ^stuur ons, ^stuur je cv,
   ^mail naar, ^app me, ^app of, ^bel of, ^link in bio, ^bestel nu, ^bestel via, ^bestel voor,
-  ^schrijf je in, ^aanmelden via, ^aanmelden kan, ^inschrijven via, ^inschrijven kan,
-  ^reserveren via, ^reserveren kan, ^bestellen kan, ^bestellen via, ^boeken via, ^sorry,
-  ^excuses voor, ^onze excuses, ^bedankt, ^dank je wel, ^dankjewel, ^dank jullie, ^kom langs,
-  ^kom gezellig, ^kom proeven, ^kom kijken, ^tot dan$, ^tot snel, ^op is op, ^op op, ^vol is vol,
-  ^vol vol, ^wees er snel, ^laat het weten, ^laat het me, ^laat het ons, ^iedereen welkom,
-  ^iedereen is welkom, ^beginners welkom, ^gratis toegang, ^gratis entree, ^toegang gratis,
-  ^entree gratis, ^neem je eigen, ^ervaring niet, ^wat vinden jullie, ^wat vind je, ^wat vind jij,
-  ^wat denken jullie, ^wie komt, ^wie doet, ^wie wil, ^wie heeft, ^nog maar 1, ^iemand tips,
-  ^winnaar wordt`);
+  ^schrijf je in, ^aanmelden kan, ^inschrijven kan, ^reserveren kan, ^bestellen kan, ^sorry$,
+  ^sorry voor, ^excuses voor, ^onze excuses, ^bedankt allemaal, ^bedankt iedereen,
+  ^bedankt voor je, ^bedankt voor jullie, ^bedankt voor het, ^dank je wel, ^dankjewel,
+  ^dank jullie, ^kom langs, ^kom gezellig, ^kom proeven, ^kom kijken, ^tot dan$, ^tot snel,
+  ^op is op, ^op op, ^vol is vol, ^vol vol, ^wees er snel, ^laat het weten, ^laat het me,
+  ^laat het ons, ^iedereen is welkom, ^toegang gratis, ^entree gratis, ^neem je eigen,
+  ^ervaring niet, ^wat vinden jullie, ^wat vind je, ^wat vind jij, ^wat denken jullie, ^wie komt,
+  ^wie doet, ^wie wil, ^wie heeft, ^iemand tips, ^wie herkent, ^wat zou jij, ^wat kies jij,
+  ^welke vinden jullie, ^welke vind j*, ^welke kies j*, ^welke kiezen jullie, ^welke zou jij,
+  ^welke zouden jullie, ^hoe doe jij, ^hebben jullie tips, ^winnaar wordt`);
 
 export const grammar: Grammar = {
   stopWords: splitList(`
@@ -38,7 +39,7 @@ export const grammar: Grammar = {
     had, wordt, worden, zal, zou, kan, kun, kunt, kunnen, moet, moeten, mag, wil, willen, niet,
     geen, heel, erg, echt, ook, nog, al, even, zo, wel, wat, welke, wie, hoe, waarom, waar, wanneer,
     s, t, n, m, veel, meer, enorm, ontzettend, super, hartelijk, alvast, allemaal, iedereen,
-    nogmaals, helaas, nu`),
+    nogmaals, helaas, nu, benieuwd, weet, eens`),
   // In a subordinate clause ("en ik ze las") the verb does not follow the pronoun.
   subjectOpeners: [
     ...mainClauseOpeners,
@@ -53,8 +54,8 @@ export const grammar: Grammar = {
     ^probeer, ^tag, ^volg, ^reageer, ^vertel, ^laat, ^check, ^kijk, ^zeg, ^vergeet, ^wees, ^zorg,
     ^vraag, ^stem, ^zet, ^leg, ^geef, ^begin, ^houd, ^hou, ^ga, ^swipe, ^link in, ^zo trots,
     ^zo blij, ^supertrots, ^superblij, ^iedereen, ^gratis, ^tickets, ^kaartjes, ^winnaar,
-    ^aanmelden, ^inschrijven, ^reserveren, ^bestellen, ^hopelijk, ^gelukkig, ^helaas, ^wat een,
-    ^verkrijgbaar, ^nog nooit`),
+    ^aanmelden, ^inschrijven, ^reserveren, ^bestellen, ^boeken via, ^hopelijk, ^gelukkig, ^helaas,
+    ^wat een, ^verkrijgbaar, ^nog nooit`),
   ],
   runOnOpeners,
   continuations: splitList(`

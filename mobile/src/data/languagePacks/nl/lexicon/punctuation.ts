@@ -11,7 +11,7 @@ const PRICE = '(?:€ ?[\\d.,]*\\d|[\\d.,]*\\d euro|\\d+,\\d\\d)';
 const FINITE_VERB =
   '(?:is|zijn|bent?|was|waren|hebt?|heeft|hebben|had(?:den)?|word(?:t|en)?|werd|zal|zullen|zou|kan|kunt?|kunnen|kon|moet(?:en)?|moest|mag|mogen|wil(?:t|len|de)?|hoe(?:ft|ven)|ga|gaa[tn]|ging|kom(?:t|en)?|kwam|sta|staa[tn]|blij(?:ft?|ven)|krijg(?:t|en)?|kreeg|doe[tn]?|maakt?|maken|werk(?:t|en)|zoek(?:t|en)?|hoop|hopen|neem|nemen|bel(?:len)?|mis(?:sen)?|vind(?:t|en)?|vond|weet|baal|denk|dacht|voel(?:t|de)|duurde|kost|scheelt|helpt|bezorgen|leveren|starten|begin(?:t|nen)|zit(?:ten)?|ligt|houd(?:t|en)|zei)';
 const IMPERATIVE =
-  '(?:maak (?:nu |snel )?(?:een|je) afspraak|volg (?:ons|mij|me|dit)|like (?:en|deze|dit)|tag (?:een|je|iemand|\\d)|stuur (?:een|me|mij|ons|even|gerust|je cv)|mail (?:je cv|naar)|bel (?:ons|me|of|voor|\\d)|app (?:me|of|voor)|DM (?:voor|me|ons|als|om)|(?:boek|bestel|reserveer) (?:nu|via|snel|op tijd|online|je (?:plek|tafel))|meld je (?:nu |snel )?aan|schrijf je (?:nu |snel )?in|kom (?:ze |hem |het )?(?:gerust|gezellig|snel|langs|proeven|kijken|passen|je ook)|wees er|laat (?:het|maar) (?:me |ons |even )?weten|neem (?:je eigen|zelf|[a-z ]{3,20} mee)|stem op |(?:aanmelden|inschrijven|reserveren) (?:via|kan))';
+  '(?:maak (?:nu |snel )?(?:een|je) afspraak|volg (?:ons|mij|me|dit)|like (?:en|deze|dit)|tag (?:een|je|iemand|\\d)|stuur (?:een|me|mij|ons|even|gerust|je cv)|mail (?:je cv|naar)|bel (?:ons|me|of|voor|\\d)|app (?:me|of|voor)|DM (?:voor|me|ons|als|om)|(?:boek|bestel|reserveer) (?:nu|via|snel|op tijd|online|je (?:plek|tafel))|meld je (?:nu |snel )?aan|schrijf je (?:nu |snel )?in|kom (?:ze |hem |het )?(?:gerust|gezellig|snel|langs|proeven|kijken|passen|je ook)|wees er|laat (?:het|maar) (?:me |ons |even )?weten|neem (?:je eigen|zelf|[a-z ]{3,20} mee)|stem op |(?:aanmelden|inschrijven|reserveren|bestellen) (?<!\\b(?:kan|kunt?|kunnen|moet(?:en)?|mag|wilt?) [^,.!?]*)(?:via|kan))';
 
 /** After these words, a subject or a verb continues the clause. */
 const CLAUSE_CAN_END = `(?<=\\S [^ ]*[\\wé²%] )(?<!\\b(?:en|of|maar|want|dus|dan|die|nu|een|de|het|je|ik|we|ze|hij|jij|u|mijn|dit|per|via|nieuwe?|${FINITE_VERB}) )(?<!\\b(?:hoe|hoeveel|welke?|wat|wie|waar\\w*|wanneer|\\w*dat|als|zoals|toen|terwijl|zodra|zolang|sinds|hoewel|tenzij)(?: \\S+){0,2} )`;
@@ -94,7 +94,11 @@ export const punctuationRepairs: Replacement[] = [
     '$1: ',
   ],
   [/ (?=geen [a-z]+ nodig$)(?<=(?:\d|euro|uur|welkom|per \w+) )/g, ', '],
-  [/ (?=(?:ophalen|afhalen) (?:op|kan|vanaf) )(?<=(?:bestellen|euro) )/g, ', '],
+  // A period after an abbreviated month would end no sentence, so this inserts a comma.
+  [
+    / (?=(?:ophalen|afhalen|aanmelden|inschrijven|reserveren|bestellen) (?:op|kan|vanaf|via) )(?<=(?:bestellen|euro|\d (?:feb|mrt|apr|aug|sept?|okt|nov|dec)) )(?<!\b(?:kan|kunt?|kunnen) [^,.]*)/g,
+    ', ',
+  ],
   [
     / (?=alleen (?:dit weekend|vandaag|deze week)$)(?<=(?:prijs|korting|euro|gratis|alles) )/g,
     ', ',
@@ -110,7 +114,7 @@ export const punctuationRepairs: Replacement[] = [
   ],
   [
     new RegExp(
-      ` (?=(?:zo |super)(?:blij|trots|dankbaar)(?: met| op| mee|$)|(?:de )?(?:deadline|winnaar|actie) (?:is|wordt|loopt|geldt)|nog (?:maar )?\\d+ (?:plek|plaats|stuks|tickets)|gratis (?:toegang|entree|inkom)|wat een )${CLAUSE_CAN_END}(?<!\\b(?:er|echt|ook|nog|altijd|met|voor|van|(?:ben|zijn|was|is|heb|hebben) \\S+(?<!open|af|klaar|terug|online|binnen)) )`,
+      ` (?=(?:zo |super)(?:blij|trots|dankbaar)(?: met| op| mee|$)|(?:de )?(?:deadline|winnaar|actie) (?:is|wordt|loopt|geldt)|nog (?:maar )?\\d+ (?:plek|plaats|stuks|tickets)|gratis (?<!\\b(?:krijg|hebben|heeft|geeft|bied)[^,.]*)(?:toegang|entree|inkom)|(?:iedereen|beginners) welkom|wat een )${CLAUSE_CAN_END}(?<!\\b(?:er|echt|ook|nog|altijd|met|voor|van|(?:ben|zijn|was|is|heb|hebben) \\S+(?<!open|af|klaar|terug|online|binnen)) )`,
       'g',
     ),
     '. ',
@@ -145,9 +149,12 @@ export const punctuationRepairs: Replacement[] = [
     ', ',
   ],
   [/ (?=(?:gefeliciteerd|proficiat)$)(?<=(?:geslaagd|gehaald|gewonnen) )/g, ', '],
-  [/ (?=want )(?<=[a-zé\d] )/g, ', '],
   [
-    / (?=(?:maar|dus) (?:ik|we|wij|het|ze|hij|je|dat|er|nu|wel|toen|geen|kom|wees|bestel|de|morgen|vandaag)\b)(?<=\w \w+ \w+ )(?<! (?:nog|alleen|en|is|zijn|ik|we|je|er|was|heb|heeft) )/g,
+    / (?=want |(?<!\b(?:en|of|maar|dus|van|met|voor|naar|over) )(?:wat|hoe) (?:zouden|kiezen|doen|vinden|denken) jullie)(?<=[a-zé\d] )/g,
+    ', ',
+  ],
+  [
+    / (?=(?:maar|dus) (?:ik|we|wij|het|ze|hij|je|dat|er|nu|wel|toen|geen|kom|wees|bestel|de|morgen|vandaag)\b)(?<=\w \w+ \w+ |(?:[Bb]alen|[Jj]ammer) )(?<! (?:nog|alleen|en|is|zijn|ik|we|je|er|was|heb|heeft) )/g,
     ', ',
   ],
   [

@@ -12,7 +12,7 @@ export const tip: IntentPatterns = {
     '<Mijn|Ons> advies: {lead}',
     'Even opfrissen: {lead}',
     'Kleine tip: {lead}',
-    'Doe er [je|uw] voordeel mee: {lead}',
+    'Onthoud dit: {lead}',
     'Van <mij|ons> voor [jou|u]: {lead}',
     'Spiekbriefje: {lead}',
     'Hier [heb je|hebt u] iets aan: {lead}',
@@ -36,7 +36,7 @@ export const tip: IntentPatterns = {
     ],
     story: [
       'Dit mogen veel meer mensen weten, dus bij dezen.',
-      'Als één iemand hier iets aan heeft, is deze post al geslaagd.',
+      'Hopelijk [heb je|hebt u] er iets aan.',
     ],
     teach: [
       'Meer weten? Vraag maar raak in de reacties.',
@@ -83,7 +83,7 @@ export const question: IntentPatterns = {
   closings: {
     engage: [
       'Laat het weten in de reacties.',
-      'Foute antwoorden bestaan niet.',
+      '<Ik hoor|We horen> het graag.',
       'Zet [je|uw] antwoord hieronder, <ik lees|we lezen> mee.',
     ],
     soft_sell: [
@@ -140,10 +140,7 @@ export const topic: IntentPatterns = {
       'Is dit iets voor [jou|u]? Stuur een berichtje, dan <vertel ik|vertellen we> er meer over.',
       'Nieuwsgierig geworden? Vraag gerust wat er mogelijk is.',
     ],
-    story: [
-      'Een klein stukje van <mijn|onze> dag.',
-      'De dagen vliegen voorbij, dus hier <sta ik|staan we> graag even bij stil.',
-    ],
+    story: ['Een klein stukje van <mijn|onze> dag.', 'Dit <wilde ik|wilden we> even laten zien.'],
     teach: [
       'Wat [heb je|hebt u] hier altijd al over willen weten? Vraag het hieronder.',
       'Is dit nieuw voor [jou|u]? Vraag maar raak, geen vraag is te simpel.',

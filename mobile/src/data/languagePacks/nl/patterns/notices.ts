@@ -110,7 +110,7 @@ export const setback: IntentPatterns = {
     save: ['Bewaar deze post als [je|u] wilt.'],
     share: ['Deel dit bericht gerust.'],
   },
-  hashtags: ['hetechteleven', 'update', 'zonderfilter', 'eerlijkverhaal'],
+  hashtags: ['update', 'tegenslag', 'hoorterbij', 'eerlijkverhaal'],
 };
 
 const SOMBER_CLOSINGS = ['Dank aan iedereen die meeleeft.', 'Alle steun betekent veel.'];
@@ -126,7 +126,7 @@ export const somber: IntentPatterns = {
     'Uit het hart: {lead}',
     'Iets persoonlijks: {lead}',
     'Dit raakt <me|ons>: {lead}',
-    'Aan iedereen die meeleest: {lead}',
+    '{lead}',
     'Een moeilijk bericht: {lead}',
     'Hier <sta ik|staan we> bij stil: {lead}',
     'Dit houdt <me|ons> bezig: {lead}',
@@ -136,7 +136,7 @@ export const somber: IntentPatterns = {
   standaloneHooks: [
     'Een persoonlijk bericht',
     'Een ander bericht dan anders',
-    'Aan iedereen die meeleest',
+    'Een paar woorden',
     'Geen gewone post vandaag',
   ],
   closings: {

@@ -40,7 +40,7 @@ export const offer: IntentPatterns = {
     soft_sell: ['Doe er [je|uw] voordeel mee.', 'Vragen? Stuur gerust een berichtje.'],
     story: [
       'Zie het als <mijn|onze> manier om dank [je|u] wel te zeggen.',
-      "Af en toe iets extra's kunnen doen: daar <word ik|worden we> zelf ook blij van.",
+      'Hopelijk komt het goed van pas.',
     ],
     teach: [
       'Benieuwd hoe het werkt? Vraag het gerust, <ik leg|we leggen> het graag uit.',
@@ -102,7 +102,7 @@ export const launch: IntentPatterns = {
   leadHooks: [
     ...NEWS_HOOKS,
     'Al gehoord? {lead}',
-    'Het is officieel: {lead}',
+    'Al gezien? {lead}',
     '~Tromgeroffel… {lead}',
     'Hier <keek ik|keken we> naar uit: {lead}',
     '{lead}. Nieuwsgierig?',
@@ -178,10 +178,7 @@ export const event: IntentPatterns = {
       'Klinkt dat goed? Het zou leuk zijn als [je|u] erbij bent.',
       'Vragen? Stuur gerust een berichtje.',
     ],
-    story: [
-      '<Ik heb|We hebben> er nu al zin in.',
-      'Het zijn de mensen die zoiets de moeite waard maken.',
-    ],
+    story: ['<Ik heb|We hebben> er nu al zin in.', 'Hopelijk tot dan.'],
     teach: [
       'Voor het eerst erbij? Stel [je|uw] vragen gerust hieronder.',
       'Vooraf nog iets weten? Vraag het gerust.',
@@ -231,7 +228,7 @@ export const booking: IntentPatterns = {
     ],
     story: [
       '<Ik ben|We zijn> nu al benieuwd wie <ik mag|we mogen> verwelkomen.',
-      'Elke nieuwe naam in de agenda blijft een klein feestje.',
+      '[Je|U] bent van harte welkom.',
     ],
     teach: [
       'Eerst weten wat [je|u] kunt verwachten? Vraag het gerust.',
@@ -303,7 +300,7 @@ export const product: IntentPatterns = {
     '{lead}. Nieuwsgierig?',
     'Om te onthouden: {lead}',
     'Misschien net wat [je|u] zoekt: {lead}',
-    '<Mijn|Onze> tip: {lead}',
+    'In de kijker: {lead}',
     'Goed om te weten: {lead}',
     '{lead}. Zeg het voort.',
   ],

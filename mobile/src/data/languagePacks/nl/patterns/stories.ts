@@ -68,10 +68,7 @@ export const milestone: IntentPatterns = {
   ],
   closings: {
     engage: ['Felicitaties zijn welkom in de reacties.', 'Wie viert er mee?'],
-    soft_sell: [
-      'Fijn dat [je|u] erbij bent. Op naar wat nog komt.',
-      'Of [je|u] hier nu al lang meeleest of pas net: fijn dat [je|u] er bent.',
-    ],
+    soft_sell: ['Fijn dat [je|u] erbij bent. Op naar wat nog komt.', 'Bedankt voor het meeleven.'],
     story: ['Daar <ben ik|zijn we> best een beetje trots op.', 'Dat is wel een feestje waard.'],
     teach: [
       'De les? Kleine stappen tellen op.',
@@ -250,10 +247,7 @@ export const behindTheScenes: IntentPatterns = {
       'Benieuwd naar het resultaat? Stuur gerust een berichtje.',
       'Al die aandacht [zie je|ziet u] terug in het resultaat.',
     ],
-    story: [
-      'Dit deel ziet bijna niemand, en toch begint alles hier.',
-      'Het meeste werk zit in wat niemand ziet.',
-    ],
+    story: ['Zo ziet dat er hier uit.', 'Het meeste werk zit in wat niemand ziet.'],
     teach: [
       'Benieuwd hoe dit werkt? Vraag maar raak.',
       'Er komt vaak meer bij kijken dan [je|u] zou denken.',
@@ -281,8 +275,8 @@ export const anecdote: IntentPatterns = {
     'Uit het leven gegrepen: {lead}',
     'Dit blijft <me|ons> bij: {lead}',
     'Klein verhaal: {lead}',
-    'Uit <mijn|ons> dagboek: {lead}',
-    'Even terugblikken: {lead}',
+    'Even dit: {lead}',
+    'Even delen: {lead}',
     'Zo ging het: {lead}',
     'Intussen bij <mij|ons>: {lead}',
     'Korte update: {lead}',
@@ -321,7 +315,7 @@ export const update: IntentPatterns = {
     'Zo staat het ervoor: {lead}',
     'Een berichtje van <mij|ons>: {lead}',
     'Nieuws van hier: {lead}',
-    'Dit speelt er: {lead}',
+    'Even delen: {lead}',
     'Korte update: {lead}',
     'Het laatste nieuws: {lead}',
     'Even kort: {lead}',

@@ -39,6 +39,7 @@ gaming, gamer, stream*: gaming gamen gamer games dutchgamer
 auteur, schrij*, dichter*: schrijven auteur schrijversleven boeken lezen
 video*, film*: videografie videoproductie videograaf filmmaker opdeset
 kaars*: kaarsen kaarslicht sfeerinhuis kaarsenmaken woonaccessoires
+*tassen, leerbewerk*, lederwaren: tassen accessoires tas mode stijl
 zeep*: zeep zeepmaken handgemaaktezeep verzorging ambachtelijk
 sieraden*, goudsmid, edelsmid, juwel*: sieraden juwelen sieraad jewelry accessoires
 hout*, meubelmaker*, timmer*, schrijnwerk*: houtbewerking vakwerk hout maatwerk vakmanschap
