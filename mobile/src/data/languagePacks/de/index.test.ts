@@ -27,6 +27,8 @@ describe('German pack', () => {
     ['heute wg krankheit zu', ['heute wegen Krankheit zu']],
     ['neues sofa für unsere wg', ['neues Sofa für unsere WG']],
     ['sessel in senfgelbem samt', ['Sessel in senfgelbem Samt']],
+    ['2-zi-whg in kassel', ['2-Zimmer-Wohnung in Kassel']],
+    ['zwei voelker sind gesund', ['zwei Völker sind gesund']],
     ['3 zi whg mit balkon', ['3-Zimmer-Wohnung mit Balkon']],
     [
       'nudelwasser nicht wegkippen eine kelle davon macht die soße cremig',
@@ -65,8 +67,12 @@ describe('German pack', () => {
     expect(analyzeRequest(createRequest({ idea })).intent).toBe(expectedIntent);
   });
 
-  it('treats advice that names a mishap as a tip', () => {
-    const request = createRequest({ idea: 'rubbeln macht die haare kaputt', postType: 'teach' });
+  it.each([
+    'rubbeln macht die haare kaputt',
+    'nach einer grippe die zahnbürste wechseln',
+    'hefeteig an einem warmen ort gehen lassen',
+  ])('classifies the advice %j as a tip despite its serious cue', idea => {
+    const request = createRequest({ idea, postType: 'teach' });
     expect(analyzeRequest(request).intent).toBe('tip');
   });
 });

@@ -135,7 +135,7 @@ Ein Ziel muss dafür noch gar nicht feststehen.
       large: ['immobilien', 'wohnen', 'immobilie', 'eigenheim', 'traumhaus'],
       medium: [
         'immobilienkauf',
-        'immobilienverkauf',
+        'immobilienwelt',
         'immobilienmarkt',
         'traumimmobilie',
         'neueszuhause',

@@ -38,7 +38,7 @@ export const wellbeingNiches = {
     ],
     hashtags: {
       large: ['training', 'workout', 'fitnessmotivation', 'gymlife', 'fitfamgermany'],
-      medium: ['fitnesstipps', 'fitbleiben', 'fitwerden', 'dranbleiben', 'sportmachtspass'],
+      medium: ['fitnessalltag', 'fitbleiben', 'fitwerden', 'dranbleiben', 'sportmachtspass'],
       small: [
         'aktivbleiben',
         'fitimalltag',

@@ -222,7 +222,7 @@ export const punctuationRepairs: Replacement[] = [
   ],
   [/(?<=\S [a-zäöüß]{4,}en) (?=aber nicht (?:unter|über|bei|vor|nach) )/g, ', '],
   [/^([Nn]eu) (?=[A-ZÄÖÜ][a-zäöüß]{3})/g, '$1: '],
-  [/\b (ja oder nein|top oder Flop)\b/g, ': $1'],
+  [/\b (ja oder nein|top oder Flop)\b[,.!?]*/g, ': $1?'],
   [
     /^(neu (?:im (?:Sortiment|Shop|Laden|Programm)|bei uns|auf der Karte|eingetroffen)) (?=[A-ZÄÖÜ])/g,
     '$1: ',

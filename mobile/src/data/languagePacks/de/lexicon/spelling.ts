@@ -16,15 +16,15 @@ const PREAMBLES = [
 /** Stems as they are typed without umlauts or in capitals. The first letter keeps its case. */
 const STEM_REPAIRS: Replacement[] = [
   [
-    /(b(?=aeck|aeum)|pl(?=aetz|aen)|k(?=aes)|n(?=aech|aegel|aeh)|g(?=aest)|m(?=aerz|aenn)|sp(?=aet)|t(?=aegl)|h(?=aeus|aelt|aett|aeft|aend)|w(?=aehr|aer)|l(?=aeng|aeuf|aess)|f(?=aell))ae/gi,
+    /(b(?=aeck|aeum)|pl(?=aetz|aen)|k(?=aes)|n(?=aech|aegel|aeh)|g(?=aest)|m(?=aerz|aenn)|sp(?=aet)|t(?=aegl)|h(?=aeus|aelt|aett|aeft|aend)|w(?=aehr|aer)|l(?=aeng|aeuf|aess)|f(?=aell|aehr|aerb)|j(?=aehr)|z(?=aehl|aehn)|r(?=aed|aeum|aeut)|gesch|kl(?=aer)|alit)ae/gi,
     '$1ä',
   ],
   [
-    /(sch(?=oen)|k(?=oenn|oerp)|br(?=oet)|m(?=oech|oegl|oebel)|(?:ge|er)(?=oeffn)|gr(?=oess|oeß)|h(?=oer)|r(?=oest))oe/gi,
+    /(sch(?=oen)|k(?=oenn|oerp)|br(?=oet)|m(?=oech|oegl|oebel)|(?:ge|er)(?=oeffn)|gr(?=oess|oeß)|h(?=oer|oeh|oech)|r(?=oest)|v(?=oelk|oell|oeg)|l(?=oes|oeff|oech)|t(?=oepf)|f(?=oehn|oerd)|st(?=oer)|pers)oe/gi,
     '$1ö',
   ],
   [
-    /(f(?=uer|uenf|uehl)|fr(?=ueh)|st(?=ueck)|gr(?=uen|uess|ueß)|r(?=ueck)|k(?=uerb|uech)|w(?=uensch|uerd)|m(?=uess|uench|ued|uese)|b(?=uech|uero)|gl(?=ueck|ueh)|s(?=uess|ueß)|t(?=uer)|d(?=uerf)|g(?=uenst|uelt))ue/gi,
+    /(f(?=uer|uenf|ueh|uell)|sch(?=uel)|pr(?=uef)|bl(?=ue[ht]e)|h(?=ueh|ueft)|k(?=uehl|uend)|fr(?=ueh)|st(?=ueck)|gr(?=uen|uess|ueß)|r(?=ueck)|k(?=uerb|uech)|w(?=uensch|uerd)|m(?=uess|uench|ued|uese)|b(?=uech|uero)|gl(?=ueck|ueh)|s(?=uess|ueß)|t(?=uer)|d(?=uerf)|g(?=uenst|uelt))ue/gi,
     '$1ü',
   ],
   [/\bueber/g, 'über'],
@@ -38,7 +38,7 @@ const STEM_REPAIRS: Replacement[] = [
 ];
 
 const ABBREVIATION_REPAIRS: Replacement[] = [
-  [/\b(ca|inkl|zzgl|bzw|evtl|ggf|usw)\b(?!\.)/gi, '$1.'],
+  [/\b(ca|inkl|zzgl|bzw|evtl|ggf|usw|stk)\b(?!\.)/gi, '$1.'],
   // "wg" is "Wohngemeinschaft" after a determiner or in a compound, and otherwise "wegen".
   [
     /\b[Ww]g\b(?:(?<=(?:\b(?:[Dd]ie|der|in|als|für|neuen?|alten?|\w?einer?|[Uu]nserer?)|\der) ..)|(?=-| Zimmer| Küche| Party|$))/g,
@@ -54,7 +54,7 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/(\d) ?(?:euro|eur)\b/gi, '$1 Euro'],
   [/(\d) ?min\b(?:\.(?= [a-z]))?/gi, '$1 Minuten'],
   [/\b(\d+) ?(er) (?=Karte|Block|Pack|Set|Box)/g, '$1$2-'],
-  [/(\d) ?[Zz]i\b\.?/g, '$1 Zimmer'],
+  [/(\d)[ -]?[Zz]i\b\.?/g, '$1 Zimmer'],
   [/(?<!\d ?)\bgr\b\.? ?(?=\d)/g, 'Gr. '],
   [/\b[Ww]alk[ -]in[ -][Dd]ay/g, 'Walk-in-Day'],
   [/\b(\d+(?:,5)?)[ -]Zimmer[ -](?=\S*[Ww]ohnung)/g, '$1-Zimmer-'],
@@ -78,7 +78,7 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b[Oo]nline (?=Kurs|Shop|Workshop|Coaching|Seminar)/g, 'Online-'],
   [/\b[Ll]ive (?=Musik|Jazz|Band|Konzert)/g, 'Live-'],
   [
-    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista|Januar|Herbst|Beikost|Sauerteig|Aquarell|Keramik|Makramee|Pasta|Sushi|Gin|Wein|Whisky|Bockbier|Salsa|Kilo|Reformer) (?=Tasting|Anstich|Aktion|Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
+    /\b(Yoga|Pilates|Mini|Bio|Pop-up|Foto|Sommer|Winter|Instagram|Barista|Januar|Herbst|Beikost|Sauerteig|Aquarell|Keramik|Makramee|Pasta|Sushi|Gin|Wein|Whisky|Bockbier|Salsa|Discofox|Tango|Zumba|Kilo|Reformer) (?=Tasting|Anstich|Aktion|Kurs|Workshop|Shooting|Session|Retreat|Store|Sale|Account)/g,
     '$1-',
   ],
   // These nouns modify a noun that follows them, unless an article makes them a complete phrase.

@@ -20,7 +20,6 @@ export const tip: IntentPatterns = {
   ],
   standaloneHooks: [
     '{topic}: Gut zu wissen',
-    '{topic}: Ein Tipp aus der Praxis',
     'Das ist gut zu wissen',
     'Ein Tipp aus der Praxis',
     'Schon gewusst?',
@@ -118,7 +117,7 @@ export const topic: IntentPatterns = {
   leadHooks: [],
   standaloneHooks: [
     'Heute im Mittelpunkt: {topic}',
-    '{topic}, aus der Nähe betrachtet',
+    'Thema heute: {topic}',
     'Im Fokus: {topic}',
     'Ein kleiner Einblick: {topic}',
     'Genauer hingeschaut: {topic}',
@@ -128,7 +127,7 @@ export const topic: IntentPatterns = {
     'Heute bei <mir|uns>: {topic}',
     'Momentaufnahme: {topic}',
     'Aus <meinem|unserem> Alltag: {topic}',
-    '~{topic}. Mehr muss man nicht sagen.',
+    'Heute: {topic}',
     'Immer wieder spannend: {topic}',
     '{topic}',
   ],
@@ -148,7 +147,7 @@ export const topic: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [`${SAVE_POST} für später.`, `${SAVE_POST} als Inspiration.`],
+    save: [`${SAVE_POST} für später.`],
     share: [`${SHARE_POST} mit jemandem, den das interessiert.`],
   },
   hashtags: [],

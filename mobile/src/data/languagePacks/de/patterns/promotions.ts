@@ -48,7 +48,6 @@ export const offer: IntentPatterns = {
     save: [
       `${SAVE_POST}, damit [du nichts verpasst|Sie nichts verpassen|ihr nichts verpasst].`,
       `${SAVE_POST} als Erinnerung.`,
-      'Gleich speichern, dann geht nichts unter.',
     ],
     share: [
       `${SHARE_POST} mit allen, die gern sparen.`,
@@ -67,7 +66,6 @@ export const giveaway: IntentPatterns = {
     'Mitmachen lohnt sich: {lead}',
     'Nicht verpassen: {lead}',
     '[Deine|Ihre|Eure] Chance: {lead}',
-    'Heute schon Glück gehabt? {lead}',
     'Für [dich|Sie|euch]: {lead}',
   ],
   standaloneHooks: [
@@ -111,7 +109,6 @@ export const launch: IntentPatterns = {
     '{lead}. <Ich freue mich|Wir freuen uns> sehr.',
   ],
   standaloneHooks: [
-    '{topic}: Es gibt Neuigkeiten',
     'Im Mittelpunkt: {topic}',
     'Es gibt Neuigkeiten',
     'Das Neueste von <mir|uns>',
@@ -119,11 +116,7 @@ export const launch: IntentPatterns = {
     'Jetzt ist es raus',
   ],
   closings: {
-    engage: [
-      'Was [sagst du|sagen Sie|sagt ihr] dazu?',
-      'Wer freut sich mit?',
-      '<Ich bin|Wir sind> gespannt auf [deine|Ihre|eure] Meinung.',
-    ],
+    engage: ['Was [sagst du|sagen Sie|sagt ihr] dazu?', 'Wer freut sich mit?'],
     soft_sell: [
       'Neugierig geworden? [Schau|Schauen Sie|Schaut] gern vorbei.',
       '<Ich bin|Wir sind> gespannt, was [du sagst|Sie sagen|ihr sagt].',
@@ -138,11 +131,7 @@ export const launch: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [
-      `${SAVE_POST} für später.`,
-      `${SAVE_POST} als Erinnerung.`,
-      'Gleich speichern, dann geht nichts unter.',
-    ],
+    save: [`${SAVE_POST} für später.`, `${SAVE_POST} als Erinnerung.`],
     share: [`${SHARE_POST} mit jemandem, dem das gefallen würde.`],
   },
   hashtags: [],
@@ -181,7 +170,6 @@ export const event: IntentPatterns = {
     soft_sell: [
       '<Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].',
       'Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> einfach.',
-      'Es wäre schön, [dich|Sie|euch] dabeizuhaben.',
     ],
     story: [
       'So etwas lebt von den Menschen, die dabei sind.',
@@ -193,12 +181,8 @@ export const event: IntentPatterns = {
     save: [
       `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] alle Infos parat.`,
       `${SAVE_POST} als Erinnerung.`,
-      'Gleich speichern, damit der Termin nicht untergeht.',
     ],
-    share: [
-      `${SHARE_POST} mit allen, die dabei sein sollten.`,
-      `${SHARE_POST} mit [deiner|Ihrer|eurer] Lieblingsbegleitung.`,
-    ],
+    share: [`${SHARE_POST} mit allen, die dabei sein sollten.`],
   },
   hashtags: [],
 };
@@ -317,7 +301,6 @@ export const product: IntentPatterns = {
     '{lead}. Gern weitersagen!',
   ],
   standaloneHooks: [
-    'Im Mittelpunkt: {topic}',
     'Einen Blick wert: {topic}',
     'Vielleicht genau das Richtige',
     'Für [deine|Ihre|eure] Merkliste',
@@ -330,7 +313,7 @@ export const product: IntentPatterns = {
       'An wen [denkst du|denken Sie|denkt ihr] dabei zuerst?',
     ],
     soft_sell: [
-      'Klingt gut? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach eine Nachricht.',
+      'Bei Interesse [melde dich|melden Sie sich|meldet euch] gern.',
       'Bei Fragen <bin ich|sind wir> gern für [dich|Sie|euch] da.',
     ],
     story: [

@@ -44,7 +44,7 @@ export const showcase: IntentPatterns = {
     ],
   },
   ctas: {
-    save: [`${SAVE_POST} als Inspiration.`, `${SAVE_POST} für [deine|Ihre|eure] Ideensammlung.`],
+    save: [`${SAVE_POST} als Inspiration.`],
     share: [`${SHARE_POST} mit jemandem, dem das gefallen würde.`],
   },
   hashtags: [],
@@ -292,13 +292,13 @@ export const behindTheScenes: IntentPatterns = {
 /** Valid after good, bad or funny news that no cue matched. */
 const NEUTRAL_STORY_CLOSINGS = [
   'Das <wollte ich|wollten wir> [dir|Ihnen|euch] nicht vorenthalten.',
-  '[Lass|Lassen Sie|Lasst] gern einen Kommentar da.',
+  'Das <wollte ich|wollten wir> kurz erzählen.',
 ];
 
 export const anecdote: IntentPatterns = {
   leadHooks: [
     '{lead}',
-    'Mitten aus dem Leben: {lead}',
+    'Notiert: {lead}',
     'Genau so passiert: {lead}',
     'Aus dem echten Leben: {lead}',
     'Was hier los war: {lead}',
@@ -313,7 +313,6 @@ export const anecdote: IntentPatterns = {
     'Kleines Update: {lead}',
   ],
   standaloneHooks: [
-    '{topic}: Eine kleine Geschichte',
     'Eine kleine Geschichte',
     'Aus dem echten Leben',
     'Das <muss ich|müssen wir> erzählen',
@@ -344,7 +343,7 @@ export const update: IntentPatterns = {
     '{lead}',
     'Übrigens: {lead}',
     'Aus <meinem|unserem> Alltag: {lead}',
-    'Mitten aus dem Leben: {lead}',
+    'Notiert: {lead}',
     'Stand heute: {lead}',
     'Aktuell bei <mir|uns>: {lead}',
     'Das Neueste: {lead}',
@@ -357,7 +356,6 @@ export const update: IntentPatterns = {
     'Was hier so los ist: {lead}',
   ],
   standaloneHooks: [
-    'Gerade Thema bei <mir|uns>: {topic}',
     'Was <mich|uns> gerade beschäftigt',
     'Mitten aus dem Leben',
     'Was hier gerade los ist',
@@ -365,8 +363,8 @@ export const update: IntentPatterns = {
   ],
   closings: {
     engage: [
-      'Was [sagst du|sagen Sie|sagt ihr] dazu?',
-      'Was [meinst du|meinen Sie|meint ihr]? [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.',
+      '<Ich bin|Wir sind> gespannt auf die Kommentare.',
+      '[Schreib|Schreiben Sie|Schreibt] gern etwas dazu in die Kommentare.',
     ],
     soft_sell: [
       '[Du möchtest|Sie möchten|Ihr möchtet] mehr wissen? Eine Nachricht genügt.',

@@ -102,5 +102,5 @@ mama*, papa*, eltern*, familien*: familienleben familienalltag lebenmitkindern e
 handwerk*, *bau, schlosser*, schornstein*: handwerk handwerksbetrieb handwerkskunst handwerksalltag vomfach
 *werkstatt, *manufaktur, *macher*, glaser*, *schmied*: handwerk werkstatt handarbeit werkstattalltag vomfach
 *hof, *zucht, schäfer*: landleben hofleben landwirtschaft regional hofalltag
-*laden, *geschäft, *handel, *shop, kiosk: einzelhandel lokaleinkaufen kauflokal supportyourlocal vorort
+*laden, *geschäft, *handel, *shop, kiosk: supportyourlocal lokaleinkaufen kauflokal shoplocal vorort
 `);

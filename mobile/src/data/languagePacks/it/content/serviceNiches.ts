@@ -139,7 +139,7 @@ Molte partenze cominciano con una semplice domanda.
       large: ['immobiliare', 'agenziaimmobiliare', 'casa', 'realestate', 'agenteimmobiliare'],
       medium: ['immobili', 'mercatoimmobiliare', 'consulenzaimmobiliare', 'casanuova', 'cercocasa'],
       small: [
-        'consigliimmobiliari',
+        'mondoimmobiliare',
         'cambiarecasa',
         'vitadaagenteimmobiliare',
         'lacasagiusta',

@@ -42,7 +42,7 @@ export const wellbeingNiches = {
         'costanzaeimpegno',
         'vitaattiva',
         'muoversiognigiorno',
-        'consiglifitness',
+        'passionefitness',
       ],
     },
     angles: parseAngles(`
@@ -328,7 +328,7 @@ Le domande semplici sono sempre benvenute.
       large: ['capelli', 'parrucchieri', 'hairstyle', 'hairstylist', 'haircare'],
       medium: ['curadeicapelli', 'capellisani', 'capellibelli', 'hairitalia', 'modacapelli'],
       small: [
-        'consiglicapelli',
+        'mondocapelli',
         'passionecapelli',
         'vitadasalone',
         'capellicurati',

@@ -41,7 +41,7 @@ const APPOSITION =
 /** Phrases that start a new clause wherever the preceding words are complete. */
 const CLAUSE_OPENER = toAlternation(`
   [mc]i dispiace, mi raccomando, per favore$, scusate, (?:grazie|auguri|complimenti|che bello)$,
-  grazie (?:per|a tutt[oaie]|a chi|davvero), bravissim[oaie]$, che (?:fatica|soddisfazione|gioia)$,
+  grazie (?:per|a tutt[oaie]|a chi|davvero), (?<!(?:stat.|siete|sei|davvero|tutt.) )bravissim[oaie]$, che (?:fatica|soddisfazione|gioia)$,
   in bocca al lupo$, guardate (?:cosa|che|come), non ce la faccio,
   (?:non )?\\w+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie]), approfittatene, accorrete, prenotate (?:presto|subito|ora), venite,
   (?:controllate|usate|lasciate|portate|chiamate|provate|evitate|mettete|tenete|mandate) (?:il|l[oae]|i|gli|una?|sempre),
@@ -51,7 +51,7 @@ const CLAUSE_OPENER = toAlternation(`
   (?:max|massimo) \\d+ (?:posti|pezzi|persone), prima (?:lezione|prova) gratuita, ingresso gratuito,
   ne (?:restano|rimangono|sono rimast[ie]) (?:solo|poch[ie]|\\d+), ci (?:sono|è) volut[oaie], ci ho messo,
   (?:colazione|vini|voli|bevande|spedizione|material[ei]) (?:inclus|esclus|compres)[aei], (?:tanti )?auguri a,
-  ne è valsa, [mc]i mancher(?:ai|à), non ci (?:credo|crediamo),
+  (?:oggi|stasera|domani) niente, ne è valsa, [mc]i mancher(?:ai|à), non ci (?:credo|crediamo),
   sono (?:troppo|così|super) \\w+, sono (?:felicissim|distrutt|stanchissim|contentissim)[oa],
   (?:voi )?(?:quale|cosa) (?:preferite|scegliete|mi consigliate|ne pensate), voi (?:come|cosa|quale|quando|dove),
   chi (?:viene|c’è|ci sarà)$, avete consigli, (?<!avete |dei |altri )consigli(?=\\?), qualcuno (?:sa|conosce), capita anche a voi,
@@ -105,9 +105,9 @@ export const punctuationRepairs: Replacement[] = [
     '$1 / ',
   ],
   [/(\bnon (è|sono) (?:una? )?[a-zà-ù]{5,}) (?=\2 )/g, '$1, '],
-  // A question that starts with an interrogative adjective, which no cue can tell from an exclamation.
+  // A question that no cue identifies: it starts with an interrogative adjective or offers a choice.
   [
-    /^((?:quant[ie]|che) [a-zà-ù]+ (?:avete|fate|usate|leggete|bevete|volete|mettiamo|facciamo|diamo)\b(?! \w+[ts][oaie]\b)[^.,!?\n]*)$/gim,
+    /^((?:(?:quant[ie]|che) [a-zà-ù]+ (?:avete|fate|usate|leggete|bevete|volete|mettiamo|facciamo|diamo)\b(?! \w+[ts][oaie]\b)|vo?i (?!potete|dovete)\w+[aei]te [^.,!?\n]+ o )[^.,!?\n]*)$/gim,
     '$1?',
   ],
   // A prohibition or denial, followed by its reason or alternative.

@@ -11,7 +11,6 @@ export const tip: IntentPatterns = {
     'Il consiglio di oggi: {lead}',
     'Uno spunto: {lead}',
     'Da tenere a mente: {lead}',
-    'Ripartiamo dalle basi: {lead}',
     'Il dettaglio che conta: {lead}',
     'Una dritta: {lead}',
     'Da segnare: {lead}',
@@ -52,7 +51,7 @@ export const tip: IntentPatterns = {
     ],
     share: [
       '[Condividilo|Condividetelo] con chi ne ha bisogno.',
-      'I buoni consigli vanno fatti girare: [condividilo|condividetelo].',
+      '[Condividi|Condividete] il post con chi può trovarlo utile.',
     ],
   },
   hashtags: [],
@@ -120,7 +119,7 @@ export const topic: IntentPatterns = {
   standaloneHooks: [
     '{topic}: parliamone',
     '{topic}: che ne [dici|dite]?',
-    '{topic}, da vicino',
+    'Oggi così: {topic}',
     '{topic}, semplicemente',
     'Oggi una cosa sola: {topic}',
     '{topic}: oggi si parte da qui',

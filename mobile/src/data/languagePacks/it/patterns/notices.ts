@@ -8,7 +8,7 @@ const NOTICE_HOOKS = [
   'Avviso importante: {lead}',
   '[Ti|Vi] <avviso|avvisiamo> subito: {lead}',
   'Una cosa importante: {lead}',
-  'Potrebbe [riguardarti|riguardarvi]: {lead}',
+  'Da sapere: {lead}',
   'Ci <tengo|teniamo> ad [avvisarti|avvisarvi]: {lead}',
   '[Prendi|Prendete] nota: {lead}',
   'Avviso per chi <mi|ci> segue: {lead}',
@@ -24,10 +24,7 @@ const NOTICE_TITLES = [
   'Un minuto di attenzione',
 ];
 
-const NOTICE_SAVE_CTAS = [
-  'Se [ti|vi] riguarda, [salva|salvate] questo avviso.',
-  '[Salva|Salvate] il post se può [servirti|servirvi].',
-];
+const NOTICE_SAVE_CTAS = ['[Salva|Salvate] il post per averlo sottomano.'];
 
 const NOTICE_SHARE_CTAS = [
   '[Condividi|Condividete] il post con chi deve saperlo.',
@@ -45,10 +42,7 @@ export const notice: IntentPatterns = {
   leadHooks: NOTICE_HOOKS,
   standaloneHooks: NOTICE_TITLES,
   closings: {
-    engage: [
-      'Domande? <Rispondo|Rispondiamo> nei commenti.',
-      'Per qualsiasi dubbio, [lascia|lasciate] un commento.',
-    ],
+    engage: ['Grazie per l’attenzione.', 'Per qualsiasi cosa, [lascia|lasciate] un commento.'],
     soft_sell: [
       'Per qualsiasi domanda, [scrivi|scrivete]<mi|ci> in privato.',
       'Grazie, come sempre, per la fiducia.',
@@ -59,7 +53,7 @@ export const notice: IntentPatterns = {
     ],
     teach: [
       '[Tienine|Tenetene] conto per [organizzarti|organizzarvi].',
-      'Meglio segnarlo subito, per evitare sorprese.',
+      'Grazie per la comprensione.',
     ],
   },
   ctas: {
@@ -73,10 +67,7 @@ export const apology: IntentPatterns = {
   leadHooks: NOTICE_HOOKS,
   standaloneHooks: NOTICE_TITLES,
   closings: {
-    engage: [
-      'Domande? <Rispondo|Rispondiamo> nei commenti.',
-      'Per qualsiasi dubbio, [lascia|lasciate] un commento.',
-    ],
+    engage: ['Grazie per l’attenzione.', 'Per qualsiasi cosa, [lascia|lasciate] un commento.'],
     soft_sell: [
       'Se la cosa [ti|vi] riguarda, [scrivi|scrivete]<mi|ci> in privato.',
       'Grazie per la pazienza.',
@@ -85,7 +76,7 @@ export const apology: IntentPatterns = {
       '<Avrei|Avremmo> preferito dare un’altra notizia. Grazie per la pazienza.',
       'La [tua|vostra] comprensione conta molto.',
     ],
-    teach: ['Per sapere se [ti|vi] riguarda basta un messaggio.', 'Grazie per la comprensione.'],
+    teach: ['Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.', 'Grazie per la comprensione.'],
   },
   ctas: {
     save: NOTICE_SAVE_CTAS,

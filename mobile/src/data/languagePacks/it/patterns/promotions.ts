@@ -117,7 +117,6 @@ export const launch: IntentPatterns = {
     'Notizia fresca: {lead}',
   ],
   standaloneHooks: [
-    'Da scoprire: {topic}',
     'C’è aria di novità',
     'Ora si può dire',
     'Non è più un segreto',
@@ -129,10 +128,7 @@ export const launch: IntentPatterns = {
       'Chi non vede l’ora?',
       'Prima impressione? [Scrivila|Scrivetela] nei commenti.',
     ],
-    soft_sell: [
-      '[Ti|Vi] incuriosisce? [Scrivi|Scrivete]<mi|ci> per saperne di più.',
-      'Se [ti|vi] ispira, basta un messaggio.',
-    ],
+    soft_sell: ['Per qualsiasi info, [scrivi|scrivete]<mi|ci>.', '[Ti|Vi] <aspetto|aspettiamo>.'],
     story: [
       'Dare notizie così è una delle parti più belle del <mio|nostro> lavoro.',
       'Adesso manca solo una cosa: il [tuo|vostro] parere.',
@@ -168,7 +164,7 @@ export const event: IntentPatterns = {
     '{lead}. [Segna|Segnate] la data.',
     '{lead}. Passaparola.',
     '[Non prendere|Non prendete] impegni: {lead}',
-    '{lead}. [Manchi|Mancate] solo [tu|voi].',
+    'Un invito per [te|voi]: {lead}',
     'Prossimo appuntamento: {lead}',
     '{lead}. Non <vedo|vediamo> l’ora.',
     'Una data da cerchiare: {lead}',
@@ -178,7 +174,7 @@ export const event: IntentPatterns = {
     'Da segnare in agenda',
     'Una data da cerchiare',
     'Ci vediamo lì?',
-    '[Manchi|Mancate] solo [tu|voi]',
+    'Il prossimo appuntamento',
   ],
   closings: {
     engage: [
@@ -320,7 +316,6 @@ export const product: IntentPatterns = {
     '[Ti|Vi] <segnalo|segnaliamo>: {lead}',
     'La <mia|nostra> proposta: {lead}',
     'Un’idea per [te|voi]: {lead}',
-    '{lead}. [Facci|Fateci] un pensiero.',
     'Da mettere in lista: {lead}',
     'Merita un’occhiata: {lead}',
     'In evidenza: {lead}',
@@ -330,7 +325,6 @@ export const product: IntentPatterns = {
     '[Ti|Vi] interessa? {lead}',
   ],
   standaloneHooks: [
-    'Da scoprire: {topic}',
     'Potrebbe [piacerti|piacervi]',
     'Merita un’occhiata',
     'Da mettere in lista',

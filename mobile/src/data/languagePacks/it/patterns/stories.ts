@@ -56,7 +56,7 @@ export const milestone: IntentPatterns = {
     'Che traguardo: {lead}',
     'Che orgoglio: {lead}',
     'Ci siamo: {lead}',
-    '~Date<mi|ci> un pizzicotto: {lead}',
+    'Un momento speciale: {lead}',
     '{lead}. Che emozione.',
     '{lead}. Quanta strada.',
     '{lead}. Ancora non <mi|ci> sembra vero.',
@@ -81,10 +81,7 @@ export const milestone: IntentPatterns = {
       'Prima volta qui? È il momento perfetto per scoprire cosa <faccio|facciamo>.',
       'Il bello deve ancora venire, e <spero|speriamo> di viverlo con [te|voi].',
     ],
-    story: [
-      'Dietro c’è tanto impegno, e ora si festeggia.',
-      'Sono momenti così a ripagare di tutta la fatica.',
-    ],
+    story: ['Un giorno da ricordare.', 'Momenti così vanno festeggiati.'],
     teach: [
       'Se [stai|state] costruendo qualcosa, [non mollare|non mollate]: i piccoli passi contano.',
       'I grandi traguardi sono fatti di tante giornate qualunque.',
@@ -286,6 +283,12 @@ export const behindTheScenes: IntentPatterns = {
   hashtags: ['dietrolequinte'],
 };
 
+/** Valid after good, bad or funny news that no cue matched. */
+const NEUTRAL_STORY_CLOSINGS = [
+  'Ci <tenevo|tenevamo> a [raccontartelo|raccontarvelo].',
+  '<Volevo|Volevamo> raccontarlo anche qui.',
+];
+
 export const anecdote: IntentPatterns = {
   leadHooks: [
     'Storia vera: {lead}',
@@ -295,7 +298,7 @@ export const anecdote: IntentPatterns = {
     '[Ti|Vi] <racconto|raccontiamo> una cosa: {lead}',
     'Detto tra noi: {lead}',
     'Succede anche questo: {lead}',
-    '{lead}. Ci <penso|pensiamo> ancora.',
+    '{lead}',
     '{lead}. Tutto vero.',
     '[Te|Ve] la <devo|dobbiamo> raccontare: {lead}',
     'Per la cronaca: {lead}',
@@ -313,7 +316,7 @@ export const anecdote: IntentPatterns = {
       'Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.',
       'Per saperne di più basta un messaggio.',
     ],
-    story: ['Ci <tenevo|tenevamo> a scriverlo anche qui.', 'Sono cose che non si dimenticano.'],
+    story: NEUTRAL_STORY_CLOSINGS,
     teach: ['Domande? [Chiedi|Chiedete] pure.', '[Ti|Vi] è mai capitato qualcosa di simile?'],
   },
   ctas: {
@@ -329,8 +332,8 @@ export const update: IntentPatterns = {
     'Detto tra noi: {lead}',
     '[Te|Ve] lo <devo|dobbiamo> dire: {lead}',
     'Oggi va così: {lead}',
-    'A chi <mi|ci> segue: {lead}',
-    'Per chi passa di qui: {lead}',
+    '{lead}',
+    'Intanto, qui: {lead}',
     'Per la cronaca: {lead}',
     '[Ti|Vi] <aggiorno|aggiorniamo>: {lead}',
     '~Eccoci qua: {lead}',
@@ -353,10 +356,7 @@ export const update: IntentPatterns = {
       'Per saperne di più basta un messaggio.',
       'Se [ti|vi] va di parlarne, <mi|ci> [trovi|trovate] nei messaggi.',
     ],
-    story: [
-      'Ci <tenevo|tenevamo> a [raccontartelo|raccontarvelo].',
-      'Grazie di esserci, come sempre.',
-    ],
+    story: NEUTRAL_STORY_CLOSINGS,
     teach: [
       'Domande? [Scrivile|Scrivetele] nei commenti.',
       'Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.',
