@@ -12,7 +12,7 @@ export type BillingOutcome =
   | 'nothingToRestore'
   | 'restoreFailed';
 
-function storeEntitlement({ isPremium, expiresAt }: StoreEntitlement) {
+function createEntitlementAction({ isPremium, expiresAt }: StoreEntitlement) {
   return entitlementChecked({ isPremium, expiresAt, lastCheckedAt: new Date().toISOString() });
 }
 
@@ -23,7 +23,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
       const entitlement = await services.billing.getEntitlement();
       // Closing the payment sheet starts a refresh, whose response may predate the purchase.
       const isOutdated = !entitlement.isPremium && getState().entitlement !== previousEntitlement;
-      if (!isOutdated) dispatch(storeEntitlement(entitlement));
+      if (!isOutdated) dispatch(createEntitlementAction(entitlement));
     } catch {
       // The store is unreachable, so the last entitlement holds until it expires.
     }
@@ -35,7 +35,7 @@ export function purchasePremium(productId: string): AppThunk<Promise<BillingOutc
     tasks.runDeduplicatedTask('purchasePremium', async () => {
       try {
         const result = await services.billing.purchase(productId);
-        if (result.status === 'purchased') dispatch(storeEntitlement(result));
+        if (result.status === 'purchased') dispatch(createEntitlementAction(result));
         return result.status;
       } catch {
         return 'failed';
@@ -46,7 +46,7 @@ export function purchasePremium(productId: string): AppThunk<Promise<BillingOutc
 export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, getState, { services }) => {
     try {
-      dispatch(storeEntitlement(await services.billing.restore()));
+      dispatch(createEntitlementAction(await services.billing.restore()));
       return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
     } catch {
       return 'restoreFailed';

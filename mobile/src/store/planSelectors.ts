@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { PlanningContext } from '../domain/planning/bestTime';
+import { isUpcomingPost } from '../domain/posts/post';
 import { getAutopilotAllowance } from '../domain/quota/access';
 import { selectAccess } from './accessSelectors';
 import { selectNow } from './clockSlice';
@@ -15,10 +16,7 @@ export const selectPlanningContext = createSelector(
 export const selectReminderFingerprint = createSelector([selectPosts, selectNow], (posts, now) =>
   JSON.stringify(
     posts
-      .filter(
-        ({ status, scheduledAt }) =>
-          status === 'scheduled' && scheduledAt && new Date(scheduledAt) > now,
-      )
+      .filter(post => isUpcomingPost(post, now))
       .map(({ id, scheduledAt, hook }) => [id, scheduledAt, hook]),
   ),
 );

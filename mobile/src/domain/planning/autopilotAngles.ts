@@ -1,8 +1,9 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { isHookWithinLimits } from '../networks/limits';
 import type { PostLimits } from '../networks/networkRule';
-import { getPostInstant, type Post, type PostType } from '../posts/post';
+import { getPostTime, type Post, type PostType } from '../posts/post';
 import { getKeyDateTitle, isPromotionalKeyDate, type KeyDate } from '../trends/keyDate';
+import { isNicheTrend } from '../trends/topTrend';
 import type { Trend } from '../trends/trend';
 import {
   findAnglesByTopic,
@@ -10,7 +11,6 @@ import {
   listOccasionAngles,
   type IdentifiedAngle,
 } from '../writing/angles';
-import { isNicheMatch } from '../writing/niches';
 import { rotateItems } from '../writing/rotation';
 import type { WritingContext } from '../writing/writingRequest';
 import { DAYS_PER_WEEK, formatLocalDate } from './calendar';
@@ -58,7 +58,7 @@ export function listUndatedCandidates({
   seed,
 }: AngleSources): AngleCandidate[] {
   const trendCandidates = trends
-    .filter(trend => trend.kind !== 'format' && isNicheMatch(trend.label, niche, language))
+    .filter(trend => isNicheTrend(trend, { niche, language }))
     .sort((first, second) => second.score - first.score)
     .flatMap<AngleCandidate>(trend => {
       const [angle] = findAnglesByTopic(trend.label, niche, language);
@@ -86,10 +86,6 @@ interface RankingContext {
   /** The other posts of this run. */
   items: readonly AutopilotItem[];
   rejectedAngleIds: readonly string[];
-}
-
-function getPostTime(post: Post): number {
-  return Date.parse(getPostInstant(post) ?? post.createdAt);
 }
 
 /** The posts that a post at `at` must not repeat, newest first. */

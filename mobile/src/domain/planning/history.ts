@@ -1,24 +1,19 @@
 import { NETWORK_NAMES } from '../networks/network';
-import { getPostInstant, type Post } from '../posts/post';
+import { getPostTime, type Post } from '../posts/post';
 import { buildClipboardText } from '../text/clipboard';
 import { foldText } from '../text/fold';
+import { cacheByKey } from '../writing/cacheByKey';
 
 // Posts are immutable, so each one is folded once rather than on every keystroke.
-const searchTextCache = new WeakMap<Post, string>();
-
-function getSearchText(post: Post): string {
-  const searchText =
-    searchTextCache.get(post) ??
-    foldText(`${NETWORK_NAMES[post.network]} ${buildClipboardText(post)}`);
-  searchTextCache.set(post, searchText);
-  return searchText;
-}
+const getSearchText = cacheByKey((post: Post) =>
+  foldText(`${NETWORK_NAMES[post.network]} ${buildClipboardText(post)}`),
+);
 
 /** Published and missed posts, newest first. */
 export function listPastPosts(posts: readonly Post[]): Post[] {
   return posts
     .filter(({ status }) => status === 'published' || status === 'missed')
-    .map(post => ({ post, time: Date.parse(getPostInstant(post) ?? post.createdAt) }))
+    .map(post => ({ post, time: getPostTime(post) }))
     .sort((first, second) => second.time - first.time)
     .map(({ post }) => post);
 }

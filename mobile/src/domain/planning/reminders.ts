@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import type { Post } from '../posts/post';
+import { isUpcomingPost, type Post } from '../posts/post';
 import { listScheduledPosts } from './progress';
 
 /** iOS keeps at most 64 pending notifications. */
@@ -25,7 +25,7 @@ interface ReminderContext {
 
 function deriveReminders({ posts, leadMinutes, now, formatText }: ReminderContext): Reminder[] {
   return listScheduledPosts(posts)
-    .filter(post => new Date(post.scheduledAt) > now)
+    .filter(post => isUpcomingPost(post, now))
     .slice(0, MAX_PENDING_REMINDERS)
     .map(post => {
       const leadTime = subMinutes(post.scheduledAt, leadMinutes);

@@ -73,3 +73,13 @@ export function createDraft(fields: RequiredPostFields & Partial<Post>, now: Dat
 export function getPostInstant(post: Post): string | null {
   return post.publishedAt ?? post.scheduledAt;
 }
+
+/** `getPostInstant` in milliseconds since the Unix epoch; for a draft, its creation time. */
+export function getPostTime(post: Post): number {
+  return Date.parse(getPostInstant(post) ?? post.createdAt);
+}
+
+/** True when `post` is scheduled for an instant after `now`. */
+export function isUpcomingPost({ status, scheduledAt }: Post, now: Date): boolean {
+  return status === 'scheduled' && scheduledAt !== null && Date.parse(scheduledAt) > now.getTime();
+}

@@ -1,5 +1,5 @@
 import { NETWORK_IDS, type NetworkId } from '../networks/network';
-import type { Post } from '../posts/post';
+import { isUpcomingPost, type Post } from '../posts/post';
 
 export const FREE_DAILY_LIMITS = {
   postsGenerated: 3,
@@ -85,11 +85,7 @@ export function getAutopilotAllowance(
 ): number {
   if (isPremium) return AUTOPILOT_POST_LIMITS.premium;
   const upcomingPosts = posts.filter(
-    post =>
-      post.sourceType === 'autopilot' &&
-      post.status === 'scheduled' &&
-      post.scheduledAt !== null &&
-      new Date(post.scheduledAt) > now,
+    post => post.sourceType === 'autopilot' && isUpcomingPost(post, now),
   );
   return Math.max(0, AUTOPILOT_POST_LIMITS.free - upcomingPosts.length);
 }

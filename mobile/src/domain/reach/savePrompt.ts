@@ -3,24 +3,20 @@ import type { Language } from '../language';
 import { foldText } from '../text/fold';
 import { replaceRanges } from '../text/ranges';
 import { findUrls } from '../text/urls';
+import { cacheByKey } from '../writing/cacheByKey';
 
 const HASHTAG_OR_MENTION = /[#@]\w+/g;
-
-const patternsByLanguage = new Map<Language, { verb: RegExp; otherMeaning: RegExp }>();
 
 function compileWordPattern(alternatives: RegExp[], flags?: string): RegExp {
   return new RegExp(`\\b(?:${alternatives.map(({ source }) => source).join('|')})\\b`, flags);
 }
 
-function getPatterns(language: Language) {
-  const { verbs, otherMeanings } = SAVE_PROMPT_RULES[language];
-  const patterns = patternsByLanguage.get(language) ?? {
+const compileRules = cacheByKey(
+  ({ verbs, otherMeanings }: (typeof SAVE_PROMPT_RULES)[Language]) => ({
     verb: compileWordPattern(verbs),
     otherMeaning: compileWordPattern(otherMeanings, 'g'),
-  };
-  patternsByLanguage.set(language, patterns);
-  return patterns;
-}
+  }),
+);
 
 /** Whether `cta` asks the reader to save or share the post in one of `languages`. */
 export function hasSaveOrSharePrompt(cta: string, languages: readonly Language[]): boolean {
@@ -28,7 +24,7 @@ export function hasSaveOrSharePrompt(cta: string, languages: readonly Language[]
     .replace(HASHTAG_OR_MENTION, ' ')
     .replace(/[^\S\n]+/g, ' ');
   return languages.some(language => {
-    const { verb, otherMeaning } = getPatterns(language);
+    const { verb, otherMeaning } = compileRules(SAVE_PROMPT_RULES[language]);
     return verb.test(words.replace(otherMeaning, ' '));
   });
 }

@@ -1,18 +1,17 @@
 import { normalizeHashtag } from '../text/hashtags';
 import type { TagListEntry } from '../trends/tagList';
+import { cacheByKey } from '../writing/cacheByKey';
 
 // The reach check runs on every keystroke, so each tag list is indexed once.
-const indexesByTagList = new WeakMap<readonly TagListEntry[], Map<string, TagListEntry>>();
+const indexTagList = cacheByKey(
+  (tagList: readonly TagListEntry[]) =>
+    new Map(tagList.map(entry => [normalizeHashtag(entry.tag), entry])),
+);
 
 /** Returns the entry that flags `tag`, ignoring case, Unicode composition and a leading `#`. */
 export function findTagListEntry(
   tag: string,
   tagList: readonly TagListEntry[],
 ): TagListEntry | undefined {
-  let entriesByKey = indexesByTagList.get(tagList);
-  if (!entriesByKey) {
-    entriesByKey = new Map(tagList.map(entry => [normalizeHashtag(entry.tag), entry]));
-    indexesByTagList.set(tagList, entriesByKey);
-  }
-  return entriesByKey.get(normalizeHashtag(tag));
+  return indexTagList(tagList).get(normalizeHashtag(tag));
 }

@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 import { NETWORK_IDS } from '../networks/network';
 import { countTextLength } from './length';
-import { truncateText } from './truncate';
+import { truncateToFit } from './truncate';
 import { findUrls } from './urls';
+
+function truncateText(text, maxLength, network) {
+  return truncateToFit(text, prefix => countTextLength(prefix, network) <= maxLength);
+}
 
 test.each([
   ['Hot 🥖 now', 5, 'Hot'],

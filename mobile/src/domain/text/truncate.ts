@@ -1,6 +1,4 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import type { NetworkId } from '../networks/network';
-import { countTextLength } from './length';
 import { findUrls } from './urls';
 
 // Excludes no-break spaces, which hold `5 €` and French punctuation together.
@@ -53,9 +51,4 @@ export function truncateToFit(text: string, isWithinLimit: (prefix: string) => b
     searchLongestPrefix(text, wordEnds, isWithinLimit) ||
     searchLongestPrefix(text, cutIndices, isWithinLimit)
   );
-}
-
-/** `truncateToFit` for a `maxLength` in the network's own unit. */
-export function truncateText(text: string, maxLength: number, networkId: NetworkId): string {
-  return truncateToFit(text, prefix => countTextLength(prefix, networkId) <= maxLength);
 }

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getWeekRange } from '../planning/calendar';
 import { countPublishedInWeek, listScheduledPosts, type ScheduledPost } from '../planning/progress';
-import type { Post } from '../posts/post';
+import { isUpcomingPost, type Post } from '../posts/post';
 import type { Trend } from '../trends/trend';
 
 /** WidgetKit renders every entry in advance, within a memory limit. This covers at least 12 posts. */
@@ -28,7 +28,7 @@ export function buildWidgetTimeline(sources: WidgetSources, now: Date): WidgetSt
   const { posts, topTrend, weeklyGoal } = sources;
   const nowMs = now.getTime();
   const upcomingPosts = listScheduledPosts(posts)
-    .filter(post => Date.parse(post.scheduledAt) > nowMs)
+    .filter(post => isUpcomingPost(post, now))
     .slice(0, MAX_WIDGET_STATES);
   const publishedCount = countPublishedInWeek(posts, now);
   const weekEndMs = Date.parse(getWeekRange(now).end);
