@@ -1,4 +1,4 @@
-import { createRuntime } from '../src/app/runtime';
+import { createRuntime } from '../src/runtime/runtime';
 import { shareBackup } from '../src/store/backupThunks';
 import { seedUser, type SampleUser } from './sampleData';
 import { createFakeServices } from './standIns/createFakeServices';

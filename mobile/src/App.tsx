@@ -1,7 +1,7 @@
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppLauncher } from './app/AppLauncher';
+import { AppLauncher } from './runtime/AppLauncher';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/ServicesContext';
 import { colors } from './theme/colors';

@@ -2,8 +2,8 @@ import type { VideoMetadata } from '../src/domain/reels/reelProject';
 import { WAV_HEADER_BYTE_COUNT } from '../src/domain/reels/wav';
 import type { FileStore } from '../src/services/FileStore';
 import type { ExportRequest, ReelProcessor } from '../src/services/ReelProcessor';
-import { synthesizeTones, type Tone } from './syntheticAudio';
-import { waitUntilAborted } from './waitUntilAborted';
+import { synthesizeTones, type Tone } from './fixtures/syntheticAudio';
+import { waitUntilAborted } from './support/waitUntilAborted';
 
 /** Decodes every file as a 30 s portrait clip with three pauses, unless a test sets other fields. */
 export class FakeReelProcessor implements ReelProcessor {

@@ -1,6 +1,6 @@
 import type { Word } from '../src/domain/reels/reelProject';
 import type { Transcriber, Transcription, TranscriptionRequest } from '../src/services/Transcriber';
-import { waitUntilAborted } from './waitUntilAborted';
+import { waitUntilAborted } from './support/waitUntilAborted';
 
 export class FakeTranscriber implements Transcriber {
   behavior: Transcription['status'] | 'fail' | 'hang' = 'recognized';

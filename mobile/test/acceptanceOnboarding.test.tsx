@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../dev/standIns/createFakeServices';
-import { fillField, launchApp, readStoredValue, relaunchApp, tapControl } from './launchApp';
-import { completeOnboarding, openNetworksStep, openRemindersStep } from './onboardingSteps';
+import {
+  fillField,
+  launchApp,
+  readStoredValue,
+  relaunchApp,
+  tapControl,
+} from './support/launchApp';
+import { completeOnboarding, openNetworksStep, openRemindersStep } from './support/onboardingSteps';
 
 test('acceptance check 1: a fresh install reaches an empty Today with a quota of 3/3', async () => {
   await launchApp();

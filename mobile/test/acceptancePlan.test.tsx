@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { fillField, relaunchApp, tapControl } from './launchApp';
-import { advanceMinutes, installFakeClock, launchPlan, loadStoredPosts } from './launchPlan';
-import { buildDraft, buildScheduledPost } from './planningFixtures';
-
-installFakeClock();
+import { buildDraft, buildScheduledPost } from './fixtures/posts';
+import { advanceMinutes } from './support/clock';
+import { fillField, relaunchApp, tapControl } from './support/launchApp';
+import { launchPlan, loadStoredPosts } from './support/planSteps';
 
 test('acceptance check 5: a draft scheduled 2 minutes ahead fires a reminder that opens it', async () => {
   const { reminders } = await launchPlan({ posts: [buildDraft('a')] });

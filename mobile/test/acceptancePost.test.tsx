@@ -6,8 +6,8 @@ import {
   launchCreate,
   launchEditor,
   listHashtagChips,
-} from './editorHelpers';
-import { fillField, tapControl } from './launchApp';
+} from './support/editorSteps';
+import { fillField, tapControl } from './support/launchApp';
 
 test('acceptance check 2: Fix all trims an Instagram post back to 5 hashtags', async () => {
   await launchCreate();

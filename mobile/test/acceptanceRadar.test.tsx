@@ -1,18 +1,18 @@
-import './installXmlHttpRequest';
+import './setup/installXmlHttpRequest';
 import { screen } from '@testing-library/react-native';
-import { relaunchApp, tapControl } from './launchApp';
-import { pullToRefresh, setUpOnlinePhone } from './onlinePhone';
+import { relaunchApp, tapControl } from './support/launchApp';
+import { pullToRefresh, setUpOnlineApp } from './support/onlineApp';
 
 const UPDATED_TODAY = /^Updated \d\d:\d\d$/;
 
-const phone = setUpOnlinePhone();
+const app = setUpOnlineApp();
 
 test('acceptance check 9: offline, Radar shows the cached list and an "Updated" banner', async () => {
-  await phone.launchRadar();
+  await app.launchRadar();
   await screen.findByText('northern lights');
 
-  phone.server.isOffline = true;
-  await relaunchApp(phone.services);
+  app.server.isOffline = true;
+  await relaunchApp(app.services);
   await tapControl('Radar', 'tab');
   expect(await screen.findByText('northern lights')).toBeOnTheScreen();
   expect(screen.getByText(UPDATED_TODAY)).toBeOnTheScreen();
@@ -23,9 +23,9 @@ test('acceptance check 9: offline, Radar shows the cached list and an "Updated" 
 });
 
 test('acceptance check 9: offline without a cache, Radar shows the offline message', async () => {
-  phone.server.isOffline = true;
+  app.server.isOffline = true;
 
-  await phone.launchRadar();
+  await app.launchRadar();
 
   expect(await screen.findByText('Trends unavailable offline.')).toBeOnTheScreen();
 });

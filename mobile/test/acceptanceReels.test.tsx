@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { subtractRanges } from '../src/domain/reels/timeline';
-import { tapControl } from './launchApp';
-import { exportToLibrary, openReelEditor } from './reelSteps';
+import { tapControl } from './support/launchApp';
+import { exportToLibrary, openReelEditor } from './support/reelSteps';
 
 test('acceptance check 8: a trimmed 1:1 reel reaches the library and counts once', async () => {
   const { mediaLibrary, reelProcessor } = await openReelEditor();

@@ -3,7 +3,7 @@ import { buildPost, getSampleInstant, getSamplePhotoPath } from '../dev/sampleDa
 import { createFakeServices } from '../dev/standIns/createFakeServices';
 import { createWritingEngine } from '../src/services/createWritingEngine';
 import { FakeWritingEngine } from './FakeWritingEngine';
-import { failWrites } from './failWrites';
+import { failWrites } from './support/failWrites';
 import {
   changeAppState,
   fillField,
@@ -11,8 +11,8 @@ import {
   launchAsUser,
   readStoredValue,
   tapControl,
-} from './launchApp';
-import { completeOnboarding } from './onboardingSteps';
+} from './support/launchApp';
+import { completeOnboarding } from './support/onboardingSteps';
 
 async function deleteAllData() {
   await tapControl('Today', 'tab');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Post } from '../../src/domain/posts/post';
 import type { MediaPermission } from '../../src/services/MediaLibrary';
-import { failWrites } from '../../test/failWrites';
+import { failWrites } from '../../test/support/failWrites';
 import {
   buildPost,
   getSampleInstant,

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { ReelProject } from '../../src/domain/reels/reelProject';
 import { normalizeWords } from '../../src/domain/reels/words';
-import { buildReelProject } from '../../test/buildReelProject';
+import { buildReelProject } from '../../test/fixtures/reelProjects';
 import { getSamplePhotoPath, seedUser } from '../sampleData';
 import type { FakeServices } from '../standIns/createFakeServices';
 import { SAMPLE_PHOTOS } from '../standIns/samplePhotos';

@@ -1,7 +1,6 @@
 import type { Services } from '../../src/services/Services';
 import { FakeReelProcessor } from '../../test/FakeReelProcessor';
 import { FakeTranscriber } from '../../test/FakeTranscriber';
-import { FakeVideoPlayer } from '../../test/FakeVideoPlayer';
 import { FakeWritingEngine } from '../../test/FakeWritingEngine';
 import { FakeBilling } from '../FakeBilling';
 import { FakeReminders } from '../FakeReminders';
@@ -9,6 +8,7 @@ import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMediaLibrary } from './FakeMediaLibrary';
 import { FakePhotoClassifier } from './FakePhotoClassifier';
 import { FakeSystem } from './FakeSystem';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
 import { FakeWidget } from './FakeWidget';
 import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';

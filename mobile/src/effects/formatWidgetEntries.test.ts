@@ -1,4 +1,4 @@
-import { buildPublishedPost, buildScheduledPost } from '../../test/planningFixtures';
+import { buildPublishedPost, buildScheduledPost } from '../../test/fixtures/posts';
 import { buildWidgetTimeline } from '../domain/widget/widgetTimeline';
 import { createI18n } from '../i18n/createI18n';
 import { createFormatters } from '../i18n/formatters';

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAllData } from '../app/DeleteAllDataContext';
 import { Button } from '../components/ui/Button';
 import { Sheet } from '../components/ui/Sheet';
 import { Text } from '../components/ui/Text';
 import type { ScreenProps } from '../navigation/routes';
+import { useDeleteAllData } from '../runtime/DeleteAllDataContext';
 
 export function DeleteDataSheet({ navigation }: ScreenProps<'DeleteData'>) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { FakeWritingEngine } from '../../test/FakeWritingEngine';
-import { createWritingRequest } from '../../test/writingRequests';
+import { createWritingRequest } from '../../test/fixtures/writingRequests';
 import { composePost } from '../domain/writing/composePost';
 import { createWritingEngine, WRITING_TIMEOUT_MS } from './createWritingEngine';
 
@@ -8,9 +8,6 @@ const REQUEST = createWritingRequest();
 function createFake(behavior, content = { hook: 'From the system model' }) {
   return Object.assign(new FakeWritingEngine(), { behavior, content });
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('createWritingEngine', () => {
   it('uses the local engine without a system model', async () => {

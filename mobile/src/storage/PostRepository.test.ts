@@ -1,6 +1,6 @@
 import { buildPost, getSampleInstant } from '../../dev/sampleData';
 import { MemoryFileStore } from '../../dev/standIns/MemoryFileStore';
-import { failWrites } from '../../test/failWrites';
+import { failWrites } from '../../test/support/failWrites';
 import { PostRepository } from './PostRepository';
 
 let fileStore;

@@ -1,8 +1,5 @@
 import { StorageQueue } from './StorageQueue';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('runs only the last of several writes of one key', async () => {
   const queue = new StorageQueue();
   const writtenValues = [];

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { createSampleBackup } from '../../dev/sampleBackup';
 import { buildPost, getSampleInstant, getSamplePhotoPath, seedUser } from '../../dev/sampleData';
 import { createFakeServices } from '../../dev/standIns/createFakeServices';
-import { createSampleBackup } from '../../dev/sampleBackup';
-import { failWrites } from '../../test/failWrites';
-import { createRuntime } from '../app/runtime';
+import { failWrites } from '../../test/support/failWrites';
+import { createRuntime } from '../runtime/runtime';
 import { applyRestore, planRestore, shareBackup } from './backupThunks';
 import { changeText } from './editorThunks';
 import { loadArchivedPosts, saveChanges } from './storageThunks';

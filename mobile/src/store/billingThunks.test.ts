@@ -1,4 +1,4 @@
-import { createUserRuntime } from '../../test/createUserRuntime';
+import { createUserRuntime } from '../../test/support/createUserRuntime';
 import { selectIsPremium } from './accessSelectors';
 import { purchasePremium, refreshEntitlement } from './billingThunks';
 

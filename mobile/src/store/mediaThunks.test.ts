@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildPost, getSampleInstant, getSamplePhotoPath } from '../../dev/sampleData';
-import { buildReelProject } from '../../test/buildReelProject';
-import { createUserRuntime } from '../../test/createUserRuntime';
-import { failWrites } from '../../test/failWrites';
+import { buildReelProject } from '../../test/fixtures/reelProjects';
+import { createUserRuntime } from '../../test/support/createUserRuntime';
+import { failWrites } from '../../test/support/failWrites';
 import { applyComposerPrefill } from './composerThunks';
 import { startPostDeletion, startReelDeletion } from './deletionThunks';
 import { releaseMedia } from './mediaThunks';

@@ -1,11 +1,8 @@
-import { createUserRuntime } from '../../test/createUserRuntime';
-import { buildScheduledPost } from '../../test/planningFixtures';
+import { buildScheduledPost } from '../../test/fixtures/posts';
+import { createUserRuntime } from '../../test/support/createUserRuntime';
 import { changePostStatus, restoreSchedules } from './planThunks';
 
-afterEach(() => jest.useRealTimers());
-
 test('undoing a status change advances updatedAt', async () => {
-  jest.useFakeTimers({ now: new Date('2027-02-09T10:00:00Z') });
   const post = buildScheduledPost('a', '2027-02-10T18:00');
   const { store } = await createUserRuntime({ posts: [post] });
   store.dispatch(changePostStatus('a', { status: 'draft' }));

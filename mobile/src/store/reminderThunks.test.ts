@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import fc from 'fast-check';
 import { createFakeServices } from '../../dev/standIns/createFakeServices';
-import { buildScheduledPost } from '../../test/planningFixtures';
+import { buildScheduledPost } from '../../test/fixtures/posts';
 import { formatLocalDate } from '../domain/planning/calendar';
 import { AppStorage } from '../storage/AppStorage';
 import { createStore } from './createStore';
@@ -48,8 +48,6 @@ function listExpectedReminders(state, permission) {
     });
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('after any edits, the pending reminders are those of the nearest 60 upcoming posts', async () => {
   const anyEdit = fc.record({
     name: fc.constantFrom(...Object.keys(EDITS)),
@@ -60,7 +58,7 @@ test('after any edits, the pending reminders are those of the nearest 60 upcomin
 
   await fc.assert(
     fc.asyncProperty(anyBatches, async batches => {
-      jest.useFakeTimers({ now: new Date('2027-03-26T10:00') });
+      jest.setSystemTime(new Date('2027-03-26T10:00'));
       const services = createFakeServices();
       const { reminders } = services;
       const storage = new AppStorage(services.keyValueStore, services.fileStore);

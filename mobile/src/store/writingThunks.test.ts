@@ -1,5 +1,5 @@
-import { createUserRuntime } from '../../test/createUserRuntime';
-import { buildDraft } from '../../test/planningFixtures';
+import { buildDraft } from '../../test/fixtures/posts';
+import { createUserRuntime } from '../../test/support/createUserRuntime';
 import { changePostStatus } from './planThunks';
 import { regeneratePost } from './writingThunks';
 

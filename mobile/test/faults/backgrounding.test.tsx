@@ -1,14 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
-import { createRuntime } from '../../src/app/runtime';
+import { createRuntime } from '../../src/runtime/runtime';
 import { selectPosts } from '../../src/store/postsSlice';
 import { selectReels } from '../../src/store/reelsSlice';
-import { generateFromIdea, getFieldText, IDEA, launchCreate } from '../editorHelpers';
-import { changeAppState, fillField, launchAsUser, relaunchApp, tapControl } from '../launchApp';
-import { installFakeClock } from '../launchPlan';
-import { openReelEditor } from '../reelSteps';
-
-// As on a phone, no timer fires in the background unless a test advances the clock.
-installFakeClock();
+import { generateFromIdea, getFieldText, IDEA, launchCreate } from '../support/editorSteps';
+import {
+  changeAppState,
+  fillField,
+  launchAsUser,
+  relaunchApp,
+  tapControl,
+} from '../support/launchApp';
+import { openReelEditor } from '../support/reelSteps';
 
 async function loadStoredState(services) {
   return (await createRuntime(services)).store.getState();

@@ -1,21 +1,17 @@
 /**
- * @jest-environment ./test/TimeZoneEnvironment.js
+ * @jest-environment ./test/setup/TimeZoneEnvironment.js
  * @jest-environment-options {"customExportConditions": ["require", "react-native"]}
  */
 import { screen } from '@testing-library/react-native';
-import { changeAppState, launchAsUser } from '../launchApp';
-import { advanceMinutes, launchPlan } from '../launchPlan';
-import { buildScheduledPost } from '../planningFixtures';
+import { buildScheduledPost } from '../fixtures/posts';
+import { advanceMinutes, START_INSTANT } from '../support/clock';
+import { changeAppState, launchAsUser } from '../support/launchApp';
+import { launchPlan } from '../support/planSteps';
 
-const NOW = '2027-02-09T10:00:00Z';
 const post = buildScheduledPost('a', '2027-02-09T18:00:00Z');
 const expectedReminder = { postId: 'a', at: new Date(post.scheduledAt) };
 
-beforeEach(() => {
-  setTimeZone('Europe/London');
-  jest.useFakeTimers({ now: new Date(NOW) });
-});
-afterAll(() => jest.useRealTimers());
+beforeEach(() => setTimeZone('Europe/London'));
 
 async function runInBackground(services, changeSetting) {
   await changeAppState(services, 'background');
@@ -94,7 +90,7 @@ describe('a clock that is set ahead', () => {
 
     await changeClock(services, '2027-02-11T10:00:00Z');
     services.reminders.fireDueReminders();
-    await changeClock(services, NOW);
+    await changeClock(services, START_INSTANT);
 
     expect(screen.getByRole('button', { name: /^Hook a.*Scheduled$/ })).toBeOnTheScreen();
     expect(services.reminders.pendingReminders).toMatchObject([expectedReminder]);
@@ -105,7 +101,7 @@ describe('a clock that is set ahead', () => {
     services.billing.isReachable = false;
 
     await changeClock(services, '2029-01-01T00:00:00Z');
-    await changeClock(services, NOW);
+    await changeClock(services, START_INSTANT);
 
     expect(screen.getByText('Premium · unlimited posts')).toBeOnTheScreen();
   });

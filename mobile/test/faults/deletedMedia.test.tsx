@@ -1,9 +1,7 @@
 import { getSamplePhotoPath } from '../../dev/sampleData';
-import { relaunchApp, tapControl } from '../launchApp';
-import { installFakeClock, launchPlan } from '../launchPlan';
-import { buildScheduledPost } from '../planningFixtures';
-
-installFakeClock();
+import { buildScheduledPost } from '../fixtures/posts';
+import { relaunchApp, tapControl } from '../support/launchApp';
+import { launchPlan } from '../support/planSteps';
 
 const photoPath = getSamplePhotoPath('bread');
 const post = buildScheduledPost('a', '2027-02-09T18:00', { photoPath });

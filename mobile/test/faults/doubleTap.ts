@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { tapControl } from '../launchApp';
+import { tapControls } from '../support/launchApp';
 
 /** Taps each button of `names`, and the last one twice before React renders again. */
 export async function doubleTapLastControl(...names: (string | RegExp)[]) {
-  for (const name of names.slice(0, -1)) await tapControl(name);
+  await tapControls(...names.slice(0, -1));
   const controls = await screen.findAllByRole('button', { name: names.at(-1), disabled: false });
   const control = controls[controls.length - 1];
   await act(async () => {

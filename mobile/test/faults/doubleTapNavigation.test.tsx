@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { changeAppState, launchAsUser, tapControl } from '../launchApp';
-import { installFakeClock, launchPlan, loadStoredPosts } from '../launchPlan';
-import { buildPublishedPost, buildScheduledPost } from '../planningFixtures';
+import { buildPublishedPost, buildScheduledPost } from '../fixtures/posts';
+import { changeAppState, launchAsUser, tapControl } from '../support/launchApp';
+import { launchPlan, loadStoredPosts } from '../support/planSteps';
 import { doubleTapLastControl } from './doubleTap';
-
-installFakeClock();
 
 const post = buildScheduledPost('a', '2027-02-09T18:00');
 

@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { createSampleBackup } from '../../dev/sampleBackup';
 import { getSamplePhotoPath } from '../../dev/sampleData';
 import { SAMPLE_PHOTOS } from '../../dev/standIns/samplePhotos';
-import { launchCreate } from '../editorHelpers';
-import { launchApp, launchAsUser, readStoredValue, tapControl } from '../launchApp';
-import { installFakeClock, launchPlan, loadStoredPosts } from '../launchPlan';
-import { openRemindersStep } from '../onboardingSteps';
-import { buildDraft } from '../planningFixtures';
-import { openReelEditor, openVideoPicker } from '../reelSteps';
+import { buildDraft } from '../fixtures/posts';
+import { launchCreate } from '../support/editorSteps';
+import { launchApp, launchAsUser, readStoredValue, tapControl } from '../support/launchApp';
+import { openRemindersStep } from '../support/onboardingSteps';
+import { launchPlan, loadStoredPosts } from '../support/planSteps';
+import { openReelEditor, openVideoPicker } from '../support/reelSteps';
 import { doubleTapLastControl } from './doubleTap';
-
-installFakeClock();
 
 test.each([
   [['Autopilot', 'Schedule 3 posts'], 4],

@@ -1,11 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { generateFromIdea, launchCreate, launchEditor } from '../editorHelpers';
-import { launchAsUser, readStoredValue, relaunchApp, tapControl } from '../launchApp';
-import { advanceMinutes, installFakeClock } from '../launchPlan';
-import { buildDraft } from '../planningFixtures';
-import { exportToLibrary, openReelEditor } from '../reelSteps';
-
-installFakeClock();
+import { buildDraft } from '../fixtures/posts';
+import { advanceMinutes } from '../support/clock';
+import { generateFromIdea, launchCreate, launchEditor } from '../support/editorSteps';
+import { launchAsUser, readStoredValue, relaunchApp, tapControl } from '../support/launchApp';
+import { exportToLibrary, openReelEditor } from '../support/reelSteps';
 
 describe('a missing photo', () => {
   const photoPath = 'media/missing.jpg';

@@ -1,6 +1,6 @@
 import { getSamplePhotoPath, seedUser } from '../../dev/sampleData';
 import { createFakeServices, type FakeServices } from '../../dev/standIns/createFakeServices';
-import { createRuntime } from '../../src/app/runtime';
+import { createRuntime } from '../../src/runtime/runtime';
 import { getImportPaths } from '../../src/storage/reelFiles';
 import type { AppStore } from '../../src/store/createStore';
 import { endStoredMediaLeases } from '../../src/store/mediaThunks';
@@ -10,8 +10,9 @@ import { recoverReels } from '../../src/store/reelThunks';
 import { createReminderReconciler } from '../../src/store/reminderThunks';
 import type { RootState } from '../../src/store/rootReducer';
 import { archiveOldPosts, loadArchivedPosts, saveChanges } from '../../src/store/storageThunks';
-import { buildReelProject } from '../buildReelProject';
-import { buildDraft, buildPublishedPost, buildScheduledPost } from '../planningFixtures';
+import { buildDraft, buildPublishedPost, buildScheduledPost } from '../fixtures/posts';
+import { buildReelProject } from '../fixtures/reelProjects';
+import { resetClock } from '../support/clock';
 import { USER_ACTIONS } from './userActions';
 
 interface Step {
@@ -74,7 +75,7 @@ async function runStep({ name, amount }: Step, store: AppStore, services: FakeSe
  * relaunches again on working storage.
  */
 export async function runScript(script: Step[], fault: Fault) {
-  jest.useFakeTimers({ now: new Date('2027-02-09T10:00') });
+  resetClock();
   const services = await createSeededServices();
   const store = await launchStore(services);
   let writeCount = 0;

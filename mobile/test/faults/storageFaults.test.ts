@@ -54,8 +54,6 @@ function expectMediaFilesToMatchRecords({ services, loadedState }) {
   expect(new Set(services.fileStore.listFiles('media'))).toEqual(expectedPaths);
 }
 
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['a termination', Infinity],
   ['one failure', 1],

@@ -20,7 +20,7 @@ import {
 import { exportReel } from '../../src/store/reelThunks';
 import { saveChanges } from '../../src/store/storageThunks';
 import { createManualPost, generatePost, regeneratePost } from '../../src/store/writingThunks';
-import { buildScheduledPost } from '../planningFixtures';
+import { buildScheduledPost } from '../fixtures/posts';
 
 interface ActionContext {
   dispatch: AppStore['dispatch'];

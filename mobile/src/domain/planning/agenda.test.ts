@@ -1,11 +1,11 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import {
   buildDraft,
   buildKeyDate,
   buildPublishedPost,
   buildScheduledPost,
   TIME_ZONES,
-} from '../../../test/planningFixtures';
+} from '../../../test/fixtures/posts';
 import { buildAgenda } from './agenda';
 import { groupPostsBySection } from './postOrder';
 

@@ -1,5 +1,5 @@
 import { addWeeks } from 'date-fns/addWeeks';
-import { buildKeyDate } from '../../../test/planningFixtures';
+import { buildKeyDate } from '../../../test/fixtures/posts';
 import { BUNDLED_TAG_LIST } from '../../data/generated/tagList';
 import { getBundledKeyDates } from '../../data/keyDates';
 import { getLanguagePack } from '../../data/languagePacks';

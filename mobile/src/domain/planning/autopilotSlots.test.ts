@@ -1,11 +1,11 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import fc from 'fast-check';
 import {
   buildKeyDate,
   buildPublishedPost,
   buildScheduledPost,
   TIME_ZONES,
-} from '../../../test/planningFixtures';
+} from '../../../test/fixtures/posts';
 import { NETWORK_IDS } from '../networks/network';
 import { findAutopilotSlots } from './autopilotSlots';
 import { formatLocalDate } from './calendar';

@@ -1,6 +1,6 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import fc from 'fast-check';
-import { buildScheduledPost, TIME_ZONES } from '../../../test/planningFixtures';
+import { buildScheduledPost, TIME_ZONES } from '../../../test/fixtures/posts';
 import { NETWORK_IDS } from '../networks/network';
 import { findBestTime, suggestBestTime } from './bestTime';
 import { formatLocalDate } from './calendar';

@@ -1,6 +1,6 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import fc from 'fast-check';
-import { TIME_ZONES } from '../../../test/planningFixtures';
+import { TIME_ZONES } from '../../../test/fixtures/posts';
 import {
   addLocalDays,
   formatLocalDate,

@@ -1,11 +1,11 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import fc from 'fast-check';
 import {
   buildDraft,
   buildPublishedPost,
   buildScheduledPost,
   TIME_ZONES,
-} from '../../../test/planningFixtures';
+} from '../../../test/fixtures/posts';
 import { resolveDrop } from './dropRules';
 import { listSectionPosts } from './postOrder';
 

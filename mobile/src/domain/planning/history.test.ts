@@ -1,4 +1,4 @@
-import { buildDraft, buildPublishedPost, buildScheduledPost } from '../../../test/planningFixtures';
+import { buildDraft, buildPublishedPost, buildScheduledPost } from '../../../test/fixtures/posts';
 import { listPastPosts, searchPosts } from './history';
 
 const posts = [

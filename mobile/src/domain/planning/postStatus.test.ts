@@ -1,5 +1,5 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
-import { buildDraft, buildScheduledPost } from '../../../test/planningFixtures';
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
+import { buildDraft, buildScheduledPost } from '../../../test/fixtures/posts';
 import { POST_STATUSES } from '../posts/post';
 import { canTransitionPost, markMissedPosts, transitionPost } from './postStatus';
 

@@ -1,10 +1,10 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import {
   buildDraft,
   buildPublishedPost,
   buildScheduledPost,
   TIME_ZONES,
-} from '../../../test/planningFixtures';
+} from '../../../test/fixtures/posts';
 import { countPublishedInWeek, findNextPost } from './progress';
 
 it.each([

@@ -4,7 +4,7 @@ import {
   createRangesArbitrary,
   createWord,
   expectOrderedWithin,
-} from '../../../test/reelFixtures';
+} from '../../../test/fixtures/timeRanges';
 import { buildCues, remapWords } from './cues';
 import { ASPECT_RATIOS, SUBTITLE_STYLE_IDS } from './reelProject';
 import { getSubtitleLayout } from './subtitleStyles';

@@ -1,6 +1,6 @@
-import { buildReelProject } from '../../../test/buildReelProject';
-import { createRange, createWord } from '../../../test/reelFixtures';
-import { synthesizeTones } from '../../../test/syntheticAudio';
+import { buildReelProject } from '../../../test/fixtures/reelProjects';
+import { synthesizeTones } from '../../../test/fixtures/syntheticAudio';
+import { createRange, createWord } from '../../../test/fixtures/timeRanges';
 import { computeCuts, moveTrimEdge, toggleKeptRange } from './edits';
 import { analyzeAudio } from './silence';
 

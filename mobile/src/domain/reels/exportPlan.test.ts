@@ -1,5 +1,5 @@
-import { buildReelProject } from '../../../test/buildReelProject';
-import { createRange, createWord } from '../../../test/reelFixtures';
+import { buildReelProject } from '../../../test/fixtures/reelProjects';
+import { createRange, createWord } from '../../../test/fixtures/timeRanges';
 import { subtitleColors } from '../../theme/subtitleColors';
 import { buildExportPlan } from './exportPlan';
 import { ASPECT_RATIOS } from './reelProject';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import { addNoise, synthesizeTones } from '../../../test/fixtures/syntheticAudio';
 import {
   createRange,
   createRangesArbitrary,
   expectOrderedWithin,
-} from '../../../test/reelFixtures';
-import { addNoise, synthesizeTones } from '../../../test/syntheticAudio';
+} from '../../../test/fixtures/timeRanges';
 import { decodeAudioAnalysis, encodeAudioAnalysis } from './audioAnalysis';
 import { analyzeAudio, detectSilences, getAudioNotice } from './silence';
 import { findOverlappingRanges, getTotalDuration } from './timeline';

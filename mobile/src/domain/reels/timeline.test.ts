@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createRange, createRangesArbitrary } from '../../../test/reelFixtures';
+import { createRange, createRangesArbitrary } from '../../../test/fixtures/timeRanges';
 import { moveTrimEdge } from './edits';
 import { buildTimeline, findPlayableTime, getOutputTime, MIN_SEGMENT_MS } from './timeline';
 

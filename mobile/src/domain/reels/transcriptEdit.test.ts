@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createRange, createWord, expectOrderedWithin } from '../../../test/reelFixtures';
+import { createRange, createWord, expectOrderedWithin } from '../../../test/fixtures/timeRanges';
 import { editTranscript } from './transcriptEdit';
 import { joinWords } from './words';
 

@@ -1,4 +1,4 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import fc from 'fast-check';
 import {
@@ -6,7 +6,7 @@ import {
   buildPublishedPost,
   buildScheduledPost,
   TIME_ZONES,
-} from '../../../test/planningFixtures';
+} from '../../../test/fixtures/posts';
 import { buildWidgetTimeline, MAX_WIDGET_STATES } from './widgetTimeline';
 
 const TUESDAY_MORNING = '2027-02-09T09:41';

@@ -1,4 +1,4 @@
-import { createWritingRequest } from '../../../test/writingRequests';
+import { createWritingRequest } from '../../../test/fixtures/writingRequests';
 import { adaptPost } from './adaptPost';
 
 const CONTENT = {

@@ -1,4 +1,4 @@
-import { createWritingRequest } from '../../../test/writingRequests';
+import { createWritingRequest } from '../../../test/fixtures/writingRequests';
 import { BUNDLED_TAG_LIST } from '../../data/generated/tagList';
 import { LANGUAGES } from '../language';
 import { resolveFormat } from '../networks/limits';

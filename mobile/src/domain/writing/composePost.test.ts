@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createWritingRequest } from '../../../test/writingRequests';
+import { createWritingRequest } from '../../../test/fixtures/writingRequests';
 import { BUNDLED_TAG_LIST } from '../../data/generated/tagList';
 import { LANGUAGES } from '../language';
 import { resolveFormat } from '../networks/limits';

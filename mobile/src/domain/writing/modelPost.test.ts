@@ -1,4 +1,4 @@
-import { createWritingRequest } from '../../../test/writingRequests';
+import { createWritingRequest } from '../../../test/fixtures/writingRequests';
 import { buildModelPrompt, parseModelPost } from './modelPost';
 
 const REQUEST = createWritingRequest({ idea: '20% off rye on saturday #MillLane' });

@@ -16,7 +16,6 @@ function setPurchases(...purchases) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-02-09T10:00:00Z') });
   Object.assign(StoreBilling, {
     getProducts: jest.fn(async () => []),
     submitPurchase: jest.fn(async () => true),

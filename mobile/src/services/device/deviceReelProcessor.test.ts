@@ -1,5 +1,5 @@
 import { VideoExport } from '../../../modules/video-export';
-import { buildReelProject } from '../../../test/buildReelProject';
+import { buildReelProject } from '../../../test/fixtures/reelProjects';
 import { buildExportPlan } from '../../domain/reels/exportPlan';
 import { subtitleColors } from '../../theme/subtitleColors';
 import { createDeviceReelProcessor } from './deviceReelProcessor';

@@ -11,7 +11,7 @@ async function subscribeAfterLaunch(keyValueStore) {
   const listener = jest.fn();
   notifyKit.getInitialNotification.mockResolvedValue({ notification });
   createDeviceReminders(keyValueStore).subscribeToTaps(listener);
-  await new Promise(resolve => setTimeout(resolve));
+  await jest.runAllTimersAsync();
   return listener;
 }
 

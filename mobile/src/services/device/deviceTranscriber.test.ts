@@ -9,7 +9,6 @@ jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} })
 let events;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   events = new EventEmitter();
   Object.assign(SpeechRecognition, {
     start: jest.fn(),

@@ -17,7 +17,10 @@ const FORMATS = [
 /** A released fixture is never edited: a new shape needs a migration and a new fixture. */
 function readFixture(format, version) {
   return JSON.parse(
-    readFileSync(`${__dirname}/../../../test/fixtures/${format.name}.v${version}.json`, 'utf8'),
+    readFileSync(
+      `${__dirname}/../../../test/fixtures/formats/${format.name}.v${version}.json`,
+      'utf8',
+    ),
   );
 }
 
