@@ -107,18 +107,20 @@ export function classifyIntent(
   if (isTitle && isAlone && !/[:,–]| - /.test(lead.text)) return 'openTopic';
   const isTip = hasCue(toSearchText(preamble) + lead.searchText, cues.tip);
   if (isTitle && isTip) return 'tip';
-  if (hasCue(searchText, cues.apology)) return 'apology';
-
-  const positiveIntent = findPositiveIntent(statements, lexicon);
-  if (isTip && !positiveIntent) return 'tip';
   // A mishap in the middle of a long story does not set its tone.
   const isLongStory = postType === 'story' && statements.length >= LONG_STORY_STATEMENT_COUNT;
   const toneText = isLongStory ? joinSearchTexts(statements.slice(0, 2)) : searchText;
+  if (hasCue(toneText, cues.apology)) return 'apology';
+
+  const positiveIntent = findPositiveIntent(statements, lexicon);
+  if (isTip && !positiveIntent) return 'tip';
   const isNotice = hasCue(toneText, cues.notice) && !(isAlone && lead.isQuestion);
   const isSetback = hasCue(toneText, cues.setback) && !lead.isQuestion;
+  const isTopic = isAlone && isNounPhrase(lead, lexicon);
   // Advice often names the trouble that it prevents.
-  if ((isNotice || isSetback) && classifyByPostType(statements, postType, lexicon) === 'tip')
-    return 'tip';
+  if ((isNotice || isSetback) && classifyByPostType(statements, postType, lexicon) === 'tip') {
+    return isTopic ? 'topic' : 'tip';
+  }
   if (isNotice) return 'notice';
   if (isSetback)
     return positiveIntent && positiveIntent !== 'behindTheScenes' ? 'update' : 'setback';
@@ -127,9 +129,7 @@ export function classifyIntent(
   const expectsReplies =
     postType === 'engage' || hasCue(searchText, lexicon.signals.themes.comment);
   if (lead.isQuestion && expectsReplies) return 'question';
-  return isAlone && isNounPhrase(lead, lexicon)
-    ? 'topic'
-    : classifyByPostType(statements, postType, lexicon);
+  return isTopic ? 'topic' : classifyByPostType(statements, postType, lexicon);
 }
 
 /**

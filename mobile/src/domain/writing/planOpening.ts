@@ -1,4 +1,5 @@
 import { isHookWithinLimits } from '../networks/limits';
+import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
 import { MAX_TEASER_COUNT, selectHookKind } from './hookCycle';
 import type { Intent } from './intent';
 import type { Statement } from './parseIdea';
@@ -9,7 +10,7 @@ import type { Style } from './style';
 import type { Subject } from './subjects';
 import type { Phrase } from './templates';
 import { renderTemplates } from './templates';
-import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import { writeLeadHooks, writeOpenerHooks, writeStandaloneHooks } from './writeHooks';
 import { FEATURING_INTENTS } from './writeSubjectLines';
 
 interface OpeningRequest {
@@ -61,7 +62,7 @@ export function planOpening(
   const { statements, intent, topic } = request;
   const teasers = writeTeasers(request, style);
   const teaserCount = Math.min(teasers.length, MAX_TEASER_COUNT);
-  const { kind, cyclePosition } = selectHookKind(teaserCount, style);
+  const { kind, cyclePosition, frameSeed } = selectHookKind(teaserCount, style);
   const standaloneHooks = writeStandaloneHooks(topic, intent, style);
   if (kind === 'teaser') {
     return {
@@ -79,6 +80,13 @@ export function planOpening(
     hasWholeHook &&
     style.layout !== 'overlay';
   const leadHooks = lead && !isLeadRejected ? writeLeadHooks(lead, intent, style, teaserCount) : [];
+  const hasRoomForFrames = leadHooks.length > ALTERNATIVE_HOOK_COUNT && !lead?.text.endsWith('…');
+  if (kind === 'frame' && !hasRoomForFrames && style.layout === 'full' && !style.limits.titleMax) {
+    return {
+      hooks: writeOpenerHooks(topic, intent, { ...style, seed: frameSeed }),
+      body: statements,
+    };
+  }
   return leadHooks.length > 0
     ? { hooks: leadHooks, body }
     : { hooks: [...standaloneHooks, ...teasers], body: statements };

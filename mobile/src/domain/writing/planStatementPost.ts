@@ -99,7 +99,7 @@ export function planStatementPost(
     ...planHashtags(
       {
         text: taggedStatements.map(({ text }) => text).join('\n'),
-        topics: topic && style.tone === 'bright' ? [topic, ...photoTopics] : photoTopics,
+        topics: topic && style.tone === 'bright' ? [topic] : photoTopics.slice(0, 1),
         intentHashtags: patterns.intents[intent].hashtags,
         typedHashtags: idea.hashtags,
       },

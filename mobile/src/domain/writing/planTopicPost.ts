@@ -103,19 +103,22 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
     isRequired: true,
   };
   const closing = writeClosing(closingRequest, style);
-  const topicHooks = writeStandaloneHooks(topic, 'topic', style);
+  const { kind: hookKind, frameSeed } = selectHookKind(0, style);
+  const topicHooks = writeStandaloneHooks(topic, 'topic', { ...style, seed: frameSeed });
   const completePlan = (hooks: Phrase[], blocks: Block[], ctaIntent: Intent): PostPlan => ({
     hooks,
     blocks: [...blocks, ...writeBusinessLines(closingRequest, style)],
     ctas: writeCtas(ctaIntent, style),
-    ...planHashtags({ text: topics.join('\n'), topics, typedHashtags: idea.hashtags }, style),
+    ...planHashtags(
+      { text: topics.join('\n'), topics: topics.slice(0, 1), typedHashtags: idea.hashtags },
+      style,
+    ),
   });
 
   if (angle) {
     const topicLead = createTopicLead(angle.hook, topic, style);
     // "Topic: hook" is already a frame and cannot take another.
-    const isFramedTwice =
-      topicLead?.text.includes(':') && selectHookKind(0, style).kind === 'frame';
+    const isFramedTwice = topicLead?.text.includes(':') && hookKind === 'frame';
     const lead = isFramedTwice ? null : topicLead;
     return completePlan(
       lead ? writeLeadHooks(lead, intent, style) : topicHooks,

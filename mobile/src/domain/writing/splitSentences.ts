@@ -7,6 +7,7 @@ const DASH = /^[-–—•|](?: |$)/;
 const BARE_PRICE = /^(?:R?[$€£] ?[\d.,]+|[\d.,]+\s?(?:€|[Ee]uros?))\.?$/;
 const FINISHED_SENTENCE = /^[¿¡]?[A-ZÀ-Þ].*[.!?]$/;
 const MIN_CLAUSE_WORDS = 3;
+const MAX_NOTE_WORDS = 8;
 const MIN_RAMBLE_WORDS = 24;
 const MIN_RAMBLE_PART_WORDS = 8;
 
@@ -132,7 +133,8 @@ function splitRamble(text: string, { grammar }: Lexicon): string[] {
 /** Splits a sentence that strings several statements together with commas or with nothing. */
 export function splitClauses(sentence: string, lexicon: Lexicon): string[] {
   // A writer who set the capital and the period has also set the commas.
-  if (FINISHED_SENTENCE.test(sentence) && sentence.includes(', ')) return [sentence];
+  const isProse = sentence.includes(', ') || countWords(sentence) > MAX_NOTE_WORDS;
+  if (isProse && FINISHED_SENTENCE.test(sentence)) return [sentence];
   const [firstSegment = '', ...segments] = sentence.split(/[,;] /);
   const clauses: string[] = [];
   let clause = firstSegment;

@@ -9,7 +9,7 @@ import { selectHookKind } from './hookCycle';
 import type { Intent } from './intent';
 import type { LanguagePack } from './languagePack';
 import type { Statement } from './parseIdea';
-import type { Template } from './patterns';
+import type { IntentPatterns, Template } from './patterns';
 import { capitalizeText, toSentence } from './prose';
 import { createPatternId } from './rotation';
 import type { Style } from './style';
@@ -120,6 +120,28 @@ export function writeStandaloneHooks(
     ...renderHooks(intents[intent].standaloneHooks, true),
     ...renderHooks(intents[intent === 'topic' ? 'update' : intent].standaloneHooks, false),
   ].slice(0, 1 + ALTERNATIVE_HOOK_COUNT);
+}
+
+const listOpeners = cacheByKey(({ leadHooks, standaloneHooks }: IntentPatterns) => [
+  ...standaloneHooks,
+  ...leadHooks
+    .filter(hook => hook.endsWith(' {lead}'))
+    .map(hook => hook.replace(/(?:\s?:)? \{lead\}$/, '')),
+]);
+
+/** `writeStandaloneHooks` with more variety: a frame without its statement is a hook too. */
+export function writeOpenerHooks(
+  topic: string | undefined,
+  intent: Intent,
+  style: Style,
+): Phrase[] {
+  const slots = { topic: topic && toInlineCase(topic, style) };
+  return renderTemplates(
+    listOpeners(style.pack.patterns.intents[intent]),
+    slots,
+    style,
+    ({ text }) => isHookWithinLimits(text, style.limits),
+  ).slice(0, 1 + ALTERNATIVE_HOOK_COUNT);
 }
 
 /** Returns the user's statement inside a `hook` that a lead pattern produced, otherwise `hook`. */

@@ -94,9 +94,9 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
 export const spelling: Spelling = {
   ...casing,
   abbreviations: splitList(`
-    z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str,
-    gr, tel, dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov,
-    dez`),
+z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str,
+gr, tel, dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov,
+dez`),
   hasOrdinalPeriod: true,
   wordRepairs: {
     'z.b.': 'z. B.',

@@ -251,8 +251,8 @@ const PUNCTUATION_REPAIRS: Replacement[] = [
 
 export const spelling: Spelling = {
   abbreviations: splitList(`
-    aprox, av, avda, col, cra, dr, dra, dto, dpto, ej, p.ej, lic, núm, pág, prof, pza, sr, sra,
-    srta, sta, tel, ud, uds, vs, a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
+aprox, av, avda, col, cra, dr, dra, dto, dpto, ej, p.ej, lic, núm, pág, prof, pza, sr, sra,
+srta, sta, tel, ud, uds, vs, a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     ...Object.fromEntries([...accentedWords, ...properNouns].map(word => [foldText(word), word])),

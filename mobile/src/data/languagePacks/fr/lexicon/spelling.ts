@@ -21,7 +21,7 @@ const PREAMBLES = [
 
 export const spelling: Spelling = {
   abbreviations: splitList(`
-    av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
+av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     ...Object.fromEntries(accentedWords.map(word => [foldText(word), word])),
