@@ -40,7 +40,7 @@ test.each(FAULTS)('keeps the %s list when the source returns %s', async (kind, _
   const environment = await createTestEnvironment();
   const stub = environment[STUB_NAMES[kind]];
   const expected = await (await environment.startReplica()).getTrends('GB', kind);
-  const replica = await environment.startReplica({ upstreamTimeoutMs: 1_000 });
+  const replica = await environment.startReplica({ timeoutMsByOrigin: { [stub.origin]: 1_000 } });
   await replica.getTrends('GB', kind);
 
   stub.setHandler(handler);
@@ -83,7 +83,7 @@ describe('a first request to a source that hangs', () => {
     const { google, startReplica } = await createTestEnvironment();
     let pendingResponse;
     google.setHandler(response => (pendingResponse = response));
-    const replica = await startReplica({ upstreamTimeoutMs: HOUR_MS });
+    const replica = await startReplica({ timeoutMsByOrigin: { [google.origin]: HOUR_MS } });
 
     const response = await replica.request('/trends?country=GB&kind=search', {
       signal: AbortSignal.timeout(APP_TIMEOUT_MS),

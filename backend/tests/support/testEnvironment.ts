@@ -16,8 +16,8 @@ import { startUpstreamStub } from './upstreamStub.ts';
 
 export const START_TIME = Date.parse('2027-02-09T12:00:00Z');
 
-/** Tests poll by hand, so the schedule is a date that never comes. */
-const NEVER = '0 0 31 2 *';
+/** Tests call `pollSources` themselves, so this pattern (31 February) matches no date. */
+const DISABLED_SCHEDULE = '0 0 31 2 *';
 
 /** An empty database, one loopback host per source and a manual clock, removed after the test. */
 export async function createTestEnvironment() {
@@ -48,19 +48,18 @@ export async function createTestEnvironment() {
   const clock = () => now;
 
   async function startReplica({
-    upstreamTimeoutMs,
+    timeoutMsByOrigin = {},
     requestSpacingMs = 0,
-    pollSchedule = NEVER,
+    pollSchedule = DISABLED_SCHEDULE,
     ...overrides
   } = {}) {
     const config = parseConfig({ ...variables, ...overrides });
     const { sources } = createLiveUpstream(config);
     for (const source of Object.values(sources)) source.requestSpacingMs = requestSpacingMs;
-    const fetchUpstream = createUpstreamClient({
-      contact: 'ops@example.com',
-      timeoutMs: upstreamTimeoutMs,
-      clock,
-    });
+    function fetchUpstream(url, signal) {
+      const timeoutMs = timeoutMsByOrigin[url.origin];
+      return createUpstreamClient({ contact: 'ops@example.com', timeoutMs, clock })(url, signal);
+    }
     const logLines = [];
     const logger = pino({ level: 'debug' }, { write: line => logLines.push(line) });
 
