@@ -47,7 +47,7 @@ test('Delete all data leaves no file and no profile', async () => {
 });
 
 test('Delete all data reads the entitlement from the store again', async () => {
-  const services = await launchAsUser({ isPremium: true });
+  await launchAsUser({ isPremium: true });
 
   await deleteAllData();
   await completeOnboarding();

@@ -14,6 +14,9 @@ setUpTests();
 // In fake time, which `waitFor` and `findBy*` advance inside `act`.
 configure({ asyncUtilTimeout: 10_000 });
 
+// For constants that a test file computes when it loads.
+resetClock();
+
 beforeEach(() => {
   resetClock();
   Math.random = createSeededRandom();

@@ -6,7 +6,7 @@ export const START_INSTANT = '2027-02-09T10:00:00Z';
 
 /** Fakes `Date` and all timers, and discards pending timers. It runs before each test. */
 export function resetClock() {
-  jest.useFakeTimers({ now: new Date(START_INSTANT) });
+  jest.useFakeTimers({ now: new Date(START_INSTANT), doNotFake: ['nextTick', 'queueMicrotask'] });
 }
 
 /** Renders after each minute, because the app schedules its next clock tick in an effect. */

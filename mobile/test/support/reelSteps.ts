@@ -13,6 +13,8 @@ export async function openVideoPicker(services = createFakeServices(), user: Sam
 /** Imports the fake processor's clip, and lays the preview and the waveform out 300 pt wide. */
 export async function importSelectedVideo() {
   await tapControl('Next');
+  // Runs the timers between the analysis blocks in one render.
+  await act(() => jest.advanceTimersByTimeAsync(100));
   const layoutEvent = { nativeEvent: { layout: { width: 300, height: 320 } } };
   fireEvent(await screen.findByTestId('reel-preview'), 'layout', layoutEvent);
   fireEvent(screen.getByLabelText('Position in the video'), 'layout', layoutEvent);
