@@ -7,7 +7,7 @@ import { spacing } from '../../theme/metrics';
 import { SaveFailureBanner } from '../app/SaveFailureBanner';
 import { FormScrollView } from './FormScrollView';
 import { Glow } from './Glow';
-import { PinnedContent } from './Text';
+import { PinnedContent } from './PinnedContent';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ScreenProps {

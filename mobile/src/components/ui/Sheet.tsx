@@ -15,7 +15,8 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { FormScrollView } from './FormScrollView';
-import { PinnedContent, Text } from './Text';
+import { PinnedContent } from './PinnedContent';
+import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
 const DISMISS_DISTANCE = 90;

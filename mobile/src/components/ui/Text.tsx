@@ -1,16 +1,8 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 import { getMaxFontScale, typography, type TextVariant } from '../../theme/typography';
-
-const MAX_PINNED_FONT_SCALE = 1.3;
-
-const MaxFontScaleContext = createContext(Infinity);
-
-/** Limits the text size of content that stays on screen, as the system does in its own bars. */
-export function PinnedContent({ children }: { children: ReactNode }) {
-  return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
-}
+import { MaxFontScaleContext } from './PinnedContent';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

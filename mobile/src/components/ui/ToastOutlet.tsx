@@ -8,7 +8,8 @@ import { colors } from '../../theme/colors';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { PinnedContent, Text } from './Text';
+import { PinnedContent } from './PinnedContent';
+import { Text } from './Text';
 import { CurrentToastContext } from './ToastProvider';
 
 /** Each screen renders the toast itself, because iOS presents modals above the root view. */
