@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
@@ -9,7 +10,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { usePostSelector } from './usePostSelector';
 
-export function AlternativeHooks({ postId }: { postId: string }) {
+export const AlternativeHooks = memo(function AlternativeHooks({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const { system } = useServices();
   const dispatch = useAppDispatch();
@@ -43,7 +44,7 @@ export function AlternativeHooks({ postId }: { postId: string }) {
       </ScrollView>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.lg },

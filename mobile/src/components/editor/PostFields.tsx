@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Card } from '../ui/Card';
 import { Separator } from '../ui/Separator';
 import { EditorTextField } from './EditorTextField';
 import { HashtagField } from './HashtagField';
 
-export function PostFields({ postId }: { postId: string }) {
+export const PostFields = memo(function PostFields({ postId }: { postId: string }) {
   return (
     <Card>
       <EditorTextField postId={postId} field="hook" />
@@ -15,4 +16,4 @@ export function PostFields({ postId }: { postId: string }) {
       <HashtagField postId={postId} />
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import type { Post } from '../../domain/posts/post';
 import { useAppSelector } from '../../store/hooks';
 import { selectPost } from '../../store/postsSlice';
@@ -9,7 +9,10 @@ interface PostSubscriberProps {
 }
 
 /** Renders `component` on every change of the post without re-rendering the parent. */
-export function PostSubscriber({ postId, component: Component }: PostSubscriberProps) {
+export const PostSubscriber = memo(function PostSubscriber({
+  postId,
+  component: Component,
+}: PostSubscriberProps) {
   const post = useAppSelector(state => selectPost(state, postId));
   return post ? <Component post={post} /> : null;
-}
+});

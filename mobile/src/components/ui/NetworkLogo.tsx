@@ -7,7 +7,7 @@ import { faThreads } from '@fortawesome/free-brands-svg-icons/faThreads';
 import { faTiktok } from '@fortawesome/free-brands-svg-icons/faTiktok';
 import { faXTwitter } from '@fortawesome/free-brands-svg-icons/faXTwitter';
 import { faYoutube } from '@fortawesome/free-brands-svg-icons/faYoutube';
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { NetworkId } from '../../domain/networks/network';
@@ -29,7 +29,13 @@ const LOGOS = {
 const RADIUS = 470;
 
 /** Decorative: name the network in text or in the enclosing control's label. */
-export function NetworkLogo({ network, size = 24 }: { network: NetworkId; size?: number }) {
+export const NetworkLogo = memo(function NetworkLogo({
+  network,
+  size = 24,
+}: {
+  network: NetworkId;
+  size?: number;
+}) {
   const gradientId = useId();
   const [width, height, , , pathData] = LOGOS[network].icon;
   const { gradient, logo } = networkColors[network];
@@ -49,4 +55,4 @@ export function NetworkLogo({ network, size = 24 }: { network: NetworkId; size?:
       </Svg>
     </View>
   );
-}
+});
