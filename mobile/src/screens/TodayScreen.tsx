@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TopTrendCard } from '../components/radar/TopTrendCard';
 import { EmptyPlanCard } from '../components/today/EmptyPlanCard';
+import { MissedPostsBanner } from '../components/today/MissedPostsBanner';
 import { NextPostCard } from '../components/today/NextPostCard';
 import { ToolTiles } from '../components/today/ToolTiles';
 import { WeeklyGoalCard } from '../components/today/WeeklyGoalCard';
@@ -69,6 +70,7 @@ export function TodayScreen() {
           message={t('common.storage.unreadable', { count: unreadableRecordCount })}
         />
       )}
+      <MissedPostsBanner />
       <NextPost />
       <View style={[styles.summaries, !hasLargeText && styles.row]}>
         <View style={!hasLargeText && styles.column}>

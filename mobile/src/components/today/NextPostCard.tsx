@@ -27,6 +27,7 @@ function CountdownBadge({ dueAt }: { dueAt: Date }) {
   const minutes = differenceInMinutes(dueAt, now, { roundingMethod: 'ceil' });
   const dayCount = differenceInCalendarDays(dueAt, now);
 
+  if (dayCount < 0) return <Badge tone="warning" label={t('today.nextPost.dueYesterday')} />;
   if (minutes <= 0) return <Badge tone="warning" label={t('today.nextPost.due')} />;
   if (minutes < 60) return <Badge label={t('today.nextPost.inMinutes', { minutes })} />;
   if (dayCount === 0)

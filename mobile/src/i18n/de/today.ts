@@ -15,9 +15,15 @@ export const today: Catalog['today'] = {
     open: 'Post öffnen: {{hook}}',
     copyAndOpen: 'Kopieren & öffnen',
     due: 'Jetzt fällig',
+    dueYesterday: 'Seit gestern fällig',
     inMinutes: 'in {{minutes}} Min.',
     inHours: 'in {{hours}} Std.',
     tomorrow: 'Morgen',
+  },
+  missed: {
+    count_one: '{{count}} verpasster Post',
+    count_other: '{{count}} verpasste Posts',
+    review: 'Ansehen',
   },
   goal: {
     title: 'Wochenziel',

@@ -13,9 +13,15 @@ export const today = {
     open: 'Open post: {{hook}}',
     copyAndOpen: 'Copy and open',
     due: 'Due now',
+    dueYesterday: 'Due yesterday',
     inMinutes: 'in {{minutes}} min',
     inHours: 'in {{hours}} h',
     tomorrow: 'Tomorrow',
+  },
+  missed: {
+    count_one: '{{count}} missed post',
+    count_other: '{{count}} missed posts',
+    review: 'Review',
   },
   goal: {
     title: 'Weekly goal',

@@ -15,9 +15,15 @@ export const today: Catalog['today'] = {
     open: 'Abrir el post: {{hook}}',
     copyAndOpen: 'Copiar y abrir',
     due: 'Es la hora',
+    dueYesterday: 'Era para ayer',
     inMinutes: 'en {{minutes}} min',
     inHours: 'en {{hours}} h',
     tomorrow: 'Mañana',
+  },
+  missed: {
+    count_one: '{{count}} post atrasado',
+    count_other: '{{count}} posts atrasados',
+    review: 'Revisar',
   },
   goal: {
     title: 'Meta semanal',

@@ -15,9 +15,15 @@ export const today: Catalog['today'] = {
     open: 'Ouvrir le post : {{hook}}',
     copyAndOpen: 'Copier et ouvrir',
     due: 'C’est l’heure',
+    dueYesterday: 'Prévu hier',
     inMinutes: 'dans {{minutes}} min',
     inHours: 'dans {{hours}} h',
     tomorrow: 'Demain',
+  },
+  missed: {
+    count_one: '{{count}} post manqué',
+    count_other: '{{count}} posts manqués',
+    review: 'Voir',
   },
   goal: {
     title: 'Objectif hebdo',

@@ -15,9 +15,15 @@ export const today: Catalog['today'] = {
     open: 'Apri il post: {{hook}}',
     copyAndOpen: 'Copia e apri',
     due: 'Adesso',
+    dueYesterday: 'Era per ieri',
     inMinutes: 'tra {{minutes}} min',
     inHours: 'tra {{hours}} h',
     tomorrow: 'Domani',
+  },
+  missed: {
+    count_one: '{{count}} post saltato',
+    count_other: '{{count}} post saltati',
+    review: 'Rivedi',
   },
   goal: {
     title: 'Obiettivo settimanale',

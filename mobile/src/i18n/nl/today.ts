@@ -15,9 +15,15 @@ export const today: Catalog['today'] = {
     open: 'Post openen: {{hook}}',
     copyAndOpen: 'Kopieer en open',
     due: 'Nu posten',
+    dueYesterday: 'Van gisteren',
     inMinutes: 'over {{minutes}} min',
     inHours: 'over {{hours}} uur',
     tomorrow: 'Morgen',
+  },
+  missed: {
+    count_one: '{{count}} gemiste post',
+    count_other: '{{count}} gemiste posts',
+    review: 'Bekijken',
   },
   goal: {
     title: 'Weekdoel',

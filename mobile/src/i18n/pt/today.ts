@@ -15,9 +15,15 @@ export const today: Catalog['today'] = {
     open: 'Abrir o post: {{hook}}',
     copyAndOpen: 'Copiar e abrir',
     due: 'É agora',
+    dueYesterday: 'Era para ontem',
     inMinutes: 'em {{minutes}} min',
     inHours: 'em {{hours}} h',
     tomorrow: 'Amanhã',
+  },
+  missed: {
+    count_one: '{{count}} post atrasado',
+    count_other: '{{count}} posts atrasados',
+    review: 'Revisar',
   },
   goal: {
     title: 'Meta semanal',
