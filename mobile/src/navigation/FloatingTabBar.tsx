@@ -31,7 +31,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
 
   function selectTab(name: string) {
     system.playHaptic('selection');
-    navigation.navigate(name);
+    // A tab keeps its parameters, such as Plan's date, until it is pressed while selected.
+    navigation.navigate(name, undefined, { merge: name !== selectedName });
   }
 
   return (

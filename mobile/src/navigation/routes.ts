@@ -12,7 +12,10 @@ import type { ToolParamList } from './groups/toolScreens';
 
 export type TabName = 'Today' | 'Create' | 'Radar' | 'Reels' | 'Plan';
 
-export type TabParamList = Record<TabName, undefined>;
+export type TabParamList = Record<Exclude<TabName, 'Plan'>, undefined> & {
+  /** Without `localDate`, Plan follows today across midnight. */
+  Plan: { localDate?: string } | undefined;
+};
 
 export type RootStackParamList = {
   Onboarding: undefined;

@@ -9,3 +9,8 @@ export function useRootNavigation(): RootNavigation {
 export function openTab(navigation: Pick<RootNavigation, 'navigate'>, tabName: TabName): void {
   navigation.navigate('Tabs', { screen: tabName }, { pop: true });
 }
+
+/** Closes every screen above the tabs and shows `localDate` in Plan, by default today. */
+export function openPlan(navigation: Pick<RootNavigation, 'navigate'>, localDate?: string): void {
+  navigation.navigate('Tabs', { screen: 'Plan', params: { localDate } }, { pop: true });
+}

@@ -1,6 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import History from 'lucide-react-native/icons/history';
 import Zap from 'lucide-react-native/icons/zap';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AgendaBoard } from '../components/plan/AgendaBoard';
@@ -14,22 +14,22 @@ import { Screen } from '../components/ui/Screen';
 import { TabHeader } from '../components/ui/TabHeader';
 import { getWeekStart, parseLocalDate } from '../domain/planning/calendar';
 import { useOpenAutopilot } from '../hooks/useOpenAutopilot';
+import type { TabParamList } from '../navigation/routes';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { selectToday } from '../store/clockSlice';
 import { useAppSelector } from '../store/hooks';
 import { spacing } from '../theme/metrics';
 
-export function PlanScreen() {
+export function PlanScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Plan'>) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const rootNavigation = useRootNavigation();
   const openAutopilot = useOpenAutopilot();
   const today = useAppSelector(selectToday);
-  // Null follows today across midnight.
-  const [pickedDate, setPickedDate] = useState<string | null>(null);
-  const selectedDate = pickedDate ?? today;
+  const selectedDate = route.params?.localDate ?? today;
   const weekStart = getWeekStart(parseLocalDate(selectedDate));
   const agenda = useAgenda(weekStart);
-  const selectDate = (localDate: string) => setPickedDate(localDate === today ? null : localDate);
+  const selectDate = (localDate: string) =>
+    navigation.setParams({ localDate: localDate === today ? undefined : localDate });
 
   return (
     <Screen
@@ -41,7 +41,7 @@ export function PlanScreen() {
             icon={History}
             iconSize={20}
             label={t('plan.history.title')}
-            onPress={() => navigation.navigate('History')}
+            onPress={() => rootNavigation.navigate('History')}
           />
           <Button
             size="capsule"

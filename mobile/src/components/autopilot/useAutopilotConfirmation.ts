@@ -1,10 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getSectionId } from '../../domain/planning/postOrder';
 import type { Post } from '../../domain/posts/post';
-import { openTab, useRootNavigation } from '../../navigation/useRootNavigation';
+import { openPlan, useRootNavigation } from '../../navigation/useRootNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { saveAutopilotPosts } from '../../store/autopilotThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { selectToday } from '../../store/clockSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { postDeleted } from '../../store/postsSlice';
 import { useShowToast } from '../ui/ToastProvider';
 
@@ -15,6 +17,7 @@ export function useAutopilotConfirmation() {
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const { system } = useServices();
+  const today = useAppSelector(selectToday);
   const [isSaving, setIsSaving] = useState(false);
   // The second press of a double tap can arrive before `isSaving` has rendered.
   const isLockedRef = useRef(false);
@@ -32,7 +35,8 @@ export function useAutopilotConfirmation() {
       return;
     }
     system.playHaptic('success');
-    openTab(navigation, 'Plan');
+    const [firstDate] = posts.map(getSectionId);
+    openPlan(navigation, firstDate === today ? undefined : firstDate);
     showToast({
       message: t('plan.autopilot.saved', { count: posts.length }),
       action: {
