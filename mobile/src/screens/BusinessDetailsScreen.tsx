@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useInvalidEditGuard } from '../components/settings/useInvalidEditGuard';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/StackHeader';
@@ -29,11 +30,12 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
   const { t } = useTranslation();
   const store = useAppStore();
   const [initialDetails] = useState(() => selectPreferences(store.getState()).businessDetails);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     mode: 'onTouched',
     defaultValues: { ...initialDetails, hashtags: formatHashtags(initialDetails.hashtags) },
     resolver: zodResolver(businessDetailsInputSchema),
   });
+  useInvalidEditGuard(form);
 
   function saveField(name: keyof BusinessDetails, text: string) {
     const { data = initialDetails[name] } = businessDetailsInputSchema.shape[name].safeParse(text);
@@ -45,7 +47,7 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
       <Button
         variant="text"
         label={t('common.done')}
-        onPress={handleSubmit(() => navigation.isFocused() && navigation.goBack())}
+        onPress={form.handleSubmit(() => navigation.isFocused() && navigation.goBack())}
       />
     </StackHeader>
   );
@@ -57,7 +59,7 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
         <Controller
           key={name}
           name={name}
-          control={control}
+          control={form.control}
           render={({ field, fieldState }) => (
             <TextField
               {...inputProps}

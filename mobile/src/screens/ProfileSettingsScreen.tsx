@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileField } from '../components/profile/ProfileField';
 import { useProfileForm } from '../components/profile/useProfileForm';
+import { useInvalidEditGuard } from '../components/settings/useInvalidEditGuard';
 import { VoiceSummary } from '../components/settings/VoiceSummary';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
@@ -23,6 +24,7 @@ export function ProfileSettingsScreen({ navigation, route }: ScreenProps<'Profil
     store.dispatch(profileChanged({ [fieldName]: data[fieldName] }));
     if (fieldName === 'country') navigation.goBack();
   });
+  useInvalidEditGuard(form);
 
   const header = (
     <StackHeader title={t(`settings.field.${fieldName}`)}>

@@ -22,6 +22,7 @@ export const settings: Catalog['settings'] = {
   postingHours: 'Posting-Zeiten',
   language: 'Sprache',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'So lässt sich das nicht speichern.', discard: 'Verwerfen' },
   subscription: {
     upgrade: 'Posts ohne Limit, alle Netzwerke und alle Tools',
     active: 'Aktiv · Abo verwalten',

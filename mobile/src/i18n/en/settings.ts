@@ -20,6 +20,7 @@ export const settings = {
   postingHours: 'Posting hours',
   language: 'Language',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'This change can’t be saved yet.', discard: 'Discard' },
   subscription: {
     upgrade: 'Unlimited posts, every network and every tool',
     active: 'Active · Manage subscription',

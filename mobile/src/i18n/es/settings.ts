@@ -22,6 +22,7 @@ export const settings: Catalog['settings'] = {
   postingHours: 'Horas para publicar',
   language: 'Idioma',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'Este cambio aún no se puede guardar.', discard: 'Descartar' },
   subscription: {
     upgrade: 'Posts ilimitados y todas las redes y herramientas',
     active: 'Activa · Gestionar suscripción',

@@ -22,6 +22,7 @@ export const settings: Catalog['settings'] = {
   postingHours: 'Heures de publication',
   language: 'Langue',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'Impossible d’enregistrer en l’état.', discard: 'Abandonner' },
   subscription: {
     upgrade: 'Posts illimités, tous les réseaux, tous les outils',
     active: 'Actif · Gérer l’abonnement',

@@ -22,6 +22,7 @@ export const settings: Catalog['settings'] = {
   postingHours: 'Orari dei post',
   language: 'Lingua',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'Così la modifica non si può salvare.', discard: 'Scarta' },
   subscription: {
     upgrade: 'Post illimitati, tutti i social e tutti gli strumenti',
     active: 'Attivo · Gestisci abbonamento',

@@ -22,6 +22,7 @@ export const settings: Catalog['settings'] = {
   postingHours: 'Posttijden',
   language: 'Taal',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'Dit kan zo niet worden opgeslagen.', discard: 'Weggooien' },
   subscription: {
     upgrade: 'Onbeperkt posts, alle netwerken en alle tools',
     active: 'Actief · Abonnement beheren',

@@ -22,6 +22,7 @@ export const settings: Catalog['settings'] = {
   postingHours: 'Horários para postar',
   language: 'Idioma',
   version: 'Hookline {{version}}',
+  invalidEdit: { message: 'Ainda não dá para salvar esta alteração.', discard: 'Descartar' },
   subscription: {
     upgrade: 'Posts ilimitados, todas as redes e ferramentas',
     active: 'Ativa · Gerenciar assinatura',
