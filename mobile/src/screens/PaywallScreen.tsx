@@ -22,11 +22,19 @@ import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { StackHeader } from '../components/ui/StackHeader';
 import { Text } from '../components/ui/Text';
+import type { Restriction } from '../domain/quota/access';
 import type { ScreenProps } from '../navigation/routes';
 import { radii, spacing } from '../theme/metrics';
 
 /** In a shorter window, the icon would push the plans out of view. */
 const MIN_HEIGHT_FOR_ICON = 700;
+
+const FREE_ALTERNATIVES: Partial<Record<Restriction, 'dailyLimit' | 'network'>> = {
+  postsGenerated: 'dailyLimit',
+  reelsExported: 'dailyLimit',
+  shadowbanChecks: 'dailyLimit',
+  network: 'network',
+};
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
@@ -37,6 +45,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const products = productsQuery.data ?? [];
   const selectedProduct = products.find(({ id }) => id === tappedProductId) ?? products[0];
+  const freeAlternative = restriction && FREE_ALTERNATIVES[restriction];
 
   const header = (
     <StackHeader dismissal="close">
@@ -110,6 +119,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           onSelect={() => setTappedProductId(product.id)}
         />
       ))}
+      {freeAlternative && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          {t(`paywall.freeAlternative.${freeAlternative}`)}
+        </Text>
+      )}
       <View style={styles.links}>
         <Button
           variant="text"

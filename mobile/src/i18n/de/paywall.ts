@@ -13,6 +13,10 @@ export const paywall: Catalog['paywall'] = {
       'Der Gratis-Autopilot plant höchstens 3 Posts im Voraus. Bei dir stehen schon 3 an.',
     autopilotWeek: 'Der Gratis-Autopilot plant 3 Posts. Premium füllt alle 7 Tage.',
   },
+  freeAlternative: {
+    dailyLimit: 'Lieber gratis? Um Mitternacht geht es weiter.',
+    network: 'Lieber gratis? Deine Hauptnetzwerke kannst du in den Einstellungen ändern.',
+  },
   benefit: {
     posts: 'Posts und Reels ohne Limit',
     autopilot: 'Autopilot für 7 Tage',

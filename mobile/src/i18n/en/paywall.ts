@@ -10,6 +10,10 @@ export const paywall = {
     autopilotPosts: 'Free Autopilot keeps 3 posts planned at a time, and you have 3 coming up.',
     autopilotWeek: 'Free Autopilot plans 3 posts. Premium fills all 7 days.',
   },
+  freeAlternative: {
+    dailyLimit: 'Staying on Free? The limit resets at midnight.',
+    network: 'Staying on Free? You can change your main networks in Settings.',
+  },
   benefit: {
     posts: 'Unlimited posts and reels',
     autopilot: '7-day Autopilot',

@@ -12,6 +12,10 @@ export const paywall: Catalog['paywall'] = {
     autopilotPosts: 'Autopilot gratis mantiene 3 posts programados a la vez, y ya tienes 3.',
     autopilotWeek: 'Autopilot gratis programa 3 posts. Premium llena los 7 días.',
   },
+  freeAlternative: {
+    dailyLimit: '¿Sigues con la versión gratis? El límite se reinicia a medianoche.',
+    network: '¿Sigues con la versión gratis? Puedes cambiar tus redes principales en Ajustes.',
+  },
   benefit: {
     posts: 'Posts y reels ilimitados',
     autopilot: 'Autopilot de 7 días',

@@ -13,6 +13,11 @@ export const paywall: Catalog['paywall'] = {
       'L’Autopilote gratuit programme 3 posts à la fois, et vous en avez déjà 3 à venir.',
     autopilotWeek: 'L’Autopilote gratuit programme 3 posts. Premium remplit les 7 jours.',
   },
+  freeAlternative: {
+    dailyLimit: 'Avec la version gratuite, le compteur repart à zéro à minuit.',
+    network:
+      'Avec la version gratuite, vous pouvez changer de réseaux principaux dans les réglages.',
+  },
   benefit: {
     posts: 'Posts et reels illimités',
     autopilot: 'Autopilote sur 7 jours',

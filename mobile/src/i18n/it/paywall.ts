@@ -14,6 +14,11 @@ export const paywall: Catalog['paywall'] = {
       'L’Autopilota gratuito programma 3 post alla volta e ne hai già 3 in calendario.',
     autopilotWeek: 'L’Autopilota gratuito programma 3 post. Premium riempie tutti e 7 i giorni.',
   },
+  freeAlternative: {
+    dailyLimit: 'Resti con la versione gratuita? Il limite si azzera a mezzanotte.',
+    network:
+      'Resti con la versione gratuita? Puoi cambiare i social principali nelle Impostazioni.',
+  },
   benefit: {
     posts: 'Post e reel illimitati',
     autopilot: 'Autopilota per 7 giorni',

@@ -12,6 +12,10 @@ export const paywall: Catalog['paywall'] = {
     autopilotPosts: 'De gratis Autopilot plant 3 posts tegelijk en er staan er al 3 klaar.',
     autopilotWeek: 'De gratis Autopilot plant 3 posts. Premium vult alle 7 dagen.',
   },
+  freeAlternative: {
+    dailyLimit: 'Liever gratis? Na middernacht kun je weer verder.',
+    network: 'Liever gratis? Je kunt je vaste netwerken wijzigen in Instellingen.',
+  },
   benefit: {
     posts: 'Onbeperkt posts en reels',
     autopilot: 'Autopilot voor 7 dagen',

@@ -12,6 +12,10 @@ export const paywall: Catalog['paywall'] = {
     autopilotPosts: 'O Autopilot grátis mantém 3 posts agendados por vez, e você já tem 3.',
     autopilotWeek: 'O Autopilot grátis agenda 3 posts. O Premium preenche os 7 dias.',
   },
+  freeAlternative: {
+    dailyLimit: 'Prefere o plano grátis? O limite é renovado à meia-noite.',
+    network: 'Prefere o plano grátis? Você pode trocar suas redes principais em Ajustes.',
+  },
   benefit: {
     posts: 'Posts e reels ilimitados',
     autopilot: 'Autopilot de 7 dias',
