@@ -14,7 +14,7 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  reporter: 'line',
+  reporter: 'dot',
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },

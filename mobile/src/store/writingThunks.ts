@@ -67,7 +67,7 @@ function addPost(source: PostSource, content: PostContent): AppThunk<string> {
 const FIRST_ATTEMPT_SEED = 0;
 
 function selectRegenerationSeed(state: RootState): number {
-  return selectAccess(state).usage.postsGenerated;
+  return Math.max(FIRST_ATTEMPT_SEED + 1, selectAccess(state).usage.postsGenerated);
 }
 
 /** Rejects on failure and when `callerSignal` aborts. */

@@ -2,7 +2,7 @@ import { NETWORK_NAMES } from '../networks/network';
 import { getPostTime, type Post } from '../posts/post';
 import { buildClipboardText } from '../text/clipboard';
 import { foldText } from '../text/fold';
-import { cacheByKey } from '../writing/cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 
 // Posts are immutable, so each one is folded once rather than on every keystroke.
 const getSearchText = cacheByKey((post: Post) =>

@@ -3,7 +3,7 @@ import type { Language } from '../language';
 import { foldText } from '../text/fold';
 import { replaceRanges } from '../text/ranges';
 import { findUrls } from '../text/urls';
-import { cacheByKey } from '../writing/cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 
 const HASHTAG_OR_MENTION = /[#@]\w+/g;
 

@@ -1,6 +1,6 @@
 import { normalizeHashtag } from '../text/hashtags';
 import type { TagListEntry } from '../trends/tagList';
-import { cacheByKey } from '../writing/cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 
 // The reach check runs on every keystroke, so each tag list is indexed once.
 const indexTagList = cacheByKey(

@@ -3,7 +3,7 @@ import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
 import { foldText } from '../text/fold';
 import { normalizeHashtag } from '../text/hashtags';
-import { cacheByKey } from '../writing/cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import {
   NICHE_IDS,
   type HashtagSize,

@@ -1,6 +1,6 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { Angle } from './nicheContent';
 import { findNiche } from './niches';
 import { createPatternId } from './rotation';

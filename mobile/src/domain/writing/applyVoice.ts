@@ -15,7 +15,7 @@ const CONTEXTUAL_EMOJI =
   /[😢😭😞😔😡😠😩😱🤮💔💀😂🤣😅🙄🙏🎄🎅🎃🐣🎂👇👆👉👈⬇➡⚠❌🚨📍📅📞⏰🔗©®™]/u;
 
 /** Emoji that are safe only when the idea is known to be good news. */
-const JOYFUL_EMOJI = /[😍🥰🤩🥳🎉🎊😋🤤😁😄😎🙌]/u;
+const JOYFUL_EMOJI = /[😀-😏😘-😝😸-😽🥰🤩🥳🤤🎉🎊🙌]/u;
 
 /** The voice's rates from which each part of a post gets an emoji or an exclamation mark. */
 const MIN_RATES = {

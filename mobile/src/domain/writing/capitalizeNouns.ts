@@ -1,4 +1,4 @@
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { HomographRule, Spelling } from './lexicon';
 
 const WORD = /[\wÀ-ÖØ-öø-ž'’*]+/g;

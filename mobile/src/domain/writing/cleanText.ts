@@ -1,7 +1,7 @@
 import { normalizeLineBreaks } from '../text/clipboard';
 import { findHashtags } from '../text/hashtags';
 import { replaceRanges } from '../text/ranges';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import { capitalizeNouns } from './capitalizeNouns';
 import type { Spelling } from './lexicon';
 import { capitalizeText, mapProse } from './prose';

@@ -1,5 +1,5 @@
 import { foldText } from '../text/fold';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { Cues } from './lexicon';
 
 // Folded cues are ASCII but for a few letters, and an explicit class is far faster than `\p{L}`.

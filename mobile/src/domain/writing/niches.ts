@@ -1,6 +1,6 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { LanguagePack } from './languagePack';
 import type { Grammar } from './lexicon';
 import type { Niche, NicheId } from './nicheContent';

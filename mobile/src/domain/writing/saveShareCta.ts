@@ -1,7 +1,7 @@
 import { NETWORK_RULES } from '../../data/networkRules';
 import { SAVE_PROMPT_RULES } from '../../data/savePrompts';
 import { finishText } from './applyVoice';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { Intent } from './intent';
 import type { CtaPatterns } from './patterns';
 import type { Style } from './style';

@@ -1,4 +1,4 @@
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import { hasCue, toSearchText } from './cues';
 import type { Cues, Grammar } from './lexicon';
 import type { NicheId } from './nicheContent';

@@ -4,7 +4,7 @@ import type { NetworkId } from '../networks/network';
 import { findTagListEntry } from '../reach/tagFlags';
 import { foldText } from '../text/fold';
 import { deduplicateHashtags, parseHashtagInput } from '../text/hashtags';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import { hasCue, toSearchText } from './cues';
 import type { LanguagePack } from './languagePack';
 import type { Grammar } from './lexicon';

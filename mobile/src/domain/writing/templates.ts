@@ -1,4 +1,4 @@
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { Template } from './patterns';
 import { capitalizeText, hasTerminator } from './prose';
 import { createPatternId, orderByFreshness } from './rotation';

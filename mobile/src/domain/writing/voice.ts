@@ -1,7 +1,7 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
 import { extractEmoji } from '../text/length';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import { isUpperCaseText, separateHashtags } from './cleanText';
 import { countCues, hasCue, toSearchText } from './cues';
 import type { VoiceMarkers } from './lexicon';

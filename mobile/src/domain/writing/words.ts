@@ -1,5 +1,5 @@
 import { foldText } from '../text/fold';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import type { Grammar } from './lexicon';
 
 /** Counts space-separated tokens, so that a price or a URL is one word. */

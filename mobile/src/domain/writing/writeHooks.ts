@@ -1,5 +1,5 @@
 import { isHookWithinLimits } from '../networks/limits';
-import { cacheByKey } from './cacheByKey';
+import { cacheByKey } from '../cacheByKey';
 import { selectHookIntent } from './classifyIntent';
 import { repairWord } from './cleanText';
 import { hasCue } from './cues';

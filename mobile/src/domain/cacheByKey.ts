@@ -1,4 +1,4 @@
-/** Memoises `compute` by the identity of its argument, for indexes derived from language packs. */
+/** Memoises `compute` by the identity of its argument. */
 export function cacheByKey<Key extends object, Value>(compute: (key: Key) => Value) {
   const values = new WeakMap<Key, Value>();
   return (key: Key): Value => {
