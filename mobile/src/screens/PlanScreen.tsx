@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import History from 'lucide-react-native/icons/history';
 import Zap from 'lucide-react-native/icons/zap';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AgendaBoard } from '../components/plan/AgendaBoard';
@@ -30,6 +31,13 @@ export function PlanScreen({ navigation, route }: BottomTabScreenProps<TabParamL
   const agenda = useAgenda(weekStart);
   const selectDate = (localDate: string) =>
     navigation.setParams({ localDate: localDate === today ? undefined : localDate });
+
+  // A selection lasts until midnight, so that Plan does not reopen on an old date.
+  const previousTodayRef = useRef(today);
+  useEffect(() => {
+    if (previousTodayRef.current !== today) navigation.setParams({ localDate: undefined });
+    previousTodayRef.current = today;
+  }, [navigation, today]);
 
   return (
     <Screen

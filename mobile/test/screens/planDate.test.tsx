@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { advanceMinutes } from '../support/clock';
 import { tapControl } from '../support/launchApp';
 import { launchPlan } from '../support/planSteps';
 
@@ -31,6 +32,13 @@ describe('with next week selected', () => {
     await tapControl('Plan', 'tab');
 
     expect(getSelectedDay()).toHaveAccessibleName(/ 9 February/);
+  });
+
+  test('a new day returns to today', async () => {
+    jest.setSystemTime(new Date(2027, 1, 10));
+    await advanceMinutes(1);
+
+    expect(getSelectedDay()).toHaveAccessibleName(/10 February/);
   });
 
   test('the weekly goal opens the current week', async () => {

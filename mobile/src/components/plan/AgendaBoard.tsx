@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -7,7 +8,7 @@ import type { Agenda } from '../../domain/planning/agenda';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePostActions } from '../schedule/usePostActions';
 import { AgendaFooter } from './AgendaFooter';
-import { findInitialRowIndex, listAgendaRows, type AgendaRow } from './agendaRows';
+import { listAgendaRows, type AgendaRow } from './agendaRows';
 import { AgendaRowView } from './AgendaRowView';
 import { createRowFrame, type BoardLayout } from './dragGeometry';
 import { DragOverlay } from './DragOverlay';
@@ -25,7 +26,8 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
   const bottomInset = useBottomInset();
   const { movePost } = usePostActions();
   const rows = useMemo(() => listAgendaRows(agenda), [agenda]);
-  const isPositionedRef = useRef(false);
+  const isFocused = useIsFocused();
+  const revealedDateRef = useRef<string | null>(null);
   const [stripHeight, setStripHeight] = useState(0);
   const listRef = useRef<FlashListRef<AgendaRow>>(null);
   const scrollRef = useAnimatedRef<ScrollView>();
@@ -58,24 +60,30 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
   }
 
   // FlashList's `initialScrollIndex` replays outdated offsets, which moves cards under the finger.
-  function scrollToInitialRow() {
-    const frame = listRef.current?.getLayout(findInitialRowIndex(rows));
+  function revealSelectedDate() {
+    if (isFocused && revealedDateRef.current !== selectedDate) scrollToDate(selectedDate);
+  }
+
+  function scrollToDate(localDate: string, { animated = false } = {}) {
+    const frame = listRef.current?.getLayout(rows.findIndex(row => row.key === localDate));
     if (!frame) return;
-    isPositionedRef.current = frame.isHeightMeasured === true;
-    listRef.current?.scrollToOffset({ offset: frame.y, animated: false });
+    // The offset of an unmeasured row is an estimate, which the next layout corrects.
+    if (animated || frame.isHeightMeasured) revealedDateRef.current = localDate;
+    listRef.current?.scrollToOffset({ offset: frame.y, animated });
   }
 
   function handleLoad() {
     scrollRef(listRef.current?.getNativeScrollRef());
     // The first scroll can reach the native view before its content has a size.
-    scrollToInitialRow();
+    scrollToDate(selectedDate);
   }
 
   function handleSelect(localDate: string) {
     onSelect(localDate);
-    const frame = listRef.current?.getLayout(rows.findIndex(row => row.key === localDate));
-    if (frame) listRef.current?.scrollToOffset({ offset: frame.y, animated: true });
+    scrollToDate(localDate, { animated: true });
   }
+
+  useEffect(revealSelectedDate);
 
   const handleStripResize = useEffectEvent(publishLayout);
   useEffect(() => handleStripResize(), [stripHeight]);
@@ -100,7 +108,7 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
           indicatorStyle="white"
           onLoad={handleLoad}
           onCommitLayoutEffect={() => {
-            if (!isPositionedRef.current) scrollToInitialRow();
+            revealSelectedDate();
             publishLayout();
           }}
           scrollEventThrottle={16}

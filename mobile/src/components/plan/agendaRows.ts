@@ -39,13 +39,3 @@ export function listAgendaRows({ days, drafts }: Agenda): AgendaRow[] {
     ...listPostRows(drafts, DRAFTS_SECTION_ID, false),
   ];
 }
-
-/** A past week starts on Monday. Any other skips the past days that have nothing left to do. */
-export function findInitialRowIndex(rows: readonly AgendaRow[]): number {
-  if (!rows.some(row => row.type === 'day' && !row.isPast)) return 0;
-  return rows.findIndex(
-    row =>
-      row.type === 'day' &&
-      (!row.isPast || row.day.posts.some(post => post.status !== 'published')),
-  );
-}
