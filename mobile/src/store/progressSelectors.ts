@@ -1,9 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { listRecentlyMissedPosts } from '../domain/planning/missedPosts';
 import { countPublishedInWeek, findNextPost } from '../domain/planning/progress';
 import { selectNow } from './clockSlice';
 import { selectPosts } from './postsSlice';
 
 export const selectNextPost = createSelector([selectPosts, selectNow], findNextPost);
+
+export const selectMissedPosts = createSelector([selectPosts, selectNow], listRecentlyMissedPosts);
 
 export const selectWeeklyPublishedCount = createSelector(
   [selectPosts, selectNow],

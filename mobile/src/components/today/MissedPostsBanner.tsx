@@ -1,14 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { listRecentlyMissedPosts } from '../../domain/planning/missedPosts';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { selectNow } from '../../store/clockSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectPosts } from '../../store/postsSlice';
+import { selectMissedPosts } from '../../store/progressSelectors';
 import { Banner } from '../ui/Banner';
-
-const selectMissedPosts = createSelector([selectPosts, selectNow], listRecentlyMissedPosts);
 
 export function MissedPostsBanner() {
   const { t } = useTranslation();

@@ -21,6 +21,14 @@ it.each([
   expect(findNextPost(posts, new Date(now))?.id).toBe(expectedId);
 });
 
+it('prefers today’s post to one that is overdue since yesterday', () => {
+  const posts = [
+    buildScheduledPost('overdue', '2027-02-08T18:00'),
+    buildScheduledPost('today', '2027-02-09T09:00'),
+  ];
+  expect(findNextPost(posts, new Date('2027-02-09T09:05')).id).toBe('today');
+});
+
 it.each(TIME_ZONES)('counts posts published from Monday to Sunday in %s', timeZone => {
   setTimeZone(timeZone);
   const posts = ['2027-02-07T23:59', '2027-02-08T00:00', '2027-02-14T23:58'].map(time =>

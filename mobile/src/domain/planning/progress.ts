@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Post } from '../posts/post';
 import { getWeekRange, isInRange } from './calendar';
 import { canTransitionPost } from './postStatus';
@@ -11,10 +12,11 @@ export function listScheduledPosts(posts: readonly Post[]): ScheduledPost[] {
     .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt));
 }
 
-/** The earliest scheduled post. One that is due stays next until it is published or missed. */
+/** Today's earliest scheduled post, otherwise the earliest one that is not yet missed. */
 export function findNextPost(posts: readonly Post[], now: Date): ScheduledPost | null {
   const isMissed = (post: Post) => canTransitionPost(post, { status: 'missed' }, now);
-  return listScheduledPosts(posts).find(post => !isMissed(post)) ?? null;
+  const pendingPosts = listScheduledPosts(posts).filter(post => !isMissed(post));
+  return pendingPosts.find(post => isSameDay(post.scheduledAt, now)) ?? pendingPosts[0] ?? null;
 }
 
 /** Counts the posts published from Monday to Sunday of the week that contains `now`. */
