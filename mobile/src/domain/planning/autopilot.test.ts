@@ -114,6 +114,12 @@ it('writes for a promotional key date, but not for a solemn one', () => {
   ]);
 });
 
+it('writes one post for an occasion that lasts several days', () => {
+  const keyDates = getBundledKeyDates('BR');
+  const request = buildRequest({ keyDates, now: new Date('2027-02-05T07:00'), postCount: 3 });
+  expect(planAutopilot(request).filter(item => item.reason.kind === 'keyDate')).toHaveLength(1);
+});
+
 it('uses only the trends that match the niche', () => {
   const trends = [
     { kind: 'search', label: 'earthquake', score: 100 },

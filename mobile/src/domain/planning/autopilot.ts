@@ -2,6 +2,7 @@ import { subWeeks } from 'date-fns/subWeeks';
 import { getPostLimits, resolveFormat } from '../networks/limits';
 import { createDraft, getPostInstant, type Post } from '../posts/post';
 import { checkReach } from '../reach/checkReach';
+import type { KeyDate } from '../trends/keyDate';
 import type { TagListEntry } from '../trends/tagList';
 import { getTrendHashtag } from '../trends/trend';
 import { composeAnglePost } from '../writing/composeAnglePost';
@@ -17,6 +18,7 @@ import {
 } from './autopilotAngles';
 import { findAutopilotSlots, type AutopilotSlot, type SlotRequest } from './autopilotSlots';
 import type { PlanningContext } from './bestTime';
+import { addLocalDays, DAYS_PER_WEEK } from './calendar';
 import { findMoveTime } from './dropRules';
 import { getSectionId } from './postOrder';
 import { transitionPost } from './postStatus';
@@ -37,6 +39,18 @@ function dropOldPosts(request: AutopilotRequest): AutopilotRequest {
   const historyStart = getAutopilotHistoryStart(request.now).toISOString();
   const isRecent = (post: Post) => (getPostInstant(post) ?? post.createdAt) >= historyStart;
   return { ...request, posts: request.posts.filter(isRecent) };
+}
+
+/** Keeps only the first day of an occasion that lasts several days, such as Carnival. */
+function dropRepeatedKeyDates(request: AutopilotRequest): AutopilotRequest {
+  const isRepeat = ({ title, date }: KeyDate) =>
+    request.keyDates.some(
+      other =>
+        other.title === title &&
+        other.date < date &&
+        date <= addLocalDays(other.date, DAYS_PER_WEEK),
+    );
+  return { ...request, keyDates: request.keyDates.filter(keyDate => !isRepeat(keyDate)) };
 }
 
 function getSlotLimits({ network }: AutopilotSlot) {
@@ -101,7 +115,7 @@ function writeItem(
 
 /** Writes up to `postCount` scheduled posts, in time order. Nothing is saved. */
 export function planAutopilot(fullRequest: AutopilotRequest): AutopilotItem[] {
-  const request = dropOldPosts(fullRequest);
+  const request = dropRepeatedKeyDates(dropOldPosts(fullRequest));
   const undatedCandidates = listUndatedCandidates(request);
   const datedSlots = findAutopilotSlots(request)
     .map(slot => ({ slot, keyDateCandidates: listKeyDateCandidates(slot.at, request) }))
@@ -124,7 +138,7 @@ export function replaceAutopilotItem(
   items: readonly AutopilotItem[],
   fullRequest: AutopilotRequest,
 ): AutopilotItem[] {
-  const request = dropOldPosts(fullRequest);
+  const request = dropRepeatedKeyDates(dropOldPosts(fullRequest));
   const { at, post } = item;
   const otherItems = items.filter(other => other !== item);
   const candidates = [...listKeyDateCandidates(at, request), ...listUndatedCandidates(request)];
