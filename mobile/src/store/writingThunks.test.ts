@@ -1,7 +1,9 @@
 import { buildDraft } from '../../test/fixtures/posts';
 import { createUserRuntime } from '../../test/support/createUserRuntime';
+import { POST_TYPES } from '../domain/posts/post';
 import { changePostStatus } from './planThunks';
-import { regeneratePost } from './writingThunks';
+import { selectPost } from './postsSlice';
+import { generatePost, regeneratePost } from './writingThunks';
 
 test('a regeneration is free when its post is published before it finishes', async () => {
   const { store } = await createUserRuntime({ posts: [buildDraft('a')] });
@@ -12,3 +14,31 @@ test('a regeneration is free when its post is published before it finishes', asy
 
   expect(store.getState().usage.postsGenerated).toBe(0);
 });
+
+test('an idea that names the key date of its day gives a post for that occasion', async () => {
+  const { store } = await createUserRuntime({
+    composer: {
+      idea: 'Valentine’s Day',
+      postType: 'story',
+      scheduledAt: '2027-02-14T12:00:00.000Z',
+    },
+  });
+
+  const postId = await store.dispatch(generatePost(new AbortController().signal));
+
+  expect(selectPost(store.getState(), postId).caption).toMatch(/Happy Valentine/);
+});
+
+test.each(POST_TYPES)(
+  'regenerating a photo post of type %s changes its caption',
+  async postType => {
+    const { store } = await createUserRuntime({ composer: { photoTopics: ['coffee'], postType } });
+    const { signal } = new AbortController();
+    const postId = await store.dispatch(generatePost(signal));
+    const { caption } = selectPost(store.getState(), postId);
+
+    await store.dispatch(regeneratePost(postId, signal));
+
+    expect(selectPost(store.getState(), postId).caption).not.toBe(caption);
+  },
+);

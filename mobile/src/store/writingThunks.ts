@@ -1,8 +1,11 @@
+import { getCachedKeyDates } from '../api/keyDates';
 import { resolveFormat } from '../domain/networks/limits';
 import type { NetworkId } from '../domain/networks/network';
+import { formatLocalDate } from '../domain/planning/calendar';
 import { createDraft, MAX_IDEA_LENGTH, type Post, type PostContent } from '../domain/posts/post';
 import type { ReachPost } from '../domain/reach/checkReach';
 import { sliceGraphemes } from '../domain/text/graphemes';
+import { getKeyDateTitle, isPromotionalKeyDate, type KeyDate } from '../domain/trends/keyDate';
 import { adaptPost } from '../domain/writing/adaptPost';
 import type { WritingRequest, WrittenPost } from '../domain/writing/writingRequest';
 import { selectAccess } from './accessSelectors';
@@ -70,20 +73,30 @@ function selectRegenerationSeed(state: RootState): number {
   return Math.max(FIRST_ATTEMPT_SEED + 1, selectAccess(state).usage.postsGenerated);
 }
 
+/** The promotional key date on the post's day whose title is the whole idea. */
+function findOccasion({ idea, scheduledAt, language }: PostSource, keyDates: readonly KeyDate[]) {
+  const localDate = scheduledAt && formatLocalDate(new Date(scheduledAt));
+  return keyDates
+    .filter(keyDate => keyDate.date === localDate && isPromotionalKeyDate(keyDate))
+    .find(keyDate => getKeyDateTitle(keyDate, language) === idea);
+}
+
 /** Rejects on failure and when `callerSignal` aborts. */
 function runWritingEngine(
   source: PostSource,
   seed: number,
   callerSignal: AbortSignal,
 ): AppThunk<Promise<WrittenPost>> {
-  return (dispatch, _getState, { services, tasks }) => {
+  return (dispatch, getState, { services, tasks, queryClient }) => {
     const { idea, photoTopics, userHashtags, postType, network, format, language } = source;
     const hasOnlyHashtags = idea === '' && photoTopics.length === 0;
+    const keyDates = getCachedKeyDates(queryClient, selectProfile(getState()).country);
     const request: WritingRequest = {
       ...dispatch(getWritingContext()),
       seed,
       idea: hasOnlyHashtags ? userHashtags.join(', ') : idea,
       photoTopics,
+      occasionTags: findOccasion(source, keyDates)?.tags,
       extraHashtags: userHashtags,
       postType,
       network,

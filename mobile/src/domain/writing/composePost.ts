@@ -1,8 +1,10 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import { MAX_IDEA_LENGTH } from '../posts/post';
 import { sliceGraphemes } from '../text/graphemes';
+import { listOccasionAngles, type IdentifiedAngle } from './angles';
 import { applyVoice } from './applyVoice';
 import { classifyIntent } from './classifyIntent';
+import { composeAnglePost } from './composeAnglePost';
 import { fitPost } from './fitPost';
 import type { Intent } from './intent';
 import { INTENT_TONES } from './intent';
@@ -11,6 +13,7 @@ import { parseIdea } from './parseIdea';
 import { planStatementPost } from './planStatementPost';
 import { planOpenTopicPost, planTopicPost } from './planTopicPost';
 import type { PostPlan } from './postPlan';
+import { orderByFreshness } from './rotation';
 import type { Style } from './style';
 import { createStyle } from './style';
 import type { WritingRequest, WrittenPost } from './writingRequest';
@@ -41,12 +44,26 @@ function planPost(
   return planStatementPost(request, idea, intent, style);
 }
 
+/** Prefers an angle of the requested post type, unless a recent post has used it. */
+function findOccasionAngle(request: WritingRequest): IdentifiedAngle | undefined {
+  const { idea, occasionTags, language, seed, recentPatternIds = [] } = request;
+  if (!occasionTags) return undefined;
+  const angles = listOccasionAngles({ title: idea, tags: occasionTags }, language);
+  return (
+    angles.find(
+      ({ id, postType }) => postType === request.postType && !recentPatternIds.includes(id),
+    ) ?? orderByFreshness(angles, seed, recentPatternIds)[0]
+  );
+}
+
 /**
  * The local engine. The same request gives the same post.
  * @throws RangeError if `idea` is too long, or if both it and `photoTopics` are empty.
  */
 export function composePost(request: WritingRequest): WrittenPost {
   const { idea, intent, style } = analyzeRequest(request);
+  const occasionAngle = findOccasionAngle(request);
+  if (occasionAngle) return composeAnglePost(occasionAngle, request);
   const plan = planPost(request, idea, intent, style);
   return fitPost(applyVoice(plan, style), style);
 }

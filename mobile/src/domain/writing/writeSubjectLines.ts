@@ -36,6 +36,14 @@ const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
   teach: ['tip', 'question'],
 };
 
+/** Used when recent posts have every line of `TOPIC_CAPTIONS`, as after a regeneration. */
+const ALTERNATIVE_TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
+  engage: ['tip', 'question'],
+  soft_sell: ['scene'],
+  story: ['scene', 'question'],
+  teach: ['scene', 'tip'],
+};
+
 /** A line that shares more words than this with the idea repeats or contradicts it. */
 const MAX_SHARED_WORD_COUNT = 2;
 
@@ -84,7 +92,11 @@ export function writeSubjectClosing(
 
 /** Returns a whole caption for a bare topic or a photo. */
 export function writeSubjectCaption(subject: Subject, postType: PostType, style: Style): Block[] {
-  const lines =
-    style.layout === 'overlay' ? [FEATURING_CLOSINGS[postType]] : TOPIC_CAPTIONS[postType];
+  if (style.layout === 'overlay')
+    return [createBlock(subject, FEATURING_CLOSINGS[postType], style)];
+  const isRepeat = TOPIC_CAPTIONS[postType].every(line =>
+    style.target.recentPatternIds?.includes(createPatternId(subject[line])),
+  );
+  const lines = (isRepeat ? ALTERNATIVE_TOPIC_CAPTIONS : TOPIC_CAPTIONS)[postType];
   return lines.map(line => createBlock(subject, line, style));
 }

@@ -30,6 +30,8 @@ export interface WritingRequest extends PostTarget {
   idea: string;
   postType: PostType;
   photoTopics?: readonly string[];
+  /** Set when `idea` is the title of a promotional key date on the post's day. */
+  occasionTags?: readonly string[];
 }
 
 export interface WrittenPost extends PostContent {
