@@ -51,7 +51,7 @@ function seedWeek(services: FakeServices) {
 }
 
 /** Opens Plan, then taps each of `labels`. */
-async function openPlan(page: Page, t: TFunction, ...labels: string[]) {
+async function openPlan(page: Page, t: TFunction, ...labels: (string | RegExp)[]) {
   await tapControl(page, t('common.tabs.Plan'), 'tab');
   for (const label of labels) await tapControl(page, label);
 }
@@ -106,7 +106,12 @@ export const planScenarios: Scenarios = {
   'plan-move-post': {
     prepare: seedWeek,
     navigate: (page, t) =>
-      openPlan(page, t, t('plan.agenda.postOptions'), t('plan.actions.moveTo')),
+      openPlan(
+        page,
+        t,
+        t('plan.agenda.postOptions'),
+        new RegExp(`^(${t('plan.actions.moveTo')}|${t('plan.actions.schedule')})$`),
+      ),
   },
   'plan-undo-toast': {
     prepare: seedWeek,

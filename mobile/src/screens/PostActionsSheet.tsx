@@ -13,6 +13,8 @@ import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
 import { selectPost } from '../store/postsSlice';
 
+const MOVE_ACTIONS = { draft: 'schedule', scheduled: 'moveTo', missed: 'reschedule' } as const;
+
 export function PostActionsSheet({ navigation, route }: ScreenProps<'PostActions'>) {
   const { postId } = route.params;
   const { t } = useTranslation();
@@ -35,10 +37,10 @@ export function PostActionsSheet({ navigation, route }: ScreenProps<'PostActions
   return (
     <Sheet title={post.hook || t('plan.untitled')}>
       <ListGroup isFlush>
-        {!isPublished && (
+        {post.status !== 'published' && (
           <ListRow
             icon={CalendarDays}
-            label={t('plan.actions.moveTo')}
+            label={t(`plan.actions.${MOVE_ACTIONS[post.status]}`)}
             onPress={() => navigation.replace('MovePost', { postId })}
           />
         )}

@@ -28,7 +28,7 @@ test('the latest missed post can be rescheduled from Today', async () => {
   await launchAsUser({ posts });
 
   await tapControl('Review');
-  await tapControl('Move to…');
+  await tapControl('Reschedule');
   await tapControl(/^Wednesday/);
 
   expect(screen.getByRole('button', { name: 'Open post: Hook b' })).toBeOnTheScreen();

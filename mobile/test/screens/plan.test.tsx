@@ -70,7 +70,7 @@ test('an archived missed post that is moved to a new day keeps its reminder afte
   const services = await launchPlan({
     posts: [buildScheduledPost('old', '2027-01-26T08:00', { status: 'missed' })],
   });
-  await tapControls('Previous week', 'Previous week', 'Post options', 'Move to…', /^Thursday/);
+  await tapControls('Previous week', 'Previous week', 'Post options', 'Reschedule', /^Thursday/);
   await relaunchApp(services);
   expect(services.reminders.pendingReminders).toMatchObject([{ at: new Date('2027-02-11T08:00') }]);
 });
