@@ -181,6 +181,12 @@ describe('writing manually', () => {
     expect(getFieldText('Caption')).toBe(IDEA);
   });
 
+  test('a blank post cannot be scheduled', async () => {
+    await launchCreate();
+    await tapControl('Write it myself');
+    expect(screen.getByRole('button', { name: 'Schedule' })).toBeDisabled();
+  });
+
   test('a post that is left blank is discarded, with its reminder', async () => {
     const { reminders } = await launchCreate({
       composer: { scheduledAt: getSampleInstant(1, 18) },

@@ -54,7 +54,7 @@ export function EditorActions({ postId, network, status }: EditorActionsProps) {
             onPress={saveAndClose}
             style={styles.cell}
           />
-          <ScheduleButton postId={postId} style={styles.cell} />
+          <ScheduleButton postId={postId} isDisabled={isEmpty} style={styles.cell} />
         </View>
       )}
       <Button

@@ -9,10 +9,11 @@ import { SchedulePicker } from './SchedulePicker';
 
 interface ScheduleButtonProps {
   postId: string;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ScheduleButton({ postId, style }: ScheduleButtonProps) {
+export function ScheduleButton({ postId, isDisabled, style }: ScheduleButtonProps) {
   const { t } = useTranslation();
   const status = useAppSelector(state => selectPost(state, postId)?.status);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -24,6 +25,7 @@ export function ScheduleButton({ postId, style }: ScheduleButtonProps) {
         icon={CalendarClock}
         variant="secondary"
         size="compact"
+        isDisabled={isDisabled}
         onPress={() => setIsPickerOpen(true)}
         style={style}
       />
