@@ -8,6 +8,7 @@ export function useOpenAutopilot(): () => void {
   const store = useAppStore();
   return () => {
     if (selectAutopilotAllowance(store.getState()) > 0) navigation.navigate('Autopilot');
-    else navigation.navigate('Paywall', { restriction: 'autopilotPosts' });
+    else
+      navigation.navigate('Paywall', { restriction: 'autopilotPosts', nextRouteName: 'Autopilot' });
   };
 }

@@ -8,6 +8,7 @@ import {
   launchAsUser,
   readStoredValue,
   tapControl,
+  tapControls,
 } from '../support/launchApp';
 
 async function openPaywall(billingFields = {}) {
@@ -31,6 +32,16 @@ test('a purchase opens the tool that was locked', async () => {
 
   expect(await screen.findByText('What do you do or sell?')).toBeOnTheScreen();
   expect(screen.queryByText('Get Premium')).toBeNull();
+});
+
+test('a purchase from Autopilot’s limit opens Autopilot', async () => {
+  await launchAsUser();
+  await tapControls('Run Autopilot', 'Schedule 3 posts', 'Autopilot');
+  await screen.findByText('€29.99 / year');
+
+  await tapControl('Get Premium');
+
+  expect(await screen.findByText('Schedule 7 posts')).toBeOnTheScreen();
 });
 
 test('a purchase that completes below the terms closes the paywall after them', async () => {

@@ -18,7 +18,7 @@ export type SettingsParamList = {
   ProfileSettings: { fieldName: keyof ProfileInput };
   BusinessDetails: undefined;
   /** `nextRouteName` replaces the paywall once the user is Premium. */
-  Paywall: { restriction: Restriction | null; nextRouteName?: keyof ToolParamList };
+  Paywall: { restriction: Restriction | null; nextRouteName?: keyof ToolParamList | 'Autopilot' };
   Credits: undefined;
   DeleteData: undefined;
   Language: undefined;
