@@ -19,7 +19,7 @@ export const editor: Catalog['editor'] = {
   },
   length: {
     utf16: 'Zeichen insgesamt',
-    utf8: 'Gesamt (Sonderzeichen zählen mehr)',
+    utf8: 'Gesamt (Emojis zählen mehr)',
     xWeighted: 'Gesamt (Link = 23 Zeichen)',
     threadsWeighted: 'Gesamt (Emojis zählen mehr)',
   },

@@ -17,7 +17,7 @@ export const editor = {
   },
   length: {
     utf16: 'Characters in total',
-    utf8: 'In total (symbols count extra)',
+    utf8: 'In total (emoji count extra)',
     xWeighted: 'In total (a link counts 23)',
     threadsWeighted: 'In total (emoji count extra)',
   },

@@ -19,7 +19,7 @@ export const editor: Catalog['editor'] = {
   },
   length: {
     utf16: 'Caracteres en total',
-    utf8: 'En total (tildes y emojis ocupan más)',
+    utf8: 'En total (los emojis ocupan más)',
     xWeighted: 'En total (un enlace ocupa 23)',
     threadsWeighted: 'En total (los emojis ocupan más)',
   },

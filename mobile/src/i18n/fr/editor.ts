@@ -19,7 +19,7 @@ export const editor: Catalog['editor'] = {
   },
   length: {
     utf16: 'Caractères au total',
-    utf8: 'Au total (accents et émojis pèsent plus)',
+    utf8: 'Au total (un émoji compte davantage)',
     xWeighted: 'Au total (un lien compte pour 23)',
     threadsWeighted: 'Au total (un émoji compte davantage)',
   },

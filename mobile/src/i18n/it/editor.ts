@@ -19,7 +19,7 @@ export const editor: Catalog['editor'] = {
   },
   length: {
     utf16: 'Caratteri totali',
-    utf8: 'In totale (accenti ed emoji valgono di più)',
+    utf8: 'In totale (le emoji valgono di più)',
     xWeighted: 'In totale (un link vale 23)',
     threadsWeighted: 'In totale (le emoji valgono di più)',
   },

@@ -19,7 +19,7 @@ export const editor: Catalog['editor'] = {
   },
   length: {
     utf16: 'Tekens in totaal',
-    utf8: 'Totaal (speciale tekens tellen extra)',
+    utf8: 'Totaal (emoji’s tellen extra)',
     xWeighted: 'Totaal (een link telt voor 23)',
     threadsWeighted: 'Totaal (emoji’s tellen extra)',
   },

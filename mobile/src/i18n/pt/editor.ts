@@ -19,7 +19,7 @@ export const editor: Catalog['editor'] = {
   },
   length: {
     utf16: 'Total de caracteres',
-    utf8: 'No total (acentos e emojis contam mais)',
+    utf8: 'No total (emojis contam mais)',
     xWeighted: 'No total (cada link vale 23)',
     threadsWeighted: 'No total (emojis contam mais)',
   },
