@@ -29,10 +29,10 @@ test('an idea that names the key date of its day gives a post for that occasion'
   expect(selectPost(store.getState(), postId).caption).toMatch(/Happy Valentine/);
 });
 
-test.each(POST_TYPES)(
-  'regenerating a photo post of type %s changes its caption',
-  async postType => {
-    const { store } = await createUserRuntime({ composer: { photoTopics: ['coffee'], postType } });
+test.each(POST_TYPES.flatMap(postType => ['bread', 'coffee'].map(topic => [postType, topic])))(
+  'regenerating a photo post of type %s about %s changes its caption',
+  async (postType, topic) => {
+    const { store } = await createUserRuntime({ composer: { photoTopics: [topic], postType } });
     const { signal } = new AbortController();
     const postId = await store.dispatch(generatePost(signal));
     const { caption } = selectPost(store.getState(), postId);

@@ -88,8 +88,11 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
   ].filter(Boolean);
   const topic = topics[0] ?? idea.hashtags[0] ?? '';
 
-  const angles = listUsableAngles(topic, style);
   const subject = findSubject(topic, style);
+  // The subject's lines replace an angle that a recent post has used.
+  const angles = listUsableAngles(topic, style).filter(
+    ({ id }) => !subject || !request.recentPatternIds?.includes(id),
+  );
   // A lesson also starts a conversation, but it is no story and sells nothing.
   const angle =
     angles.find(candidate => candidate.postType === postType) ??
