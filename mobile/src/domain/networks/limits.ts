@@ -16,7 +16,6 @@ export function resolveFormat(network: NetworkId, preferredFormat: PostFormat): 
 }
 
 export function isHookWithinLimits(hook: string, limits: PostLimits): boolean {
-  return (
-    hook.length <= (limits.titleMax ?? Infinity) && countGraphemes(hook) <= limits.hookVisibleChars
-  );
+  if (hook.length > (limits.titleMax ?? Infinity)) return false;
+  return hook.length <= limits.hookVisibleChars || countGraphemes(hook) <= limits.hookVisibleChars;
 }

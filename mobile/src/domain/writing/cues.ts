@@ -58,9 +58,11 @@ export function hasCueAnywhere(searchText: string, cues: Cues): boolean {
 }
 
 export function countCues(searchText: string, cues: Cues): number {
+  if (!hasCue(searchText, cues)) return 0;
   return compileCues(cues).reduce((count, cue) => count + searchText.split(cue).length - 1, 0);
 }
 
 export function removeCues(searchText: string, cues: Cues): string {
+  if (!hasCue(searchText, cues)) return searchText;
   return compileCues(cues).reduce((text, cue) => text.replaceAll(cue, ' _ '), searchText);
 }
