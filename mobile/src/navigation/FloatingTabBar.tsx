@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.surfaceSunken,
-    boxShadow: `0 12px 28px 12px ${colors.background}`,
+    boxShadow: `0 24px 24px 12px ${colors.background}`,
   },
   tab: {
     flexGrow: 1,

@@ -36,6 +36,7 @@ const getRuleWords = cacheByKey(({ words }: HomographRule) => new Set(words));
 
 function applyHomographRule(text: string, rule: HomographRule): string {
   const ruleWords = getRuleWords(rule);
+  if (!text.match(WORD)?.some(word => ruleWords.has(word))) return text;
   return text.replace(WORD, (word, index: number) => {
     if (!ruleWords.has(word)) return word;
     const endIndex = index + word.length;

@@ -45,10 +45,17 @@ export function toStemText(text: string, grammar: Grammar): string {
     .join(' ')} `;
 }
 
+/** Groups phrases by their first stem, so that a search costs little more for a longer list. */
 const getPhraseIndexer = cacheByKey((grammar: Grammar) =>
-  cacheByKey((phrases: readonly string[]) =>
-    phrases.map(phrase => ({ phrase, stems: toStemText(phrase, grammar) })),
-  ),
+  cacheByKey((phrases: readonly string[]) => {
+    const entriesByStem = new Map<string | undefined, { phrase: string; stems: string }[]>();
+    for (const phrase of phrases) {
+      const stems = toStemText(phrase, grammar);
+      const [firstStem] = stems.trim().split(' ');
+      entriesByStem.set(firstStem, [...(entriesByStem.get(firstStem) ?? []), { phrase, stems }]);
+    }
+    return entriesByStem;
+  }),
 );
 
 /** Returns the `phrases` in `stemText`, in order of appearance, without those inside a longer one. */
@@ -57,9 +64,10 @@ export function findPhrases(
   phrases: readonly string[],
   grammar: Grammar,
 ): string[] {
-  const matches = getPhraseIndexer(grammar)(phrases).filter(({ stems }) =>
-    stemText.includes(stems),
-  );
+  const entriesByStem = getPhraseIndexer(grammar)(phrases);
+  const matches = [...new Set(stemText.split(' '))]
+    .flatMap(stem => entriesByStem.get(stem) ?? [])
+    .filter(({ stems }) => stemText.includes(stems));
   return matches
     .filter(
       ({ stems }) => !matches.some(other => other.stems !== stems && other.stems.includes(stems)),
