@@ -6,40 +6,32 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HistoryCard } from '../components/plan/HistoryCard';
+import { usePastPosts } from '../components/plan/usePastPosts';
 import { Banner } from '../components/ui/Banner';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { Skeleton } from '../components/ui/Skeleton';
 import { StackHeader } from '../components/ui/StackHeader';
-import { listPastPosts, searchPosts } from '../domain/planning/history';
+import { searchPosts } from '../domain/planning/history';
 import type { Post } from '../domain/posts/post';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useOpenCreate } from '../hooks/useOpenCreate';
-import { useAppDispatch } from '../store/hooks';
-import { selectPosts } from '../store/postsSlice';
-import { loadArchivedPosts } from '../store/storageThunks';
 import { radii, spacing } from '../theme/metrics';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const openCreate = useOpenCreate();
   const bottomInset = useBottomInset();
-  const posts = useFocusedSelector(selectPosts);
-  const [archiveStatus, setArchiveStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const { pastPosts, archiveStatus, isLoading, loadOlderPosts } = usePastPosts();
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<Post>>(null);
-  const pastPosts = useMemo(() => listPastPosts(posts), [posts]);
   const matches = useMemo(() => searchPosts(pastPosts, query), [pastPosts, query]);
 
-  useEffect(() => {
-    if (archiveStatus !== 'loading') return;
-    void dispatch(loadArchivedPosts()).then(isLoaded =>
-      setArchiveStatus(isLoaded ? 'loaded' : 'failed'),
-    );
-  }, [dispatch, archiveStatus]);
+  function changeQuery(text: string) {
+    setQuery(text);
+    loadOlderPosts();
+  }
 
   useEffect(() => listRef.current?.scrollToTop(), [query]);
 
@@ -63,13 +55,13 @@ export function HistoryScreen() {
     <Screen isScrollable={false} header={<StackHeader title={t('plan.history.title')} />}>
       <View style={styles.controls}>
         {pastPosts.length > 0 && (
-          <SearchField label={t('plan.history.search')} value={query} onChangeText={setQuery} />
+          <SearchField label={t('plan.history.search')} value={query} onChangeText={changeQuery} />
         )}
         {archiveStatus === 'failed' && (
           <Banner
             icon={CircleAlert}
             message={t('plan.history.loadFailed')}
-            action={{ label: t('common.retry'), onPress: () => setArchiveStatus('loading') }}
+            action={{ label: t('common.retry'), onPress: loadOlderPosts }}
           />
         )}
       </View>
@@ -79,9 +71,8 @@ export function HistoryScreen() {
         keyExtractor={post => post.id}
         renderItem={({ item }) => <HistoryCard post={item} />}
         ListEmptyComponent={archiveStatus === 'loaded' ? emptyState : null}
-        ListFooterComponent={
-          archiveStatus === 'loading' ? <Skeleton height={80} borderRadius={radii.card} /> : null
-        }
+        ListFooterComponent={isLoading ? <Skeleton height={80} borderRadius={radii.card} /> : null}
+        onEndReached={archiveStatus === 'recentLoaded' ? loadOlderPosts : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
