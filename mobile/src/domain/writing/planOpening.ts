@@ -63,10 +63,12 @@ export function planOpening(
   const teasers = writeTeasers(request, style);
   const teaserCount = Math.min(teasers.length, MAX_TEASER_COUNT);
   const { kind, cyclePosition, frameSeed } = selectHookKind(teaserCount, style);
-  const standaloneHooks = writeStandaloneHooks(topic, intent, style);
   if (kind === 'teaser') {
     return {
-      hooks: [...rotateItems(teasers, cyclePosition), ...standaloneHooks],
+      hooks: [
+        ...rotateItems(teasers, cyclePosition),
+        ...writeStandaloneHooks(topic, intent, style),
+      ],
       body: statements,
     };
   }
@@ -89,5 +91,5 @@ export function planOpening(
   }
   return leadHooks.length > 0
     ? { hooks: leadHooks, body }
-    : { hooks: [...standaloneHooks, ...teasers], body: statements };
+    : { hooks: [...writeStandaloneHooks(topic, intent, style), ...teasers], body: statements };
 }

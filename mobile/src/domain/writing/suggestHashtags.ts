@@ -135,12 +135,13 @@ export function suggestHashtags(request: HashtagRequest): string[] {
   const { grammar, hashtagSubjects } = pack.lexicon;
   const listedNiche = findNiche(niche, language);
 
+  // A stem can be shared by unrelated words, such as the Italian "pizzo" and "pizza".
+  const foldedText = foldText(`${text} ${niche}`);
   const subjects = findPhrases(
     toStemText(listedNiche ? text : `${text} ${niche}`, grammar),
     listedNiche ? getSubjectLister(pack)(listedNiche) : hashtagSubjects,
     grammar,
-    // A stem can be shared by unrelated words, such as the Italian "pizzo" and "pizza".
-  ).filter(subject => foldText(`${text} ${niche}`).includes(foldText(subject).replace(/s$/, '')));
+  ).filter(subject => foldedText.includes(foldText(subject).replace(/s$/, '')));
   const ownTags = listOwnNicheTags(niche, grammar);
   const tagsByStem = new Map(
     [...topics, ...subjects]
