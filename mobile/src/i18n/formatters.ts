@@ -1,4 +1,4 @@
-import { COUNTRY_NAMES } from '../data/countryNames';
+import { getCountryNames } from '../data/countryNames';
 import type { Language } from '../domain/language';
 
 const DATE_STYLES = {
@@ -34,7 +34,7 @@ export function createFormatters(language: Language, country: string, uses24Hour
     formatTime: (date: Date) => getDateFormat(timeOptions).format(date),
     formatDate: (date: Date, style: keyof typeof DATE_STYLES) =>
       getDateFormat(DATE_STYLES[style]).format(date),
-    formatCountry: (countryCode: string) => COUNTRY_NAMES[language][countryCode] ?? countryCode,
+    formatCountry: (countryCode: string) => getCountryNames(language)[countryCode] ?? countryCode,
   };
 }
 

@@ -1,4 +1,4 @@
-import { COUNTRY_NAMES } from '../../data/countryNames';
+import { getCountryNames } from '../../data/countryNames';
 import type { Language } from '../language';
 import { foldText } from '../text/fold';
 
@@ -22,9 +22,9 @@ function normalizeName(name: string): string {
  * starts a word of its name in `language`, of its English name or of an alias, or is its code.
  */
 export function createCountrySearch(language: Language): (query: string) => string[] {
-  const countries = Object.entries(COUNTRY_NAMES[language]).map(([code, name]) => ({
+  const countries = Object.entries(getCountryNames(language)).map(([code, name]) => ({
     code,
-    searchText: ` ${normalizeName([name, COUNTRY_NAMES.en[code], ALIASES[code], code].join(' '))}`,
+    searchText: ` ${normalizeName([name, getCountryNames('en')[code], ALIASES[code], code].join(' '))}`,
   }));
   return query => {
     const prefix = ` ${normalizeName(query)}`;

@@ -7,7 +7,7 @@ import { AppState, Linking } from 'react-native';
 import { getVersion } from 'react-native-device-info';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import Share from 'react-native-share';
-import { COUNTRY_NAMES } from '../../data/countryNames';
+import { getCountryNames } from '../../data/countryNames';
 import type { FileStore } from '../FileStore';
 import type { HapticFeedback, SystemService } from '../SystemService';
 import { getAbsolutePath } from './deviceFileStore';
@@ -27,7 +27,7 @@ export function createDeviceSystem(fileStore: FileStore): SystemService {
     createUuid: randomUUID,
     getAppVersion: getVersion,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
-    getCountry: () => (getCountry() in COUNTRY_NAMES.en ? getCountry() : DEFAULT_COUNTRY),
+    getCountry: () => (getCountry() in getCountryNames('en') ? getCountry() : DEFAULT_COUNTRY),
     uses24HourClock,
     // A phone without a vibration motor rejects, which is no reason to interrupt the user.
     playHaptic: feedback => void HAPTIC_PLAYERS[feedback]().catch(() => undefined),
