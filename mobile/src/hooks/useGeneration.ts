@@ -5,7 +5,7 @@ import { useRequestAccess } from './useRequestAccess';
 
 export interface Generation {
   status: 'idle' | 'running' | 'failed';
-  startGeneration: () => Promise<void>;
+  startGeneration: () => void;
   cancelGeneration: () => void;
 }
 
@@ -23,11 +23,13 @@ export function useGeneration(generate: (signal: AbortSignal) => Promise<void>):
     setStatus(finalStatus);
   }
 
-  async function startGeneration() {
+  function startGeneration() {
     if (controllerRef.current) return;
     Keyboard.dismiss();
-    if (!requestAccess({ kind: 'postsGenerated' })) return;
+    requestAccess({ kind: 'postsGenerated' }, () => void runGeneration());
+  }
 
+  async function runGeneration() {
     const controller = new AbortController();
     controllerRef.current = controller;
     setStatus('running');

@@ -1,14 +1,19 @@
 import { useRootNavigation } from '../navigation/useRootNavigation';
+import { selectNow } from '../store/clockSlice';
 import { useAppStore } from '../store/hooks';
-import { selectAutopilotAllowance } from '../store/planSelectors';
+import { selectPosts } from '../store/postsSlice';
+import { useRequestAccess } from './useRequestAccess';
 
-/** Opens the Autopilot sheet, or the paywall when the free tier has no post left. */
+/** Opens the Autopilot sheet, after the paywall when the free tier has no post left. */
 export function useOpenAutopilot(): () => void {
   const navigation = useRootNavigation();
   const store = useAppStore();
+  const requestAccess = useRequestAccess();
   return () => {
-    if (selectAutopilotAllowance(store.getState()) > 0) navigation.navigate('Autopilot');
-    else
-      navigation.navigate('Paywall', { restriction: 'autopilotPosts', nextRouteName: 'Autopilot' });
+    const state = store.getState();
+    requestAccess(
+      { kind: 'autopilotPosts', posts: selectPosts(state), now: selectNow(state) },
+      () => navigation.navigate('Autopilot'),
+    );
   };
 }

@@ -23,8 +23,8 @@ export function AlsoPostOnScreen({ navigation, route }: ScreenProps<'AlsoPostOn'
     ({ network }) => network !== post?.network,
   );
 
-  function chooseNetwork(network: NetworkId) {
-    if (!post || !requestAccess({ kind: 'network', network })) return;
+  function openAdaptedPost(network: NetworkId) {
+    if (!post) return;
     navigation.replace('Editor', { postId: dispatch(adaptPostToNetwork(post, network)) });
     showToast({ message: t('editor.alsoPostOn.created', { network: NETWORK_NAMES[network] }) });
   }
@@ -39,7 +39,9 @@ export function AlsoPostOnScreen({ navigation, route }: ScreenProps<'AlsoPostOn'
             label={NETWORK_NAMES[network]}
             value={isLocked ? t('editor.alsoPostOn.locked') : undefined}
             trailingIcon={isLocked ? Lock : undefined}
-            onPress={() => chooseNetwork(network)}
+            onPress={() =>
+              requestAccess({ kind: 'network', network }, () => openAdaptedPost(network))
+            }
           />
         ))}
       </ListGroup>

@@ -11,13 +11,14 @@ import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { Sheet } from '../components/ui/Sheet';
 import { AUTOPILOT_POST_LIMITS, getUnlockedNetworks } from '../domain/quota/access';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import type { ScreenProps } from '../navigation/routes';
+import { useRequestAccess } from '../hooks/useRequestAccess';
 import { selectAccess } from '../store/accessSelectors';
 import { useAppSelector } from '../store/hooks';
 import { selectAutopilotAllowance } from '../store/planSelectors';
 
-export function AutopilotSheet({ navigation }: ScreenProps<'Autopilot'>) {
+export function AutopilotSheet() {
   const { t } = useTranslation();
+  const requestAccess = useRequestAccess();
   const access = useAppSelector(selectAccess);
   const allowance = useFocusedSelector(selectAutopilotAllowance);
   const [requestedCount, setRequestedCount] = useState<number>(AUTOPILOT_POST_LIMITS.premium);
@@ -30,8 +31,8 @@ export function AutopilotSheet({ navigation }: ScreenProps<'Autopilot'>) {
     autopilot.preview.status === 'ready' ? autopilot.preview.items.map(item => item.post) : [];
 
   function handleCountChange(count: number) {
-    setRequestedCount(count);
-    if (count > allowance) navigation.navigate('Paywall', { restriction: 'autopilotWeek' });
+    if (count <= allowance) setRequestedCount(count);
+    else requestAccess({ kind: 'autopilotWeek' }, () => setRequestedCount(count));
   }
 
   return (

@@ -38,8 +38,8 @@ const FREE_ALTERNATIVES: Partial<Record<Restriction, 'dailyLimit' | 'network'>> 
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
-  const { restriction, nextRouteName } = route.params;
-  const { productsQuery, status, purchaseProduct, restorePurchases } = usePaywall(nextRouteName);
+  const { restriction } = route.params;
+  const { productsQuery, status, purchaseProduct, restorePurchases } = usePaywall();
   const [tappedProductId, setTappedProductId] = useState<string | null>(null);
   const { height, fontScale } = useWindowDimensions();
   const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;

@@ -121,13 +121,12 @@ describe('the free shadowban check', () => {
     expect(screen.getByText('1 tag to change')).toBeOnTheScreen();
   });
 
-  test('is unlimited after a purchase, which keeps the pasted text', async () => {
+  test('checks the pasted text after a purchase', async () => {
     await launchTool('Shadowban check', { usage: { shadowbanChecks: 1 } });
     await checkText('#love #f4f');
     await screen.findByText('Yearly');
 
     await tapControl('Get Premium');
-    await tapControl('Check tags');
 
     expect(screen.getByText('2 tags to change')).toBeOnTheScreen();
   });

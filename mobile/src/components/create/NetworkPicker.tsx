@@ -30,7 +30,7 @@ export function NetworkPicker() {
   }
 
   function chooseNetwork(network: NetworkId) {
-    if (requestAccess({ kind: 'network', network })) dispatch(composerChanged({ network }));
+    requestAccess({ kind: 'network', network }, () => dispatch(composerChanged({ network })));
   }
 
   return (

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RootStackParamList } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsPremium } from '../../store/accessSelectors';
@@ -14,7 +13,7 @@ import { useShowToast } from '../ui/ToastProvider';
 type PaywallStatus = 'idle' | 'purchasing' | 'restoring' | BillingOutcome;
 
 /** Closes the paywall as soon as the user is Premium, whichever way that happened. */
-export function usePaywall(nextRouteName: RootStackParamList['Paywall']['nextRouteName']) {
+export function usePaywall() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
@@ -35,8 +34,7 @@ export function usePaywall(nextRouteName: RootStackParamList['Paywall']['nextRou
     showToast({
       message: t(isRestored ? 'paywall.outcome.restored' : 'paywall.outcome.purchased'),
     });
-    if (nextRouteName) navigation.replace(nextRouteName);
-    else navigation.goBack();
+    navigation.goBack();
   });
 
   // While a sheet covers the paywall, going back would close that sheet instead.

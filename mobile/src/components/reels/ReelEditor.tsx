@@ -42,10 +42,10 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
   const transcription = useTranscription(editing);
   const isExported = status === 'exported';
 
-  function openExport() {
-    if (isExported || requestAccess({ kind: 'reelsExported' })) {
-      navigation.navigate('ReelExport', { projectId });
-    }
+  function requestExport() {
+    const openExport = () => navigation.navigate('ReelExport', { projectId });
+    if (isExported) openExport();
+    else requestAccess({ kind: 'reelsExported' }, openExport);
   }
 
   const header = (
@@ -54,7 +54,7 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
         variant="text"
         label={t(isExported ? 'reels.editor.share' : 'reels.editor.export')}
         isDisabled={transcription.isRunning}
-        onPress={openExport}
+        onPress={requestExport}
       />
     </StackHeader>
   );

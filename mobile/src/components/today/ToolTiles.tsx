@@ -5,6 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canUseFeature } from '../../domain/quota/access';
+import { useRequestAccess } from '../../hooks/useRequestAccess';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { selectAccess } from '../../store/accessSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -23,6 +24,7 @@ const TOOLS = [
 export function ToolTiles() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const requestAccess = useRequestAccess();
   const hasLargeText = useHasLargeText();
   const canUsePremiumTools = useAppSelector(state =>
     canUseFeature(selectAccess(state), { kind: 'premiumTool' }),
@@ -33,18 +35,12 @@ export function ToolTiles() {
       {TOOLS.map(({ id, routeName, icon, isPremium }) => {
         const title = t(`tools.${id}.title`);
         const isLocked = isPremium && !canUsePremiumTools;
-        const openTool = () =>
-          isLocked
-            ? navigation.navigate('Paywall', {
-                restriction: 'premiumTool',
-                nextRouteName: routeName,
-              })
-            : navigation.navigate(routeName);
+        const openTool = () => navigation.navigate(routeName);
         return (
           <Card
             key={id}
             aria-label={isLocked ? t('today.lockedTool', { tool: title }) : title}
-            onPress={openTool}
+            onPress={isPremium ? () => requestAccess({ kind: 'premiumTool' }, openTool) : openTool}
             style={[styles.tile, hasLargeText && styles.wideTile]}
           >
             <View style={styles.icons}>

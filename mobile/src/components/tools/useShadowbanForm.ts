@@ -39,17 +39,19 @@ export function useShadowbanForm() {
     });
   }
 
+  function runCheck() {
+    store.dispatch(tagsChecked(tags));
+    store.dispatch(usageCounted('shadowbanChecks'));
+    navigation.navigate('ShadowbanResult');
+  }
+
   function submitTags() {
     setIsSubmitted(true);
     if (error) return;
     Keyboard.dismiss();
     // Reading the store, not the rendered state, makes a double tap count once.
-    if (!selectIsChecked(store.getState())) {
-      if (!requestAccess({ kind: 'shadowbanChecks' })) return;
-      store.dispatch(tagsChecked(tags));
-      store.dispatch(usageCounted('shadowbanChecks'));
-    }
-    navigation.navigate('ShadowbanResult');
+    if (selectIsChecked(store.getState())) navigation.navigate('ShadowbanResult');
+    else requestAccess({ kind: 'shadowbanChecks' }, runCheck);
   }
 
   return {

@@ -24,10 +24,13 @@ export interface Entitlement {
 
 /** An action that the free tier limits. */
 export type Feature =
-  { kind: UsageKind } | { kind: 'network'; network: NetworkId } | { kind: 'premiumTool' };
+  | { kind: UsageKind }
+  | { kind: 'network'; network: NetworkId }
+  | { kind: 'autopilotPosts'; posts: readonly Post[]; now: Date }
+  | { kind: 'autopilotWeek' | 'premiumTool' };
 
 /** The limit or lock that leads to the paywall. */
-export type Restriction = Feature['kind'] | 'autopilotPosts' | 'autopilotWeek';
+export type Restriction = Feature['kind'];
 
 export interface Access {
   isPremium: boolean;
@@ -70,6 +73,9 @@ export function canUseFeature(access: Access, feature: Feature): boolean {
   switch (feature.kind) {
     case 'network':
       return getUnlockedNetworks(access).includes(feature.network);
+    case 'autopilotPosts':
+      return getAutopilotAllowance(access, feature.posts, feature.now) > 0;
+    case 'autopilotWeek':
     case 'premiumTool':
       return access.isPremium;
     default:
