@@ -56,6 +56,17 @@ test('an unlisted skill is the first suggestion, with its own tag', () => {
   expect(suggestion?.starterTags[0]).toBe('urbanbeekeeping');
 });
 
+test.each([
+  ['pilates', 'Yoga'],
+  ['dog grooming', 'Pets'],
+  ['latte art', 'Coffee shop'],
+])('the skill %j follows %j, the listed niche that covers it', (skill, expectedName) => {
+  expect(suggestNiches({ ...answers, skill }, context).slice(0, 2)).toMatchObject([
+    { name: expectedName },
+    { skillMatch: 'custom' },
+  ]);
+});
+
 test.each(['I fix bikes', 'repairing all sorts of bikes', 'x', '123', 'self harm', 'houseplants'])(
   '%j does not become a custom niche',
   skill => {

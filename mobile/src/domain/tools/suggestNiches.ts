@@ -128,5 +128,11 @@ export function suggestNiches(answers: NicheAnswers, context: ToolContext): Nich
     starterTags: listStarterTags(id, answers.skill, context),
     postIdeas: listPostIdeas(niches[id].angles, answers.goal, context.language),
   }));
-  return (customNiche ? [customNiche, ...listedNiches] : listedNiches).slice(0, SUGGESTION_COUNT);
+  if (!customNiche) return listedNiches.slice(0, SUGGESTION_COUNT);
+  // A custom niche has only general post ideas, so a listed niche that covers the skill precedes it.
+  return [
+    ...listedNiches.filter(({ skillMatch }) => skillMatch === 'topic'),
+    customNiche,
+    ...listedNiches.filter(({ skillMatch }) => skillMatch !== 'topic'),
+  ].slice(0, SUGGESTION_COUNT);
 }
