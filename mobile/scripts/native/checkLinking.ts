@@ -73,13 +73,18 @@ export function checkModuleInterfaces(): string {
 
 export function checkCodegen(outputDirectory: string): string {
   const script = resolvePackageFile('react-native', 'scripts/generate-codegen-artifacts.js');
-  runCommand('node', [
-    script,
-    '--path=.',
-    '--targetPlatform=all',
-    `--outputPath=${outputDirectory}`,
-    '--forceOutputPath',
-  ]);
+  runCommand(
+    'node',
+    [
+      script,
+      '--path=.',
+      '--targetPlatform=all',
+      `--outputPath=${outputDirectory}`,
+      '--forceOutputPath',
+    ],
+    // Codegen creates a temporary directory for each library and removes none.
+    { TMPDIR: outputDirectory },
+  );
   const paths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
   for (const suffix of ['RCTAppDependencyProvider.mm', 'Spec.java']) {
     assert(
