@@ -51,3 +51,24 @@ it('marks a post missed after 24 elapsed hours, across a daylight saving change'
     { status: 'missed' },
   ]);
 });
+
+describe('updatedAt', () => {
+  const updatedAt = '2027-01-31T08:00:00.000Z';
+
+  it('stays when a post is marked missed', () => {
+    const post = buildScheduledPost('a', '2027-02-01T09:00Z', { updatedAt });
+    expect(markMissedPosts([post], now)).toMatchObject([{ status: 'missed', updatedAt }]);
+  });
+
+  it('stays when a corrected clock returns a missed post to its time', () => {
+    const post = buildScheduledPost('a', at, { status: 'missed', updatedAt });
+    expect(transitionPost(post, { status: 'scheduled', at }, now).updatedAt).toBe(updatedAt);
+  });
+
+  it('advances when a missed post gets a new time', () => {
+    const post = buildScheduledPost('a', '2027-02-01T09:00Z', { status: 'missed', updatedAt });
+    expect(transitionPost(post, { status: 'scheduled', at }, now).updatedAt).toBe(
+      now.toISOString(),
+    );
+  });
+});

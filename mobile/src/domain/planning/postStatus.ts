@@ -21,14 +21,22 @@ export function canTransitionPost(post: Post, change: StatusChange, now: Date): 
   );
 }
 
+/** The clock, not the user, marks a post missed, and reverts that when it is corrected. */
+function isAutomaticChange(post: Post, change: StatusChange): boolean {
+  if (change.status !== 'scheduled') return change.status === 'missed';
+  return post.status === 'missed' && change.at.toISOString() === post.scheduledAt;
+}
+
 /** The only function that changes a post's status. Throws unless `canTransitionPost`. */
 export function transitionPost(post: Post, change: StatusChange, now: Date): Post {
-  const updatedAt = now.toISOString();
+  const changedAt = now.toISOString();
   if (!canTransitionPost(post, change, now)) {
     throw new RangeError(
-      `Invalid change ${JSON.stringify(change)} from status "${post.status}" at ${updatedAt}`,
+      `Invalid change ${JSON.stringify(change)} from status "${post.status}" at ${changedAt}`,
     );
   }
+  // Restoring a backup keeps the copy with the later `updatedAt`.
+  const updatedAt = isAutomaticChange(post, change) ? post.updatedAt : changedAt;
   // A manual position applies only to the day or the drafts list that the post is leaving.
   const changedPost = { ...post, status: change.status, sortIndex: 0, updatedAt };
   switch (change.status) {
@@ -37,7 +45,7 @@ export function transitionPost(post: Post, change: StatusChange, now: Date): Pos
     case 'draft':
       return { ...changedPost, scheduledAt: null };
     case 'published':
-      return { ...changedPost, publishedAt: updatedAt };
+      return { ...changedPost, publishedAt: changedAt };
     case 'missed':
       return changedPost;
   }
