@@ -24,7 +24,8 @@ function ReasonBadge({ reason }: { reason: AutopilotReason }) {
     case 'trend':
       return <Badge icon={TrendingUp} label={reason.trend.label} tone="hashtag" />;
     case 'niche':
-      return <Badge label={t('plan.autopilot.niche')} />;
+    case 'general':
+      return <Badge label={t(`plan.autopilot.${reason.kind}`)} />;
   }
 }
 

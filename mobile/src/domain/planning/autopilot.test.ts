@@ -50,7 +50,9 @@ function planWeeks(start, fields) {
       posts: weeks.flat(),
       seed: index * 31,
     });
-    weeks.push(planAutopilot(request).map(({ post, angleId }) => ({ ...post, angleId })));
+    weeks.push(
+      planAutopilot(request).map(({ post, angleId, reason }) => ({ ...post, angleId, reason })),
+    );
   }
   return weeks;
 }
@@ -94,6 +96,30 @@ describe.each(LANGUAGES)('four weeks in %s', language => {
       }
     });
   });
+});
+
+it('labels no angle as the niche’s when the niche is unlisted', () => {
+  const items = planAutopilot(buildRequest({ niche: 'beekeeping' }));
+  expect(new Set(items.map(item => item.reason.kind))).toEqual(new Set(['general']));
+});
+
+describe.each(LANGUAGES)('a listed niche in %s', language => {
+  const niche = getLanguagePack(language).content.niches.bakery.name;
+
+  it.each([
+    [3, 1],
+    [7, 2],
+  ])(
+    'with %i posts a week has at least %i niche and general angles in each',
+    (postCount, minCount) => {
+      for (const week of planWeeks('2027-02-06T07:00', { language, niche, postCount })) {
+        for (const kind of ['niche', 'general']) {
+          const posts = week.filter(post => post.reason.kind === kind);
+          expect(posts.length).toBeGreaterThanOrEqual(minCount);
+        }
+      }
+    },
+  );
 });
 
 it('covers all four post types over two runs of three posts', () => {

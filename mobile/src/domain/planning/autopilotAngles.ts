@@ -1,4 +1,5 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isHookWithinLimits } from '../networks/limits';
 import type { PostLimits } from '../networks/networkRule';
 import { getPostTime, type Post, type PostType } from '../posts/post';
@@ -15,13 +16,23 @@ import { rotateItems } from '../writing/rotation';
 import type { WritingContext } from '../writing/writingRequest';
 import { DAYS_PER_WEEK, formatLocalDate } from './calendar';
 
-const MIN_REPEAT_INTERVAL_MS = 5 * millisecondsInWeek;
+const MIN_REPEAT_INTERVAL_WEEKS = 5;
+const MIN_REPEAT_INTERVAL_MS = MIN_REPEAT_INTERVAL_WEEKS * millisecondsInWeek;
 const MAX_SELLING_POSTS_IN_SEVEN = 2;
 const MAX_TRENDS_PER_RUN = 2;
 const POST_TYPE_ORDER: PostType[] = ['teach', 'engage', 'story', 'soft_sell'];
 
 export type AutopilotReason =
-  { kind: 'keyDate'; title: string } | { kind: 'trend'; trend: Trend } | { kind: 'niche' };
+  | { kind: 'keyDate'; title: string }
+  | { kind: 'trend'; trend: Trend }
+  | { kind: 'niche' | 'general' };
+
+const REASON_RANKS: Record<AutopilotReason['kind'], number> = {
+  keyDate: 0,
+  trend: 1,
+  niche: 2,
+  general: 2,
+};
 
 export interface AngleCandidate {
   angle: IdentifiedAngle;
@@ -65,10 +76,13 @@ export function listUndatedCandidates({
       return angle ? { angle, reason: { kind: 'trend', trend } } : [];
     });
   const { nicheAngles, generalAngles } = listAngles(niche, language);
-  const nicheCandidates = [nicheAngles, generalAngles]
-    .flatMap(angles => rotateItems(angles, seed))
-    .map<AngleCandidate>(angle => ({ angle, reason: { kind: 'niche' } }));
-  return [...trendCandidates, ...nicheCandidates];
+  const createCandidates = (angles: IdentifiedAngle[], reason: AutopilotReason) =>
+    rotateItems(angles, seed).map(angle => ({ angle, reason }));
+  return [
+    ...trendCandidates,
+    ...createCandidates(nicheAngles, { kind: 'niche' }),
+    ...createCandidates(generalAngles, { kind: 'general' }),
+  ];
 }
 
 export interface AutopilotItem {
@@ -106,6 +120,19 @@ function countPostType(posts: readonly Post[], postType: PostType): number {
   return posts.filter(post => post.postType === postType).length;
 }
 
+/** Each week gets an equal share of the niche's angles, so that they last until they may repeat. */
+function isNicheAngleDue(
+  candidates: readonly AngleCandidate[],
+  lastUseTimes: ReadonlyMap<string, number>,
+  at: Date,
+): boolean {
+  const nicheCandidates = candidates.filter(({ reason }) => reason.kind === 'niche');
+  const useTimesWithinWeek = nicheCandidates
+    .flatMap(({ angle }) => lastUseTimes.get(angle.id) ?? [])
+    .filter(time => Math.abs(differenceInCalendarDays(at, time)) < DAYS_PER_WEEK);
+  return useTimesWithinWeek.length < Math.round(nicheCandidates.length / MIN_REPEAT_INTERVAL_WEEKS);
+}
+
 function compareRanks(first: number[], second: number[]): number {
   return first.map((value, index) => value - (second[index] ?? 0)).find(Boolean) ?? 0;
 }
@@ -126,6 +153,7 @@ export function rankCandidates(
   const canSell = countPostType(adjacentPosts, 'soft_sell') < MAX_SELLING_POSTS_IN_SEVEN;
   const canUseTrend =
     items.filter(item => item.reason.kind === 'trend').length < MAX_TRENDS_PER_RUN;
+  const preferredKind = isNicheAngleDue(candidates, lastUseTimes, at) ? 'niche' : 'general';
 
   function getRank({ angle, reason }: AngleCandidate): number[] {
     const lastUseTime = lastUseTimes.get(angle.id) ?? 0;
@@ -136,10 +164,11 @@ export function rankCandidates(
       isRepeat ? 1 : 0,
       rejectedAngleIds.lastIndexOf(angle.id),
       isRepeat ? lastUseTime : 0,
-      ['keyDate', 'trend', 'niche'].indexOf(reason.kind),
+      REASON_RANKS[reason.kind],
       typeWeight * countPostType(runPosts, angle.postType),
       // The writer replaces a hook that is too long for the network with a weaker one.
       isHookWithinLimits(angle.hook, limits) ? 0 : 1,
+      reason.kind === preferredKind ? 0 : 1,
       typeWeight * countPostType(adjacentPosts, angle.postType),
       POST_TYPE_ORDER.indexOf(angle.postType),
       lastUseTime,

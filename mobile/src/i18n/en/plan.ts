@@ -76,6 +76,7 @@ export const plan = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     niche: 'Your niche',
+    general: 'General topic',
     replace: 'Replace {{hook}}',
     confirm_one: 'Schedule {{count}} post',
     confirm_other: 'Schedule {{count}} posts',

@@ -74,6 +74,7 @@ export const plan: Catalog['plan'] = {
     days_one: '{{count}} día',
     days_other: '{{count}} días',
     niche: 'Tu nicho',
+    general: 'Tema general',
     replace: 'Cambiar el post: {{hook}}',
     confirm_one: 'Programar {{count}} post',
     confirm_other: 'Programar {{count}} posts',

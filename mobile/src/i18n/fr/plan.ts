@@ -78,6 +78,7 @@ export const plan: Catalog['plan'] = {
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
     niche: 'Votre niche',
+    general: 'Sujet général',
     replace: 'Remplacer {{hook}}',
     confirm_one: 'Programmer {{count}} post',
     confirm_other: 'Programmer {{count}} posts',

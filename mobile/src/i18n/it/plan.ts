@@ -78,6 +78,7 @@ export const plan: Catalog['plan'] = {
     days_one: '{{count}} giorno',
     days_other: '{{count}} giorni',
     niche: 'La tua nicchia',
+    general: 'Tema generale',
     replace: 'Sostituisci {{hook}}',
     confirm_one: 'Programma {{count}} post',
     confirm_other: 'Programma {{count}} post',

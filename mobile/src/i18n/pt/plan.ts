@@ -74,6 +74,7 @@ export const plan: Catalog['plan'] = {
     days_one: '{{count}} dia',
     days_other: '{{count}} dias',
     niche: 'Seu nicho',
+    general: 'Tema geral',
     replace: 'Trocar {{hook}}',
     confirm_one: 'Agendar {{count}} post',
     confirm_other: 'Agendar {{count}} posts',
