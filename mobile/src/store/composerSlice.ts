@@ -1,13 +1,8 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { resolveFormat } from '../domain/networks/limits';
 import { NETWORK_IDS } from '../domain/networks/network';
-import {
-  clearComposer,
-  EMPTY_COMPOSER,
-  prefillComposer,
-  type Composer,
-  type ComposerPrefill,
-} from '../domain/posts/composer';
+import { clearComposer, EMPTY_COMPOSER, type Composer } from '../domain/posts/composer';
+import type { PrefillState } from '../domain/posts/replacePrefill';
 import { getUnlockedNetworks } from '../domain/quota/access';
 import { selectAccess } from './accessSelectors';
 import type { RootState } from './rootReducer';
@@ -20,8 +15,7 @@ export const composerSlice = createSlice({
       ...composer,
       ...action.payload,
     }),
-    composerPrefilled: (composer, action: PayloadAction<ComposerPrefill>) =>
-      prefillComposer(composer, action.payload),
+    composerPrefilled: (_composer, action: PayloadAction<PrefillState>) => action.payload.composer,
     composerCleared: clearComposer,
   },
 });

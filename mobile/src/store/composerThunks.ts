@@ -1,4 +1,5 @@
 import type { Composer, ComposerPrefill } from '../domain/posts/composer';
+import { replacePrefill } from '../domain/posts/replacePrefill';
 import { getPhotoTopics } from '../domain/writing/photoTopics';
 import { composerChanged, composerPrefilled, selectComposer } from './composerSlice';
 import type { AppThunk } from './createStore';
@@ -17,9 +18,9 @@ export function changeComposerMedia(changes: Partial<Composer>): AppThunk {
 /** Applies `prefill` and deletes a video that it leaves without a reference. */
 export function applyComposerPrefill(prefill: ComposerPrefill): AppThunk {
   return (dispatch, getState) => {
-    const { videoPath } = selectComposer(getState());
-    dispatch(composerPrefilled(prefill));
-    if (prefill.videoPath) void dispatch(releaseMedia([videoPath]));
+    const { composer, lastPrefill } = getState();
+    dispatch(composerPrefilled(replacePrefill({ composer, lastPrefill }, prefill)));
+    if (prefill.videoPath) void dispatch(releaseMedia([composer.videoPath]));
   };
 }
 

@@ -3,6 +3,7 @@ import { clockSlice } from './clockSlice';
 import { composerSlice } from './composerSlice';
 import { editorSlice } from './editorSlice';
 import { entitlementSlice } from './entitlementSlice';
+import { lastPrefillSlice } from './lastPrefillSlice';
 import { mediaLeasesSlice } from './mediaLeasesSlice';
 import { onboardingDraftSlice } from './onboardingDraftSlice';
 import { planSlice } from './planSlice';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   composerSlice,
   editorSlice,
   entitlementSlice,
+  lastPrefillSlice,
   mediaLeasesSlice,
   onboardingDraftSlice,
   planSlice,
