@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useRootNavigation } from '../navigation/useRootNavigation';
 import { useServices } from '../services/ServicesContext';
+import { QuotaExceededError } from '../store/writingThunks';
 import { useRequestAccess } from './useRequestAccess';
 
 export interface Generation {
@@ -12,6 +14,7 @@ export interface Generation {
 /** Runs one `generate` call at a time, or opens the paywall when the daily quota is used up. */
 export function useGeneration(generate: (signal: AbortSignal) => Promise<void>): Generation {
   const { system } = useServices();
+  const navigation = useRootNavigation();
   const requestAccess = useRequestAccess();
   const [status, setStatus] = useState<Generation['status']>('idle');
   const controllerRef = useRef<AbortController | null>(null);
@@ -37,8 +40,12 @@ export function useGeneration(generate: (signal: AbortSignal) => Promise<void>):
       await generate(controller.signal);
       system.playHaptic('success');
       finishGeneration('idle');
-    } catch {
-      if (!controller.signal.aborted) finishGeneration('failed');
+    } catch (error) {
+      if (controller.signal.aborted) return;
+      const isOverQuota = error instanceof QuotaExceededError;
+      finishGeneration(isOverQuota ? 'idle' : 'failed');
+      // Another generation took the last free post, so a new attempt opens the paywall.
+      if (isOverQuota && navigation.isFocused()) startGeneration();
     }
   }
 

@@ -3,6 +3,7 @@ import { resolveFormat } from '../domain/networks/limits';
 import type { NetworkId } from '../domain/networks/network';
 import { formatLocalDate } from '../domain/planning/calendar';
 import { createDraft, MAX_IDEA_LENGTH, type Post, type PostContent } from '../domain/posts/post';
+import { canUseFeature } from '../domain/quota/access';
 import type { ReachPost } from '../domain/reach/checkReach';
 import { sliceGraphemes } from '../domain/text/graphemes';
 import { getKeyDateTitle, isPromotionalKeyDate, type KeyDate } from '../domain/trends/keyDate';
@@ -111,6 +112,20 @@ function runWritingEngine(
   };
 }
 
+export class QuotaExceededError extends Error {}
+
+/** Checks the quota, saves and charges in one synchronous step, because generations can overlap. */
+function commitGeneration<Result>(saveResult: AppThunk<Result>): AppThunk<Result> {
+  return (dispatch, getState) => {
+    if (!canUseFeature(selectAccess(getState()), { kind: 'postsGenerated' })) {
+      throw new QuotaExceededError('usage.postsGenerated has reached the daily limit.');
+    }
+    const result = dispatch(saveResult);
+    dispatch(usageCounted('postsGenerated'));
+    return result;
+  };
+}
+
 /** Writes a post from the composer's input and returns its id. */
 export function generatePost(signal: AbortSignal): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
@@ -119,8 +134,7 @@ export function generatePost(signal: AbortSignal): AppThunk<Promise<string>> {
     const { omittedFacts, omittedHashtags, ...content } = await dispatch(
       runWritingEngine(source, FIRST_ATTEMPT_SEED, signal),
     );
-    const postId = dispatch(addPost(source, content));
-    dispatch(usageCounted('postsGenerated'));
+    const postId = dispatch(commitGeneration(addPost(source, content)));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));
     // Input that changed during the generation is not in the post, so it stays.
     if (selectComposer(getState()) === composer) dispatch(composerCleared());
@@ -151,8 +165,7 @@ export function regeneratePost(postId: string, signal: AbortSignal): AppThunk<Pr
       runWritingEngine({ ...post, idea, userHashtags }, selectRegenerationSeed(getState()), signal),
     );
     if (!isEditable(selectPost(getState(), postId))) return;
-    dispatch(editPost(postId, () => content));
-    dispatch(usageCounted('postsGenerated'));
+    dispatch(commitGeneration(editPost(postId, () => content)));
     dispatch(omissionsChanged({ postId, omissions: { omittedFacts, omittedHashtags } }));
   };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getSampleInstant, getSamplePhotoPath } from '../../dev/sampleData';
+import { buildDraft } from '../fixtures/posts';
 import {
   generateFromIdea,
   getFieldText,
@@ -7,7 +8,8 @@ import {
   launchCreate,
   listHashtagChips,
 } from '../support/editorSteps';
-import { fillField, relaunchApp, tapControl } from '../support/launchApp';
+import { fillField, relaunchApp, tapControl, tapControls } from '../support/launchApp';
+import { openPostFromPlan } from '../support/planSteps';
 
 const getRadio = name => screen.getByRole('radio', { name });
 
@@ -49,6 +51,23 @@ describe('generation', () => {
     expect(screen.queryByText(/Couldn.t write/)).toBeNull();
     expect(getFieldText('Your idea')).toBe(IDEA);
     expect(screen.getByText('3/3 left today')).toBeOnTheScreen();
+  });
+
+  test('the paywall opens when a regeneration has taken the last free post meanwhile', async () => {
+    const { writingEngine } = await launchCreate({
+      posts: [buildDraft('a')],
+      usage: { postsGenerated: 2 },
+    });
+    writingEngine.behavior = 'hang';
+    await generateFromIdea();
+    await openPostFromPlan(/^Hook a/);
+    writingEngine.behavior = 'succeed';
+    await tapControls('Write it again', 'Back');
+    await tapControl('Create', 'tab');
+
+    await act(async () => writingEngine.resolvePendingRequests());
+
+    expect(screen.getByText('Hookline Premium')).toBeOnTheScreen();
   });
 
   test('an idea of more than 500 graphemes is refused and kept whole', async () => {
