@@ -6,6 +6,7 @@ test.each([
   ['❤️#rye, (#bread)', ['rye', 'bread']],
   ['We are #1 in C# &#x27; #️⃣', []],
   ['#rye#bakery', []],
+  ['＃rye ##bread #', ['rye', 'bread']],
 ])('extractHashtags(%j)', (text, expectedTags) => {
   expect(extractHashtags(text)).toEqual(expectedTags);
 });
@@ -13,6 +14,10 @@ test.each([
 test('normalizeHashtag ignores case and composition, but not accents', () => {
   expect(normalizeHashtag('#AN\u0303O')).toBe(normalizeHashtag('año'));
   expect(normalizeHashtag('año')).not.toBe(normalizeHashtag('ano'));
+});
+
+test('normalizeHashtag gives an ASCII tag and its folded spelling one key', () => {
+  expect(normalizeHashtag('STRASSE')).toBe(normalizeHashtag('Straße'));
 });
 
 test.each([

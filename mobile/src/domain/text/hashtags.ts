@@ -14,37 +14,49 @@ const WORD_PUNCTUATION =
 const TAG_CHARACTERS = `\\p{L}\\p{M}\\p{Nd}${WORD_PUNCTUATION}`;
 
 // The lookahead excludes the keycap emoji.
-const HASHTAG = new RegExp(`[#＃](?![\\uFE0F\\u20E3])[${TAG_CHARACTERS}]+`, 'gu');
+const HASHTAG = new RegExp(`#(?![\\uFE0F\\u20E3])[${TAG_CHARACTERS}]+`, 'uy');
 // A variation selector is a mark, but it ends an emoji. `&#` starts an HTML entity.
 const ENDS_INSIDE_WORD = new RegExp(`(?![\\uFE0E\\uFE0F])[&${TAG_CHARACTERS}]$`, 'u');
 const NON_TAG_CHARACTER = new RegExp(`[^${TAG_CHARACTERS}]\\uFE0F?\\u200D?|[\\uFE0F\\u20E3]`, 'gu');
 const LETTER_OR_MARK = /[\p{L}\p{M}]/u;
+const ASCII_TAG = /^\w*$/;
 const INPUT_SEPARATOR = /[\s#＃,;|/，、；،•]+/;
+
+/** Without a JIT, `indexOf` skips text much faster than a regular expression scans it. */
+function findCandidates(originalText: string): TextRange[] {
+  const text = originalText.replaceAll('＃', '#');
+  const candidates: TextRange[] = [];
+  for (let start = text.indexOf('#'); start !== -1; start = text.indexOf('#', start + 1)) {
+    HASHTAG.lastIndex = start;
+    if (HASHTAG.test(text)) candidates.push({ start, end: HASHTAG.lastIndex });
+  }
+  return candidates;
+}
 
 /**
  * Finds the hashtags outside URLs. The grammar is X's, except that on other networks a hashtag
  * may directly follow another (`#rye#bakery`).
  */
 export function findHashtags(text: string, networkId: NetworkId = 'x'): HashtagMatch[] {
-  const candidates = [...text.matchAll(HASHTAG)];
-  if (candidates.length === 0) return [];
+  const candidates = findCandidates(text);
+  if (!candidates[0]) return [];
 
   const allowsAdjacentTags = networkId !== 'x';
-  const urls = findUrls(text);
+  // A URL has no space, so one that starts before this space cannot contain a hashtag.
+  const urls = findUrls(text, text.lastIndexOf(' ', candidates[0].start) + 1);
   const hashtags: HashtagMatch[] = [];
   let urlIndex = 0;
-  for (const candidate of candidates) {
-    const start = candidate.index;
-    const end = start + candidate[0].length;
+  for (const { start, end } of candidates) {
     while ((urls[urlIndex]?.end ?? Infinity) <= start) urlIndex += 1;
     const isInsideUrl = (urls[urlIndex]?.start ?? Infinity) < end;
     const hasValidStart =
+      text[start - 1] === ' ' ||
       (allowsAdjacentTags && hashtags.at(-1)?.end === start) ||
       !ENDS_INSIDE_WORD.test(text.substring(start - 2, start));
     const hasValidEnd =
       !text.startsWith('://', end) &&
       (allowsAdjacentTags || (text[end] !== '#' && text[end] !== '＃'));
-    const tag = candidate[0].slice(1);
+    const tag = text.slice(start + 1, end);
     if (!isInsideUrl && hasValidStart && hasValidEnd && LETTER_OR_MARK.test(tag)) {
       hashtags.push({ tag, start, end });
     }
@@ -59,6 +71,7 @@ export function extractHashtags(text: string, networkId: NetworkId = 'x'): strin
 
 /** Returns a comparison key, not display text: the case round trip folds `ß` to `ss`. */
 export function normalizeHashtag(tag: string): string {
+  if (ASCII_TAG.test(tag)) return tag.toLowerCase();
   return tag
     .trim()
     .replace(/^[#＃]/, '')

@@ -65,9 +65,9 @@ function findHostStart(text: string, dotIndex: number, minIndex: number): number
 }
 
 /** Finds the URLs that X would link, with or without a scheme, in linear time. */
-export function findUrls(text: string): TextRange[] {
+export function findUrls(text: string, startIndex = 0): TextRange[] {
   const urls: TextRange[] = [];
-  let scanIndex = 0;
+  let scanIndex = startIndex;
   while (scanIndex < text.length) {
     SCHEME_OR_DOMAIN_DOT.lastIndex = scanIndex;
     const match = SCHEME_OR_DOMAIN_DOT.exec(text);

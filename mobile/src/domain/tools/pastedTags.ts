@@ -47,7 +47,9 @@ function isProse(text: string, language: Language): boolean {
 function extractTags(pastedText: string, language: Language): string[] {
   const text = replaceRanges(pastedText, findUrls(pastedText), () => ' ')
     .normalize('NFC')
-    .replace(/[#＃]/g, ' #')
+    .replaceAll('＃', '#')
+    .split('#')
+    .join(' #')
     .trim();
   if (isMixedList(text)) return parseHashtagInput(text);
   const hashtags = deduplicateHashtags(extractHashtags(text));
