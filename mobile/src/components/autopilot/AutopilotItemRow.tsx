@@ -24,8 +24,9 @@ function ReasonBadge({ reason }: { reason: AutopilotReason }) {
     case 'trend':
       return <Badge icon={TrendingUp} label={reason.trend.label} tone="hashtag" />;
     case 'niche':
+      return <Badge label={t('plan.autopilot.niche')} />;
     case 'general':
-      return <Badge label={t(`plan.autopilot.${reason.kind}`)} />;
+      return <Badge label={t('plan.autopilot.general')} tone="neutral" />;
   }
 }
 

@@ -74,7 +74,7 @@ export const plan: Catalog['plan'] = {
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',
     niche: 'Deine Nische',
-    general: 'Allgemeines Thema',
+    general: 'Allgemein',
     replace: 'Ersetzen: {{hook}}',
     confirm_one: '{{count}} Post planen',
     confirm_other: '{{count}} Posts planen',

@@ -74,7 +74,7 @@ export const plan: Catalog['plan'] = {
     days_one: '{{count}} dag',
     days_other: '{{count}} dagen',
     niche: 'Je niche',
-    general: 'Algemeen thema',
+    general: 'Algemeen',
     replace: '{{hook}} vervangen',
     confirm_one: '{{count}} post inplannen',
     confirm_other: '{{count}} posts inplannen',
