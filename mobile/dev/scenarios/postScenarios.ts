@@ -86,6 +86,14 @@ export const postScenarios: Scenarios = {
     },
     usage: { postsGenerated: 3 },
   }),
+  'create-after-purchase': buildCreateScenario(
+    { composer: { idea: IDEA }, usage: { postsGenerated: 3 } },
+    async (page, t) => {
+      await tapGenerate(page, t);
+      await tapControl(page, t('paywall.purchase'));
+      await page.getByRole('textbox', { name: t('editor.field.caption'), exact: true }).waitFor();
+    },
+  ),
   'create-idea-too-long': buildCreateScenario({ composer: { idea: `${IDEA}. `.repeat(6) } }),
   'create-writing': buildCreateScenario(
     { composer: { idea: IDEA } },

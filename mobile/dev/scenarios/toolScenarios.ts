@@ -75,6 +75,7 @@ export const toolScenarios: Scenarios = {
   'tools-niche-goal': createPremiumScenario(answerGoal, 'Pottery'),
   'tools-niche-results': createPremiumScenario(findNiches, 'Pottery'),
   'tools-niche-custom': createPremiumScenario(findNiches, 'Glassblowing'),
+  'tools-niche-topic': createPremiumScenario(findNiches, 'Candles'),
   'tools-insights-empty': createPremiumScenario(searchTag, ''),
   'tools-insights-trending': createPremiumScenario(searchTag, '#sourdough'),
   'tools-insights-flagged': createPremiumScenario(searchTag, '#like4like'),
