@@ -69,6 +69,14 @@ const IMPURE_SYNTAX = [
   'MemberExpression[object.name="Math"][property.name="random"]',
 ].map(selector => ({ selector, message: 'Take the time or the seed as a parameter.' }));
 
+// React Compiler silently skips a component that breaks one of these, or uses a `todo` syntax.
+const REACT_COMPILER_RULES = Object.fromEntries(
+  [...Object.keys(reactHooks.configs.flat.recommended.rules), 'react-hooks/todo'].map(name => [
+    name,
+    'error',
+  ]),
+);
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns: [...SOURCE_IMPORTS, ...patterns] }] };
 }
@@ -95,6 +103,7 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  { files: ['mobile/src/**/*.{ts,tsx}'], ignores: TEST_FILES, rules: REACT_COMPILER_RULES },
   {
     files: ['mobile/src/**'],
     ignores: TEST_FILES,

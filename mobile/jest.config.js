@@ -18,7 +18,14 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedConfig = {
-  transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
+  transform: {
+    // Metro sets the same flag for the app's source, from `app.json`.
+    '/mobile/src/.*(?<!\\.test)\\.tsx?$': [
+      'babel-jest',
+      { caller: { supportsReactCompiler: true } },
+    ],
+    '\\.(mjs|[jt]sx?)$': 'babel-jest',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   setupFiles: ['<rootDir>/test/setup/setupPropertyTests.ts'],
 };

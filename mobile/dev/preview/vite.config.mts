@@ -14,22 +14,25 @@ const EXTENSIONS = [
   '.json',
 ];
 
-const workletsPlugin: Plugin = {
-  name: 'worklets',
+/** The two transforms of `babel-preset-expo` that change how the app's source behaves. */
+const babelPlugin: Plugin = {
+  name: 'babel',
+  // React Compiler needs the JSX that Vite's own transform removes.
+  enforce: 'pre',
   transform: {
-    filter: {
-      id: /\/mobile\/src\/.*\.tsx?$/,
-      code: /react-native-(reanimated|gesture-handler|worklets)|['"]worklet['"]/,
-    },
+    filter: { id: /\/mobile\/src\/.*\.tsx?$/, code: /\buse[A-Z]|<\/|\/>|'worklet'/ },
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: filename.endsWith('.tsx') ? ['typescript', 'jsx'] : ['typescript'] },
         plugins: [
+          'babel-plugin-react-compiler',
           ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
         ],
       });
-      return { code: result?.code ?? code, map: null };
+      return { code: result?.code ?? code, map: result?.map };
     },
   },
 };
@@ -45,7 +48,7 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     clearScreen: false,
     define,
-    plugins: [workletsPlugin],
+    plugins: [babelPlugin],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       rolldownOptions: {

@@ -23,6 +23,8 @@ export function useFormatters(): Formatters {
 }
 
 export function LocaleProvider({ children }: { children: ReactNode }) {
+  // React Compiler cannot see that `createFormatters` depends on the time zone.
+  'use no memo';
   const { system } = useServices();
   const language = useLanguage();
   const country = useAppSelector(state => state.profile?.country) ?? system.getCountry();

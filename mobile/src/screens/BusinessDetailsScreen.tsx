@@ -38,8 +38,8 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
   useInvalidEditGuard(form);
 
   function saveField(name: keyof BusinessDetails, text: string) {
-    const { data = initialDetails[name] } = businessDetailsInputSchema.shape[name].safeParse(text);
-    store.dispatch(businessDetailsChanged({ [name]: data }));
+    const { data } = businessDetailsInputSchema.shape[name].safeParse(text);
+    store.dispatch(businessDetailsChanged({ [name]: data ?? initialDetails[name] }));
   }
 
   const header = (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import type { NetworkId } from '../../domain/networks/network';
 import {
   planAutopilot,
@@ -18,31 +18,32 @@ export function useAutopilotPreview(postCount: number, networks: readonly Networ
   const dispatch = useAppDispatch();
   const [preview, setPreview] = useState<Preview>({ status: 'loading' });
   const [seed, setSeed] = useState(Date.now);
-  const rejectedAngleIds = useRef<string[]>([]).current;
+  const rejectedAngleIdsRef = useRef<string[]>([]);
 
   useEffect(() => {
     let isCurrent = true;
+    const rejectedAngleIds = rejectedAngleIdsRef.current;
     void dispatch(loadAutopilotRequest({ postCount, networks, seed, rejectedAngleIds }))
       .then((request): Preview => {
         const items = planAutopilot(request);
         return { status: 'ready', request, items, hasFreeDays: items.length > 0 };
       })
       .catch((): Preview => ({ status: 'failed' }))
-      .then(nextPreview => isCurrent && setPreview(nextPreview));
+      .then(nextPreview => isCurrent && startTransition(() => setPreview(nextPreview)));
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, postCount, networks, seed, rejectedAngleIds]);
+  }, [dispatch, postCount, networks, seed]);
 
   function replaceItem(item: AutopilotItem) {
     if (preview.status !== 'ready') return;
-    rejectedAngleIds.push(item.angleId);
+    rejectedAngleIdsRef.current.push(item.angleId);
     setPreview({ ...preview, items: replaceAutopilotItem(item, preview.items, preview.request) });
   }
 
   function removeItem(item: AutopilotItem) {
     if (preview.status !== 'ready') return;
-    rejectedAngleIds.push(item.angleId);
+    rejectedAngleIdsRef.current.push(item.angleId);
     setPreview({ ...preview, items: preview.items.filter(other => other !== item) });
   }
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
@@ -10,7 +9,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { usePostSelector } from './usePostSelector';
 
-export const AlternativeHooks = memo(function AlternativeHooks({ postId }: { postId: string }) {
+export function AlternativeHooks({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const { system } = useServices();
   const dispatch = useAppDispatch();
@@ -44,7 +43,7 @@ export const AlternativeHooks = memo(function AlternativeHooks({ postId }: { pos
       </ScrollView>
     </Section>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.lg },

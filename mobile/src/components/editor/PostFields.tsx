@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { Card } from '../ui/Card';
 import { Separator } from '../ui/Separator';
 import { EditorTextField } from './EditorTextField';
 import { HashtagField } from './HashtagField';
 
-export const PostFields = memo(function PostFields({ postId }: { postId: string }) {
+export function PostFields({ postId }: { postId: string }) {
   return (
     <Card>
       <EditorTextField postId={postId} field="hook" />
@@ -16,4 +15,4 @@ export const PostFields = memo(function PostFields({ postId }: { postId: string 
       <HashtagField postId={postId} />
     </Card>
   );
-});
+}

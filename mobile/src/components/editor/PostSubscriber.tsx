@@ -1,4 +1,4 @@
-import { memo, type ComponentType } from 'react';
+import { type ComponentType } from 'react';
 import type { Post } from '../../domain/posts/post';
 import { useAppSelector } from '../../store/hooks';
 import { selectPost } from '../../store/postsSlice';
@@ -9,10 +9,7 @@ interface PostSubscriberProps {
 }
 
 /** Renders `component` on every change of the post without re-rendering the parent. */
-export const PostSubscriber = memo(function PostSubscriber({
-  postId,
-  component: Component,
-}: PostSubscriberProps) {
+export function PostSubscriber({ postId, component: Component }: PostSubscriberProps) {
   const post = useAppSelector(state => selectPost(state, postId));
   return post ? <Component post={post} /> : null;
-});
+}

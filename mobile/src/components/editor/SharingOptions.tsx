@@ -1,7 +1,6 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Share from 'lucide-react-native/icons/share';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHandoff } from '../../hooks/useCopyAndOpen';
@@ -13,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Photo } from '../ui/Photo';
 import { usePostSelector } from './usePostSelector';
 
-export const SharingOptions = memo(function SharingOptions({ postId }: { postId: string }) {
+export function SharingOptions({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const runHandoff = useHandoff();
@@ -45,7 +44,7 @@ export const SharingOptions = memo(function SharingOptions({ postId }: { postId:
       />
     </ListGroup>
   );
-});
+}
 
 const styles = StyleSheet.create({
   thumbnail: { width: 28, height: 28, marginHorizontal: -spacing.xs, borderRadius: spacing.sm },

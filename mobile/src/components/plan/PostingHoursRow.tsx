@@ -30,7 +30,6 @@ export function PostingHoursRow({ network, isExpanded, onToggle }: PostingHoursR
   const showToast = useShowToast();
   const { formatTime } = useFormatters();
   const { postingHours } = useAppSelector(selectPreferences);
-  const { [network]: customHours, ...otherPostingHours } = postingHours;
   const selectedHours = getPostingHours(network, postingHours);
   // Any day without a daylight saving change has all 24 hours.
   const formatHour = (hour: number) => formatTime(new Date(2027, 0, 4, hour));
@@ -39,6 +38,11 @@ export function PostingHoursRow({ network, isExpanded, onToggle }: PostingHoursR
     const hours = HOURS.filter(other => selectedHours.includes(other) !== (other === hour));
     if (hours.length === 0) showToast({ message: t('plan.hours.keepOne'), isError: true });
     else dispatch(preferencesChanged({ postingHours: { ...postingHours, [network]: hours } }));
+  }
+
+  function resetHours() {
+    const otherEntries = Object.entries(postingHours).filter(([key]) => key !== network);
+    dispatch(preferencesChanged({ postingHours: Object.fromEntries(otherEntries) }));
   }
 
   return (
@@ -74,11 +78,11 @@ export function PostingHoursRow({ network, isExpanded, onToggle }: PostingHoursR
               </Selectable>
             );
           })}
-          {customHours && (
+          {postingHours[network] && (
             <Button
               variant="text"
               label={t('plan.hours.reset')}
-              onPress={() => dispatch(preferencesChanged({ postingHours: otherPostingHours }))}
+              onPress={resetHours}
               style={styles.reset}
             />
           )}

@@ -36,8 +36,12 @@ export function ReelExport({ project }: { project: ReelProject }) {
   }
 
   function startExport() {
-    setError(null);
     void startTask(options => dispatch(exportReel(project, options)), finishExport);
+  }
+
+  function retryExport() {
+    setError(null);
+    startExport();
   }
 
   function cancelExport() {
@@ -71,7 +75,7 @@ export function ReelExport({ project }: { project: ReelProject }) {
           onPress={() => system.openAppSettings()}
         />
       )}
-      <Button label={t('common.retry')} onPress={startExport} />
+      <Button label={t('common.retry')} onPress={retryExport} />
     </>
   );
   return (
