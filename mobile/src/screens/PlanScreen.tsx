@@ -67,7 +67,7 @@ export function PlanScreen({ navigation, route }: BottomTabScreenProps<TabParamL
         <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
       </PinnedContent>
       <AgendaBoard
-        key={weekStart}
+        weekStart={weekStart}
         agenda={agenda}
         selectedDate={selectedDate}
         onSelect={selectDate}

@@ -42,7 +42,7 @@ export function RadarScreen() {
           onChange={setKind}
         />
       </View>
-      <TrendList key={`${country}-${kind}`} kind={kind} />
+      <TrendList key={country} kind={kind} />
     </Screen>
   );
 }

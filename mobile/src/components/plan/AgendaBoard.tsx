@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -6,6 +6,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 import type { Agenda } from '../../domain/planning/agenda';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useListRecycling } from '../../hooks/useListRecycling';
+import { LIST_DRAW_DISTANCE } from '../../theme/metrics';
 import { usePostActions } from '../schedule/usePostActions';
 import { AgendaFooter } from './AgendaFooter';
 import { listAgendaRows, type AgendaRow } from './agendaRows';
@@ -16,17 +18,20 @@ import { useAgendaDrag } from './useAgendaDrag';
 import { WeekStrip } from './WeekStrip';
 
 interface AgendaBoardProps {
+  weekStart: string;
   agenda: Agenda;
   selectedDate: string;
   onSelect: (localDate: string) => void;
 }
 
-/** The week strip and the agenda, which share one drag gesture. Mount one per week. */
-export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps) {
+/** The week strip and the agenda, which share one drag gesture. */
+export function AgendaBoard({ weekStart, agenda, selectedDate, onSelect }: AgendaBoardProps) {
   const bottomInset = useBottomInset();
   const { movePost } = usePostActions();
   const rows = useMemo(() => listAgendaRows(agenda), [agenda]);
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const { listKey, trackScroll } = useListRecycling(weekStart);
+  const selectedRowRef = useRef<View>(null);
   const revealedDateRef = useRef<string | null>(null);
   const [stripHeight, setStripHeight] = useState(0);
   const listRef = useRef<FlashListRef<AgendaRow>>(null);
@@ -37,7 +42,8 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
     layout,
     scrollRef,
     scrollOffset,
-    onDrop: movePost,
+    // A change of week during the drag cancels it.
+    onDrop: (postId, target) => rows.some(row => row.key === postId) && movePost(postId, target),
   });
   const draggedRow = rows.find(row => row.key === draggedPostId);
 
@@ -59,21 +65,24 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
     });
   }
 
-  // FlashList's `initialScrollIndex` replays outdated offsets, which moves cards under the finger.
-  function revealSelectedDate() {
-    if (isFocused && revealedDateRef.current !== selectedDate) scrollToDate(selectedDate);
-  }
-
   function scrollToDate(localDate: string, { animated = false } = {}) {
     const frame = listRef.current?.getLayout(rows.findIndex(row => row.key === localDate));
     if (!frame) return;
-    // The offset of an unmeasured row is an estimate, which the next layout corrects.
-    if (animated || frame.isHeightMeasured) revealedDateRef.current = localDate;
+    // The offset of a row that is not rendered is an estimate, which the next layout corrects.
+    const isFinal = animated || (selectedRowRef.current !== null && navigation.isFocused());
+    if (isFinal) revealedDateRef.current = localDate;
     listRef.current?.scrollToOffset({ offset: frame.y, animated });
+  }
+
+  // FlashList's `initialScrollIndex` replays outdated offsets, which moves cards under the finger.
+  function revealSelectedDate() {
+    if (navigation.isFocused() && revealedDateRef.current !== selectedDate)
+      scrollToDate(selectedDate);
   }
 
   function handleLoad() {
     scrollRef(listRef.current?.getNativeScrollRef());
+    scrollOffset.set(listRef.current?.getAbsoluteLastScrollOffset() ?? 0);
     // The first scroll can reach the native view before its content has a size.
     scrollToDate(selectedDate);
   }
@@ -83,7 +92,9 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
     scrollToDate(localDate, { animated: true });
   }
 
-  useEffect(revealSelectedDate);
+  const handleReveal = useEffectEvent(revealSelectedDate);
+  useEffect(() => handleReveal(), [selectedDate]);
+  useEffect(() => navigation.addListener('focus', () => handleReveal()), [navigation]);
 
   const handleStripResize = useEffectEvent(publishLayout);
   useEffect(() => handleStripResize(), [stripHeight]);
@@ -98,11 +109,19 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
           onLayout={event => setStripHeight(event.nativeEvent.layout.height)}
         />
         <FlashList
+          key={listKey}
           ref={listRef}
           data={rows}
+          drawDistance={LIST_DRAW_DISTANCE}
           keyExtractor={row => row.key}
           getItemType={row => row.type}
-          renderItem={({ item }) => <AgendaRowView row={item} isDragged={item === draggedRow} />}
+          renderItem={({ item }) => (
+            <AgendaRowView
+              ref={item.key === selectedDate ? selectedRowRef : null}
+              row={item}
+              isDragged={item.key === draggedPostId}
+            />
+          )}
           ListFooterComponent={AgendaFooter}
           maintainVisibleContentPosition={{ disabled: true }}
           indicatorStyle="white"
@@ -113,6 +132,7 @@ export function AgendaBoard({ agenda, selectedDate, onSelect }: AgendaBoardProps
           }}
           scrollEventThrottle={16}
           onScroll={event => {
+            trackScroll(event);
             // During a drag the UI thread sets the offset, and these events lag behind it.
             if (!draggedPostId) scrollOffset.set(event.nativeEvent.contentOffset.y);
           }}

@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo } from 'react';
+import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '../../domain/posts/post';
@@ -37,9 +37,15 @@ const AgendaCard = memo(function AgendaCard({ post }: { post: Post }) {
   );
 });
 
-export function AgendaRowView({ row, isDragged }: { row: AgendaRow; isDragged: boolean }) {
+interface AgendaRowViewProps {
+  ref: Ref<View>;
+  row: AgendaRow;
+  isDragged: boolean;
+}
+
+export function AgendaRowView({ ref, row, isDragged }: AgendaRowViewProps) {
   return (
-    <View style={[styles.row, isDragged && styles.dragged]}>
+    <View ref={ref} style={[styles.row, isDragged && styles.dragged]}>
       {row.type === 'day' && <DayRow day={row.day} />}
       {row.type === 'drafts' && <DraftsRow postCount={row.postCount} />}
       {row.type === 'post' && <AgendaCard post={row.post} />}

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useKeyDates } from '../../api/keyDates';
 import { buildAgenda, type Agenda } from '../../domain/planning/agenda';
 import type { PlanningContext } from '../../domain/planning/bestTime';
-import { getWeekRange, parseLocalDate } from '../../domain/planning/calendar';
+import { addLocalDays, getWeekRange, parseLocalDate } from '../../domain/planning/calendar';
 import { groupPostsBySection } from '../../domain/planning/postOrder';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -25,8 +25,11 @@ export function useAgenda(weekStart: string): Agenda {
   const keyDates = useKeyDates();
   const postsBySection = selectPostsBySection(context);
 
+  // The previous week loads too, so that switching to it renders once, with its posts.
   useEffect(() => {
-    void dispatch(loadArchivedPosts(getWeekRange(parseLocalDate(weekStart))));
+    const { start } = getWeekRange(parseLocalDate(addLocalDays(weekStart, -1)));
+    const { end } = getWeekRange(parseLocalDate(weekStart));
+    void dispatch(loadArchivedPosts({ start, end }));
   }, [dispatch, weekStart]);
 
   return useMemo(

@@ -1,12 +1,14 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useTrends } from '../../api/trends';
 import type { Trend, TrendKind } from '../../domain/trends/trend';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useListRecycling } from '../../hooks/useListRecycling';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
+import { LIST_DRAW_DISTANCE, spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Separator } from '../ui/Separator';
@@ -21,21 +23,37 @@ function renderTrend({ item, index }: ListRenderItemInfo<Trend>) {
 
 export function TrendList({ kind }: { kind: TrendKind }) {
   const { t } = useTranslation();
-  const { data: trends, status, refetch } = useTrends(kind);
+  const { data: trends, status, isStale, refetch } = useTrends(kind);
+  const navigation = useRootNavigation();
   const bottomInset = useBottomInset();
   // Separate from the query's state, so that a background refresh shows no spinner.
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [refreshingKind, setRefreshingKind] = useState<TrendKind | null>(null);
+  const isRefreshing = refreshingKind === kind;
+  const listRef = useRef<FlashListRef<Trend>>(null);
+  const { listKey, trackScroll } = useListRecycling(kind);
   const firstTrend = trends?.[0];
 
   async function refreshTrends() {
-    setIsRefreshing(true);
+    setRefreshingKind(kind);
     await refetch({ cancelRefetch: false });
-    setIsRefreshing(false);
+    setRefreshingKind(current => (current === kind ? null : current));
   }
+
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [kind]);
+
+  // The tab mounts long before it is opened.
+  useEffect(
+    () => navigation.addListener('focus', () => isStale && refetch({ cancelRefetch: false })),
+    [navigation, isStale, refetch],
+  );
 
   return (
     <FlashList
+      key={listKey}
+      ref={listRef}
       data={trends}
+      drawDistance={LIST_DRAW_DISTANCE}
+      onScroll={trackScroll}
       keyExtractor={trend => trend.id}
       renderItem={renderTrend}
       ItemSeparatorComponent={Separator}
