@@ -31,11 +31,20 @@ body {
   field-sizing: content;
 }
 
-/* As on a phone, a later view paints over an earlier one, and a switch keeps its thumb colour. */
+/* As on a phone, a view does not shrink, and a later view paints over an earlier one. */
 svg {
   position: relative;
+  flex-shrink: 0;
 }
 
+/* As on a phone, a switch keeps its thumb colour. */
 div:has(+ input[role='switch']) {
   background-color: white !important;
+}
+
+/* As on a phone, a covered screen keeps its layout, so its lists are not measured as empty. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
 }

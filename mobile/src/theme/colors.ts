@@ -46,15 +46,15 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-/** `gradient` runs from the bottom left to the top right. */
-export const networkColors: Record<NetworkId, { gradient: string[]; logo: string }> = {
-  instagram: { gradient: ['#FCAF45', '#E1306C', '#8A3AB9'], logo: '#FFFFFF' },
-  tiktok: { gradient: ['#303034', '#303034'], logo: '#FFFFFF' },
-  youtube: { gradient: ['#FF0000', '#FF0000'], logo: '#FFFFFF' },
-  x: { gradient: ['#303034', '#303034'], logo: '#FFFFFF' },
-  linkedin: { gradient: ['#0A66C2', '#0A66C2'], logo: '#FFFFFF' },
-  threads: { gradient: ['#303034', '#303034'], logo: '#FFFFFF' },
-  facebook: { gradient: ['#0866FF', '#0866FF'], logo: '#FFFFFF' },
-  pinterest: { gradient: ['#E60023', '#E60023'], logo: '#FFFFFF' },
-  snapchat: { gradient: ['#FFFC00', '#FFFC00'], logo: '#000000' },
+/** A list of colours is a gradient from the bottom left to the top right. */
+export const networkColors: Record<NetworkId, { background: string | string[]; logo: string }> = {
+  instagram: { background: ['#FCAF45', '#E1306C', '#8A3AB9'], logo: '#FFFFFF' },
+  tiktok: { background: '#303034', logo: '#FFFFFF' },
+  youtube: { background: '#FF0000', logo: '#FFFFFF' },
+  x: { background: '#303034', logo: '#FFFFFF' },
+  linkedin: { background: '#0A66C2', logo: '#FFFFFF' },
+  threads: { background: '#303034', logo: '#FFFFFF' },
+  facebook: { background: '#0866FF', logo: '#FFFFFF' },
+  pinterest: { background: '#E60023', logo: '#FFFFFF' },
+  snapchat: { background: '#FFFC00', logo: '#000000' },
 };

@@ -1,6 +1,6 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { fontSize: 56, lineHeight: 64, fontWeight: '700', letterSpacing: -1 },
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },
@@ -12,7 +12,7 @@ export const typography = {
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   footnote: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-} as const satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof typography;
 

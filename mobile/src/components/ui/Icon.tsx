@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 
 interface IconProps {
@@ -11,9 +10,5 @@ interface IconProps {
 
 /** Decorative: the enclosing control carries the accessibility label. */
 export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} strokeWidth={size < 16 ? 2.6 : 2} />
-    </View>
-  );
+  return <Glyph aria-hidden size={size} color={colors[color]} strokeWidth={size < 16 ? 2.6 : 2} />;
 });

@@ -8,7 +8,6 @@ import { faTiktok } from '@fortawesome/free-brands-svg-icons/faTiktok';
 import { faXTwitter } from '@fortawesome/free-brands-svg-icons/faXTwitter';
 import { faYoutube } from '@fortawesome/free-brands-svg-icons/faYoutube';
 import { memo, useId } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { NetworkId } from '../../domain/networks/network';
 import { networkColors } from '../../theme/colors';
@@ -36,23 +35,29 @@ export const NetworkLogo = memo(function NetworkLogo({
   network: NetworkId;
   size?: number;
 }) {
-  const gradientId = useId();
   const [width, height, , , pathData] = LOGOS[network].icon;
-  const { gradient, logo } = networkColors[network];
+  const { background, logo } = networkColors[network];
   const viewBox = [width / 2 - RADIUS, height / 2 - RADIUS, 2 * RADIUS, 2 * RADIUS].join(' ');
+  const gradientId = useId();
+  const hasGradient = typeof background !== 'string';
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox={viewBox}>
+    <Svg aria-hidden width={size} height={size} viewBox={viewBox}>
+      {hasGradient && (
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="1" x2="1" y2="0">
-            {gradient.map((color, index) => (
-              <Stop key={index} offset={index / (gradient.length - 1)} stopColor={color} />
+            {background.map((color, index) => (
+              <Stop key={index} offset={index / (background.length - 1)} stopColor={color} />
             ))}
           </LinearGradient>
         </Defs>
-        <Circle cx={width / 2} cy={height / 2} r={RADIUS} fill={`url(#${gradientId})`} />
-        <Path d={String(pathData)} fill={logo} />
-      </Svg>
-    </View>
+      )}
+      <Circle
+        cx={width / 2}
+        cy={height / 2}
+        r={RADIUS}
+        fill={hasGradient ? `url(#${gradientId})` : background}
+      />
+      <Path d={String(pathData)} fill={logo} />
+    </Svg>
   );
 });
