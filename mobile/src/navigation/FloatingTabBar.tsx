@@ -23,47 +23,56 @@ const TABS = [
   { name: 'Plan', icon: CalendarDays },
 ] as const;
 
-export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+function TabButton({ tab: { name, icon }, isSelected, navigation }: TabButtonProps) {
   const { t } = useTranslation();
   const { system } = useServices();
-  const bottomInset = useBottomInset();
-  const selectedName = state.routes[state.index]?.name;
+  const label = t(`common.tabs.${name}`);
 
-  function selectTab(name: string) {
+  function selectTab() {
     system.playHaptic('selection');
     // A tab keeps its parameters, such as Plan's date, until it is pressed while selected.
-    navigation.navigate(name, undefined, { merge: name !== selectedName });
+    navigation.navigate(name, undefined, { merge: !isSelected });
   }
 
   return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      {isSelected && (
+        <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)} style={styles.capsule} />
+      )}
+      <Icon icon={icon} size={22} color={isSelected ? 'inverseText' : 'textSecondary'} />
+      {isSelected && (
+        <Text variant="label" color="inverseText" maxFontSizeMultiplier={1}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+  const bottomInset = useBottomInset();
+  const selectedName = state.routes[state.index]?.name;
+  return (
     <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
-      {TABS.map(({ name, icon }) => {
-        const isSelected = name === selectedName;
-        const label = t(`common.tabs.${name}`);
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => selectTab(name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            {isSelected && (
-              <Animated.View
-                entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-                style={styles.capsule}
-              />
-            )}
-            <Icon icon={icon} size={22} color={isSelected ? 'inverseText' : 'textSecondary'} />
-            {isSelected && (
-              <Text variant="label" color="inverseText" maxFontSizeMultiplier={1}>
-                {label}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
+      {TABS.map(tab => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={tab.name === selectedName}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
