@@ -133,6 +133,16 @@ describe('the archive', () => {
     expect(await repository.loadArchive(range)).toEqual([oldPost]);
   });
 
+  test('is split into pages, newest first', async () => {
+    await relaunchRepository();
+
+    const pagePosts = [];
+    for (const page of await repository.listArchivePages(1))
+      pagePosts.push(await repository.loadArchive(page));
+
+    expect(pagePosts).toEqual([[oldPost], [missedPost]]);
+  });
+
   test('gives up a post that is edited', async () => {
     const rescheduledPost = {
       ...missedPost,

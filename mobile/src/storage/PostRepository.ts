@@ -8,6 +8,7 @@ import { postBatchFormat, postFormat, type PostBatch } from './formats/postForma
 const ACTIVE_DIRECTORY = 'posts/active';
 const ARCHIVE_DIRECTORY = 'posts/archive';
 const BATCH_DIRECTORY = 'posts/batches';
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** Longer than a week, so that the weekly goal never needs the archive. */
 const ARCHIVE_AGE_MS = 8 * millisecondsInDay;
@@ -44,20 +45,36 @@ export class PostRepository extends FileRepository<Post> {
 
   /** Returns archived posts that are not loaded yet: those on the dates of `range`, or all. */
   async loadArchive(range?: InstantRange): Promise<Post[]> {
-    this.unloadedArchiveDates ??= new Set(await this.fileStore.listDirectory(ARCHIVE_DIRECTORY));
+    const unloadedDates = await this.getUnloadedArchiveDates();
     const posts: Post[] = [];
-    for (const date of range ? listUtcDates(range) : this.unloadedArchiveDates) {
-      if (!this.unloadedArchiveDates.has(date)) continue;
+    for (const date of range ? listUtcDates(range) : unloadedDates) {
+      if (!unloadedDates.has(date)) continue;
       const directory = `${ARCHIVE_DIRECTORY}/${date}`;
       try {
         posts.push(...(await this.load(directory)));
-        this.unloadedArchiveDates.delete(date);
+        unloadedDates.delete(date);
         this.unreadablePaths.delete(directory);
       } catch {
         this.unreadablePaths.add(directory);
       }
     }
     return posts;
+  }
+
+  /** Splits the unloaded part of the archive into ranges of `dateCount` dates, newest first. */
+  async listArchivePages(dateCount: number): Promise<InstantRange[]> {
+    const dates = [...(await this.getUnloadedArchiveDates())]
+      .filter(name => DATE_PATTERN.test(name))
+      .sort();
+    const pages: InstantRange[] = [];
+    while (dates.length > 0) {
+      const pageDates = dates.splice(-dateCount);
+      pages.push({
+        start: `${pageDates[0]}T00:00:00.000Z`,
+        end: `${pageDates.at(-1)}T23:59:59.999Z`,
+      });
+    }
+    return pages;
   }
 
   async archiveOldPosts(posts: readonly Post[], now: Date): Promise<void> {
@@ -95,6 +112,11 @@ export class PostRepository extends FileRepository<Post> {
     // A rollback that fails is repeated before the next batch and at the next launch.
     await Promise.allSettled([this.rollBackAbortedBatches()]);
     return posts.filter(post => !uncommittedIds.has(post.id));
+  }
+
+  private async getUnloadedArchiveDates(): Promise<Set<string>> {
+    this.unloadedArchiveDates ??= new Set(await this.fileStore.listDirectory(ARCHIVE_DIRECTORY));
+    return this.unloadedArchiveDates;
   }
 
   private async rollBackAbortedBatches(): Promise<void> {

@@ -2,6 +2,7 @@ import type { EntityState, Middleware } from '@reduxjs/toolkit';
 import type { AppStorage } from '../storage/AppStorage';
 import type { FileRepository } from '../storage/FileRepository';
 import { VALUE_FORMATS, VALUE_NAMES, type StoredValues } from '../storage/formats/valueFormats';
+import { postsLoaded } from './postsSlice';
 import type { RootState } from './rootReducer';
 
 /**
@@ -36,6 +37,7 @@ export function createPersistenceMiddleware(storage: AppStorage): Middleware<obj
   }
 
   return store => next => action => {
+    if (postsLoaded.match(action)) return next(action);
     const previous = store.getState();
     const result = next(action);
     const current = store.getState();
