@@ -13,6 +13,7 @@ import { ReachCheck } from '../components/editor/ReachCheck';
 import { SharingOptions } from '../components/editor/SharingOptions';
 import { usePostSelector } from '../components/editor/usePostSelector';
 import { PostStatusRow } from '../components/schedule/PostStatusRow';
+import { DeferredMount } from '../components/ui/DeferredMount';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
@@ -68,18 +69,20 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
           onChange={setMode}
         />
       )}
-      <PostStatusRow postId={postId} />
-      <OmissionNotice postId={postId} network={post.network} />
-      {isReadOnly || mode === 'preview' ? (
-        <PostSubscriber postId={postId} component={PostPreview} />
-      ) : (
-        <>
-          <PostSubscriber postId={postId} component={ReachCheck} />
-          <PostFields postId={postId} />
-        </>
-      )}
-      {!isReadOnly && <AlternativeHooks postId={postId} />}
-      <SharingOptions postId={postId} />
+      <DeferredMount>
+        <PostStatusRow postId={postId} />
+        <OmissionNotice postId={postId} network={post.network} />
+        {isReadOnly || mode === 'preview' ? (
+          <PostSubscriber postId={postId} component={PostPreview} />
+        ) : (
+          <>
+            <PostSubscriber postId={postId} component={ReachCheck} />
+            <PostFields postId={postId} />
+          </>
+        )}
+        {!isReadOnly && <AlternativeHooks postId={postId} />}
+        <SharingOptions postId={postId} />
+      </DeferredMount>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { TagListNote } from '../components/tools/TagListNote';
 import { useShadowbanReport } from '../components/tools/useShadowbanReport';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
+import { DeferredMount } from '../components/ui/DeferredMount';
 import { ListGroup } from '../components/ui/ListGroup';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/StackHeader';
@@ -33,36 +34,38 @@ export function ShadowbanResultScreen() {
       }
     >
       <ShadowbanSummary report={report} />
-      {TAG_FLAGS.map(flag => {
-        const flaggedTags = report.flaggedTags.filter(flaggedTag => flaggedTag.flag === flag);
-        return (
-          <TagGroup key={flag} status={flag} tagCount={flaggedTags.length}>
-            <ListGroup>
-              {flaggedTags.map(flaggedTag => (
-                <FlaggedTagRow
-                  key={flaggedTag.tag}
-                  flaggedTag={flaggedTag}
-                  selectedReplacement={selection.get(flaggedTag.tag)}
-                  onSelect={replacement => selectReplacement(flaggedTag.tag, replacement)}
-                />
-              ))}
-            </ListGroup>
+      <DeferredMount>
+        {TAG_FLAGS.map(flag => {
+          const flaggedTags = report.flaggedTags.filter(flaggedTag => flaggedTag.flag === flag);
+          return (
+            <TagGroup key={flag} status={flag} tagCount={flaggedTags.length}>
+              <ListGroup>
+                {flaggedTags.map(flaggedTag => (
+                  <FlaggedTagRow
+                    key={flaggedTag.tag}
+                    flaggedTag={flaggedTag}
+                    selectedReplacement={selection.get(flaggedTag.tag)}
+                    onSelect={replacement => selectReplacement(flaggedTag.tag, replacement)}
+                  />
+                ))}
+              </ListGroup>
+            </TagGroup>
+          );
+        })}
+        {/* Without flagged tags, this group would repeat the cleaned set. */}
+        {report.flaggedTags.length > 0 && (
+          <TagGroup status="fine" tagCount={report.fineTags.length}>
+            <Card>
+              <Text variant="bodyStrong">{formatHashtags(report.fineTags)}</Text>
+              <Text variant="footnote" color="textSecondary">
+                {t('tools.shadowban.fineReason')}
+              </Text>
+            </Card>
           </TagGroup>
-        );
-      })}
-      {/* Without flagged tags, this group would repeat the cleaned set. */}
-      {report.flaggedTags.length > 0 && (
-        <TagGroup status="fine" tagCount={report.fineTags.length}>
-          <Card>
-            <Text variant="bodyStrong">{formatHashtags(report.fineTags)}</Text>
-            <Text variant="footnote" color="textSecondary">
-              {t('tools.shadowban.fineReason')}
-            </Text>
-          </Card>
-        </TagGroup>
-      )}
-      <CleanedTagsCard tags={cleanedTags} network={network} />
-      <TagListNote />
+        )}
+        <CleanedTagsCard tags={cleanedTags} network={network} />
+        <TagListNote />
+      </DeferredMount>
     </Screen>
   );
 }

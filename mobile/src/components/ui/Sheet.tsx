@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
+import { DeferredMount } from './DeferredMount';
 import { FormScrollView } from './FormScrollView';
 import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
@@ -69,36 +70,38 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
         onPress={closeSheet}
         style={styles.backdrop}
       />
-      <Animated.View
-        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-        style={styles.container}
-      >
-        <Animated.View style={[styles.sheet, { paddingBottom: bottomInset }, dragStyle]}>
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <PinnedContent>
-                <Text role="heading" variant="title" numberOfLines={3}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text color="textSecondary" numberOfLines={4}>
-                    {subtitle}
+      <DeferredMount>
+        <Animated.View
+          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+          style={styles.container}
+        >
+          <Animated.View style={[styles.sheet, { paddingBottom: bottomInset }, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View style={styles.header}>
+                <View style={styles.handle} />
+                <PinnedContent>
+                  <Text role="heading" variant="title" numberOfLines={3}>
+                    {title}
                   </Text>
-                ) : null}
-              </PinnedContent>
-            </View>
-          </GestureDetector>
-          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {children}
-          </FormScrollView>
-          {footer && (
-            <View style={styles.footer}>
-              <PinnedContent>{footer}</PinnedContent>
-            </View>
-          )}
+                  {subtitle ? (
+                    <Text color="textSecondary" numberOfLines={4}>
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </PinnedContent>
+              </View>
+            </GestureDetector>
+            <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {children}
+            </FormScrollView>
+            {footer && (
+              <View style={styles.footer}>
+                <PinnedContent>{footer}</PinnedContent>
+              </View>
+            )}
+          </Animated.View>
         </Animated.View>
-      </Animated.View>
+      </DeferredMount>
       <ToastOutlet position={{ top: topInset + spacing.sm }} />
     </KeyboardAvoidingView>
   );
