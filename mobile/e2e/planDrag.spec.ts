@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { liftCard, movePointerTo } from '../dev/scenarios/planScenarios';
 import { tapControl } from '../dev/scenarios/scenario';
-import { openScenario } from './openScenario';
+import { openScenario, waitForTransitions } from './openScenario';
 
 const getThursdayCard = (page: Page) => page.getByRole('button', { name: /^3 shaping mistakes/ });
 const getStripDay = (page: Page, name: RegExp) => page.getByRole('radio', { name });
@@ -25,6 +25,17 @@ test('dropping a card on the strip moves it to that day', async ({ page }) => {
   await movePointerTo(page, getStripDay(page, /13 February/));
   await page.mouse.up();
   await expect(getStripDay(page, /13 February, 1 post/)).toBeVisible();
+});
+
+test('a card can be dragged after a visit to another week', async ({ page }) => {
+  await tapControl(page, 'Next week');
+  await tapControl(page, 'Previous week');
+  await waitForTransitions(page);
+  await liftCard(page, getThursdayCard(page));
+  await movePointerTo(page, page.getByRole('button', { name: /^Add a post on Wednesday/ }));
+  await page.mouse.up();
+  await expect(getStripDay(page, /10 February, 1 post/)).toBeVisible();
+  await expect(getStripDay(page, /11 February, 0 posts/)).toBeVisible();
 });
 
 test('a past day rejects a drop', async ({ page }) => {

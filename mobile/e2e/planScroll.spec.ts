@@ -23,3 +23,19 @@ test('pressing the selected tab scrolls back to today', async ({ page }) => {
 
   await expect(getTodayHeading(page)).toBeInViewport();
 });
+
+test('another week opens on its Monday', async ({ page }) => {
+  await expect(getTodayHeading(page)).toBeInViewport();
+
+  await tapControl(page, 'Next week');
+
+  await expect(page.getByRole('heading', { name: / 15 February/ })).toBeInViewport();
+});
+
+test('returning from another week scrolls to today', async ({ page }) => {
+  await tapControl(page, 'Previous week');
+
+  await tapControl(page, 'Next week');
+
+  await expect(getTodayHeading(page)).toBeInViewport();
+});

@@ -66,7 +66,8 @@ export function AgendaBoard({ weekStart, agenda, selectedDate, onSelect }: Agend
   }
 
   function scrollToDate(localDate: string, { animated = false } = {}) {
-    const frame = listRef.current?.getLayout(rows.findIndex(row => row.key === localDate));
+    const index = listRef.current?.props.data?.findIndex(row => row.key === localDate) ?? -1;
+    const frame = listRef.current?.getLayout(index);
     if (!frame) return;
     // The offset of a row that is not rendered is an estimate, which the next layout corrects.
     const isFinal = animated || (selectedRowRef.current !== null && navigation.isFocused());

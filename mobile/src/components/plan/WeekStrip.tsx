@@ -26,10 +26,10 @@ const DOT_COLORS = {
 interface DayCellProps {
   day: AgendaDay;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (localDate: string) => void;
 }
 
-function DayCell({ day, isSelected, onPress }: DayCellProps) {
+function DayCell({ day, isSelected, onSelect }: DayCellProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const language = useLanguage();
@@ -44,7 +44,7 @@ function DayCell({ day, isSelected, onPress }: DayCellProps) {
       role="radio"
       label={labels.join(', ')}
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(day.localDate)}
       style={styles.target}
     >
       <View style={[styles.cell, isSelected && styles.selected]}>
@@ -101,7 +101,7 @@ export function WeekStrip({ days, selectedDate, onSelect, onLayout }: WeekStripP
           key={index}
           day={day}
           isSelected={day.localDate === selectedDate}
-          onPress={() => onSelect(day.localDate)}
+          onSelect={onSelect}
         />
       ))}
     </View>

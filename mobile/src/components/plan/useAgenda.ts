@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useKeyDates } from '../../api/keyDates';
-import { buildAgenda, type Agenda } from '../../domain/planning/agenda';
+import { buildAgenda, reuseEqualDays, type Agenda } from '../../domain/planning/agenda';
 import type { PlanningContext } from '../../domain/planning/bestTime';
 import { addLocalDays, getWeekRange, parseLocalDate } from '../../domain/planning/calendar';
 import { groupPostsBySection } from '../../domain/planning/postOrder';
@@ -32,7 +32,7 @@ export function useAgenda(weekStart: string): Agenda {
     void dispatch(loadArchivedPosts({ start, end }));
   }, [dispatch, weekStart]);
 
-  return useMemo(
+  const latestAgenda = useMemo(
     () =>
       buildAgenda(parseLocalDate(weekStart), {
         postsBySection,
@@ -43,4 +43,10 @@ export function useAgenda(weekStart: string): Agenda {
       }),
     [weekStart, postsBySection, postingHours, now, keyDates, network],
   );
+
+  // Each clock tick and change of a post builds a new agenda, but only changed days should render.
+  const [previousAgenda, setPreviousAgenda] = useState(latestAgenda);
+  const agenda = reuseEqualDays(previousAgenda, latestAgenda);
+  if (agenda !== previousAgenda) setPreviousAgenda(agenda);
+  return agenda;
 }

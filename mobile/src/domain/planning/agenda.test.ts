@@ -6,7 +6,7 @@ import {
   buildScheduledPost,
   TIME_ZONES,
 } from '../../../test/fixtures/posts';
-import { buildAgenda } from './agenda';
+import { buildAgenda, reuseEqualDays } from './agenda';
 import { groupPostsBySection } from './postOrder';
 
 function buildWeek({ posts = [], ...fields }) {
@@ -65,4 +65,28 @@ describe.each(TIME_ZONES)('in %s', timeZone => {
 it('lists the newest draft first', () => {
   const posts = [buildDraft('old'), buildDraft('new', { createdAt: '2027-02-01T00:00:00.000Z' })];
   expect(listIds(buildWeek({ posts }).drafts)).toEqual(['new', 'old']);
+});
+
+describe('reuseEqualDays', () => {
+  it('returns the previous agenda when only another week changed', () => {
+    const previous = buildWeek({});
+    const next = buildWeek({ posts: [buildScheduledPost('a', '2027-03-01T12:00')] });
+
+    expect(reuseEqualDays(previous, next)).toBe(previous);
+  });
+
+  it('replaces only the day that changed', () => {
+    const previous = buildWeek({});
+    const next = buildWeek({ posts: [buildScheduledPost('a', '2027-02-11T12:00')] });
+
+    const { days } = reuseEqualDays(previous, next);
+
+    expect(days.filter(day => !previous.days.includes(day))).toEqual([next.days[3]]);
+  });
+
+  it('includes a new draft', () => {
+    const next = buildWeek({ posts: [buildDraft('a')] });
+
+    expect(reuseEqualDays(buildWeek({}), next)).toEqual(next);
+  });
 });

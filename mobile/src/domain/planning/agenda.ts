@@ -47,3 +47,25 @@ export function buildAgenda(date: Date, context: AgendaContext): Agenda {
     drafts: listPosts(DRAFTS_SECTION_ID),
   };
 }
+
+function haveSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+function areDaysEqual(first: AgendaDay, second: AgendaDay): boolean {
+  return (
+    first.localDate === second.localDate &&
+    first.isPast === second.isPast &&
+    first.bestTime?.getTime() === second.bestTime?.getTime() &&
+    haveSameItems(first.keyDates, second.keyDates) &&
+    haveSameItems(first.posts, second.posts)
+  );
+}
+
+/** Returns the value of `next`, made of the objects of `previous` wherever they are equal. */
+export function reuseEqualDays(previous: Agenda, next: Agenda): Agenda {
+  const days = next.days.map(day => previous.days.find(other => areDaysEqual(day, other)) ?? day);
+  const isUnchanged =
+    haveSameItems(days, previous.days) && haveSameItems(next.drafts, previous.drafts);
+  return isUnchanged ? previous : { days, drafts: next.drafts };
+}
