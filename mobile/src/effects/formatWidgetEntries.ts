@@ -12,6 +12,8 @@ export function formatWidgetEntries(
   t: TFunction,
   { formatDate, formatTime }: Formatters,
 ): WidgetEntry[] {
+  const label = t('widget.nextPost');
+
   function formatPostDetail(post: ScheduledPost, displayedAt: Date): string {
     const scheduledAt = new Date(post.scheduledAt);
     const values = { time: formatTime(scheduledAt), network: NETWORK_NAMES[post.network] };
@@ -22,7 +24,6 @@ export function formatWidgetEntries(
   }
 
   function formatPostRegion({ nextPost, startsAt }: WidgetState): WidgetEntry['post'] {
-    const label = t('widget.nextPost');
     if (!nextPost) {
       const url = formatLink({ screen: 'create', idea: '' });
       return { label, text: t('widget.noPost'), detail: '', url };

@@ -1,15 +1,17 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { useTopTrend } from '../api/useTopTrend';
 import { buildWidgetTimeline } from '../domain/widget/widgetTimeline';
 import { useFormatters } from '../i18n/LocaleProvider';
 import { useServices } from '../services/ServicesContext';
-import { useAppSelector } from '../store/hooks';
+import { useAppSelector, useAppStore } from '../store/hooks';
 import { selectPosts } from '../store/postsSlice';
 import { selectProfile } from '../store/profileSlice';
+import { selectScheduledPosts, selectWeeklyPublishedCount } from '../store/progressSelectors';
 import { formatWidgetEntries } from './formatWidgetEntries';
 
-/** Each keystroke in the editor changes the posts. */
+/** Each keystroke in the editor changes its post. */
 const DEBOUNCE_MS = 500;
 
 /** Rewrites the widget timeline after each relevant change and when the user leaves the app. */
@@ -17,12 +19,15 @@ export function useWidgetSync(): void {
   const { system, widget } = useServices();
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const posts = useAppSelector(selectPosts);
+  const store = useAppStore();
+  const scheduledPosts = useAppSelector(selectScheduledPosts, shallowEqual);
+  const publishedCount = useAppSelector(selectWeeklyPublishedCount);
   const { weeklyGoal } = useAppSelector(selectProfile);
   const topTrend = useTopTrend() ?? null;
   const storedJsonRef = useRef<string | null>(null);
 
   const syncTimeline = useEffectEvent(() => {
+    const posts = selectPosts(store.getState());
     const states = buildWidgetTimeline({ posts, topTrend, weeklyGoal }, new Date());
     const entries = formatWidgetEntries(states, t, formatters);
 
@@ -39,7 +44,7 @@ export function useWidgetSync(): void {
   useEffect(() => {
     const timer = setTimeout(() => syncTimeline(), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [posts, topTrend, weeklyGoal, t, formatters]);
+  }, [scheduledPosts, publishedCount, topTrend, weeklyGoal, t, formatters]);
 
   useEffect(() => system.subscribeToAppState(() => syncTimeline()), [system]);
 }
