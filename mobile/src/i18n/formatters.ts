@@ -21,6 +21,7 @@ export function createFormatters(language: Language, country: string, uses24Hour
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
   const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  let secondsFormat: Intl.NumberFormat | undefined;
 
   function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
     const format =
@@ -34,6 +35,11 @@ export function createFormatters(language: Language, country: string, uses24Hour
     formatTime: (date: Date) => getDateFormat(timeOptions).format(date),
     formatDate: (date: Date, style: keyof typeof DATE_STYLES) =>
       getDateFormat(DATE_STYLES[style]).format(date),
+    /** Returns seconds with at most one decimal. */
+    formatSeconds(durationMs: number) {
+      secondsFormat ??= new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+      return secondsFormat.format(durationMs / 1000);
+    },
     formatCountry: (countryCode: string) => getCountryNames(language)[countryCode] ?? countryCode,
   };
 }

@@ -11,6 +11,7 @@ import { TabHeader } from '../components/ui/TabHeader';
 import { Text } from '../components/ui/Text';
 import { FREE_DAILY_LIMITS, getRemainingCount } from '../domain/quota/access';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { selectAccess } from '../store/accessSelectors';
 import { useAppSelector } from '../store/hooks';
@@ -21,7 +22,7 @@ export function ReelsScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const bottomInset = useBottomInset();
-  const projects = useAppSelector(selectReels);
+  const projects = useFocusedSelector(selectReels);
   const remaining = useAppSelector(state =>
     getRemainingCount(selectAccess(state), 'reelsExported'),
   );

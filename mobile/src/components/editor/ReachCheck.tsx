@@ -20,12 +20,47 @@ import { Text } from '../ui/Text';
 import { describeIssue } from './describeIssue';
 import { useReachReport } from './useReachReport';
 
+interface IssueRowProps {
+  code: ReachIssueCode;
+  description: string;
+  isFixable: boolean;
+  onFix: (code: ReachIssueCode) => void;
+}
+
+function IssueRow({ code, description, isFixable, onFix }: IssueRowProps) {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const isTooLong = code === 'text_too_long';
+  return (
+    <View testID={code} style={styles.issue}>
+      <Icon icon={TriangleAlert} size={17} color={isTooLong ? 'dangerText' : 'warning'} />
+      <View style={[styles.description, hasLargeText && styles.wideDescription]}>
+        <Text variant="label" style={styles.descriptionText}>
+          {description}
+        </Text>
+        {!isFixable && !isTooLong && (
+          <Text variant="footnote" color="textSecondary">
+            {t('editor.reach.needsRoom')}
+          </Text>
+        )}
+      </View>
+      {isFixable && (
+        <Button
+          variant="text"
+          label={t('editor.reach.fix')}
+          accessibilityLabel={t('editor.reach.fixIssue', { issue: description })}
+          onPress={() => onFix(code)}
+        />
+      )}
+    </View>
+  );
+}
+
 export function ReachCheck({ post }: { post: Post }) {
   const { t } = useTranslation();
   const { system } = useServices();
   const dispatch = useAppDispatch();
   const { score, tone, issues } = useReachReport(post);
-  const hasLargeText = useHasLargeText();
   const summary =
     issues.length === 0
       ? t('editor.reach.ready', { network: NETWORK_NAMES[post.network] })
@@ -69,33 +104,15 @@ export function ReachCheck({ post }: { post: Post }) {
           />
         )}
       </View>
-      {issues.map(issue => {
-        const description = describeIssue(issue, post.network, t);
-        const isTooLong = issue.code === 'text_too_long';
-        return (
-          <View key={issue.code} testID={issue.code} style={styles.issue}>
-            <Icon icon={TriangleAlert} size={17} color={isTooLong ? 'dangerText' : 'warning'} />
-            <View style={[styles.description, hasLargeText && styles.wideDescription]}>
-              <Text variant="label" style={styles.descriptionText}>
-                {description}
-              </Text>
-              {!issue.isFixable && !isTooLong && (
-                <Text variant="footnote" color="textSecondary">
-                  {t('editor.reach.needsRoom')}
-                </Text>
-              )}
-            </View>
-            {issue.isFixable && (
-              <Button
-                variant="text"
-                label={t('editor.reach.fix')}
-                accessibilityLabel={t('editor.reach.fixIssue', { issue: description })}
-                onPress={() => applyFix(issue.code)}
-              />
-            )}
-          </View>
-        );
-      })}
+      {issues.map(issue => (
+        <IssueRow
+          key={issue.code}
+          code={issue.code}
+          description={describeIssue(issue, post.network, t)}
+          isFixable={issue.isFixable}
+          onFix={applyFix}
+        />
+      ))}
     </Card>
   );
 }

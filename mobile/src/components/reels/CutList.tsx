@@ -5,52 +5,49 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProposedCut } from '../../domain/reels/edits';
 import { formatDuration } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/LocaleProvider';
 import { colors, tones } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Selectable } from '../ui/Selectable';
 import { Text } from '../ui/Text';
-import { useFormatSeconds } from './useFormatSeconds';
 
 interface CutListProps {
   cuts: ProposedCut[];
   onToggle: (cut: ProposedCut) => void;
 }
 
-export function CutList({ cuts, onToggle }: CutListProps) {
+function CutChip({ cut, onToggle }: { cut: ProposedCut } & Pick<CutListProps, 'onToggle'>) {
+  const { startMs, endMs, isKept } = cut;
   const { t } = useTranslation();
-  const formatSeconds = useFormatSeconds();
+  const { formatSeconds } = useFormatters();
+  const { foreground, background } = isKept ? tones.neutral : tones.danger;
+  const values = { time: formatDuration(startMs), seconds: formatSeconds(endMs - startMs) };
+  return (
+    <Selectable
+      role="checkbox"
+      label={t('reels.silences.cutLabel', values)}
+      isSelected={!isKept}
+      onPress={() => onToggle(cut)}
+      style={styles.target}
+    >
+      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+        <Icon icon={isKept ? Check : Scissors} size={14} color={foreground} />
+        <Text variant="label" color={foreground} numberOfLines={1}>
+          {isKept ? t('reels.silences.kept', values) : t('reels.silences.cut', values)}
+        </Text>
+      </View>
+    </Selectable>
+  );
+}
 
-  function renderCut(cut: ProposedCut) {
-    const { foreground, background } = cut.isKept ? tones.neutral : tones.danger;
-    const values = {
-      time: formatDuration(cut.startMs),
-      seconds: formatSeconds(cut.endMs - cut.startMs),
-    };
-    return (
-      <Selectable
-        role="checkbox"
-        label={t('reels.silences.cutLabel', values)}
-        isSelected={!cut.isKept}
-        onPress={() => onToggle(cut)}
-        style={styles.target}
-      >
-        <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-          <Icon icon={cut.isKept ? Check : Scissors} size={14} color={foreground} />
-          <Text variant="label" color={foreground} numberOfLines={1}>
-            {cut.isKept ? t('reels.silences.kept', values) : t('reels.silences.cut', values)}
-          </Text>
-        </View>
-      </Selectable>
-    );
-  }
-
+export function CutList({ cuts, onToggle }: CutListProps) {
   return (
     <View style={styles.list}>
       <FlashList
         horizontal
         data={cuts}
-        renderItem={({ item }) => renderCut(item)}
+        renderItem={({ item }) => <CutChip cut={item} onToggle={onToggle} />}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getOutputTime, getTotalDuration, type Timeline } from '../../domain/reels/timeline';
 import { formatDuration } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { useFormatSeconds } from './useFormatSeconds';
 import { usePlayheadValue, type Playback } from './usePlayback';
 
 export function PlaybackBar({ playback, timeline }: { playback: Playback; timeline: Timeline }) {
   const { playhead, isPlaying, startPlayback, pausePlayback } = playback;
   const { t } = useTranslation();
-  const formatSeconds = useFormatSeconds();
+  const { formatSeconds } = useFormatters();
   const elapsedText = usePlayheadValue(playhead, positionMs =>
     formatDuration(getOutputTime(timeline, positionMs)),
   );

@@ -30,14 +30,10 @@ export function useReelEditing(projectId: string) {
     gcTime: 0,
   });
 
-  const editing: ReelEditing | null =
-    project && analysis
-      ? {
-          project,
-          analysis,
-          applyEdit: (changes, mergeKey) =>
-            dispatch(editReel(projectId, analysis, changes, mergeKey)),
-        }
-      : null;
+  function applyEdit(changes: Partial<ReelEdits>, mergeKey?: string) {
+    if (analysis) dispatch(editReel(projectId, analysis, changes, mergeKey));
+  }
+
+  const editing: ReelEditing | null = project && analysis ? { project, analysis, applyEdit } : null;
   return { editing, hasFailed: isError, reloadAnalysis: refetch };
 }
