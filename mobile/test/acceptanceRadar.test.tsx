@@ -1,4 +1,3 @@
-import './setup/installXmlHttpRequest';
 import { screen } from '@testing-library/react-native';
 import { relaunchApp, tapControl } from './support/launchApp';
 import { pullToRefresh, setUpOnlineApp } from './support/onlineApp';

@@ -1,4 +1,3 @@
-import '../setup/installXmlHttpRequest';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPost } from '../../dev/sampleData';
 import { formatLocalDate } from '../../src/domain/planning/calendar';

@@ -1,4 +1,3 @@
-import '../setup/installXmlHttpRequest';
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { buildTrends, seedTrends } from '../../dev/sampleTrends';

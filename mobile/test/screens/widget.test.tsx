@@ -1,4 +1,3 @@
-import '../setup/installXmlHttpRequest';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/standIns/createFakeServices';
 import { getCatalog } from '../../src/i18n/catalogs';

@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 import { resetClock } from '../support/clock';
 import { createSeededRandom } from '../support/seededRandom';
+import './installXmlHttpRequest';
 
 jest.mock(
   'react-native-safe-area-context',
