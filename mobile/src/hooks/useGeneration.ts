@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { useServices } from '../services/ServicesContext';
@@ -35,7 +35,9 @@ export function useGeneration(generate: (signal: AbortSignal) => Promise<void>):
   async function runGeneration() {
     const controller = new AbortController();
     controllerRef.current = controller;
-    setStatus('running');
+    setStatus('idle');
+    // The local engine finishes before a transition renders, so only a slow engine shows this.
+    startTransition(() => setStatus('running'));
     try {
       await generate(controller.signal);
       system.playHaptic('success');

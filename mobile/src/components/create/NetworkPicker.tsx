@@ -16,6 +16,36 @@ import { Selectable } from '../ui/Selectable';
 
 const LOGO_SIZE = 42;
 
+interface NetworkOptionProps {
+  network: NetworkId;
+  isLocked: boolean;
+  isSelected: boolean;
+  onSelect: (network: NetworkId) => void;
+}
+
+function NetworkOption({ network, isLocked, isSelected, onSelect }: NetworkOptionProps) {
+  const { t } = useTranslation();
+  const name = NETWORK_NAMES[network];
+  return (
+    <Selectable
+      role="radio"
+      label={isLocked ? t('create.lockedNetwork', { network: name }) : name}
+      isSelected={isSelected}
+      onPress={() => onSelect(network)}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <View style={isLocked && styles.lockedLogo}>
+        <NetworkLogo network={network} size={LOGO_SIZE} />
+      </View>
+      {isLocked && (
+        <View style={styles.lock}>
+          <Icon icon={Lock} size={11} />
+        </View>
+      )}
+    </Selectable>
+  );
+}
+
 export function NetworkPicker() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -44,28 +74,15 @@ export function NetworkPicker() {
         style={styles.scrollView}
       >
         <View role="radiogroup" aria-label={t('create.network')} style={styles.row}>
-          {options.map(({ network, isLocked }) => {
-            const name = NETWORK_NAMES[network];
-            return (
-              <Selectable
-                key={network}
-                role="radio"
-                label={isLocked ? t('create.lockedNetwork', { network: name }) : name}
-                isSelected={network === selectedNetwork}
-                onPress={() => chooseNetwork(network)}
-                style={[styles.option, network === selectedNetwork && styles.selected]}
-              >
-                <View style={isLocked && styles.lockedLogo}>
-                  <NetworkLogo network={network} size={LOGO_SIZE} />
-                </View>
-                {isLocked && (
-                  <View style={styles.lock}>
-                    <Icon icon={Lock} size={11} />
-                  </View>
-                )}
-              </Selectable>
-            );
-          })}
+          {options.map(({ network, isLocked }) => (
+            <NetworkOption
+              key={network}
+              network={network}
+              isLocked={isLocked}
+              isSelected={network === selectedNetwork}
+              onSelect={chooseNetwork}
+            />
+          ))}
         </View>
       </ScrollView>
     </Section>
