@@ -35,16 +35,23 @@ export function useAutopilotPreview(postCount: number, networks: readonly Networ
     };
   }, [dispatch, postCount, networks, seed]);
 
+  function setItems(items: AutopilotItem[]) {
+    // A newer preview whose transition has not committed yet takes precedence.
+    setPreview(current =>
+      current === preview && current.status === 'ready' ? { ...current, items } : current,
+    );
+  }
+
   function replaceItem(item: AutopilotItem) {
     if (preview.status !== 'ready') return;
     rejectedAngleIdsRef.current.push(item.angleId);
-    setPreview({ ...preview, items: replaceAutopilotItem(item, preview.items, preview.request) });
+    setItems(replaceAutopilotItem(item, preview.items, preview.request));
   }
 
   function removeItem(item: AutopilotItem) {
     if (preview.status !== 'ready') return;
     rejectedAngleIdsRef.current.push(item.angleId);
-    setPreview({ ...preview, items: preview.items.filter(other => other !== item) });
+    setItems(preview.items.filter(other => other !== item));
   }
 
   return { preview, replaceItem, removeItem, planAgain: () => setSeed(seed + 1) };
