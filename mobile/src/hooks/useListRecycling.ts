@@ -10,17 +10,16 @@ const MAX_RECYCLING_OFFSET = LIST_DRAW_DISTANCE / 2;
  * list remounts instead: it would first render the new content at the previous offset.
  */
 export function useListRecycling(contentId: string) {
-  const [listKey, setListKey] = useState(0);
-  const [scrolledContentId, setScrolledContentId] = useState<string | null>(null);
+  const [list, setList] = useState({ contentId, key: 0 });
+  const [scrolledListKey, setScrolledListKey] = useState<number | null>(null);
 
-  if (scrolledContentId !== null && scrolledContentId !== contentId) {
-    setScrolledContentId(null);
-    setListKey(listKey + 1);
+  if (list.contentId !== contentId) {
+    setList({ contentId, key: scrolledListKey === list.key ? list.key + 1 : list.key });
   }
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    setScrolledContentId(nativeEvent.contentOffset.y > MAX_RECYCLING_OFFSET ? contentId : null);
+    setScrolledListKey(nativeEvent.contentOffset.y > MAX_RECYCLING_OFFSET ? list.key : null);
   }
 
-  return { listKey, trackScroll };
+  return { listKey: list.key, trackScroll };
 }
