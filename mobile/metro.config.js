@@ -19,9 +19,9 @@ config.transformer.getTransformOptions = async () => ({
 // Hermes reads UTF-8, and escaping the accents of seven languages would add 170 KB.
 config.transformer.minifierConfig.output.ascii_only = false;
 
-// One library requires zod's CommonJS build, which would put a second copy in the bundle.
+// Other libraries require the CommonJS builds of these two, which would add a second copy of each.
 config.resolver.resolveRequest = (context, moduleName, platform) => {
-  const isESMImport = context.isESMImport || /^zod($|\/)/.test(moduleName);
+  const isESMImport = context.isESMImport || /^(zod|react-hook-form)($|\/)/.test(moduleName);
   return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 };
 
