@@ -3,6 +3,10 @@ import { SCENARIOS } from '../dev/scenarios';
 import type { Language } from '../src/domain/language';
 import { createI18n } from '../src/i18n/createI18n';
 
+declare const scheduler: {
+  postTask(task: () => void, options: { priority: 'background' }): Promise<void>;
+};
+
 /** A Tuesday morning in the week of Valentine's Day. */
 const SCENARIO_TIME = new Date('2027-02-09T09:41:00Z');
 
@@ -25,8 +29,11 @@ export async function openScenario(
 export async function waitForTransitions(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    for (let frameIndex = 0; frameIndex < 10; frameIndex++)
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
+      // A background task waits for React's deferred renders.
+      await scheduler.postTask(() => undefined, { priority: 'background' });
       await new Promise(requestAnimationFrame);
+    }
     const transitions = document
       .getAnimations()
       .filter(animation => animation.effect?.getTiming().iterations !== Infinity);
