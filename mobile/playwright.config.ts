@@ -36,7 +36,7 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `vite build --mode ${mode} ${viteOptions} && vite preview --port ${port} ${viteOptions}`,
+    command: `vite build --sourcemap --mode ${mode} ${viteOptions} && vite preview --port ${port} ${viteOptions}`,
     env: { NODE_ENV: mode },
     port,
     timeout: 180_000,
