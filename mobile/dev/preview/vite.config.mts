@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import reactCompiler from 'babel-plugin-react-compiler';
 import { defineConfig, type Plugin } from 'vite';
 
 // The `.web` extensions select the libraries' own browser builds; the app has no such files.
@@ -28,7 +29,7 @@ const babelPlugin: Plugin = {
         sourceMaps: true,
         parserOpts: { plugins: filename.endsWith('.tsx') ? ['typescript', 'jsx'] : ['typescript'] },
         plugins: [
-          'babel-plugin-react-compiler',
+          reactCompiler,
           ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
         ],
       });
