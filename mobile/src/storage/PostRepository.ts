@@ -61,14 +61,17 @@ export class PostRepository extends FileRepository<Post> {
     return posts;
   }
 
-  /** Splits the unloaded part of the archive into ranges of `dateCount` dates, newest first. */
-  async listArchivePages(dateCount: number): Promise<InstantRange[]> {
+  /**
+   * Splits the unloaded part of the archive into ranges, newest first. Each has twice the dates of
+   * the one before, because the store reprocesses all loaded posts for each page.
+   */
+  async listArchivePages(firstDateCount: number): Promise<InstantRange[]> {
     const dates = [...(await this.getUnloadedArchiveDates())]
       .filter(name => DATE_PATTERN.test(name))
       .sort();
     const pages: InstantRange[] = [];
     while (dates.length > 0) {
-      const pageDates = dates.splice(-dateCount);
+      const pageDates = dates.splice(-firstDateCount * 2 ** pages.length);
       pages.push({
         start: `${pageDates[0]}T00:00:00.000Z`,
         end: `${pageDates.at(-1)}T23:59:59.999Z`,

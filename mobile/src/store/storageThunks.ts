@@ -46,9 +46,11 @@ export function loadArchivedPosts(range?: InstantRange): AppThunk<Promise<boolea
 }
 
 /** Returns ranges for `loadArchivedPosts`, newest first, or null when the archive could not be listed. */
-export function listArchivePages(dateCount: number): AppThunk<Promise<InstantRange[] | null>> {
+export function listArchivePages(firstDateCount: number): AppThunk<Promise<InstantRange[] | null>> {
   return (_dispatch, _getState, { storage }) =>
-    storage.queue.runOperation(() => storage.posts.listArchivePages(dateCount)).catch(() => null);
+    storage.queue
+      .runOperation(() => storage.posts.listArchivePages(firstDateCount))
+      .catch(() => null);
 }
 
 export function archiveOldPosts(): AppThunk<Promise<void>> {

@@ -9,7 +9,7 @@ import { selectPosts } from '../../store/postsSlice';
 import { listArchivePages, loadArchivedPosts } from '../../store/storageThunks';
 
 const RECENT_DAY_COUNT = 30;
-const PAGE_DATE_COUNT = 100;
+const FIRST_PAGE_DATE_COUNT = 100;
 /** A shorter list may fit on the screen, so that the user cannot scroll to its end. */
 const MIN_SCROLLING_POST_COUNT = 20;
 
@@ -36,7 +36,7 @@ export function usePastPosts(query: string) {
     const now = new Date();
     const range = { start: subDays(now, RECENT_DAY_COUNT).toISOString(), end: now.toISOString() };
     void dispatch(loadArchivedPosts(range))
-      .then(() => dispatch(listArchivePages(PAGE_DATE_COUNT)))
+      .then(() => dispatch(listArchivePages(FIRST_PAGE_DATE_COUNT)))
       .then(pages => {
         setUnloadedPages(pages ?? []);
         setRecentStatus(pages ? 'loaded' : 'failed');
