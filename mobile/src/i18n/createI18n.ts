@@ -23,8 +23,8 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: false,
     initAsync: false,
-    // There is one namespace. The default would test each key for natural language.
-    nsSeparator: false,
+    // Unless it is explicit, i18next tests each key for being a sentence.
+    keySeparator: '.',
     interpolation: { escapeValue: false },
     react: { useSuspense: false },
   });
