@@ -11,14 +11,12 @@ import { ReminderSettingsSheet } from '../../screens/ReminderSettingsSheet';
 import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SubscriptionTermsSheet } from '../../screens/SubscriptionTermsSheet';
 import { MODAL_OPTIONS, RootStack, SHEET_OPTIONS } from '../RootStack';
-import type { ToolParamList } from './toolScreens';
 
 export type SettingsParamList = {
   Settings: undefined;
   ProfileSettings: { fieldName: keyof ProfileInput };
   BusinessDetails: undefined;
-  /** `nextRouteName` replaces the paywall once the user is Premium. */
-  Paywall: { restriction: Restriction | null; nextRouteName?: keyof ToolParamList | 'Autopilot' };
+  Paywall: { restriction: Restriction | null };
   Credits: undefined;
   DeleteData: undefined;
   Language: undefined;
