@@ -50,7 +50,13 @@ export function ShadowbanCheckScreen() {
         onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
-        counter={tagCount > 0 ? t('tools.shadowban.tagCount', { count: tagCount }) : undefined}
+        accessory={
+          tagCount > 0 && (
+            <Text variant="footnote" color="textSecondary">
+              {t('tools.shadowban.tagCount', { count: tagCount })}
+            </Text>
+          )
+        }
         error={error ? t(`tools.shadowban.error.${error}`, LIMITS) : undefined}
         style={styles.input}
       />

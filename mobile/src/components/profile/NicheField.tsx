@@ -4,6 +4,7 @@ import { NICHE_LENGTH } from '../../domain/profile/profileInput';
 import { countGraphemes } from '../../domain/text/graphemes';
 import { useLanguage } from '../../i18n/LocaleProvider';
 import { ChipGroup, ChoiceChip } from '../ui/Chip';
+import { Counter } from '../ui/Counter';
 import { TextField } from '../ui/TextField';
 import type { FieldProps } from './fieldProps';
 
@@ -20,7 +21,7 @@ export function NicheField({ heading, value, onChange, isInvalid }: FieldProps<s
         value={value}
         onChangeText={onChange}
         returnKeyType="done"
-        counter={`${length}/${NICHE_LENGTH.max}`}
+        accessory={<Counter count={length} limit={NICHE_LENGTH.max} />}
         error={
           isInvalid || length > NICHE_LENGTH.max
             ? t('onboarding.niche.error', NICHE_LENGTH)

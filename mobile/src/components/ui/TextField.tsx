@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -9,15 +9,15 @@ import { TextInput, type TextInputProps } from './TextInput';
 interface TextFieldProps extends TextInputProps {
   error?: string;
   hint?: string;
-  /** Shown opposite the label, such as `12/40`. */
-  counter?: string;
+  /** Shown opposite the label, such as a `Counter`. */
+  accessory?: ReactNode;
 }
 
 export function TextField({
   label,
   error,
   hint,
-  counter,
+  accessory,
   onFocus,
   onBlur,
   style,
@@ -30,11 +30,7 @@ export function TextField({
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
-        {counter ? (
-          <Text variant="footnote" color="textSecondary">
-            {counter}
-          </Text>
-        ) : null}
+        {accessory}
       </View>
       <TextInput
         label={label}
