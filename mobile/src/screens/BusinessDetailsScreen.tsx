@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormHeader } from '../components/settings/FormHeader';
 import { useInvalidEditGuard } from '../components/settings/useInvalidEditGuard';
-import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
-import { StackHeader } from '../components/ui/StackHeader';
 import { Text } from '../components/ui/Text';
 import { TextField } from '../components/ui/TextField';
 import {
@@ -14,7 +13,6 @@ import {
 } from '../domain/profile/businessDetailsInput';
 import type { BusinessDetails } from '../domain/profile/profile';
 import { formatHashtags } from '../domain/text/clipboard';
-import type { ScreenProps } from '../navigation/routes';
 import { useAppStore } from '../store/hooks';
 import { businessDetailsChanged, selectPreferences } from '../store/preferencesSlice';
 
@@ -26,7 +24,7 @@ const FIELDS = [
 ] as const;
 
 /** A valid edit is saved at once; an invalid one keeps the old value. */
-export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetails'>) {
+export function BusinessDetailsScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
   const [initialDetails] = useState(() => selectPreferences(store.getState()).businessDetails);
@@ -42,16 +40,7 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
     store.dispatch(businessDetailsChanged({ [name]: data ?? initialDetails[name] }));
   }
 
-  const header = (
-    <StackHeader title={t('settings.business.title')}>
-      <Button
-        variant="text"
-        label={t('common.done')}
-        onPress={form.handleSubmit(() => navigation.isFocused() && navigation.goBack())}
-      />
-    </StackHeader>
-  );
-
+  const header = <FormHeader title={t('settings.business.title')} form={form} />;
   return (
     <Screen header={header}>
       <Text color="textSecondary">{t('settings.business.subtitle')}</Text>

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileField } from '../components/profile/ProfileField';
 import { useProfileForm } from '../components/profile/useProfileForm';
+import { FormHeader } from '../components/settings/FormHeader';
 import { useInvalidEditGuard } from '../components/settings/useInvalidEditGuard';
 import { VoiceSummary } from '../components/settings/VoiceSummary';
-import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
-import { StackHeader } from '../components/ui/StackHeader';
 import { Text } from '../components/ui/Text';
 import { profileInputSchema } from '../domain/profile/profileInput';
 import type { ScreenProps } from '../navigation/routes';
@@ -26,16 +25,7 @@ export function ProfileSettingsScreen({ navigation, route }: ScreenProps<'Profil
   });
   useInvalidEditGuard(form);
 
-  const header = (
-    <StackHeader title={t(`settings.field.${fieldName}`)}>
-      <Button
-        variant="text"
-        label={t('common.done')}
-        onPress={form.handleSubmit(() => navigation.isFocused() && navigation.goBack())}
-      />
-    </StackHeader>
-  );
-
+  const header = <FormHeader title={t(`settings.field.${fieldName}`)} form={form} />;
   return (
     <Screen header={header} isScrollable={fieldName !== 'country'}>
       <ProfileField
