@@ -2,9 +2,9 @@ export const paywall = {
   title: 'Hookline Premium',
   pitch: 'Post as often as you like, wherever your audience is.',
   restriction: {
-    postsGenerated: 'You’ve used today’s 3 free posts. Your idea is saved.',
-    reelsExported: 'You’ve used today’s 3 free exports. Your reel is saved.',
-    shadowbanChecks: 'You’ve used today’s free check. Your tags are still there.',
+    postsGenerated: 'You’ve used today’s 3 free posts.\nYour idea is saved.',
+    reelsExported: 'You’ve used today’s 3 free exports.\nYour reel is saved.',
+    shadowbanChecks: 'You’ve used today’s free check.\nYour tags are still there.',
     network: 'Free covers your 3 main networks. Premium opens all 9.',
     premiumTool: 'This tool is part of Premium.',
     autopilotPosts: 'Free Autopilot keeps 3 posts planned at a time, and you have 3 coming up.',

@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const onboarding: Catalog['onboarding'] = {
   progress: 'Paso {{step}} de {{total}}',
-  privacy: 'Sin registro. Tus posts se quedan en este teléfono.',
+  privacy: 'Sin registro. Tus posts, solo en tu teléfono.',
   skip: 'Omitir',
   restore: 'Restaurar una copia',
   niche: {

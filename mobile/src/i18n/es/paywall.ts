@@ -4,7 +4,7 @@ export const paywall: Catalog['paywall'] = {
   title: 'Hookline Premium',
   pitch: 'Publica cuanto quieras, donde esté tu público.',
   restriction: {
-    postsGenerated: 'Ya usaste los 3 posts gratis de hoy. Tu idea está guardada.',
+    postsGenerated: 'Ya usaste los 3 posts gratis de hoy.\nTu idea está guardada.',
     reelsExported: 'Ya usaste las 3 exportaciones gratis de hoy. Tu reel está guardado.',
     shadowbanChecks: 'Ya usaste la revisión gratis de hoy. Tus hashtags siguen ahí.',
     network: 'La versión gratis incluye tus 3 redes principales. Premium, las 9.',
@@ -37,7 +37,7 @@ export const paywall: Catalog['paywall'] = {
     nothingToRestore: 'Esta cuenta de la tienda no tiene una suscripción activa.',
     restoreFailed: 'No se pudieron comprobar tus compras. Vuelve a intentarlo.',
   },
-  renewal: 'Se renueva automáticamente. Cancela cuando quieras.',
+  renewal: 'Se renueva automáticamente. Cancela\u00a0cuando\u00a0quieras.',
   terms: {
     link: 'Condiciones',
     title: 'Condiciones de la suscripción',

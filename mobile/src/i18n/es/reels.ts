@@ -49,7 +49,7 @@ export const reels: Catalog['reels'] = {
     cutLabel: 'Cortar la pausa de {{seconds}} s en {{time}}',
     cut: '{{time}} · {{seconds}} s',
     kept: '{{time}} · Sin cortar',
-    hint: 'Toca un corte para conservar esa pausa.',
+    hint: 'Toca un corte para anularlo.',
     notice: {
       noAudio: 'Este video no tiene sonido, así que no hay pausas que cortar.',
       backgroundSound: 'El sonido de fondo oculta las pausas y pueden quedar algunas.',

@@ -74,8 +74,8 @@ export const settings: Catalog['settings'] = {
   },
   reminders: {
     title: 'Recordatorios',
-    on: 'Sí',
-    off: 'No',
+    on: 'Activados',
+    off: 'Desactivados',
     enable: 'Recordarme publicar',
     leadTime: 'Cuándo',
     onTime: 'A la hora del post',

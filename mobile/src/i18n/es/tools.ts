@@ -35,7 +35,7 @@ export const tools: Catalog['tools'] = {
     quota: 'Revisiones gratis para hoy: {{remaining}}/{{limit}}',
     quotaUsed: 'Ya usaste la revisión gratis de hoy. Tendrás otra a medianoche.',
     scope:
-      'Compara los hashtags con nuestra lista ({{date}}). Es orientativo: no puede ver tu cuenta y las redes no publican sus listas.',
+      'Compara los hashtags con nuestra lista del {{date}}. Es orientativo: no puede ver tu cuenta y las redes no publican sus listas.',
     flaggedTitle_one: '{{count}} hashtag por cambiar',
     flaggedTitle_other: '{{count}} hashtags por cambiar',
     flaggedMessage: 'Elige las alternativas y copia la lista limpia.',

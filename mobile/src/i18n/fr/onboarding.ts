@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const onboarding: Catalog['onboarding'] = {
   progress: 'Étape {{step}} sur {{total}}',
-  privacy: 'Pas de compte. Vos posts restent sur ce téléphone.',
+  privacy: 'Sans compte. Vos posts restent sur l’appareil.',
   skip: 'Passer',
   restore: 'Restaurer une sauvegarde',
   niche: {

@@ -40,7 +40,7 @@ export const radar: Catalog['radar'] = {
       'Le score est la part de chaque format dans les posts populaires de la semaine. La flèche le compare à la semaine précédente. Les résultats peuvent varier sur vos réseaux.',
   },
   offline: {
-    title: 'Tendances indisponibles hors ligne.',
+    title: 'Pas de tendances hors ligne.',
     message: 'Vous pouvez toujours écrire et programmer vos posts.',
   },
   empty: {

@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const reels: Catalog['reels'] = {
   newReel: 'Nouveau reel',
-  quota: 'Exports gratuits restants : {{remaining}}/{{limit}}',
+  quota: 'Exports gratuits restants aujourd’hui : {{remaining}}/{{limit}}',
   empty: {
     title: 'Transformez une vidéo en reel',
     message:
@@ -50,7 +50,7 @@ export const reels: Catalog['reels'] = {
     cutLabel: 'Couper la pause de {{seconds}} s à {{time}}',
     cut: '{{time}} · {{seconds}} s',
     kept: '{{time}} · Gardée',
-    hint: 'Touchez une coupe pour garder cette pause.',
+    hint: 'Touchez une coupe pour l’annuler.',
     notice: {
       noAudio: 'Cette vidéo n’a pas de son : il n’y a aucune pause à couper.',
       backgroundSound: 'Le bruit de fond masque les pauses : il peut en rester.',

@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const today: Catalog['today'] = {
   settings: 'Réglages',
   create: 'Créer',
-  quota: 'Posts gratuits restants : {{remaining}}/{{limit}}',
+  quota: 'Posts gratuits restants aujourd’hui : {{remaining}}/{{limit}}',
   unlimited: 'Premium · posts illimités',
   empty: {
     title: 'Votre semaine est à écrire',
@@ -28,8 +28,8 @@ export const today: Catalog['today'] = {
   goal: {
     title: 'Objectif hebdo',
     progress: 'Publiés cette semaine : {{published}} sur {{goal}}',
-    remaining_one: 'Plus que {{count}}',
-    remaining_other: 'Plus que {{count}}',
+    remaining_one: 'Encore {{count}}',
+    remaining_other: 'Encore {{count}}',
     reached: 'Objectif atteint',
   },
   tools: 'Outils',

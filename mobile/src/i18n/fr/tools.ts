@@ -33,7 +33,7 @@ export const tools: Catalog['tools'] = {
     cleared: 'Texte effacé',
     check: 'Tester les hashtags',
     showResult: 'Voir le résultat',
-    quota: 'Test gratuit restant : {{remaining}}/{{limit}}',
+    quota: 'Test gratuit restant aujourd’hui : {{remaining}}/{{limit}}',
     quotaUsed: 'Vous avez utilisé votre test gratuit du jour. Le prochain arrive à minuit.',
     scope:
       'Ce test compare vos hashtags à notre liste du {{date}}. Il est indicatif : il ne voit pas votre compte, et les réseaux ne publient pas leurs listes.',

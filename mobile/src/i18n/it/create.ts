@@ -20,7 +20,7 @@ export const create: Catalog['create'] = {
     change: 'Cambia foto',
     remove: 'Rimuovi foto',
     importFailed: 'Impossibile aggiungere la foto. Provane un’altra o libera spazio.',
-    topicPrompt: 'Cosa c’è nella foto? Tocca un tema o scrivi il tuo.',
+    topicPrompt: 'Cosa c’è nella foto? Scegli o scrivi un tema.',
     addTopic: 'Aggiungi il tema {{topic}}',
     topicInput: 'Aggiungi un tema',
   },

@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const onboarding: Catalog['onboarding'] = {
   progress: 'Passaggio {{step}} di {{total}}',
-  privacy: 'Nessun account. I tuoi post restano su questo telefono.',
+  privacy: 'Nessun account. I post restano sul telefono.',
   skip: 'Salta',
   restore: 'Ripristina da un backup',
   niche: {

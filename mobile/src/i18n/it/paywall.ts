@@ -4,7 +4,7 @@ export const paywall: Catalog['paywall'] = {
   title: 'Hookline Premium',
   pitch: 'Pubblica quanto vuoi, ovunque sia il tuo pubblico.',
   restriction: {
-    postsGenerated: 'Hai usato i 3 post gratuiti di oggi. La tua idea è stata salvata.',
+    postsGenerated: 'Hai usato i 3 post gratuiti di oggi.\nLa tua idea è stata salvata.',
     reelsExported: 'Hai usato le 3 esportazioni gratuite di oggi. Il tuo reel è stato salvato.',
     shadowbanChecks: 'Hai usato la verifica gratuita di oggi. I tuoi hashtag sono ancora lì.',
     network:
@@ -40,7 +40,7 @@ export const paywall: Catalog['paywall'] = {
     nothingToRestore: 'Questo account dello store non ha abbonamenti attivi.',
     restoreFailed: 'Impossibile verificare gli acquisti. Riprova.',
   },
-  renewal: 'Rinnovo automatico. Disdici quando vuoi.',
+  renewal: 'Rinnovo automatico. Disdici\u00a0quando\u00a0vuoi.',
   terms: {
     link: 'Termini',
     title: 'Termini dell’abbonamento',

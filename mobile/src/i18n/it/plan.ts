@@ -71,7 +71,7 @@ export const plan: Catalog['plan'] = {
   autopilot: {
     name: 'Autopilota',
     title: 'Riempi la settimana',
-    subtitle: 'In base alle ricorrenze, ai trend e alla tua nicchia.',
+    subtitle: 'Con ricorrenze, trend e la tua nicchia.',
     length: 'Quanto programmare',
     posts_one: '{{count}} post',
     posts_other: '{{count}} post',

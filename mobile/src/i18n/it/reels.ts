@@ -49,7 +49,7 @@ export const reels: Catalog['reels'] = {
     cutLabel: 'Taglia la pausa di {{seconds}} s a {{time}}',
     cut: '{{time}} · {{seconds}} s',
     kept: '{{time}} · Lasciata',
-    hint: 'Tocca un taglio per lasciare quella pausa.',
+    hint: 'Tocca un taglio per annullarlo.',
     notice: {
       noAudio: 'Il video non ha audio, quindi non ci sono pause da tagliare.',
       backgroundSound: 'Il rumore di fondo copre le pause: qualcuna potrebbe restare.',

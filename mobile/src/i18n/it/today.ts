@@ -26,7 +26,7 @@ export const today: Catalog['today'] = {
     review: 'Rivedi',
   },
   goal: {
-    title: 'Obiettivo settimanale',
+    title: 'Questa settimana',
     progress: 'Pubblicati questa settimana: {{published}} su {{goal}}',
     remaining_one: 'Ne manca {{count}}',
     remaining_other: 'Ne mancano {{count}}',

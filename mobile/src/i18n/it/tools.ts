@@ -81,7 +81,7 @@ export const tools: Catalog['tools'] = {
       subtitle: 'Scegli chi ti interessa di più raggiungere.',
       locals: {
         label: 'Persone della zona',
-        description: 'Possono passare o prenotare di persona',
+        description: 'Possono venire di persona',
       },
       beginners: { label: 'Principianti', description: 'Vogliono imparare le basi' },
       enthusiasts: { label: 'Appassionati', description: 'Amano già l’argomento' },

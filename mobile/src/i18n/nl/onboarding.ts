@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const onboarding: Catalog['onboarding'] = {
   progress: 'Stap {{step}} van {{total}}',
-  privacy: 'Geen account. Je posts blijven op deze telefoon.',
+  privacy: 'Geen account. Posts blijven op je telefoon.',
   skip: 'Overslaan',
   restore: 'Back-up terugzetten',
   niche: {

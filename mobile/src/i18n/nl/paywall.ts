@@ -4,8 +4,8 @@ export const paywall: Catalog['paywall'] = {
   title: 'Hookline Premium',
   pitch: 'Post zo vaak je wilt, waar je publiek ook zit.',
   restriction: {
-    postsGenerated: 'Je 3 gratis posts van vandaag zijn op. Je idee is opgeslagen.',
-    reelsExported: 'Je 3 gratis exports van vandaag zijn op. Je reel is opgeslagen.',
+    postsGenerated: 'Je 3 gratis posts van vandaag zijn op.\nJe idee is opgeslagen.',
+    reelsExported: 'Je 3 gratis exports van vandaag zijn op.\nJe reel is opgeslagen.',
     shadowbanChecks: 'Je gratis check van vandaag is gebruikt. Je tags staan er nog.',
     network: 'Je 3 vaste netwerken zijn gratis. Met Premium krijg je ze alle 9.',
     premiumTool: 'Deze tool hoort bij Premium.',
@@ -36,7 +36,7 @@ export const paywall: Catalog['paywall'] = {
     nothingToRestore: 'Dit store-account heeft geen actief abonnement.',
     restoreFailed: 'Kan je aankopen niet controleren. Probeer het opnieuw.',
   },
-  renewal: 'Wordt automatisch verlengd. Altijd opzegbaar.',
+  renewal: 'Wordt automatisch verlengd. Altijd\u00a0opzegbaar.',
   terms: {
     link: 'Voorwaarden',
     title: 'Voorwaarden',

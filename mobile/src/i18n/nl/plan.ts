@@ -21,8 +21,8 @@ export const plan: Catalog['plan'] = {
     createWithKeyDate: 'Maak een post over {{title}}',
     drafts: 'Concepten',
     noDrafts: 'Posts zonder tijdstip staan hier.',
-    noTime: 'Nog geen tijdstip',
-    dragHint: 'Houd een kaart vast en sleep die naar een andere dag.',
+    noTime: 'Geen tijd',
+    dragHint: 'Houd een kaart vast om die te verslepen.',
     postOptions: 'Opties voor post',
   },
   actions: {

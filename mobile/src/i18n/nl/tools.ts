@@ -16,7 +16,7 @@ export const tools: Catalog['tools'] = {
     too_broad: 'Te algemeen om mee gevonden te worden.',
   },
   shadowban: {
-    title: 'Shadowbancheck',
+    title: 'Shadowban checken',
     heading: 'Remmen je tags je bereik?',
     subtitle: 'Plak ze uit een eerdere post en zie welke weg kunnen en wat beter werkt.',
     field: 'Tags of caption',
@@ -55,7 +55,7 @@ export const tools: Catalog['tools'] = {
     copyFailed: 'Kopiëren is niet gelukt. Probeer het opnieuw.',
   },
   nicheFinder: {
-    title: 'Nichezoeker',
+    title: 'Je niche vinden',
     progress: 'Vraag {{number}} van {{total}}',
     skill: {
       title: 'Wat doe of verkoop je?',
@@ -97,7 +97,7 @@ export const tools: Catalog['tools'] = {
       followers: { label: 'Meer volgers krijgen', description: 'Bereik zo veel mogelijk mensen' },
       authority: {
         label: 'Bekendstaan als expert',
-        description: 'Win vertrouwen door kennis te delen',
+        description: 'Win vertrouwen met je kennis',
       },
       community: {
         label: 'Een community opbouwen',
@@ -140,7 +140,7 @@ export const tools: Catalog['tools'] = {
     },
   },
   insights: {
-    title: 'Hashtaginzichten',
+    title: 'Hashtags verkennen',
     search: 'Zoek een hashtag',
     error: {
       not_a_tag: 'Een hashtag heeft minstens één letter nodig.',

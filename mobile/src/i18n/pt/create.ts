@@ -1,7 +1,7 @@
 import type { Catalog } from '../en';
 
 export const create: Catalog['create'] = {
-  quota: 'Saldo hoje: {{remaining}}/{{limit}}',
+  quota: 'Restantes hoje: {{remaining}}/{{limit}}',
   idea: {
     label: 'Sua ideia',
     placeholder: 'Sobre o que é o post? Uma anotação rápida já basta.',

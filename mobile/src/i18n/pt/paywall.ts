@@ -4,7 +4,7 @@ export const paywall: Catalog['paywall'] = {
   title: 'Hookline Premium',
   pitch: 'Poste quanto quiser, onde o seu público estiver.',
   restriction: {
-    postsGenerated: 'Você já usou os 3 posts grátis de hoje. Sua ideia está salva.',
+    postsGenerated: 'Você já usou os 3 posts grátis de hoje.\nSua ideia está salva.',
     reelsExported: 'Você já usou as 3 exportações grátis de hoje. Seu reel está salvo.',
     shadowbanChecks: 'Você já usou a verificação grátis de hoje. Suas hashtags continuam lá.',
     network: 'O plano grátis inclui suas 3 redes principais. O Premium libera as 9.',
@@ -24,7 +24,7 @@ export const paywall: Catalog['paywall'] = {
   },
   period: { year: 'Anual', month: 'Mensal' },
   price: { year: '{{price}} / ano', month: '{{price}} / mês' },
-  saving: 'Economize {{percent}}%',
+  saving: '−{{percent}}%',
   purchase: 'Assinar o Premium',
   restore: 'Restaurar',
   unavailable: 'Não foi possível acessar a loja. Verifique sua conexão.',
@@ -36,7 +36,7 @@ export const paywall: Catalog['paywall'] = {
     nothingToRestore: 'Esta conta da loja não tem assinatura ativa.',
     restoreFailed: 'Não foi possível verificar suas compras. Tente de novo.',
   },
-  renewal: 'Renovação automática. Cancele quando quiser.',
+  renewal: 'Renovação automática. Cancele\u00a0quando\u00a0quiser.',
   terms: {
     link: 'Termos',
     title: 'Termos da assinatura',

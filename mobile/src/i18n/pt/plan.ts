@@ -67,7 +67,7 @@ export const plan: Catalog['plan'] = {
   autopilot: {
     name: 'Autopilot',
     title: 'Montar a semana',
-    subtitle: 'Com datas comemorativas, tendências e seu nicho.',
+    subtitle: 'Com datas-chave, tendências e seu nicho.',
     length: 'Quanto agendar',
     posts_one: '{{count}} post',
     posts_other: '{{count}} posts',

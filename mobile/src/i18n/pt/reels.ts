@@ -2,7 +2,7 @@ import type { Catalog } from '../en';
 
 export const reels: Catalog['reels'] = {
   newReel: 'Novo reel',
-  quota: 'Você tem {{remaining}}/{{limit}} exportações grátis hoje',
+  quota: 'Exportações grátis para hoje: {{remaining}}/{{limit}}',
   empty: {
     title: 'Transforme um vídeo em reel',
     message: 'O Hookline corta as pausas e coloca legendas, tudo neste celular. Sem marca d’água.',
@@ -48,7 +48,7 @@ export const reels: Catalog['reels'] = {
     cutLabel: 'Cortar a pausa de {{seconds}} s em {{time}}',
     cut: '{{time}} · {{seconds}} s',
     kept: '{{time}} · Mantida',
-    hint: 'Toque em um corte para manter a pausa.',
+    hint: 'Toque em um corte para desfazer.',
     notice: {
       noAudio: 'Este vídeo não tem som, então não há pausas para cortar.',
       backgroundSound: 'O som de fundo esconde as pausas, e algumas podem ficar.',

@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const today: Catalog['today'] = {
   settings: 'Ajustes',
   create: 'Criar',
-  quota: 'Você tem {{remaining}}/{{limit}} posts grátis hoje',
+  quota: 'Posts grátis para hoje: {{remaining}}/{{limit}}',
   unlimited: 'Premium · posts ilimitados',
   empty: {
     title: 'Sua semana está livre',
