@@ -13,7 +13,7 @@ export const paywall: Catalog['paywall'] = {
     autopilotWeek: 'Autopilot gratis programa 3 posts. Premium llena los 7 días.',
   },
   freeAlternative: {
-    dailyLimit: '¿Sigues con la versión gratis? El límite se reinicia a medianoche.',
+    dailyLimit: 'El límite gratuito se reinicia a medianoche.',
     network: '¿Sigues con la versión gratis? Puedes cambiar tus redes principales en Ajustes.',
   },
   benefit: {

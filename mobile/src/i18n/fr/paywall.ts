@@ -14,7 +14,7 @@ export const paywall: Catalog['paywall'] = {
     autopilotWeek: 'L’Autopilote gratuit programme 3 posts. Premium remplit les 7 jours.',
   },
   freeAlternative: {
-    dailyLimit: 'Avec la version gratuite, le compteur repart à zéro à minuit.',
+    dailyLimit: 'Le quota gratuit se renouvelle à minuit.',
     network:
       'Avec la version gratuite, vous pouvez changer de réseaux principaux dans les réglages.',
   },

@@ -15,7 +15,7 @@ export const paywall: Catalog['paywall'] = {
     autopilotWeek: 'L’Autopilota gratuito programma 3 post. Premium riempie tutti e 7 i giorni.',
   },
   freeAlternative: {
-    dailyLimit: 'Resti con la versione gratuita? Il limite si azzera a mezzanotte.',
+    dailyLimit: 'Il limite gratuito si rinnova a mezzanotte.',
     network:
       'Resti con la versione gratuita? Puoi cambiare i social principali nelle Impostazioni.',
   },

@@ -21,7 +21,7 @@ export const plan: Catalog['plan'] = {
     createWithKeyDate: 'Maak een post over {{title}}',
     drafts: 'Concepten',
     noDrafts: 'Posts zonder tijdstip staan hier.',
-    noTime: 'Geen tijd',
+    noTime: 'Geen datum',
     dragHint: 'Houd een kaart vast om die te verslepen.',
     postOptions: 'Opties voor post',
   },

@@ -13,7 +13,7 @@ export const paywall: Catalog['paywall'] = {
     autopilotWeek: 'O Autopilot grátis agenda 3 posts. O Premium preenche os 7 dias.',
   },
   freeAlternative: {
-    dailyLimit: 'Prefere o plano grátis? O limite é renovado à meia-noite.',
+    dailyLimit: 'O limite grátis é renovado à meia-noite.',
     network: 'Prefere o plano grátis? Você pode trocar suas redes principais em Ajustes.',
   },
   benefit: {
