@@ -7,12 +7,14 @@ import { StepHeading } from '../components/onboarding/StepHeading';
 import { StepProgress } from '../components/onboarding/StepProgress';
 import { ONBOARDING_STEPS, useOnboardingFlow } from '../components/onboarding/useOnboardingFlow';
 import { ProfileField } from '../components/profile/ProfileField';
+import { useHasLargeText } from '../components/ui/breakpoints';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import type { ScreenProps } from '../navigation/routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { control, step, ...flow } = useOnboardingFlow();
   const voiceSamples = useWatch({ control, name: 'voiceSamples' });
 
@@ -53,10 +55,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     );
   }
 
+  const isScrollable = step !== 'country';
   const isSkipping = step === 'voiceSamples' && voiceSamples.every(sample => sample.trim() === '');
   const footer = (
     <>
-      <PrivacyNote />
+      {!hasLargeText && <PrivacyNote />}
       <Button
         variant={isSkipping ? 'secondary' : 'primary'}
         label={isSkipping ? t('onboarding.skip') : t('common.continue')}
@@ -65,7 +68,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     </>
   );
   return (
-    <Screen key={step} header={header} footer={footer} isScrollable={step !== 'country'}>
+    <Screen key={step} header={header} footer={footer} isScrollable={isScrollable}>
       <ProfileField name={step} control={control} heading={heading} />
       {step === 'niche' && (
         <Button
@@ -74,6 +77,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           onPress={() => navigation.navigate('RestoreBackup')}
         />
       )}
+      {hasLargeText && isScrollable && <PrivacyNote />}
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import { AgendaBoard } from '../components/plan/AgendaBoard';
 import { ReminderBanner } from '../components/plan/ReminderBanner';
 import { useAgenda } from '../components/plan/useAgenda';
 import { WeekNavigator } from '../components/plan/WeekNavigator';
+import { useHasLargeText } from '../components/ui/breakpoints';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
-import { PinnedContent } from '../components/ui/PinnedContent';
 import { Screen } from '../components/ui/Screen';
 import { TabHeader } from '../components/ui/TabHeader';
 import { getWeekStart, parseLocalDate } from '../domain/planning/calendar';
@@ -25,6 +25,7 @@ export function PlanScreen({ navigation, route }: BottomTabScreenProps<TabParamL
   const { t } = useTranslation();
   const rootNavigation = useRootNavigation();
   const openAutopilot = useOpenAutopilot();
+  const hasLargeText = useHasLargeText();
   const today = useAppSelector(selectToday);
   const selectedDate = route.params?.localDate ?? today;
   const weekStart = getWeekStart(parseLocalDate(selectedDate));
@@ -60,12 +61,12 @@ export function PlanScreen({ navigation, route }: BottomTabScreenProps<TabParamL
         </TabHeader>
       }
     >
-      <PinnedContent>
+      {!hasLargeText && (
         <View style={styles.banner}>
           <ReminderBanner />
         </View>
-        <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
-      </PinnedContent>
+      )}
+      <WeekNavigator weekStart={weekStart} today={today} onSelect={selectDate} />
       <AgendaBoard
         weekStart={weekStart}
         agenda={agenda}

@@ -16,9 +16,5 @@ export const typography = StyleSheet.create({
 
 export type TextVariant = keyof typeof typography;
 
-const MAX_SCALED_FONT_SIZE = 36;
-
-/** Body text scales to 200%. Titles scale less, as they do in the system's own apps. */
-export function getMaxFontScale(variant: TextVariant): number {
-  return Math.max(1, Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize));
-}
+/** WCAG 1.4.4 requires text to scale to 200%. */
+export const MAX_FONT_SCALE = 2;

@@ -51,9 +51,7 @@ export function AutopilotItemRow({
         <View accessible role="img" aria-label={NETWORK_NAMES[post.network]}>
           <NetworkLogo network={post.network} size={22} />
         </View>
-        <Text variant="label" maxFontSizeMultiplier={1.4}>
-          {formatDateTime(at)}
-        </Text>
+        <Text variant="label">{formatDateTime(at)}</Text>
         <ReasonBadge reason={reason} />
       </View>
       <View style={styles.body}>
@@ -62,7 +60,7 @@ export function AutopilotItemRow({
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.text}
         >
-          <Text maxFontSizeMultiplier={1.7}>{post.hook}</Text>
+          <Text>{post.hook}</Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={isExpanded ? undefined : 1}>
             {post.caption}
           </Text>

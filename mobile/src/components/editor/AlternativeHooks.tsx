@@ -37,7 +37,7 @@ export function AlternativeHooks({ postId }: { postId: string }) {
             onPress={() => handlePress(hook)}
             style={styles.card}
           >
-            <Text maxFontSizeMultiplier={1.5}>{hook}</Text>
+            <Text>{hook}</Text>
           </Card>
         ))}
       </ScrollView>

@@ -12,7 +12,7 @@ export function PostLength({ post }: { post: Post }) {
   const { t } = useTranslation();
   return (
     <View style={styles.length}>
-      <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      <Text variant="footnote" color="textSecondary">
         {t(`editor.length.${NETWORK_RULES[post.network].lengthUnit}`)}
       </Text>
       <Counter

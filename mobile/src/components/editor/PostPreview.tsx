@@ -62,7 +62,7 @@ function StoryPreview({ post }: { post: Post }) {
     <View style={styles.story}>
       {post.photoPath && <Photo path={post.photoPath} style={StyleSheet.absoluteFill} />}
       <View style={styles.overlay}>
-        <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
+        <Text variant="label" align="center">
           {buildClipboardText(post)}
         </Text>
       </View>
@@ -85,7 +85,7 @@ export function PostPreview({ post }: { post: Post }) {
       <Card style={styles.card}>
         <View style={styles.header}>
           <NetworkLogo network={post.network} size={28} />
-          <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.spacer}>
+          <Text variant="label" style={styles.spacer}>
             {t('editor.preview.destination', {
               network,
               format: t(`common.format.${post.format}`),
@@ -107,7 +107,7 @@ export function PostPreview({ post }: { post: Post }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  spacer: { flexGrow: 1 },
+  spacer: { flexGrow: 1, maxWidth: '100%' },
   photo: { width: '100%', aspectRatio: 3 / 2 },
   mediaFrame: {
     alignItems: 'center',

@@ -60,6 +60,7 @@ export function ReachCheck({ post }: { post: Post }) {
   const { t } = useTranslation();
   const { system } = useServices();
   const dispatch = useAppDispatch();
+  const hasLargeText = useHasLargeText();
   const { score, tone, issues } = useReachReport(post);
   const summary =
     issues.length === 0
@@ -75,7 +76,7 @@ export function ReachCheck({ post }: { post: Post }) {
   return (
     <Card testID="reach-check" style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, hasLargeText && styles.wrappingSummary]}>
           <ProgressRing
             size={50}
             color={tone}
@@ -84,7 +85,7 @@ export function ReachCheck({ post }: { post: Post }) {
             accessibilityLabel={t('editor.reach.score', { score })}
           />
           <View style={styles.title}>
-            <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3}>
+            <Text role="heading" variant="headline">
               {t('editor.reach.title')}
             </Text>
             <Text variant="footnote" color="textSecondary">
@@ -135,6 +136,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     maxWidth: '100%',
   },
+  wrappingSummary: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
   issue: {
     flexDirection: 'row',

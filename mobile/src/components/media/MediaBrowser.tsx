@@ -13,10 +13,10 @@ import type { MediaAsset, MediaKind } from '../../services/MediaLibrary';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { Banner } from '../ui/Banner';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { PinnedContent } from '../ui/PinnedContent';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
@@ -42,6 +42,7 @@ export function MediaBrowser({
 }: MediaPickerProps & { notice: ReactNode }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const hasLargeText = useHasLargeText();
   const [albumTitle, setAlbumTitle] = useState<string | null>(null);
   const [isAlbumListOpen, setIsAlbumListOpen] = useState(false);
   const [tappedAsset, setTappedAsset] = useState<MediaAsset | null>(null);
@@ -72,6 +73,7 @@ export function MediaBrowser({
     </StackHeader>
   );
 
+  const noticeView = notice ? <View style={styles.notice}>{notice}</View> : null;
   const emptyView = assetsQuery.isPending ? (
     <ActivityIndicator
       accessibilityLabel={t('common.loading')}
@@ -89,7 +91,7 @@ export function MediaBrowser({
   return (
     <Screen header={header} isScrollable={false}>
       {selectedAsset && (
-        <View style={styles.preview}>
+        <View style={[styles.preview, hasLargeText && styles.compactPreview]}>
           <Image
             source={{ uri: selectedAsset.uri }}
             accessibilityLabel=""
@@ -97,18 +99,10 @@ export function MediaBrowser({
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />
-          {rejection ? (
-            <PinnedContent>
-              <Banner isAnnounced icon={TriangleAlert} message={rejection} />
-            </PinnedContent>
-          ) : null}
+          {rejection ? <Banner isAnnounced icon={TriangleAlert} message={rejection} /> : null}
         </View>
       )}
-      {notice && (
-        <View style={styles.notice}>
-          <PinnedContent>{notice}</PinnedContent>
-        </View>
-      )}
+      {!hasLargeText && noticeView}
       <Touchable
         aria-label={t('media.chooseAlbum', { album: albumLabel })}
         aria-expanded={isAlbumListOpen}
@@ -140,6 +134,8 @@ export function MediaBrowser({
             assetsQuery.hasNextPage && assetsQuery.fetchNextPage({ cancelRefetch: false })
           }
           onEndReachedThreshold={1}
+          ListHeaderComponent={hasLargeText ? noticeView : null}
+          ListHeaderComponentStyle={styles.listHeader}
           ListEmptyComponent={emptyView}
           contentContainerStyle={{ paddingBottom: bottomInset }}
         />
@@ -155,7 +151,9 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     backgroundColor: colors.surfaceSunken,
   },
+  compactPreview: { height: 'auto', minHeight: '22%' },
   notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  listHeader: { paddingBottom: spacing.sm },
   albumButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -50,9 +50,7 @@ export const MediaTile = memo(function MediaTile({
       )}
       {duration && (
         <View style={styles.duration}>
-          <Text variant="badge" maxFontSizeMultiplier={1.4}>
-            {duration}
-          </Text>
+          <Text variant="badge">{duration}</Text>
         </View>
       )}
     </Selectable>

@@ -23,7 +23,7 @@ export function ReminderIllustration() {
         <Text variant="label" color="textMuted" align="center">
           {formatDate(evening, 'weekdayDate')}
         </Text>
-        <Text variant="display" align="center">
+        <Text variant="display" align="center" allowFontScaling={false}>
           {formatTime(evening)}
         </Text>
       </View>

@@ -39,7 +39,7 @@ export function PostSummary({ post, formatInstant }: PostSummaryProps) {
   const { foreground, background } = POST_TYPE_TONES[post.postType];
   const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, hasLargeText && styles.stackedSummary]}>
       {post.photoPath ? (
         <Photo path={post.photoPath} style={styles.thumbnail} />
       ) : (
@@ -51,17 +51,13 @@ export function PostSummary({ post, formatInstant }: PostSummaryProps) {
           />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, !hasLargeText && styles.column]}>
         <View style={styles.details}>
           <NetworkLogo network={post.network} size={20} />
-          <Text variant="label" maxFontSizeMultiplier={1.4}>
-            {time}
-          </Text>
+          <Text variant="label">{time}</Text>
           <StatusBadge status={post.status} />
         </View>
-        <Text numberOfLines={hasLargeText ? 3 : 2} maxFontSizeMultiplier={1.6}>
-          {title}
-        </Text>
+        <Text numberOfLines={hasLargeText ? 3 : 2}>{title}</Text>
       </View>
     </View>
   );
@@ -69,6 +65,7 @@ export function PostSummary({ post, formatInstant }: PostSummaryProps) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedSummary: { flexDirection: 'column', alignItems: 'stretch' },
   thumbnail: {
     width: 60,
     height: 60,
@@ -76,7 +73,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  text: { flex: 1, gap: spacing.xs },
+  text: { gap: spacing.xs },
+  column: { flex: 1 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { useFontScale } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { NetworkLogo } from '../ui/NetworkLogo';
@@ -16,6 +17,7 @@ import { Selectable } from '../ui/Selectable';
 import { Text } from '../ui/Text';
 import { useShowToast } from '../ui/ToastProvider';
 
+const HOUR_WIDTH_PERCENT = 22;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 interface PostingHoursRowProps {
@@ -26,6 +28,7 @@ interface PostingHoursRowProps {
 
 export function PostingHoursRow({ network, isExpanded, onToggle }: PostingHoursRowProps) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { formatTime } = useFormatters();
@@ -65,13 +68,16 @@ export function PostingHoursRow({ network, isExpanded, onToggle }: PostingHoursR
                 label={formatHour(hour)}
                 isSelected={isSelected}
                 onPress={() => toggleHour(hour)}
-                style={[styles.hour, isSelected && styles.selected]}
+                style={[
+                  styles.hour,
+                  { flexBasis: `${HOUR_WIDTH_PERCENT * fontScale}%` },
+                  isSelected && styles.selected,
+                ]}
               >
                 <Text
                   variant={isSelected ? 'label' : 'footnote'}
                   color={isSelected ? 'text' : 'textMuted'}
                   align="center"
-                  maxFontSizeMultiplier={1.3}
                 >
                   {formatHour(hour)}
                 </Text>
@@ -102,7 +108,6 @@ const styles = StyleSheet.create({
   },
   hour: {
     flexGrow: 1,
-    flexBasis: '22%',
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

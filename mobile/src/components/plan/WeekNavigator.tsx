@@ -10,6 +10,7 @@ import {
 } from '../../domain/planning/calendar';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -23,6 +24,7 @@ interface WeekNavigatorProps {
 
 export function WeekNavigator({ weekStart, today, onSelect }: WeekNavigatorProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDate } = useFormatters();
   const currentWeekStart = getWeekStart(parseLocalDate(today));
   const sunday = parseLocalDate(addLocalDays(weekStart, DAYS_PER_WEEK - 1));
@@ -40,7 +42,7 @@ export function WeekNavigator({ weekStart, today, onSelect }: WeekNavigatorProps
         label={t('plan.week.previous')}
         onPress={() => moveByWeeks(-1)}
       />
-      <View style={styles.center}>
+      <View style={[styles.center, hasLargeText && styles.wrappingCenter]}>
         <Text aria-live="polite" variant="bodyStrong" align="center" style={styles.range}>
           {t('plan.week.range', {
             start: formatDate(parseLocalDate(weekStart), 'shortDate'),
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  wrappingCenter: { flexWrap: 'wrap', rowGap: 0 },
   range: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { DAY_CELL_GAP, getStripMargin, STRIP_PADDING } from './dragGeometry';
 
 const MAX_DOT_COUNT = 3;
-const MAX_FONT_SCALE = 1.3;
+const MAX_CELL_FONT_SCALE = 1.3;
 const DOT_COLORS = {
   draft: colors.textSecondary,
   scheduled: colors.accent,
@@ -51,14 +51,14 @@ function DayCell({ day, isSelected, onSelect }: DayCellProps) {
         <Text
           variant="footnote"
           color={isSelected ? 'inverseText' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {formatDate(date, 'narrowWeekday')}
         </Text>
         <Text
           variant="headline"
           color={isSelected ? 'inverseText' : unselectedColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {date.getDate()}
         </Text>

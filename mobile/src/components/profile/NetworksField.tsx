@@ -4,6 +4,7 @@ import { NETWORK_IDS, NETWORK_NAMES, type NetworkId } from '../../domain/network
 import { MAX_MAIN_NETWORK_COUNT } from '../../domain/profile/profileInput';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
+import { useFontScale } from '../ui/breakpoints';
 import { CheckMark } from '../ui/CheckMark';
 import { FieldError } from '../ui/FieldError';
 import { NetworkLogo } from '../ui/NetworkLogo';
@@ -12,8 +13,11 @@ import { Text } from '../ui/Text';
 import { useShowToast } from '../ui/ToastProvider';
 import type { FieldProps } from './fieldProps';
 
+const TILE_WIDTH_PERCENT = 30;
+
 export function NetworksField({ heading, value, onChange, isInvalid }: FieldProps<NetworkId[]>) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const showToast = useShowToast();
 
   function toggleNetwork(network: NetworkId) {
@@ -43,12 +47,14 @@ export function NetworksField({ heading, value, onChange, isInvalid }: FieldProp
               label={NETWORK_NAMES[network]}
               isSelected={isSelected}
               onPress={() => toggleNetwork(network)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[
+                styles.tile,
+                { flexBasis: `${TILE_WIDTH_PERCENT * fontScale}%` },
+                isSelected && styles.selectedTile,
+              ]}
             >
               <NetworkLogo network={network} size={46} />
-              <Text variant="label" maxFontSizeMultiplier={1.1}>
-                {NETWORK_NAMES[network]}
-              </Text>
+              <Text variant="label">{NETWORK_NAMES[network]}</Text>
               {isSelected && <CheckMark />}
             </Selectable>
           );
@@ -62,7 +68,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.lg,

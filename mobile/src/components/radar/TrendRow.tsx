@@ -8,6 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/profileSlice';
 import { spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
+import { useHasLargeText } from '../ui/breakpoints';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -22,6 +23,7 @@ interface TrendRowProps {
 
 export const TrendRow = memo(function TrendRow({ trend, rank }: TrendRowProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const navigation = useRootNavigation();
   const isInNiche = isNicheTrend(trend, useAppSelector(selectProfile));
   const description = [rank, describeTrend(trend, t), ...(isInNiche ? [t('radar.yourNiche')] : [])];
@@ -30,17 +32,16 @@ export const TrendRow = memo(function TrendRow({ trend, rank }: TrendRowProps) {
     <Touchable
       aria-label={description.join(', ')}
       onPress={() => navigation.navigate('Trend', { trend })}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.wrappingRow]}
     >
-      <Text color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.rank}>
+      <Text color="textSecondary" style={styles.rank}>
         {rank}
       </Text>
       <View style={styles.main}>
         <View style={styles.labels}>
           <Text
             variant="headline"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.6}
+            numberOfLines={hasLargeText ? undefined : 2}
             style={styles.label}
           >
             {formatTrendLabel(trend, t)}
@@ -49,10 +50,8 @@ export const TrendRow = memo(function TrendRow({ trend, rank }: TrendRowProps) {
         </View>
         <ProgressBar progress={trend.score / 100} />
       </View>
-      <View style={styles.figures}>
-        <Text variant="headline" maxFontSizeMultiplier={1.6}>
-          {formatTrendScore(trend, t)}
-        </Text>
+      <View style={hasLargeText ? styles.figuresRow : styles.figures}>
+        <Text variant="headline">{formatTrendScore(trend, t)}</Text>
         <TrendChange delta={trend.delta} />
       </View>
     </Touchable>
@@ -84,6 +83,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: spacing.md,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   rank: { minWidth: 22 },
   main: { flex: 1, gap: spacing.sm },
   labels: {
@@ -95,4 +95,11 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   figures: { minWidth: 44, alignItems: 'flex-end' },
+  figuresRow: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+  },
 });

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { useFontScale } from '../ui/breakpoints';
 import { Selectable } from '../ui/Selectable';
+
+const MIN_TILE_WIDTH = 58;
 
 interface OptionTileProps {
   label: string;
@@ -13,13 +16,14 @@ interface OptionTileProps {
 
 /** One of a row of equally wide radio buttons that show a sample. */
 export function OptionTile({ label, isSelected, onSelect, children }: OptionTileProps) {
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
   return (
     <Selectable
       role="radio"
       label={label}
       isSelected={isSelected}
       onPress={() => isSelected || onSelect()}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, { minWidth }, isSelected && styles.selected]}
     >
       {children}
     </Selectable>

@@ -7,6 +7,7 @@ import { formatDuration } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
+import { useHasLargeText } from '../ui/breakpoints';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { usePlayheadValue, type Playback } from './usePlayback';
@@ -14,13 +15,14 @@ import { usePlayheadValue, type Playback } from './usePlayback';
 export function PlaybackBar({ playback, timeline }: { playback: Playback; timeline: Timeline }) {
   const { playhead, isPlaying, startPlayback, pausePlayback } = playback;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatSeconds } = useFormatters();
   const elapsedText = usePlayheadValue(playhead, positionMs =>
     formatDuration(getOutputTime(timeline, positionMs)),
   );
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, hasLargeText && styles.wrappingBar]}>
       <IconButton
         isFilled
         icon={isPlaying ? Pause : Play}
@@ -49,6 +51,7 @@ export function PlaybackBar({ playback, timeline }: { playback: Playback; timeli
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingBar: { flexWrap: 'wrap' },
   time: { flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums'] },
   summary: { flexShrink: 1 },
 });

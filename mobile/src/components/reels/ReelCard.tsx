@@ -57,14 +57,10 @@ export function ReelCard({ project }: { project: ReelProject }) {
       >
         <Photo path={project.thumbnailPath} style={styles.thumbnail} />
         <View style={styles.details}>
-          <Text
-            variant="bodyStrong"
-            numberOfLines={hasLargeText ? 4 : 2}
-            maxFontSizeMultiplier={1.5}
-          >
+          <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2}>
             {title}
           </Text>
-          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
+          <Text variant="footnote" color="textSecondary">
             {`${formatDuration(buildTimeline(project).outputDurationMs)} · ${project.aspect}`}
           </Text>
           <Badge tone={STATUS_TONES[project.status]} label={t(`reels.status.${project.status}`)} />

@@ -9,9 +9,9 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reelEditUndone, selectCanUndoReelEdit } from '../../store/reelsSlice';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { PinnedContent } from '../ui/PinnedContent';
 import { Screen } from '../ui/Screen';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StackHeader } from '../ui/StackHeader';
@@ -35,6 +35,7 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
   const navigation = useRootNavigation();
   const requestAccess = useRequestAccess();
   const bottomInset = useBottomInset();
+  const hasLargeText = useHasLargeText();
   const canUndo = useAppSelector(state => selectCanUndoReelEdit(state, projectId));
   const [tool, setTool] = useState<(typeof TOOLS)[number]>('silences');
   const timeline = useMemo(() => buildTimeline({ trim, cuts }), [trim, cuts]);
@@ -60,26 +61,28 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
   );
 
   return (
-    <Screen header={header} isScrollable={false}>
-      <View style={styles.preview}>
-        <ReelPreview
-          editing={editing}
-          timeline={timeline}
-          playback={playback}
-          isCropping={tool === 'size'}
-        />
-        <View style={styles.undo}>
-          <IconButton
-            isFilled
-            icon={Undo2}
-            iconSize={20}
-            label={t('common.undo')}
-            isDisabled={!canUndo}
-            onPress={() => dispatch(reelEditUndone())}
+    <Screen header={header} isScrollable={hasLargeText}>
+      <View style={hasLargeText ? styles.scrollingLayout : styles.fixedLayout}>
+        <View
+          style={[styles.preview, hasLargeText ? styles.scrollingPreview : styles.flexiblePreview]}
+        >
+          <ReelPreview
+            editing={editing}
+            timeline={timeline}
+            playback={playback}
+            isCropping={tool === 'size'}
           />
+          <View style={styles.undo}>
+            <IconButton
+              isFilled
+              icon={Undo2}
+              iconSize={20}
+              label={t('common.undo')}
+              isDisabled={!canUndo}
+              onPress={() => dispatch(reelEditUndone())}
+            />
+          </View>
         </View>
-      </View>
-      <PinnedContent>
         <View style={styles.controls}>
           <PlaybackBar playback={playback} timeline={timeline} />
           <Waveform editing={editing} timeline={timeline} playback={playback} />
@@ -90,7 +93,7 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
             onChange={setTool}
           />
         </View>
-        <View style={styles.panel}>
+        <View style={!hasLargeText && styles.panel}>
           <ScrollView
             key={tool}
             alwaysBounceVertical={false}
@@ -111,13 +114,17 @@ export function ReelEditor({ editing }: { editing: ReelEditing }) {
             {tool === 'trim' && <TrimPanel editing={editing} playhead={playback.playhead} />}
           </ScrollView>
         </View>
-      </PinnedContent>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 4, marginHorizontal: spacing.lg },
+  fixedLayout: { flex: 1 },
+  scrollingLayout: { marginHorizontal: -spacing.lg },
+  preview: { marginHorizontal: spacing.lg },
+  flexiblePreview: { flex: 4 },
+  scrollingPreview: { height: 280 },
   undo: { position: 'absolute', right: 0, bottom: 0 },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   panel: { flex: 3 },

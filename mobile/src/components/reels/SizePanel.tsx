@@ -49,7 +49,7 @@ export function SizePanel({ editing: { project, applyEdit } }: { editing: ReelEd
               <View style={[styles.outline, scaleSize(OUTPUT_SIZES[aspect], OUTLINE_SCALE)]} />
             </View>
             <Text variant="label">{aspect}</Text>
-            <Text variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={1.1}>
+            <Text variant="footnote" color="textMuted" align="center">
               {t(`reels.size.${ASPECT_NAMES[aspect]}`)}
             </Text>
           </OptionTile>
@@ -80,7 +80,7 @@ export function SizePanel({ editing: { project, applyEdit } }: { editing: ReelEd
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   sample: { justifyContent: 'center', height: 36 },
   outline: { borderWidth: 2, borderRadius: 4, borderColor: colors.text },
   cropRow: {

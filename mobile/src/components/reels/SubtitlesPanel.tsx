@@ -98,7 +98,7 @@ export function SubtitlesPanel({
                 onSelect={() => selectStyle(styleId)}
               >
                 <StyleSample styleId={styleId} />
-                <Text variant="badge" color="textMuted" align="center" maxFontSizeMultiplier={1.1}>
+                <Text variant="badge" color="textMuted" align="center">
                   {t(`reels.subtitles.style.${styleId}`)}
                 </Text>
               </OptionTile>
@@ -122,7 +122,7 @@ export function SubtitlesPanel({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
-  options: { flexDirection: 'row', gap: 6, marginBottom: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: spacing.sm },
   sample: { alignSelf: 'stretch', justifyContent: 'center', height: 26 },
   wordsButton: { marginBottom: spacing.md },
 });

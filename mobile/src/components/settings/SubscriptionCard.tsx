@@ -21,9 +21,7 @@ export function SubscriptionCard({ onManage }: { onManage: () => void }) {
       <Glow origin="left" />
       <AppIcon size={44} />
       <View style={styles.text}>
-        <Text variant="headline" maxFontSizeMultiplier={1.5}>
-          {t('paywall.title')}
-        </Text>
+        <Text variant="headline">{t('paywall.title')}</Text>
         <Text variant="footnote" color="textMuted">
           {t(isPremium ? 'settings.subscription.active' : 'settings.subscription.upgrade')}
         </Text>

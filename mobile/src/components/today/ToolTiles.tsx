@@ -10,11 +10,12 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { selectAccess } from '../../store/accessSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
-import { useHasLargeText } from '../ui/breakpoints';
+import { useFontScale } from '../ui/breakpoints';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+const MIN_TILE_WIDTH = 104;
 const TOOLS = [
   { id: 'shadowban', routeName: 'ShadowbanCheck', icon: ShieldAlert, isPremium: false },
   { id: 'nicheFinder', routeName: 'NicheFinder', icon: Compass, isPremium: true },
@@ -25,7 +26,7 @@ export function ToolTiles() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const requestAccess = useRequestAccess();
-  const hasLargeText = useHasLargeText();
+  const fontScale = useFontScale();
   const canUsePremiumTools = useAppSelector(state =>
     canUseFeature(selectAccess(state), { kind: 'premiumTool' }),
   );
@@ -41,17 +42,13 @@ export function ToolTiles() {
             key={id}
             aria-label={isLocked ? t('today.lockedTool', { tool: title }) : title}
             onPress={isPremium ? () => requestAccess({ kind: 'premiumTool' }, openTool) : openTool}
-            style={[styles.tile, hasLargeText && styles.wideTile]}
+            style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
           >
             <View style={styles.icons}>
               <Icon icon={icon} size={22} color="accentText" />
               {isLocked && <Icon icon={Lock} size={14} color="textSecondary" />}
             </View>
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={hasLargeText ? undefined : 1.1}
-              style={styles.title}
-            >
+            <Text variant="label" style={styles.title}>
               {title}
             </Text>
           </Card>
@@ -63,8 +60,7 @@ export function ToolTiles() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: 104, padding: spacing.md, paddingRight: spacing.sm },
-  wideTile: { flexBasis: '100%' },
+  tile: { flexGrow: 1, padding: spacing.md, paddingRight: spacing.sm },
   icons: {
     flexDirection: 'row',
     alignItems: 'center',

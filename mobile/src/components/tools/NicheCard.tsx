@@ -37,7 +37,7 @@ export function NicheCard({ suggestion, rank, reasons }: NicheCardProps) {
           {rank}
         </Text>
         <View style={styles.title}>
-          <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.name}>
+          <Text variant="heading" style={styles.name}>
             {suggestion.name}
           </Text>
           {isBestMatch && <Badge tone="success" label={t('tools.nicheFinder.results.bestMatch')} />}

@@ -44,7 +44,7 @@ export function NicheDetails({ suggestion }: { suggestion: NicheSuggestion }) {
     <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)} style={styles.details}>
       <Separator />
       <Section title={t('tools.nicheFinder.results.starterTags')}>
-        <Text selectable color="hashtag" maxFontSizeMultiplier={1.5}>
+        <Text selectable color="hashtag">
           {formatHashtags(starterTags)}
         </Text>
       </Section>

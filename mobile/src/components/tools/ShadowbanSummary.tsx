@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ShadowbanReport } from '../../domain/tools/shadowban';
 import { tones } from '../../theme/colors';
+import { useHasLargeText } from '../ui/breakpoints';
 import { Card } from '../ui/Card';
 import { Glow } from '../ui/Glow';
 import { ProgressRing } from '../ui/ProgressRing';
@@ -10,11 +11,12 @@ import { TAG_STATUS_STYLES } from './tagStatusStyles';
 
 export function ShadowbanSummary({ report }: { report: ShadowbanReport }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { tags, flaggedTags, fineTags } = report;
   const worstStatus = flaggedTags[0]?.flag ?? 'fine';
   const isFine = worstStatus === 'fine';
   return (
-    <Card style={styles.card}>
+    <Card style={!hasLargeText && styles.row}>
       <Glow origin="left" />
       <ProgressRing
         progress={fineTags.length / tags.length}
@@ -26,7 +28,7 @@ export function ShadowbanSummary({ report }: { report: ShadowbanReport }) {
         color={tones[TAG_STATUS_STYLES[worstStatus].tone].foreground}
         size={64}
       />
-      <View style={styles.text}>
+      <View style={[styles.text, !hasLargeText && styles.column]}>
         <Text role="heading" variant="heading">
           {isFine
             ? t('tools.shadowban.fineTitle')
@@ -41,6 +43,7 @@ export function ShadowbanSummary({ report }: { report: ShadowbanReport }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  column: { flex: 1 },
 });

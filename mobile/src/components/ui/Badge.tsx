@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={12} color={foreground} />}
-      <Text variant="badge" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text variant="badge" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -7,7 +7,6 @@ export function Counter({ count, limit }: { count: number; limit: number }) {
     <Text
       variant="footnote"
       color={isOverLimit ? 'warning' : 'textSecondary'}
-      maxFontSizeMultiplier={1.4}
       style={[styles.counter, isOverLimit && styles.overLimit]}
     >
       {`${count}/${limit}`}

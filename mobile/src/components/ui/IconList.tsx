@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { getMaxFontScale, typography } from '../../theme/typography';
+import { typography } from '../../theme/typography';
+import { useFontScale } from './breakpoints';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function IconList({ items }: { items: { icon: LucideIcon; text: string }[] }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('body'));
+  const fontScale = useFontScale();
   return (
     <View style={styles.list}>
       {items.map(({ icon, text }) => (

@@ -3,6 +3,7 @@ import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-n
 import Svg, { Circle } from 'react-native-svg';
 import { colors, type ColorName } from '../../theme/colors';
 import { TRANSITION_DURATION_MS } from '../../theme/metrics';
+import { useFontScale } from './breakpoints';
 import { Text } from './Text';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -14,6 +15,7 @@ interface ProgressRingProps {
   text: string;
   accessibilityLabel: string;
   color?: ColorName;
+  /** The diameter at the default text size. */
   size?: number;
 }
 
@@ -24,8 +26,9 @@ export function ProgressRing({
   color = 'accent',
   size = 58,
 }: ProgressRingProps) {
-  const strokeWidth = size / 10;
-  const center = size / 2;
+  const diameter = size * useFontScale();
+  const strokeWidth = diameter / 10;
+  const center = diameter / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
@@ -38,9 +41,9 @@ export function ProgressRing({
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      style={[styles.ring, { width: size, height: size }]}
+      style={[styles.ring, { width: diameter, height: diameter }]}
     >
-      <Svg width={size} height={size} style={styles.arcs}>
+      <Svg width={diameter} height={diameter} style={styles.arcs}>
         <Circle {...circleProps} stroke={colors.border} />
         {progress > 0 && (
           <AnimatedCircle
@@ -52,9 +55,7 @@ export function ProgressRing({
           />
         )}
       </Svg>
-      <Text variant={text.length > 3 ? 'badge' : 'headline'} maxFontSizeMultiplier={1.1}>
-        {text}
-      </Text>
+      <Text variant={text.length > 3 ? 'badge' : 'headline'}>{text}</Text>
     </View>
   );
 }

@@ -5,12 +5,14 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { SaveFailureBanner } from '../app/SaveFailureBanner';
+import { useHasLargeText } from './breakpoints';
+import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
 import { Glow } from './Glow';
-import { PinnedContent } from './PinnedContent';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ScreenProps {
+  /** Pinned above the content. At large text it scrolls with it, if `isScrollable`. */
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
@@ -24,6 +26,8 @@ export function Screen({ header, footer, isScrollable = true, hasGlow, children 
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const contentInset = footer ? spacing.md : bottomInset;
+  const hasLargeText = useHasLargeText();
+  const isHeaderInContent = isScrollable && hasLargeText;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -36,13 +40,12 @@ export function Screen({ header, footer, isScrollable = true, hasGlow, children 
           <Glow origin="center" />
         </View>
       )}
-      <PinnedContent>
-        {header}
-        <SaveFailureBanner />
-      </PinnedContent>
+      {!isHeaderInContent && header}
+      <SaveFailureBanner />
       <View style={styles.body}>
         {isScrollable ? (
           <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: contentInset }]}>
+            {isHeaderInContent && <View style={styles.scrollingHeader}>{header}</View>}
             {children}
           </FormScrollView>
         ) : (
@@ -50,11 +53,7 @@ export function Screen({ header, footer, isScrollable = true, hasGlow, children 
         )}
         <ToastOutlet position={{ bottom: contentInset }} />
       </View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <PinnedContent>{footer}</PinnedContent>
-        </View>
-      )}
+      {footer && <Footer style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -64,5 +63,6 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 380 },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  scrollingHeader: { marginHorizontal: -spacing.lg },
+  footer: { marginTop: spacing.sm },
 });

@@ -29,7 +29,6 @@ export function SearchField({ label, value, onChangeText, onSubmit }: SearchFiel
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

@@ -1,21 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { clamp, FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Selectable } from './Selectable';
 import { Text } from './Text';
 
-const MAX_FONT_SCALE = 1.4;
 const AVERAGE_CHARACTER_WIDTH = 8;
 const TARGET_PADDING = 3;
 
-/** Estimates how far `labels` can scale on one line. If they still do not fit, the track wraps. */
-function getFittingFontScale(labels: string[], windowWidth: number): number {
+/** Estimates whether `labels` fit on one line at the default text size. Larger text wraps. */
+function canFitLabels(labels: string[], windowWidth: number): boolean {
   const paddingWidth = 2 * (spacing.lg + labels.length * (TARGET_PADDING + spacing.xs));
   const textWidth = labels.join('').length * AVERAGE_CHARACTER_WIDTH;
-  return (windowWidth - paddingWidth) / textWidth;
+  return textWidth + paddingWidth <= windowWidth;
 }
 
 interface SegmentedControlProps<Value> {
@@ -35,7 +34,7 @@ export function SegmentedControl<Value extends string | number>({
   isSunken,
 }: SegmentedControlProps<Value>) {
   const labels = options.map(option => option.label);
-  const fittingFontScale = getFittingFontScale(labels, useWindowDimensions().width);
+  const textVariant = canFitLabels(labels, useWindowDimensions().width) ? 'label' : 'badge';
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isSunken && styles.sunken]}>
       {options.map(option => {
@@ -58,11 +57,7 @@ export function SegmentedControl<Value extends string | number>({
                 />
               )}
               {option.icon && <Icon icon={option.icon} size={14} color={color} />}
-              <Text
-                variant={fittingFontScale < 1 ? 'badge' : 'label'}
-                color={color}
-                maxFontSizeMultiplier={clamp(fittingFontScale, 1, MAX_FONT_SCALE)}
-              >
+              <Text variant={textVariant} color={color}>
                 {option.label}
               </Text>
             </View>

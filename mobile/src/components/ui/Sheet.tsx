@@ -14,9 +14,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
+import { useHasLargeText } from './breakpoints';
 import { DeferredMount } from './DeferredMount';
+import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
-import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -37,6 +38,7 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
   const navigation = useNavigation();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
+  const hasLargeText = useHasLargeText();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -56,6 +58,19 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
       else dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
     },
   });
+
+  const heading = (
+    <View style={styles.heading}>
+      <Text role="heading" variant="title" numberOfLines={hasLargeText ? undefined : 3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text color="textSecondary" numberOfLines={hasLargeText ? undefined : 4}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -77,28 +92,16 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
         >
           <Animated.View style={[styles.sheet, { paddingBottom: bottomInset }, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
-              <View style={styles.header}>
+              <View collapsable={false}>
                 <View style={styles.handle} />
-                <PinnedContent>
-                  <Text role="heading" variant="title" numberOfLines={3}>
-                    {title}
-                  </Text>
-                  {subtitle ? (
-                    <Text color="textSecondary" numberOfLines={4}>
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </PinnedContent>
+                {!hasLargeText && <View style={styles.pinnedHeading}>{heading}</View>}
               </View>
             </GestureDetector>
             <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {hasLargeText && heading}
               {children}
             </FormScrollView>
-            {footer && (
-              <View style={styles.footer}>
-                <PinnedContent>{footer}</PinnedContent>
-              </View>
-            )}
+            {footer && <Footer style={styles.footer}>{footer}</Footer>}
           </Animated.View>
         </Animated.View>
       </DeferredMount>
@@ -117,7 +120,12 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  heading: { gap: spacing.xs },
+  pinnedHeading: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,
@@ -128,5 +136,5 @@ const styles = StyleSheet.create({
     opacity: 0.5,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { marginTop: spacing.md },
 });

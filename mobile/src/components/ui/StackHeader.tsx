@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/metrics';
+import { useHasLargeText } from './breakpoints';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -21,30 +22,34 @@ export function StackHeader({ title, dismissal = 'back', onDismiss, children }: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
+  const isStacked = useHasLargeText();
+  const heading = title ? (
+    <Text role="heading" variant="headline" align={isStacked ? undefined : 'center'}>
+      {title}
+    </Text>
+  ) : null;
   return (
-    <View style={styles.header}>
-      <View style={[styles.dismissal, { maxWidth: actionsWidth }]}>
-        <IconButton
-          icon={dismissal === 'back' ? ArrowLeft : X}
-          iconSize={24}
-          label={t(`common.${dismissal}`)}
-          onPress={onDismiss ?? navigation.goBack}
-        />
+    <>
+      {' '}
+      <View style={styles.header}>
+        <View style={[styles.dismissal, { maxWidth: actionsWidth }]}>
+          <IconButton
+            icon={dismissal === 'back' ? ArrowLeft : X}
+            iconSize={24}
+            label={t(`common.${dismissal}`)}
+            onPress={onDismiss ?? navigation.goBack}
+          />
+        </View>
+        <View style={styles.title}>{!isStacked && heading}</View>
+        <View
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+          style={[styles.actions, isStacked && styles.shrinkableActions]}
+        >
+          {children}
+        </View>
       </View>
-      <View style={styles.title}>
-        {title ? (
-          <Text role="heading" variant="headline" align="center" numberOfLines={2}>
-            {title}
-          </Text>
-        ) : null}
-      </View>
-      <View
-        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
-        style={styles.actions}
-      >
-        {children}
-      </View>
-    </View>
+      {isStacked && <View style={styles.stackedTitle}>{heading}</View>}
+    </>
   );
 }
 
@@ -59,6 +64,8 @@ const styles = StyleSheet.create({
   // Takes the free space first, up to the width of the actions, which centres the title.
   dismissal: { flexGrow: 1000, flexBasis: sizes.touchTarget },
   title: { flexGrow: 1, flexShrink: 1 },
+  stackedTitle: { paddingHorizontal: spacing.lg },
+  shrinkableActions: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, overline, children }: TabHeaderProps) {
   return (
     <View style={styles.header}>
-      <View>
+      <View style={styles.titles}>
         {overline ? (
           <Text variant="footnote" color="textSecondary">
             {overline}
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  titles: { maxWidth: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
 });

@@ -1,8 +1,6 @@
-import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
-import { getMaxFontScale, typography, type TextVariant } from '../../theme/typography';
-import { MaxFontScaleContext } from './PinnedContent';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,21 +8,10 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  align,
-  maxFontSizeMultiplier,
-  style,
-  ...textProps
-}: TextProps) {
-  const maxFontScale = useContext(MaxFontScaleContext);
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(
-        maxFontScale,
-        maxFontSizeMultiplier ?? getMaxFontScale(variant),
-      )}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

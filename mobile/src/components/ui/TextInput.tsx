@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { colors } from '../../theme/colors';
-import { getMaxFontScale, typography, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../../theme/typography';
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
@@ -21,7 +21,7 @@ export function TextInput({ label, variant = 'bodyLarge', style, ...inputProps }
     <NativeTextInput
       aria-label={label}
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}

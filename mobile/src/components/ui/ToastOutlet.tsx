@@ -8,7 +8,6 @@ import { colors } from '../../theme/colors';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 import { CurrentToastContext } from './ToastProvider';
 
@@ -28,10 +27,8 @@ export function ToastOutlet({ position }: { position: { top: number } | { bottom
       ) : (
         <Icon icon={CircleCheck} color="success" />
       )}
-      <PinnedContent>
-        <Text style={styles.message}>{toast.message}</Text>
-        {toast.action && <Button variant="text" {...toast.action} />}
-      </PinnedContent>
+      <Text style={styles.message}>{toast.message}</Text>
+      {toast.action && <Button variant="text" {...toast.action} />}
     </Animated.View>
   );
 }
