@@ -53,10 +53,10 @@ export function ReelCard({ project }: { project: ReelProject }) {
     <Card style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('ReelEditor', { projectId: project.id })}
-        style={styles.summary}
+        style={[styles.summary, !hasLargeText && styles.row]}
       >
         <Photo path={project.thumbnailPath} style={styles.thumbnail} />
-        <View style={styles.details}>
+        <View style={[styles.details, !hasLargeText && styles.column]}>
           <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2}>
             {title}
           </Text>
@@ -86,7 +86,9 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flex: 1, gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: 76, height: 104, borderRadius: radii.control },
-  details: { flex: 1, alignItems: 'flex-start', gap: 6 },
+  details: { alignItems: 'flex-start', gap: 6 },
+  column: { flex: 1 },
 });
