@@ -33,12 +33,14 @@ const sharedConfig = {
 module.exports = {
   // Only detects a hang: a file's first test also transforms React Native's lazy modules.
   testTimeout: 180_000,
+  // A worker that has grown to gigabytes misses Jest's exit timeout.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
       displayName: 'domain',
       testEnvironment: 'node',
-      roots: ['<rootDir>/src/domain', '<rootDir>/src/data'],
+      roots: ['<rootDir>/src/domain', '<rootDir>/src/data', '<rootDir>/dev/training'],
     },
     {
       ...sharedConfig,

@@ -19,7 +19,7 @@ Each line of <file> is an idea, or a JSON object with "idea", "photoTopics" and 
   --format    ${POST_FORMATS.join(' | ')}
   --voice     a voice sample; repeat for several (an array in JSON)
   --seed      an integer
-  --verbose   also print the intent and the alternative hooks`;
+  --verbose   also print the categories and the alternative hooks`;
 
 const entrySchema = z.strictObject({
   idea: z.string().default(''),
@@ -30,7 +30,7 @@ const entrySchema = z.strictObject({
   network: z.enum(NETWORK_IDS).default('instagram'),
   format: z.enum(POST_FORMATS).default('feed'),
   voice: z.array(z.string()).default([]),
-  seed: z.coerce.number().int().default(1),
+  seed: z.coerce.number().int().default(0),
 });
 
 function printPost(
@@ -50,7 +50,7 @@ function printPost(
   console.log(`${buildClipboardText(post)}\n`);
   if (omissions.length > 0) console.log(`Omitted: ${omissions.join(' | ')}\n`);
   if (isVerbose) {
-    console.log(`Intent: ${analyzeRequest(request).intent}`);
+    console.log(`Categories: ${analyzeRequest(request).style.categories.join(', ')}`);
     console.log(`Alternative hooks: ${post.alternativeHooks.join(' | ')}\n`);
   }
 }

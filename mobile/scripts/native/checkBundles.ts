@@ -6,7 +6,8 @@ import { MOBILE_DIRECTORY, resolvePackageFile, runCommand } from './project';
 
 const MAX_BUNDLE_BYTES = 7_400_000;
 const MAX_LANGUAGE_PACK_BYTES = 1_500_000;
-const LANGUAGE_PACK_SOURCE_PATTERN = /\/data\/(languagePacks\/|generated\/germanSuffixes)/;
+const LANGUAGE_PACK_SOURCE_PATTERN =
+  /\/data\/(languagePacks\/|generated\/(germanSuffixes|packTexts|textModels))/;
 const DEVELOPMENT_SOURCE_PATTERN = /(^|\/)mobile\/((bench|dev|e2e|test)\/|src\/.*\.test\.)/;
 
 /** Runs the command that Xcode and Gradle run for a release build. */

@@ -4,7 +4,7 @@ import { hasSaveOrSharePrompt } from '../../domain/reach/savePrompt';
 import { findTagListEntry } from '../../domain/reach/tagFlags';
 import { parseHashtagInput } from '../../domain/text/hashtags';
 import { extractEmoji } from '../../domain/text/length';
-import { INTENT_TONES } from '../../domain/writing/intent';
+import { classifyAs, INTENTS } from '../../domain/writing/intent';
 import { findNiche } from '../../domain/writing/niches';
 import { resolveVariants } from '../../domain/writing/templates';
 import { BUNDLED_TAG_LIST } from '../generated/tagList';
@@ -26,21 +26,22 @@ const listCtas = ({ save, share }) => [...save, ...share];
 
 // Each test lists the offending entries, so that a failure says what to correct.
 describe.each(LANGUAGES)('language pack %s', language => {
-  const { content, lexicon, patterns, subjectGroups } = getLanguagePack(language);
-  const intents = Object.entries(patterns.intents);
-  const listIntentsWhere = isInvalid =>
-    intents.filter(([intent, value]) => isInvalid(value, intent)).map(([intent]) => intent);
-  const leadHooks = intents.flatMap(([, value]) => value.leadHooks);
-  const topicTemplates = intents.flatMap(([, value]) => [
-    ...value.standaloneHooks,
+  const { content, factHooks, lexicon, patterns, subjectGroups } = getLanguagePack(language);
+  const categories = Object.entries(patterns.categories);
+  const listCategoriesWhere = isInvalid =>
+    categories.filter(([id, value]) => isInvalid(value, id)).map(([id]) => id);
+  const categoryHooks = categories.flatMap(([, value]) => value.hooks);
+  const closings = categories.flatMap(([, value]) => [
+    ...value.remarks,
     ...Object.values(value.closings).flat(),
   ]);
+  const topicHooks = Object.values(patterns.topicHooks).flat();
   const ctaGroups = [
-    ...intents.map(([, value]) => value.ctas),
+    ...categories.map(([, value]) => value.ctas),
     patterns.shortCtas,
     patterns.professionalCtas,
   ];
-  const templates = [...leadHooks, ...topicTemplates, ...ctaGroups.flatMap(listCtas)];
+  const templates = [...categoryHooks, ...closings, ...topicHooks, ...ctaGroups.flatMap(listCtas)];
   const niches = Object.entries(content.niches);
   const angles = [
     ...niches.flatMap(([, niche]) => niche.angles),
@@ -49,14 +50,10 @@ describe.each(LANGUAGES)('language pack %s', language => {
   ];
 
   const subjects = subjectGroups.flatMap(group => group.subjects);
-  const subjectLines = subjects.flatMap(({ hook, question, pitch, scene, tip }) => [
-    hook,
-    question,
-    pitch,
-    scene,
-    tip,
-  ]);
-  const factHooks = patterns.factHooks.flatMap(({ hooks }) => hooks);
+  const subjectLines = [...subjects, ...patterns.tradeLines].flatMap(
+    ({ hook = '', question, pitch, scene, tip }) => [hook, question, pitch, scene, tip],
+  );
+  const factTemplates = factHooks.flatMap(({ hooks }) => hooks);
 
   it('has well-formed variants', () => {
     const angleTexts = angles.flatMap(({ hook, lines }) => [hook, ...lines]);
@@ -67,7 +64,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
         ...angleTexts,
         ...rewrites,
         ...subjectLines,
-        ...factHooks,
+        ...factTemplates,
       ]).filter(text => /[<>[\]|]/.test(text)),
     ).toEqual([]);
   });
@@ -80,10 +77,10 @@ describe.each(LANGUAGES)('language pack %s', language => {
     const listInvalid = (texts, allowedSlots) =>
       texts.filter(text => !allowedSlots.includes(listSlots(text)));
     expect([
-      ...listInvalid(leadHooks, ['{lead}', '{what}{when}']),
-      ...listInvalid(topicTemplates, ['', '{topic}']),
+      ...listInvalid([...categoryHooks, ...closings], ['']),
+      ...listInvalid(topicHooks, ['{topic}']),
       ...listInvalid(ctaGroups.flatMap(listCtas), ['']),
-      ...listInvalid(factHooks, ['{fact}']),
+      ...listInvalid(factTemplates, ['{fact}']),
       ...listInvalid(subjectLines, ['']),
       ...listInvalid(patterns.tipLines, ['{tip}']),
       ...listInvalid(patterns.linkLines, ['{link}']),
@@ -92,50 +89,56 @@ describe.each(LANGUAGES)('language pack %s', language => {
     ]).toEqual([]);
   });
 
-  it('has 14 hooks with {lead} per intent, and 14 with {topic} for a bare topic', () => {
-    const countHooks = (hooks, slot) => new Set(hooks.filter(hook => hook.includes(slot))).size;
-    expect(
-      listIntentsWhere(
-        (value, intent) =>
-          (intent === 'topic'
-            ? countHooks(value.standaloneHooks, '{topic}')
-            : countHooks(value.leadHooks, '{lead}')) < 14,
-      ),
-    ).toEqual([]);
+  it('has 12 hooks without ~ for each intent, not counting those for any idea', () => {
+    const countHooks = intent => {
+      const ids = classifyAs(intent).categories.filter(id => id !== 'any');
+      const hooks = ids.flatMap(id => patterns.categories[id].hooks);
+      return new Set(hooks.filter(hook => !hook.startsWith('~'))).size;
+    };
+    expect(INTENTS.filter(intent => intent !== 'topic' && countHooks(intent) < 12)).toEqual([]);
   });
 
-  it('has 4 standalone hooks per intent with no slot, no ~ and at most 40 characters', () => {
-    const isAlwaysUsable = hook =>
-      !/[{~]/.test(hook) && expandVariants([hook]).every(text => text.length <= 40);
-    expect(
-      listIntentsWhere(
-        (value, intent) =>
-          intent !== 'topic' && value.standaloneHooks.filter(isAlwaysUsable).length < 4,
-      ),
-    ).toEqual([]);
+  it('has 12 hooks without ~ for any idea', () => {
+    const hooks = patterns.categories.any.hooks.filter(hook => !hook.startsWith('~'));
+    expect(hooks.length).toBeGreaterThanOrEqual(12);
   });
 
-  it('has 2 closings per intent and post type with no slot and no ~', () => {
+  it('has 12 topic hooks without ~ for each post type', () => {
+    const countHooks = postType => {
+      const hooks = [...patterns.topicHooks[postType], ...patterns.topicHooks.any];
+      return new Set(hooks.filter(hook => !hook.startsWith('~'))).size;
+    };
+    expect(POST_TYPES.filter(postType => countHooks(postType) < 12)).toEqual([]);
+  });
+
+  it('has hooks of at most 45 characters, with no colon or final period', () => {
+    const isInvalid = text => text.length > 45 || /:|\.$/.test(text);
+    expect(expandVariants(categoryHooks).filter(isInvalid)).toEqual([]);
+  });
+
+  it('has a remark and a share CTA without ~ in each category', () => {
+    const isCasual = text => text.startsWith('~');
     expect(
-      listIntentsWhere(({ closings }) =>
-        POST_TYPES.some(
-          postType => closings[postType].filter(text => !/[{~]/.test(text)).length < 2,
-        ),
+      listCategoriesWhere(
+        ({ remarks, ctas }) => remarks.every(isCasual) || ctas.share.every(isCasual),
       ),
     ).toEqual([]);
   });
 
   it('has no exclamation mark in a serious pattern', () => {
+    const seriousIds = INTENTS.map(classifyAs).flatMap(({ categories, tone }) =>
+      tone === 'serious' ? categories : [],
+    );
     expect(
-      listIntentsWhere(
-        (value, intent) =>
-          INTENT_TONES[intent] === 'serious' && JSON.stringify(value).includes('!'),
+      listCategoriesWhere(
+        (value, id) => seriousIds.includes(id) && JSON.stringify(value).includes('!'),
       ),
     ).toEqual([]);
   });
 
-  it('has a save CTA without ~ in every group', () => {
-    expect(ctaGroups.filter(({ save }) => save.every(text => text.startsWith('~')))).toEqual([]);
+  it('asks for no save after a death, a hardship or an appeal', () => {
+    const { appeal, hardship, mourning } = patterns.categories;
+    expect([appeal, hardship, mourning].flatMap(({ ctas }) => ctas.save)).toEqual([]);
   });
 
   it('has only CTAs that pass the reach check', () => {
@@ -156,7 +159,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
     const tags = [
       ...patterns.fallbackHashtags,
       ...patterns.tradeHashtags.flatMap(trade => trade.hashtags),
-      ...intents.flatMap(([, value]) => value.hashtags),
+      ...categories.flatMap(([, value]) => value.hashtags),
       ...niches.flatMap(([, niche]) => Object.values(niche.hashtags).flat()),
     ];
     expect(
@@ -171,18 +174,9 @@ describe.each(LANGUAGES)('language pack %s', language => {
   });
 
   it('anchors the cues that describe the start of a clause', () => {
-    const { subjectOpeners, sentenceOpeners, runOnOpeners, continuations, subordinators } =
-      lexicon.grammar;
+    const { continuations, subordinators } = lexicon.grammar;
     const { greetings, signOffs } = lexicon.voiceMarkers;
-    const cues = [
-      subjectOpeners,
-      sentenceOpeners,
-      runOnOpeners,
-      continuations,
-      subordinators,
-      greetings,
-      signOffs,
-    ].flat();
+    const cues = [continuations, subordinators, greetings, signOffs].flat();
     expect(cues.filter(cue => !cue.startsWith('^'))).toEqual([]);
   });
 
@@ -194,8 +188,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
     ];
     const matchers = [
       ...spelling.fragmentRewrites.map(([pattern]) => pattern),
-      ...signals.topicPatterns,
-      ...patterns.factHooks.map(({ pattern }) => pattern),
+      ...factHooks.map(({ pattern }) => pattern),
       spelling.preamble,
       calendar.timePattern,
       signals.titleCount,

@@ -46,9 +46,9 @@ describe('parseHashtagQuery', () => {
 describe('getHashtagInsights', () => {
   test('relates a tag to two others of each size from its own niche', () => {
     expect(getHashtagInsights('yoga', context)?.relatedTags).toEqual([
-      { tag: 'yogamoments', size: 'small' },
-      { tag: 'timeonthemat', size: 'small' },
-      { tag: 'yogacommunity', size: 'medium' },
+      { tag: 'yogaliving', size: 'small' },
+      { tag: 'yogaforall', size: 'small' },
+      { tag: 'yogalove', size: 'medium' },
       { tag: 'yogaforeveryone', size: 'medium' },
       { tag: 'yogapractice', size: 'large' },
       { tag: 'yogalife', size: 'large' },

@@ -34,7 +34,7 @@ test('prefers a replacement about the subject of the caption', () => {
 test('takes replacements from the niche of the tags when it is not the profile’s', () => {
   const { flaggedTags } = checkTags(['yogalife', 'onthemat', 'f4f'], '', context);
 
-  expect(flaggedTags[0]?.replacements).toEqual(['yoga', 'yogacommunity']);
+  expect(flaggedTags[0]?.replacements).toEqual(['yoga', 'yogalove']);
 });
 
 test('a replacement takes the index of its tag, and a tag without one is removed', () => {

@@ -6,19 +6,18 @@ import { hasSaveOrSharePrompt } from '../reach/savePrompt';
 import { finishText, replaceForbiddenCharacters } from './applyVoice';
 import { classifyIntent } from './classifyIntent';
 import { separateHashtags } from './cleanText';
-import { findTopic } from './findTopic';
 import { fitPost } from './fitPost';
-import { INTENT_TONES } from './intent';
+import { splitTokens } from './models/tokens';
 import { createStatement } from './parseIdea';
 import type { Block } from './postPlan';
 import { toSentence } from './prose';
 import { writeCtas } from './saveShareCta';
-import { selectLead } from './selectLead';
+import { fitHook } from './selectLead';
 import { splitSentences } from './splitSentences';
 import type { Style } from './style';
 import { createStyle } from './style';
 import { planHashtags } from './suggestHashtags';
-import { removeHookFrame, writeStandaloneHooks } from './writeHooks';
+import { removeOpener, writeOpeners } from './writeHooks';
 import type { PostTarget, WrittenPost } from './writingRequest';
 
 /** Splits finished `text` into blocks that join back to the same lines. */
@@ -45,20 +44,17 @@ function splitIntoBlocks(text: string, style: Style): Block[] {
 /** Fits a finished post to `target`'s network. Its wording changes only where a rule requires it. */
 export function adaptPost(content: PostContent, target: PostTarget): WrittenPost {
   const { language, network } = target;
-  const { lexicon } = getLanguagePack(language);
+  const pack = getLanguagePack(language);
+  const { lexicon } = pack;
   const hook = separateHashtags(content.hook);
   const caption = separateHashtags(content.caption);
   const cta = separateHashtags(content.cta);
   const toStatement = (text: string) => createStatement({ text, listStyle: null }, lexicon);
   const text = `${hook.text}\n${caption.text}`;
-  const intent = classifyIntent(
-    { statements: text.split(/\n+/).map(toStatement), preamble: '', hashtags: [] },
-    'engage',
-    lexicon,
-  );
+  const tokens = splitTokens(text, pack.models.vocabulary, lexicon.spelling);
   const style = createStyle(
     { ...target, format: resolveFormat(network, target.format) },
-    INTENT_TONES[intent],
+    classifyIntent({ tokens }, 'engage', pack),
     text,
   );
   const finishPhrase = (phrase: { text: string }) => ({
@@ -67,15 +63,13 @@ export function adaptPost(content: PostContent, target: PostTarget): WrittenPost
   });
 
   const isHookUsable = isHookWithinLimits(hook.text, style.limits);
-  const hookStatement = toStatement(
-    isHookUsable ? hook.text : finishText(removeHookFrame(hook.text, style), style),
+  const { lead, body } = fitHook(
+    isHookUsable ? hook.text : finishText(removeOpener(hook.text, style), style),
+    style,
   );
-  const { lead, body } = isHookUsable
-    ? { lead: hookStatement, body: [] }
-    : selectLead([hookStatement], style);
-  const hooks = lead?.text
-    ? [{ text: replaceForbiddenCharacters(lead.text, style) }]
-    : writeStandaloneHooks(findTopic(hookStatement, lexicon), intent, style).map(finishPhrase);
+  const hooks = lead
+    ? [{ text: replaceForbiddenCharacters(lead, style) }]
+    : writeOpeners(style).map(finishPhrase);
 
   // Only a plain prompt may be replaced. The rest of the CTA is the user's text, like the caption.
   const ctaBlocks = splitIntoBlocks(cta.text, style);
@@ -104,7 +98,7 @@ export function adaptPost(content: PostContent, target: PostTarget): WrittenPost
     {
       ...plan,
       blocks: [...plan.blocks, ...ctaBlocks.filter(block => block !== prompt)],
-      ctas: writeCtas(intent, style).map(finishPhrase),
+      ctas: writeCtas(style).map(finishPhrase),
     },
     style,
   );

@@ -17,6 +17,9 @@ const CONTEXTUAL_EMOJI =
 /** Emoji that are safe only when the idea is known to be good news. */
 const JOYFUL_EMOJI = /[😀-😏😘-😝😸-😽🥰🤩🥳🤤🎉🎊🙌]/u;
 
+/** The hook, its alternatives and a few more, in case some exceed the post's limit. */
+const MAX_HOOK_COUNT = 6;
+
 /** The voice's rates from which each part of a post gets an emoji or an exclamation mark. */
 const MIN_RATES = {
   hook: { emoji: 0.1, exclamation: 0.25 },
@@ -106,7 +109,9 @@ export function applyVoice(plan: PostPlan, style: Style): PostPlan {
   const plainCtas = plan.ctas.map(cta => ({ ...cta, text: finishText(cta.text, style) }));
   return {
     ...plan,
-    hooks: plan.hooks.map(hook => ({ ...hook, text: decorateHook(hook.text, style) })),
+    hooks: plan.hooks
+      .slice(0, MAX_HOOK_COUNT)
+      .map(hook => ({ ...hook, text: decorateHook(hook.text, style) })),
     blocks: plan.blocks.map(block => {
       const isClosing = block === plan.blocks.at(-1) && block.role === 'filler';
       return {

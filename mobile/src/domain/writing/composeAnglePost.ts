@@ -1,31 +1,54 @@
-import { isHookWithinLimits } from '../networks/limits';
 import type { PostType } from '../posts/post';
 import type { IdentifiedAngle } from './angles';
-import { listAngles } from './angles';
+import { findAnglesByTopic, listAngles } from './angles';
 import { applyVoice } from './applyVoice';
+import { hasCue, toSearchText } from './cues';
 import { fitPost } from './fitPost';
-import type { Intent } from './intent';
-import { createStatement } from './parseIdea';
+import type { Category } from './intent';
 import type { Block } from './postPlan';
 import { toSentence } from './prose';
-import { hashText } from './rotation';
+import { hashText, orderByFreshness } from './rotation';
 import { writeCtas } from './saveShareCta';
-import { selectLead } from './selectLead';
+import { fitHook } from './selectLead';
 import type { Style } from './style';
 import { createStyle } from './style';
 import { planHashtags } from './suggestHashtags';
 import { resolveVariants } from './templates';
-import { getParagraphSeparator, layOutStatements, writeBusinessLines } from './writeCaption';
-import { writeLeadHooks, writeStandaloneHooks } from './writeHooks';
+import { listContentWords, toStemText } from './words';
+import { getParagraphSeparator, layOutStatements } from './writeCaption';
+import { writeBusinessLines } from './writeClosing';
+import { writeLeadHooks, writeOpeners } from './writeHooks';
 import type { PostTarget, WrittenPost } from './writingRequest';
 
-/** The intent whose CTAs and standalone hooks suit an angle of each post type. */
-export const ANGLE_INTENTS: Record<PostType, Intent> = {
-  teach: 'tip',
-  engage: 'question',
-  story: 'update',
-  soft_sell: 'product',
+/** The categories whose openers and CTAs suit an angle of each post type. */
+const POST_TYPE_CATEGORIES: Record<PostType, Category[]> = {
+  teach: ['advice'],
+  engage: ['request'],
+  story: ['thought'],
+  soft_sell: ['promotion'],
 };
+
+/** Below this limit a topic and an angle do not fit together. */
+const MIN_ANGLE_CAPTION_MAX = 280;
+
+/** Lists the angles that mention every word of `topic`, not merely its subject. */
+export function listUsableAngles(
+  topic: string,
+  { target, layout, limits, seed, pack }: Style,
+): IdentifiedAngle[] {
+  if (layout === 'overlay' || limits.captionMax < MIN_ANGLE_CAPTION_MAX) return [];
+  const { grammar, signals } = pack.lexicon;
+  const words = listContentWords(topic, grammar).filter(
+    word => !hasCue(toSearchText(word), signals.trendModifiers),
+  );
+  const angles = findAnglesByTopic(topic, target.niche, target.language).filter(
+    ({ hook, lines, keywords }) => {
+      const angleStems = toStemText([hook, ...lines, ...keywords].join(' '), grammar);
+      return words.every(word => angleStems.includes(toStemText(word, grammar).trimEnd()));
+    },
+  );
+  return orderByFreshness(angles, seed, target.recentPatternIds ?? []);
+}
 
 /** Only the first line of an angle is essential. `includesHook` puts its hook before that line. */
 export function layOutAngle(
@@ -45,14 +68,14 @@ export function layOutAngle(
 
 /** Writes `angle` in the user's voice for a network. `patternIds` includes the angle's id. */
 export function composeAnglePost(angle: IdentifiedAngle, target: PostTarget): WrittenPost {
-  const style = createStyle({ ...target, seed: target.seed + hashText(angle.id) }, 'plain', '');
   const { postType } = angle;
-  const intent = ANGLE_INTENTS[postType];
+  const style = createStyle(
+    { ...target, seed: target.seed + hashText(angle.id) },
+    { categories: POST_TYPE_CATEGORIES[postType], tone: 'plain' },
+    '',
+  );
   const hookText = resolveVariants(angle.hook, style);
-  const hookStatement = createStatement({ text: hookText, listStyle: null }, style.pack.lexicon);
-  const { lead, body } = isHookWithinLimits(hookText, style.limits)
-    ? { lead: hookStatement, body: [] }
-    : selectLead([hookStatement], style);
+  const { lead, body } = fitHook(hookText, style);
   const overflow = layOutStatements(body, postType, style).map(block => ({
     ...block,
     id: angle.id,
@@ -61,16 +84,15 @@ export function composeAnglePost(angle: IdentifiedAngle, target: PostTarget): Wr
   const isGeneral = listAngles(target.niche, target.language).generalAngles.some(
     ({ id }) => id === angle.id,
   );
+  const openers = writeOpeners(style);
   const plan = {
-    hooks: lead
-      ? [{ id: angle.id, text: lead.text }, ...writeLeadHooks(lead, intent, style)]
-      : writeStandaloneHooks(angle.keywords[0], intent, style),
+    hooks: lead ? [{ id: angle.id, text: lead }, ...writeLeadHooks(lead, openers, style)] : openers,
     blocks: [
       ...overflow,
       ...layOutAngle(angle, false, style),
-      ...writeBusinessLines({ intent, postType, statements: [] }, style),
+      ...writeBusinessLines({ postType, statements: [] }, style),
     ],
-    ctas: writeCtas(intent, style),
+    ctas: writeCtas(style),
     ...planHashtags({ text: isGeneral ? '' : `${hookText} ${angle.keywords[0] ?? ''}` }, style),
   };
   return fitPost(applyVoice(plan, style), style);

@@ -206,6 +206,20 @@ describe('tone and voice', () => {
   });
 });
 
+describe('the CTA', () => {
+  it.each(['20% off all rye', 'we turn 5 today', 'oven broke so closed monday'])(
+    'asks for no share on Facebook after %j',
+    idea => {
+      expect(compose({ idea, network: 'facebook' }).cta).toMatch(/^Save/);
+    },
+  );
+
+  it.each(['instagram', 'facebook'])('asks for no save after a death on %s', network => {
+    const ctas = SEEDS.map(seed => compose({ idea: 'our dog passed away', network, seed }).cta);
+    expect(ctas.filter(cta => /save/i.test(cta))).toEqual([]);
+  });
+});
+
 describe('hashtags', () => {
   it('start with the subject and the niche', () => {
     expect(compose({}).hashtags.slice(0, 2)).toEqual(['sourdough', 'bakery']);

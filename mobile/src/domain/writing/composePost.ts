@@ -6,17 +6,19 @@ import { applyVoice } from './applyVoice';
 import { classifyIntent } from './classifyIntent';
 import { composeAnglePost } from './composeAnglePost';
 import { fitPost } from './fitPost';
-import type { Intent } from './intent';
-import { INTENT_TONES } from './intent';
-import type { ParsedIdea } from './parseIdea';
+import type { ParsedIdea, Statement } from './parseIdea';
 import { parseIdea } from './parseIdea';
+import { planOpenTopicPost } from './planOpenTopicPost';
 import { planStatementPost } from './planStatementPost';
-import { planOpenTopicPost, planTopicPost } from './planTopicPost';
+import { planTopicPost } from './planTopicPost';
 import type { PostPlan } from './postPlan';
+import { hasTerminator } from './prose';
 import { orderByFreshness } from './rotation';
 import type { Style } from './style';
 import { createStyle } from './style';
 import type { WritingRequest, WrittenPost } from './writingRequest';
+
+const MAX_TOPIC_LENGTH = 38;
 
 /** Runs the stages that the local engine and the system model share. */
 export function analyzeRequest(request: WritingRequest) {
@@ -26,22 +28,31 @@ export function analyzeRequest(request: WritingRequest) {
   if ([request.idea, ...(request.photoTopics ?? [])].every(text => text.trim() === '')) {
     throw new RangeError('idea and photoTopics must not both be empty');
   }
-  const { lexicon } = getLanguagePack(request.language);
-  const idea = parseIdea(request.idea, lexicon);
-  const intent = classifyIntent(idea, request.postType, lexicon);
+  const pack = getLanguagePack(request.language);
+  const idea = parseIdea(request.idea, request.postType, pack);
+  const { categories, tone } = classifyIntent(idea, request.postType, pack);
+  // The patterns of `tip` announce a single tip.
+  const hasList = idea.statements.some(({ listStyle }) => listStyle);
+  const classification = { categories: categories.filter(id => id !== 'tip' || !hasList), tone };
   const ideaText = idea.statements.map(({ text }) => text).join('\n');
-  return { idea, intent, style: createStyle(request, INTENT_TONES[intent], ideaText) };
+  return { idea, style: createStyle(request, classification, ideaText) };
 }
 
-function planPost(
-  request: WritingRequest,
-  idea: ParsedIdea,
-  intent: Intent,
-  style: Style,
-): PostPlan {
-  if (intent === 'topic') return planTopicPost(request, idea, style);
-  if (intent === 'openTopic') return planOpenTopicPost(request, idea, style);
-  return planStatementPost(request, idea, intent, style);
+function isNounPhrase({ text, factKinds, isNegated }: Statement): boolean {
+  return (
+    text.length <= MAX_TOPIC_LENGTH &&
+    !hasTerminator(text) &&
+    !isNegated &&
+    !factKinds.includes('price')
+  );
+}
+
+function planPost(request: WritingRequest, idea: ParsedIdea, style: Style): PostPlan {
+  const [category] = idea.statements.length <= 1 ? style.categories : [];
+  if (category === 'topic' && idea.statements.every(isNounPhrase))
+    return planTopicPost(request, idea, style);
+  if (category === 'openTopic') return planOpenTopicPost(request, idea, style);
+  return planStatementPost(request, idea, style);
 }
 
 /** Prefers an angle of the requested post type, unless a recent post has used it. */
@@ -61,9 +72,9 @@ function findOccasionAngle(request: WritingRequest): IdentifiedAngle | undefined
  * @throws RangeError if `idea` is too long, or if both it and `photoTopics` are empty.
  */
 export function composePost(request: WritingRequest): WrittenPost {
-  const { idea, intent, style } = analyzeRequest(request);
+  const { idea, style } = analyzeRequest(request);
   const occasionAngle = findOccasionAngle(request);
   if (occasionAngle) return composeAnglePost(occasionAngle, request);
-  const plan = planPost(request, idea, intent, style);
+  const plan = planPost(request, idea, style);
   return fitPost(applyVoice(plan, style), style);
 }

@@ -29,24 +29,29 @@ const compileCues = cacheByKey((cues: Cues) =>
   }),
 );
 
+/** For fewer cues, searching for each is faster than splitting the text into words. */
+const MIN_INDEXED_CUE_COUNT = 10;
+
 /** Groups cues by their first word, so that a search costs little more for a longer list. */
 const indexCues = cacheByKey((cues: Cues) => {
   const cuesByWord = new Map<string, string[]>();
-  const wildcardCues: string[] = [];
+  const otherCues: string[] = [];
   for (const cue of compileCues(cues)) {
     const word = / ([^ ^$]+) /.exec(cue)?.[1];
-    if (word) cuesByWord.set(word, [...(cuesByWord.get(word) ?? []), cue]);
-    else wildcardCues.push(cue);
+    if (word && cues.length >= MIN_INDEXED_CUE_COUNT)
+      cuesByWord.set(word, [...(cuesByWord.get(word) ?? []), cue]);
+    else otherCues.push(cue);
   }
-  return { cuesByWord, wildcardCues };
+  return { cuesByWord, otherCues };
 });
 
 export function hasCue(searchText: string, cues: Cues): boolean {
-  const { cuesByWord, wildcardCues } = indexCues(cues);
+  const { cuesByWord, otherCues } = indexCues(cues);
   const isPresent = (cue: string) => searchText.includes(cue);
   return (
-    wildcardCues.some(isPresent) ||
-    searchText.split(' ').some(word => cuesByWord.get(word)?.some(isPresent))
+    otherCues.some(isPresent) ||
+    (cuesByWord.size > 0 &&
+      searchText.split(' ').some(word => cuesByWord.get(word)?.some(isPresent)))
   );
 }
 

@@ -58,6 +58,7 @@ function listReductions(plan: PostPlan): Draft[] {
     if (shorterHook.text.length < draft.hook.text.length) reduceDraft({ hook: shorterHook });
   }
   reduceDraft({ blocks: draft.blocks.filter(isUserText) });
+  reduceDraft({ cta: { ...draft.cta, text: draft.cta.text.replace(/\.$/, '') } });
   return drafts;
 }
 

@@ -1,5 +1,3 @@
-import type { CueIntent } from './intent';
-
 /**
  * Words or phrases that match whole words, ignoring case, accents and punctuation. A number
  * matches any number, `*` at either end matches the rest of a word, a leading `^` matches the
@@ -53,26 +51,14 @@ export interface Spelling {
 export interface Grammar {
   /** Articles, prepositions, pronouns, conjunctions and auxiliaries, as single words. */
   stopWords: readonly string[];
-  /** What starts a clause that has its own subject: `^we`, `^it`, `^then we`. */
-  subjectOpeners: Cues;
-  /** What starts a main clause after a comma: `subjectOpeners` and common imperatives. */
-  sentenceOpeners: Cues;
-  /** What starts a new sentence even with no punctuation before it: `^dm to`, `^link in bio`. */
-  runOnOpeners: Cues;
+  /** Requests that always start a sentence, in at most three words: `^dm to`, `^link in bio`. */
+  requestOpeners: Cues;
   /** What continues a sentence after a comma or a line break: `^but`, `^which`, `^with`. */
   continuations: Cues;
   /** What starts a clause that cannot stand alone: `^if`, `^when`, `^after`, `^due to`. */
   subordinators: Cues;
-  /** Common conjugated verbs, which tell a clause from a noun phrase. */
-  finiteVerbs: Cues;
-  /** What marks a question even without a question mark. */
-  questionOpeners: Cues;
-  /** The words for "and", which end a list and are dropped where a rambling sentence is split. */
+  /** The words for "and", which end a list. */
   andWords: readonly string[];
-  /** The words for "but" and "so", before which a rambling sentence may be split. */
-  butWords: readonly string[];
-  /** The words for "or". */
-  choiceWords: Cues;
   negations: Cues;
   /** Endings that are ignored when nouns are compared, longest first: `es`, `s`, `e`. */
   nounSuffixes: readonly string[];
@@ -81,26 +67,21 @@ export interface Grammar {
 export interface Calendar {
   /** Weekdays, months and words such as "tomorrow" and "weekend". */
   dateWords: Cues;
-  /** Single words that start or connect a date phrase: "this", "on", "until", "at". */
-  dateConnectors: readonly string[];
   /** Matches a time of day. No `g` flag. */
   timePattern: RegExp;
 }
 
 export interface Signals {
-  intents: Record<CueIntent, Cues>;
-  /** Phrases that contain an intent cue or a negation without meaning it: "don't miss". */
+  /** Words for death, grave illness and disaster. A post with one is never cheerful. */
+  graveWords: Cues;
+  /** Phrases that contain a grave word or a negation without meaning it: "to die for". */
   idioms: Cues;
-  /** Past-tense verbs and adverbs. They mark an anecdote, and an event that is already over. */
-  pastMarkers: Cues;
   /** A closing line is skipped when it and the idea match the same group. */
   themes: Record<'contact' | 'comment' | 'thanks' | 'apology', Cues>;
-  /** Matches the count that starts a title, with any article: "5 ", "my top 5 ". */
+  /** Matches the count that starts the title of a list, with any article: "my top 5 " before "tips". */
   titleCount: RegExp;
   /** Currency names; symbols are built in. */
   currencyWords: Cues;
-  /** Group 1 is a noun phrase that is certainly the topic of the statement. No `g` flag. */
-  topicPatterns: readonly RegExp[];
   /** Harmless words that may accompany a niche term in a trend: "recipe", "ideas", "easy". */
   trendModifiers: readonly string[];
   /** Niche synonyms that mean something else in a longer phrase: "craft beer", "nail artist". */

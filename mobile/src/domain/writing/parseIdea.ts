@@ -1,12 +1,19 @@
+import type { PostType } from '../posts/post';
+import { replaceRanges } from '../text/ranges';
 import { cleanText, separateHashtags } from './cleanText';
 import { hasCue, removeCues, toSearchText } from './cues';
 import type { FactKind } from './facts';
 import { findFactKinds } from './facts';
+import type { LanguagePack } from './languagePack';
 import type { Lexicon } from './lexicon';
-import { applyMarks } from './prose';
+import { predictQuestion } from './models/questions';
+import { predictSpelling } from './models/spelling';
+import type { Token } from './models/tokens';
+import { splitTokens } from './models/tokens';
+import { detectTypingHabits } from './models/typingHabits';
+import { applyMarks, hasTerminator } from './prose';
 import type { Segment } from './splitIdea';
 import { splitIdea } from './splitIdea';
-import { countWords } from './words';
 
 /** Its `text` is cleaned, but has no final period and is not yet capitalised. */
 export interface Statement extends Segment {
@@ -19,12 +26,14 @@ export interface Statement extends Segment {
 
 export interface ParsedIdea {
   statements: Statement[];
-  /** The instruction or label that was removed from the start, such as "tip:". */
-  preamble: string;
+  /** Those of all statements, with corrected `text` and a `mark` at the end of each statement. */
+  tokens: Token[];
   hashtags: string[];
+  /** True if the idea has a "haha" or "lol", which cleaning removes. */
+  hasLaughter: boolean;
 }
 
-const MAX_CHOICE_WORDS = 6;
+const LAUGHTER = /\b(?:a?(?:ha){2,}h?|(?:ja){3,}|k{3,}|lol|lmao|mdr|ptdr)\b|😂|🤣/i;
 
 /** The period of "a.m." or of the date "24.12." is part of the word. */
 function trimPunctuation(text: string, { spelling }: Lexicon): string {
@@ -35,15 +44,8 @@ function trimPunctuation(text: string, { spelling }: Lexicon): string {
     : trimmedText.replace(/\.$/, '');
 }
 
-/** "tea or coffee" is a question; "call or message" and "2 or 3 left" are not. */
-function isChoice(text: string, searchText: string, { grammar }: Lexicon): boolean {
-  return (
-    hasCue(searchText, grammar.choiceWords) &&
-    countWords(text) <= MAX_CHOICE_WORDS &&
-    !searchText.includes('0') &&
-    !hasCue(searchText, grammar.sentenceOpeners) &&
-    !hasCue(searchText, grammar.finiteVerbs)
-  );
+function hasQuestionMark(text: string): boolean {
+  return /\?[^\w=]*$/.test(text);
 }
 
 export function createStatement({ text, listStyle }: Segment, lexicon: Lexicon): Statement {
@@ -53,33 +55,53 @@ export function createStatement({ text, listStyle }: Segment, lexicon: Lexicon):
     listStyle,
     searchText,
     factKinds: findFactKinds(text, searchText, lexicon),
-    isQuestion: /\?[^\w=]*$/.test(text),
+    isQuestion: hasQuestionMark(text),
     isNegated: hasCue(searchText, lexicon.grammar.negations),
   };
 }
 
-function addQuestionMarks(segment: Segment, isFirst: boolean, lexicon: Lexicon): Segment {
-  const { text, listStyle } = segment;
-  if (listStyle || /[!:]$|\?./.test(text)) return segment;
-  const searchText = toSearchText(text);
-  const isQuestion =
-    text.endsWith('?') ||
-    hasCue(searchText, lexicon.grammar.questionOpeners) ||
-    (isFirst && isChoice(text, searchText, lexicon));
-  return isQuestion
-    ? { text: applyMarks(text, lexicon.spelling.questionMarks), listStyle }
-    : segment;
+function setFinalMark(tokens: readonly Token[], mark: Token['mark']): Token[] {
+  return tokens.map((token, index) => (index === tokens.length - 1 ? { ...token, mark } : token));
 }
 
-export function parseIdea(idea: string, lexicon: Lexicon): ParsedIdea {
-  const { text, hashtags } = separateHashtags(idea);
-  const cleanedText = cleanText(text, lexicon.spelling);
-  const body = cleanedText.replace(lexicon.spelling.preamble, '') || cleanedText;
-  const statements = splitIdea(body, lexicon)
-    .map(segment => ({ ...segment, text: trimPunctuation(segment.text, lexicon) }))
-    .filter(segment => segment.text !== '')
-    .map((segment, index) =>
-      createStatement(addQuestionMarks(segment, index === 0, lexicon), lexicon),
+export function parseIdea(idea: string, postType: PostType, pack: LanguagePack): ParsedIdea {
+  const { lexicon, models } = pack;
+  const { spelling } = lexicon;
+  const { text: prose, hashtags } = separateHashtags(idea);
+  const habits = detectTypingHabits(prose);
+  const cleanedText = cleanText(prose, spelling);
+  const body = cleanedText.replace(spelling.preamble, '') || cleanedText;
+  const segments = splitIdea(body, { lexicon, models, habits })
+    .map(segment => ({
+      ...segment,
+      text: trimPunctuation(segment.text, lexicon),
+      hasFinalMark: hasTerminator(segment.text),
+    }))
+    .filter(segment => segment.text !== '');
+  const tokenLists = segments.map(({ text }) => splitTokens(text, models.vocabulary, spelling));
+
+  const parts = segments.map(({ text, listStyle, hasFinalMark }, index) => {
+    const needsQuestionMarks = hasFinalMark
+      ? text.endsWith('?')
+      : !(listStyle ?? segments[index + 1]?.listStyle) &&
+        predictQuestion(tokenLists, index, postType, models.questions);
+    const finalMark = needsQuestionMarks || hasQuestionMark(text) ? '?' : '.';
+    const tokens = setFinalMark(tokenLists[index] ?? [], finalMark).map(
+      (token, tokenIndex, typedTokens) => ({
+        ...token,
+        text: predictSpelling(typedTokens, tokenIndex, models, habits),
+      }),
     );
-  return { statements, preamble: cleanedText.slice(0, cleanedText.length - body.length), hashtags };
+    const spelledText = replaceRanges(text, tokens, token => token.text);
+    const markedText = needsQuestionMarks
+      ? applyMarks(spelledText, spelling.questionMarks)
+      : spelledText;
+    return { tokens, statement: createStatement({ text: markedText, listStyle }, lexicon) };
+  });
+  return {
+    statements: parts.map(({ statement }) => statement),
+    tokens: parts.flatMap(({ tokens }) => tokens),
+    hashtags,
+    hasLaughter: LAUGHTER.test(prose),
+  };
 }

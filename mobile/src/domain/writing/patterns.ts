@@ -1,6 +1,7 @@
 import type { PostType } from '../posts/post';
-import type { Intent } from './intent';
+import type { Category } from './intent';
 import type { Cues } from './lexicon';
+import type { SubjectLines, Trade } from './subjects';
 import type { Address } from './voice';
 
 /**
@@ -13,23 +14,21 @@ import type { Address } from './voice';
 export type Template = string;
 
 export interface CtaPatterns {
+  /** Empty where there is nothing to come back to. */
   save: readonly Template[];
-  /** Never used on Facebook, which demotes posts that ask for shares. */
+  /** Facebook demotes posts that ask for shares, and gets one only with personal bad news. */
   share: readonly Template[];
 }
 
-export interface IntentPatterns {
-  /**
-   * Hooks that contain the idea's first statement, which the caption then omits. Each has `{lead}`
-   * (a sentence or a noun phrase), or both `{when}` and `{what}` (its closing date and the rest).
-   */
-  leadHooks: readonly Template[];
-  /** Hooks for when the first statement is too long. They may use `{topic}`. */
-  standaloneHooks: readonly Template[];
-  /** The sentence that follows the idea's own statements. It may use `{topic}`. */
-  closings: Record<PostType, readonly Template[]>;
+/** Every line must suit every idea of the category, from any trade. None has a slot. */
+export interface CategoryPatterns {
+  /** Whole sentences that precede the idea, best first. */
+  hooks: readonly Template[];
+  /** Sentences that follow the idea. A post type without any ends with the user's own words. */
+  closings: Partial<Record<PostType, readonly Template[]>>;
+  /** The caption when the hook holds the whole idea and no closing applies. */
+  remarks: readonly Template[];
   ctas: CtaPatterns;
-  /** Hashtags that suit every post of this intent. A serious intent has 4, to displace cheerful ones. */
   hashtags: readonly string[];
 }
 
@@ -37,28 +36,33 @@ export interface IntentPatterns {
 export interface FactHook {
   /** Matched against each statement that is not negated. Its first group is `{fact}`. */
   pattern: RegExp;
-  intents: readonly Intent[];
+  categories: readonly Category[];
   hooks: readonly Template[];
 }
 
 export interface Patterns {
-  intents: Record<Intent, IntentPatterns>;
-  factHooks: readonly FactHook[];
+  categories: Record<Category, CategoryPatterns>;
+  /** With `{topic}`, for a bare topic or a photo. Those of the post type come before `any`. */
+  topicHooks: Record<PostType | 'any', readonly Template[]>;
   /** With `{tip}`, at the end. They introduce a subject's tip after the user's own statements. */
   tipLines: readonly Template[];
+  /** The caption of a video whose idea is only its title. */
+  videoLines: readonly Template[];
   /** When neither the idea nor the samples show one. `professional` applies on LinkedIn. */
   defaultAddress: Record<'social' | 'professional', Address>;
   /** At most 24 characters, and neutral enough for bad news. */
   shortCtas: CtaPatterns;
-  /** For LinkedIn, except after serious news. */
+  /** For advice and opinions on LinkedIn. */
   professionalCtas: CtaPatterns;
   /** With `{link}`, at the end. */
   linkLines: readonly Template[];
   /** With `{location}`, at the end. */
   locationLines: readonly Template[];
-  /** Hashtags of common unlisted trades. The first entry whose cue is in the niche applies. */
+  /** The caption of a bare topic that is no known subject. */
+  tradeLines: readonly (Trade & SubjectLines)[];
+  /** Hashtags that suit any post of a trade. The first entry whose cue is in the niche applies. */
   tradeHashtags: readonly { cues: Cues; hashtags: readonly string[] }[];
-  /** Hashtags derived from any other unlisted niche, with `{niche}`. */
+  /** Hashtags derived from an unlisted niche of no known trade, with `{niche}`. */
   nicheHashtags: readonly Template[];
   /** Hashtags that suit any account, used last. */
   fallbackHashtags: readonly string[];

@@ -1,95 +1,99 @@
 import { isHookWithinLimits } from '../networks/limits';
-import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
-import { MAX_TEASER_COUNT, selectHookKind } from './hookCycle';
-import type { Intent } from './intent';
+import { isIntentKnown } from './intent';
 import type { Statement } from './parseIdea';
-import type { Template } from './patterns';
-import { rotateItems } from './rotation';
-import { selectLead } from './selectLead';
+import { hasTerminator } from './prose';
+import { forceLead, selectLead } from './selectLead';
 import type { Style } from './style';
 import type { Subject } from './subjects';
 import type { Phrase } from './templates';
-import { renderTemplates } from './templates';
-import { writeLeadHooks, writeOpenerHooks, writeStandaloneHooks } from './writeHooks';
-import { FEATURING_INTENTS } from './writeSubjectLines';
+import { moveRepetitionsLast } from './words';
+import type { Hook } from './writeHooks';
+import {
+  createPlainHook,
+  orderHooksByAttempt,
+  renderHooks,
+  writeLeadHooks,
+  writeOpeners,
+  writeTitles,
+} from './writeHooks';
 
 interface OpeningRequest {
   statements: Statement[];
-  intent: Intent;
   topic: string | undefined;
   subject: Subject | undefined;
 }
 
-/** A teaser takes room from the user's statements, which have priority under a tight limit. */
-const TEASER_AND_CTA_LENGTH = 140;
-
-/** A fact that opens the idea would be read twice in a row. */
-function findTeaserFact(statements: Statement[], pattern: RegExp): string | undefined {
-  const fact = statements
-    .filter(({ isNegated, isQuestion }) => !isNegated && !isQuestion)
-    .map(({ text }) => pattern.exec(text)?.[1])
-    .find(Boolean);
-  return fact && !statements[0]?.text.startsWith(fact) ? fact : undefined;
+/** Hooks that all suit one caption, and the statements that this caption must hold. */
+interface Opening {
+  hooks: Phrase[];
+  body: Statement[];
 }
 
-/** A teaser is a hook made from one fact or from the subject, ahead of the whole idea. */
-function writeTeasers({ statements, intent, subject }: OpeningRequest, style: Style): Phrase[] {
-  const { pack, limits, layout, target } = style;
-  const ideaLength = statements.reduce((length, { text }) => length + text.length, 0);
-  const hasRoom = layout !== 'overlay' && ideaLength + TEASER_AND_CTA_LENGTH <= limits.captionMax;
-  if (!hasRoom || statements[0]?.isQuestion) return [];
+/** With its blank line. */
+const SHORT_CTA_LENGTH = 20;
+const TWO_HASHTAGS_LENGTH = 30;
 
-  const renderTeasers = (templates: readonly Template[], fact?: string) =>
-    renderTemplates(
-      templates,
-      { fact },
-      { ...style, seed: style.seed - style.attemptIndex },
-      ({ id, text }) => isHookWithinLimits(text, limits) && !target.recentPatternIds?.includes(id),
-    );
-  const factTeasers = pack.patterns.factHooks
-    .filter(({ intents }) => intents.includes(intent))
-    .flatMap(({ pattern, hooks }) => renderTeasers(hooks, findTeaserFact(statements, pattern)));
-  const subjectTeasers =
-    subject && FEATURING_INTENTS.includes(intent) ? renderTeasers([subject.hook]) : [];
-  return [...factTeasers.slice(0, 1), ...subjectTeasers, ...factTeasers.slice(1)];
+/** A fact of the first statement would be read twice in a row. */
+function writeFactTeasers([, ...statements]: Statement[], style: Style): Hook[] {
+  const texts = statements.flatMap(({ text, isNegated, isQuestion }) =>
+    isNegated || isQuestion ? [] : text,
+  );
+  return style.pack.factHooks
+    .filter(({ categories }) => categories.some(category => style.categories.includes(category)))
+    .flatMap(({ pattern, hooks }) => {
+      const fact = texts.map(text => pattern.exec(text)?.[1]).find(Boolean);
+      return renderHooks(hooks, { fact }, style).slice(0, 1);
+    });
 }
 
-/** Returns hooks that all suit one caption, and the statements that this caption must hold. */
-export function planOpening(
-  request: OpeningRequest,
-  style: Style,
-): { hooks: Phrase[]; body: Statement[] } {
-  const { statements, intent, topic } = request;
-  const teasers = writeTeasers(request, style);
-  const teaserCount = Math.min(teasers.length, MAX_TEASER_COUNT);
-  const { kind, cyclePosition, frameSeed } = selectHookKind(teaserCount, style);
-  if (kind === 'teaser') {
+/** A title is found by search, so it names the topic wherever that fits. */
+function addTitles(teasers: Hook[], topic: string | undefined, style: Style): Hook[] {
+  if (!style.limits.titleMax || !topic) return teasers;
+  const titles = [...writeTitles(teasers, topic, style), createPlainHook(topic)];
+  return [...titles.filter(({ text }) => isHookWithinLimits(text, style.limits)), ...teasers];
+}
+
+/** Under a tight limit, the user's statements have priority over a teaser. */
+function getSpareLength(ideaText: string, { limits, layout }: Style): number {
+  const hashtagsLength = layout === 'overlay' ? 0 : TWO_HASHTAGS_LENGTH;
+  return limits.captionMax - ideaText.length - SHORT_CTA_LENGTH - hashtagsLength;
+}
+
+/** The hook is either the idea's first statement, or a teaser ahead of the whole idea. */
+export function planOpening({ statements, topic, subject }: OpeningRequest, style: Style): Opening {
+  const ideaText = statements.map(({ text }) => text).join('. ');
+  const spareLength = getSpareLength(ideaText, style);
+  const openers = moveRepetitionsLast(writeOpeners(style), ideaText, style.pack.lexicon.grammar);
+  const factTeasers = writeFactTeasers(statements, style);
+  const subjectTeasers = renderHooks(subject ? [subject.hook] : [], {}, style);
+  const allTeasers = addTitles([...factTeasers, ...subjectTeasers, ...openers], topic, style);
+  const teasers = allTeasers.filter(({ text }) => text.length <= spareLength);
+  const split =
+    selectLead(statements, style) ?? (teasers.length === 0 ? forceLead(statements, style) : null);
+  if (!split) {
     return {
-      hooks: [
-        ...rotateItems(teasers, cyclePosition),
-        ...writeStandaloneHooks(topic, intent, style),
-      ],
+      hooks: orderHooksByAttempt(teasers.length > 0 ? teasers : allTeasers, style),
       body: statements,
     };
   }
 
-  const { lead, body } = selectLead(statements, style);
-  // A hook that breaks off mid-sentence is the last resort, and never opens bad news.
-  const hasWholeHook = teasers.length > 0 || topic !== undefined || style.tone === 'serious';
-  const isLeadRejected =
-    lead?.text.endsWith('…') &&
-    body[0]?.text.startsWith('…') &&
-    hasWholeHook &&
-    style.layout !== 'overlay';
-  const leadHooks = lead && !isLeadRejected ? writeLeadHooks(lead, intent, style, teaserCount) : [];
-  const hasRoomForFrames = leadHooks.length > ALTERNATIVE_HOOK_COUNT && !lead?.text.endsWith('…');
-  if (kind === 'frame' && !hasRoomForFrames && style.layout === 'full' && !style.limits.titleMax) {
-    return {
-      hooks: writeOpenerHooks(topic, intent, { ...style, seed: frameSeed }),
-      body: statements,
-    };
-  }
-  return leadHooks.length > 0
-    ? { hooks: leadHooks, body }
-    : { hooks: [...writeStandaloneHooks(topic, intent, style), ...teasers], body: statements };
+  // The heading of a list stays first, and a teaser can only follow it.
+  const isHeading = Boolean(split.body[0]?.listStyle) && !hasTerminator(split.lead);
+  const leadHooks = [
+    createPlainHook(split.lead),
+    ...(isHeading ? writeTitles(openers, split.lead, style) : []),
+  ];
+  // The user's own words come first, unless they would leave the caption with a mere remark.
+  const isLeadBest =
+    Boolean(style.limits.titleMax) ||
+    !(isIntentKnown(style) || subject) ||
+    statements[0]?.isQuestion ||
+    (split.body.length > 0 && factTeasers.length === 0);
+  const candidates = [...teasers];
+  candidates.splice(isLeadBest ? 0 : 1, 0, ...leadHooks);
+  const hooks = orderHooksByAttempt(candidates, style);
+  const hooksWithLead = hooks.filter(hook => leadHooks.includes(hook));
+  return hooks[0] === hooksWithLead[0]
+    ? { hooks: [...hooksWithLead, ...writeLeadHooks(split.lead, openers, style)], body: split.body }
+    : { hooks: hooks.filter(hook => !leadHooks.includes(hook)), body: statements };
 }

@@ -1,22 +1,17 @@
-import { cleanText } from './cleanText';
-import { findTopic } from './findTopic';
-import type { Intent } from './intent';
+import { findTopic, getAffirmedOpening } from './findTopic';
 import type { ParsedIdea, Statement } from './parseIdea';
 import { createStatement } from './parseIdea';
 import { planOpening } from './planOpening';
 import type { PostPlan } from './postPlan';
 import { writeCtas } from './saveShareCta';
 import type { Style } from './style';
+import { getCategoryPatterns } from './style';
 import { findSubject } from './subjects';
 import { planHashtags } from './suggestHashtags';
 import { resolveVariants } from './templates';
-import {
-  appendParagraph,
-  layOutStatements,
-  writeBusinessLines,
-  writeClosing,
-} from './writeCaption';
-import { writeSubjectClosing } from './writeSubjectLines';
+import { appendParagraph, layOutStatements } from './writeCaption';
+import { writeBusinessLines, writeClosing } from './writeClosing';
+import { isFeaturing, writeSubjectClosing } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
 
 function completeFragment(statement: Statement, style: Style): Statement {
@@ -31,76 +26,47 @@ function completeFragment(statement: Statement, style: Style): Statement {
   );
 }
 
-/** In notes that are all bullets, the first bullet is the news, unless they are parallel. */
-function promoteFirstBullet(statements: Statement[], intent: Intent): Statement[] {
+/** In an announcement that is all bullets, the first is the news, unless it is a price list. */
+function promoteFirstBullet(statements: Statement[], { categories }: Style): Statement[] {
   const [first, ...rest] = statements;
   const isPriceList = [first, rest[0]].every(statement => statement?.factKinds.includes('price'));
-  const isParallel = isPriceList || intent === 'tip' || intent === 'update';
-  return first?.listStyle === 'bullet' && !isParallel
+  const isNews = categories.includes('promotion') || categories.includes('serious');
+  return first?.listStyle === 'bullet' && isNews && !isPriceList
     ? [{ ...first, listStyle: null }, ...rest]
     : statements;
-}
-
-/** Later words often name something only in passing: "two nights with breakfast". */
-const SUBJECT_WORD_COUNT = 8;
-
-function findIdeaSubject(statements: Statement[], photoTopics: readonly string[], style: Style) {
-  const opening = statements
-    .slice(0, 2)
-    .flatMap(({ text, isNegated, listStyle }) => (isNegated || listStyle ? [] : text.split(' ')))
-    .slice(0, SUBJECT_WORD_COUNT)
-    .join(' ');
-  return [opening, ...photoTopics].map(text => findSubject(text, style)).find(Boolean);
 }
 
 /** Plans a post around the user's own statements. */
 export function planStatementPost(
   { postType, photoTopics = [] }: WritingRequest,
   idea: ParsedIdea,
-  intent: Intent,
   style: Style,
 ): PostPlan {
-  const { lexicon, patterns } = style.pack;
-  const statements = promoteFirstBullet(idea.statements, intent).map(statement =>
+  const statements = promoteFirstBullet(idea.statements, style).map(statement =>
     completeFragment(statement, style),
   );
-  const foundTopic = statements[0] && findTopic(statements[0], lexicon);
-  const topic = foundTopic && cleanText(foundTopic, lexicon.spelling);
-  const subject = findIdeaSubject(statements, photoTopics, style);
-  const { hooks, body } = planOpening({ statements, intent, topic, subject }, style);
-  // The remainder of a divided first statement may be a fragment too.
-  const completedBody = body.map(statement =>
-    statements.includes(statement) ? statement : completeFragment(statement, style),
-  );
-  const subjectLines = writeSubjectClosing({ subject, intent, postType, statements }, style);
+  // Bad news is not advertised by its topic, which may be a victim's name.
+  const topics =
+    style.tone === 'serious' ? [] : [findTopic(idea.tokens, style.pack), ...photoTopics];
+  const topic = topics.find(Boolean);
+  const subjectText = isFeaturing(style)
+    ? (topic ?? getAffirmedOpening(idea.tokens, style.pack.lexicon))
+    : '';
+  const subject = subjectText ? findSubject(subjectText, style) : undefined;
+  const { hooks, body } = planOpening({ statements, topic, subject }, style);
   const closing =
-    subjectLines.length > 0
-      ? subjectLines
-      : writeClosing({ intent, postType, statements, topic, isRequired: body.length === 0 }, style);
-  // "Not vegan" must not be tagged #vegan, nor a story with what it mentions in passing. Bad news
-  // needs no tags beyond the niche's.
-  const taggedStatements =
-    style.tone === 'serious'
-      ? []
-      : statements
-          .slice(0, postType === 'story' ? 2 : undefined)
-          .filter(({ isNegated, isQuestion }) => !isNegated || isQuestion || intent === 'tip');
+    (subject && writeSubjectClosing({ subject, postType, statements }, style)) ??
+    writeClosing({ postType, statements, isRequired: body.length === 0 }, style);
+  const blocks = appendParagraph(layOutStatements(body, postType, style), closing, style);
   return {
     hooks,
-    blocks: [
-      ...appendParagraph(
-        layOutStatements(completedBody, postType, style, body === statements ? 1 : 0),
-        closing,
-        style,
-      ),
-      ...writeBusinessLines({ intent, postType, statements }, style),
-    ],
-    ctas: writeCtas(intent, style),
+    blocks: [...blocks, ...writeBusinessLines({ postType, statements }, style)],
+    ctas: writeCtas(style, `${hooks[0]?.text} ${blocks.at(-1)?.text}`),
     ...planHashtags(
       {
-        text: taggedStatements.map(({ text }) => text).join('\n'),
-        topics: topic && style.tone === 'bright' ? [topic] : photoTopics.slice(0, 1),
-        intentHashtags: patterns.intents[intent].hashtags,
+        text: topic ?? subjectText,
+        topics: topic ? [topic] : [],
+        categoryHashtags: getCategoryPatterns(style).hashtags,
         typedHashtags: idea.hashtags,
       },
       style,

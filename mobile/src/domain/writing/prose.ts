@@ -44,3 +44,15 @@ export function toSentence(text: string): string {
 export function applyMarks(text: string, [opening, closing]: Spelling['questionMarks']): string {
   return (text.includes(opening) ? '' : opening) + text.replace(/\s?[.!?]$/, '') + closing;
 }
+
+export function isLiteral(word: string): boolean {
+  return LITERAL_MARKER.test(word);
+}
+
+/** Whether a period after `word` belongs to it, as in "approx.", "z.B." and "3. März". */
+export function isAbbreviation(word: string, spelling: Spelling): boolean {
+  const stem = word.replace(/^\(|^[a-z]+['’]/i, '').toLowerCase();
+  const isOrdinal =
+    spelling.hasOrdinalPeriod && /^(?:\d{1,2}\.[-–/+]?)*(?:\d{1,2}|\d00+)$/.test(stem);
+  return isOrdinal || spelling.abbreviations.includes(stem) || /^[a-z](?:\.[a-z])+$/.test(stem);
+}

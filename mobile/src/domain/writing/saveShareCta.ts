@@ -1,39 +1,52 @@
 import { NETWORK_RULES } from '../../data/networkRules';
 import { SAVE_PROMPT_RULES } from '../../data/savePrompts';
-import { finishText } from './applyVoice';
 import { cacheByKey } from '../cacheByKey';
-import type { Intent } from './intent';
+import { finishText } from './applyVoice';
+import type { Category } from './intent';
 import type { CtaPatterns } from './patterns';
+import { orderByFreshness } from './rotation';
 import type { Style } from './style';
-import { createStyle } from './style';
+import { createStyle, getCategoryPatterns } from './style';
 import type { Phrase } from './templates';
 import { renderTemplates } from './templates';
+import { moveRepetitionsLast } from './words';
 import type { PostTarget } from './writingRequest';
+
+const PRACTICAL_CATEGORIES: readonly Category[] = ['announcement', 'advice'];
 
 const listAllCtas = cacheByKey(({ save, share }: CtaPatterns) => [...save, ...share]);
 
-/** Returns the preferred CTA for `intent`, followed by ever shorter ones. */
-export function writeCtas(intent: Intent, style: Style): Phrase[] {
-  const { target, layout, tone, isProfessional } = style;
-  const { intents, shortCtas, professionalCtas } = style.pack.patterns;
-  const listTemplates = (patterns: CtaPatterns) => {
-    if (NETWORK_RULES[target.network].demotesSharePrompts) return patterns.save;
-    // A story can be shared but not saved.
-    return layout === 'overlay' ? patterns.share : listAllCtas(patterns);
-  };
-  const selectCta = (patterns: CtaPatterns) =>
-    renderTemplates(listTemplates(patterns), {}, style).slice(0, 1);
-  const needsOwnCta = tone === 'serious' || intent === 'hiring';
-  const fullCtas = isProfessional && !needsOwnCta ? professionalCtas : intents[intent].ctas;
+function listCtaTemplates(patterns: CtaPatterns, { categories, layout, target, tone }: Style) {
+  // A story can be shared but not saved, and nobody saves another's personal loss.
+  const mayBePersonalLoss =
+    tone === 'serious' && !categories.some(id => PRACTICAL_CATEGORIES.includes(id));
+  if (layout === 'overlay' || mayBePersonalLoss) return patterns.share;
+  return NETWORK_RULES[target.network].demotesSharePrompts ? patterns.save : listAllCtas(patterns);
+}
+
+/** Returns the preferred CTA, which avoids the words of `precedingText`, then ever shorter ones. */
+export function writeCtas(style: Style, precedingText = ''): Phrase[] {
+  const { categories, isProfessional, pack, target } = style;
+  const { shortCtas, professionalCtas } = pack.patterns;
+  const isExpertise = categories.includes('advice') || categories.includes('thought');
+  const fullCtas =
+    isProfessional && isExpertise ? professionalCtas : getCategoryPatterns(style).ctas;
+  const renderCtas = (patterns: CtaPatterns) =>
+    renderTemplates(listCtaTemplates(patterns, style), {}, style);
+  const candidates = moveRepetitionsLast(renderCtas(fullCtas), precedingText, pack.lexicon.grammar);
   return [
-    ...(layout === 'overlay' ? [] : selectCta(fullCtas)),
-    ...selectCta(shortCtas),
+    ...orderByFreshness(candidates, 0, target.recentPatternIds ?? []).slice(0, 1),
+    ...renderCtas(shortCtas).sort((a, b) => b.text.length - a.text.length),
     { text: SAVE_PROMPT_RULES[target.language].shortestPrompt },
   ];
 }
 
 /** Returns a save or share prompt in the user's voice that suits a post on any subject. */
 export function writeSaveShareCta(target: Omit<PostTarget, 'niche'>): string {
-  const style = createStyle({ niche: '', ...target }, 'plain', '');
-  return finishText(writeCtas('update', style)[0]?.text ?? '', style);
+  const style = createStyle(
+    { niche: '', ...target },
+    { categories: ['everyday'], tone: 'plain' },
+    '',
+  );
+  return finishText(writeCtas(style)[0]?.text ?? '', style);
 }

@@ -1,7 +1,8 @@
 import { hasCue, toSearchText } from './cues';
 import { isDateOrTime } from './facts';
 import type { Lexicon } from './lexicon';
-import { splitAtDashes, splitClauses, splitSentences } from './splitSentences';
+import type { SplitContext } from './splitSentences';
+import { splitAtDashes, splitRunOn, splitSentences } from './splitSentences';
 
 export interface Segment {
   text: string;
@@ -17,12 +18,13 @@ function toItems(texts: string[], listStyle: Segment['listStyle']): Segment[] {
   return texts.map(text => ({ text, listStyle }));
 }
 
-function toProse(text: string, lexicon: Lexicon): Segment[] {
-  return toItems(splitClauses(text, lexicon), null);
+function toProse(text: string, context: SplitContext): Segment[] {
+  return toItems(splitRunOn(text, context), null);
 }
 
-function isTitle(text: string, { signals }: Lexicon): boolean {
-  return hasCue(toSearchText(text), signals.intents.openTopic);
+/** True for "3 rye tips" when that many items follow. */
+function isListTitle(text: string, itemCount: number, { signals }: Lexicon): boolean {
+  return Number(/\d+/.exec(signals.titleCount.exec(text)?.[0] ?? '')?.[0]) === itemCount;
 }
 
 /** The last "and" separates items only after a comma, or when `heading` announces one more item. */
@@ -39,41 +41,42 @@ function splitItems(text: string, heading: string, { grammar }: Lexicon): string
 }
 
 /** A closing request ("DM to order") follows the list instead of being its last item. */
-function toInlineList(heading: string, items: string[], lexicon: Lexicon): Segment[] | null {
+function toInlineList(heading: string, items: string[], context: SplitContext): Segment[] | null {
   if (items.length < MIN_INLINE_ITEMS) return null;
-  const { continuations, runOnOpeners, subordinators } = lexicon.grammar;
+  const { grammar, signals } = context.lexicon;
   const searchTexts = items.map(toSearchText);
-  const requestIndex = searchTexts.findIndex(text => hasCue(text, runOnOpeners));
-  const itemCount = requestIndex === -1 ? items.length : requestIndex;
+  const itemCount = items.length - Number(hasCue(searchTexts.at(-1) ?? '', signals.themes.contact));
   const itemsText = searchTexts.slice(0, itemCount).join('');
   const isSentence =
-    !isTitle(heading, lexicon) &&
-    (hasCue(itemsText, continuations) || hasCue(itemsText, subordinators));
+    !isListTitle(heading, itemCount, context.lexicon) &&
+    (hasCue(itemsText, grammar.continuations) || hasCue(itemsText, grammar.subordinators));
   if (itemCount < MIN_INLINE_ITEMS || isSentence || items.at(-1)?.endsWith('?')) return null;
   return [
-    ...toProse(heading, lexicon),
+    ...toProse(heading, context),
     ...toItems(items.slice(0, itemCount), 'bullet'),
-    ...toProse(items.slice(itemCount).join(', '), lexicon),
+    ...toProse(items.slice(itemCount).join(', '), context),
   ];
 }
 
-function findCommaList(sentence: string, lexicon: Lexicon): Segment[] | null {
+function findCommaList(sentence: string, context: SplitContext): Segment[] | null {
   if (!sentence.includes(', ') && !sentence.includes('; ')) return null;
   const [, heading = '', separator = '', rest = ''] =
     /^(.+?)( ?: | [-–—] |, )(.+)$/.exec(sentence) ?? [];
-  const isHeading = separator !== ', ' || isTitle(heading, lexicon);
-  return isHeading ? toInlineList(heading, splitItems(rest, heading, lexicon), lexicon) : null;
+  const items = splitItems(rest, heading, context.lexicon);
+  const isHeading = separator !== ', ' || isListTitle(heading, items.length, context.lexicon);
+  return isHeading ? toInlineList(heading, items, context) : null;
 }
 
-function splitSentence(sentence: string, lexicon: Lexicon): Segment[] {
-  const [heading = '', ...parts] = splitAtDashes(sentence, lexicon);
-  const list = toInlineList(heading, parts, lexicon) ?? findCommaList(sentence, lexicon);
+function splitSentence(sentence: string, context: SplitContext): Segment[] {
+  const [heading = '', ...parts] = splitAtDashes(sentence, context.lexicon);
+  const list = toInlineList(heading, parts, context) ?? findCommaList(sentence, context);
   if (list) return list;
-  const isOneSentence = hasCue(parts.map(toSearchText).join(''), lexicon.grammar.continuations);
-  return (isOneSentence ? [sentence] : [heading, ...parts]).flatMap(part => toProse(part, lexicon));
+  const { continuations } = context.lexicon.grammar;
+  const isOneSentence = hasCue(parts.map(toSearchText).join(''), continuations);
+  return (isOneSentence ? [sentence] : [heading, ...parts]).flatMap(part => toProse(part, context));
 }
 
-function splitLines(text: string, lexicon: Lexicon): Segment[] {
+function splitLines(text: string, context: SplitContext): Segment[] {
   const lines = text.split('\n').map(line => line.trim());
   const hasBullets = lines.some(line => BULLET_MARKER.test(line));
   let isAfterHeading = false;
@@ -81,7 +84,9 @@ function splitLines(text: string, lexicon: Lexicon): Segment[] {
     const isItem = BULLET_MARKER.test(line) || (isAfterHeading && !line.endsWith(':'));
     isAfterHeading = !hasBullets && line !== '' && (isAfterHeading || line.endsWith(':'));
     if (isItem) return toItems([line.replace(BULLET_MARKER, '')], 'bullet');
-    return splitSentences(line, lexicon).flatMap(sentence => splitSentence(sentence, lexicon));
+    return splitSentences(line, context.lexicon).flatMap(sentence =>
+      splitSentence(sentence, context),
+    );
   });
 }
 
@@ -96,13 +101,13 @@ function findNumberMarkers(text: string, lexicon: Lexicon): RegExpExecArray[] {
 }
 
 /** Splits cleaned `text` into statements and list items. Some may be empty. */
-export function splitIdea(text: string, lexicon: Lexicon): Segment[] {
-  const markers = findNumberMarkers(text, lexicon);
+export function splitIdea(text: string, context: SplitContext): Segment[] {
+  const markers = findNumberMarkers(text, context.lexicon);
   const numberedSegments = markers.flatMap((marker, index) => {
     const [item = '', ...lines] = text
       .slice(marker.index + marker[0].length, markers[index + 1]?.index)
       .split('\n');
-    return [...toItems([item], 'number'), ...splitLines(lines.join('\n'), lexicon)];
+    return [...toItems([item], 'number'), ...splitLines(lines.join('\n'), context)];
   });
-  return [...splitLines(text.slice(0, markers[0]?.index), lexicon), ...numberedSegments];
+  return [...splitLines(text.slice(0, markers[0]?.index), context), ...numberedSegments];
 }

@@ -1,35 +1,38 @@
+import { replaceRanges } from '../text/ranges';
 import { hasCue, hasCueAnywhere, toSearchText } from './cues';
-import { findFactKinds, isDateOrTime } from './facts';
+import { isDateOrTime } from './facts';
+import type { LanguagePack } from './languagePack';
 import type { Lexicon } from './lexicon';
-import { countWords, isStopWord } from './words';
+import { predictMarks } from './models/punctuation';
+import type { Token } from './models/tokens';
+import { joinTokens, splitTokens } from './models/tokens';
+import type { TypingHabits } from './models/typingHabits';
+import { isAbbreviation } from './prose';
+import { isStopWord } from './words';
+
+export interface SplitContext extends Pick<LanguagePack, 'lexicon' | 'models'> {
+  habits: TypingHabits;
+}
 
 const DASH = /^[-–—•|](?: |$)/;
-const BARE_PRICE = /^(?:R?[$€£] ?[\d.,]+|[\d.,]+\s?(?:€|[Ee]uros?))\.?$/;
-const FINISHED_SENTENCE = /^[¿¡]?[A-ZÀ-Þ].*[.!?]$/;
-const MIN_CLAUSE_WORDS = 3;
-const MAX_NOTE_WORDS = 8;
-const MIN_RAMBLE_WORDS = 24;
-const MIN_RAMBLE_PART_WORDS = 8;
+const FINISHED_SENTENCE = /^[¿¡]?[A-ZÀ-Þ].*[.!]$/;
+const ENCLOSED_TEXT = /\(.*?\)|["“„«].*?["”“»]|¿.*\?/g;
 
 function isSentenceEnd(word: string, nextWord: string, { spelling }: Lexicon): boolean {
   if (!/[.!?]$/.test(word) || !/^[\wÀ-ž¿¡"“„«$€£@]/.test(nextWord)) return false;
-  if (!word.endsWith('.')) return true;
-  const stem = word.slice(0, -1).replace(/^\(/, '').toLowerCase();
-  const isOrdinal =
-    spelling.hasOrdinalPeriod && /^(?:\d{1,2}\.[-–/+]?)*(?:\d{1,2}|\d00+)$/.test(stem);
-  return !isOrdinal && !spelling.abbreviations.includes(stem) && !/^[a-z](?:\.[a-z])+$/.test(stem);
+  return !word.endsWith('.') || !isAbbreviation(word.slice(0, -1), spelling);
 }
 
-/** Splits `text` before each word at which `isBoundary` holds, given the words since the last. */
+/** Splits `text` before each word at which `isBoundary` holds. */
 function splitWords(
   text: string,
-  isBoundary: (words: string[], index: number, startIndex: number) => boolean,
+  isBoundary: (words: string[], index: number) => boolean,
 ): string[] {
   const words = text.split(' ');
   const parts: string[] = [];
   let startIndex = 0;
   for (let index = 1; index <= words.length; index += 1) {
-    if (index === words.length || isBoundary(words, index, startIndex)) {
+    if (index === words.length || isBoundary(words, index)) {
       parts.push(words.slice(startIndex, index).join(' '));
       startIndex = index;
     }
@@ -64,89 +67,44 @@ export function splitAtDashes(text: string, lexicon: Lexicon): string[] {
   return parts.map(part => part.replace(DASH, ''));
 }
 
-function hasOpenBracket(text: string): boolean {
-  return text.lastIndexOf('(') > text.lastIndexOf(')') || text.split(/["“”„«»]/).length % 2 === 0;
-}
-
-/** A comma that is kept is never wrong, so it becomes a sentence end only on clear evidence. */
-function isCommaSplice(left: string, right: string, lexicon: Lexicon): boolean {
-  const { grammar } = lexicon;
-  if ((countWords(left) < 2 && !/\d/.test(left)) || hasOpenBracket(left)) return false;
-  const leftText = toSearchText(left);
-  if (!left.includes(', ') && hasCue(leftText, grammar.subordinators)) return false;
-
-  const rightText = toSearchText(right);
-  if (hasCue(rightText, grammar.runOnOpeners)) return true;
-  if (hasCue(rightText, grammar.continuations)) return false;
-  // In "my mother, who taught me to sew, retired" the verb belongs to the first segment.
-  const startsWithVerb = hasCue(toSearchText(right.split(' ')[0] ?? ''), grammar.finiteVerbs);
-  if (startsWithVerb && left.includes(', ') && !hasCue(rightText, grammar.questionOpeners))
-    return false;
-  if (countWords(left) < MIN_CLAUSE_WORDS && isStopWord(left.split(' ')[0] ?? '', grammar))
-    return false;
-  return (
-    hasCue(rightText, grammar.sentenceOpeners) ||
-    hasCue(rightText, grammar.questionOpeners) ||
-    (countWords(right) >= MIN_CLAUSE_WORDS && hasCue(rightText, grammar.finiteVerbs)) ||
-    findFactKinds(right, rightText, lexicon).some(kind =>
-      kind === 'quantity'
-        ? !left.includes(', ') && countWords(left) >= MIN_CLAUSE_WORDS
-        : !BARE_PRICE.test(right),
-    )
-  );
-}
-
-function splitRunOn(text: string, { grammar }: Lexicon): string[] {
-  if (!hasCueAnywhere(toSearchText(text), grammar.runOnOpeners)) return [text];
-  return splitWords(text, (words, index, startIndex) => {
-    const previousWord = words[index - 1] ?? '';
-    return (
-      index - startIndex >= 2 &&
-      !/['’,:&+]/.test(previousWord) &&
-      !isStopWord(previousWord, grammar) &&
-      hasCue(toSearchText(words.slice(index, index + 4).join(' ')), grammar.runOnOpeners) &&
-      !hasCue(toSearchText(words.slice(startIndex, index).join(' ')), grammar.subordinators)
-    );
+/** Ends the sentence before a set phrase such as "DM to order", unless a condition precedes it. */
+function markRequests(tokens: Token[], { grammar }: Lexicon): Token[] {
+  const searchText = toSearchText(joinTokens(tokens));
+  if (
+    !hasCueAnywhere(searchText, grammar.requestOpeners) ||
+    hasCue(searchText, grammar.subordinators)
+  )
+    return tokens;
+  return tokens.map((token, index) => {
+    const nextWords = toSearchText(joinTokens(tokens.slice(index + 1, index + 4)));
+    const endsSentence =
+      index > 0 && !isStopWord(token.key, grammar) && hasCue(nextWords, grammar.requestOpeners);
+    return endsSentence ? { ...token, mark: '.' } : token;
   });
 }
 
-/** Splits a very long sentence at conjunctions that start a main clause. */
-function splitRamble(text: string, { grammar }: Lexicon): string[] {
-  if (countWords(text) < MIN_RAMBLE_WORDS) return [text];
-  const conjunctions = [...grammar.andWords, ...grammar.butWords];
-  const parts = splitWords(text, (words, index, startIndex) => {
-    if (index - startIndex < MIN_RAMBLE_PART_WORDS || !conjunctions.includes(words[index] ?? ''))
-      return false;
-    const getNextWords = (offset: number) =>
-      toSearchText(words.slice(index + offset, index + 6).join(' '));
-    const hasSubject =
-      isStopWord(words[index + 1] ?? '', grammar) && hasCue(getNextWords(3), grammar.finiteVerbs);
-    return hasSubject || hasCue(getNextWords(1), grammar.subjectOpeners);
-  });
-  return parts.map(part =>
-    part.replace(/^(\S+) /, (match, word: string) =>
-      grammar.andWords.includes(word) ? '' : match,
-    ),
-  );
-}
-
-/** Splits a sentence that strings several statements together with commas or with nothing. */
-export function splitClauses(sentence: string, lexicon: Lexicon): string[] {
+/** Restores the commas of a run-on `sentence` and splits it where a period is missing. */
+export function splitRunOn(sentence: string, { lexicon, models, habits }: SplitContext): string[] {
   // A writer who set the capital and the period has also set the commas.
-  const isProse = sentence.includes(', ') || countWords(sentence) > MAX_NOTE_WORDS;
-  if (isProse && FINISHED_SENTENCE.test(sentence)) return [sentence];
-  const [firstSegment = '', ...segments] = sentence.split(/[,;] /);
-  const clauses: string[] = [];
-  let clause = firstSegment;
-  for (const segment of segments) {
-    if (isCommaSplice(clause, segment, lexicon)) {
-      clauses.push(clause);
-      clause = segment;
-    } else {
-      clause += `, ${segment}`;
-    }
-  }
-  return [...clauses, clause]
-    .flatMap(text => splitRunOn(text, lexicon))
-    .flatMap(text => splitRamble(text, lexicon));
+  if (FINISHED_SENTENCE.test(sentence)) return [sentence];
+
+  const { colon } = lexicon.spelling;
+  const tokens = splitTokens(sentence, models.vocabulary, lexicon.spelling);
+  const maskedSentence = sentence.replace(ENCLOSED_TEXT, text => text.replaceAll(' ', '_'));
+  const gaps = predictMarks(markRequests(tokens, lexicon), models, habits).flatMap(
+    (mark, index) => {
+      const [left, right] = [tokens[index], tokens[index + 1]];
+      if (!left || !right || mark === left.mark) return [];
+      // No mark is added inside brackets or quotes, or beside a symbol or an emoji.
+      const isBetweenWords =
+        /[a-z0-9@%€]\)?$/.test(left.key) &&
+        /^[a-z0-9@$€£¿]/.test(right.key) &&
+        maskedSentence[right.start - 1] === ' ';
+      const isAfterPeriod =
+        left.text.endsWith('.') && mark !== '.' && !lexicon.spelling.hasOrdinalPeriod;
+      return isBetweenWords && !isAfterPeriod ? { start: left.end, end: right.start, mark } : [];
+    },
+  );
+  const separators = { '': ' ', '-': '-', ',': ', ', ':': `${colon} `, '.': '\n', '?': '\n' };
+  return replaceRanges(sentence, gaps, ({ mark }) => separators[mark]).split('\n');
 }

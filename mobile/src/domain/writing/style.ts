@@ -2,8 +2,9 @@ import { getLanguagePack } from '../../data/languagePacks';
 import { getPostLimits } from '../networks/limits';
 import type { PostLimits } from '../networks/networkRule';
 import { hasCue, toSearchText } from './cues';
-import type { Tone } from './intent';
+import type { Classification } from './intent';
 import type { LanguagePack } from './languagePack';
+import type { CategoryPatterns } from './patterns';
 import { hashText } from './rotation';
 import type { Address, Person, Voice } from './voice';
 import { detectAddress, detectPerson, hasGroupAddress, measureVoice } from './voice';
@@ -13,12 +14,11 @@ import type { PostTarget } from './writingRequest';
 type Layout = 'full' | 'short' | 'compact' | 'overlay';
 
 /** What every stage after parsing needs to know about the writer and the destination. */
-export interface Style {
+export interface Style extends Classification {
   target: PostTarget;
   pack: LanguagePack;
   limits: PostLimits;
   layout: Layout;
-  tone: Tone;
   voice: Voice;
   person: Person;
   address: Address;
@@ -42,7 +42,11 @@ function selectLayout({ format }: PostTarget, { captionMax }: PostLimits): Layou
 }
 
 /** The person and address in `userText` override the voice, so that a post never mixes them. */
-export function createStyle(target: PostTarget, tone: Tone, userText: string): Style {
+export function createStyle(
+  target: PostTarget,
+  classification: Classification,
+  userText: string,
+): Style {
   const pack = getLanguagePack(target.language);
   const markers = pack.lexicon.voiceMarkers;
   const voice = measureVoice(target.voiceSamples, target.language);
@@ -60,7 +64,7 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
     pack,
     limits: target.network === 'threads' ? { ...limits, captionMax: THREADS_SAFE_LENGTH } : limits,
     layout: selectLayout(target, limits),
-    tone,
+    ...classification,
     voice,
     person: detectPerson(searchText, markers) ?? voice.person ?? defaultPerson,
     address:
@@ -70,4 +74,12 @@ export function createStyle(target: PostTarget, tone: Tone, userText: string): S
     seed: hashText(userText) + attemptIndex,
     attemptIndex,
   };
+}
+
+/** Returns the patterns of the narrowest category. */
+export function getCategoryPatterns({
+  pack,
+  categories: [category = 'any'],
+}: Style): CategoryPatterns {
+  return pack.patterns.categories[category];
 }

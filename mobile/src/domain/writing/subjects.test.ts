@@ -56,7 +56,7 @@ describe('a known subject', () => {
 describe('a fact hook', () => {
   it('keeps the qualifier of its fact', () => {
     expect(
-      composePost({ ...REQUEST, idea: 'everything is up to 30% off this weekend' }).hook,
+      composePost({ ...REQUEST, idea: 'sale this weekend. everything is up to 30% off' }).hook,
     ).toMatch(/^(How does up to 30% off sound\?|Up to 30% off\? Yes, really\.)$/);
   });
 

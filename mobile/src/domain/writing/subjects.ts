@@ -7,12 +7,8 @@ import type { Template } from './patterns';
 import type { Style } from './style';
 import { listContentWords, toStemText } from './words';
 
-/** What the writer knows about one subject. Each line is true whoever posts it. */
-export interface Subject {
-  /** Nouns that name it, in either number. Every line must suit every term. */
-  terms: string[];
-  /** At most 40 characters. It promises nothing that a caption must deliver. */
-  hook: Template;
+/** Sentences about a subject or a whole trade. Each is true whoever posts it. */
+export interface SubjectLines {
   /** Something that followers enjoy answering. */
   question: Template;
   /** Makes the reader want it, with no claim about price, stock or quality. */
@@ -23,11 +19,21 @@ export interface Subject {
   tip: Template;
 }
 
-/** Subjects apply only within their trade: a hairdresser's "honey" is a colour. */
-export interface SubjectGroup {
+export interface Subject extends SubjectLines {
+  /** Nouns that name it, in either number. Every line must suit every term. */
+  terms: string[];
+  /** At most 40 characters. It promises nothing that a caption must deliver. */
+  hook: Template;
+}
+
+export interface Trade {
   nicheIds: NicheId[];
   /** Matched against the user's own description of their niche. */
   tradeCues: Cues;
+}
+
+/** Subjects apply only within their trade: a hairdresser's "honey" is a colour. */
+export interface SubjectGroup extends Trade {
   subjects: Subject[];
 }
 
@@ -39,20 +45,31 @@ const getTermLister = cacheByKey((grammar: Grammar) =>
   ),
 );
 
+/** Those that name the user's own trade come before those of the wider niche. */
+function filterByTrade<Item extends Trade>(items: readonly Item[], { target }: Style): Item[] {
+  const nicheId = findNiche(target.niche, target.language)?.id;
+  const nicheText = toSearchText(target.niche);
+  return [
+    ...new Set([
+      ...items.filter(({ tradeCues }) => hasCue(nicheText, tradeCues)),
+      ...items.filter(({ nicheIds }) => nicheId && nicheIds.includes(nicheId)),
+    ]),
+  ];
+}
+
+/** Returns lines that suit any topic of the user's trade. */
+export function findTradeLines(style: Style): SubjectLines | undefined {
+  return filterByTrade(style.pack.patterns.tradeLines, style)[0];
+}
+
 /**
  * Returns the subject of the user's trade that `text` names first. Two different subjects side by
  * side, as in "coffee cake", name a third thing and give none.
  */
-export function findSubject(text: string, { pack, target }: Style): Subject | undefined {
-  const { grammar } = pack.lexicon;
-  const nicheId = findNiche(target.niche, target.language)?.id;
-  const nicheText = toSearchText(target.niche);
+export function findSubject(text: string, style: Style): Subject | undefined {
+  const { grammar } = style.pack.lexicon;
   const stemText = toStemText(text, grammar);
-  const [first, ...others] = pack.subjectGroups
-    .filter(
-      ({ nicheIds, tradeCues }) =>
-        (nicheId && nicheIds.includes(nicheId)) || hasCue(nicheText, tradeCues),
-    )
+  const [first, ...others] = filterByTrade(style.pack.subjectGroups, style)
     .flatMap(getTermLister(grammar))
     .map(({ subject, stems }) => {
       const start = stemText.indexOf(stems);

@@ -13,7 +13,7 @@ import { findNiche, isNicheMatch } from './niches';
 import type { PostPlan } from './postPlan';
 import { rotateItems } from './rotation';
 import type { Style } from './style';
-import { countWords, findPhrases, isStopWord, toStemText } from './words';
+import { countWords, findPhrases, isStopWord, stemWord, toStemText } from './words';
 import type { WritingContext } from './writingRequest';
 
 interface HashtagRequest extends Pick<
@@ -24,7 +24,7 @@ interface HashtagRequest extends Pick<
   seed?: number;
   /** Noun phrases that are known to be what the post is about. */
   topics?: readonly string[];
-  intentHashtags?: readonly string[];
+  categoryHashtags?: readonly string[];
   isSerious?: boolean;
 }
 
@@ -94,19 +94,10 @@ function listNicheTags({ hashtags }: Niche, seed: number): string[] {
   return hashtags.medium.flatMap((_, index) => columns.flatMap(tags => tags[index] ?? []));
 }
 
-/** The broadest tags only name the trade, whereas narrower ones are often cheerful. */
-function listNeutralTags({ hashtags }: Niche, ownTags: string[]): string[] {
-  const foldedOwnTags = ownTags.map(foldText);
-  return hashtags.large.filter(tag => !foldedOwnTags.includes(foldText(tag)));
-}
-
-function listTradeTags(
+function deriveNicheTags(
   niche: string,
   { lexicon: { grammar }, patterns }: LanguagePack,
-): readonly string[] {
-  const nicheText = toSearchText(niche);
-  const trade = patterns.tradeHashtags.find(({ cues }) => hasCue(nicheText, cues));
-  if (trade) return trade.hashtags;
+): string[] {
   const [ownTag] = listOwnNicheTags(niche, grammar);
   const templates = patterns.nicheHashtags.slice(0, countWords(niche) > 1 ? 1 : undefined);
   return ownTag
@@ -114,10 +105,28 @@ function listTradeTags(
     : [];
 }
 
-/** `#panadería` and `#panaderia` are different tags, but side by side they look like a typo. */
-function removeAccentVariants(tags: string[]): string[] {
-  const foldedTags = tags.map(foldText);
-  return tags.filter((tag, index) => foldedTags.indexOf(foldText(tag)) === index);
+/** A trade such as "nail studio" is narrower than its niche, so its tags come first. */
+function listTradeTags(
+  { niche, seed = 0, isSerious }: HashtagRequest,
+  listedNiche: Niche | null,
+  pack: LanguagePack,
+): readonly string[] {
+  const nicheText = toSearchText(niche);
+  const trade = pack.patterns.tradeHashtags.find(({ cues }) => hasCue(nicheText, cues));
+  if (!listedNiche) return trade?.hashtags ?? deriveNicheTags(niche, pack);
+  // The broadest tags only name the niche, whereas narrower ones are often cheerful.
+  const nicheTags = isSerious
+    ? listedNiche.hashtags.large
+    : listNicheTags(listedNiche, Math.abs(seed));
+  return [...(trade?.hashtags ?? []), ...nicheTags];
+}
+
+/** `#panadería` and `#panaderias` are different tags, but side by side they look like a typo. */
+function removeVariants(tags: string[], grammar: Grammar): string[] {
+  const stems = foldText(tags.join(' '))
+    .split(' ')
+    .map(tag => stemWord(tag, grammar));
+  return tags.filter((_, index) => stems.indexOf(stems[index] ?? '') === index);
 }
 
 /** Returns unflagged hashtags for `text`, best first, without `#`. */
@@ -152,9 +161,7 @@ export function suggestHashtags(request: HashtagRequest): string[] {
   const subjectTags = [...tagsByStem.values()].filter(
     (tag, _, tags) => !tags.some(other => other !== tag && other.includes(tag)),
   );
-  const nicheTags = listedNiche
-    ? listNicheTags(listedNiche, Math.abs(seed))
-    : listTradeTags(niche, pack);
+  const nicheTags = listTradeTags(request, listedNiche, pack);
 
   // A trend of the niche may still be about something other than this post.
   const isRelevant = (tag: string) =>
@@ -169,22 +176,22 @@ export function suggestHashtags(request: HashtagRequest): string[] {
     .sort((a, b) => b.score - a.score)
     .flatMap(({ label }) => parseHashtagInput(label));
 
-  return removeAccentVariants([
-    ...subjectTags.slice(0, 1),
-    ...ownTags.slice(0, 1),
-    ...parseHashtagInput(request.businessDetails?.hashtags.join(' ') ?? ''),
-    ...subjectTags.slice(1, MAX_SUBJECT_COUNT),
-    ...trendTags.slice(0, 1),
-    ...ownTags.slice(1),
-    ...(request.isSerious && listedNiche ? listNeutralTags(listedNiche, ownTags) : nicheTags).slice(
-      0,
-      1,
-    ),
-    ...(request.intentHashtags ?? []),
-    ...nicheTags,
-    ...subjectTags.slice(MAX_SUBJECT_COUNT),
-    ...rotateItems(pack.patterns.fallbackHashtags, seed),
-  ]).filter(tag => !findTagListEntry(tag, tagList));
+  return removeVariants(
+    [
+      ...subjectTags.slice(0, 1),
+      ...ownTags.slice(0, 1),
+      ...parseHashtagInput(request.businessDetails?.hashtags.join(' ') ?? ''),
+      ...subjectTags.slice(1, MAX_SUBJECT_COUNT),
+      ...trendTags.slice(0, 1),
+      ...ownTags.slice(1),
+      ...nicheTags.slice(0, 1),
+      ...(request.categoryHashtags ?? []),
+      ...nicheTags,
+      ...subjectTags.slice(MAX_SUBJECT_COUNT),
+      ...rotateItems(pack.patterns.fallbackHashtags, seed),
+    ],
+    grammar,
+  ).filter(tag => !findTagListEntry(tag, tagList));
 }
 
 /** Selects a post's hashtags: the user's unflagged ones, then suggestions up to the usual count. */
@@ -192,7 +199,7 @@ export function planHashtags(
   {
     typedHashtags = [],
     ...source
-  }: Pick<HashtagRequest, 'text' | 'topics' | 'intentHashtags'> & {
+  }: Pick<HashtagRequest, 'text' | 'topics' | 'categoryHashtags'> & {
     typedHashtags?: readonly string[];
   },
   { target, limits, layout, seed, tone }: Style,

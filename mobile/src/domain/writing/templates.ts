@@ -54,28 +54,27 @@ const compileTemplates = cacheByKey((templates: readonly Template[]) =>
   })),
 );
 
-export interface RenderedTemplate extends Required<Phrase> {
-  /** With its variants resolved and its slots still empty. */
-  frame: string;
-}
-
-/** Renders the `templates` that suit `style` and `slots` and pass `isAccepted`, freshest first. */
-export function renderTemplates(
+/** Renders the `templates` that suit `style` and `slots`, in their own order. */
+export function fillTemplates(
   templates: readonly Template[],
   slots: Slots,
   style: Style,
-  isAccepted: (candidate: RenderedTemplate) => boolean = () => true,
-): RenderedTemplate[] {
+): Required<Phrase>[] {
   const allowsCasual = !style.isProfessional && style.voice.address !== 'formal';
-  const candidates = compileTemplates(templates)
+  return compileTemplates(templates)
     .filter(
       ({ isCasual, slotNames }) =>
         (allowsCasual || !isCasual) && slotNames.every(name => slots[name]),
     )
-    .map(({ id, source }) => {
-      const frame = resolveVariants(source, style);
-      return { id, frame, text: fillSlots(frame, slots) };
-    })
-    .filter(isAccepted);
-  return orderByFreshness(candidates, style.seed, style.target.recentPatternIds ?? []);
+    .map(({ id, source }) => ({ id, text: fillSlots(resolveVariants(source, style), slots) }));
+}
+
+/** `fillTemplates`, ordered by the seed, with the patterns of recent posts last. */
+export function renderTemplates(
+  templates: readonly Template[],
+  slots: Slots,
+  style: Style,
+): Required<Phrase>[] {
+  const { recentPatternIds = [] } = style.target;
+  return orderByFreshness(fillTemplates(templates, slots, style), style.seed, recentPatternIds);
 }

@@ -25,7 +25,7 @@ export function listContentWords(text: string, grammar: Grammar): string[] {
 
 const MIN_STEM_LENGTH = 3;
 
-function stemWord(word: string, { nounSuffixes }: Grammar): string {
+export function stemWord(word: string, { nounSuffixes }: Grammar): string {
   for (const suffix of nounSuffixes) {
     if (word.endsWith(suffix) && word.length - suffix.length >= MIN_STEM_LENGTH) {
       return word.slice(0, -suffix.length);
@@ -36,6 +36,19 @@ function stemWord(word: string, { nounSuffixes }: Grammar): string {
 
 export function listStems(text: string, grammar: Grammar): string[] {
   return listContentWords(text, grammar).map(word => stemWord(word, grammar));
+}
+
+/** Moves the `phrases` that repeat a content word of `text` behind the others. */
+export function moveRepetitionsLast<Item extends { text: string }>(
+  phrases: readonly Item[],
+  text: string,
+  grammar: Grammar,
+): Item[] {
+  const stems = new Set(listStems(text, grammar));
+  const distinctPhrases = phrases.filter(
+    phrase => !listStems(phrase.text, grammar).some(stem => stems.has(stem)),
+  );
+  return [...new Set([...distinctPhrases, ...phrases])];
 }
 
 /** One result includes another exactly when the text mentions that phrase, in either number. */

@@ -1,51 +1,24 @@
 import { isHookWithinLimits } from '../networks/limits';
-import { cacheByKey } from '../cacheByKey';
-import { selectHookIntent } from './classifyIntent';
+import type { PostType } from '../posts/post';
 import { repairWord } from './cleanText';
-import { hasCue } from './cues';
-import { splitClosingDate } from './facts';
 import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
-import { selectHookKind } from './hookCycle';
-import type { Intent } from './intent';
-import type { LanguagePack } from './languagePack';
-import type { Statement } from './parseIdea';
-import type { IntentPatterns, Template } from './patterns';
+import type { Template } from './patterns';
 import { capitalizeText, toSentence } from './prose';
-import { createPatternId } from './rotation';
+import { createPatternId, orderByFreshness, rotateItems } from './rotation';
 import type { Style } from './style';
-import type { Phrase, RenderedTemplate } from './templates';
-import { renderTemplates, resolveVariants } from './templates';
-import { listStems, splitFoldedWords } from './words';
+import type { Phrase, Slots } from './templates';
+import { fillTemplates } from './templates';
+import { toStemText } from './words';
 
-const getCommonWords = cacheByKey(
-  ({ lexicon: { calendar, grammar, signals }, content }: LanguagePack) => {
-    const topics = Object.values(content.niches).flatMap(niche => niche.topics);
-    const phrases = [
-      calendar.dateWords,
-      grammar.stopWords,
-      grammar.sentenceOpeners,
-      topics,
-      ...Object.values(signals.intents),
-    ];
-    return new Set(splitFoldedWords(phrases.flat().join(' ')));
-  },
-);
+export type Hook = Required<Phrase>;
 
-/** Prepares `text` to follow a colon. An unknown first word may be a name and keeps its capital. */
+/** Consecutive attempts go through this many hooks before the first returns. */
+const HOOK_CYCLE_LENGTH = 13;
+/** Different ideas start with different ones of a list's first, and best, hooks. */
+const FIRST_CHOICE_COUNT = 3;
+
+/** Prepares a pack's own text to follow a colon. */
 export function toInlineCase(text: string, { pack }: Style): string {
-  const { spelling } = pack.lexicon;
-  if (spelling.capitalizesAfterColon) return capitalizeText(text);
-  return text.replace(
-    /^([¿¡]?)([A-ZÀ-Þ][a-zà-ÿ]*)(?=['’](?!s [A-Z])| [^A-ZÀ-Þ]|$)/,
-    (match, opening: string, word: string) =>
-      getCommonWords(pack).has(splitFoldedWords(word).join(''))
-        ? opening + repairWord(word.toLowerCase(), spelling)
-        : match,
-  );
-}
-
-/** `toInlineCase` for a pack's own text, which never starts with an unknown name. */
-export function toInlinePackCase(text: string, { pack }: Style): string {
   const { spelling } = pack.lexicon;
   return spelling.capitalizesAfterColon
     ? text
@@ -54,110 +27,74 @@ export function toInlinePackCase(text: string, { pack }: Style): string {
       );
 }
 
-/** Returns hooks that all state `lead`, best first. `teaserCount` teasers share their cycle. */
-export function writeLeadHooks(
-  lead: Statement,
-  intent: Intent,
-  style: Style,
-  teaserCount = 0,
-): Phrase[] {
-  const { lexicon, patterns } = style.pack;
-  const statement = lead.text.replace(/\s?:$/, '') || lead.text;
-  const inlineLead = toInlineCase(statement, style);
-  const dateSplit = lead.isNegated ? null : splitClosingDate(inlineLead, lexicon);
-  const slots = { lead: inlineLead.replace(/\s?: /, ' – '), ...dateSplit };
-  const leadStems = listStems(statement, lexicon.grammar);
-  const isGreeting = hasCue(lead.searchText, lexicon.voiceMarkers.greetings);
-
-  const isAccepted = ({ frame, text }: RenderedTemplate) =>
-    isHookWithinLimits(text, style.limits) &&
-    (!statement.endsWith('…') || frame.endsWith('{lead}')) &&
-    (!isGreeting || frame.startsWith('{lead}')) &&
-    !listStems(frame.replace(/\{\w+\}/g, ''), lexicon.grammar).some(stem =>
-      leadStems.includes(stem),
-    );
-
-  const { leadHooks } = patterns.intents[selectHookIntent(lead, intent, lexicon)];
-  const { kind, frameSeed: seed } = selectHookKind(teaserCount, style);
-  const hooks: Phrase[] = renderTemplates(leadHooks, slots, { ...style, seed }, isAccepted).slice(
-    0,
-    1 + ALTERNATIVE_HOOK_COUNT,
-  );
-  // Alone, an open topic's title would promise content that the caption lacks.
-  if (intent === 'openTopic') return hooks;
-
-  const sentence = toSentence(statement);
-  const needsPeriod = /[.!?] /.test(statement) && isHookWithinLimits(sentence, style.limits);
-  const plainHook = {
-    id: createPatternId(statement),
-    text: needsPeriod ? sentence : capitalizeText(statement),
-  };
-  // A statement that had to be cut has no room to spare for a frame.
-  const isPlainFirst =
-    statement.endsWith('…') ||
-    (kind === 'plain' && !style.target.recentPatternIds?.includes(plainHook.id));
-  hooks.splice(isPlainFirst ? 0 : 1, 0, plainHook);
-  return hooks;
+/** Puts `topic` before each of `hooks` that does not name it, and keeps those that fit. */
+export function writeTitles(hooks: Hook[], topic: string, style: Style): Hook[] {
+  const { grammar, spelling } = style.pack.lexicon;
+  const topicStems = toStemText(topic, grammar);
+  const prefixTopic = (text: string) =>
+    toStemText(text, grammar).includes(topicStems)
+      ? text
+      : `${capitalizeText(topic)}${spelling.colon} ${toInlineCase(text, style)}`;
+  return hooks
+    .map(({ id, text }) => ({ id, text: prefixTopic(text) }))
+    .filter(({ text }) => isHookWithinLimits(text, style.limits) && !/:.*:/.test(text));
 }
 
-/** Returns hooks that state nothing but `topic`, which they name whenever it fits. */
-export function writeStandaloneHooks(
-  topic: string | undefined,
-  intent: Intent,
-  style: Style,
-): Phrase[] {
-  const { intents } = style.pack.patterns;
-  const slots = { topic: topic && toInlineCase(topic, style) };
-  const renderHooks = (templates: readonly Template[], hasTopic: boolean) =>
-    renderTemplates(
-      templates,
-      slots,
-      style,
-      ({ frame, text }) =>
-        frame.includes('{topic}') === hasTopic && isHookWithinLimits(text, style.limits),
-    );
+/** Renders the `templates` that fit the network's hook limit, best first. */
+export function renderHooks(templates: readonly Template[], slots: Slots, style: Style): Hook[] {
+  const hooks = fillTemplates(templates, slots, style).filter(({ text }) =>
+    isHookWithinLimits(text, style.limits),
+  );
   return [
-    ...renderHooks(intents[intent].standaloneHooks, true),
-    ...renderHooks(intents[intent === 'topic' ? 'update' : intent].standaloneHooks, false),
-  ].slice(0, 1 + ALTERNATIVE_HOOK_COUNT);
+    ...rotateItems(hooks.slice(0, FIRST_CHOICE_COUNT), style.seed - style.attemptIndex),
+    ...hooks.slice(FIRST_CHOICE_COUNT),
+  ];
 }
 
-const listOpeners = cacheByKey(({ leadHooks, standaloneHooks }: IntentPatterns) => [
-  ...standaloneHooks,
-  ...leadHooks
-    .filter(hook => hook.endsWith(' {lead}'))
-    .map(hook => hook.replace(/(?:\s?:)? \{lead\}$/, '')),
-]);
-
-/** `writeStandaloneHooks` with more variety: a frame without its statement is a hook too. */
-export function writeOpenerHooks(
-  topic: string | undefined,
-  intent: Intent,
-  style: Style,
-): Phrase[] {
-  const slots = { topic: topic && toInlineCase(topic, style) };
-  return renderTemplates(
-    listOpeners(style.pack.patterns.intents[intent]),
-    slots,
-    style,
-    ({ text }) => isHookWithinLimits(text, style.limits),
-  ).slice(0, 1 + ALTERNATIVE_HOOK_COUNT);
-}
-
-/** Returns the user's statement inside a `hook` that a lead pattern produced, otherwise `hook`. */
-export function removeHookFrame(hook: string, style: Style): string {
-  const lowerCaseHook = hook.toLowerCase();
-  const templates = Object.values(style.pack.patterns.intents).flatMap(
-    ({ leadHooks }) => leadHooks,
-  );
-  for (const template of templates) {
-    const [prefix = '', suffix] = resolveVariants(template.replace('~', ''), style)
-      .toLowerCase()
-      .split('{lead}');
-    if (suffix === undefined || !lowerCaseHook.startsWith(prefix)) continue;
-    // The voice may have replaced the final period with an exclamation mark or an emoji.
-    const endIndex = lowerCaseHook.lastIndexOf(suffix.slice(0, -1));
-    if (endIndex > prefix.length) return capitalizeText(hook.slice(prefix.length, endIndex));
+/** Returns sentences that can precede the idea, those of its narrowest category first. */
+export function writeOpeners(style: Style): Hook[] {
+  const openers = new Map<string, Hook>();
+  for (const category of style.categories) {
+    if (openers.size > HOOK_CYCLE_LENGTH) break;
+    for (const hook of renderHooks(style.pack.patterns.categories[category].hooks, {}, style)) {
+      openers.set(hook.id, hook);
+    }
   }
-  return hook;
+  return [...openers.values()];
+}
+
+/** Returns hooks that state nothing but `topic`, those of the post type first. */
+export function writeTopicHooks(topic: string, postType: PostType, style: Style): Hook[] {
+  const { topicHooks } = style.pack.patterns;
+  return [topicHooks[postType], topicHooks.any].flatMap(templates =>
+    renderHooks(templates, { topic }, style),
+  );
+}
+
+export function createPlainHook(lead: string): Hook {
+  return { id: createPatternId(lead), text: capitalizeText(lead) };
+}
+
+/** Returns alternatives to the hook `lead`: an opener, followed by `lead`. */
+export function writeLeadHooks(lead: string, openers: Hook[], { limits }: Style): Hook[] {
+  const sentence = toSentence(lead);
+  return openers
+    .filter(({ text }) => `${text}. ${sentence}`.length <= limits.hookVisibleChars)
+    .slice(0, ALTERNATIVE_HOOK_COUNT)
+    .map(({ id, text }) => ({ id, text: `${toSentence(text)} ${sentence}` }));
+}
+
+/** Orders `hooks`, which are best first, so that the one for this attempt leads. */
+export function orderHooksByAttempt(hooks: Hook[], { attemptIndex, target }: Style): Hook[] {
+  const cycle = rotateItems(hooks.slice(0, HOOK_CYCLE_LENGTH), attemptIndex);
+  return orderByFreshness(cycle, 0, target.recentPatternIds ?? []);
+}
+
+/** Returns the user's statement from a `hook` that starts with an opener, otherwise `hook`. */
+export function removeOpener(hook: string, style: Style): string {
+  const [, start = '', statement] = /^(.+?\??)[.:!]? (?<=[.:!?] )(.+)$/.exec(hook) ?? [];
+  const isOpener = Object.values(style.pack.patterns.categories).some(({ hooks }) =>
+    fillTemplates(hooks, {}, style).some(({ text }) => text.toLowerCase() === start.toLowerCase()),
+  );
+  return statement && isOpener ? capitalizeText(statement) : hook;
 }

@@ -1,26 +1,18 @@
 import type { PostType } from '../posts/post';
-import type { Intent } from './intent';
+import type { Category } from './intent';
 import type { Statement } from './parseIdea';
 import type { Block } from './postPlan';
 import { createPatternId } from './rotation';
 import type { Style } from './style';
-import type { Subject } from './subjects';
+import type { SubjectLines } from './subjects';
 import { renderTemplates, resolveVariants } from './templates';
 import { listStems } from './words';
 import { getParagraphSeparator } from './writeCaption';
-import { toInlinePackCase } from './writeHooks';
+import { toInlineCase } from './writeHooks';
 
-type SubjectLine = 'question' | 'pitch' | 'scene' | 'tip';
+type SubjectLine = keyof SubjectLines;
 
-/** Intents that present their subject favourably, so that all of its lines apply. */
-export const FEATURING_INTENTS: readonly Intent[] = [
-  'offer',
-  'launch',
-  'product',
-  'showcase',
-  'booking',
-  'behindTheScenes',
-];
+const FEATURING_CATEGORIES: readonly Category[] = ['goods', 'work', 'booking'];
 
 const FEATURING_CLOSINGS: Record<PostType, SubjectLine> = {
   engage: 'question',
@@ -32,7 +24,7 @@ const FEATURING_CLOSINGS: Record<PostType, SubjectLine> = {
 const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
   engage: ['scene', 'question'],
   soft_sell: ['pitch'],
-  story: ['scene', 'pitch'],
+  story: ['scene', 'question'],
   teach: ['tip', 'question'],
 };
 
@@ -40,14 +32,19 @@ const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
 const ALTERNATIVE_TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
   engage: ['tip', 'question'],
   soft_sell: ['scene'],
-  story: ['scene', 'question'],
+  story: ['scene', 'pitch'],
   teach: ['scene', 'tip'],
 };
 
 /** A line that shares more words than this with the idea repeats or contradicts it. */
 const MAX_SHARED_WORD_COUNT = 2;
 
-function createBlock(subject: Subject, line: SubjectLine, style: Style): Block {
+/** Whether the idea presents its subject favourably, so that all of the subject's lines apply. */
+export function isFeaturing({ categories }: Style): boolean {
+  return FEATURING_CATEGORIES.some(category => categories.includes(category));
+}
+
+function createBlock(subject: SubjectLines, line: SubjectLine, style: Style): Block {
   return {
     id: createPatternId(subject[line]),
     text: resolveVariants(subject[line], style),
@@ -57,28 +54,24 @@ function createBlock(subject: Subject, line: SubjectLine, style: Style): Block {
 }
 
 function introduceTip(tip: string, style: Style): string {
-  const slots = { tip: toInlinePackCase(tip, style) };
+  const slots = { tip: toInlineCase(tip, style) };
   return renderTemplates(style.pack.patterns.tipLines, slots, style)[0]?.text ?? tip;
 }
 
 interface SubjectClosingRequest {
-  subject: Subject | undefined;
-  intent: Intent;
+  subject: SubjectLines;
   postType: PostType;
   statements: Statement[];
 }
 
 /** Returns the subject's line that follows the user's statements, if one suits them. */
 export function writeSubjectClosing(
-  { subject, intent, postType, statements }: SubjectClosingRequest,
+  { subject, postType, statements }: SubjectClosingRequest,
   style: Style,
-): Block[] {
-  const line = FEATURING_CLOSINGS[postType];
-  const suitsIntent =
-    FEATURING_INTENTS.includes(intent) || (intent === 'tip' && line === 'question');
-  if (!subject || !suitsIntent || style.layout === 'overlay' || statements.at(-1)?.isQuestion)
-    return [];
+): Block[] | null {
+  if (style.layout === 'overlay' || statements.some(({ isQuestion }) => isQuestion)) return null;
 
+  const line = FEATURING_CLOSINGS[postType];
   const { grammar } = style.pack.lexicon;
   const block = createBlock(subject, line, style);
   const ideaStems = listStems(statements.map(({ text }) => text).join(' '), grammar);
@@ -86,12 +79,16 @@ export function writeSubjectClosing(
     listStems(block.text, grammar).filter(stem => ideaStems.includes(stem)),
   );
   const isRecent = style.target.recentPatternIds?.some(id => id === block.id);
-  if (isRecent || sharedStems.size > MAX_SHARED_WORD_COUNT) return [];
+  if (isRecent || sharedStems.size > MAX_SHARED_WORD_COUNT) return null;
   return [line === 'tip' ? { ...block, text: introduceTip(block.text, style) } : block];
 }
 
 /** Returns a whole caption for a bare topic or a photo. */
-export function writeSubjectCaption(subject: Subject, postType: PostType, style: Style): Block[] {
+export function writeSubjectCaption(
+  subject: SubjectLines,
+  postType: PostType,
+  style: Style,
+): Block[] {
   if (style.layout === 'overlay')
     return [createBlock(subject, FEATURING_CLOSINGS[postType], style)];
   const isRepeat = TOPIC_CAPTIONS[postType].every(line =>

@@ -1,6 +1,6 @@
 import { buildClipboardText } from '../../../domain/text/clipboard';
+import { cleanText } from '../../../domain/writing/cleanText';
 import { analyzeRequest, composePost } from '../../../domain/writing/composePost';
-import { parseIdea } from '../../../domain/writing/parseIdea';
 import { languagePack } from '.';
 
 const createRequest = overrides => ({
@@ -17,31 +17,23 @@ const createRequest = overrides => ({
 
 describe('German pack', () => {
   it.each([
-    ['ab 3. märz gibts kuchen zum mitnehmen', ["ab 3. März gibt's Kuchen zum Mitnehmen"]],
-    ['mehr gemüse z.b. brokkoli', ['mehr Gemüse, z. B. Brokkoli']],
-    ['urlaub bis 24.12.', ['Urlaub bis 24.12.']],
-    ['frische broetchen fuer euch', ['frische Brötchen für euch']],
-    ['schön dass ihr da wart', ['schön, dass ihr da wart']],
-    ['die torte, die wir gebacken haben', ['die Torte, die wir gebacken haben']],
-    ['danke für 1000 follower ihr seid toll', ['danke für 1000 Follower', 'ihr seid toll']],
-    ['heute wg krankheit zu', ['heute wegen Krankheit zu']],
-    ['neues sofa für unsere wg', ['neues Sofa für unsere WG']],
-    ['sessel in senfgelbem samt', ['Sessel in senfgelbem Samt']],
-    ['2-zi-whg in kassel', ['2-Zimmer-Wohnung in Kassel']],
-    ['zwei voelker sind gesund', ['zwei Völker sind gesund']],
-    ['3 zi whg mit balkon', ['3-Zimmer-Wohnung mit Balkon']],
-    [
-      'nudelwasser nicht wegkippen eine kelle davon macht die soße cremig',
-      ['Nudelwasser nicht wegkippen', 'eine Kelle davon macht die Soße cremig'],
-    ],
-    ['die gebrannten mandeln sind da', ['die gebrannten Mandeln sind da']],
-    [
-      'wir sind zurück ab montag gibt es wieder brot',
-      ['wir sind zurück', 'ab Montag gibt es wieder Brot'],
-    ],
-  ])('splits and cleans %j', (idea, expectedTexts) => {
-    const { statements } = parseIdea(idea, languagePack.lexicon);
-    expect(statements.map(({ text }) => text)).toEqual(expectedTexts);
+    ['ab 3. märz gibts kuchen', "ab 3. März gibt's Kuchen"],
+    ['frische broetchen fuer euch', 'frische Brötchen für euch'],
+    ['heute wg krankheit zu', 'heute wegen Krankheit zu'],
+    ['neues sofa für unsere wg', 'neues Sofa für unsere WG'],
+    ['3 zi whg mit balkon', '3-Zimmer-Wohnung mit Balkon'],
+    ['nur noch in gr 38', 'nur noch in Größe 38'],
+    ['heute u morgen', 'heute und morgen'],
+    ['dauert ca. ne woche', 'dauert ca. eine Woche'],
+    ['am we geschlossen', 'am Wochenende geschlossen'],
+    ['schön dass ihr da wart', 'schön, dass ihr da wart'],
+    ['ohne dass es auffällt', 'ohne dass es auffällt'],
+    ['schön, ne?', 'schön, ne?'],
+    ['Frau Weiss und Herr Gross', 'Frau Weiss und Herr Gross'],
+  ])('repairs %j, letter case aside', (idea, expectedText) => {
+    expect(cleanText(idea, languagePack.lexicon.spelling).toLowerCase()).toBe(
+      expectedText.toLowerCase(),
+    );
   });
 
   it.each([
@@ -55,24 +47,16 @@ describe('German pack', () => {
   });
 
   it.each([
-    ['croissants kosten jetzt 20 cent mehr', 'notice'],
-    ['kaffeemaschine streikt heute nur tee', 'apology'],
-    ['wir sind zurück aus der sommerpause', 'launch'],
-    ['bruno ist mit 13 jahren eingeschlafen', 'somber'],
-    ['kugel kostet ab märz 1,90', 'notice'],
-    ['rocky hat einen tumor', 'somber'],
-    ['unser azubi ist kammersieger geworden', 'milestone'],
-    ['frost hat uns die halbe ernte gekostet', 'setback'],
-  ])('classifies %j as %s', (idea, expectedIntent) => {
-    expect(analyzeRequest(createRequest({ idea })).intent).toBe(expectedIntent);
+    ['Tattoostudio', 'gutscheine', 'Ein Gutschein schenkt'],
+    ['Tischlerei', 'lofttüren', 'Aus einer Idee wird etwas'],
+  ])('writes a caption for the niche %j and the bare topic %j', (niche, idea, expectedText) => {
+    expect(buildClipboardText(composePost(createRequest({ niche, idea })))).toContain(expectedText);
   });
 
-  it.each([
-    'rubbeln macht die haare kaputt',
-    'nach einer grippe die zahnbürste wechseln',
-    'hefeteig an einem warmen ort gehen lassen',
-  ])('classifies the advice %j as a tip despite its serious cue', idea => {
-    const request = createRequest({ idea, postType: 'teach' });
-    expect(analyzeRequest(request).intent).toBe('tip');
-  });
+  it.each(['rocky hat einen tumor', 'vier völker haben den winter nicht überlebt'])(
+    'selects the serious tone for %j',
+    idea => {
+      expect(analyzeRequest(createRequest({ idea })).style.tone).toBe('serious');
+    },
+  );
 });

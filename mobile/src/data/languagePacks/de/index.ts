@@ -1,14 +1,11 @@
-import type { LanguagePack } from '../../../domain/writing/languagePack';
-import { nicheContent } from './content';
+import { COMPRESSED_TEXTS } from '../../generated/packTexts/de';
+import { COMPRESSED_MODELS } from '../../generated/textModels/de';
+import { createLanguagePack } from '../createLanguagePack';
+import { factHooks } from './factHooks';
 import { lexicon } from './lexicon';
-import { patterns } from './patterns';
 import { photoTopics } from './photoTopics';
-import { subjectGroups } from './subjects';
 
-export const languagePack: LanguagePack = {
-  content: nicheContent,
-  lexicon,
-  patterns,
-  photoTopics,
-  subjectGroups,
-};
+export const languagePack = createLanguagePack(
+  { factHooks, lexicon, photoTopics },
+  { ...COMPRESSED_TEXTS, models: COMPRESSED_MODELS },
+);

@@ -1,17 +1,11 @@
-import type { SubjectGroup } from '../../../domain/writing/subjects';
-import { parseSubjects } from '../parseSubjects';
-import { splitList } from '../splitList';
+import { parseSubjectGroups } from '../parseSubjects';
 
-export const subjectGroups: SubjectGroup[] = [
-  {
-    nicheIds: ['bakery', 'cafe', 'restaurant', 'cooking'],
-    tradeCues: splitList(
-      'catering, comida*, chocolat*, helad*, postre*, pizzer*, taquer*, hamburgues*, dulce*, bar, hotel, food truck, cantina',
-    ),
-    subjects: parseSubjects(`
+export const subjectGroups = parseSubjectGroups(`
+# bakery, cafe, restaurant, cooking | catering, comida*, chocolat*, helad*, postre*, pizzer*, taquer*, hamburgues*, dulce*, bar, hotel, food truck, cantina
+
 hogaza, baguette, pan de centeno, pan integral, pan casero, pan artesanal, pan de pueblo, bolillo, chapata
 Huele a pan recién hecho
-¿Con aceite, con mantequilla o solo?
+¿El pan, con aceite o con mantequilla?
 Con un buen pan, cualquier comida mejora.
 La corteza sigue crujiendo un rato al salir del horno.
 Congelado en rebanadas, el pan va directo a la tostadora.
@@ -19,7 +13,7 @@ Congelado en rebanadas, el pan va directo a la tostadora.
 masa madre
 El buen pan no tiene prisa
 ¿Corteza bien tostada o miga tierna?
-Una rebanada tostada y se entiende todo.
+El tiempo de fermentación se nota en el sabor.
 La masa madre tiene su propio horario y no lo negocia.
 Conviene dejar enfriar el pan antes de cortarlo, para que la miga se asiente.
 
@@ -37,23 +31,23 @@ No hace falta cumplir años para merecer una porción.
 Cuando llega el primer bocado, toda la mesa se calla.
 Con los huevos a temperatura ambiente, la masa se mezcla mejor.
 
-tarta de queso, cheesecake, pay de queso
+tarta de queso, cheesecake, pay de queso, tarta de la viña
 Que alguien traiga una cuchara
-¿Con mermelada o tal cual?
+¿Este postre, con mermelada o tal cual?
 Se empieza compartiendo y se acaba defendiendo el plato.
 Lo más difícil de la receta es esperar a que se enfríe.
 Un cuchillo caliente y seco deja el corte limpio.
 
-galleta, cookie, alfajor, brownie
+galleta, cookie, alfajor, brownie, muffin, macaron
 Imposible parar en el primer bocado
-¿Con café, con leche o sin nada?
+¿Qué acompaña mejor: café o leche?
 El antojo de media tarde tiene solución.
 En cada horneada hay una pieza que desaparece misteriosamente.
 Antes de guardar un horneado hay que dejarlo enfriar, o se humedece.
 
 roscón, rosca de reyes, pan de muerto, panettone, torrija, buñuelo
 Hay tradiciones que se comen
-¿Con chocolate caliente o con café?
+¿Qué acompaña mejor: chocolate o café?
 Es la excusa perfecta para reunir a la familia.
 Basta el olor para saber en qué época del año estamos.
 Las masas dulces se secan rápido al aire, así que conviene taparlas.
@@ -62,19 +56,19 @@ rol de canela, rollo de canela
 Aquí huele a canela
 ¿Se empieza por el borde o por el centro?
 Con un café al lado, la tarde está resuelta.
-El aroma sale del horno mucho antes que ellos.
+El olor a canela llena toda la cocina.
 Un golpe suave de calor los deja tiernos otra vez.
 
 bombón, trufa de chocolate, cacao, chocolate negro
-Hoy manda el chocolate
-¿Negro, con leche o blanco?
+Aquí manda el chocolate
+¿Chocolate negro, con leche o blanco?
 Pocos regalos se agradecen tan rápido.
 Con el chocolate, un par de grados lo cambian todo.
 El chocolate se guarda en un lugar fresco, seco y lejos de olores fuertes.
 
-espresso, capuchino, cappuccino, latte, flat white, café de especialidad, café de olla, café con leche
+espresso, capuchino, cappuccino, latte, flat white, café de especialidad, café de olla, café con leche, cortado, café de filtro
 Primero el café, luego lo demás
-¿Cuál es [tu|su] pedido de siempre?
+¿Cuál es [tu|su|vuestro] café de siempre?
 Hay pausas que mejoran el día entero.
 El ruido del molino anuncia que el día ha empezado.
 Con la taza precalentada, el café aguanta más en su punto.
@@ -88,7 +82,7 @@ Con cubitos hechos de café, la bebida no se agua.
 
 matcha, chai, té verde, té negro, infusión
 Una taza para bajar el ritmo
-¿Caliente o con hielo?
+¿El té, caliente o con hielo?
 Es una buena excusa para parar cinco minutos.
 Hay bebidas que piden calma desde que se preparan.
 Lejos de la luz y la humedad, el té conserva mejor su aroma.
@@ -108,7 +102,7 @@ Elegir sabor lleva más tiempo que terminarlo.
 Unos minutos fuera del congelador y el sabor se nota mucho más.
 
 pizza
-Hoy el plan es pizza
+La pizza siempre es buen plan
 ¿El borde se come o se deja?
 Pocas cosas ponen de acuerdo a una mesa tan rápido.
 La última porción siempre provoca un cruce de miradas.
@@ -124,12 +118,12 @@ Una tortilla bien caliente se dobla sin romperse.
 hamburguesa, burger
 Van a hacer falta servilletas
 ¿Con pepinillos o sin ellos?
-Hay días que solo se arreglan a dos manos.
+Hay días que piden hamburguesa.
 Nadie ha logrado comerse una con elegancia.
 Con el pan tostado por dentro, la salsa no lo empapa.
 
 lasaña, espagueti, raviol, ñoqui, pasta fresca, carbonara
-Hoy toca pasta
+La pasta nunca falla
 ¿Salsa de tomate o salsa cremosa?
 Un buen plato de pasta reconcilia con cualquier día.
 La mesa espera a la pasta, nunca al revés.
@@ -137,13 +131,13 @@ Un poco del agua de cocción ayuda a ligar la salsa.
 
 paella, risotto, arroz negro, arroz meloso
 El arroz no espera a nadie
-¿De mar, de carne o de verduras?
+¿Arroz de mar, de carne o de verduras?
 Es de esos platos que piden mesa larga.
 Alrededor de un arroz, todo el mundo tiene opinión.
 El caldo se añade caliente, para no cortar la cocción.
 
-sopa, guiso, cocido, pozole, lentejas, sancocho
-Hoy se come con cuchara
+sopa, guiso, cocido, pozole, lentejas, sancocho, crema de calabaza, caldo, puchero, fabada, locro
+Esto se come con cuchara
 ¿Qué plato de cuchara sabe a casa?
 Reconforta desde la primera cucharada.
 El fuego lento hace la mitad del trabajo.
@@ -157,10 +151,10 @@ Al darle la vuelta, nadie respira.
 Queda más jugosa si la mezcla reposa unos minutos antes de cuajar.
 
 ceviche, aguachile, marisco, pulpo
-Hoy la mesa sabe a mar
+La mesa sabe a mar
 ¿Con picante o solo con limón?
 Es lo más parecido a comer frente al mar.
-Aquí, un minuto de más se nota.
+Con lo que viene del mar, el punto lo es todo.
 Lo que viene del mar se mantiene en frío hasta el último momento.
 
 empanada, croqueta, arepa, tamal
@@ -169,51 +163,147 @@ Lo mejor va por dentro
 Conviene calcular de más, porque siempre alguien repite.
 Tanto rato dando forma para que todo vuele en un minuto.
 Con el relleno frío es mucho más fácil dar forma.
-`),
-  },
-  {
-    nicheIds: ['restaurant', 'cafe'],
-    tradeCues: splitList('bar, bodega, vino*, vinoteca, cerve*, coctel*, mezcal*, cantina'),
-    subjects: parseSubjects(`
+
+pan dulce, concha, magdalena, bollería, churro, dona, donut, berlina
+Hay antojos que no esperan
+¿Para el desayuno o para la merienda?
+Con un café al lado, no hace falta más.
+El olor llega antes que la bandeja.
+Las masas dulces se disfrutan más en el día.
+
+menú del día, menú degustación, comida corrida
+La mesa está puesta
+¿Qué plato no puede faltar en un menú?
+Solo falta sentarse a la mesa.
+Un menú empieza mucho antes del servicio.
+Las alergias se avisan antes de pedir.
+
+sushi, ramen
+Palillos listos
+¿Con palillos o con tenedor?
+Hay antojos que saben a Japón.
+Lo que parece simple lleva mucha práctica.
+Conviene probar antes de añadir salsa.
+
+batch cooking, menú semanal
+La semana, resuelta
+¿Menú planeado o improvisado?
+Qué alivio es llegar y tener comida hecha.
+Un rato de cocina rinde varios días.
+Lo del final de la semana, mejor al congelador.
+
+ensalada
+Color en el plato
+¿Qué no puede faltar en una ensalada?
+Lo fresco siempre entra bien.
+Un buen aliño lo cambia todo.
+Las hojas se aliñan justo antes de servir.
+
+repostería, pastel de boda, tarta de boda, tarta personalizada, fondant
+Primero se come con los ojos
+¿Chocolate, vainilla o frutas?
+Toda celebración merece un final dulce.
+Horas de decoración, y luego da pena cortar.
+El bizcocho se decora siempre bien frío.
+
+tarta de manzana, tarta de limón, lemon pie, tartaleta, pay de limón
+Una porción nunca alcanza
+¿Lo mejor es la base o el relleno?
+Con un café al lado, la merienda está resuelta.
+Siempre hay alguien que pide solo un trocito y repite.
+La masa se encoge menos si entra fría al horno.
+
+pancake, waffle, tortita, hot cake, gofre, crepa, crepe
+Sabe a mañana sin prisa
+¿Con miel, con fruta o con chocolate?
+Así da gusto levantarse.
+Lo más difícil es decidir qué va encima.
+Unos minutos de reposo le sientan bien a la masa.
+
+sándwich, bocadillo, bagel, focaccia, tostada
+Con buen pan, todo sale bien
+¿Qué ingrediente no puede faltar?
+Para cuando el hambre no espera.
+Lo sencillo, bien hecho, no cansa nunca.
+Tostar un poco el pan evita que se humedezca.
+
+smoothie, batido, licuado, zumo, jugo natural, limonada
+Un vaso lleno de color
+¿Cuál es [tu|su|vuestra] combinación favorita?
+Una pausa fresca siempre viene bien.
+El primer sorbo es el mejor.
+La fruta congelada enfría sin aguar el sabor.
+
+curry, mole, especias
+Se huele desde la puerta
+¿Con mucho picante o con poco?
+De esos sabores que piden repetir.
+El aroma llega a la mesa antes que el plato.
+Tostar las especias unos segundos despierta su aroma.
+
+gazpacho, salmorejo
+Bien frío sabe mejor
+¿Con mucho ajo o con poco?
+Pocas cosas refrescan tanto.
+Cada casa jura tener la receta auténtica.
+Cuanto más maduro el tomate, mejor sale.
+
+tapas, picoteo, botana, pintxo
+Un poco de todo, y al centro
+¿Qué es lo primero que se acaba en [tu|su|vuestra] mesa?
+Solo falta la buena compañía.
+Siempre queda un último bocado que nadie se atreve a tocar.
+Primero lo frío, y lo caliente según va saliendo.
+
+chocolate
+Con chocolate, todo mejora
+¿Negro, con leche o blanco?
+Hay antojos que merecen un sí.
+Basta el aroma para caer en la tentación.
+El chocolate se funde despacio y sin una gota de agua.
+
+tiramisú, flan, arroz con leche, natillas
+Siempre queda sitio para el postre
+¿Una cuchara o dos?
+El final que merece una buena comida.
+Nadie quería postre, hasta que llega a la mesa.
+Unas horas de frío asientan el sabor y la textura.
+
+# restaurant, cafe | bar, bodega, vino*, vinoteca, cerve*, coctel*, mezcal*, cantina
+
 vino tinto, vino blanco, vino natural, cata de vinos, vendimia
 Hay motivos para descorchar
-¿Tinto, blanco o rosado?
+¿Vino tinto, blanco o rosado?
 Solo falta elegir con quién brindar.
 Cada botella guarda el clima de un año entero.
 Si la copa se sujeta por el tallo, el vino no se calienta.
 
 cóctel, mojito, margarita, vermut, negroni
 Suena el hielo en la copa
-¿Dulce, cítrico o amargo?
+¿Un cóctel dulce, cítrico o amargo?
 La conversación se alarga sola.
 Unas gotas de más o de menos y ya es otra bebida.
 El hielo grande se derrite más despacio y diluye menos.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('apicult*, miel, abeja*, colmena*'),
-    subjects: parseSubjects(`
-miel, colmena, panal
+
+# | apicult*, miel, abeja*, colmena*
+
+miel, colmena, panal, abeja
 El mérito es de las abejas
-¿En tostada, en infusión o a cucharadas?
-Una cucharada sobre pan caliente lo explica todo.
+¿La miel, en tostada o a cucharadas?
+Un poco de miel alegra cualquier desayuno.
 Cada cosecha sabe a las flores de su temporada.
 Si la miel cristaliza, basta poner el frasco en agua tibia.
-`),
-  },
-  {
-    nicheIds: ['fitness'],
-    tradeCues: splitList('crossfit, deport*, running, boxeo, entrena*, atlet*'),
-    subjects: parseSubjects(`
+
+# fitness | crossfit, deport*, running, boxeo, entrena*, atlet*
+
 sentadilla, día de pierna, glúteos, zancada
-Hoy toca pierna
+Toca trabajar pierna
 ¿El día de pierna se ama o se sufre?
 Las escaleras de cada día lo agradecen.
 La última repetición siempre parece la más larga.
 Primero se domina el movimiento y después se añade peso.
 
-peso muerto, pesas, mancuerna, kettlebell, entrenamiento de fuerza
+peso muerto, pesas, mancuerna, kettlebell, entrenamiento de fuerza, press banca, hip thrust
 La fuerza se construye
 ¿Peso libre o máquinas?
 Para empezar no hace falta levantar mucho.
@@ -222,7 +312,7 @@ Anotar cargas y repeticiones es la forma más simple de ver el progreso.
 
 dominada, flexión, calistenia, lagartija
 Con el propio peso basta
-¿Qué ejercicio se [te|le] resiste todavía?
+¿Qué ejercicio se [te|le|os] resiste todavía?
 Hay una versión para cada punto de partida.
 La primera repetición completa no se olvida.
 Una variante fácil bien hecha enseña más que una difícil a medias.
@@ -231,11 +321,11 @@ running, maratón, salir a correr, trote
 Kilómetro a kilómetro
 ¿Correr con música o en silencio?
 Lo más difícil es cruzar la puerta.
-El primer kilómetro casi siempre miente.
+El primer kilómetro es el que más cuesta.
 En los días suaves, el ritmo correcto es el que permite conversar.
 
 hiit, funcional, bootcamp, spinning, cardio
-Hoy se suda
+Toca sudar
 ¿Entrenar en grupo o a solas?
 En compañía, el esfuerzo se lleva mejor.
 Ningún minuto dura tanto como el último.
@@ -254,14 +344,46 @@ Guantes puestos
 Durante un asalto no se piensa en nada más.
 Tres minutos pueden ser larguísimos.
 Después de cada golpe, la mano vuelve a la guardia.
-`),
-  },
-  {
-    nicheIds: ['yoga', 'fitness'],
-    tradeCues: splitList('pilates, fisio*, bienestar, medita*, danza, baile'),
-    subjects: parseSubjects(`
+
+abdominales, core, plancha
+La fuerza empieza en el centro
+¿La plancha se ama o se sufre?
+Un centro fuerte se nota a diario.
+En plancha, un minuto es eterno.
+Hay que seguir respirando en cada repetición.
+
+agujetas, día de descanso
+Descansar también es entrenar
+¿Sofá o paseo suave al día siguiente?
+Un buen plan también incluye pausas.
+Hay días en que las escaleras parecen el doble de largas.
+Subir la carga poco a poco da tiempo a adaptarse.
+
+calentamiento, entrada en calor
+Los minutos que nadie quiere hacer
+¿Quién confiesa que a veces se lo salta?
+Una buena sesión empieza antes de la primera serie.
+El cuerpo también necesita su tiempo para arrancar.
+Sirve repetir los movimientos de la sesión con poca carga.
+
+motivación, constancia, disciplina
+Los días sin ganas también cuentan
+¿Qué [te|le|os] ayuda a no dejarlo?
+En compañía cuesta menos seguir.
+Lo más difícil suele ser salir de casa.
+Con día y hora fijos, hay menos que negociar.
+
+burpee
+Una relación de amor y odio
+¿Cuántos salen seguidos sin parar?
+Poco espacio, cero material y mucho trabajo.
+Basta nombrarlos para oír las quejas.
+Sin el salto también cuentan: primero, la técnica.
+
+# yoga, fitness | pilates, fisio*, bienestar, medita*, danza, baile
+
 estiramiento, movilidad, flexibilidad
-El cuerpo pide espacio
+El cuerpo pide moverse
 ¿Qué se queja primero: cuello, espalda o cadera?
 Unos minutos bastan para empezar.
 Siempre hay un lado que coopera más que el otro.
@@ -269,21 +391,21 @@ Al estirar se busca una tensión suave, nunca dolor.
 
 pilates, reformer
 Parece fácil hasta que se prueba
-¿Suelo o máquina?
+¿Pilates en suelo o en máquina?
 Es un rato para moverse con toda la atención.
 El movimiento más pequeño es el que más hace temblar.
 Cuanto más lento el movimiento, más fácil es controlarlo.
 
 meditación, meditar, mindfulness, respiración, pranayama
 Un momento para respirar
-¿Al despertar o antes de dormir?
+¿Meditar al despertar o antes de dormir?
 Es un rato en el que nadie pide nada.
-La mente se va mil veces, y mil veces se vuelve.
+Distraerse y volver también es practicar.
 Para empezar, unos minutos al día valen más que una sesión larga.
 
-vinyasa, hatha, ashtanga, saludo al sol, clase de yoga
+vinyasa, hatha, ashtanga, saludo al sol, clase de yoga, perro boca abajo, asana
 Respirar y moverse, nada más
-¿Cuál es [tu|su] postura favorita?
+¿Cuál es [tu|su|vuestra] postura favorita?
 No hace falta ser flexible para empezar.
 Cada práctica es distinta, aunque la secuencia se repita.
 Si la respiración se corta, conviene suavizar la postura.
@@ -301,12 +423,30 @@ Que suene la música
 El ritmo también se aprende.
 Llega un día en que los pies dejan de contar.
 Primero los pies, despacio. Los brazos se añaden después.
-`),
-  },
-  {
-    nicheIds: ['hair'],
-    tradeCues: splitList('barber*, estilista, salón de belleza, trenza*'),
-    subjects: parseSubjects(`
+
+yoga prenatal
+Respirar por dos
+¿Qué pide más el cuerpo en el embarazo?
+Es una pausa entre tantos cambios.
+Cada semana, la práctica es distinta.
+Antes de empezar, conviene el visto bueno médico.
+
+esterilla, mat, tapete de yoga
+Un pequeño espacio propio
+¿Practicar por la mañana o por la tarde?
+No hace falta mucho más para empezar.
+A veces lo más difícil es dar el primer paso.
+Dejar el material a la vista ayuda a crear el hábito.
+
+postura del árbol, postura de equilibrio, invertida, parada de manos
+Tambalearse es parte del camino
+¿Qué postura se [te|le|os] resiste más?
+Con guía y paso a paso, impone menos.
+Un día sale sola y al siguiente no hay manera.
+Fijar la mirada en un punto da estabilidad.
+
+# hair | barber*, estilista, salón de belleza, trenza*
+
 balayage, mechas, rubio, babylights
 Un poco de luz lo cambia todo
 ¿Tonos cálidos o fríos?
@@ -330,7 +470,7 @@ Una foto de referencia evita casi todos los malentendidos.
 
 rizo, rulos, método curly, pelo rizado
 Cada rizo tiene su carácter
-¿Definición o volumen?
+¿Rizos con definición o con volumen?
 Entender la propia textura cambia la rutina.
 No hay dos días de rizos iguales.
 Se desenredan mejor mojados y con acondicionador.
@@ -346,7 +486,7 @@ keratina, alisado, tratamiento capilar
 El pelo también pide mimos
 ¿Qué da más guerra: el frizz o la sequedad?
 Dan ganas de tocarse el pelo a cada rato.
-Al terminar, la mano se va sola al pelo.
+El mejor momento es mirarse al espejo al terminar.
 Al secar, es mejor presionar con la toalla que frotar.
 
 peinado, recogido, trenza
@@ -355,12 +495,30 @@ Cada mechón en su lugar
 Hay ocasiones que empiezan por el peinado.
 Lo que parece natural suele llevar más trabajo.
 El pelo con algo de textura se sujeta mejor.
-`),
-  },
-  {
-    nicheIds: ['beauty'],
-    tradeCues: splitList('uñas, manicur*, nail*, pestaña*, ceja*, spa, masaj*, depila*'),
-    subjects: parseSubjects(`
+
+canas
+Cada cana tiene su historia
+¿Cubrirlas, difuminarlas o lucirlas?
+Hay muchas formas de llevarlas bien.
+La primera nunca se olvida.
+Un champú violeta de vez en cuando apaga el tono amarillo.
+
+frizz, encrespamiento, puntas abiertas, pelo seco, pelo dañado
+Cuando el pelo pide mimos
+¿Qué [te|le|os] ha funcionado mejor?
+Todo empieza por ver qué necesita cada melena.
+Hay días en que el pelo tiene sus propios planes.
+Con la toalla se presiona, sin frotar.
+
+cambio de look, extensiones
+Ganas de verse diferente
+¿Un cambio sutil o uno radical?
+Para empezar basta una idea o una foto.
+Nada como la primera mirada al espejo.
+Antes de decidir, conviene preguntar por el mantenimiento.
+
+# beauty | uñas, manicur*, nail*, pestaña*, ceja*, spa, masaj*, depila*
+
 manicura, manicure, nail art, uñas acrílicas, uñas de gel, semipermanente, gelish, esmalte
 Manos listas para lucirse
 ¿Tonos naturales o mucho color?
@@ -371,7 +529,7 @@ Un poco de aceite de cutícula a diario mantiene el acabado bonito.
 pedicura, pedicure
 Los pies también cuentan
 ¿Del mismo color que las manos o distinto?
-Cargan con todo el día y merecen su rato.
+Los pies también merecen sus mimos.
 Hay pocos momentos tan tranquilos como tener los pies en remojo.
 Las uñas de los pies se cortan rectas.
 
@@ -391,7 +549,7 @@ Los productos nuevos se prueban de uno en uno.
 
 protector solar, bloqueador, spf
 El paso que nunca sobra
-¿A diario o solo en la playa?
+¿Protector a diario o solo en la playa?
 El mejor es el que da gusto ponerse cada día.
 Las orejas y el cuello son los eternos olvidados.
 Al aire libre, conviene reaplicarlo cada dos horas.
@@ -405,31 +563,37 @@ Las capas finas duran más que una gruesa.
 
 masaje, spa
 Hora de soltar los hombros
-¿Presión suave o intensa?
+¿El masaje, suave o intenso?
 Es un rato sin teléfono y sin pendientes.
 A veces la tensión solo se nota cuando se va.
 Decir qué presión resulta cómoda mejora toda la sesión.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('tatua*, tattoo*'),
-    subjects: parseSubjects(`
+
+depilación
+Una cosa menos en que pensar
+¿Qué método [te|le|os] resulta más cómodo?
+Un rato de cuidado que se nota durante días.
+Cada piel tiene su ritmo.
+Después de la sesión, mejor evitar el sol.
+
+piel seca, piel grasa, piel sensible, acné, ojeras, puntos negros
+Cada piel es un mundo
+¿Qué [te|le|os] ha funcionado mejor?
+El primer paso es saber qué necesita la piel.
+Lo que a una persona le va de maravilla, a otra no.
+Los productos nuevos se prueban de uno en uno.
+
+# | tatua*, tattoo*
+
 tatuaje, tattoo, tatu, flash
 Hay historias que van en la piel
-¿A color o en negro?
-Una idea a medias basta para empezar a dibujar.
+¿Tatuajes a color o en negro?
+Siempre queda lugar para un tatuaje más.
 El momento de mirarse al espejo nunca cansa.
 Una vez curado, el protector solar ayuda a conservarlo.
-`),
-  },
-  {
-    nicheIds: ['handmade', 'art', 'interior'],
-    tradeCues: splitList(
-      'ceramic*, alfarer*, vela*, jabon*, joy*, bisuter*, carpint*, madera, tejid*, costur*, regalo*',
-    ),
-    subjects: parseSubjects(`
-taza, cerámica, barro, arcilla, gres
+
+# handmade, art, interior | ceramic*, alfarer*, vela*, jabon*, joy*, bisuter*, carpint*, madera, tejid*, costur*, regalo*
+
+taza, cerámica, barro, arcilla, gres, jarrón, torno
 El barro tiene la última palabra
 ¿Acabado brillante o mate?
 Una pieza hecha a mano cambia los gestos de cada día.
@@ -446,7 +610,7 @@ Con la mecha recortada, la llama arde más limpia.
 jabón
 Un pequeño lujo diario
 ¿Aromas cítricos, florales o amaderados?
-Es un regalo fácil, si no da pena soltarlo.
+Un buen jabón alegra la rutina.
 Los días de producción se huelen desde la puerta.
 En una jabonera que escurra, dura mucho más.
 
@@ -457,11 +621,11 @@ Cabe en una caja pequeña y se recuerda años.
 Las piezas más pequeñas guardan los recuerdos más grandes.
 Las joyas se ponen al final, después del perfume y la crema.
 
-crochet, ganchillo, amigurumi, bordado, macramé
+crochet, ganchillo, amigurumi, bordado, macramé, lana, tejido a mano
 Hilo, manos y paciencia
 ¿Un proyecto cada vez o cinco a la vez?
 Las horas de trabajo se notan al tacto.
-Crece muy despacio y, de pronto, está terminado.
+Cada pieza crece poco a poco entre las manos.
 Conviene comprar todo el hilo de una vez, porque el tono varía entre lotes.
 
 madera, roble, nogal
@@ -477,13 +641,10 @@ Mejora con los años
 Con el uso, cada pieza se vuelve única.
 En el cuero, cada corte es definitivo.
 Si se moja, debe secarse al aire y lejos del calor.
-`),
-  },
-  {
-    nicheIds: ['art', 'handmade'],
-    tradeCues: splitList('ilustr*, diseñ*, mural*'),
-    subjects: parseSubjects(`
-acuarela, óleo, lienzo, cuadro, mural
+
+# art, handmade | ilustr*, diseñ*, mural*
+
+acuarela, óleo, lienzo, cuadro, mural, pintura, gouache
 Todo empezó en blanco
 ¿Qué atrapa primero: el color o la forma?
 Una obra cambia el aire de todo un espacio.
@@ -503,12 +664,9 @@ lámina, print, póster, linograbado
 Con un marco sencillo, el rincón ya es otro.
 Ver la obra en papel nunca deja de emocionar.
 El papel se conserva mejor lejos del sol directo.
-`),
-  },
-  {
-    nicheIds: ['photography'],
-    tradeCues: splitList('foto*, video*'),
-    subjects: parseSubjects(`
+
+# photography | foto*, video*
+
 boda, preboda, casamiento
 El día pasa, las fotos quedan
 ¿Fotos posadas o espontáneas?
@@ -530,28 +688,18 @@ Estas fotos valen más cada año.
 En estas sesiones, el ritmo lo marca la familia.
 Con tiempo de sobra para hacer pausas, todo sale más natural.
 
-atardecer, amanecer, hora dorada
-Esta luz dura muy poco
-¿Amanecer o atardecer?
-Hay una luz que le sienta bien a todo.
-El cielo nunca repite los mismos colores.
-Al medir la luz en el cielo, los colores no se queman.
-`),
-  },
-  {
-    nicheIds: ['fashion'],
-    tradeCues: splitList('vintage, segunda mano, sastr*, modista, zapater*, calzado, accesorios'),
-    subjects: parseSubjects(`
+# fashion | vintage, segunda mano, sastr*, modista, zapater*, calzado, accesorios
+
 vestido
 Una prenda y listo el look
-¿Corto, midi o largo?
+¿Vestido corto, midi o largo?
 Resuelve la duda de qué ponerse en un minuto.
 Cuando es el indicado, se nota en el espejo.
 Con otros zapatos, el mismo vestido sirve para otra ocasión.
 
 jeans, vaqueros, denim, mezclilla
 El básico que nunca falla
-¿Rectos, anchos o ajustados?
+¿Jeans rectos, anchos o ajustados?
 El denim combina con casi todo.
 El denim se va amoldando a quien lo lleva.
 Lavado del revés y con agua fría, conserva mejor el color.
@@ -559,13 +707,13 @@ Lavado del revés y con agua fría, conserva mejor el color.
 abrigo, chaqueta, chamarra, blazer, campera
 La capa que lo cambia todo
 ¿Color neutro o uno que se vea de lejos?
-Hasta lo más básico mejora con algo bueno encima.
+Es la prenda que completa cualquier look.
 Siempre aparece algo olvidado en un bolsillo.
 La talla se elige por los hombros, que es lo más difícil de arreglar.
 
 bolso, cartera, mochila, tote
 Aquí cabe el día entero
-¿Lo justo o media casa encima?
+¿Salir con lo justo o con media casa?
 Es el accesorio que más sale a la calle.
 Las llaves siempre acaban en el fondo.
 Con un poco de papel dentro al guardar, no se pierde la forma.
@@ -579,29 +727,51 @@ El calzado se prueba por la tarde, cuando el pie está más ancho.
 
 camiseta, playera, remera, sudadera
 Para ponerse una y otra vez
-¿A la medida o bien holgada?
+¿La ropa, ajustada o bien holgada?
 Siempre hay lugar para una nueva favorita.
 La preferida nunca llega al fondo del cajón.
 Lavar del revés protege el color y los estampados.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('músic*, banda, cantante, guitarr*, piano, canto'),
-    subjects: parseSubjects(`
+
+jersey, suéter, cárdigan, bufanda
+Como un abrazo para llevar puesto
+¿Tonos neutros o mucho color?
+Para que el frío tenga su lado bueno.
+Hay prendas que dan ganas de que refresque.
+El punto se guarda doblado: colgado se deforma.
+
+falda, blusa, camisa
+Una prenda, muchos looks
+¿Lisa o estampada?
+Del trabajo a la cena con solo cambiar de zapatos.
+Siempre hay una favorita que sale más que las demás.
+Lavada del revés, conserva mejor el color.
+
+armario cápsula, fondo de armario, cambio de armario
+Menos prendas, más combinaciones
+¿Qué prenda no se va nunca?
+Vestirse por la mañana puede ser más fácil.
+Tanta ropa, y siempre acabamos usando lo mismo.
+Lo que lleva un año sin usarse pide una decisión.
+
+vintage, segunda mano
+Ropa con historia
+¿Cuál ha sido [tu|su|vuestro] mejor hallazgo?
+Lo bueno merece otra vida.
+Buscar es la mitad de la diversión.
+Las medidas dicen más que la talla de la etiqueta.
+
+# | músic*, banda, cantante, guitarr*, piano, canto
+
 guitarra, piano, violín, ukelele
 Todo empieza con una nota
 ¿Qué canción vale la pena aprender primero?
 Nunca es tarde para hacer música.
 El pasaje imposible, un día, sale solo.
 Lo difícil se practica despacio y en fragmentos cortos.
-`),
-  },
-  {
-    nicheIds: ['plants', 'interior'],
-    tradeCues: splitList('flor*, jardin*, huert*'),
-    subjects: parseSubjects(`
-monstera, potos, pothos, filodendro, ficus, calathea, planta de interior
+
+# plants, interior | flor*, jardin*, huert*
+
+monstera, potos, pothos, filodendro, ficus, calathea, planta de interior, helecho, sansevieria, alocasia
 Siempre cabe una planta más
 ¿Cuántas plantas son demasiadas?
 Un poco de verde cambia cualquier rincón.
@@ -617,7 +787,7 @@ Se riegan solo cuando la tierra está seca del todo.
 
 orquídea
 La paciencia también florece
-¿Cuál es [tu|su] truco con las orquídeas?
+¿Cuál es [tu|su|vuestro] truco con las orquídeas?
 Sus flores acompañan durante semanas.
 Meses sin novedades y, de pronto, una vara nueva.
 Después de regar, hay que dejar escurrir toda el agua.
@@ -629,11 +799,11 @@ Toda selva casera empezó con un tallito.
 La primera raíz se mira diez veces al día.
 El corte se hace justo debajo de un nudo, que es de donde salen las raíces.
 
-ramo, tulipán, peonía, girasol, ranúnculo, dalia, clavel, arreglo floral
+ramo, tulipán, peonía, girasol, ranúnculo, dalia, clavel, arreglo floral, hortensia, rosas rojas
 Las flores no necesitan motivo
-¿Cuál es [tu|su] flor favorita?
+¿Cuál es [tu|su|vuestra] flor favorita?
 Hay cosas que se dicen mejor con flores.
-Cada tallo acaba encontrando su lugar.
+Unas flores alegran cualquier rincón.
 Con agua limpia y los tallos recortados, las flores duran más.
 
 huerto, cosecha, semilla, tomate, albahaca
@@ -642,17 +812,56 @@ Todo empieza en la tierra
 Lo que se cultiva en casa se disfruta el doble.
 El primer brote siempre parece un milagro.
 Regar temprano y al pie de la planta aprovecha mejor el agua.
-`),
-  },
-  {
-    nicheIds: ['interior'],
-    tradeCues: splitList('reforma*, remodela*, carpint*, arquitect*, tapicer*'),
-    subjects: parseSubjects(`
+
+poda
+Cortar también es cuidar
+¿Podar da gusto o da pena?
+Una buena poda se nota todo el año.
+Cada corte se piensa dos veces.
+Las tijeras se limpian entre planta y planta.
+
+compost, sustrato, abono
+Todo empieza por la raíz
+¿Mezcla propia o ya preparada?
+Las plantas lo agradecen.
+Lo más importante pasa bajo tierra.
+Con el abono, es mejor quedarse corto.
+
+plaga, cochinilla, pulgón, mosca del sustrato, mosquita del sustrato, mosquito del sustrato, mosquita, araña roja, trips
+Visitas que nadie invitó
+¿Qué remedio [te|le|os] ha funcionado?
+Detectarlo pronto lo hace todo más fácil.
+Tarde o temprano, pasa hasta en las mejores macetas.
+Lo primero es apartar la planta afectada de las demás.
+
+riego, regar, hoja amarilla
+Las plantas avisan a su manera
+¿Quién más se pasa de agua por puro cariño?
+Entender qué pide cada planta ahorra disgustos.
+Cada maceta lleva su propio calendario.
+Antes de regar, conviene hundir un dedo en la tierra.
+
+trasplante, trasplantar
+Toca mudanza de maceta
+¿Barro o plástico?
+Un poco más de espacio para seguir creciendo.
+Siempre acaba más tierra en el suelo de la prevista.
+Basta una maceta dos dedos más ancha que la anterior.
+
+jardín, rosal, césped
+Un rincón verde para respirar
+¿Todo en orden o un poco silvestre?
+Dan ganas de pasar más tiempo al aire libre.
+Un jardín nunca está terminado, y esa es la gracia.
+Al regar temprano se evapora menos agua.
+
+# interior | reforma*, remodela*, carpint*, arquitect*, tapicer*
+
 sofá, sala de estar, sillón
 El mejor lugar de la casa
 ¿Cada quien tiene su lugar fijo en el sofá?
 Dan ganas de cancelar los planes y quedarse.
-Las mejores conversaciones acaban siempre aquí.
+Las mejores conversaciones acaban en el sofá.
 Antes de comprar un mueble grande, hay que medir también las puertas.
 
 dormitorio, cabecero, ropa de cama
@@ -682,14 +891,18 @@ La misma casa, otra vida
 A veces la casa ideal es la que ya se tiene.
 Antes del resultado siempre hay mucho polvo.
 Conviene reservar parte del presupuesto para imprevistos.
-`),
-  },
-  {
-    nicheIds: ['realEstate'],
-    tradeCues: splitList('hipotec*, alquiler*'),
-    subjects: parseSubjects(`
+
+cojín, cortina, alfombra
+Los textiles hacen hogar
+¿Telas lisas o estampadas?
+Es un cambio de aire sin obras.
+Con las telas, el espacio se vuelve acogedor.
+Repetir un color ayuda a unir el conjunto.
+
+# realEstate | hipotec*, alquiler*
+
 piso, departamento, depa, apartamento, ático, chalet
-¿Y si el próximo hogar es este?
+Un lugar al que llamar hogar
 ¿Qué pesa más: la luz, el espacio o la zona?
 Las fotos ayudan, pero una casa se entiende al visitarla.
 En cada visita, alguien empieza a colocar muebles con la mirada.
@@ -701,12 +914,23 @@ Primero los números, luego las llaves
 Con las cuentas claras, se busca con más calma.
 Detrás de cada firma hay muchas cuentas hechas de noche.
 Hay que comparar el costo total, y no solo la cuota mensual.
-`),
-  },
-  {
-    nicheIds: ['pets'],
-    tradeCues: splitList('perr*, gat*, canin*, felin*, adiestra*, animal*'),
-    subjects: parseSubjects(`
+
+mudanza, entrega de llaves, primera vivienda, primera casa
+Empieza una nueva etapa
+¿Qué es lo primero que debe entrar en una casa nueva?
+Un paso así se da mejor en buena compañía.
+La primera vez que se abre esa puerta no se olvida.
+El primer día conviene anotar las lecturas de luz y agua.
+
+tasación, avalúo, valoración
+¿Cuánto vale de verdad?
+¿Qué pesa más: la zona o el estado?
+Conocer el valor es el primer paso para decidir.
+Los recuerdos no tienen precio, pero los metros sí.
+Las ventas cerradas orientan mejor que los anuncios.
+
+# pets | perr*, gat*, canin*, felin*, adiestra*, animal*
+
 perro, perrito, cachorro
 La vida es mejor con perro
 ¿Cómo se llama el perro de la casa?
@@ -717,7 +941,7 @@ Los premios enseñan más si llegan justo después de la conducta.
 gato, gatito, michi
 Aquí manda el gato
 ¿Cama propia o caja de cartón?
-Su majestad merece lo mejor.
+Quien manda en casa merece lo mejor.
 Un gato elige cuándo, dónde y con quién.
 Muchos gatos beben más si el agua está lejos de la comida.
 
@@ -727,12 +951,37 @@ Día de spa a cuatro patas
 Los abrazos se disfrutan más con el pelo limpio.
 La sacudida llega siempre antes que la toalla.
 Los nudos se deshacen antes del baño, porque el agua los aprieta.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('mecánic*, automotriz, limpieza, bici*, ciclismo'),
-    subjects: parseSubjects(`
+
+adiestramiento, educación canina
+Entenderse también se entrena
+¿Qué le cuesta más aprender a [tu|su|vuestro] perro?
+Entenderse mejor cambia la convivencia.
+Se aprende a ambos lados de la correa.
+Las sesiones cortas funcionan mejor.
+
+adopción
+Un hogar lo cambia todo
+¿Cómo llegó [tu|su|vuestra] mascota a casa?
+Adoptar cambia más de una vida.
+La primera siesta en casa no se olvida.
+Los primeros días piden calma y rutina.
+
+paseo, correa, arnés
+El mejor momento del día
+¿Quién elige la ruta: la persona o el perro?
+Salir a gusto se nota al volver a casa.
+Basta acercarse a la puerta para que empiece la fiesta.
+Dejar tiempo para olfatear vale tanto como caminar.
+
+petardo, pirotecnia, fuegos artificiales
+Para ellos no es una fiesta
+¿Cómo lo pasa [tu|su|vuestra] mascota?
+Prepararse con tiempo ayuda mucho.
+Unos minutos de ruido se les hacen eternos.
+Ayudan un refugio tranquilo y las ventanas cerradas.
+
+# | mecánic*, automotriz, limpieza, bici*, ciclismo
+
 cambio de aceite, frenos, neumático, llanta
 Mejor revisar que lamentar
 ¿Revisión a tiempo o cuando suena algo raro?
@@ -744,14 +993,11 @@ limpieza profunda, colchón, tapicería, alfombra
 Qué bien sienta lo limpio
 ¿Qué tarea se deja siempre para el final?
 Es casi como volver a estrenar.
-El color original suele ser una sorpresa.
+Al limpiar, reaparece el color original.
 Las manchas se absorben con un paño, sin frotar.
-`),
-  },
-  {
-    nicheIds: ['parenting'],
-    tradeCues: splitList('infantil, guardería, bebé*, doula, niñ*'),
-    subjects: parseSubjects(`
+
+# parenting | infantil, guardería, bebé*, doula, niñ*
+
 rabieta, berrinche
 Emociones grandes, cuerpos pequeños
 ¿Cuál ha sido el motivo más insólito de un berrinche?
@@ -772,13 +1018,45 @@ Jugar es cosa seria
 Un rato de juego juntos vale por toda la tarde.
 A veces la caja gana al juguete.
 Con menos juguetes a la vista, el juego suele durar más.
-`),
-  },
-  {
-    nicheIds: ['travel'],
-    tradeCues: splitList('hotel, hostal, casa rural, cabaña*, camping, senderis*, tour*, surf*'),
-    subjects: parseSubjects(`
-playa, caribe
+
+lactancia, posparto
+Cada historia es distinta
+¿Qué ayuda se agradece más con un bebé?
+Con apoyo, esta etapa pesa menos.
+Los días son largos y los meses vuelan.
+Si hay dolor o dudas, conviene consultar pronto.
+
+vuelta al cole, regreso a clases, vuelta a clases, primer día de cole
+Mochilas listas, nervios también
+¿A quién le cuesta más: a peques o a mayores?
+Con un poco de orden, el arranque cuesta menos.
+Vuelven las prisas y el zapato que no aparece.
+Dejar todo listo la noche anterior salva la mañana.
+
+parque infantil, columpio, tobogán
+Cinco minutos más, por favor
+¿Algún truco para volver a casa sin drama?
+Un plan sencillo que casi nunca falla.
+La última vez nunca es la última.
+Avisar un poco antes de irse facilita la despedida.
+
+blw, alimentación complementaria, papilla
+Un mundo de sabores por descubrir
+¿Qué alimento triunfó primero en casa?
+Con buena información, se disfruta más.
+Un poco en la boca y el resto en el suelo.
+Se come siempre sentado y con un adulto al lado.
+
+dejar el pañal, operación pañal, orinal
+Cada peque tiene su momento
+¿Cómo fue en [tu|su|vuestra] casa?
+Con calma, el cambio se lleva mejor.
+Son días de paciencia y mucha ropa tendida.
+Una muda extra en cada salida da tranquilidad.
+
+# travel | hotel, hostal, casa rural, cabaña*, camping, senderis*, tour*, surf*
+
+playa, caribe, cala
 Con ganas de mar
 ¿Toalla y libro o todo el día en el agua?
 Unos días junto al mar cambian el ánimo.
@@ -794,7 +1072,7 @@ Conviene descargar el mapa y avisar de la ruta antes de salir.
 
 escapada, casa rural, cabaña
 Cambiar de aire sienta bien
-¿Todo planeado o sobre la marcha?
+¿Escapadas planeadas o sobre la marcha?
 Unos días fuera se disfrutan desde que hay fecha.
 Fuera de casa, los días parecen más largos.
 En un viaje corto, un solo plan al día es suficiente.
@@ -802,18 +1080,15 @@ En un viaje corto, un solo plan al día es suficiente.
 vuelo, maleta, equipaje
 El viaje empieza antes de salir
 ¿Maleta con días de antelación o la noche anterior?
-Poner fecha ya es media ilusión.
+La ilusión empieza al poner fecha.
 Siempre vuelve algo sin usar en la maleta.
 Los documentos y una muda van en el equipaje de mano.
-`),
-  },
-  {
-    nicheIds: ['books'],
-    tradeCues: splitList('autor*, poeta, poesía'),
-    subjects: parseSubjects(`
-novela, thriller, saga
+
+# books | autor*, poeta, poesía
+
+novela, thriller, saga, novela negra, ciencia ficción, fantasía
 Solo un capítulo más
-¿Qué historia [te|le] quitó el sueño por última vez?
+¿Qué historia [te|le|os] quitó el sueño por última vez?
 Hay historias que piden una tarde libre.
 Algunos personajes se quedan mucho después del final.
 Leer la primera página orienta más que la contraportada.
@@ -831,12 +1106,37 @@ Un libro, muchas lecturas
 Terminar un libro es mejor si hay con quién comentarlo.
 Parece que cada persona leyó un libro distinto.
 Llevar un pasaje marcado ayuda a romper el hielo.
-`),
-  },
-  {
-    nicheIds: ['marketing'],
-    tradeCues: splitList('diseño web, diseño gráfico, consultor*, freelance, emprend*, negocio*'),
-    subjects: parseSubjects(`
+
+cuento, álbum ilustrado
+Había una vez
+¿Qué cuento marcó [tu|su|vuestra] infancia?
+Un buen cuento se lee mil veces.
+En pocas páginas cabe un mundo.
+En voz alta, los cuentos ganan mucho.
+
+bloqueo lector, resaca literaria
+Cuando ningún libro engancha
+¿Qué título [te|le|os] devolvió las ganas?
+A veces solo falta dar con la historia adecuada.
+La misma página tres veces, y nada.
+Algo corto y sin presión ayuda a retomar.
+
+releer, relectura
+Volver a donde fuimos felices
+¿Qué libro merece una segunda vuelta?
+Hay historias que conviene tener siempre cerca.
+Las páginas son las mismas, pero quien lee ya cambió.
+Anotar la fecha en cada lectura deja un bonito rastro.
+
+libros pendientes, pila de libros, tbr, estantería
+Siempre cabe uno más
+¿Cuál lleva más tiempo esperando?
+La próxima gran lectura puede estar muy cerca.
+Comprar libros y leerlos son dos aficiones distintas.
+Elegir solo los tres siguientes quita agobio.
+
+# marketing | diseño web, diseño gráfico, consultor*, freelance, emprend*, negocio*
+
 redes sociales, reel, calendario de contenido
 Publicar con un porqué
 ¿Qué cuesta más: la idea o la constancia?
@@ -857,24 +1157,39 @@ Una web trabaja a todas horas
 Una web clara responde antes de que pregunten.
 Detrás de un botón hay más decisiones de las que parece.
 Conviene revisar cada página primero en el teléfono.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('contab*, contador*, gestor*, fiscal, finanz*'),
-    subjects: parseSubjects(`
+
+newsletter, email marketing
+Directo a la bandeja de entrada
+¿Qué hace que un correo se abra?
+Un buen correo se lee como una carta.
+El asunto cuesta más que todo el texto.
+Cada correo, con una sola idea.
+
+algoritmo, alcance, engagement, métricas
+Detrás de cada cifra hay personas
+¿Qué tipo de publicación [te|le|os] funciona mejor?
+Con un plan claro, los números se entienden mejor.
+A veces triunfa justo lo que menos costó hacer.
+Comparar meses dice más que comparar días.
+
+inteligencia artificial, chatgpt
+El criterio sigue siendo humano
+¿Para qué tarea [te|le|os] resulta más útil?
+Bien usada, la tecnología libera tiempo.
+Las herramientas cambian más rápido que las costumbres.
+Todo dato se comprueba antes de publicarlo.
+
+# | contab*, contador*, gestor*, fiscal, finanz*
+
 declaración de la renta, declaración anual, impuesto, factura
 Papeles en orden, cabeza tranquila
-¿Con tiempo o el último día?
+¿Los trámites, con tiempo o el último día?
 Delegar los números deja tiempo para lo demás.
 El comprobante que falta siempre aparece al final.
 Archivar los comprobantes cada mes ahorra prisas después.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('inglés, idioma*, profesor*, academia, escuela, clases particulares'),
-    subjects: parseSubjects(`
+
+# | inglés, idioma*, matemáticas, oposiciones, clases particulares
+
 inglés, francés, alemán, idioma
 Un idioma se aprende hablando
 ¿Qué cuesta más: hablar o entender?
@@ -888,13 +1203,10 @@ Estudiar también se aprende
 Con un buen método, el esfuerzo rinde más.
 El mejor momento es el «ah, ya lo entendí».
 Ponerse a prueba fija más que releer los apuntes.
-`),
-  },
-  {
-    nicheIds: ['restaurant', 'cooking'],
-    tradeCues: splitList('carnic*, asador, parrilla*, charcuter*, queser*, queso*, gourmet'),
-    subjects: parseSubjects(`
-chuletón, carne asada, parrillada, entrecot, arrachera, costillar
+
+# restaurant, cooking | carnic*, asador, parrilla*, charcuter*, queser*, queso*, gourmet
+
+chuletón, carne asada, parrillada, entrecot, arrachera, costillar, carne a la parrilla
 Que se enciendan las brasas
 ¿La carne, jugosa o bien hecha?
 Solo falta decidir a quién invitar.
@@ -903,43 +1215,34 @@ Unos minutos de reposo antes de cortar dejan la carne más jugosa.
 
 tabla de quesos, queso curado, queso artesanal, queso de oveja
 Con queso, todo mejora
-¿Suave, curado o azul?
+¿Queso suave, curado o azul?
 Con pan y buena compañía, ya hay cena.
 El último trozo siempre tiene varios pretendientes.
 El queso sabe más si sale del frío un rato antes.
-`),
-  },
-  {
-    nicheIds: ['restaurant'],
-    tradeCues: splitList('cerve*, bar, pub'),
-    subjects: parseSubjects(`
+
+# restaurant | cerve*, bar, pub
+
 cerveza, ipa, lager, stout
-Hoy se brinda con espuma
-¿Rubia, tostada o negra?
-La buena charla viene sola.
+Aquí se brinda con espuma
+¿Cerveza rubia, tostada o negra?
+Con una cerveza, la charla viene sola.
 El primer sorbo se toma en silencio.
 Servida en vaso, la cerveza suelta mucho más aroma.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('fruter*, verduler*, agric*, granja, finca'),
-    subjects: parseSubjects(`
+
+# | fruter*, verduler*, agric*, granja, finca
+
 cereza, fresa, naranja, mandarina, melocotón, durazno, mango, fruta
 El postre lo pone el campo
-¿Qué fruta [esperas|espera] todo el año?
+¿Qué fruta se espera todo el año?
 Hay antojos que no necesitan receta.
 En el campo, el calendario lo marca el cielo.
 La fruta dura más si se lava justo antes de comerla.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('dental, dentista, odonto*, ortodon*'),
-    subjects: parseSubjects(`
+
+# | dental, dentista, odonto*, ortodon*
+
 ortodoncia, brackets, alineador
 Una sonrisa, paso a paso
-¿Qué duda [tienes|tiene] sobre la ortodoncia?
+¿Qué genera más dudas de la ortodoncia?
 El primer paso es resolver las dudas.
 El cambio se ve de golpe al comparar las fotos.
 Un cepillo de viaje facilita la limpieza fuera de casa.
@@ -950,15 +1253,12 @@ La sonrisa se cuida a diario
 Qué bien sienta una boca recién cuidada.
 Dos minutos de cepillado duran más de lo que parece.
 El cepillo se cambia en cuanto se abren las cerdas.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('fontaner*, plomer*, electric*, climatiza*, pintor*, reforma*, instala*'),
-    subjects: parseSubjects(`
+
+# | fontaner*, plomer*, electric*, climatiza*, reforma*, instala*
+
 fuga, grifo, tubería, desagüe
 El agua siempre encuentra camino
-¿[Sabes|Sabe] dónde está la llave de paso de [tu|su] casa?
+¿Quién sabe dónde está la llave de paso de su casa?
 Un arreglo a tiempo ahorra muchos sustos.
 La gota aparece en un lugar y el origen está en otro.
 Antes de un viaje largo, conviene cerrar la llave de paso.
@@ -973,39 +1273,30 @@ La revisión se pide antes de la temporada, cuando hay menos espera.
 enchufe, cuadro eléctrico, instalación eléctrica, cableado
 Lo importante va tras la pared
 ¿En qué rincón de casa falta siempre un enchufe?
-Una buena instalación es la que se olvida.
+Una buena instalación da tranquilidad.
 Cada pared guarda alguna sorpresa.
 Con los circuitos etiquetados, cualquier revisión es más rápida.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('bici*, ciclis*'),
-    subjects: parseSubjects(`
+
+# | bici*, ciclis*
+
 bici, bicicleta, pedalear
 La vida, mejor sobre dos ruedas
-¿Carretera, montaña o ciudad?
+¿Bici de carretera, montaña o ciudad?
 Dan ganas de volver por el camino largo.
 Una bici bien ajustada casi no se oye.
 La cadena se limpia y se seca antes de engrasarla.
-`),
-  },
-  {
-    nicheIds: ['fashion'],
-    tradeCues: splitList('costur*, modista, sastr*, arreglos'),
-    subjects: parseSubjects(`
+
+# fashion | costur*, modista, sastr*, arreglos
+
 dobladillo, arreglo de ropa, cremallera, remiendo
 Esa prenda tiene más vida
 ¿Qué prenda lleva meses esperando un arreglo?
 Recuperar una prenda favorita es casi estrenarla.
 El mejor arreglo es el que no se nota.
 Un descosido pequeño se arregla antes de lavar, para que no crezca.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('músic*, banda, cantante, cantautor*, rock, dj'),
-    subjects: parseSubjects(`
+
+# | músic*, banda, cantante, cantautor*, rock, dj
+
 concierto, gira, tocamos
 En vivo suena distinto
 ¿Qué canción no puede faltar?
@@ -1019,54 +1310,235 @@ Hora de subir el volumen
 La música se completa cuando alguien la escucha.
 Detrás de cada minuto de música hay muchas tomas.
 Con auriculares aparecen detalles que el teléfono esconde.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('podcast*, radio'),
-    subjects: parseSubjects(`
+
+# | podcast*, radio
+
 episodio, podcast
 Micrófonos abiertos
-¿Dónde [escuchas|escucha]: en casa o de camino?
+¿Los pódcast, en casa o de camino?
 Es buena compañía para el próximo trayecto.
 Lo mejor de una charla nunca está en el guion.
 Un episodio descargado se escucha también sin cobertura.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('gaming, gamer, videojuego*, stream*, juegos de mesa'),
-    subjects: parseSubjects(`
+
+# | gaming, gamer, videojuego*, stream*, juegos de mesa
+
 partida, videojuego, juego de mesa
 Una partida más y ya
-¿A qué juego [vuelves|vuelve] siempre?
+¿A qué juego se vuelve siempre?
 En compañía se juega mejor.
 La última partida nunca es la última.
 Tras varias derrotas seguidas, una pausa ayuda más que otro intento.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('papeler*, encuaderna*, lettering'),
-    subjects: parseSubjects(`
+
+# | papeler*, encuaderna*, lettering
+
 cuaderno, libreta, planificador
 El gusto de estrenar página
 ¿Hojas lisas, de rayas o de puntos?
 Las ideas se ordenan mejor en papel.
 La primera página siempre lleva la mejor letra.
 Dejar libres las primeras hojas permite añadir un índice después.
-`),
-  },
-  {
-    nicheIds: [],
-    tradeCues: splitList('óptica, optometr*'),
-    subjects: parseSubjects(`
+
+# | óptica, optometr*
+
 gafas, anteojos, montura, armazón
 Otra forma de mirar
 ¿Montura discreta o con carácter?
 Pocos accesorios se lucen tantas horas.
-Se buscan por toda la casa y estaban en la cabeza.
+Elegir montura lleva su rato de espejo.
 Los cristales se limpian con microfibra, porque el papel los raya.
-`),
-  },
-];
+
+# cooking | nutri*, fruter*, verduler*, agric*
+
+verdura, hortaliza, calabaza, alcachofa, berenjena, calabacín
+De la huerta al plato
+¿Al horno, a la plancha o en crema?
+Con buen producto, la receta casi se hace sola.
+Cada temporada trae sus colores a la cocina.
+Para que se doren, las verduras necesitan espacio y calor fuerte.
+
+freidora de aire, air fryer, airfryer
+Crujiente y sin complicarse
+¿Qué receta [te|le|os] sale mejor ahí?
+Para los días con poco tiempo y mucha hambre.
+Se empieza por curiosidad y se acaba probando de todo.
+Con la cesta a medio llenar, todo se dora mejor.
+
+sobras, aprovechamiento, táper, tupper
+Aquí no se tira nada
+¿Qué plato sabe mejor al día siguiente?
+Cocinar una vez y comer dos: buen trato.
+Grandes recetas nacieron de lo que quedó de ayer.
+Poner la fecha en cada recipiente evita dudas.
+
+# interior | reforma*, remodela*
+
+cocina, encimera
+El corazón de la casa
+¿Espacio abierto o independiente?
+Un espacio bien pensado se disfruta a diario.
+Todas las reuniones acaban en el mismo sitio.
+Conviene dejar superficie libre entre el agua y el fuego.
+
+baño, ducha
+Pocos metros, muchas posibilidades
+¿Ducha o bañera?
+El día empieza mejor en un espacio agradable.
+Es la habitación donde más cuenta cada centímetro.
+La luz a los lados del espejo evita sombras en la cara.
+
+papel pintado, papel tapiz, color de pared, molduras
+Una pared lo cambia todo
+¿Algo discreto o algo atrevido?
+Otra habitación sin mover un solo mueble.
+Elegir suele llevar más tiempo que hacerlo.
+Las muestras se miran en casa, de día y de noche.
+
+almacenaje, espacio pequeño, orden en casa
+Un lugar para cada cosa
+¿Qué rincón se desordena primero?
+Con una buena distribución cabe más de lo que parece.
+Toda casa tiene un cajón donde acaba todo.
+Primero se descarta, y solo después se compran cajas.
+
+# | florist*, florer*, floral*
+
+flor, rosa
+Las flores no necesitan motivo
+¿Un solo color o un poco de todo?
+Para regalar o para alegrar la propia mesa.
+Bastan unos tallos para cambiar una habitación.
+Duran más si se cambia el agua cada dos días.
+
+# pets, photography | hípic*, ecuestre, equitación, granja
+
+caballo, yegua, potro
+Nobleza sobre cuatro patas
+¿Quién más podría mirarlos durante horas?
+Un rato entre caballos cambia el día.
+Su confianza se gana despacio.
+Conviene acercarse de lado, con calma y a la vista.
+
+ave, pájaro
+Un mundo de plumas
+¿Cuál es [tu|su|vuestra] especie favorita?
+Vale la pena detenerse a mirar.
+Casi siempre se oyen antes de verse.
+Sin movimientos bruscos, se dejan observar mejor.
+
+# travel, photography | hotel, casa rural, cabaña*, camping, senderis*, tour*
+
+bosque, selva, hayedo
+Aquí el ruido se queda lejos
+¿Cuál es [tu|su|vuestro] lugar para desconectar?
+Unas horas entre árboles rinden mucho.
+Entre árboles, el paso se hace más lento sin querer.
+A primera hora hay mejor luz y menos gente.
+
+lago, laguna, cascada, catarata
+El agua siempre invita a quedarse
+¿Meterse o mirar desde la orilla?
+Hay paisajes que justifican el camino.
+Se llega para un rato y cuesta irse.
+Las piedras mojadas resbalan: mejor con buen calzado.
+
+castillo, casco antiguo, centro histórico, ruinas
+Si estas piedras hablaran
+¿Con visita guiada o sin rumbo?
+Un viaje en el tiempo que se hace a pie.
+Cuesta no imaginar quién pasó antes por aquí.
+Llegar temprano permite verlo con más calma.
+
+vistas de la ciudad, mirador, skyline
+Todo cambia desde arriba
+¿De día o con las luces encendidas?
+Hay vistas que valen cada escalón.
+De lejos, hasta el tráfico parece tranquilo.
+Justo después de la puesta de sol salen las mejores fotos.
+
+camping, acampada, camper, autocaravana
+Dormir más cerca de las estrellas
+¿Qué no puede faltar en el equipaje?
+Despertar al aire libre sabe distinto.
+El primer café sabe mejor al aire libre.
+Conviene llegar con luz para instalarse sin prisa.
+
+# bakery |
+
+pan
+Huele a recién horneado
+¿Para el desayuno o para la merienda?
+Lo difícil es que llegue entero a casa.
+Pocas cosas ganan al olor de un horno en marcha.
+Lo que no se coma pronto se conserva mejor congelado.
+
+# | *
+
+tarjeta regalo, tarjeta de regalo, vale regalo, bono regalo
+Para acertar con el regalo
+¿Regalo sorpresa o a elegir?
+Regalar es fácil cuando elige quien recibe.
+Siempre hay alguien difícil de sorprender.
+Con una nota a mano, el regalo gana mucho.
+
+nuestro equipo, trabajo en equipo
+Las personas detrás de todo
+¿Qué no puede faltar en un buen equipo?
+La diferencia la hacen las personas.
+En buena compañía se trabaja mejor.
+Dar las gracias también hace equipo.
+
+otoño
+Vuelven los colores cálidos
+¿Qué es lo mejor del otoño?
+Es buena época para darse un gusto.
+El otoño trae otro ritmo.
+Los días se acortan: hay que aprovechar la luz.
+
+invierno, nieve
+El frío tiene su encanto
+¿Con frío, salir o quedarse en casa?
+El frío también trae buenos planes.
+Con el frío, todo va más despacio.
+Varias capas abrigan más que una gruesa.
+
+primavera
+Todo vuelve a empezar
+¿Qué es lo mejor de la primavera?
+Es buena época para estrenar planes.
+Con más luz, todo se ve distinto.
+El tiempo cambia rápido: mejor tener un plan B.
+
+verano
+Días largos por delante
+¿Qué no puede faltar en verano?
+El verano está para disfrutarlo.
+El verano tiene su propio ritmo.
+Con calor, las primeras horas rinden más.
+
+atardecer, amanecer, hora dorada
+Esta luz dura muy poco
+¿Amanecer o atardecer?
+Hay una luz que le sienta bien a todo.
+El cielo nunca repite los mismos colores.
+Al bajar la exposición, el cielo gana color en la foto.
+
+Navidad
+Ya huele a fiestas
+¿Qué tradición no puede faltar en Navidad?
+Son fechas para tener un detalle.
+Cada casa tiene su forma de celebrar.
+Lo que se prepara con tiempo se disfruta más.
+
+San Valentín, día de los enamorados
+Una excusa para decirlo
+¿Un detalle o un plan juntos?
+El cariño también se nota en los detalles.
+Cada cual tiene su forma de decir te quiero.
+Pensarlo con tiempo evita las prisas del último día.
+
+Halloween
+Se acerca una noche de miedo
+¿Sustos o dulces?
+Una buena excusa para salir de la rutina.
+Por una vez, las telarañas cuentan como decoración.
+Con poca luz y alguna calabaza ya hay ambiente.`);

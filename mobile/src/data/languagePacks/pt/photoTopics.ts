@@ -26,7 +26,7 @@ export const photoTopics: LanguagePack['photoTopics'] = {
   wine: 'vinho',
   beer: 'cerveja',
   pizza: 'pizza',
-  pasta: 'massas',
+  pasta: 'macarrão',
   hamburger: 'hambúrguer',
   sandwich: 'sanduíches',
   salad: 'salada',

@@ -12,9 +12,15 @@ bakery`),
     topics: splitList(`
 Brot, Brötchen, Sauerteig, Kuchen, Torte, Brezeln, Croissants, Teig, Zimtschnecken, Plätzchen`),
     hashtags: {
-      large: ['bäckerei', 'backen', 'backenmachtglücklich', 'backenistliebe', 'backliebe'],
-      medium: ['backstube', 'bäckerhandwerk', 'frischgebacken', 'gebäck', 'ofenfrisch'],
-      small: ['ausderbackstube', 'backhandwerk', 'backkunst', 'backfreude', 'frischausdemofen'],
+      large: ['bäckerei', 'backen', 'backstube', 'bäckerhandwerk', 'backhandwerk'],
+      medium: ['backliebe', 'backenistliebe', 'backenmachtglücklich', 'backkunst', 'backwaren'],
+      small: [
+        'ausderbackstube',
+        'backfreude',
+        'backstubenalltag',
+        'backleidenschaft',
+        'backenmitliebe',
+      ],
     },
     angles: parseAngles(`
 teach: brot, sauerteig, aufbewahrung
@@ -77,9 +83,9 @@ cafébesitzer, cafébesitzerin`),
     topics: splitList(`
 Kaffee, Cappuccino, Espresso, Latte Art, Eiskaffee, Kaffeebohnen, Tee, Frühstück, Kuchen, Flat White`),
     hashtags: {
-      large: ['café', 'kaffee', 'kaffeeliebe', 'kaffeezeit', 'kaffeepause'],
-      medium: ['kaffeegenuss', 'kaffeekultur', 'kaffeelust', 'kaffeetrinken', 'lieblingscafé'],
-      small: ['kaffeemomente', 'caféliebe', 'cafézeit', 'kaffeeduft', 'zeitfürkaffee'],
+      large: ['café', 'kaffee', 'gastronomie', 'kaffeekultur', 'gastroleben'],
+      medium: ['kaffeeliebe', 'kaffeezeit', 'kaffeepause', 'kaffeetrinken', 'lieblingscafé'],
+      small: ['kaffeemomente', 'caféliebe', 'cafézeit', 'caféalltag', 'cafébesuch'],
     },
     angles: parseAngles(`
 teach: cappuccino, flat white, latte macchiato
@@ -141,15 +147,9 @@ wirt, wirtin, bistro, pizzeria, trattoria, köchin, küchenchef, küchenchefin, 
     topics: splitList(`
 Abendessen, Mittagstisch, Dessert, Speisekarte, Pasta, Pizza, Schnitzel, Salat, Küche, Vorspeise`),
     hashtags: {
-      large: ['restaurant', 'gastronomie', 'genuss', 'gutesessen', 'kulinarik'],
-      medium: ['essengehen', 'restauranttipp', 'gastfreundschaft', 'genussmomente', 'frischeküche'],
-      small: [
-        'restaurantbesuch',
-        'lieblingsrestaurant',
-        'zutisch',
-        'gastroliebe',
-        'gemeinsamgeniessen',
-      ],
+      large: ['restaurant', 'gastronomie', 'gastro', 'gastroleben', 'kulinarik'],
+      medium: ['essengehen', 'gutesessen', 'gastfreundschaft', 'genuss', 'gastgeber'],
+      small: ['restaurantbesuch', 'restaurantalltag', 'gastroliebe', 'ausderküche', 'esskultur'],
     },
     angles: parseAngles(`
 teach: würzen, zitrone, suppe
@@ -212,9 +212,9 @@ hausmannskost`),
     topics: splitList(`
 Pasta, Suppe, Salat, Ofengemüse, Curry, Auflauf, Kartoffeln, Kräuter, Abendessen, Zutaten`),
     hashtags: {
-      large: ['kochen', 'rezepte', 'selbstgekocht', 'kochenmachtspass', 'rezeptideen'],
-      medium: ['frischgekocht', 'kochenmitliebe', 'kochideen', 'einfachkochen', 'selberkochen'],
-      small: ['alltagsküche', 'küchentipps', 'kochinspiration', 'ausderküche', 'zuhausekochen'],
+      large: ['kochen', 'küche', 'essen', 'foodblog', 'kulinarik'],
+      medium: ['selbstgekocht', 'kochenmitliebe', 'kochenmachtspass', 'kochliebe', 'selberkochen'],
+      small: ['alltagsküche', 'küchenalltag', 'kochblog', 'ausderküche', 'zuhausekochen'],
     },
     angles: parseAngles(`
 teach: pasta, nudeln, sauce
@@ -278,15 +278,9 @@ bootcamp, workout, bodybuilding, calisthenics, functional training`),
 Training, Krafttraining, Kniebeugen, Hanteln, Aufwärmen, Ausdauer, Kettlebell, Dehnen, Ruhetag,
 Liegestütze`),
     hashtags: {
-      large: ['training', 'workout', 'fitnessmotivation', 'gymlife', 'fitfamgermany'],
+      large: ['training', 'sport', 'bewegung', 'fitnessdeutschland', 'fitnesscommunity'],
       medium: ['fitnessalltag', 'fitbleiben', 'fitwerden', 'dranbleiben', 'sportmachtspass'],
-      small: [
-        'aktivbleiben',
-        'fitimalltag',
-        'trainingsalltag',
-        'stärkerwerden',
-        'trainingsroutine',
-      ],
+      small: ['aktivbleiben', 'trainingsalltag', 'sportimalltag', 'inbewegung', 'aktivleben'],
     },
     angles: parseAngles(`
 teach: krafttraining, hanteln, gewichte
@@ -349,8 +343,8 @@ vinyasa, hatha yoga, yin yoga, ashtanga, yoga retreat, online yoga, yogacoach`),
 Yogamatte, Morgenroutine, Atmung, Meditation, Balance, Sonnengruß, Savasana, Dehnung, Yogablöcke,
 Entspannung`),
     hashtags: {
-      large: ['yoga', 'achtsamkeit', 'yogainspiration', 'yogaliebe', 'yogadeutschland'],
-      medium: ['yogapraxis', 'yogafüralle', 'yogaimalltag', 'yogazeit', 'yogaleben'],
+      large: ['yoga', 'yogapraxis', 'yogacommunity', 'yogaleben', 'yogadeutschland'],
+      medium: ['achtsamkeit', 'yogafüralle', 'yogaimalltag', 'yogazeit', 'yogaliebe'],
       small: ['aufdermatte', 'yogamomente', 'zeitfüryoga', 'yogaweg', 'achtsambewegen'],
     },
     angles: parseAngles(`
@@ -415,9 +409,15 @@ make-up artist, visagist, visagistin, beautyblog, kosmetik und make-up`),
 Hautpflege, Make-up, Gesichtsbehandlung, Serum, Lippenstift, Foundation, Pinsel, Reinigung,
 Gesichtsmaske, Mascara`),
     hashtags: {
-      large: ['kosmetik', 'hautpflege', 'skincare', 'selfcare', 'gesichtspflege'],
-      medium: ['beautytipps', 'pflegeroutine', 'beautyroutine', 'schönheitspflege', 'beautyliebe'],
-      small: ['zeitfürmich', 'gepflegt', 'pflegeritual', 'kosmetikliebe', 'beautymomente'],
+      large: [
+        'kosmetik',
+        'schönheitspflege',
+        'beautybranche',
+        'beautycommunity',
+        'beautydeutschland',
+      ],
+      medium: ['hautpflege', 'selfcare', 'beautywelt', 'schönheit', 'beautyliebe'],
+      small: ['zeitfürmich', 'gepflegt', 'beautyalltag', 'kosmetikliebe', 'beautymomente'],
     },
     angles: parseAngles(`
 teach: hautpflege, serum, sonnenschutz
@@ -481,9 +481,9 @@ colorist, coloristin, balayage`),
 Haarschnitt, Balayage, Locken, Strähnen, Haarfarbe, Bob, Flechtfrisur, Hochsteckfrisur, Pony,
 Haarpflege`),
     hashtags: {
-      large: ['friseur', 'haare', 'hairstyle', 'frisuren', 'haarpflege'],
-      medium: ['friseursalon', 'friseurhandwerk', 'schönehaare', 'haarliebe', 'friseurliebe'],
-      small: ['haarstyling', 'friseuralltag', 'salonalltag', 'frisurenideen', 'haarinspiration'],
+      large: ['friseur', 'haare', 'friseurhandwerk', 'friseursalon', 'friseurleben'],
+      medium: ['frisuren', 'haarpflege', 'schönehaare', 'haarliebe', 'friseurliebe'],
+      small: ['haarstyling', 'friseuralltag', 'salonalltag', 'friseurbesuch', 'haarkunst'],
     },
     angles: parseAngles(`
 teach: shampoo, spülung, haarpflege
@@ -546,9 +546,9 @@ stilberater, stilberaterin, secondhand mode, streetwear`),
     topics: splitList(`
 Outfit, Kleid, Jeans, Strick, Blazer, Schuhe, Accessoires, Bluse, Tasche, Mantel`),
     hashtags: {
-      large: ['mode', 'fashion', 'styleinspo', 'fashionstyle', 'outfitdestages'],
-      medium: ['outfitideen', 'stylingtipps', 'alltagslook', 'modeliebe', 'modeinspiration'],
-      small: ['lieblingsteile', 'stilfinden', 'alltagsmode', 'modewelt', 'eigenerstil'],
+      large: ['mode', 'fashion', 'kleidung', 'modewelt', 'modebranche'],
+      medium: ['stil', 'outfit', 'modeblog', 'modeliebe', 'fashiondeutschland'],
+      small: ['lieblingsteile', 'stilfinden', 'alltagsmode', 'modealltag', 'eigenerstil'],
     },
     angles: parseAngles(`
 teach: outfit, kleiderschrank
@@ -612,13 +612,13 @@ nähen, makramee, handgemachter schmuck`),
 Einzelstück, Material, Werkstatt, Werkzeug, Geschenk, Verpackung, Details, Entstehung, Marktstand,
 Sonderanfertigung`),
     hashtags: {
-      large: ['handmade', 'handgemacht', 'handarbeit', 'selbstgemacht', 'mitliebegemacht'],
-      medium: ['handgefertigt', 'kunsthandwerk', 'unikat', 'einzelstück', 'kreativsein'],
+      large: ['handmade', 'handgemacht', 'handarbeit', 'selbstgemacht', 'kunsthandwerk'],
+      medium: ['handgefertigt', 'mitliebegemacht', 'selbermachen', 'kreativ', 'kreativsein'],
       small: [
         'vonhandgemacht',
+        'handarbeitsliebe',
+        'kreativwerkstatt',
         'handgemachtes',
-        'handmadeliebe',
-        'echtehandarbeit',
         'kreativalltag',
       ],
     },
@@ -684,15 +684,9 @@ kunstatelier, malschule, malkurse, bildende kunst`),
 Gemälde, Skizzenbuch, Zeichnung, Illustration, Porträt, Leinwand, Atelier, Farben, Aquarell,
 Kunstdruck`),
     hashtags: {
-      large: ['kunst', 'kunstwerk', 'artwork', 'kreativität', 'atelier'],
-      medium: ['kunstliebe', 'kunstszene', 'kunstwelt', 'bildendekunst', 'originalkunst'],
-      small: [
-        'atelieralltag',
-        'ausdematelier',
-        'kreativerprozess',
-        'kunstmachen',
-        'kunstentdecken',
-      ],
+      large: ['kunst', 'künstlerleben', 'kunstwelt', 'kreativität', 'atelier'],
+      medium: ['kunstliebe', 'kunstszene', 'kunstaufinstagram', 'bildendekunst', 'kreativsein'],
+      small: ['atelieralltag', 'kunstschaffen', 'kunstmachen', 'ausdematelier', 'kunstalltag'],
     },
     angles: parseAngles(`
 teach: gemälde, kontrast, tonwerte
@@ -755,14 +749,14 @@ familienfotograf, familienfotografin, familienfotografie, businessfotografie, ev
     topics: splitList(`
 Porträt, Shooting, Abendlicht, Kamera, Landschaft, Hochzeit, Familienfotos, Studio, Licht, Abzüge`),
     hashtags: {
-      large: ['fotografie', 'fotoshooting', 'fotografieren', 'shooting', 'photographer'],
+      large: ['fotografie', 'fotografieren', 'foto', 'fotocommunity', 'fotografenleben'],
       medium: ['fotoliebe', 'fotografieliebe', 'momentaufnahme', 'fotokunst', 'momentefesthalten'],
       small: [
         'hinterderkamera',
-        'fotomomente',
-        'lichtundmoment',
-        'bildergeschichten',
-        'bildsprache',
+        'fotografenalltag',
+        'durchdielinse',
+        'mitderkamera',
+        'fotoleidenschaft',
       ],
     },
     angles: parseAngles(`
@@ -827,9 +821,15 @@ raumgestaltung`),
     topics: splitList(`
 Wohnzimmer, Schlafzimmer, Küche, Beleuchtung, Sofa, Teppich, Regal, Vorhänge, Wandfarbe, Moodboard`),
     hashtags: {
-      large: ['interiordesign', 'einrichtung', 'wohnen', 'wohnideen', 'einrichtungsideen'],
-      medium: ['inneneinrichtung', 'wohninspiration', 'raumgestaltung', 'wohnstil', 'einrichten'],
-      small: ['einrichtungstipps', 'wohngefühl', 'wohnliebe', 'wohntipps', 'wohnenmitstil'],
+      large: ['interiordesign', 'einrichtung', 'wohnen', 'interior', 'inneneinrichtung'],
+      medium: ['zuhause', 'wohndesign', 'raumgestaltung', 'wohnstil', 'einrichten'],
+      small: [
+        'wohnraumgestaltung',
+        'wohngefühl',
+        'wohnliebe',
+        'einrichtungsliebe',
+        'wohnenmitstil',
+      ],
     },
     angles: parseAngles(`
 teach: beleuchtung, lampen, wohnzimmer
@@ -893,21 +893,15 @@ balkongarten, urban gardening, urban jungle, sukkulenten`),
 Zimmerpflanzen, Monstera, Ableger, Sukkulenten, Umtopfen, Garten, Balkon, Jungpflanzen, Blüten,
 Blätter`),
     hashtags: {
-      large: ['pflanzen', 'pflanzenliebe', 'plantlover', 'grünerdaumen', 'plantlife'],
+      large: ['pflanzen', 'pflanzenwelt', 'gärtnern', 'pflanzencommunity', 'pflanzenfreunde'],
       medium: [
+        'pflanzenliebe',
+        'grünerdaumen',
         'pflanzenpflege',
         'pflanzenmachenglücklich',
-        'pflanzenwelt',
-        'pflanzenfreunde',
-        'grünpflanzen',
+        'botanik',
       ],
-      small: [
-        'pflanzentipps',
-        'pflanzenalltag',
-        'lebenmitpflanzen',
-        'pflanzenglück',
-        'grünesglück',
-      ],
+      small: ['lebenmitpflanzen', 'pflanzenalltag', 'pflanzenglück', 'allesgrün', 'pflanzenfans'],
     },
     angles: parseAngles(`
 teach: gießen, erde, zimmerpflanzen
@@ -970,8 +964,8 @@ gassiservice, tierpension, tierbedarf, hundeblog`),
     topics: splitList(`
 Hund, Katze, Welpe, Kätzchen, Spaziergang, Leckerli, Spielzeug, Nickerchen, Fellpflege, Training`),
     hashtags: {
-      large: ['haustiere', 'vierbeiner', 'tierliebe', 'fellnase', 'haustier'],
-      medium: ['haustierliebe', 'tierfreunde', 'aufvierpfoten', 'fellnasen', 'pfotenliebe'],
+      large: ['haustiere', 'tiere', 'tierliebe', 'tierfreunde', 'tierwelt'],
+      medium: ['haustierliebe', 'vierbeiner', 'aufvierpfoten', 'fellnasen', 'pfotenliebe'],
       small: ['lebenmittieren', 'tierleben', 'haustieralltag', 'pfotenglück', 'tierischerfreund'],
     },
     angles: parseAngles(`
@@ -1035,14 +1029,14 @@ leben mit kindern`),
     topics: splitList(`
 Spielen, Abendritual, Familienzeit, Kleinkind, Baby, Spielzeug, Basteln, Kita, Spielplatz, Vorlesen`),
     hashtags: {
-      large: ['familienleben', 'lebenmitkindern', 'familienzeit', 'familienalltag', 'elternsein'],
-      medium: ['elternleben', 'erziehung', 'kinder', 'alltagmitkindern', 'familienglück'],
+      large: ['familienleben', 'lebenmitkindern', 'familie', 'familienalltag', 'elternsein'],
+      medium: ['elternleben', 'eltern', 'kinder', 'alltagmitkindern', 'familienzeit'],
       small: [
         'elternalltag',
-        'familienmomente',
-        'ehrlicheelternschaft',
-        'elternaustausch',
-        'familienideen',
+        'elternschaft',
+        'familienblog',
+        'elterncommunity',
+        'echtesfamilienleben',
       ],
     },
     angles: parseAngles(`
@@ -1106,15 +1100,9 @@ weltreise, städtereisen`),
     topics: splitList(`
 Strand, Städtetrip, Berge, Roadtrip, Sonnenuntergang, Hotel, Koffer, Altstadt, Meer, Aussicht`),
     hashtags: {
-      large: ['reisen', 'unterwegs', 'fernweh', 'reiselust', 'reisefieber'],
-      medium: [
-        'reisetipps',
-        'reiseinspiration',
-        'reisenmachtglücklich',
-        'weltentdecken',
-        'reiseliebe',
-      ],
-      small: ['reiseplanung', 'reiseideen', 'reisemomente', 'reisegeschichten', 'unterwegssein'],
+      large: ['reisen', 'unterwegs', 'reise', 'reiseblog', 'reisecommunity'],
+      medium: ['fernweh', 'reiselust', 'reisefieber', 'reiseliebe', 'weltentdecken'],
+      small: ['aufreisen', 'reisealltag', 'reisemomente', 'reisegeschichten', 'unterwegssein'],
     },
     angles: parseAngles(`
 teach: koffer, packen, flug
@@ -1177,20 +1165,14 @@ immobilienverkauf, immobilienagentur, hausverkauf, real estate`),
     topics: splitList(`
 Haus, Wohnung, Besichtigung, Schlüsselübergabe, Grundriss, Küche, Garten, Altbau, Neubau, Umzug`),
     hashtags: {
-      large: ['immobilien', 'wohnen', 'immobilie', 'eigenheim', 'traumhaus'],
-      medium: [
-        'immobilienkauf',
-        'immobilienwelt',
-        'immobilienmarkt',
-        'traumimmobilie',
-        'neueszuhause',
-      ],
+      large: ['immobilien', 'wohnen', 'immobilie', 'immobilienbranche', 'immobilienmarkt'],
+      medium: ['immobilienmakler', 'zuhause', 'immobilienwelt', 'immobilienberatung', 'makler'],
       small: [
         'wohnraum',
-        'wohnimmobilien',
-        'immobilienbranche',
-        'immobiliensuche',
-        'zuhausefinden',
+        'makleralltag',
+        'immobilienalltag',
+        'immobilienbüro',
+        'immobilienvermittlung',
       ],
     },
     angles: parseAngles(`
@@ -1256,20 +1238,20 @@ werbung`),
 Redaktionsplan, Branding, Website, Newsletter, Strategie, Kennzahlen, Kampagne, Workshop,
 Schreibtisch, Texte`),
     hashtags: {
-      large: ['marketing', 'onlinemarketing', 'digitalmarketing', 'branding', 'werbung'],
+      large: ['marketing', 'kommunikation', 'marketingbranche', 'business', 'werbung'],
       medium: [
-        'marketingtipps',
-        'marketingstrategie',
+        'onlinemarketing',
+        'digitalmarketing',
         'sichtbarkeit',
-        'markenaufbau',
-        'kundengewinnung',
+        'marketingstrategie',
+        'selbstständigkeit',
       ],
       small: [
-        'marketingwissen',
-        'marketingideen',
-        'markenbotschaft',
         'marketingalltag',
-        'marketingimpulse',
+        'sichtbarwerden',
+        'marketingberatung',
+        'marketingdeutschland',
+        'markenkommunikation',
       ],
     },
     angles: parseAngles(`
@@ -1334,8 +1316,8 @@ bücherei, literatur, antiquariat`),
 Bücher, Bücherregal, Roman, Krimi, Bücherstapel, Leseecke, Lesekreis, Taschenbuch, Gedichte,
 Buchcover`),
     hashtags: {
-      large: ['bücher', 'lesen', 'bookstagram', 'bücherliebe', 'bookstagramgermany'],
-      medium: ['buchliebe', 'lesezeit', 'bücherwurm', 'lesenmachtglücklich', 'leseliebe'],
+      large: ['bücher', 'lesen', 'bookstagram', 'literatur', 'bookstagramgermany'],
+      medium: ['buchliebe', 'lesezeit', 'bücherwurm', 'bücherliebe', 'leseliebe'],
       small: ['lesemomente', 'leseglück', 'lebenmitbüchern', 'lesefreude', 'büchermenschen'],
     },
     angles: parseAngles(`

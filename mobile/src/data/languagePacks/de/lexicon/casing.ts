@@ -76,7 +76,7 @@ weg, fest, stand, suche, wünsche, reisen, arbeiten, stellen, folgen, stimmen, s
 spenden, rollen, decken, wissen, lachen, treffen, vertrauen, verhalten, versprechen,
 versehen, wert, zuhause, braten, bremsen, schrauben, duschen, bitte, halt, schloss,
 versuche, besuche, runden, blasen, pass, check, highlight, home, aufwärmen, wiedersehen,
-räumen, schleifen, feier, tat, plane, lokal, keulen`),
+räumen, schleifen, feier, tat, plane, lokal, keulen, sitz`),
       isUsuallyNoun: false,
       exceptionContext: new RegExp(`_(?<=${NOUN_PHRASE_START}_)(?<!\\d _)`),
     },
@@ -135,7 +135,7 @@ Webinar, Giveaway, Sale, Slots, Prints, Raku, Retinol, Hyaluron, Cafe, Café, So
 Hoffest, Stadtfest, Weinfest, Straßenfest, Frühlingsfest, Blumenladen, Kreuzheben,
 Bankdrücken, Zähneputzen, Mittagessen, Mia, Lea, Lena, Emma, Ella, Mila, Lina, Jule, Nele,
 Finn, Malte, Luca, Noah, Luna, Bella, Balu, Milo, Nala, Bruno, Rocky, Aylin, Elif, Mehmet,
-Samira, KW, OP, HU, PV, PS, BH, LKW, PKW, MRT, VHS, DLRG, ADAC, BMW, VW, QR, Pers`),
+Samira, KW, OP, HU, PV, PS, BH, LKW, PKW, MRT, VHS, DLRG, ADAC, BMW, VW, QR, Pers, EStG, BGB, StVO`),
   namePatterns: [
     // An infinitive or an adjective that is used as a noun: "zum Mitnehmen", "etwas Neues".
     new RegExp(
@@ -157,6 +157,8 @@ Samira, KW, OP, HU, PV, PS, BH, LKW, PKW, MRT, VHS, DLRG, ADAC, BMW, VW, QR, Per
       'g',
     ),
     /: (?:was|wie|wer|welche[mnrs]?|wir|ich|du|ihr|es)\b/g,
+    // These surnames are also adjectives.
+    / (?<=\b(?:Herrn?|(?<!(?:[a-z]e|er) )Frau) )(?:klein|braun|schwarz|jung|kühn)(?![a-zäöüß])/g,
     / max\b(?!\.| \d)/g,
     new RegExp(
       ` (?:${COLORS}|deutsch|englisch)(?![a-zäöüß])(?<=\\b(?:in|auf) (?:(?:${COLORS})(?:,| und| oder) )*[a-zäöüß]+)`,

@@ -1,7 +1,6 @@
 import type { Replacement, Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
 import { casing } from './casing';
-import { punctuationRepairs } from './punctuation';
 
 const WEEKDAY = '(?:(?:Mon|Diens|Donners|Frei|Sams|Sonn)tag|Mittwoch)';
 const DAY = `(?:heute|morgen|(?:am|ab|diesen|nächsten) ${WEEKDAY}|(?:nächste|diese) Woche|(?:vom|am|ab|bis) \\d)`;
@@ -16,7 +15,7 @@ const PREAMBLES = [
 /** Stems as they are typed without umlauts or in capitals. The first letter keeps its case. */
 const STEM_REPAIRS: Replacement[] = [
   [
-    /(b(?=aeck|aeum)|pl(?=aetz|aen)|k(?=aes)|n(?=aech|aegel|aeh)|g(?=aest)|m(?=aerz|aenn)|sp(?=aet)|t(?=aegl)|h(?=aeus|aelt|aett|aeft|aend)|w(?=aehr|aer)|l(?=aeng|aeuf|aess)|f(?=aell|aehr|aerb)|j(?=aehr)|z(?=aehl|aehn)|r(?=aed|aeum|aeut)|gesch|kl(?=aer)|alit)ae/gi,
+    /(b(?=aeck|aeum)|pl(?=aetz|aen)|k(?=aes)|n(?=aech|aegel|aeh)|g(?=aest)|m(?=aerz|aenn)|sp(?=aet)|t(?=aegl)|h(?=aeus|aelt|aett|aeft|aend)|w(?=aehr|aer)|l(?=aeng|aeuf|aess)|f(?=aell|aehr|aerb)|j(?=aehr)|z(?=aehl|aehn)|r(?=aeum|aeut)|gesch|kl(?=aer)|alit)ae/gi,
     '$1ä',
   ],
   [
@@ -32,7 +31,7 @@ const STEM_REPAIRS: Replacement[] = [
   [/\b[Oo]effnung/g, 'Öffnung'],
   [/\boeffn/g, 'öffn'],
   [
-    /(gr[oöüu]|stra(?=sse)|spa|\bsü|\b[hw]ei|schlie|genie|gie|drau|\bau(?=sser(?:dem|halb|\b))|strau)ss/gi,
+    /(gro|[Gg]r[öü]|[Gg]ru(?=ss\b)|[Ss]tra(?=ssen?\b)|[Ss]pa(?=ss\b)|\b[Ss]ü|\b[Hhw]ei|[Ss]chlie|[Gg]enie|gie|[Dd]rau|\b[Aa]u(?=sser(?:dem|halb|\b))|strau)ss/g,
     '$1ß',
   ],
 ];
@@ -47,6 +46,8 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/\b([Ww])g\b\.?/g, '$1egen'],
   [/(?<=[02-9]|\d1) ?[Ss]td\b(?:\.(?= [a-z]))?/g, ' Stunden'],
   [/(?<=[2-9]) Pers\b(?:\.(?= [a-z]))?/g, ' Personen'],
+  // At the end or start of a statement, "ne" is a question tag or "nein".
+  [/(?<=(?:[\wäöüß]|ca\.) )ne(?= \S)/g, 'eine'],
   [/\b(max|mind|nr)(?= \d)/gi, '$1.'],
   [/\b[Zz] ?[Bb]\b\.?/g, 'z. B.'],
   [/(\d)(qm|kg|km|cm|ml|g|€|%)(?![\wäöü])/g, '$1 $2'],
@@ -55,7 +56,8 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   [/(\d) ?min\b(?:\.(?= [a-z]))?/gi, '$1 Minuten'],
   [/\b(\d+) ?(er) (?=Karte|Block|Pack|Set|Box)/g, '$1$2-'],
   [/(\d)[ -]?[Zz]i\b\.?/g, '$1 Zimmer'],
-  [/(?<!\d ?)\bgr\b\.? ?(?=\d)/g, 'Gr. '],
+  [/(?<!\d ?)\b[Gg]r\b\.? ?(?=\d)/g, 'Größe '],
+  [/(?<=[\wäöüß] )u\.?(?= (?![Bb](?:ahn|oot)|[Ff]orm|[Hh]eft)[A-Za-zÄÖÜäöü]{2})/g, 'und'],
   [/\b[Ww]alk[ -]in[ -][Dd]ay/g, 'Walk-in-Day'],
   [/\b(\d+(?:,5)?)[ -]Zimmer[ -](?=\S*[Ww]ohnung)/g, '$1-Zimmer-'],
   [/\b(\d+) ?-?[Jj]ährige/g, '$1-jährige'],
@@ -88,6 +90,10 @@ const ABBREVIATION_REPAIRS: Replacement[] = [
   ],
   [/\b(Yin|Hatha|Vinyasa) (?=Yoga-)/g, '$1-'],
   [/\b(?<=(?:[Ss]kin|[Ll]ow|[Mm]id|[Tt]aper) )fade\b|\bfade(?= (?:und|mit|\+) Bart)/g, 'Fade'],
+  [
+    /\b([Aa]m|[Aa]ns|[Üü]bers|[Dd]ieses|[Nn]ächstes|[Ll]etztes|[Ss]chönes) (?:we|WE)\b/g,
+    '$1 Wochenende',
+  ],
   [/,? \b(?:omg|lol|haha\w*)\b/g, ''],
 ];
 
@@ -96,7 +102,7 @@ export const spelling: Spelling = {
   abbreviations: splitList(`
 z, b, z.b, d.h, u.a, p.p, ca, bzw, inkl, exkl, zzgl, evtl, ggf, max, mind, min, std, nr, str,
 gr, tel, dr, prof, st, stk, vs, mo, di, mi, do, fr, sa, jan, feb, apr, aug, sep, sept, okt, nov,
-dez`),
+dez, abs, gem, bzgl, vgl, sog, lt, zzt, bspw, ggü, geb, dipl, med, ehem, einschl, vsl, vorauss`),
   hasOrdinalPeriod: true,
   wordRepairs: {
     'z.b.': 'z. B.',
@@ -123,7 +129,6 @@ dez`),
     nix: 'nichts',
     jz: 'jetzt',
     jetz: 'jetzt',
-    ne: 'eine',
     nen: 'einen',
     nem: 'einem',
     ner: 'einer',
@@ -136,7 +141,6 @@ dez`),
     nähmlich: 'nämlich',
     standart: 'Standard',
     tip: 'Tipp',
-    tips: 'Tipps',
     rabbat: 'Rabatt',
     rabat: 'Rabatt',
     wilkommen: 'willkommen',
@@ -153,12 +157,12 @@ dez`),
     wärs: "wär's",
     läufts: "läuft's",
     schmeckts: "schmeckt's",
+    stimmts: "stimmt's",
+    passts: "passt's",
     machs: "mach's",
-    grade: 'gerade',
     iwann: 'irgendwann',
     iwas: 'irgendwas',
     bday: 'Geburtstag',
-    bts: 'hinter den Kulissen',
   },
   phraseRepairs: [
     ...STEM_REPAIRS,
@@ -172,6 +176,13 @@ dez`),
     [/(\b(?:Post|Beitrag|Text) über (?:unser|mein|ein))en ([a-zäöüß]+)en /g, '$1 $2er '],
     [/(\b(?:Post|Beitrag|Text) über (?:unser|mein|ein))en /g, '$1 '],
     [/(\b(?:Post|Beitrag|Text) über) den (?:([a-zäöüß]+e)n )?/g, '$1 der $2 '],
+    [/^(sorry|tut (?:mir|uns) leid) (?=ich |wir |muss|müssen |heute |morgen )/gi, '$1, '],
+    [/(?<=[a-zäöüß])(?<!\b(?:die|der|zur|und|aber)) hauptsache\b/g, ', Hauptsache'],
+    // These conjunctions always take a comma, which precedes a particle such as "nur" or "ohne".
+    [
+      / (?=(?:dass|weil|obwohl|sondern) )(?<=[a-zäöüß] )(?<!\b(?:und|oder|aber|denn|doch|sondern|so|also|als|ohne|statt|anstatt|außer|nur|auch|nicht|kaum|gerade|einfach|bloß|eben|allem|allein|vielleicht|besonders|sogar|schon|dass|weil) )/gi,
+      ', ',
+    ],
     [/\bseit ihr\b(?= (?:dabei|bereit|auch|eher|schon|Team))/g, 'seid ihr'],
     [/\b([Ii]hr) seit(?= (?:die|der|einfach|super|toll))/g, '$1 seid'],
     [/\b(seid die) besten\b(?! [A-ZÄÖÜ])/g, '$1 Besten'],
@@ -184,13 +195,6 @@ dez`),
       /\b(für|auf|um) ihr(e?n?) (?=Verständnis|Vertrauen|Geduld|Besuch|Bewerbung|Treue)/g,
       '$1 Ihr$2 ',
     ],
-    [/ (?=bitte )(?<=(?:\d,\d\d|€|\d Euro) )/g, '. '],
-    [
-      / (?=jetzt [a-zäöü]+ (?:er|sie|es|ich|wir|man) )(?<=\b(?:war|waren|hatte|hatten) [^,.!?]+ )(?<!\b(?:und|aber|doch|denn|oder|ab|bis|erst|auch|also) )/g,
-      '. ',
-    ],
-    [/ (?=Gr\. \d)(?<=\bin [^,.]{3,30} )(?<! (?:in|ab|bis|und|nur|noch|der|für) )/g, ', '],
-    ...punctuationRepairs,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
   fragmentRewrites: [

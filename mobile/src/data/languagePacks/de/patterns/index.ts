@@ -1,68 +1,75 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
-import { SAVE_POST, SHARE_POST } from './ctaOpenings';
-import { openTopic, question, tip, topic } from './conversations';
-import { factHooks } from './factHooks';
-import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { conversationPatterns } from './conversations';
+import { momentPatterns } from './moments';
+import { noticePatterns } from './notices';
+import { promotionPatterns } from './promotions';
 import { tradeHashtags } from './tradeHashtags';
+import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
-  intents: {
-    offer,
-    giveaway,
-    launch,
-    event,
-    booking,
-    hiring,
-    product,
-    showcase,
-    milestone,
-    thanks,
-    introduction,
-    wishes,
-    tip,
-    behindTheScenes,
-    anecdote,
-    question,
-    update,
-    topic,
-    openTopic,
-    notice,
-    apology,
-    setback,
-    somber,
+  // Many lines use the infinitive, because an idea's imperative may not reveal its form of address.
+  categories: {
+    ...promotionPatterns,
+    ...momentPatterns,
+    ...conversationPatterns,
+    ...noticePatterns,
   },
-  factHooks,
-  tipLines: ['Kleiner Tipp: {tip}', 'Ein Tipp dazu: {tip}'],
+  // `{topic}` is in the nominative, so no preposition may govern it.
+  topicHooks: {
+    engage: [
+      '{topic}: eine Frage in die Runde',
+      '{topic}: Reden wir darüber',
+      '{topic}: mal kurz nachgefragt',
+    ],
+    soft_sell: [
+      'Für die Merkliste: {topic}',
+      'Diesmal im Blick: {topic}',
+      'Im Mittelpunkt: {topic}',
+    ],
+    story: [
+      'Gerade Thema bei <mir|uns>: {topic}',
+      '{topic}: ein Kapitel für sich',
+      'Momentaufnahme: {topic}',
+    ],
+    teach: ['Kurz zum Thema: {topic}', 'Aus der Praxis: {topic}', 'Genauer hingeschaut: {topic}'],
+    any: [
+      'Im Fokus: {topic}',
+      'Darum geht’s: {topic}',
+      'Kurz notiert: {topic}',
+      'Immer wieder ein Thema: {topic}',
+      'Was <mich|uns> gerade beschäftigt: {topic}',
+      'Kurz vor dem Weiterscrollen: {topic}',
+      'Apropos: {topic}',
+      'Aus der Nähe betrachtet: {topic}',
+      '{topic}: ein paar Gedanken dazu',
+      'Stichwort: {topic}',
+    ],
+  },
+  tipLines: ['Kleiner Tipp: {tip}', 'Ein Tipp dazu: {tip}', 'Noch ein Tipp: {tip}'],
+  videoLines: [
+    'Alles dazu im Video. Fragen gern in die Kommentare.',
+    'Die Details gibt es im Video.',
+  ],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Für später speichern.', 'Gern speichern.'],
     share: ['Gern weitersagen.', 'Gern teilen.'],
   },
   professionalCtas: {
-    save: [`${SAVE_POST} zum Nachlesen.`],
+    save: ['Gern zum Nachlesen speichern.'],
     share: [
-      `${SHARE_POST} gern in [deinem|Ihrem|eurem] Netzwerk.`,
-      `${SHARE_POST} gern mit allen, für die er interessant ist.`,
+      '[Teile|Teilen Sie|Teilt] den Beitrag gern in [deinem|Ihrem|eurem] Netzwerk.',
+      'Gern an alle weiterleiten, für die das interessant ist.',
     ],
   },
   linkLines: ['Mehr dazu: {link}', 'Alle Infos: {link}'],
   locationLines: [
     'Hier [findest du|finden Sie|findet ihr] <mich|uns>: {location}',
-    'Adresse: {location}',
+    'Standort: {location}',
   ],
+  tradeLines,
   tradeHashtags,
   // A derived compound would need a linking s after some nouns.
   nicheHashtags: [],
-  fallbackHashtags: ['neuigkeiten', 'einblick', 'ausdemalltag', 'update', 'aktuelles'],
+  fallbackHashtags: ['einblicke', 'neuigkeiten', 'aktuelles', 'community', 'ineigenersache'],
 };

@@ -1,164 +1,142 @@
-import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/patterns';
-import { SAVE_POST, SHARE_POST } from './ctaOpenings';
+import { parseCategory } from '../../parseCategory';
 
-const NOTICE_HOOKS = [
-  'Bitte beachten: {lead}',
-  'Kurze Info: {lead}',
-  'Wichtig: {lead}',
-  'Hinweis: {lead}',
-  'Gut zu wissen: {lead}',
-  'Damit es niemanden überrascht: {lead}',
-  'Wichtiger Hinweis: {lead}',
-  'In eigener Sache: {lead}',
-  'Aktuelle Info: {lead}',
-  'Damit alle Bescheid wissen: {lead}',
-  'Kurzes Update: {lead}',
-  'Bitte kurz lesen: {lead}',
-  'Wichtig zu wissen: {lead}',
-  'Aktueller Stand: {lead}',
-];
+export const noticePatterns = {
+  notice: parseCategory(`
+hook: Gut zu wissen
+hook: Damit alle Bescheid wissen
+hook: Kurz etwas Organisatorisches
+hook: Ein kleiner Hinweis von <mir|uns>
+hook: Falls die Frage aufkommt
+remark: Bei Fragen einfach kurz melden.
+save: Am besten speichern, dann ist die Info griffbereit.
+share: Gern an alle weiterleiten, die es betrifft.
+share: Gern weitersagen.`),
 
-const NOTICE_TITLES = [
-  'Ein Hinweis in eigener Sache',
-  'Bitte kurz lesen',
-  'Eine wichtige Info',
-  'Damit alle Bescheid wissen',
-];
+  vacation: parseCategory(`
+hook: Kurz für [deine|Ihre|eure] Planung
+hook: Zeit für eine Pause
+hook: Ein Hinweis für den Kalender
+hook: <Ich drücke|Wir drücken> mal auf Pause
+remark: Danach <bin ich|sind wir> wieder für [dich|Sie|euch] da.
+save: Am besten speichern, damit es nicht untergeht.
+share: Gern weitersagen, damit alle Bescheid wissen.
+share: Gern weitersagen.`),
 
-const NOTICE_QUESTION_PROMPTS = [
-  'Fragen dazu <beantworte ich|beantworten wir> gern in den Kommentaren.',
-  'Bei Fragen [melde dich|melden Sie sich|meldet euch] gern.',
-];
+  priceRise: parseCategory(`
+hook: Ein offenes Wort zu <meinen|unseren> Preisen
+hook: Damit es niemanden überrascht
+hook: Bei den Preisen ändert sich etwas
+hook: Das <möchte ich|möchten wir> offen sagen
+story: Danke für [dein|Ihr|euer] Verständnis.
+remark: Danke für [dein|Ihr|euer] Verständnis und [deine|Ihre|eure] Treue.
+save: Gern zum Nachlesen speichern.
+share: Gern an alle weiterleiten, die es betrifft.`),
 
-const NOTICE_CTAS: CtaPatterns = {
-  save: [
-    `${SAVE_POST}, dann [hast du|haben Sie|habt ihr] die Info parat.`,
-    `${SAVE_POST} zum Nachlesen.`,
-  ],
-  share: [
-    `${SHARE_POST} gern mit allen, die das wissen sollten.`,
-    'Gern teilen, damit es alle erfahren.',
-  ],
-};
+  disruption: parseCategory(`
+hook: Leider läuft nicht alles nach Plan
+hook: Das war anders geplant
+hook: Da ist leider etwas dazwischengekommen
+story: Danke für [dein|Ihr|euer] Verständnis.
+remark: Danke für [dein|Ihr|euer] Verständnis.
+remark: Tut <mir|uns> leid für die Umstände.
+share: Bitte weitersagen, damit alle Bescheid wissen.
+share: Bitte an alle weiterleiten, die es betrifft.`),
 
-export const notice: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: NOTICE_QUESTION_PROMPTS,
-    soft_sell: [
-      'Bei Fragen [schreib|schreiben Sie|schreibt] <mir|uns> einfach.',
-      'Danke für [deine|Ihre|eure] Treue.',
-    ],
-    story: ['Bei Fragen gern melden.', 'Danke für [dein|Ihr|euer] Verständnis.'],
-    teach: [
-      'Bitte [denk|denken Sie|denkt] bei der Planung daran.',
-      'Vielen Dank für [dein|Ihr|euer] Verständnis.',
-    ],
-  },
-  ctas: NOTICE_CTAS,
-  hashtags: ['info', 'hinweis', 'aktuelles', 'gutzuwissen'],
-};
+  apology: parseCategory(`
+hook: Das tut <mir|uns> leid
+hook: Das war so nicht geplant
+hook: Ein offenes Wort
+hook: Das <hätte ich mir|hätten wir uns> anders gewünscht
+remark: Danke für [dein|Ihr|euer] Verständnis.
+share: Bitte an alle weiterleiten, die es betrifft.`),
 
-export const apology: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: NOTICE_QUESTION_PROMPTS,
-    soft_sell: [
-      'Falls [dich|Sie|euch] das betrifft, [schreib|schreiben Sie|schreibt] <mir|uns> gern.',
-      'Danke für [deine|Ihre|eure] Geduld.',
-    ],
-    story: ['Das war anders geplant.', 'Danke für [dein|Ihr|euer] Verständnis.'],
-    teach: [
-      'Unsicher, ob [dich|Sie|euch] das betrifft? [Frag|Fragen Sie|Fragt] gern nach.',
-      'Vielen Dank für [dein|Ihr|euer] Verständnis.',
-    ],
-  },
-  ctas: NOTICE_CTAS,
-  hashtags: ['info', 'hinweis', 'ineigenersache', 'aktuelles'],
-};
+  setback: parseCategory(`
+hook: Es gibt auch solche Tage
+hook: Darauf <hätte ich|hätten wir> gern verzichtet
+hook: Nicht alles läuft nach Plan
+hook: Auch das gehört leider dazu
+hook: Das muss erst mal sacken
+remark: So etwas steckt man nicht einfach weg.
+share: Wer möchte, darf diesen Beitrag teilen.`),
 
-export const setback: IntentPatterns = {
-  leadHooks: [
-    'Ganz ehrlich: {lead}',
-    'Ein ehrlicher Moment: {lead}',
-    'Kurzes Update: {lead}',
-    'Heute ohne Filter: {lead}',
-    'Aus <meinem|unserem> Alltag: {lead}',
-    'Offen gesagt: {lead}',
-    'Auch das gehört dazu: {lead}',
-    'Kein Hochglanzmoment: {lead}',
-    'So ist es gerade: {lead}',
-    'Anders als geplant: {lead}',
-    'Aus dem echten Leben: {lead}',
-    'Was hier los ist: {lead}',
-    'So sieht es aus: {lead}',
-    'Mitten aus dem Leben: {lead}',
-  ],
-  standaloneHooks: [
-    'Ein ehrlicher Moment',
-    'Heute ohne Filter',
-    'Kein Hochglanzmoment',
-    'Ein paar offene Worte',
-  ],
-  closings: {
-    engage: ['[Kennst du|Kennen Sie|Kennt ihr] solche Momente?', 'Wem ging es schon mal ähnlich?'],
-    soft_sell: [
-      '[Deine|Ihre|Eure] Unterstützung bedeutet <mir|uns> viel, an guten wie an schweren Tagen.',
-      'Danke fürs Dabeibleiben.',
-    ],
-    story: ['Es läuft nicht immer alles nach Plan.', 'Manches kann man sich nicht aussuchen.'],
-    teach: [
-      'Wer so etwas kennt, ist damit nicht allein.',
-      'Wer Erfahrung damit hat: Tipps sind willkommen.',
-    ],
-  },
-  ctas: {
-    save: [`${SAVE_POST}, wenn [du magst|Sie mögen|ihr mögt].`],
-    share: [`${SHARE_POST}, wenn [du magst|Sie mögen|ihr mögt].`],
-  },
-  hashtags: ['echtesleben', 'ausdemalltag', 'update', 'ehrlichgesagt'],
-};
+  farewell: parseCategory(`
+hook: Ein Kapitel geht zu Ende
+hook: Abschiede sind nie leicht
+hook: Alles hat seine Zeit
+hook: Das <möchte ich|möchten wir> [dir|Ihnen|euch] selbst sagen
+story: Danke für die gemeinsame Zeit.
+remark: Danke für die gemeinsame Zeit.
+share: Gern an alle weiterleiten, die es wissen sollten.`),
 
-const SOMBER_CLOSINGS = [
-  'Danke an alle, die in Gedanken dabei sind.',
-  'Danke für jedes liebe Wort.',
-];
+  appeal: parseCategory(`
+hook: <Ich brauche|Wir brauchen> [deine|Ihre|eure] Hilfe
+hook: Wer kann helfen?
+hook: Eine Bitte an [dich|Sie|euch]
+hook: Jede Hilfe zählt
+hook: Bitte kurz lesen
+hook: Bitte nicht weiterscrollen
+hook: Jetzt ist Unterstützung gefragt
+hook: Bitte [hilf|helfen Sie|helft] mit
+remark: Danke an alle, die mithelfen.
+share: Bitte teilen, damit es möglichst viele sehen.
+share: Bitte teilen, auch das hilft.`),
 
-/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
-export const somber: IntentPatterns = {
-  leadHooks: [
-    'In eigener Sache: {lead}',
-    'Ein paar persönliche Worte: {lead}',
-    'Eine Nachricht von <mir|uns>: {lead}',
-    'Heute ein ernster Beitrag: {lead}',
-    'Ein paar Worte von <mir|uns>: {lead}',
-    'Heute ein anderer Beitrag als sonst: {lead}',
-    'Etwas Persönliches: {lead}',
-    'Heute wird es leiser: {lead}',
-    'An alle, die <mich|uns> begleiten: {lead}',
-    'Ein stiller Moment: {lead}',
-    'Aus ernstem Anlass: {lead}',
-    'Eine persönliche Nachricht: {lead}',
-    'Diese Zeilen fallen nicht leicht: {lead}',
-    'Ein ernstes Thema: {lead}',
-  ],
-  standaloneHooks: [
-    'Ein paar persönliche Worte',
-    'Eine Nachricht von <mir|uns>',
-    'In eigener Sache',
-    'An alle, die <mich|uns> begleiten',
-  ],
-  closings: {
-    engage: SOMBER_CLOSINGS,
-    soft_sell: SOMBER_CLOSINGS,
-    story: SOMBER_CLOSINGS,
-    teach: SOMBER_CLOSINGS,
-  },
-  ctas: {
-    save: ['Wer möchte, kann diesen Beitrag speichern.'],
-    share: ['Wer möchte, darf diesen Beitrag teilen.'],
-  },
-  hashtags: ['persönlich', 'ingedanken', 'schwerezeit', 'leiseworte'],
+  hardship: parseCategory(`
+hook: Diese Zeilen fallen <mir|uns> nicht leicht
+hook: Es ist gerade eine schwere Zeit
+hook: Dafür gibt es keine leichten Worte
+remark: Danke an alle, die in Gedanken bei <mir|uns> sind.
+share: Wer möchte, darf diese Zeilen teilen.`),
+
+  mourning: parseCategory(`
+hook: Schweren Herzens
+hook: Diese Zeilen fallen <mir|uns> schwer
+hook: Eine sehr traurige Nachricht
+hook: Ein Abschied, der wehtut
+hook: In liebevoller Erinnerung
+hook: <Ich bin|Wir sind> sehr traurig
+remark: Die Erinnerung bleibt.
+share: Wer möchte, darf hier eine Erinnerung teilen.
+share: Wer möchte, darf diese Zeilen teilen.`),
+
+  mishap: parseCategory(`
+hook: Das war anders geplant
+hook: Leider keine guten Nachrichten
+hook: Manchmal kommt es anders
+hook: Das <hätte ich mir|hätten wir uns> anders gewünscht
+remark: So war das natürlich nicht gedacht.
+share: Gern an alle weiterleiten, die es wissen sollten.`),
+
+  sadNews: parseCategory(`
+hook: Dieser Beitrag fällt <mir|uns> nicht leicht
+hook: <Ich hätte|Wir hätten> gern bessere Nachrichten
+hook: Keine leichte Nachricht
+hook: Manches ist schwer in Worte zu fassen
+remark: Danke, dass [du da bist|Sie da sind|ihr da seid].
+share: Wer möchte, darf diese Zeilen teilen.`),
+
+  announcement: parseCategory(`
+hook: Damit alle Bescheid wissen
+hook: Kurz in eigener Sache
+hook: Bitte kurz lesen
+hook: Ein kurzer Hinweis
+hook: Für alle, die es betrifft
+remark: Danke für [dein|Ihr|euer] Verständnis.
+share: Gern an alle weiterleiten, die es betrifft.`),
+
+  serious: parseCategory(`
+hook: In eigener Sache
+hook: Was <mich|uns> gerade beschäftigt
+hook: Das <möchte ich|möchten wir> [dir|Ihnen|euch] selbst sagen
+hook: An alle, die <mich|uns> begleiten
+hook: Was bei <mir|uns> gerade los ist
+hook: So sieht es gerade aus
+hook: Damit [du Bescheid weißt|Sie Bescheid wissen|ihr Bescheid wisst]
+hook: Ein paar offene Worte
+hook: Der Stand der Dinge
+hook: Ein paar persönliche Zeilen
+hook: Für alle, die hier mitlesen
+hook: Das [solltest du|sollten Sie|solltet ihr] wissen
+remark: Danke fürs Lesen.
+share: Wer möchte, darf diesen Beitrag teilen.`),
 };

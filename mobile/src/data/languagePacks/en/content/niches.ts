@@ -7,13 +7,14 @@ export const niches: NicheContent['niches'] = {
     name: 'Bakery',
     synonyms: splitList(`
 bakery, baker, bakers, baking, bakehouse, bake shop, home bakery, home baker, microbakery,
-artisan bakery, bread, sourdough, pastry, pastries, patisserie, pastry chef, cake shop, cakes`),
+artisan bakery, bread, sourdough, pastry, pastries, patisserie, pastry chef, cake shop, cakes,
+pie shop, bagel shop, donut shop, cookie shop, sugar cookies, macarons`),
     topics: splitList(`
 bread, sourdough, croissants, cake, pastries, cookies, dough, cinnamon rolls, cupcakes, pie`),
     hashtags: {
-      large: ['bakery', 'baking', 'baker', 'freshlybaked', 'bakedgoods'],
-      medium: ['bakerylife', 'bakingcommunity', 'freshfromtheoven', 'bakinglove', 'bakerslife'],
-      small: ['bakerylove', 'bakingday', 'ovenfresh', 'freshbakes', 'bakerytreats'],
+      large: ['bakery', 'baking', 'baker', 'bakers', 'bakedgoods'],
+      medium: ['bakerylife', 'bakingcommunity', 'bakerlife', 'bakinglove', 'bakerslife'],
+      small: ['bakerylove', 'bakinglife', 'lovebaking', 'bakersgonnabake', 'bakehouse'],
     },
     angles: parseAngles(`
 teach: bread, loaf, sourdough
@@ -76,9 +77,15 @@ coffee roaster, roastery, coffee cart, coffee van, specialty coffee, speciality 
 coffee, latte art, espresso, cappuccino, iced coffee, coffee beans, tea, breakfast, flat white,
 matcha`),
     hashtags: {
-      large: ['coffeeshop', 'cafe', 'coffeetime', 'coffeelover', 'coffeebreak'],
-      medium: ['cafelife', 'baristalife', 'coffeeculture', 'coffeemoments', 'cafevibes'],
-      small: ['coffeeritual', 'coffeeshoplife', 'cafeculture', 'coffeestop', 'coffeechat'],
+      large: ['coffeeshop', 'cafe', 'barista', 'coffeelover', 'coffeecommunity'],
+      medium: ['cafelife', 'baristalife', 'coffeeculture', 'localcafe', 'coffeehouse'],
+      small: [
+        'independentcafe',
+        'coffeeshoplife',
+        'cafeculture',
+        'localcoffeeshop',
+        'coffeepeople',
+      ],
     },
     angles: parseAngles(`
 teach: flat white, latte, cappuccino
@@ -136,12 +143,19 @@ No tasting vocabulary needed. “Strong but not bitter” is plenty to go on.
     name: 'Restaurant',
     synonyms: splitList(`
 restaurant, bistro, brasserie, diner, eatery, trattoria, pizzeria, gastropub, steakhouse, tapas bar,
-restaurateur, restaurant owner, chef, head chef, fine dining, supper club`),
+restaurateur, restaurant owner, chef, head chef, fine dining, supper club, brunch spot,
+burger joint, curry house, ramen bar, sushi bar, takeaway`),
     topics: splitList(`dinner, lunch, dessert, menu, pasta, pizza, steak, salad, kitchen, table`),
     hashtags: {
-      large: ['hospitality', 'restaurant', 'foodlover', 'cheflife', 'dining'],
+      large: ['restaurant', 'hospitality', 'restaurantindustry', 'cheflife', 'dining'],
       medium: ['eatingout', 'restaurantlife', 'diningout', 'eatlocal', 'kitchenlife'],
-      small: ['localrestaurant', 'goodfood', 'onthemenu', 'fromthekitchen', 'atthetable'],
+      small: [
+        'localrestaurant',
+        'localeats',
+        'independentrestaurant',
+        'supportlocalrestaurants',
+        'hospitalitylife',
+      ],
     },
     angles: parseAngles(`
 teach: seasoning, lemon, sauce
@@ -203,15 +217,9 @@ food creator, foodie, meal prep, cookery, cooking classes, family meals, food wr
     topics: splitList(`
 pasta, soup, salad, vegetables, curry, breakfast, dinner, herbs, rice, ingredients`),
     hashtags: {
-      large: ['cooking', 'homecooking', 'recipes', 'homemadefood', 'homecooked'],
-      medium: ['homecook', 'cookingathome', 'recipeideas', 'mealideas', 'fromscratch'],
-      small: [
-        'cookinginspiration',
-        'everydaycooking',
-        'kitchennotes',
-        'homecooksofinstagram',
-        'cookingideas',
-      ],
+      large: ['cooking', 'homecooking', 'homecook', 'homekitchen', 'cookingcommunity'],
+      medium: ['homecooks', 'cookingathome', 'lovecooking', 'homemadefood', 'foodlover'],
+      small: ['cookinglife', 'everydaycooking', 'inthekitchen', 'homechef', 'lovetocook'],
     },
     angles: parseAngles(`
 teach: pasta, sauce, spaghetti
@@ -275,13 +283,13 @@ bootcamp, workouts, bodybuilding, calisthenics`),
 workout, strength training, squats, dumbbells, warm-up, cardio, kettlebells, stretching, rest day,
 push-ups`),
     hashtags: {
-      large: ['training', 'workout', 'fitnessmotivation', 'gymlife', 'fitlife'],
-      medium: ['fitnessjourney', 'fitnesscommunity', 'trainsmart', 'getstronger', 'workoutroutine'],
+      large: ['training', 'fitnesscommunity', 'fitnesslife', 'exercise', 'fitlife'],
+      medium: ['fitnessjourney', 'activelife', 'keepmoving', 'getstronger', 'healthandfitness'],
       small: [
-        'traininghabits',
+        'traininglife',
         'everydayfitness',
-        'strengthforlife',
-        'traininglog',
+        'fitnessforall',
+        'fitnessforlife',
         'realisticfitness',
       ],
     },
@@ -346,9 +354,9 @@ vinyasa, hatha yoga, yin yoga, ashtanga, hot yoga, yoga retreats, online yoga, r
 yoga mat, morning flow, breathing, meditation, balance, downward dog, savasana, sun salutation,
 stretching, yoga blocks`),
     hashtags: {
-      large: ['yoga', 'yogapractice', 'yogalife', 'yogainspiration', 'yogalove'],
-      medium: ['yogacommunity', 'yogaforeveryone', 'onthemat', 'yogadaily', 'mindfulmovement'],
-      small: ['yogamoments', 'timeonthemat', 'breatheandmove', 'everydayyoga', 'yogaoffthemat'],
+      large: ['yoga', 'yogapractice', 'yogalife', 'yogacommunity', 'yogi'],
+      medium: ['yogalove', 'yogaforeveryone', 'onthemat', 'yogajourney', 'mindfulmovement'],
+      small: ['yogaliving', 'yogaforall', 'yogapeople', 'everydayyoga', 'yogapath'],
     },
     angles: parseAngles(`
 teach: downward dog, pose
@@ -411,9 +419,9 @@ skincare and makeup`),
     topics: splitList(`
 skincare, makeup, facial, serum, lipstick, foundation, brushes, cleanser, face mask, mascara`),
     hashtags: {
-      large: ['beautycare', 'skincare', 'beautylife', 'selfcare', 'beautycommunity'],
-      medium: ['beautyroutine', 'beautylover', 'beautyessentials', 'beautyinspo', 'beautytalk'],
-      small: ['beautyritual', 'everydaybeauty', 'beautybasics', 'simplebeauty', 'beautytime'],
+      large: ['beautycare', 'beautyindustry', 'beautylife', 'beautyworld', 'beautycommunity'],
+      medium: ['skinandbeauty', 'beautylover', 'beautylovers', 'selfcare', 'beautytalk'],
+      small: ['beautychat', 'everydaybeauty', 'realbeauty', 'beautyritual', 'beautytime'],
     },
     angles: parseAngles(`
 teach: skincare, serum, sunscreen
@@ -475,9 +483,9 @@ haircare, colorist, colourist, hair colorist, hair colourist, mobile hairdresser
     topics: splitList(`
 haircut, balayage, curls, highlights, blow-dry, bob, braids, updo, layers, hair care`),
     hashtags: {
-      large: ['hairsalon', 'hairstyle', 'hairstylist', 'haircare', 'hairgoals'],
-      medium: ['hairinspo', 'behindthechair', 'hairlove', 'goodhairday', 'hairideas'],
-      small: ['hairtalk', 'everydayhair', 'hairdressing', 'salonday', 'salonlife'],
+      large: ['hairsalon', 'hairdresser', 'hairstylist', 'haircare', 'hairdressing'],
+      medium: ['salonlife', 'behindthechair', 'hairlove', 'hairstylistlife', 'haircommunity'],
+      small: ['hairtalk', 'hairdresserlife', 'localsalon', 'hairstudio', 'stylistlife'],
     },
     angles: parseAngles(`
 teach: shampoo, conditioner, hair care
@@ -540,9 +548,9 @@ menswear, vintage clothing, apparel, streetwear`),
     topics: splitList(`
 outfit, dress, jeans, knitwear, jacket, shoes, accessories, shirt, bag, coat`),
     hashtags: {
-      large: ['clothing', 'outfitinspo', 'styleinspo', 'outfitideas', 'fashionstyle'],
-      medium: ['personalstyle', 'style', 'everydaystyle', 'whattowear', 'wardrobeessentials'],
-      small: ['wearitagain', 'outfitformula', 'stylenotes', 'wardrobe', 'wearwhatyoulove'],
+      large: ['clothing', 'style', 'fashioncommunity', 'apparel', 'fashionstyle'],
+      medium: ['personalstyle', 'fashionlover', 'everydaystyle', 'fashionlife', 'styleblog'],
+      small: ['stylecommunity', 'lovefashion', 'stylediary', 'wardrobe', 'wearwhatyoulove'],
     },
     angles: parseAngles(`
 teach: outfit, shopping, wardrobe
@@ -606,9 +614,15 @@ handmade jewellery, candle making, leatherwork`),
 work in progress, materials, workbench, tools, gift, packaging, details, new piece, market stall,
 custom order`),
     hashtags: {
-      large: ['handmade', 'handcrafted', 'handmadewithlove', 'shophandmade', 'supporthandmade'],
-      medium: ['madebyhand', 'makersgonnamake', 'buyhandmade', 'makerlife', 'makercommunity'],
-      small: ['slowmade', 'makersatwork', 'craftprocess', 'handmadedetails', 'independentmaker'],
+      large: ['handmade', 'handcrafted', 'makers', 'makercommunity', 'supporthandmade'],
+      medium: ['madebyhand', 'makersgonnamake', 'shophandmade', 'makerlife', 'handmadebusiness'],
+      small: [
+        'slowmade',
+        'makersmovement',
+        'craftcommunity',
+        'handmadecommunity',
+        'independentmaker',
+      ],
     },
     angles: parseAngles(`
 teach: details, process, new piece
@@ -672,9 +686,9 @@ art teacher, paintings`),
 painting, sketchbook, drawing, illustration, portrait, canvas, studio, palette, work in progress,
 print`),
     hashtags: {
-      large: ['artwork', 'artcommunity', 'artist', 'artgallery', 'creativeprocess'],
-      medium: ['artprocess', 'originalart', 'artistlife', 'supportartists', 'artstudio'],
-      small: ['studionotes', 'makingart', 'artpractice', 'fromthestudio', 'independentart'],
+      large: ['artist', 'artcommunity', 'artistlife', 'artwork', 'visualart'],
+      medium: ['artlovers', 'originalart', 'creativelife', 'supportartists', 'artstudio'],
+      small: ['workingartist', 'makingart', 'artpractice', 'studiolife', 'independentartist'],
     },
     angles: parseAngles(`
 teach: painting, values, contrast
@@ -738,20 +752,26 @@ lifestyle photographer`),
     topics: splitList(`
 portrait, photo shoot, golden hour, camera, landscape, wedding, family photos, studio, light, prints`),
     hashtags: {
-      large: ['photographer', 'photoshoot', 'photographylovers', 'photosession', 'photographylife'],
-      medium: [
+      large: [
+        'photographer',
+        'photographers',
+        'photographylovers',
         'photographycommunity',
+        'photographylife',
+      ],
+      medium: [
+        'lovephotography',
         'behindthelens',
-        'chasinglight',
+        'behindthecamera',
         'photographerlife',
         'throughthelens',
       ],
       small: [
-        'findingthelight',
-        'storiesinphotos',
-        'photographynotes',
-        'momentsinframe',
-        'lightandframe',
+        'photographyjourney',
+        'photocommunity',
+        'photodiary',
+        'lifebehindthelens',
+        'visualstorytelling',
       ],
     },
     angles: parseAngles(`
@@ -816,8 +836,14 @@ furniture shop, home furnishings, interior architect`),
 living room, bedroom, kitchen, lighting, sofa, rug, shelves, curtains, paint, mood board`),
     hashtags: {
       large: ['interiordesign', 'homedecor', 'interiors', 'homedesign', 'interiorstyling'],
-      medium: ['interiorinspo', 'homestyling', 'decorideas', 'homeinspiration', 'interiordetails'],
-      small: ['roomideas', 'homewithcharacter', 'livedinhome', 'decorating', 'interiornotes'],
+      medium: ['interiorlovers', 'homestyling', 'homeinterior', 'interiordecor', 'homestyle'],
+      small: [
+        'lovewhereyoulive',
+        'homewithcharacter',
+        'interiorstyle',
+        'decorating',
+        'interiorscommunity',
+      ],
     },
     angles: parseAngles(`
 teach: lighting, lamps, living room
@@ -880,9 +906,9 @@ urban gardening, succulents, horticulture`),
     topics: splitList(`
 houseplants, monstera, cuttings, succulents, repotting, garden, seedlings, new leaf, flowers, pots`),
     hashtags: {
-      large: ['plants', 'plantlove', 'plantlover', 'plantlife', 'greenery'],
-      medium: ['plantcare', 'plantcommunity', 'growing', 'plantpeople', 'plantparenthood'],
-      small: ['growingthings', 'greenthumb', 'lifewithplants', 'planttalk', 'plantparent'],
+      large: ['plants', 'plantcommunity', 'plantlover', 'plantlife', 'plantpeople'],
+      medium: ['plantlove', 'plantlovers', 'growing', 'greenery', 'plantaddict'],
+      small: ['growingthings', 'greenthumb', 'lifewithplants', 'planttalk', 'greenfingers'],
     },
     angles: parseAngles(`
 teach: watering, soil, houseplants
@@ -944,9 +970,9 @@ dog walker, dog walking, dog trainer, dog training, dog groomer, pet grooming, d
 cat sitter`),
     topics: splitList(`dog, cat, puppy, kitten, walk, treats, playtime, nap, grooming, toys`),
     hashtags: {
-      large: ['pets', 'animals', 'petlovers', 'petlove', 'animallovers'],
-      medium: ['petcare', 'petlife', 'petparents', 'petfamily', 'furryfriends'],
-      small: ['lifewithpets', 'petowners', 'petpeople', 'fourleggedfamily', 'petcommunity'],
+      large: ['pets', 'petfamily', 'petlovers', 'petcommunity', 'animallovers'],
+      medium: ['petcare', 'petlife', 'petparents', 'petlove', 'furryfriends'],
+      small: ['lifewithpets', 'petowners', 'petpeople', 'fourleggedfamily', 'petsarefamily'],
     },
     angles: parseAngles(`
 teach: training, treats, puppy
@@ -1009,14 +1035,14 @@ raising kids`),
     topics: splitList(`
 playtime, bedtime, family time, toddler, baby, toys, crafts, school morning, playground, story time`),
     hashtags: {
-      large: ['parenting', 'familylife', 'parenthood', 'familytime', 'familyfirst'],
-      medium: ['parents', 'parentlife', 'raisingkids', 'lifewithkids', 'honestparenting'],
+      large: ['parenting', 'familylife', 'parenthood', 'parents', 'parentcommunity'],
+      medium: ['parentingjourney', 'parentlife', 'raisingkids', 'lifewithkids', 'honestparenting'],
       small: [
         'everydayparenting',
         'parentingmoments',
         'realfamilylife',
-        'parentingideas',
-        'parentcommunity',
+        'realparenting',
+        'parentinglife',
       ],
     },
     angles: parseAngles(`
@@ -1080,15 +1106,9 @@ travelling, trip planning`),
     topics: splitList(`
 beach, city break, mountains, road trip, sunset, hotel, packing, old town, local food, view`),
     hashtags: {
-      large: ['travel', 'traveling', 'wanderlust', 'traveltheworld', 'travelmore'],
-      medium: [
-        'travellife',
-        'travelinspiration',
-        'travelideas',
-        'travelcommunity',
-        'travelstories',
-      ],
-      small: ['tripplanning', 'travelnotes', 'nexttrip', 'tripideas', 'curioustravel'],
+      large: ['travel', 'traveling', 'travelcommunity', 'travelers', 'travellife'],
+      medium: ['wanderlust', 'travellover', 'traveldiaries', 'travelmore', 'travelstories'],
+      small: ['traveljournal', 'travelnotes', 'lovetotravel', 'seetheworld', 'traveltalk'],
     },
     angles: parseAngles(`
 teach: packing, suitcase, flight
@@ -1151,9 +1171,15 @@ property sales, buyer's agent, listing agent, homes for sale`),
     topics: splitList(`
 house, apartment, new listing, viewing, keys, kitchen, garden, floor plan, front door, moving day`),
     hashtags: {
-      large: ['realestate', 'property', 'realestateagent', 'househunting', 'dreamhome'],
-      medium: ['realty', 'homebuying', 'homes', 'homesearch', 'realestatelife'],
-      small: ['propertysearch', 'movinghome', 'localproperty', 'findyourhome', 'nextmove'],
+      large: ['realestate', 'property', 'realestateagent', 'realty', 'realestatelife'],
+      medium: ['housing', 'realestateservices', 'homes', 'realestateagency', 'homeownership'],
+      small: [
+        'localrealestate',
+        'localagent',
+        'localproperty',
+        'realestatecommunity',
+        'propertyprofessionals',
+      ],
     },
     angles: parseAngles(`
 teach: viewing, house, street
@@ -1217,20 +1243,20 @@ copywriting, branding, brand strategist, advertising, email marketing`),
 content plan, branding, website, newsletter, strategy, analytics, campaign, workshop, desk,
 copywriting`),
     hashtags: {
-      large: ['marketing', 'digitalmarketing', 'marketers', 'branding', 'marketingstrategy'],
+      large: ['marketing', 'digitalmarketing', 'marketers', 'marketingcommunity', 'marketinglife'],
       medium: [
         'businessgrowth',
         'smallbusinessmarketing',
-        'brandstrategy',
-        'marketingideas',
+        'marketingstrategy',
+        'onlinemarketing',
         'brandbuilding',
       ],
       small: [
-        'marketingbasics',
-        'brandmessaging',
+        'marketingtalk',
+        'marketingpeople',
         'marketingmadesimple',
-        'knowyouraudience',
-        'marketinglife',
+        'marketingmatters',
+        'modernmarketing',
       ],
     },
     angles: parseAngles(`
@@ -1294,9 +1320,9 @@ bookstagram, booktok, book club, book reviews, library, librarian, literature, u
 books, bookshelf, novel, current read, book stack, reading nook, book club, paperback, poetry,
 book cover`),
     hashtags: {
-      large: ['books', 'bookstagram', 'booklover', 'reading', 'bookworm'],
-      medium: ['bookish', 'readingtime', 'bookcommunity', 'readers', 'readinglife'],
-      small: ['booktalk', 'onemorechapter', 'readingnotes', 'bookchat', 'lifeinbooks'],
+      large: ['books', 'bookcommunity', 'booklover', 'reading', 'readers'],
+      medium: ['bookish', 'bookworm', 'booklovers', 'booknerd', 'readinglife'],
+      small: ['booktalk', 'readingcommunity', 'booklife', 'bookchat', 'lifeinbooks'],
     },
     angles: parseAngles(`
 teach: reading slump, novel, current read

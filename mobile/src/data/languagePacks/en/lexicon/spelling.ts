@@ -1,7 +1,7 @@
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
-import { punctuationRepairs, WEEKDAY } from './punctuation';
 
+const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
 const DATE_START = `(?:${WEEKDAY}|today|tomorrow|tonight|this|next|on|from|until|till|all|\\d)`;
 
 const PREAMBLES = [
@@ -18,7 +18,8 @@ const PREAMBLES = [
 export const spelling: Spelling = {
   abbreviations: splitList(`
 approx, appt, apt, ave, blvd, dr, e.g, i.e, excl, feat, ft, incl, mr, mrs, ms, mt, prof, rd, sq,
-st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec`),
+st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec, esp, dept, vol,
+avg, ext`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     i: 'I',
@@ -79,7 +80,9 @@ st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec`)
     secs: 'seconds',
     mths: 'months',
     u: 'you',
-    ur: 'your',
+    lmk: 'let me know',
+    obvs: 'obviously',
+    ebike: 'e-bike',
     pls: 'please',
     plz: 'please',
     thx: 'thanks',
@@ -109,7 +112,6 @@ st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec`)
     avail: 'available',
     bday: 'birthday',
     msg: 'message',
-    bts: 'behind the scenes',
     til: 'until',
     untill: 'until',
     alot: 'a lot',
@@ -131,6 +133,12 @@ st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec`)
     // Shorthand and missing apostrophes.
     [/\bw\/o(?= )/gi, 'without'],
     [/\bw\/ ?/gi, 'with '],
+    [/\b[Uu]r (?=(?:an?|the|not|so|going|gonna|doing|welcome|in|on)\b)/g, "you're "],
+    [/\b[Uu]r (?=\w)/g, 'your '],
+    [/(?<!\b(?:an?|our|the)) rn\b/g, ' right now'],
+    [/\besp\b\.?(?= (?:if|when|for|in|with|the|on)\b)/g, 'especially'],
+    [/(?<!\d ?)\bmin\. (?=\d)/g, 'at least '],
+    [/(?<=\b(?:at|flat|unit|stall|stand|booth|issue) )no\. (?=\d)/g, 'number '],
     [/ w (?=[a-z])/g, ' with '],
     [
       /\b(i)ts (?=(?:a|an|the|been|not|so|time|back|here|finally|official|our|my|just|going|ok|okay|free|all|too|now|only|about|never|always|still|probably|usually|that|on|in|worth|called|getting|really|very|with|half|(?:cash|card) only|raining|snowing|gone|happening|actually|because|like|for|your)\b)/gi,
@@ -165,6 +173,10 @@ st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec`)
       /(\d(?:st|nd|rd|th)? |\b(?:in|of|until|from|since|for|early|late|mid) )may\b|\bmay(?= \d)/g,
       '$1May',
     ],
+    [
+      /(\d(?:st|nd|rd|th)? |\b(?:in|of|until|till|from|since|for|by|early|late|mid|next|last) )march\b|\bmarch(?= \d)/g,
+      '$1March',
+    ],
     [/\b(this|next|every|until|till|on|closed|open|back|from) sat\b|\bsat(?= \d)/g, '$1 Saturday'],
     [
       /\b(next|every|until|till|closed|open) sun\b|\bsun(?= \d+(?:[ap]m|th|st|nd|rd|[-:.]\d))/g,
@@ -174,72 +186,32 @@ st, tbsp, tsp, tel, vs, a.m, p.m, jan, feb, apr, aug, sep, sept, oct, nov, dec`)
     [/\b(Mon|Tues?|Weds?|Thu|Thurs|Fri)( ?- ?| to | and )sat(?:urday)?\b/gi, '$1$2Sat'],
     [/\b(Mon|Tues?|Weds?|Thu|Thurs|Fri|Sat)( ?- ?| to )sun(?:day)?\b/gi, '$1$2Sun'],
     [/(\w)- (Sat|Sun)\b/g, '$1-$2'],
-    // Missing punctuation between details or clauses.
+    // Possessives.
     [
-      /([£$€][\d.,]*\dk?) (?=(?!(?:off|for|per|each|or|and|to|instead|now|with|when|if|on|a|down|plus|but|until|in|at)\b)(?:[A-Za-z]\w* ){1,3}[£$€]\d|open house)/g,
-      '$1, ',
-    ],
-    [/\b(Street|Road|Avenue|Lane) (?=[£$€]\d)/g, '$1, '],
-    [
-      /(n't (need|want|buy|have) [a-z ]{3,40}[a-z])(?<! (?:and|but|if|when|that|because|so|what|until|unless)) (?=(?:they|you|we|it) (?:just )?\2)/g,
-      '$1, ',
-    ],
-    [
-      /(\b(?:not|isn't) about [a-z ]{3,30}[a-z])(?<! (?:and|but|if|when|that)) (?=it's about)/g,
-      '$1, ',
-    ],
-    [/\b(first|minutes?|hours?|seconds|overnight|days) then\b/g, '$1, then'],
-    [/\b(part|full) time (?=[a-z])/g, '$1-time '],
-    [/(\d{3}) ?c\b/g, '$1°C'],
-    [/(\d{3}) ?f\b/g, '$1°F'],
-    [
-      /([£$€][\d.,]*\d(?: each| entry| per person| ?pp)?) (?=new clients|max \d|\w+ included|includes|including|free |limited|only \d|collection only|takes )/g,
-      '$1, ',
-    ],
-    [/^((?:meet|say hi to|say hello to) (?!the )\w+) (?=our |my )/gi, '$1, '],
-    [/^((?:meet|say hi to|say hello to) [^.!]{3,50}?\w)(?<! and) (?=s?he(?:'s)? )/gi, '$1. '],
-    [/\b (yes or no|yay or nay)\b/g, ': $1'],
-    [/^(which [^,:?]+ (?:next|first|better|prefer|best|favou?rite)) (?=[^,:?]+ or )/gi, '$1: '],
-    [/ (?=buy (?:\d+|one|two) get)(?<=[a-z]{4} )/g, ': '],
-    [/(\d[ap]m) (?=[£$€]\d|\d+ (?:mats|spots|spaces|places|seats|tickets)\b)/g, '$1, '],
-    [/\b(Mon|Tues?) (Weds?|Thu|Thurs) (Thu|Thurs|Fri)\b/gi, '$1/$2/$3'],
-    [
-      /^(intro offer|special offer|flash sale|just listed|today's special|lunch deal) (?=[£$€]?\d)/gi,
-      '$1: ',
-    ],
-    [/\b(used to [a-z ]{3,30}[a-z])(?<! (?:and|but)) now\b/g, '$1, now'],
-    [
-      /\b((?:this|last|next|for|from) \w+day)s (?!(?:and|or|only|at|from|in|to|until|now)\b)(?=[a-z])/g,
+      /\b((?:this|last|next) \w+day)s (?!(?:and|or|only|at|from|in|to|until|now)\b)(?=[a-z])(?<!holidays )/g,
       "$1's ",
     ],
     [
-      /^(new \w+ alert|hot take|unpopular opinion|fun fact|true story|allergy notice|lost property|price drop|lunch deal|(?:january|summer|winter) offer) (?!is |of |on |for |at |from |ends |starts |box )(?=\w)/gi,
-      '$1: ',
-    ],
-    [/\b(menu(?: is up)?|sessions|package) (?=\d+ (?:courses|minutes)\b)/g, '$1: '],
-    [/(\d minutes) (?=\d+ (?!sec)[a-z])/g, '$1, '],
-    [/\bEP (?=\d+ (?:is|with|out))/g, 'episode '],
-    [
-      /\b((?:her|his|my|own|late) (?:gran|nan|mum|mom|dad|grandma|grandad|grandpa|husband|wife)|a (?:client|customer|friend|student|bride|neighbou?r|child)|(?:my|your) (?:dog|cat|son|daughter|toddler)(?=s (?:face|first|birthday|room|favou?rite)\b)|baby|puppy)s (?!and |are |were |only |to )/g,
+      /\b((?:her|his|my|own|late) (?:gran|nan|mum|mom|dad|grandma|grandad|grandpa|husband|wife)|[Aa] (?:client|customer|friend|student|bride|neighbou?r|child)|(?:my|your) (?:dog|cat|son|daughter|toddler)(?=s (?:face|first|birthday|room|favou?rite)\b)|baby|puppy)s (?!and |are |were |only |to )/g,
       "$1's ",
-    ],
-    [/^rip (?=to )/g, 'RIP '],
-    [
-      /^(if your? [^,.:!?]{10,80}?[a-z])(?<! (?:to|and|or|you|not|don't|can't|never|can|a|the|they|should|will)) (?=(?:try|use|spread|add|put|check|give|move|keep|switch|bend|turn|unplug) (?:a|an|the|your|it|them|to|off|everything)\b)/gi,
-      '$1, ',
     ],
     // Hyphens, units and chat filler.
     [/\b(walk|drop|(?:tune|pull|push|sit|check|touch|top|press)(?= ups)) (ins|ups)\b/gi, '$1-$2'],
     [/\b(\d+) (year|month|week) old\b/g, '$1-$2-old'],
     [/\b(gluten|dairy|sugar|nut) free\b/g, '$1-free'],
     [/(\d) percent\b/g, '$1%'],
-    [/,? \b(?:omg|lol|lmao|tbh|idk)\b/g, ''],
-    ...punctuationRepairs,
+    [/,? \b(?:omg|lol|lmao|tbh|ngl|idk)\b/g, ''],
+    [/^((?:so )?sorry) (?=closed |have to |no )/gi, '$1, '],
+    [/\b(part|full) time (?=[a-z])/g, '$1-time '],
+    [/\b(\d{3}) ?c\b/g, '$1°C'],
+    [/\b(\d{3}) ?f\b/g, '$1°F'],
+    [/\bEP (?=\d+ (?:is|with|out))/g, 'episode '],
+    [/^rip (?=to )/g, 'RIP '],
   ],
   capitalizedWords: splitList(`
 Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, Mondays, Tuesdays,
 Wednesdays, Thursdays, Fridays, Saturdays, Sundays, Mon, Tue, Tues, Wed, Weds, Thu, Thur,
-Thurs, Fri, January, February, March, April, June, July, August, September, October,
+Thurs, Fri, January, February, April, June, July, August, September, October,
 November, December, Jan, Feb, Apr, Jun, Jul, Aug, Sep, Sept, Oct, Nov, Dec, Christmas,
 Easter, Halloween, Thanksgiving, Diwali, Eid, Ramadan, Hanukkah, Instagram, TikTok, YouTube,
 LinkedIn, Facebook, Pinterest, Snapchat, WhatsApp, Google, Etsy, Amazon, Shopify, Airbnb,
@@ -247,7 +219,7 @@ Canva, Lightroom, Photoshop, Spotify, Deliveroo, DoorDash, Eventbrite, PayPal, i
 ChatGPT, Michelin, Pilates, Zumba, CrossFit, IKEA, Tripadvisor, DM, DMs, Dr, Mr, Mrs, OK,
 ATM, GMT, NHS, WiFi, RSVP, FAQ, DIY, SEO, AI, CEO, CV, PT, PB, HIIT, BBQ, SPF, UV, TV, VIP,
 ASAP, VAT, PDF, CRM, ROI, CTA, B2B, BOGO, BOGOF, BYOB, DJ, IPA, MOT, BIAB, TBR, GCSE, GCSEs,
-EP, EV, HMRC, IRS, HVAC, Twitch, Discord, Patreon, A3, A4, A5, V60, UK, USA, EU, NYC,
+EP, EV, HMRC, IRS, HVAC, ISO, Patreon, A3, A4, A5, V60, UK, USA, EU, NYC,
 America, American, Australia, Brazil, Britain, British, Canada, Colombia, Colombian, England,
 English, Ethiopia, Ethiopian, Europe, France, French, Germany, German, Greece, Greek,
 Guatemala, Iceland, India, Indian, Ireland, Irish, Italy, Italian, Japan, Japanese, Kenya,
@@ -277,6 +249,8 @@ Budapest, Marrakech, Athens, Florence, Seville, Denise, Gail, Donna, Tina, Tracy
 Pam, Neil, Craig, Keith, Eric, Jeff, Melissa`),
   capitalizedSuffixes: [],
   namePatterns: [
+    // These surnames are also ordinary words.
+    /\b(?<=\b(?:Mrs?|Ms|Dr)\.? )(?:brown|green|white|black|young|king|hill|wood|cook|baker|bell|hall|price)\b/g,
     /\b(?<=\b[Ss]ize )[sml]\b/g,
     /\b(?<=based in )(?!the |an? |our |my )[a-z]+|\b(?<=\b(?:[Oo]ur|[Mm]y) (?:\w+ )?(?:dog|cat|horse|pony) )(?!has|had|just|who|that|almost|\w+ly )[a-z]+(?= passed| died)/g,
     /\b(?:max|mark|rose|daisy|poppy|lily|ruby|grace|holly|buddy|teddy|coco)\b(?<=\b(?:dog|cat|puppy|meet|boy|girl|son|daughter|named|client|is|to) \w+)|\b(?:biscuit|pickle|pepper|bear|willow|olive|peanut|shadow|rocky)\b(?<=(?:goodbye to|named) \w+)/g,

@@ -1,206 +1,276 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-export const tip: IntentPatterns = {
-  leadHooks: [
-    'Worth knowing: {lead}',
-    'Good to know: {lead}',
-    'Keep this handy: {lead}',
-    'One to remember: {lead}',
-    'A quick lesson: {lead}',
-    'In case nobody told you: {lead}',
-    'In case you need it today: {lead}',
-    'Simple but useful: {lead}',
-    'For next time: {lead}',
-    'From <my|our> notes: {lead}',
-    'Quick tip: {lead}',
-    'A quick refresher: {lead}',
-    'A friendly reminder: {lead}',
-    'Worth remembering: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: good to know',
-    '{topic}: a little know-how',
-    'Quick advice: {topic}',
-    'A quick tip',
-    'A little know-how for you',
-    'One to remember',
-    'Some advice worth keeping',
-  ],
-  closings: {
-    engage: [
-      'What would you add? Tell <me|us> below.',
-      'Did you know this already, or is it new to you?',
-      "What's worked for you? Tell <me|us> in the comments.",
-    ],
-    soft_sell: [
-      'Want advice that fits your situation? Send <me|us> a message.',
-      "If you'd like a hand with this, <I'm|we're> happy to help.",
-    ],
-    story: [
-      "It's one of those things <I|we> wish more people knew.",
-      'Passing it on in case it helps.',
-    ],
-    teach: [
-      'Any questions? Ask in the comments.',
-      "Want to know more? Ask below and <I'll|we'll> answer.",
-    ],
-  },
-  ctas: {
-    save: [
-      'Save this for when you need it.',
-      "Save this so it's easy to find again.",
-      'Save this for future reference.',
-    ],
-    share: [
-      "Share this with someone who'd find it useful.",
-      'Know someone who needs this? Share it with them.',
-    ],
-  },
-  hashtags: [],
-};
+export const conversationPatterns = {
+  reflection: parseCategory(`
+hook: Something <I've|we've> been thinking about
+hook: A moment of honesty
+hook: Can <I|we> be honest?
+hook: This one's a bit personal
+hook: Thinking out loud
+engage: Can anyone relate?
+engage: Does that sound familiar?
+remark: Maybe you know the feeling.
+save: Save this if it speaks to you.
+share: Share this with someone who'd understand.
+share: Share this if it rings true.`),
 
-/** These lead hooks also frame an opening question of any other intent. */
-export const question: IntentPatterns = {
-  leadHooks: [
-    'Quick question: {lead}',
-    '~Be honest: {lead}',
-    'Tell <me|us>: {lead}',
-    "<I'm|We're> curious: {lead}",
-    'Question for you: {lead}',
-    '<I|We> have to ask: {lead}',
-    'Just wondering: {lead}',
-    "Today's question: {lead}",
-    "Let's hear it: {lead}",
-    '~Okay, real question: {lead}',
-    '~Before you scroll on: {lead}',
-    'Got a second? {lead}',
-    'Over to you: {lead}',
-    '<I|We> want to know: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: a question for you',
-    'A quick question for you',
-    "<I'd|We'd> love your take on this",
-    'Got a second?',
-    'Help <me|us> settle this',
-  ],
-  closings: {
-    engage: [
-      'Drop your answer in the comments.',
-      "Tell <me|us> in the comments. <I'm|We're> all ears.",
-      'Let <me|us> know below.',
-    ],
-    soft_sell: [
-      "Your answers help shape what <I|we> do next, so don't be shy.",
-      'Let <me|us> know below. It helps <me|us> bring you more of what you like.',
-    ],
-    story: ["<I'd|We'd> really like to hear what you think.", 'Let <me|us> know in the comments.'],
-    teach: [
-      'Add the reason behind your answer, so we can all learn something.',
-      'Say why, too. Your answer might help someone else.',
-    ],
-  },
-  ctas: {
-    save: [
-      'Save this and check back for the answers.',
-      'Need time to think? Save this and come back to it.',
-      'Save this to see what everyone else says.',
-    ],
-    share: [
-      "Share this with a friend who'll have an opinion.",
-      "Share this with a friend who'd want to weigh in.",
-    ],
-  },
-  hashtags: [],
-};
+  opinion: parseCategory(`
+hook: Somebody has to say it
+hook: Here's where <I|we> stand
+hook: <My|Our> honest opinion
+hook: Hear <me|us> out
+hook: Feel free to disagree
+engage: Agree or disagree?
+engage: Where do you stand?
+remark: That's <my|our> take, anyway.
+save: Save this for the next time it comes up.
+share: Share this if you agree.`),
 
-/** `{topic}` is any noun phrase, singular or plural, with or without an article. */
-export const topic: IntentPatterns = {
-  leadHooks: [],
-  standaloneHooks: [
-    "Today's subject: {topic}",
-    'In the spotlight: {topic}',
-    'On <my mind|our minds> today: {topic}',
-    'In focus: {topic}',
-    "{topic}: let's talk about it",
-    'A closer look: {topic}',
-    "Today's focus: {topic}",
-    'A quick look: {topic}',
-    '~Currently: {topic}',
-    'Today: {topic}',
-    'One for today: {topic}',
-    'Up close: {topic}',
-    "Let's talk: {topic}",
-    '{topic}',
-  ],
-  closings: {
-    engage: [
-      "Thoughts, stories or questions? <I'd|We'd> love to hear them.",
-      'What comes to mind for you? Tell <me|us> in the comments.',
-    ],
-    soft_sell: [
-      'Want the details? Just send <me|us> a message.',
-      "Interested? Send <me|us> a message and <I'll|we'll> tell you more.",
-    ],
-    story: ['A little glimpse of <my|our> day.', 'Thanks for following along.'],
-    teach: [
-      "What have you always wanted to know about this? Ask below and <I'll|we'll> answer.",
-      'New to this? Ask <me|us> anything. No question is too basic.',
-    ],
-  },
-  ctas: {
-    save: ["Save this if you'd like to come back to it."],
-    share: ["Share this with someone who'd be interested."],
-  },
-  hashtags: [],
-};
+  review: parseCategory(`
+hook: <My|Our> honest verdict
+hook: The verdict is in
+hook: Here's what <I|we> thought
+hook: A quick review
+hook: In case you were curious
+engage: What's your take?
+remark: <I'd|We'd> love to hear your take.
+save: Save this for when you need a second opinion.
+share: Share this with someone who's been wondering.
+share: Send this to someone who'd want to know.`),
 
-/** The engine cannot supply the missing content, so the post asks the audience and promises none. */
-export const openTopic: IntentPatterns = {
-  leadHooks: [
-    "Let's compare notes: {lead}",
-    'Open thread: {lead}',
-    'Up for discussion: {lead}',
-    "Today's conversation: {lead}",
-    'Questions welcome: {lead}',
-    'Ask <me|us> anything: {lead}',
-    "Let's discuss: {lead}",
-    'The floor is yours: {lead}',
-    'Q&A: {lead}',
-    'Join the conversation: {lead}',
-    "{lead}. Let's talk.",
-    "Today's topic: {lead}",
-    'On <my mind|our minds>: {lead}',
-    'One for the comments: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: ask <me|us> anything',
-    "Let's compare notes",
-    'Up for discussion today',
-    'Bring your questions',
-    'The floor is yours',
-  ],
-  closings: {
-    engage: [
-      "What's your experience with this? Tell <me|us> below and <I'll|we'll> add <my|our> take.",
-      'You go first: what would you say, and what are you still wondering about?',
-    ],
-    soft_sell: [
-      "Everyone's situation is a little different. Message <me|us> with yours and <I'll|we'll> talk it through with you.",
-      "Tell <me|us> what you'd like to know and <I'll|we'll> give you a personal answer.",
-    ],
-    story: [
-      "It's a subject <I|we> could talk about for hours, so tell <me|us> where you'd like to start.",
-      "This has been on <my mind|our minds>, and <I'd|we'd> love to hear your side first.",
-    ],
-    teach: [
-      "Want the details? Ask below and <I'll|we'll> talk you through it.",
-      'Any questions? Ask in the comments.',
-    ],
-  },
-  ctas: {
-    save: ['Save this and check back for the answers.'],
-    share: ["Share this with someone who's been wondering."],
-  },
-  hashtags: [],
+  tip: parseCategory(`
+hook: A quick tip
+hook: Worth a try
+hook: One to remember
+hook: Small change, big difference
+hook: A tip worth keeping
+hook: Try this next time
+hook: Simple, but easy to forget
+engage: Anything you'd add?
+engage: Have you tried this?
+soft_sell: Want more advice? Just send <me|us> a message.
+remark: The little things really do add up.
+remark: You'll thank yourself later.
+save: Save this for when you need it.
+save: Save this for next time.
+share: Share this with someone who could use it.
+share: Send this to a friend who needs it.`),
+
+  fact: parseCategory(`
+hook: Did you know?
+hook: Good to know
+hook: A quick explainer
+hook: Here's something not everyone knows
+hook: In case you've ever wondered
+engage: Was this news to you?
+remark: It's one of those things that's good to know.
+save: Save this for the next time it comes up.
+share: Share this with someone who'd find it interesting.
+share: Send this to a curious friend.`),
+
+  recipe: parseCategory(`
+hook: One to try at home
+hook: A recipe worth keeping
+hook: Here's how to make it
+hook: Add this to your list
+hook: Give this one a go
+hook: One for your recipe collection
+engage: Would you make this?
+remark: Let <me|us> know how yours turns out.
+save: Save this for when you want to make it.
+share: Send this to someone who'd love it.`),
+
+  warning: parseCategory(`
+hook: Worth knowing
+hook: A friendly reminder
+hook: This one's easy to overlook
+hook: A quick heads-up
+hook: Better to know now
+hook: One to keep in mind
+remark: It's worth keeping in mind.
+save: Save this so you don't forget.
+share: Share this with anyone who should know.`),
+
+  caseStudy: parseCategory(`
+hook: The results are in
+hook: Here's what happened
+hook: What a difference a change can make
+hook: Here's how it played out
+hook: Does it really make a difference?
+hook: A quick case study
+engage: Have you tried anything similar?
+soft_sell: Wondering what would work for you? Send <me|us> a message.
+remark: It's worth seeing what a change can do.
+save: Save this as an idea to try.
+share: Share this with someone who could use the idea.
+share: Share this with anyone it could help.`),
+
+  poll: parseCategory(`
+hook: <I|We> need your opinion
+hook: Help <me|us> settle this
+hook: Quick poll
+hook: Have your say
+hook: Where do you stand?
+hook: Let's see a show of hands
+engage: Cast your vote in the comments.
+remark: Cast your vote in the comments.
+remark: Every vote counts.
+save: Save this to check back on the results.
+share: Share this so friends can weigh in too.`),
+
+  adviceRequest: parseCategory(`
+hook: Can <I|we> pick your brains?
+hook: <I'd|We'd> love your thoughts on this
+hook: Open to ideas
+hook: Someone out there will know
+hook: Asking the people who'd know
+engage: Drop your suggestions in the comments.
+remark: All suggestions are welcome in the comments.
+save: Save this to come back to the replies.
+share: Know someone who'd have an idea? Share this with them.
+share: Share this with someone who might know.`),
+
+  question: parseCategory(`
+hook: <I'm|We're> curious
+hook: ~Be honest
+hook: Let's hear from you
+hook: <I've|We've> been wondering
+engage: Tell <me|us> in the comments.
+remark: Tell <me|us> in the comments.
+remark: <I'd|We'd> love to know.
+save: Save this to see what everyone else says.
+share: Share this with a friend and compare answers.
+share: Share this and compare answers.`),
+
+  quiz: parseCategory(`
+hook: Time for a guessing game
+hook: Think you know?
+hook: Let's see who gets this
+hook: Quiz time
+hook: ~No cheating
+engage: Leave your guess in the comments.
+remark: Leave your guess in the comments.
+save: Save this to check back later.
+share: Share this and test your friends.`),
+
+  openTopic: parseCategory(`
+hook: Let's get into it
+hook: Ask away
+hook: Up for discussion
+hook: Got questions?
+hook: Let's compare notes
+hook: Been wondering about this?
+hook: Let's talk about this
+hook: Let's start a conversation
+hook: A topic worth talking about
+hook: Curious about this?
+hook: Ask <me|us> anything on this
+hook: Is this on your mind too?
+remark: What would you most like to know? Ask in the comments and <I'll|we'll> answer.
+remark: Send <me|us> your questions and <I'll|we'll> answer them.
+save: Save this to come back to the answers.
+share: Send this to a curious friend.`),
+
+  topic: parseCategory(`
+hook: This deserved a post
+hook: In the spotlight
+engage: What comes to mind for you? Tell <me|us> in the comments.
+soft_sell: Want to know more? Send <me|us> a message.
+teach: What would you like to know? Ask in the comments and <I'll|we'll> answer.
+remark: Some things just deserve a post.
+save: Save this for later.
+share: Share this with someone who'd love it.`),
+
+  thought: parseCategory(`
+hook: Just a thought
+hook: Been meaning to say this
+hook: Here's <my|our> take
+hook: Just being honest
+hook: On <my mind|our minds> lately
+hook: For what it's worth
+hook: Let's talk about this
+hook: Food for thought
+hook: A few honest words
+hook: Something worth saying
+hook: Putting this out there
+hook: From where <I|we> stand
+engage: What do you think?
+remark: That's how <I|we> see it, anyway.
+save: Save this if it speaks to you.
+share: Share this if it speaks to you.`),
+
+  advice: parseCategory(`
+hook: Good to know
+hook: Worth knowing
+hook: One for your notes
+hook: In case it helps
+hook: This might come in handy
+hook: Here's the thing
+hook: Worth remembering
+hook: A bit of know-how
+hook: File this under useful
+hook: Something to think about
+hook: Passing this on
+hook: Keep this one in mind
+engage: What do you think?
+remark: Any questions? Just ask.
+save: Save this for when you need it.
+share: Share this with someone who'd find it useful.
+share: Share this with anyone it could help.`),
+
+  request: parseCategory(`
+hook: Over to you
+hook: Quick question
+hook: <I|We> have to ask
+hook: Curious what you'll say
+hook: A question for you
+hook: Your turn
+hook: <I'd|We'd> love to hear from you
+hook: Let's hear it
+hook: What do you think?
+hook: <I'm|We're> all ears
+hook: Here's one for you
+hook: The floor is yours
+engage: Tell <me|us> in the comments.
+remark: Tell <me|us> in the comments.
+remark: <I'd|We'd> love to know.
+save: Save this to see what everyone else says.
+share: Share this so friends can weigh in too.
+share: Share this and see what your friends say.`),
+
+  everyday: parseCategory(`
+hook: Here's the latest
+hook: A quick catch-up
+hook: Meanwhile, over here
+hook: Between you and <me|us>
+hook: On <my mind|our minds>
+hook: By the way
+hook: From <my|our> corner of the world
+hook: Here's what's happening
+hook: While you're here
+hook: Thought you'd like to know
+hook: Just putting this out there
+hook: For the record
+engage: <I'd|We'd> love to hear your thoughts.
+remark: <I'd|We'd> love to hear what you think.
+save: Save this for later.
+share: Share this with someone who'd appreciate it.
+share: Share this with a friend.`),
+
+  any: parseCategory(`
+hook: Here's what's been on <my mind|our minds>
+hook: Here's what's going on
+hook: <I|We> wanted to share this with you
+hook: Where things are right now
+hook: What's been happening here
+hook: For everyone following along
+hook: Keeping you in the loop
+hook: Thought you'd want to know
+hook: Here's the latest
+hook: Keeping you posted
+hook: Something <I|we> wanted to tell you
+hook: From <me|us> to you
+remark: <I|We> wanted to share that with you.
+share: Feel free to share this.
+share: Feel free to share this with anyone who'd understand.`),
 };

@@ -1,52 +1,48 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
-import { openTopic, question, tip, topic } from './conversations';
-import { factHooks } from './factHooks';
-import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { conversationPatterns } from './conversations';
+import { momentPatterns } from './moments';
+import { noticePatterns } from './notices';
+import { promotionPatterns } from './promotions';
 import { tradeHashtags } from './tradeHashtags';
+import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
-  intents: {
-    offer,
-    giveaway,
-    launch,
-    event,
-    booking,
-    hiring,
-    product,
-    showcase,
-    milestone,
-    thanks,
-    introduction,
-    wishes,
-    tip,
-    behindTheScenes,
-    anecdote,
-    question,
-    update,
-    topic,
-    openTopic,
-    notice,
-    apology,
-    setback,
-    somber,
+  categories: {
+    ...promotionPatterns,
+    ...momentPatterns,
+    ...conversationPatterns,
+    ...noticePatterns,
   },
-  factHooks,
+  topicHooks: {
+    engage: [
+      "Let's talk {topic}",
+      "{topic}: let's hear from you",
+      'On <my mind|our minds>: {topic}',
+    ],
+    soft_sell: ['Thinking about {topic}?', 'Worth a look: {topic}', 'One for your list: {topic}'],
+    story: ['On <my mind|our minds>: {topic}', 'Current chapter: {topic}', 'Life lately: {topic}'],
+    teach: ["Let's talk {topic}", 'Wondering about {topic}?', 'A word on {topic}'],
+    any: [
+      'Up close: {topic}',
+      'In focus: {topic}',
+      'Worth a mention: {topic}',
+      'On <my|our> radar: {topic}',
+      'Worth a moment: {topic}',
+      'Worth talking about: {topic}',
+      'Before you scroll on: {topic}',
+      'A closer look: {topic}',
+      '{topic}: a few thoughts',
+    ],
+  },
   tipLines: ['A quick tip: {tip}', 'Good to know: {tip}', "While you're here, a tip: {tip}"],
+  videoLines: [
+    "It's all in the video. Any questions, ask in the comments.",
+    'The video has the details.',
+  ],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Save this for later.', 'Save this post.'],
-    share: ['Feel free to share.', 'Pass it on.'],
+    share: ['Feel free to share.', 'Pass it on.', 'Share it.'],
   },
   professionalCtas: {
     save: ['Feel free to save or share this post.'],
@@ -57,8 +53,10 @@ export const patterns: Patterns = {
   },
   linkLines: ['More here: {link}', 'Find out more: {link}'],
   locationLines: ['Find <me|us> here: {location}', 'Where to find <me|us>: {location}'],
+  tradeLines,
   tradeHashtags,
-  nicheHashtags: ['{niche}life', '{niche}community'],
+  // A niche of several words gets only the first, since nobody uses a tag like #selfstoragelife.
+  nicheHashtags: ['{niche}', '{niche}life', '{niche}community'],
   fallbackHashtags: [
     'smallbusiness',
     'independentbusiness',

@@ -1,162 +1,146 @@
-import type { CtaPatterns, IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NOTICE_HOOKS = [
-  'Just so you know: {lead}',
-  'Update: {lead}',
-  'A quick update: {lead}',
-  'A quick heads-up: {lead}',
-  'A quick note: {lead}',
-  'A note from <me|us>: {lead}',
-  'In case this affects you: {lead}',
-  'To keep you in the loop: {lead}',
-  "Here's the latest: {lead}",
-  'So there are no surprises: {lead}',
-  '<I|We> wanted to let you know: {lead}',
-  'Keeping you posted: {lead}',
-  "Here's where things stand: {lead}",
-  'One thing to know: {lead}',
-];
+export const noticePatterns = {
+  notice: parseCategory(`
+hook: A quick heads-up
+hook: Good to know
+hook: In case you were wondering
+hook: A bit of housekeeping
+hook: So everyone's in the loop
+remark: Any questions, just ask.
+save: Save this so you have it handy.
+share: Share this with anyone who needs to know.
+share: Share this with anyone it affects.`),
 
-const NOTICE_TITLES = [
-  'An update from <me|us>',
-  'A quick heads-up',
-  'An important update',
-  "Here's where things stand",
-];
+  vacation: parseCategory(`
+hook: So you can plan ahead
+hook: A note for your calendar
+hook: Pressing pause for a bit
+hook: A break in the usual schedule
+remark: See you when <I'm|we're> back.
+save: Save this so you have the dates.
+share: Share this with anyone who needs to know.
+share: Share this with anyone it affects.`),
 
-const NOTICE_CTAS: CtaPatterns = {
-  save: ['Save this in case you need it.', 'Save this so you have it handy.'],
-  share: [
-    'Please share this with anyone who needs to know.',
-    'Please share this with anyone it may affect.',
-  ],
-};
+  priceRise: parseCategory(`
+hook: A note about prices
+hook: <I|We> want to be upfront with you
+hook: An update on pricing
+hook: So it doesn't come as a surprise
+story: Thank you for understanding.
+remark: Thank you for your continued support.
+save: Save this so you have the details.
+share: Please share this with anyone it affects.`),
 
-export const notice: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      "Any questions? Leave them below and <I'll|we'll> get back to you.",
-      'If anything is unclear, ask in the comments.',
-    ],
-    soft_sell: [
-      'If you have any questions, just send <me|us> a message.',
-      'Thank you, as always, for your support.',
-    ],
-    story: [
-      '<I|We> wanted you to hear it from <me|us> directly.',
-      'Thank you, as always, for your support.',
-    ],
-    teach: ['Not sure what this means for you? Just ask.', 'If anything is unclear, please ask.'],
-  },
-  ctas: NOTICE_CTAS,
-  hashtags: ['update', 'smallbusiness', 'goodtoknow', 'community'],
-};
+  disruption: parseCategory(`
+hook: A change of plan
+hook: Sorry, a quick heads-up
+hook: Not quite business as usual
+story: Thanks for bearing with <me|us>.
+story: Thank you for understanding.
+remark: Thanks for bearing with <me|us>.
+remark: Thank you for understanding.
+share: Please share this with anyone it affects.
+share: Please share this so others know.`),
 
-export const apology: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      "If you have any questions, leave them below and <I'll|we'll> get back to you.",
-      'If anything is unclear, please ask.',
-    ],
-    soft_sell: [
-      'If this affects you, please send <me|us> a message.',
-      'Thank you for bearing with <me|us>.',
-    ],
-    story: ['Thanks for bearing with <me|us>.', 'Your patience is much appreciated.'],
-    teach: [
-      "If you're not sure whether this affects you, please ask.",
-      'Thank you for understanding.',
-    ],
-  },
-  ctas: NOTICE_CTAS,
-  hashtags: ['update', 'smallbusiness', 'thanksforyourpatience', 'community'],
-};
+  apology: parseCategory(`
+hook: <I'm|We're> sorry about this one
+hook: This wasn't the plan
+hook: An honest update
+hook: Not how <I|we> wanted things to go
+story: Thank you for understanding.
+remark: Thank you for understanding.
+share: Please share this with anyone it affects.`),
 
-export const setback: IntentPatterns = {
-  leadHooks: [
-    'Honestly: {lead}',
-    'This happened: {lead}',
-    '~Real talk: {lead}',
-    'An honest update: {lead}',
-    'Catching you up: {lead}',
-    'Long story short: {lead}',
-    'Truth be told: {lead}',
-    'The latest: {lead}',
-    'Keeping you posted: {lead}',
-    'Checking in: {lead}',
-    '~So… {lead}',
-    'A quick update: {lead}',
-    'Real life: {lead}',
-    '~Well… {lead}',
-  ],
-  standaloneHooks: [
-    "Here's what happened",
-    'Catching you up',
-    'A bit of real life',
-    'A true story',
-  ],
-  closings: {
-    engage: ['Has anyone else been there?', 'Been there too? Tell <me|us> below.'],
-    soft_sell: [
-      'Your support means a lot, on the good days and the hard ones.',
-      'Thank you for sticking around for all of it.',
-    ],
-    story: ['Thanks for sticking with <me|us> through the ups and downs.', 'Thanks for reading.'],
-    teach: [
-      "If you've been there too, you're not the only one.",
-      'Passing it on in case it helps.',
-    ],
-  },
-  ctas: {
-    save: ["Save this if you'd like to come back to it."],
-    share: ['Feel free to share this.', "Share this with someone who'd understand."],
-  },
-  hashtags: ['reallife', 'update', 'behindthescenes', 'community'],
-};
+  setback: parseCategory(`
+hook: Not the post <I|we> hoped to write
+hook: This one hurts
+hook: Some days are harder than others
+hook: A tough one
+hook: It doesn't always go to plan
+remark: It's a hard one to take.
+share: Feel free to share this with anyone who'd understand.
+share: Feel free to share this.`),
 
-const SOMBER_CLOSINGS = ['Thank you for taking a moment to read this.', 'Thank you for reading.'];
+  farewell: parseCategory(`
+hook: The end of a chapter
+hook: Goodbyes are never easy
+hook: <I|We> wanted you to hear it from <me|us>
+hook: Time to turn the page
+story: Thank you for all the support.
+remark: Thank you for all the support.
+share: Please share this with anyone who'd want to know.`),
 
-/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
-export const somber: IntentPatterns = {
-  leadHooks: [
-    'A note from <me|us>: {lead}',
-    'A personal note: {lead}',
-    '<I|We> wanted you to know: {lead}',
-    'Something to share: {lead}',
-    'A few words today: {lead}',
-    'On a serious note: {lead}',
-    'A different kind of post today: {lead}',
-    'From the heart: {lead}',
-    'To <my|our> community: {lead}',
-    'A message from <me|us>: {lead}',
-    'Something personal: {lead}',
-    'A quieter post today: {lead}',
-    'To all of you: {lead}',
-    'Some news to share: {lead}',
-  ],
-  standaloneHooks: [
-    'A note from <me|us>',
-    'A personal note',
-    'A few words today',
-    'To <my|our> community',
-  ],
-  closings: {
-    engage: SOMBER_CLOSINGS,
-    soft_sell: SOMBER_CLOSINGS,
-    story: SOMBER_CLOSINGS,
-    teach: SOMBER_CLOSINGS,
-  },
-  ctas: {
-    save: ["Save this post if you'd like to come back to it."],
-    share: [
-      'Please share this with anyone who would want to know.',
-      'You are welcome to share this.',
-      'Feel free to pass this on to anyone who should know.',
-    ],
-  },
-  hashtags: ['community', 'fromtheheart', 'lifeupdate', 'support'],
+  appeal: parseCategory(`
+hook: <I|We> could use your help
+hook: Can you help?
+hook: <I|We> have something to ask
+hook: Please help if you can
+hook: Please help spread the word
+hook: Your help could make the difference
+hook: Please take a moment
+hook: Please don't scroll past
+remark: Anything you can do would mean a lot.
+share: Please share this as widely as you can.
+share: Please share. It could reach the right person.`),
+
+  hardship: parseCategory(`
+hook: Some difficult news
+hook: This isn't easy to write
+hook: Things are hard right now
+remark: Please keep <me|us> in your thoughts.
+share: Please share this with anyone who would want to know.`),
+
+  mourning: parseCategory(`
+hook: With <a heavy heart|heavy hearts>
+hook: This is hard to write
+hook: Some very sad news
+hook: The hardest goodbye
+hook: In loving memory
+hook: There's no easy way to say this
+remark: There are no words big enough.
+share: You're welcome to share a memory.
+share: Please share this with anyone who would want to know.`),
+
+  mishap: parseCategory(`
+hook: Not the update <I|we> wanted to give
+hook: Things haven't gone to plan
+hook: A bit of bad news
+hook: An honest update
+remark: It's not what <I|we> hoped for.
+share: Please share this with anyone who should know.`),
+
+  sadNews: parseCategory(`
+hook: Not an easy post to write
+hook: Some hard news
+hook: <I|We> wish <I|we> had better news
+hook: This is a difficult one
+remark: Thank you for being here.
+share: Please share this with anyone who would want to know.`),
+
+  announcement: parseCategory(`
+hook: A quick heads-up
+hook: Just so you know
+hook: Keeping you posted
+hook: Please note
+hook: In case this affects you
+remark: Thank you for understanding.
+share: Please share this with anyone who needs to know.`),
+
+  serious: parseCategory(`
+hook: <I|We> wanted to let you know
+hook: Here's what's been happening
+hook: <I|We> wanted to share this with you
+hook: For everyone following along
+hook: So you hear it from <me|us>
+hook: Here's where things stand
+hook: Some news to share
+hook: An honest update
+hook: Here's what's been on <my mind|our minds>
+hook: <I|We> have something to tell you
+hook: Keeping you in the loop
+hook: An update from <me|us>
+remark: Thank you for being here.
+share: You're welcome to share this.
+share: Feel free to share this with anyone who'd want to know.`),
 };

@@ -1,341 +1,269 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NEWS_HOOKS = [
-  'Good news: {lead}',
-  'In case you missed it: {lead}',
-  "It's official: {lead}",
-  '~Heads up: {lead}',
-  '~Psst… {lead}',
-  'Some news: {lead}',
-  '~You heard it here first: {lead}',
-  '{lead}. Spread the word.',
-];
+export const promotionPatterns = {
+  offer: parseCategory(`
+hook: Who doesn't love a good deal?
+hook: A little something for you
+hook: Good news for your budget
+hook: An offer worth a look
+hook: Been waiting for an offer?
+hook: Here's the deal
+hook: ~Consider this your excuse
+engage: Who's taking <me|us> up on it?
+engage: Tempted?
+soft_sell: If you've been thinking about it, now's a good time.
+soft_sell: Any questions, just ask.
+story: <I|We> hope you make the most of it.
+remark: If you've been thinking about it, now's a good time.
+save: Save this so you don't forget.
+share: Share this with a friend who'd want in.
+share: Send this to someone who'd use it.
+tag: specialoffer`),
 
-export const offer: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    '~{lead}. Yes, really.',
-    "{lead}. Now's the time.",
-    '~{lead}. Consider this your sign.',
-    "Here's the deal: {lead}",
-    "Don't miss this: {lead}",
-    'A little something for you: {lead}',
-    'Love a good deal? {lead}',
-  ],
-  standaloneHooks: [
-    'On offer: {topic}',
-    "{topic}: here's the deal",
-    'An offer worth a look',
-    "Here's the deal",
-    'A little something for you',
-    'Been waiting for an offer?',
-  ],
-  closings: {
-    engage: [
-      "Who's been waiting for this one?",
-      'Tempted? Tell <me|us> in the comments.',
-      "Who's taking <me|us> up on it?",
-    ],
-    soft_sell: [
-      "If you've been thinking about it, this is a good time.",
-      "Not sure what's right for you? Message <me|us> and <I'll|we'll> help.",
-      'Any questions first? Just send <me|us> a message.',
-    ],
-    story: [
-      'Think of it as <my|our> way of saying thanks for being here.',
-      '<I|We> wanted to give you something to look forward to, so here it is.',
-    ],
-    teach: [
-      "Not sure how it works? Ask below and <I'll|we'll> walk you through it.",
-      "Want to check what's included? Just ask.",
-    ],
-  },
-  ctas: {
-    save: ["Save this so you don't miss out.", 'Save this post to keep the details handy.'],
-    share: [
-      'Share this with a friend who loves a good deal.',
-      "Share this with someone who'd want in.",
-    ],
-  },
-  hashtags: ['specialoffer'],
-};
+  launch: parseCategory(`
+hook: <I've|We've> been waiting to tell you this
+hook: <I|We> have news
+hook: Ready for something new?
+hook: It's official
+hook: You heard it here first
+hook: Here's what's new
+hook: Time to let you in on something
+engage: What do you think?
+soft_sell: Want to know more? Just ask.
+soft_sell: <I|We> can't wait to hear what you think.
+story: It feels good to say it out loud.
+teach: Curious about anything? Ask in the comments.
+remark: <I'm|We're> really excited about this one.
+save: Save this so you don't forget.
+share: Share this to help spread the word.
+share: Send this to someone who'd want to know.`),
 
-export const giveaway: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    'Feeling lucky? {lead}',
-    '{lead}. Good luck!',
-    '~{lead}. Yes, really.',
-    'This could be your lucky day: {lead}',
-    "Don't miss this: {lead}",
-    'A little something for you: {lead}',
-    "It's on: {lead}",
-  ],
-  standaloneHooks: [
-    "It's giveaway time",
-    'Feeling lucky?',
-    "Here's your chance to win",
-    'This one could be yours',
-  ],
-  closings: {
-    engage: ["Who's in?", "Who's got their fingers crossed?"],
-    soft_sell: [
-      "While you're here, have a look at what else <I|we> do.",
-      'Somebody has to win, and it could be you.',
-    ],
-    story: [
-      "It's <my|our> way of saying thanks for being here.",
-      "<I|We> can't wait to make someone's day.",
-    ],
-    teach: ['Not sure how to enter? Just ask.', 'Any questions about the rules? Ask away.'],
-  },
-  ctas: {
-    save: ['Save this so you remember to enter.'],
-    share: ["Share this with someone who'd love to win."],
-  },
-  hashtags: ['giveawaytime'],
-};
+  restock: parseCategory(`
+hook: The wait is over
+hook: Guess what's back?
+hook: Good news if you've been waiting
+hook: Look what's made a comeback
+hook: Missed out last time?
+hook: A very welcome return
+engage: Who's happy about this?
+engage: Who's first in line?
+soft_sell: If it's been on your list, now's your chance.
+story: <I'm|We're> pretty pleased about it.
+remark: If it's been on your list, now's your chance.
+remark: <I'm|We're> pretty pleased about it.
+save: Save this so you don't forget.
+share: Send this to someone who'd want to know.
+share: Share this with a fellow fan.`),
 
-export const launch: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    'Big news: {lead}',
-    '~Guess what? {lead}',
-    '~Ready for this? {lead}',
-    "{lead}. <I|We> couldn't wait to tell you.",
-    'Have you heard? {lead}',
-    'Just in: {lead}',
-  ],
-  standaloneHooks: [
-    'The latest: {topic}',
-    'In the spotlight: {topic}',
-    "<I've|We've> got news",
-    "Here's the latest from <me|us>",
-    'One for your radar',
-    'Have you heard?',
-  ],
-  closings: {
-    engage: [
-      'What do you think? Tell <me|us> in the comments.',
-      "Who's as excited as <I am|we are>?",
-      'Is this your kind of thing? Let <me|us> know below.',
-    ],
-    soft_sell: [
-      'Sound like your kind of thing? Message <me|us> to find out more.',
-      'Any questions, just ask.',
-    ],
-    story: [
-      "<I've|We've> been looking forward to sharing this, and now it's over to you.",
-      "<I'm|We're> really pleased about this one and hope you will be too.",
-    ],
-    teach: [
-      "Want to know more? Ask below and <I'll|we'll> fill you in.",
-      "Curious about the details? Ask away, <I'm|we're> happy to explain.",
-    ],
-  },
-  ctas: {
-    save: ["Save this so you don't forget.", 'Save this post as your reminder.'],
-    share: [
-      "Share this with someone who'd love it.",
-      'Share this with a friend who needs to know.',
-    ],
-  },
-  hashtags: [],
-};
+  lastChance: parseCategory(`
+hook: Don't leave it too late
+hook: Still thinking about it?
+hook: A friendly nudge
+hook: Now's the time
+hook: Before it's too late
+hook: ~Been putting it off?
+engage: Who's getting in just in time?
+soft_sell: <I'd|We'd> hate for you to miss out.
+remark: <I'd|We'd> hate for you to miss out.
+save: Save this so it doesn't slip your mind.
+share: Send this to a friend who needs the reminder.
+share: Share this while there's still time.`),
 
-export const event: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Mark your calendar: {lead}',
-    'One for the calendar: {lead}',
-    'Coming up: {lead}',
-    "You're invited: {lead}",
-    'Join <me|us>: {lead}',
-    'Need plans? {lead}',
-    "Here's the plan: {lead}",
-    "It's happening: {lead}",
-    "Don't miss this: {lead}",
-    'Something to look forward to: {lead}',
-    "What's on: {lead}",
-    '{lead}. See you there?',
-    '{lead}. Come along!',
-    '{lead}. Spread the word.',
-    'In case you missed it: {lead}',
-  ],
-  standaloneHooks: [
-    'Coming up: {topic}',
-    "{topic}: you're invited",
-    'One for your calendar',
-    "You're invited",
-    "Here's what's coming up",
-    'Something to look forward to',
-  ],
-  closings: {
-    engage: [
-      "Who's coming? Let <me|us> know in the comments.",
-      'Who would you bring along?',
-      'Can you make it? Tell <me|us> below.',
-    ],
-    soft_sell: [
-      "Like the sound of it? <I'd|We'd> love to have you there.",
-      'Thinking of coming? Message <me|us> with any questions.',
-    ],
-    story: [
-      'Hope to see you there.',
-      "<I'm|We're> already looking forward to it, and it'll be even better with you there.",
-    ],
-    teach: [
-      "First time? Ask below and <I'll|we'll> tell you what to expect.",
-      "If there's anything you'd like to know beforehand, just ask.",
-    ],
-  },
-  ctas: {
-    save: ['Save this so you have the details on the day.', 'Save this post as your reminder.'],
-    share: [
-      'Share this with someone who should be there.',
-      'Share this with a friend and make a plan.',
-    ],
-  },
-  hashtags: [],
-};
+  product: parseCategory(`
+hook: One for your list
+hook: Worth a look
+hook: This one might be for you
+hook: How about this?
+hook: Have you seen this yet?
+engage: What do you think?
+engage: Sound good?
+soft_sell: Want to know more? Just ask.
+soft_sell: Sound good? Send <me|us> a message.
+remark: Want to know more? Just ask.
+save: Save this so you have the details handy.
+share: Know someone who'd be interested? Share this with them.
+share: Send this to someone who'd like it.`),
 
-export const booking: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Good news: {lead}',
-    '~Want in? {lead}',
-    '~Psst… {lead}',
-    'Been meaning to book? {lead}',
-    "Here's your chance: {lead}",
-    'Planning ahead? {lead}',
-    'Check your calendar: {lead}',
-    '{lead}. Interested?',
-    "{lead}. Now's the time.",
-    '~{lead}. Consider this your sign.',
-    '{lead}. Spread the word.',
-    'Good timing: {lead}',
-    'Up for grabs: {lead}',
-    'Get it in the calendar: {lead}',
-  ],
-  standaloneHooks: [
-    'Now booking: {topic}',
-    'Been meaning to book?',
-    "Let's get you booked in",
-    "Here's your chance to book",
-    'Check your calendar',
-  ],
-  closings: {
-    engage: ["Who's in? Let <me|us> know below.", "Who's been waiting for this?"],
-    soft_sell: [
-      "Send <me|us> a message and <I'll|we'll> get you booked in.",
-      "If you've been putting it off, this is your nudge.",
-    ],
-    story: [
-      "New face or familiar one, <I'd|we'd> love to hear from you.",
-      "<I|We> always look forward to seeing who's next in the calendar.",
-    ],
-    teach: [
-      "Never booked before? Ask and <I'll|we'll> explain how it works.",
-      "If there's anything you'd like to know first, just ask.",
-    ],
-  },
-  ctas: {
-    save: ['Save this as your reminder.'],
-    share: ["Share this with someone who'd jump at it."],
-  },
-  hashtags: [],
-};
+  listing: parseCategory(`
+hook: Could this be the one?
+hook: Still looking for the right place?
+hook: One for your shortlist
+hook: Take a look at this place
+hook: Picture the possibilities
+hook: Ready to make a move?
+hook: Your search might end here
+hook: Worth a viewing
+engage: Could you see yourself here?
+soft_sell: Message <me|us> to find out more.
+remark: Message <me|us> to find out more.
+save: Save this to keep the details handy.
+share: Know someone who's searching? Share this with them.
+share: Send this to someone it would suit.`),
 
-export const hiring: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{lead}. Could it be you?',
-    '{lead}. Know anyone?',
-    '{lead}. Interested?',
-    'Work with <me|us>: {lead}',
-    'Job alert: {lead}',
-    'Ready for something new? {lead}',
-    'Your next role? {lead}',
-  ],
-  standaloneHooks: [
-    "<I'm|We're> hiring",
-    'Come and work with <me|us>',
-    'Ready for a new role?',
-    'This could be your next job',
-  ],
-  closings: {
-    engage: ['Know anyone who might be interested?', 'Sound like you, or someone you know?'],
-    soft_sell: [
-      "If that sounds like you, <I'd|we'd> love to hear from you.",
-      'Interested? Send <me|us> a message.',
-    ],
-    story: [
-      "People make this place what it is, and <I|we> can't wait to meet whoever's next.",
-      "<I'm|We're> looking forward to welcoming someone new.",
-    ],
-    teach: [
-      'Want to know more about the role first? Just ask.',
-      'Questions about the job are very welcome.',
-    ],
-  },
-  ctas: {
-    save: ["Save this if you're thinking of applying."],
-    share: ["Share this with someone who'd be a great fit."],
-  },
-  hashtags: ['nowhiring'],
-};
+  booking: parseCategory(`
+hook: Been meaning to book?
+hook: <I've|We've> got room for you
+hook: Looking for a spot?
+hook: Let's get you on the calendar
+hook: Here's your chance to get booked in
+hook: Still need to book?
+hook: Now's a good time to book
+engage: Any takers?
+soft_sell: Message <me|us> to arrange it.
+soft_sell: Interested? Send <me|us> a message.
+remark: <I'd|We'd> love to fit you in.
+remark: Message <me|us> to arrange it.
+save: Save this so you don't forget.
+share: Know someone who's been waiting? Send this to them.
+share: Share this with anyone who's looking.`),
 
-export const product: IntentPatterns = {
-  leadHooks: [
-    "In case you didn't know: {lead}",
-    'In case you missed it: {lead}',
-    'Worth a look: {lead}',
-    'One for your list: {lead}',
-    'A little reminder: {lead}',
-    "In case you've been looking: {lead}",
-    '{lead}. Sound good?',
-    'In the spotlight: {lead}',
-    'Have you seen this? {lead}',
-    'This might be for you: {lead}',
-    'Put this on your radar: {lead}',
-    '~Psst… {lead}',
-    '~Just leaving this here: {lead}',
-    '{lead}. Interested?',
-    '~{lead}. Tempted?',
-  ],
-  standaloneHooks: [
-    'In the spotlight: {topic}',
-    'Worth a look: {topic}',
-    'This might be for you',
-    'One for your list',
-    'Worth a closer look',
-    "In case you didn't know",
-  ],
-  closings: {
-    engage: ['Is this your kind of thing? Tell <me|us> below.', 'Who does this make you think of?'],
-    soft_sell: [
-      'Like the sound of it? Message <me|us> to find out more.',
-      'Any questions? Just send <me|us> a message.',
-      "Want to know more? <I'm|We're> only a message away.",
-    ],
-    story: [
-      "It's one of those things <I|we> love being able to offer.",
-      '<I|We> thought this one deserved its own post.',
-    ],
-    teach: [
-      "Not sure if it's right for you? Ask below and <I'll|we'll> give you an honest answer.",
-      'Want more detail before you decide? Just ask.',
-    ],
-  },
-  ctas: {
-    save: [
-      "Save this for when you're ready.",
-      'Save this as a reminder.',
-      'Save this post to keep the details handy.',
-    ],
-    share: ["Share this with someone who'd be interested."],
-  },
-  hashtags: [],
+  course: parseCategory(`
+hook: Come and give it a go
+hook: This could be just your thing
+hook: Make some time for this one
+hook: Been wanting to try this?
+hook: Ready to try something new?
+engage: Who's joining <me|us>?
+engage: Who's up for it?
+soft_sell: Message <me|us> to reserve a spot.
+soft_sell: Want a spot? Just send <me|us> a message.
+story: <I'm|We're> really looking forward to it.
+remark: <I'd|We'd> love to have you there.
+save: Save this so you have the details.
+share: Share this with someone who'd love it.
+share: Send this to a friend who'd sign up with you.`),
+
+  event: parseCategory(`
+hook: One for the calendar
+hook: Got plans?
+hook: Here's something to look forward to
+hook: Here's a plan for you
+hook: Come and join in
+engage: Who's coming?
+soft_sell: <I'd|We'd> love to see you there.
+story: It should be a good one.
+remark: <I'd|We'd> love to see you there.
+save: Save this as your reminder.
+share: Send this to whoever you'd bring along.
+share: Share this to help spread the word.`),
+
+  giveaway: parseCategory(`
+hook: Feeling lucky?
+hook: It's giveaway time
+hook: Here's your chance to win
+hook: This could be your lucky day
+hook: Somebody has to win
+hook: ~Who doesn't love a giveaway?
+engage: Who's in?
+soft_sell: Good luck, everyone.
+remark: Good luck, everyone.
+save: Save this so you remember to enter.
+share: Share this with a friend who'd want to enter.
+share: Share this so friends can enter too.`),
+
+  invitation: parseCategory(`
+hook: One for the calendar
+hook: Join <me|us>
+hook: You're invited
+hook: Something to look forward to
+hook: Mark your calendar
+hook: Are you in?
+engage: Who's coming?
+soft_sell: <I'd|We'd> love to see you there.
+remark: <I'd|We'd> love to see you there.
+save: Save this so you have the details.
+share: Share this with someone who'd enjoy it.`),
+
+  goods: parseCategory(`
+hook: One for your list
+hook: <I|We> think you'll like this
+hook: Worth a look
+hook: Have you seen this yet?
+engage: What do you think?
+remark: <I|We> didn't want you to miss it.
+save: Save this so you don't forget.
+share: Know someone who'd be interested? Share this with them.
+share: Send this to someone who'd like it.`),
+
+  promotion: parseCategory(`
+hook: This one might be for you
+hook: Don't miss this one
+hook: Here's one for you
+hook: How does this sound?
+hook: Put this on your radar
+hook: Thought you'd like to know
+hook: In case you missed it
+hook: Here's one to think about
+hook: Have you heard?
+hook: You'll want to know about this
+hook: Something for you
+hook: Here's what <I've|we've> got for you
+engage: Who's interested?
+soft_sell: Any questions, just ask.
+remark: Any questions, just ask.
+save: Save this so you have the details.
+share: Share this with someone who'd want in.
+share: Know someone who'd like this? Pass it on.`),
+
+  newContent: parseCategory(`
+hook: Something new from <me|us>
+hook: Got a few minutes?
+hook: Here's <my|our> latest
+hook: <I|We> made this one for you
+hook: One for your next break
+hook: In case you missed it
+hook: Ready when you are
+hook: Here's what <I've|we've> been working on
+hook: Get comfortable for this one
+hook: One to catch up on
+hook: <I|We> think you'll like this one
+hook: Have you caught up yet?
+engage: Let <me|us> know what you think.
+remark: <I'd|We'd> love to know what you think.
+save: Save this for when you have a moment.
+share: Share this with someone who'd enjoy it.`),
+
+  hiring: parseCategory(`
+hook: Come and work with <me|us>
+hook: <I'm|We're> hiring
+hook: Looking for your next job?
+hook: Want to join the team?
+hook: Ready for a change?
+hook: This could be your next role
+engage: Sound like you? Get in touch.
+soft_sell: Sound like you? Get in touch.
+remark: <I'd|We'd> love to hear from you.
+save: Save this if you're thinking of applying.
+share: Know the right person? Share this with them.
+share: Share this with someone who'd be great.
+tag: hiring`),
+
+  callout: parseCategory(`
+hook: Putting the word out
+hook: This is where you come in
+hook: Can you help <me|us> out?
+hook: Hoping this finds the right people
+engage: Interested? Send <me|us> a message.
+soft_sell: Interested? Send <me|us> a message.
+remark: <I'd|We'd> love to hear from you.
+save: Save this if you'd like to think it over.
+share: Share this to help spread the word.
+share: Know someone? Share this with them.`),
+
+  recruitment: parseCategory(`
+hook: Could this be you?
+hook: Putting the word out
+hook: <I'm|We're> on the lookout
+hook: Is this you, or someone you know?
+hook: The search is on
+hook: You might know just the person
+hook: Anyone come to mind?
+hook: Does this sound like you?
+hook: Who's up for this?
+hook: Maybe you're who <I'm|we're> looking for
+hook: Here's an opportunity
+hook: <I'm|We're> asking around
+remark: <I'd|We'd> love to hear from you.
+save: Save this if you're interested.
+share: Know someone? Share this with them.`),
 };

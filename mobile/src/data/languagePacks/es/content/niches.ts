@@ -12,7 +12,7 @@ obrador, pan, pan artesano, pan artesanal, bollería, masa madre, tahona, panifi
 pan, masa, croissants, galletas, bizcocho, hojaldre, pasteles, harina, horno, vitrina`),
     hashtags: {
       large: ['panaderia', 'obrador', 'pasteleria', 'reposteria', 'panaderiaartesanal'],
-      medium: ['horneando', 'panaderiaypasteleria', 'delhorno', 'antojo', 'panaderos'],
+      medium: ['horneando', 'panaderiaypasteleria', 'delhorno', 'hornear', 'panaderos'],
       small: [
         'amorporhornear',
         'oficiopanadero',
@@ -84,7 +84,7 @@ café, espresso, capuchino, café con leche, granos de café, arte latte, desayu
 terraza`),
     hashtags: {
       large: ['cafe', 'cafeteria', 'barista', 'cafecito', 'amantesdelcafe'],
-      medium: ['horadelcafe', 'buencafe', 'cafeteros', 'tazadecafe', 'momentocafe'],
+      medium: ['horadelcafe', 'buencafe', 'cafeteros', 'cafeterias', 'momentocafe'],
       small: [
         'culturacafetera',
         'pasionporelcafe',
@@ -153,7 +153,7 @@ bar de tapas, asador, marisquería, bodegón, hostelería, restaurantero, restau
     topics: splitList(`
 plato del día, entrantes, postre, pescado, carne, pasta, mesa, comedor, menú, equipo de cocina`),
     hashtags: {
-      large: ['gastronomia', 'restaurante', 'restaurantes', 'comerbien', 'buenacomida'],
+      large: ['gastronomia', 'restaurante', 'sectorgastronomico', 'hosteleria', 'cocina'],
       medium: ['dondecomer', 'experienciagastronomica', 'buenamesa', 'comerfuera', 'buencomer'],
       small: [
         'saliracomer',
@@ -224,12 +224,12 @@ food blogger, gastronomía`),
     topics: splitList(`
 verduras, pasta, arroz, ensalada, sopa, guiso, especias, ingredientes, pollo, cena`),
     hashtags: {
-      large: ['cocina', 'recetas', 'comidacasera', 'cocinacasera', 'cocinando'],
-      medium: ['recetascaseras', 'cocinaencasa', 'cocinar', 'cocinandoencasa', 'megustacocinar'],
+      large: ['cocina', 'recetas', 'comidacasera', 'cocinacasera', 'gastronomia'],
+      medium: ['cocineros', 'cocinaencasa', 'cocinar', 'cocinandoencasa', 'megustacocinar'],
       small: [
-        'ideasparacocinar',
+        'entrefogones',
         'cocinadiaria',
-        'aprenderacocinar',
+        'pasionporlacocina',
         'amorporlacocina',
         'cocinadeldiaadia',
       ],
@@ -297,7 +297,7 @@ entrenamiento, pesas, sentadillas, mancuernas, calentamiento, flexiones, cardio,
 estiramientos, descanso`),
     hashtags: {
       large: ['fitness', 'entrenamiento', 'ejercicio', 'deporte', 'vidafitness'],
-      medium: ['entrenar', 'vidaactiva', 'motivacionfitness', 'ponteenforma', 'actividadfisica'],
+      medium: ['entrenar', 'vidaactiva', 'comunidadfitness', 'mundofitness', 'actividadfisica'],
       small: [
         'entrenaconcabeza',
         'entrenabien',
@@ -369,7 +369,7 @@ posturas, respiración, meditación, equilibrio, saludo al sol, savasana, bloque
 flexibilidad, relajación`),
     hashtags: {
       large: ['yoga', 'yogaenespañol', 'yogui', 'bienestar', 'yogaparatodos'],
-      medium: ['practicadeyoga', 'yogadiario', 'clasesdeyoga', 'yogaymeditacion', 'practicayoga'],
+      medium: ['practicadeyoga', 'yogadiario', 'yoguis', 'yogaymeditacion', 'practicayoga'],
       small: ['yogacadadia', 'vidayogui', 'yogaconsciente', 'comunidadyoga', 'amoelyoga'],
     },
     angles: parseAngles(`
@@ -434,12 +434,12 @@ maquilladora, maquillador, maquillista, makeup`),
 piel, rutina facial, sérum, crema hidratante, maquillaje, labios, brochas, mascarilla,
 limpieza facial, protector solar`),
     hashtags: {
-      large: ['belleza', 'estetica', 'beauty', 'autocuidado', 'cuidadopersonal'],
+      large: ['belleza', 'estetica', 'cosmetica', 'autocuidado', 'cuidadopersonal'],
       medium: [
         'bellezaycuidado',
         'mundobelleza',
         'esteticaybelleza',
-        'tiempoparati',
+        'cuidadoybelleza',
         'bellezaybienestar',
       ],
       small: [
@@ -511,8 +511,8 @@ mechas, balayage, hair stylist`),
     topics: splitList(`
 corte de pelo, color, mechas, rizos, peinado, flequillo, melena, trenzas, secado, cambio de look`),
     hashtags: {
-      large: ['cabello', 'peluqueria', 'pelo', 'estilista', 'hair'],
-      medium: ['estilistas', 'cuidadodelcabello', 'peluqueros', 'salondebelleza', 'pelobonito'],
+      large: ['cabello', 'peluqueria', 'pelo', 'estilista', 'mundopeluqueria'],
+      medium: ['estilistas', 'cuidadodelcabello', 'peluqueros', 'salondebelleza', 'estilismo'],
       small: [
         'peluqueriaprofesional',
         'amorporelcabello',
@@ -582,15 +582,9 @@ diseñadora de moda, diseñador de moda, indumentaria, ropa vintage, blog de mod
     topics: splitList(`
 look del día, vestido, camisa, jeans, chaqueta, accesorios, zapatos, tejidos, básicos, probador`),
     hashtags: {
-      large: ['moda', 'ropa', 'estilo', 'outfit', 'looks'],
-      medium: ['estilopersonal', 'estilismo', 'fashion', 'modayestilo', 'estilopropio'],
-      small: [
-        'ideasdelooks',
-        'vestirconestilo',
-        'inspiraciondemoda',
-        'vestirbien',
-        'amantesdelamoda',
-      ],
+      large: ['moda', 'ropa', 'estilo', 'mundomoda', 'sectormoda'],
+      medium: ['estilopersonal', 'estilismo', 'modayaccesorios', 'modayestilo', 'estilopropio'],
+      small: ['pasionporlamoda', 'vestirconestilo', 'amolamoda', 'vestirbien', 'amantesdelamoda'],
     },
     angles: parseAngles(`
 teach: básicos, compras, prendas
@@ -654,7 +648,7 @@ bisutería artesanal, joyería artesanal, marroquinería, amigurumis`),
 pieza artesanal, taller, materiales, herramientas, proceso, detalles, texturas, regalo,
 mesa de trabajo, acabados`),
     hashtags: {
-      large: ['artesania', 'hechoamano', 'artesanal', 'artesanos', 'handmade'],
+      large: ['artesania', 'hechoamano', 'artesanal', 'artesanos', 'oficiosartesanos'],
       medium: [
         'trabajoartesanal',
         'tallerartesanal',
@@ -776,7 +770,7 @@ Una carta de mezclas antes de empezar muestra hasta dónde llega la paleta.
 engage: cuaderno, boceto
 ¿Qué aparece en los márgenes de [tus|sus] cuadernos?
 Ojos, flores, cubos, espirales: todo el mundo tiene un garabato que le sale solo.
-Las llamadas largas han dado grandes obras.
+Se aceptan todos, hasta los más raros.
 
 engage: cuadro, museo, lienzo
 Un cuadro de cualquier museo, en casa
@@ -810,7 +804,7 @@ photographer`),
 retrato, sesión de fotos, luz natural, cámara, atardecer, paisaje, blanco y negro, edición, álbum,
 encuadre`),
     hashtags: {
-      large: ['fotografia', 'fotos', 'fotografos', 'fotografiaprofesional', 'photography'],
+      large: ['fotografia', 'fotos', 'fotografos', 'fotografiaprofesional', 'artefotografico'],
       medium: [
         'detrasdelacamara',
         'amorporlafotografia',
@@ -891,17 +885,17 @@ rincón de lectura`),
       large: ['decoracion', 'interiorismo', 'diseñodeinteriores', 'hogar', 'deco'],
       medium: [
         'decoraciondeinteriores',
-        'ideasdeco',
+        'interioristas',
         'decoracionhogar',
-        'inspiraciondeco',
-        'casasbonitas',
+        'interiores',
+        'diseñointerior',
       ],
       small: [
         'casasconalma',
         'espaciosconencanto',
         'hogaracogedor',
-        'ideasparadecorar',
-        'espaciosqueinspiran',
+        'pasionporladecoracion',
+        'mundodeco',
       ],
     },
     angles: parseAngles(`
@@ -965,7 +959,7 @@ jardinería urbana, plant lover, paisajismo, paisajista`),
     topics: splitList(`
 plantas de interior, macetas, hojas, esquejes, flores, suculentas, monstera, jardín, riego, sustrato`),
     hashtags: {
-      large: ['plantas', 'jardineria', 'naturaleza', 'botanica', 'plantlover'],
+      large: ['plantas', 'jardineria', 'naturaleza', 'botanica', 'mundovegetal'],
       medium: [
         'amantesdelasplantas',
         'plantasencasa',
@@ -1043,7 +1037,7 @@ peluquera canina, estética canina, tienda de animales`),
     topics: splitList(`
 perro, gato, cachorro, paseo, juguetes, siesta, premios, juego, cepillado, patitas`),
     hashtags: {
-      large: ['mascotas', 'animales', 'pets', 'petlovers', 'mascota'],
+      large: ['mascotas', 'animales', 'mundomascotas', 'cuidadoanimal', 'animalesdomesticos'],
       medium: ['amoranimal', 'peludos', 'bienestaranimal', 'amordemascotas', 'mundoanimal'],
       small: [
         'vidaconmascotas',
@@ -1114,7 +1108,7 @@ asesora de crianza, asesor de crianza, hijos`),
     topics: splitList(`
 juego, cuentos, rutina, parque, familia, juguetes, hora de dormir, merienda, dibujos, abrazos`),
     hashtags: {
-      large: ['crianza', 'familia', 'hijos', 'infancia', 'enfamilia'],
+      large: ['crianza', 'familia', 'hijos', 'infancia', 'mapaternidad'],
       medium: ['vidaenfamilia', 'tiempoenfamilia', 'crianzaconamor', 'mamasypapas', 'serpadres'],
       small: [
         'crianzareal',
@@ -1187,13 +1181,7 @@ playa, montaña, ciudad, maleta, carretera, mirador, mercado local, hotel, aerop
     hashtags: {
       large: ['viajes', 'turismo', 'viajeros', 'viajando', 'destinos'],
       medium: ['viajar', 'viajerosporelmundo', 'amoviajar', 'viajaresvivir', 'deviaje'],
-      small: [
-        'inspiracionviajera',
-        'ganasdeviajar',
-        'ideasdeviaje',
-        'almaviajera',
-        'comunidadviajera',
-      ],
+      small: ['vidaviajera', 'ganasdeviajar', 'pasionporviajar', 'almaviajera', 'comunidadviajera'],
     },
     angles: parseAngles(`
 teach: maleta, equipaje
@@ -1234,7 +1222,7 @@ Puede estar a diez horas de vuelo o a media hora de casa.
 engage: playa, montaña, mirador
 ¿Despertar con olas o entre montañas?
 Hay tres días libres y la maleta está hecha. ¿Hacia dónde [vas|va]?
-Se agradecen nombres concretos.
+Y si ya hay un lugar en mente, <quiero|queremos> saber cuál.
 
 story: ciudad, destino
 La primera mañana en un lugar nuevo
@@ -1262,7 +1250,7 @@ vivienda, fachada, llaves, balcón, vistas, barrio, visita, plano, apartamento, 
         'sectorinmobiliario',
         'mercadoinmobiliario',
         'asesoriainmobiliaria',
-        'realestate',
+        'bienesinmuebles',
         'inmobiliarias',
       ],
       small: [
@@ -1339,14 +1327,14 @@ escritorio`),
       medium: [
         'estrategiadigital',
         'estrategiademarketing',
-        'tipsdemarketing',
+        'mercadotecnia',
         'marketingonline',
         'comunicaciondigital',
       ],
       small: [
         'marketingparaemprendedores',
         'marketingparapymes',
-        'ideasdemarketing',
+        'mundomarketing',
         'comunicaciondemarca',
         'marketinghumano',
       ],
@@ -1414,13 +1402,7 @@ lecturas pendientes`),
     hashtags: {
       large: ['libros', 'lectura', 'leer', 'bookstagram', 'literatura'],
       medium: ['amoleer', 'lectores', 'librosymaslibros', 'leeresvivir', 'comunidadlectora'],
-      small: [
-        'vidalectora',
-        'entrelibros',
-        'amorporloslibros',
-        'momentodelectura',
-        'pasionporleer',
-      ],
+      small: ['vidalectora', 'entrelibros', 'amorporloslibros', 'mundolector', 'pasionporleer'],
     },
     angles: parseAngles(`
 teach: lectura actual, novela

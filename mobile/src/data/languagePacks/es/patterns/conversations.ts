@@ -1,211 +1,277 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-export const tip: IntentPatterns = {
-  leadHooks: [
-    'Directo al grano: {lead}',
-    '[Toma|Tome] nota: {lead}',
-    'Para tener en cuenta: {lead}',
-    'Para recordar: {lead}',
-    'Por si nadie [te|se] lo dijo: {lead}',
-    'Por si hoy [te|le] sirve: {lead}',
-    'Un dato útil: {lead}',
-    'Conviene saberlo: {lead}',
-    '[Te|Le] <dejo|dejamos> esto: {lead}',
-    'Para tener a mano: {lead}',
-    'Un repaso rápido: {lead}',
-    '<Mi|Nuestro> consejo: {lead}',
-    'Que no se [te|le] escape: {lead}',
-    '~Ojo al dato: {lead}',
-    '~Apunta esto: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: directo al grano',
-    '{topic}: un dato útil',
-    'Conviene saberlo',
-    'Para tener a mano',
-    'Un dato que puede servir[te|le]',
-    '[Toma|Tome] nota de esto',
-  ],
-  closings: {
-    engage: [
-      '¿Qué [añadirías|añadiría]? [Te|Le] <leo|leemos> en los comentarios.',
-      '¿Ya lo [sabías|sabía] o es nuevo para [ti|usted]?',
-      '¿Cuál es [tu|su] experiencia?',
-    ],
-    soft_sell: [
-      '¿[Quieres|Quiere] un consejo para [tu|su] caso? [Escríbe|Escríba]<me|nos>.',
-      'Si [necesitas|necesita] una mano con esto, aquí <estoy|estamos>.',
-    ],
-    story: ['Ojalá [te|le] sirva.', 'Lo <comparto|compartimos> por si ayuda.'],
-    teach: [
-      'Si [tienes|tiene] alguna pregunta, [te|le] <leo|leemos> en los comentarios.',
-      '<Espero|Esperamos> que [te|le] sirva.',
-      'Si [quieres|quiere] saber más, [pregúnta|pregúnte]<me|nos>.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Guárdalo|Guárdelo] para cuando lo [necesites|necesite].',
-      '[Guarda|Guarde] este post para encontrarlo después.',
-      '[Guárdalo|Guárdelo] para repasarlo con calma.',
-    ],
-    share: [
-      '[Compártelo|Compártalo] con alguien a quien le pueda servir.',
-      '¿[Conoces|Conoce] a alguien que lo necesite? [Envíaselo|Envíeselo].',
-    ],
-  },
-  hashtags: [],
-};
+export const conversationPatterns = {
+  reflection: parseCategory(`
+hook: Algo a lo que le <doy|damos> vueltas
+hook: Un momento de sinceridad
+hook: Pensando en voz alta
+hook: Esto es un poco personal
+hook: De esto se habla poco
+engage: ¿A alguien más le pasa?
+engage: ¿[Te|Le|Os] suena?
+remark: Quizá a alguien más le suene.
+save: Para guardar y releer con calma.
+share: Para compartir con quien lo entendería.
+share: Para compartir con quien necesite leerlo.`),
 
-/** These lead hooks also frame an opening question of any other intent. */
-export const question: IntentPatterns = {
-  leadHooks: [
-    'Pregunta rápida: {lead}',
-    '~[Di|Díga]<me|nos> la verdad: {lead}',
-    '[Cuénta|Cuénte]<me|nos>: {lead}',
-    'Por curiosidad: {lead}',
-    'Una pregunta para [ti|usted]: {lead}',
-    '<Tengo|Tenemos> que preguntarlo: {lead}',
-    'La pregunta de hoy: {lead}',
-    'Salgamos de dudas: {lead}',
-    '~Pregunta seria: {lead}',
-    '~A ver: {lead}',
-    '¿[Tienes|Tiene] un segundo? {lead}',
-    '[Tu|Su] turno: {lead}',
-    '<Quiero|Queremos> saberlo: {lead}',
-    'Una duda: {lead}',
-    'Pregunta abierta: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: una pregunta para [ti|usted]',
-    'Una pregunta rápida',
-    '<Me|Nos> interesa [tu|su] opinión',
-    '¿[Tienes|Tiene] un segundo?',
-    'Hoy toca preguntar',
-  ],
-  closings: {
-    engage: [
-      '[Deja|Deje] [tu|su] respuesta en los comentarios.',
-      '[Cuénta|Cuénte]<me|nos> en los comentarios.',
-      '[Te|Le] <leo|leemos> en los comentarios.',
-    ],
-    soft_sell: [
-      '[Tu|Su] respuesta <me|nos> ayuda mucho.',
-      '[Cuénta|Cuénte]<me|nos> en los comentarios o por mensaje.',
-    ],
-    story: [
-      '[Te|Le] <leo|leemos> en los comentarios.',
-      '<Me|Nos> gustaría leer [tu|su] respuesta.',
-    ],
-    teach: [
-      '[Cuenta|Cuente] también el porqué, que de eso siempre se aprende.',
-      '[Tu|Su] respuesta puede ayudar a alguien más.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Guarda|Guarde] el post y [vuelve|vuelva] para ver las respuestas.',
-      '[Guárdalo|Guárdelo] para ver qué dice el resto.',
-    ],
-    share: [
-      '[Compártelo|Compártalo] con quien tenga algo que decir.',
-      '[Compártelo|Compártalo] con alguien para comparar respuestas.',
-    ],
-  },
-  hashtags: [],
-};
+  opinion: parseCategory(`
+hook: Alguien tenía que decirlo
+hook: Así lo <veo|vemos>
+hook: <Mi|Nuestra> opinión, sin rodeos
+hook: Las cosas claras
+hook: Se abre el debate
+engage: ¿De acuerdo o para nada?
+engage: ¿Alguien lo ve de otra manera?
+remark: Al menos, esa es <mi|nuestra> forma de verlo.
+save: Para guardar hasta que vuelva a salir el tema.
+share: Quien piense igual, que lo comparta.`),
 
-/** `{topic}` is any noun phrase, of either gender and number, with or without an article. */
-export const topic: IntentPatterns = {
-  leadHooks: [],
-  standaloneHooks: [
-    'Hoy por aquí: {topic}',
-    'En primer plano: {topic}',
-    'Hoy <tengo|tenemos> esto en mente: {topic}',
-    'Protagonista del día: {topic}',
-    'El tema de hoy: {topic}',
-    'De cerca: {topic}',
-    'Una pausa para esto: {topic}',
-    'Hoy [te|le] <comparto|compartimos> esto: {topic}',
-    'Lo de hoy: {topic}',
-    '~Hoy toca esto: {topic}',
-    'Un vistazo: {topic}',
-    'Lo último por aquí: {topic}',
-    'De <mi|nuestro> día a día: {topic}',
-    'Un poco de <mi|nuestro> mundo: {topic}',
-    '{topic}',
-  ],
-  closings: {
-    engage: [
-      '¿Qué [te|le] parece? [Te|Le] <leo|leemos> en los comentarios.',
-      '¿Qué es lo primero que se [te|le] viene a la mente?',
-    ],
-    soft_sell: [
-      'Si [quieres|quiere] saber más, [escríbe|escríba]<me|nos>.',
-      '¿[Te|Le] interesa? [Escríbe|Escríba]<me|nos> y [te|le] <cuento|contamos> más.',
-    ],
-    story: [
-      'Un pedacito de <mi|nuestro> día.',
-      '<Quería|Queríamos> compartirlo [contigo|con usted].',
-    ],
-    teach: [
-      '¿Qué [has|ha] querido saber siempre sobre este tema? [Pregunta|Pregunte] abajo y [te|le] <respondo|respondemos>.',
-      '¿Es un tema nuevo para [ti|usted]? Aquí ninguna pregunta es demasiado básica.',
-    ],
-  },
-  ctas: {
-    save: ['[Guárdalo|Guárdelo] para después.', '[Guarda|Guarde] este post para volver a verlo.'],
-    share: ['[Compártelo|Compártalo] con alguien a quien le vaya a gustar.'],
-  },
-  hashtags: [],
-};
+  review: parseCategory(`
+hook: <Mi|Nuestra> opinión sincera
+hook: Ya hay veredicto
+hook: Esto es lo que <me|nos> pareció
+hook: Va una reseña rápida
+hook: Por si alguien tenía curiosidad
+engage: ¿Alguien coincide?
+remark: Se aceptan segundas opiniones.
+save: Para guardar y tenerlo en cuenta.
+share: Para compartir con quien tenga la duda.
+share: Para compartir con quien busque una opinión sincera.`),
 
-/** The engine cannot supply the missing content, so the post asks the audience and promises none. */
-export const openTopic: IntentPatterns = {
-  leadHooks: [
-    'Intercambiemos ideas: {lead}',
-    'Tema abierto: {lead}',
-    'A debate: {lead}',
-    'La conversación de hoy: {lead}',
-    'Se aceptan preguntas: {lead}',
-    'Ronda de preguntas: {lead}',
-    'Hablemos de esto: {lead}',
-    '[Tienes|Tiene] la palabra: {lead}',
-    'El tema de hoy: {lead}',
-    '[Únete|Únase] a la conversación: {lead}',
-    '{lead}. ¿Lo hablamos?',
-    '{lead}. ¿Qué [quieres|quiere] saber?',
-    '{lead}. ¿Dudas?',
-    'Tema para los comentarios: {lead}',
-  ],
-  standaloneHooks: [
-    '{topic}: ronda de preguntas',
-    'Intercambiemos ideas',
-    'La conversación de hoy',
-    'Se aceptan preguntas',
-    '[Tienes|Tiene] la palabra',
-  ],
-  closings: {
-    engage: [
-      '¿Cuál es [tu|su] experiencia? [Cuéntala|Cuéntela] en los comentarios y <yo sumo la mía|sumamos la nuestra>.',
-      '[Empieza tú|Empiece usted]: ¿qué [dirías|diría] y qué dudas [te|le] quedan?',
-    ],
-    soft_sell: [
-      'Cada caso es distinto. [Cuénta|Cuénte]<me|nos> el [tuyo|suyo] por mensaje y lo vemos con calma.',
-      '[Di|Díga]<me|nos> qué [te|le] gustaría saber y [te|le] <respondo|respondemos> de forma personal.',
-    ],
-    story: [
-      'Es un tema del que <podría|podríamos> hablar horas. ¿Por dónde empezamos?',
-      '<Llevo|Llevamos> un tiempo pensando en esto y <me|nos> encantaría leer primero [tu|su] opinión.',
-    ],
-    teach: [
-      '¿Qué es lo que más [te|le] gustaría saber? [Deja|Deje] [tu|su] pregunta y la <respondo|respondemos>.',
-      '[Di|Díga]<me|nos> qué parte [te|le] interesa y la <explico|explicamos> en los comentarios.',
-    ],
-  },
-  ctas: {
-    save: ['[Guarda|Guarde] el post y [vuelve|vuelva] para ver las respuestas.'],
-    share: ['[Compártelo|Compártalo] con alguien a quien le interese el tema.'],
-  },
-  hashtags: [],
+  tip: parseCategory(`
+hook: Para tomar nota
+hook: Un detalle que marca la diferencia
+hook: Por si [te|le|os] sirve
+hook: Pequeños cambios que se notan
+hook: Para ponerlo en práctica
+hook: Esto ayuda más de lo que parece
+hook: De lo más útil
+engage: ¿Algún otro consejo para sumar?
+engage: ¿Quién se anima a probarlo?
+soft_sell: Para cualquier duda, <estoy|estamos> a un mensaje.
+remark: Parece poca cosa, pero cuenta.
+remark: Vale la pena tenerlo presente.
+save: Vale la pena guardarlo para cuando haga falta.
+save: Para guardar y poner en práctica.
+share: Para compartir con quien lo necesite.
+share: Los buenos consejos se comparten.`),
+
+  fact: parseCategory(`
+hook: Bueno saberlo
+hook: Un dato que no todo el mundo conoce
+hook: En pocas palabras
+hook: Por si alguien se lo preguntaba
+hook: Siempre se aprende algo
+engage: ¿Quién lo sabía ya?
+remark: De esas cosas que viene bien saber.
+save: Vale la pena guardar el dato.
+share: Para compartir con alguien curioso.
+share: Para compartir con quien aún no lo sepa.`),
+
+  recipe: parseCategory(`
+hook: Para hacer en casa
+hook: Una receta de las que se repiten
+hook: Así se prepara
+hook: Directo a la lista de pendientes
+hook: Esto hay que probarlo
+hook: Una más para el recetario
+engage: ¿Quién se anima con la receta?
+remark: <Me|Nos> encantará saber qué tal sale.
+save: Para guardar en el recetario.
+share: Las buenas recetas se comparten.`),
+
+  warning: parseCategory(`
+hook: Ojo con esto
+hook: Esto conviene saberlo a tiempo
+hook: Un detalle que se suele pasar por alto
+hook: Para tenerlo en cuenta
+hook: Mejor saberlo ahora
+hook: Nunca está de más recordarlo
+remark: Saberlo a tiempo ayuda mucho.
+save: Vale la pena guardarlo para no olvidarlo.
+share: Compartirlo puede ayudar a alguien.`),
+
+  caseStudy: parseCategory(`
+hook: Los resultados hablan solos
+hook: Esto fue lo que pasó
+hook: Lo que puede lograr un cambio
+hook: Va un caso real
+hook: ¿De verdad se nota la diferencia?
+hook: De la teoría a la práctica
+engage: ¿Alguien ha probado algo parecido?
+soft_sell: Para hablar de [tu|su|vuestro] caso, basta un mensaje.
+remark: A veces un cambio hace mucho.
+save: Una idea para guardar y probar.
+share: Para compartir con quien pueda aprovechar la idea.
+share: Para compartir con quien lo necesite.`),
+
+  poll: parseCategory(`
+hook: <Necesito|Necesitamos> opiniones
+hook: Se abre la votación
+hook: Va una encuesta rápida
+hook: A ver qué dice la mayoría
+hook: Hay que salir de dudas
+hook: Esto se decide votando
+engage: Se vota en los comentarios.
+remark: Se vota en los comentarios.
+remark: Cada voto cuenta.
+save: Para guardar y volver a ver qué gana.
+share: Compartirlo ayuda a sumar votos.`),
+
+  adviceRequest: parseCategory(`
+hook: <Necesito|Necesitamos> una mano con esto
+hook: <Recurro|Recurrimos> a la sabiduría colectiva
+hook: Se aceptan sugerencias
+hook: Seguro que alguien por aquí sabe
+hook: Mejor preguntar a quien sabe
+engage: <Leo|Leemos> todas las ideas en los comentarios.
+remark: Toda idea es bienvenida en los comentarios.
+save: Para guardar y volver a leer las respuestas.
+share: Mil gracias por compartirlo con quien sepa del tema.
+share: Compartirlo también <me|nos> ayuda.`),
+
+  question: parseCategory(`
+hook: <Tengo|Tenemos> curiosidad
+hook: ~Momento de confesiones
+hook: Va una pregunta
+hook: Hay algo que <quiero|queremos> saber
+engage: Nos leemos en los comentarios.
+remark: Nos leemos en los comentarios.
+remark: <Me|Nos> encantará leer las respuestas.
+save: Para guardar y volver a leer las respuestas.
+share: Para compartir con alguien y comparar respuestas.
+share: Para compartir y comparar respuestas.`),
+
+  quiz: parseCategory(`
+hook: A ver quién lo adivina
+hook: Va un pequeño reto
+hook: ¿Jugamos?
+hook: Hora de ponerse a prueba
+hook: ~No vale hacer trampa
+engage: Se aceptan apuestas en los comentarios.
+remark: Se aceptan apuestas en los comentarios.
+save: Para guardar y volver a ver quién acertó.
+share: Para compartir y retar a alguien.`),
+
+  openTopic: parseCategory(`
+hook: Abrimos la charla
+hook: ¿Alguna duda?
+hook: Hablemos de esto
+hook: Un tema que da para mucho
+hook: Se aceptan preguntas
+hook: ¿Quién se lo ha preguntado alguna vez?
+hook: ¿[Te|Le|Os] da curiosidad este tema?
+hook: Este tema merece una charla
+hook: Entremos en materia
+hook: <Pongo|Ponemos> el tema sobre la mesa
+hook: ¿A quién le interesa este tema?
+hook: De esto hay que hablar
+remark: ¿Qué [te|le|os] gustaría saber? <Respondo|Respondemos> en los comentarios.
+remark: Las dudas son bienvenidas: las <respondo|respondemos> una por una.
+save: Para guardar y volver a leer las respuestas.
+share: Para compartir con quien tenga la duda.`),
+
+  topic: parseCategory(`
+hook: Esto merecía un post
+hook: Un tema que da para mucho
+engage: ¿A quién más le interesa? Nos leemos en los comentarios.
+soft_sell: Para saber más, basta un mensaje.
+teach: ¿Qué [te|le|os] gustaría saber? <Respondo|Respondemos> en los comentarios.
+remark: Hay cosas que merecen su propio post.
+save: Para guardar y volver cuando [te|le|os] venga bien.
+share: Compartirlo <me|nos> ayuda mucho.`),
+
+  thought: parseCategory(`
+hook: Pensando en voz alta
+hook: <Tenía|Teníamos> ganas de decir esto
+hook: Así lo <veo|vemos>
+hook: Con toda sinceridad
+hook: Esto <me|nos> ronda la cabeza
+hook: Por si a alguien le sirve
+hook: Hablemos de esto
+hook: Para pensarlo un momento
+hook: Sin filtros
+hook: Esto había que decirlo
+hook: Lo <dejo|dejamos> por aquí
+hook: Desde <mi|nuestra> experiencia
+engage: ¿Qué [te|le|os] parece?
+remark: Al menos, esa es <mi|nuestra> forma de verlo.
+save: Para guardar y releer con calma.
+share: Para compartir con quien lo entendería.`),
+
+  advice: parseCategory(`
+hook: Para tomar nota
+hook: Por si [te|le|os] sirve
+hook: Los detalles cuentan
+hook: Cosas que enseña la experiencia
+hook: En pocas palabras
+hook: Esto viene bien saberlo
+hook: Vale la pena fijarse en esto
+hook: Directo al grano
+hook: Siempre se aprende algo
+hook: Vamos por partes
+hook: Apuntes del oficio
+hook: Aquí hay más de lo que parece
+engage: ¿Qué [te|le|os] parece?
+remark: Cualquier duda, en los comentarios.
+save: Para guardar y releer con calma.
+share: Para compartir con quien pueda aprovecharlo.
+share: Compartirlo puede ayudar a alguien.`),
+
+  request: parseCategory(`
+hook: <Tengo|Tenemos> una pregunta
+hook: <Quiero|Queremos> leer opiniones
+hook: <Tengo|Tenemos> curiosidad
+hook: Una pregunta rápida
+hook: <Soy|Somos> todo oídos
+hook: ¿Quién rompe el hielo?
+hook: Salgamos de dudas
+hook: Aquí toda respuesta vale
+hook: <Lanzo|Lanzamos> una pregunta al aire
+hook: A ver quién responde primero
+hook: Ahora [te|le|os] toca responder
+hook: Charlemos un rato
+engage: Nos leemos en los comentarios.
+remark: Nos leemos en los comentarios.
+remark: <Me|Nos> encantará leer las respuestas.
+save: Para guardar y volver a leer las respuestas.
+share: Compartirlo ayuda a sumar respuestas.
+share: Para compartir con quien tenga algo que decir.`),
+
+  everyday: parseCategory(`
+hook: Lo que <tengo|tenemos> entre manos
+hook: [Te|Le|Os] <cuento|contamos>
+hook: Lo último por aquí
+hook: Entre nosotros
+hook: Un pedacito de <mi|nuestro> mundo
+hook: <Tenía|Teníamos> ganas de hablar de esto
+hook: A ver qué [te|le|os] parece
+hook: Esto [te|le|os] puede interesar
+hook: Charlemos un rato
+hook: Directo al grano
+hook: Lo que <tengo|tenemos> en mente
+hook: Mientras tanto, por aquí
+engage: Nos leemos en los comentarios.
+remark: Nos leemos en los comentarios.
+save: Para guardar y volver más tarde.
+share: Compartirlo <me|nos> ayuda un montón.
+share: Si [te|le|os] gustó, mil gracias por compartirlo.`),
+
+  any: parseCategory(`
+hook: <Quería|Queríamos> contar[te|le|os] algo
+hook: Para quienes <me|nos> acompañan por aquí
+hook: <Tengo|Tenemos> algo que contar
+hook: <Quería|Queríamos> contarlo por aquí
+hook: No <quería|queríamos> dejar de decirlo
+hook: Para quienes <me|nos> leen
+hook: [Te|Se|Os] lo <cuento|contamos> de primera mano
+hook: Hay algo que <quiero|queremos> decir
+hook: Lo <cuento|contamos> tal como es
+hook: Para quien aún no lo sepa
+hook: Entre nosotros
+hook: Lo que <tengo|tenemos> en mente
+soft_sell: Para cualquier duda, aquí <estoy|estamos>.
+teach: Para cualquier duda, aquí <estoy|estamos>.
+remark: Gracias por estar ahí.
+share: Gracias por leer y por compartir.`),
 };

@@ -1,60 +1,82 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
-import { openTopic, question, tip, topic } from './conversations';
-import { factHooks } from './factHooks';
-import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import { behindTheScenes, introduction, milestone, showcase, thanks, wishes } from './stories';
+import { conversationPatterns } from './conversations';
+import { momentPatterns } from './moments';
+import { noticePatterns } from './notices';
+import { promotionPatterns } from './promotions';
 import { tradeHashtags } from './tradeHashtags';
-import { anecdote, update } from './updates';
+import { tradeLines } from './tradeLines';
 
+// Templates avoid second-person verbs, which would contradict an idea that uses "vos" or "ustedes".
 export const patterns: Patterns = {
-  intents: {
-    offer,
-    giveaway,
-    launch,
-    event,
-    booking,
-    hiring,
-    product,
-    showcase,
-    milestone,
-    thanks,
-    introduction,
-    wishes,
-    tip,
-    behindTheScenes,
-    anecdote,
-    question,
-    update,
-    topic,
-    openTopic,
-    notice,
-    apology,
-    setback,
-    somber,
+  categories: {
+    ...promotionPatterns,
+    ...momentPatterns,
+    ...conversationPatterns,
+    ...noticePatterns,
   },
-  factHooks,
-  tipLines: ['Un consejo: {tip}', 'Un dato útil: {tip}', 'Por si [te|le] sirve: {tip}'],
+  topicHooks: {
+    engage: [
+      '{topic}: abrimos la charla',
+      'Tema del día: {topic}',
+      '{topic}: <quiero|queremos> leer[te|le|os]',
+    ],
+    soft_sell: [
+      'En primer plano: {topic}',
+      '{topic}: ¿[te|le|os] interesa?',
+      'Por si [te|le|os] interesa: {topic}',
+    ],
+    story: [
+      'Últimamente por aquí: {topic}',
+      'Tema del momento: {topic}',
+      'En esto <ando|andamos>: {topic}',
+    ],
+    teach: [
+      '{topic}: para tomar nota',
+      '{topic}: un consejo rápido',
+      'Volvamos a lo básico: {topic}',
+    ],
+    any: [
+      'Hablemos de esto: {topic}',
+      'Lo que <tengo|tenemos> en mente: {topic}',
+      '{topic}: un tema que da para mucho',
+      '{topic}, en pocas palabras',
+      'Nuevo capítulo: {topic}',
+      '<Tenía|Teníamos> este tema pendiente: {topic}',
+      '{topic}, más de cerca',
+      '{topic}: todo un mundo',
+      'Esta vez toca: {topic}',
+      'Protagonista del día: {topic}',
+    ],
+  },
+  tipLines: ['Un consejo: {tip}', 'Un dato útil: {tip}', 'Por si [te|le|os] sirve: {tip}'],
   // Spanish posts use "tú" on LinkedIn too.
+  videoLines: [
+    'Todo está en el vídeo. Cualquier duda, en los comentarios.',
+    'Los detalles están en el vídeo.',
+  ],
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
-    save: ['[Guárdalo|Guárdelo] para después.', '[Guarda|Guarde] este post.'],
-    share: ['[Compártelo|Compártalo] con alguien.', '[Puedes|Puede] compartirlo.'],
+    save: ['Vale la pena guardarlo.', 'Para guardar.'],
+    share: ['Gracias por compartir.', '[A compartir|Compártalo|Compartid].'],
   },
   professionalCtas: {
-    save: ['[Guarda|Guarde] esta publicación para consultarla más adelante.'],
+    save: ['Vale la pena guardar esta publicación para más adelante.'],
     share: [
-      'Si [te|le] parece útil, [compártelo|compártalo] con [tu|su] red.',
-      'Si puede interesar a alguien de [tu|su] red, [compártelo|compártalo].',
+      'Si [te|le|os] resultó útil, gracias por compartirlo.',
+      'Compartirlo puede ayudar a alguien de [tu|su|vuestra] red.',
     ],
   },
   linkLines: ['Más información: {link}', 'Todos los detalles: {link}'],
-  locationLines: [
-    'Dónde <estoy|estamos>: {location}',
-    '<Me|Nos> [encuentras|encuentra] aquí: {location}',
-  ],
+  locationLines: ['Dónde <estoy|estamos>: {location}', 'Dónde encontrar<me|nos>: {location}'],
+  tradeLines,
   tradeHashtags,
   // Spanish compounds need an article or agreement, which a template cannot supply.
   nicheHashtags: [],
-  fallbackHashtags: ['negociolocal', 'pequeñosnegocios', 'diaadia', 'proyectopropio', 'oficios'],
+  fallbackHashtags: [
+    'proyectopropio',
+    'emprendimiento',
+    'apoyalolocal',
+    'pequeñosnegocios',
+    'emprendedores',
+  ],
 };

@@ -1,174 +1,148 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NOTICE_HOOKS = [
-  'Aviso: {lead}',
-  'Importante: {lead}',
-  'Un aviso rápido: {lead}',
-  'Antes de nada, un aviso: {lead}',
-  '[Te|Le] <cuento|contamos>: {lead}',
-  'Aviso importante: {lead}',
-  'Por si [te|le] afecta: {lead}',
-  'Para que [estés|esté] al tanto: {lead}',
-  'Un aviso: {lead}',
-  'Información importante: {lead}',
-  '<Quería|Queríamos> avisar[te|le]: {lead}',
-  '<Prefiero|Preferimos> avisar: {lead}',
-  'Para que lo [sepas|sepa]: {lead}',
-  '[Te|Le] <pongo|ponemos> al día: {lead}',
-];
+export const noticePatterns = {
+  notice: parseCategory(`
+hook: Un aviso rápido
+hook: Esto viene bien saberlo
+hook: Por si había dudas
+hook: Para tenerlo en cuenta
+hook: Para que todo el mundo esté al tanto
+remark: Para cualquier duda, aquí <estoy|estamos>.
+save: Conviene guardarlo para tenerlo a mano.
+share: Gracias por compartirlo con quien necesite saberlo.
+share: Gracias por compartir el aviso.`),
 
-const NOTICE_TITLES = [
-  'Un aviso importante',
-  'Un momento, por favor',
-  'Información importante',
-  'Para que [estés|esté] al tanto',
-];
+  vacation: parseCategory(`
+hook: Para organizarse con tiempo
+hook: Toca hacer una pausa
+hook: Para anotar en el calendario
+hook: Un pequeño paréntesis
+remark: Nos vemos a la vuelta.
+save: Conviene guardarlo para tener las fechas a mano.
+share: Gracias por compartirlo con quien necesite saberlo.
+share: Gracias por compartir el aviso.`),
 
-const NOTICE_SAVE_CTAS = [
-  '[Guarda|Guarde] este post para tener la información a mano.',
-  '[Guarda|Guarde] este aviso por si lo [necesitas|necesita].',
-];
+  priceRise: parseCategory(`
+hook: Toca hablar de precios
+hook: <Prefiero|Preferimos> decirlo con claridad
+hook: Para que no haya sorpresas
+hook: Con total transparencia
+story: Gracias por la comprensión.
+remark: Gracias por la confianza de siempre.
+save: Conviene guardarlo para tenerlo a mano.
+share: Gracias por compartir el aviso.`),
 
-const NOTICE_SHARE_CTAS = [
-  '[Compártelo|Compártalo] con quien necesite saberlo.',
-  '[Compártelo|Compártalo] para que llegue a más gente.',
-];
+  disruption: parseCategory(`
+hook: Hay cambio de planes
+hook: Surgió un imprevisto
+hook: No todo sale según lo previsto
+story: Gracias por la paciencia.
+story: Gracias por la comprensión.
+remark: Gracias por la paciencia.
+remark: Gracias por la comprensión.
+share: Gracias por compartir el aviso.
+share: Gracias por compartirlo con quien necesite saberlo.`),
 
-const NOTICE_HASHTAGS = ['aviso', 'informacion', 'comunicado', 'avisoimportante'];
+  apology: parseCategory(`
+hook: Lo <siento|sentimos> de verdad
+hook: [Te|Le|Os] <debo|debemos> una explicación
+hook: Ojalá <tuviera|tuviéramos> mejores noticias
+hook: <Prefiero|Preferimos> decirlo con claridad
+story: Gracias por la paciencia.
+remark: Gracias por la paciencia.
+share: Gracias por compartirlo con quien necesite saberlo.
+share: Gracias por compartir este mensaje.`),
 
-const SOMBER_CLOSINGS = ['Gracias por acompañar<me|nos>.', 'Gracias por estar ahí.'];
+  setback: parseCategory(`
+hook: No es lo que <quería|queríamos> publicar
+hook: Esto duele
+hook: Hay días más difíciles que otros
+hook: Lo malo también se cuenta
+hook: No siempre sale como se espera
+remark: Cuesta asimilarlo.
+share: Compartir también es una forma de apoyar.
+share: Compartir también es acompañar.`),
 
-export const notice: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      '¿Alguna duda? [Déjala|Déjela] en los comentarios y [te|le] <respondo|respondemos>.',
-      'Si algo no queda claro, [pregunta|pregunte] en los comentarios.',
-    ],
-    soft_sell: [
-      'Para cualquier duda, [escríbe|escríba]<me|nos>.',
-      'Gracias, como siempre, por la confianza.',
-    ],
-    story: [
-      '<Quería|Queríamos> contár[te|se]lo de primera mano.',
-      'Gracias por la comprensión y por seguir ahí.',
-    ],
-    teach: [
-      '[Tenlo|Téngalo] en cuenta al organizar[te|se].',
-      'Si [tienes|tiene] alguna duda, [pregúnta|pregúnte]<me|nos>.',
-    ],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: NOTICE_HASHTAGS,
-};
+  farewell: parseCategory(`
+hook: Se cierra una etapa
+hook: Las despedidas nunca son fáciles
+hook: <Quería|Queríamos> contarlo personalmente
+hook: Toca decir adiós
+story: Gracias por todo este tiempo.
+remark: Gracias por todo este tiempo.
+share: Gracias por compartirlo con quien fue parte de esta etapa.
+share: Gracias por compartir este mensaje.`),
 
-export const apology: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      'Si [tienes|tiene] alguna duda, [déjala|déjela] en los comentarios y [te|le] <respondo|respondemos>.',
-      'Si algo no queda claro, [pregunta|pregunte] con confianza.',
-    ],
-    soft_sell: [
-      'Si esto [te|le] afecta, [escríbe|escríba]<me|nos>, por favor.',
-      'Gracias por la paciencia.',
-    ],
-    story: ['Gracias por entenderlo.', 'Gracias por la paciencia y la comprensión.'],
-    teach: [
-      'Si no [sabes|sabe] si esto [te|le] afecta, [pregúnta|pregúnte]<me|nos>.',
-      'Gracias por la comprensión.',
-    ],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: NOTICE_HASHTAGS,
-};
+  appeal: parseCategory(`
+hook: <Necesito|Necesitamos> ayuda
+hook: Toda ayuda cuenta
+hook: Un minuto, por favor
+hook: ¿Alguien puede ayudar?
+hook: Por favor, que esto no pase de largo
+hook: Cualquier ayuda puede ser decisiva
+hook: Esto es importante
+hook: Que llegue a quien pueda ayudar
+remark: Cualquier ayuda significa mucho.
+share: Compartirlo ya es ayudar. Gracias.
+share: Gracias por compartirlo: puede llegar a la persona indicada.`),
 
-export const setback: IntentPatterns = {
-  leadHooks: [
-    'Con sinceridad: {lead}',
-    'Un momento de sinceridad: {lead}',
-    'Hablando claro: {lead}',
-    'Hoy, sin filtros: {lead}',
-    '[Te|Le] <cuento|contamos>: {lead}',
-    'La verdad: {lead}',
-    'Con toda franqueza: {lead}',
-    'Esto también pasa: {lead}',
-    'Toca contarlo: {lead}',
-    'Las cosas como son: {lead}',
-    'Así están las cosas: {lead}',
-    'La vida real: {lead}',
-    'Sin adornos: {lead}',
-    'La otra cara: {lead}',
-  ],
-  standaloneHooks: [
-    'Un momento de sinceridad',
-    'Lo que no suele contarse',
-    'Hoy, sin filtros',
-    'Esto también pasa',
-  ],
-  closings: {
-    engage: [
-      '¿[Te|Le] ha pasado algo parecido?',
-      'Si [te|le] resulta familiar, <me|nos> gustaría leer [tu|su] experiencia.',
-    ],
-    soft_sell: [
-      '[Tu|Su] apoyo significa mucho, en los días buenos y en los difíciles.',
-      'Gracias por estar también en estos momentos.',
-    ],
-    story: ['Gracias por estar ahí.', 'No siempre sale todo como se espera.'],
-    teach: [
-      'Si también [te|le] ha pasado, no [eres|es] la única persona.',
-      'Lo <cuento|contamos> por si a alguien le sirve.',
-    ],
-  },
-  ctas: {
-    save: ['Si [quieres|quiere], [guarda|guarde] este post.'],
-    share: ['[Compártelo|Compártalo] con quien [quieras|quiera].'],
-  },
-  hashtags: ['vidareal', 'diaadia', 'sinfiltros', 'cosasquepasan'],
-};
+  hardship: parseCategory(`
+hook: Son momentos difíciles
+hook: No es fácil escribir esto
+hook: <Tengo|Tenemos> una noticia difícil
+remark: Gracias por acompañar<me|nos> en este momento.
+share: Gracias por compartirlo con quien necesite saberlo.
+share: Compartir también es acompañar.`),
 
-/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
-export const somber: IntentPatterns = {
-  leadHooks: [
-    'Unas palabras: {lead}',
-    'Una nota personal: {lead}',
-    '<Quería|Queríamos> que lo [supieras|supiera]: {lead}',
-    'Algo que <necesito|necesitamos> decir: {lead}',
-    'Hoy, solo unas líneas: {lead}',
-    'No es fácil decirlo: {lead}',
-    'Hoy, un mensaje distinto: {lead}',
-    'De corazón: {lead}',
-    'A <mi|nuestra> comunidad: {lead}',
-    'De <mi|nuestra> parte: {lead}',
-    'Cuesta escribir esto: {lead}',
-    'Hoy <hago|hacemos> una pausa: {lead}',
-    'A quienes <me|nos> acompañan: {lead}',
-    'Si [tienes|tiene] un momento: {lead}',
-  ],
-  standaloneHooks: [
-    'Unas palabras',
-    'Una nota personal',
-    'Hoy, un mensaje distinto',
-    'A <mi|nuestra> comunidad',
-  ],
-  closings: {
-    engage: SOMBER_CLOSINGS,
-    soft_sell: SOMBER_CLOSINGS,
-    story: SOMBER_CLOSINGS,
-    teach: SOMBER_CLOSINGS,
-  },
-  ctas: {
-    save: ['Si [quieres|quiere], [guarda|guarde] este mensaje.'],
-    share: ['[Puedes|Puede] compartirlo con quien deba saberlo.'],
-  },
-  hashtags: ['momentosdificiles', 'decorazon', 'unaspalabras', 'apoyo'],
+  mourning: parseCategory(`
+hook: Con mucha tristeza
+hook: Cuesta mucho escribir esto
+hook: Una noticia muy triste
+hook: El adiós más difícil
+hook: Siempre en el recuerdo
+hook: No hay forma fácil de decirlo
+remark: No hay palabras que alcancen.
+share: Quien quiera puede compartir aquí un recuerdo.
+share: Compartir un recuerdo también acompaña.`),
+
+  mishap: parseCategory(`
+hook: No es la noticia que <quería|queríamos> dar
+hook: Las cosas no salieron según el plan
+hook: <Traigo|Traemos> una mala noticia
+hook: Lo <cuento|contamos> tal como es
+remark: No es lo que <esperaba|esperábamos>.
+share: Gracias por compartirlo con quien necesite saberlo.`),
+
+  sadNews: parseCategory(`
+hook: Este mensaje cuesta escribirlo
+hook: Una noticia difícil
+hook: Ojalá <tuviera|tuviéramos> mejores noticias
+hook: Cuesta encontrar las palabras
+remark: Gracias por estar ahí.
+share: Compartir también es acompañar.`),
+
+  announcement: parseCategory(`
+hook: Un aviso rápido
+hook: <Prefiero|Preferimos> avisar
+hook: Para que todo el mundo esté al tanto
+hook: Para tenerlo en cuenta
+hook: Por si [te|le|os] afecta
+remark: Gracias por la comprensión.
+share: Gracias por compartir el aviso.`),
+
+  serious: parseCategory(`
+hook: <Quería|Queríamos> contar[te|le|os] algo
+hook: Para quienes <me|nos> acompañan por aquí
+hook: <Prefiero|Preferimos> contarlo de primera mano
+hook: <Tengo|Tenemos> algo que contar
+hook: Para quien aún no lo sepa
+hook: <Quería|Queríamos> contarlo por aquí
+hook: No <quería|queríamos> dejar de decirlo
+hook: Con toda sinceridad
+hook: Así están las cosas
+hook: Lo <cuento|contamos> tal como es
+hook: Para quienes <me|nos> leen
+hook: <Tengo|Tenemos> una noticia que dar
+remark: Gracias por estar ahí.
+share: Gracias por leer y por compartir.`),
 };

@@ -1,372 +1,270 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NEWS_HOOKS = [
-  'Buenas noticias: {lead}',
-  'Por si no lo [sabías|sabía]: {lead}',
-  'Ya es oficial: {lead}',
-  '~Ojo a esto: {lead}',
-  '~Psst… {lead}',
-  'Hay novedades: {lead}',
-  'Que no se [te|le] escape: {lead}',
-  '{lead}. Que corra la voz.',
-];
+export const promotionPatterns = {
+  offer: parseCategory(`
+hook: ¿A quién no le gusta una buena promo?
+hook: Buenas noticias para el bolsillo
+hook: Esta promo vale la pena
+hook: Esto hay que aprovecharlo
+hook: <Tengo|Tenemos> una promo que contar
+hook: Ahorrar siempre viene bien
+hook: ~La excusa perfecta ya está aquí
+engage: ¿Quién se anima?
+engage: ¿Quién lo va a aprovechar?
+soft_sell: Es buen momento para animarse.
+soft_sell: Para cualquier duda, <estoy|estamos> a un mensaje.
+story: Ojalá [te|le|os] venga bien.
+remark: Es buen momento para animarse.
+save: Para guardar y no perder de vista la promo.
+share: Las buenas promos se comparten.
+share: Para compartir con quien pueda aprovecharlo.
+tag: promocion`),
 
-export const offer: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    '~{lead}. Sí, en serio.',
-    '~{lead}. Así como lo [lees|lee].',
-    '{lead}. Es el momento.',
-    '{lead}. [Aprovecha|Aproveche].',
-    '~La señal que [esperabas|esperaba]: {lead}',
-    'No lo [dejes|deje] pasar: {lead}',
-    '~¿[Buscabas|Buscaba] una excusa? {lead}',
-    'Un detalle para [ti|usted]: {lead}',
-    '¿Lo [estabas|estaba] pensando? {lead}',
-    'Promo: {lead}',
-    'Esto [te|le] interesa: {lead}',
-  ],
-  standaloneHooks: [
-    'En promoción: {topic}',
-    '{topic}: hay promoción',
-    'Una promoción que vale la pena',
-    'Esto [te|le] interesa',
-    'Un detalle para [ti|usted]',
-    '¿[Esperabas|Esperaba] una oferta?',
-  ],
-  closings: {
-    engage: [
-      '¿Quién estaba esperando algo así?',
-      '¿[Te|Le] tienta? [Cuénta|Cuénte]<me|nos> en los comentarios.',
-      '¿Quién se anima a aprovechar?',
-      '¿A quién se lo [vas|va] a contar primero?',
-    ],
-    soft_sell: [
-      'Si lo [tenías|tenía] en mente, es una buena ocasión.',
-      '¿Alguna duda antes de decidir? [Escríbe|Escríba]<me|nos>.',
-    ],
-    story: [
-      'Es <mi|nuestra> forma de dar[te|le] las gracias por estar aquí.',
-      '[Tu|Su] apoyo hace posible todo esto, y da gusto devolver un poco.',
-    ],
-    teach: [
-      '¿Dudas sobre cómo funciona? [Pregunta|Pregunte] abajo y [te|se] lo <explico|explicamos>.',
-      'Si [quieres|quiere] saber qué incluye, solo [tienes|tiene] que preguntar.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Guárdalo|Guárdelo] para que no se [te|le] pase.',
-      '[Guarda|Guarde] este post para tener los detalles a mano.',
-    ],
-    share: [
-      '[Compártelo|Compártalo] con quien no deja pasar una buena oferta.',
-      '[Compártelo|Compártalo] con alguien que lo vaya a aprovechar.',
-    ],
-  },
-  hashtags: ['promocion'],
-};
+  launch: parseCategory(`
+hook: Qué ganas <tenía|teníamos> de contarlo
+hook: <Vengo|Venimos> con novedades
+hook: Por aquí <estoy|estamos> de estreno
+hook: Ya es oficial
+hook: Por fin <puedo|podemos> contarlo
+hook: Hay algo nuevo por aquí
+hook: Va una primicia
+engage: ¿Qué [te|le|os] parece?
+soft_sell: Para saber más, basta un mensaje.
+soft_sell: Qué ganas de saber qué [te|le|os] parece.
+story: Qué alegría poder contarlo por fin.
+teach: Cualquier duda, la <respondo|respondemos> en los comentarios.
+remark: Qué alegría poder contarlo por fin.
+save: Para guardar y tenerlo a mano.
+share: Compartirlo <me|nos> ayuda un montón.
+share: Las buenas noticias se comparten.`),
 
-export const giveaway: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '¿Probamos suerte? {lead}',
-    '{lead}. ¡Mucha suerte!',
-    '~{lead}. Sí, en serio.',
-    'Puede ser [tu|su] día de suerte: {lead}',
-    'No lo [dejes|deje] pasar: {lead}',
-    'Un detalle para [ti|usted]: {lead}',
-    '{lead}. ¿[Te animas|Se anima]?',
-  ],
-  standaloneHooks: [
-    'Hay sorteo',
-    '¿Probamos suerte?',
-    '[Tu|Su] oportunidad de ganar',
-    'El premio puede ser [tuyo|suyo]',
-  ],
-  closings: {
-    engage: ['¿Quién se anima?', '¿Quién está cruzando los dedos?'],
-    soft_sell: [
-      'Ya que [estás|está] aquí, [mira|mire] todo lo demás que <hago|hacemos>.',
-      'Alguien tiene que ganar, y [podrías ser tú|podría ser usted].',
-    ],
-    story: [
-      'Es <mi|nuestra> forma de dar[te|le] las gracias por estar aquí.',
-      'Qué ganas de alegrarle el día a alguien.',
-    ],
-    teach: [
-      '¿Dudas sobre cómo participar? [Pregúnta|Pregúnte]<me|nos>.',
-      'Si algo de las bases no queda claro, [pregunta|pregunte] con confianza.',
-    ],
-  },
-  ctas: {
-    save: ['[Guárdalo|Guárdelo] para acordar[te|se] de participar.'],
-    share: ['[Compártelo|Compártalo] con alguien a quien le encantaría ganar.'],
-  },
-  hashtags: ['sorteo'],
-};
+  restock: parseCategory(`
+hook: Se acabó la espera
+hook: Buenas noticias para quien esperaba
+hook: Qué gusto dar esta noticia
+hook: Lo bueno siempre vuelve
+hook: La espera valió la pena
+hook: Hay regresos que alegran el día
+engage: ¿Quién esperaba esta noticia?
+engage: ¿A quién le alegra leer esto?
+soft_sell: Si estaba en [tu|su|vuestra] lista, es el momento.
+story: Qué gusto poder decirlo.
+remark: Si estaba en [tu|su|vuestra] lista, es el momento.
+remark: Ya había ganas, la verdad.
+save: Para guardar y no olvidarlo.
+share: Las buenas noticias se comparten.
+share: Para compartir con quien estaba esperando.`),
 
-export const launch: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    'Novedad: {lead}',
-    '~¿[Sabes|Sabe] qué? {lead}',
-    'Ya se puede contar: {lead}',
-    'Qué ganas de contar esto: {lead}',
-    'Lo último por aquí: {lead}',
-    'Para [tu|su] lista: {lead}',
-    '~Redoble de tambores: {lead}',
-    '{lead}. <Tenía|Teníamos> ganas de contarlo.',
-    'En primicia: {lead}',
-    '¿Ya [te enteraste|se enteró]? {lead}',
-  ],
-  standaloneHooks: [
-    'Novedad: {topic}',
-    '{topic}: los detalles',
-    'En primer plano: {topic}',
-    '<Tengo|Tenemos> novedades',
-    'Lo último por aquí',
-    'Ya se puede contar',
-    '¿Ya [te enteraste|se enteró]?',
-  ],
-  closings: {
-    engage: [
-      '¿Qué [te|le] parece? [Cuénta|Cuénte]<me|nos> en los comentarios.',
-      '¿Quién tenía ganas de algo así?',
-      '¿Primeras impresiones? <Me|Nos> encantará leerlas.',
-    ],
-    soft_sell: [
-      '¿[Te|Le] interesa? [Escríbe|Escríba]<me|nos> y [te|le] <cuento|contamos> más.',
-      'Si [te|le] llama la atención, <estoy|estamos> a un mensaje de distancia.',
-      'Si [esperabas|esperaba] algo así, esta es [tu|su] oportunidad.',
-    ],
-    story: [
-      'Dar noticias como esta es de lo mejor de <mi|nuestro> trabajo.',
-      'Ojalá la noticia [te|le] alegre el día.',
-    ],
-    teach: [
-      '¿[Quieres|Quiere] saber más? [Pregunta|Pregunte] abajo y [te|le] <cuento|contamos>.',
-      'Si [te|le] falta algún detalle, [pregunta|pregunte] con confianza.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Guárdalo|Guárdelo] para que no se [te|le] olvide.',
-      '[Guarda|Guarde] este post como recordatorio.',
-    ],
-    share: [
-      '[Compártelo|Compártalo] con alguien a quien le vaya a encantar.',
-      '[Compártelo|Compártalo] con quien tenga que enterarse.',
-    ],
-  },
-  hashtags: [],
-};
+  lastChance: parseCategory(`
+hook: Mejor no dejarlo para después
+hook: Para quien lo sigue pensando
+hook: Que nadie diga que no <avisé|avisamos>
+hook: Es el momento de decidirse
+hook: Antes de que sea tarde
+hook: ~Va un empujoncito
+engage: ¿Quién se anima a última hora?
+soft_sell: Sería una pena dejarlo pasar.
+remark: Sería una pena dejarlo pasar.
+save: Para guardar como recordatorio.
+share: Para compartir con quien siempre lo deja para el final.
+share: Mejor compartirlo cuanto antes.`),
 
-export const event: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Para [tu|su] agenda: {lead}',
-    '[Reserva|Reserve] la fecha: {lead}',
-    'Lo que viene: {lead}',
-    '[Te|Le] <propongo|proponemos> un plan: {lead}',
-    '[Acompáña|Acompáñe]<me|nos>: {lead}',
-    '¿[Buscas|Busca] plan? {lead}',
-    'Este es el plan: {lead}',
-    'Tenemos una cita: {lead}',
-    'No [te|se] lo [pierdas|pierda]: {lead}',
-    'Ya hay plan: {lead}',
-    '{lead}. ¿Nos vemos?',
-    '{lead}. ¿[Te animas|Se anima]?',
-    '{lead}. Que corra la voz.',
-    'Por si no lo [sabías|sabía]: {lead}',
-    '[Toma|Tome] nota: {lead}',
-  ],
-  standaloneHooks: [
-    'Lo que viene: {topic}',
-    '{topic}: tenemos una cita',
-    '{topic}: los detalles',
-    'Un plan para [tu|su] agenda',
-    'Tenemos una cita',
-    'Esto es lo que viene',
-    '[Reserva|Reserve] la fecha',
-  ],
-  closings: {
-    engage: [
-      '¿Quién se anima? [Cuénta|Cuénte]<me|nos> en los comentarios.',
-      '¿A quién [invitarías|invitaría]?',
-      '¿<Cuento|Contamos> [contigo|con usted]?',
-    ],
-    soft_sell: [
-      '¿[Te|Le] gusta el plan? <Me|Nos> encantará contar [contigo|con usted].',
-      'Si lo [estás|está] pensando y [tienes|tiene] dudas, [escríbe|escríba]<me|nos>.',
-    ],
-    story: [
-      'Lo mejor de estos encuentros es la gente, así que ojalá [puedas|pueda] estar.',
-      'Ya <tengo|tenemos> ganas de que llegue, y [contigo|con usted] será todavía mejor.',
-    ],
-    teach: [
-      '¿Es [tu|su] primera vez? [Pregunta|Pregunte] abajo y [te|le] <cuento|contamos> cómo será.',
-      'Si [quieres|quiere] saber algo antes, solo [tienes|tiene] que preguntar.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Guárdalo|Guárdelo] para tener los datos a mano.',
-      '[Guarda|Guarde] este post como recordatorio.',
-    ],
-    share: [
-      '[Compártelo|Compártalo] con quien no se lo puede perder.',
-      '[Envíaselo|Envíeselo] a esa persona que siempre dice que sí.',
-    ],
-  },
-  hashtags: [],
-};
+  product: parseCategory(`
+hook: Esto [te|le|os] puede gustar
+hook: Para tener en la lista
+hook: Por si alguien lo andaba buscando
+hook: Esto merecía su propio post
+hook: Va una propuesta
+engage: ¿Qué [te|le|os] parece?
+engage: ¿Quién se anima?
+soft_sell: Para saber más, basta un mensaje.
+soft_sell: Si [te|le|os] interesa, <estoy|estamos> a un mensaje.
+remark: Para saber más, basta un mensaje.
+save: Para guardar y tenerlo a mano.
+share: Para compartir con quien lo ande buscando.
+share: Compartirlo <me|nos> ayuda mucho.`),
 
-export const booking: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Por si no lo [sabías|sabía]: {lead}',
-    '~Ojo a esto: {lead}',
-    '~Psst… {lead}',
-    '¿[Querías|Quería] reservar? {lead}',
-    'Es [tu|su] oportunidad: {lead}',
-    'Así va la agenda: {lead}',
-    '[Revisa|Revise] [tu|su] calendario: {lead}',
-    '{lead}. ¿[Te|Le] interesa?',
-    '{lead}. Es el momento.',
-    '~La señal que [esperabas|esperaba]: {lead}',
-    '{lead}. Que corra la voz.',
-    '{lead}. ¿[Te animas|Se anima]?',
-    '¿Lo [estabas|estaba] pensando? {lead}',
-    '[Toma|Tome] nota: {lead}',
-  ],
-  standaloneHooks: [
-    'Agenda abierta: {topic}',
-    '¿[Querías|Quería] reservar?',
-    'Así va la agenda',
-    'Es momento de reservar',
-    '[Revisa|Revise] [tu|su] calendario',
-  ],
-  closings: {
-    engage: [
-      '¿Quién se anima? [Cuénta|Cuénte]<me|nos> en los comentarios.',
-      '¿Quién lo estaba esperando?',
-    ],
-    soft_sell: [
-      '[Escríbe|Escríba]<me|nos> y dejamos lista [tu|su] reserva.',
-      '¿[Te|Le] viene bien? Un mensaje y lo organizamos.',
-    ],
-    story: [
-      'Sea [tu|su] primera vez o no, será un gusto saber de [ti|usted].',
-      'Siempre da gusto ver un nombre más en la agenda.',
-    ],
-    teach: [
-      '¿Es [tu|su] primera reserva? [Pregúnta|Pregúnte]<me|nos> y [te|le] <explico|explicamos> cómo funciona.',
-      'Si [quieres|quiere] saber algo antes, solo [tienes|tiene] que preguntar.',
-    ],
-  },
-  ctas: {
-    save: ['[Guárdalo|Guárdelo] para acordar[te|se] de reservar.'],
-    share: ['[Compártelo|Compártalo] con quien lleva tiempo queriendo reservar.'],
-  },
-  hashtags: ['agendaabierta'],
-};
+  listing: parseCategory(`
+hook: ¿Y si este es el lugar?
+hook: Esto merece una visita
+hook: Para quien sigue buscando
+hook: Una opción para tener en la lista
+hook: Un lugar para imaginar planes
+hook: Puede que la búsqueda termine aquí
+hook: ¿Con ganas de un cambio?
+hook: Hay lugares que hay que ver en persona
+engage: ¿Qué es lo que más [te|le|os] gusta?
+soft_sell: Más información y visitas, por mensaje.
+remark: Más información y visitas, por mensaje.
+save: Para guardar y tener los datos a mano.
+share: Para compartir con quien esté buscando.
+share: Compartirlo puede ayudar a alguien que está buscando.`),
 
-export const hiring: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{lead}. ¿[Serás tú|Será usted]?',
-    '{lead}. ¿[Conoces|Conoce] a alguien?',
-    '{lead}. ¿[Te|Le] interesa?',
-    '[Trabaja|Trabaje] <conmigo|en nuestro equipo>: {lead}',
-    'Empleo: {lead}',
-    '¿Con ganas de un cambio? {lead}',
-    'El equipo crece: {lead}',
-  ],
-  standaloneHooks: [
-    'Hay una vacante',
-    '[Únete|Únase] al equipo',
-    '¿Con ganas de un cambio?',
-    'Puede ser [tu|su] próximo trabajo',
-  ],
-  closings: {
-    engage: [
-      '¿Se [te|le] ocurre alguien?',
-      '¿Encaja [contigo|con usted] o con alguien que [conoces|conoce]?',
-    ],
-    soft_sell: [
-      'Si encaja [contigo|con usted], <me|nos> encantará saber de [ti|usted].',
-      '¿[Te|Le] interesa? [Escríbe|Escríba]<me|nos>.',
-    ],
-    story: [
-      'Este proyecto lo hacen las personas, y qué ganas de conocer a la próxima.',
-      'Ya <tengo|tenemos> ganas de dar la bienvenida a alguien más.',
-    ],
-    teach: [
-      '¿[Quieres|Quiere] saber más sobre el puesto? [Pregúnta|Pregúnte]<me|nos>.',
-      'Cualquier pregunta sobre el puesto es bienvenida.',
-    ],
-  },
-  ctas: {
-    save: ['[Guárdalo|Guárdelo] si [te|le] interesa el puesto.'],
-    share: ['[Compártelo|Compártalo] con alguien que esté buscando trabajo.'],
-  },
-  hashtags: ['empleo'],
-};
+  booking: parseCategory(`
+hook: Hay lugar en la agenda
+hook: ¿Le ponemos fecha?
+hook: Buen momento para reservar
+hook: Para quien lo tenía pendiente
+hook: Todavía se puede reservar
+hook: Así viene la agenda
+hook: Solo falta reservar
+engage: ¿Quién se anima?
+soft_sell: Para reservar, basta un mensaje.
+soft_sell: Un mensaje y lo organizamos.
+remark: Para reservar, basta un mensaje.
+remark: Mejor no dejarlo para el final.
+save: Para guardar y no olvidarlo.
+share: Para compartir con quien lo tenga pendiente.
+share: Compartirlo <me|nos> ayuda mucho.`),
 
-export const product: IntentPatterns = {
-  leadHooks: [
-    'Por si no lo [sabías|sabía]: {lead}',
-    'Por si se [te|le] pasó: {lead}',
-    'Esto merece un vistazo: {lead}',
-    'Para [tu|su] lista: {lead}',
-    'Que no se [te|le] escape: {lead}',
-    '[Toma|Tome] nota: {lead}',
-    '¿[Buscabas|Buscaba] algo así? {lead}',
-    'En primer plano: {lead}',
-    '{lead}. Que corra la voz.',
-    'Esto puede interesar[te|le]: {lead}',
-    '[Mira|Mire] esto: {lead}',
-    'Por si [te|le] interesa: {lead}',
-    '~Lo <dejo|dejamos> por aquí: {lead}',
-    'Para tener en cuenta: {lead}',
-  ],
-  standaloneHooks: [
-    'En primer plano: {topic}',
-    '{topic}: los detalles',
-    'Esto puede interesar[te|le]',
-    'Para [tu|su] lista',
-    'Esto merece un vistazo',
-    'Por si no lo [sabías|sabía]',
-  ],
-  closings: {
-    engage: [
-      '¿Qué [te|le] parece? [Cuénta|Cuénte]<me|nos> en los comentarios.',
-      'Si [tienes|tiene] alguna pregunta, [te|le] <leo|leemos> abajo.',
-    ],
-    soft_sell: [
-      '¿[Te|Le] interesa? <Estoy|Estamos> a un mensaje de distancia.',
-      'Para cualquier consulta, [escríbe|escríba]<me|nos> sin compromiso.',
-      '¿Alguna duda antes de decidir? [Escríbe|Escríba]<me|nos>.',
-    ],
-    story: [
-      'Cualquier pregunta es bienvenida.',
-      'Si [quieres|quiere] saber más, aquí <estoy|estamos>.',
-    ],
-    teach: [
-      '¿No [sabes|sabe] si es para [ti|usted]? [Pregunta|Pregunte] abajo y [te|le] <respondo|respondemos> con sinceridad.',
-      'Si [necesitas|necesita] más detalles para decidir, [pregúnta|pregúnte]<me|nos>.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Guárdalo|Guárdelo] para cuando lo [necesites|necesite].',
-      '[Guarda|Guarde] este post como recordatorio.',
-      '[Guarda|Guarde] este post para tener los detalles a mano.',
-    ],
-    share: ['[Compártelo|Compártalo] con alguien que busque algo así.'],
-  },
-  hashtags: [],
+  course: parseCategory(`
+hook: ¿Con ganas de probar algo nuevo?
+hook: Vale la pena sacar tiempo para esto
+hook: Un buen plan para la agenda
+hook: Para quien siempre quiso probar
+hook: Siempre hay algo nuevo que aprender
+engage: ¿Quién se anima?
+engage: ¿Quién se suma?
+soft_sell: Dudas e inscripciones, por mensaje.
+soft_sell: Para inscribirse, basta un mensaje.
+story: Qué ganas de que llegue el día.
+remark: <Me|Nos> encantaría ver[te|le|os] allí.
+save: Para guardar y tener los datos a mano.
+share: Para compartir con quien pueda animarse.
+share: Para compartir con esa persona que siempre dice que sí.`),
+
+  event: parseCategory(`
+hook: Hay plan a la vista
+hook: Esto va directo a la agenda
+hook: Para quien anda buscando plan
+hook: <Tengo|Tenemos> un plan que proponer
+hook: Tenemos una cita
+engage: ¿Quién se suma?
+soft_sell: <Me|Nos> encantaría ver[te|le|os] por ahí.
+story: Qué ganas de que llegue.
+remark: <Me|Nos> encantaría ver[te|le|os] por ahí.
+save: Para guardar y que no se pase la fecha.
+share: Los buenos planes se comparten.
+share: Para compartir con esa persona que se suma a todo.`),
+
+  giveaway: parseCategory(`
+hook: ¿Quién quiere probar suerte?
+hook: <Estoy|Estamos> de sorteo
+hook: Hay premio en juego
+hook: La suerte anda cerca
+hook: Alguien tiene que ganar
+hook: ~¿A quién no le gusta un sorteo?
+engage: ¿Quién participa?
+soft_sell: Mucha suerte a todo el mundo.
+remark: Mucha suerte a todo el mundo.
+save: Para guardar y no olvidarse de participar.
+share: Para compartir con quien quiera probar suerte.
+share: La suerte también se comparte.`),
+
+  invitation: parseCategory(`
+hook: Esto va directo a la agenda
+hook: Va una invitación
+hook: Hay plan a la vista
+hook: Un plan para esperar con ganas
+hook: Para marcar en el calendario
+hook: ¿Nos vemos?
+engage: ¿Quién se suma?
+soft_sell: <Me|Nos> encantaría ver[te|le|os] por ahí.
+remark: <Me|Nos> encantaría ver[te|le|os] por ahí.
+save: Para guardar y tener los datos a mano.
+share: Los buenos planes se comparten.`),
+
+  goods: parseCategory(`
+hook: Para tener en la lista
+hook: <Creo|Creemos> que esto [te|le|os] va a gustar
+hook: Esto merece un vistazo
+hook: Por si alguien no lo había visto
+engage: ¿Qué [te|le|os] parece?
+soft_sell: Para saber más, basta un mensaje.
+remark: Para saber más, basta un mensaje.
+save: Para guardar y tenerlo a mano.
+share: Para compartir con quien lo ande buscando.
+share: Compartirlo <me|nos> ayuda mucho.`),
+
+  promotion: parseCategory(`
+hook: Esto [te|le|os] puede interesar
+hook: Para no dejarlo pasar
+hook: Va una propuesta
+hook: ¿Qué tal suena esto?
+hook: Para no perderlo de vista
+hook: Esto había que contarlo
+hook: Por si alguien aún no se enteró
+hook: <Tengo|Tenemos> algo que proponer
+hook: Que corra la voz
+hook: Esto merece un minuto
+hook: A ver qué [te|le|os] parece
+hook: <Traigo|Traemos> algo bueno
+engage: ¿A quién le interesa?
+soft_sell: Para cualquier duda, <estoy|estamos> a un mensaje.
+remark: Para cualquier duda, <estoy|estamos> a un mensaje.
+save: Para guardar y tener los datos a mano.
+share: Compartirlo <me|nos> ayuda mucho.
+share: ¿Se [te|le|os] ocurre a quién le vendría bien? Gracias por compartirlo.`),
+
+  newContent: parseCategory(`
+hook: Hay contenido nuevo
+hook: Para el próximo rato libre
+hook: Esto es lo último que <preparé|preparamos>
+hook: Qué ganas <tenía|teníamos> de publicarlo
+hook: Recién salido del horno
+hook: Por si alguien se lo perdió
+hook: Para disfrutar con calma
+hook: En esto <estuve|estuvimos> trabajando
+hook: Buena compañía para una pausa
+hook: Para ponerse al día
+hook: <Creo|Creemos> que esto [te|le|os] va a gustar
+hook: <Estoy|Estamos> de estreno
+engage: <Me|Nos> encantará saber qué [te|le|os] parece.
+remark: <Me|Nos> encantará saber qué [te|le|os] parece.
+save: Para guardar y disfrutarlo en un rato libre.
+share: Compartirlo <me|nos> ayuda un montón.`),
+
+  hiring: parseCategory(`
+hook: ¿Quién se suma al equipo?
+hook: Hay lugar en el equipo
+hook: El equipo quiere crecer
+hook: Para quien anda buscando trabajo
+hook: ¿Con ganas de un cambio?
+hook: El próximo trabajo puede estar aquí
+engage: Si [te|le|os] interesa, <estoy|estamos> a un mensaje.
+soft_sell: Si [te|le|os] interesa, <estoy|estamos> a un mensaje.
+remark: Si [te|le|os] interesa, <me|nos> encantará conocer[te|le|os].
+save: Para guardar y tener los datos a mano.
+share: Compartirlo <me|nos> ayuda a dar con la persona indicada.
+share: Compartirlo <me|nos> ayuda mucho.
+tag: empleo`),
+
+  callout: parseCategory(`
+hook: Que corra la voz
+hook: A ver si por aquí hay suerte
+hook: ¿Alguien <me|nos> da una mano?
+hook: Ojalá llegue a las personas indicadas
+engage: Para saber más, basta un mensaje.
+soft_sell: Para saber más, basta un mensaje.
+remark: Para saber más, basta un mensaje.
+save: Para guardar y tenerlo presente.
+share: Compartirlo <me|nos> ayuda mucho.
+share: Mil gracias por compartirlo: así llega a más gente.`),
+
+  recruitment: parseCategory(`
+hook: <Ando|Andamos> buscando
+hook: Que corra la voz
+hook: A ver si por aquí hay suerte
+hook: Seguro que alguien conoce a alguien
+hook: Empieza la búsqueda
+hook: El boca a boca nunca falla
+hook: ¿Se [te|le|os] ocurre alguien?
+hook: Esto [te|le|os] puede interesar
+hook: ¿Quién se anima?
+hook: Por preguntar no se pierde nada
+hook: Puede ser una buena oportunidad
+hook: <Recurro|Recurrimos> a esta comunidad
+remark: Para saber más, basta un mensaje.
+save: Para guardar y tenerlo presente.
+share: Compartirlo <me|nos> ayuda mucho.`),
 };

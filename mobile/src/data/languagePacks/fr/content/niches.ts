@@ -12,7 +12,7 @@ biscuiterie, bakery`),
     topics: splitList(`
 pain, baguette, croissants, brioche, tarte, viennoiseries, pâte, fournée, gâteau, vitrine`),
     hashtags: {
-      large: ['boulangerie', 'patisserie', 'gourmandise', 'faitmaison', 'artisan'],
+      large: ['boulangerie', 'patisserie', 'metiersdebouche', 'savoirfaire', 'artisan'],
       medium: [
         'boulangeriepatisserie',
         'artisanboulanger',
@@ -20,13 +20,7 @@ pain, baguette, croissants, brioche, tarte, viennoiseries, pâte, fournée, gât
         'boulangerieartisanale',
         'patisserieartisanale',
       ],
-      small: [
-        'sortidufour',
-        'passionboulangerie',
-        'aufournil',
-        'fourneedujour',
-        'plaisirsgourmands',
-      ],
+      small: ['viedeboulanger', 'passionboulangerie', 'aufournil', 'metierpassion', 'artisanlocal'],
     },
     angles: parseAngles(`
 teach: pain, conservation
@@ -90,8 +84,8 @@ artisan torréfacteur, cafétéria`),
 café, espresso, cappuccino, latte art, café filtre, grains de café, petit déjeuner, café glacé,
 comptoir, terrasse`),
     hashtags: {
-      large: ['cafe', 'coffeeshop', 'barista', 'pausecafe', 'coffeetime'],
-      medium: ['instantcafe', 'boncafe', 'tassedecafe', 'petitcafe', 'momentcafe'],
+      large: ['cafe', 'coffeeshop', 'barista', 'commercedeproximite', 'commercelocal'],
+      medium: ['instantcafe', 'boncafe', 'coffeeshopfrance', 'petitcafe', 'momentcafe'],
       small: ['amateurdecafe', 'passioncafe', 'culturecafe', 'viedebarista', 'amoureuxducafe'],
     },
     angles: parseAngles(`
@@ -155,12 +149,12 @@ trattoria, estaminet, guinguette`),
     topics: splitList(`
 plat du jour, entrée, dessert, poisson, viande, ardoise, salle, brigade, dressage, fromages`),
     hashtags: {
-      large: ['restaurant', 'resto', 'gastronomie', 'bonneadresse', 'bienmanger'],
-      medium: ['bonnetable', 'bonnesadresses', 'restauration', 'aurestaurant', 'gourmands'],
+      large: ['restaurant', 'resto', 'metiersdebouche', 'restauration', 'restaurateur'],
+      medium: ['bonnetable', 'restaurants', 'bonneadresse', 'aurestaurant', 'instaresto'],
       small: [
         'sortieresto',
         'plaisirsdelatable',
-        'ideeresto',
+        'passionrestauration',
         'adressegourmande',
         'viederestaurant',
       ],
@@ -227,8 +221,8 @@ cuisine familiale, gastronomie`),
 légumes, pâtes, gratin, salade, soupe, plat mijoté, épices, ingrédients, poulet rôti,
 herbes fraîches`),
     hashtags: {
-      large: ['cuisinemaison', 'recette', 'faitmaison', 'recettes', 'ideerecette'],
-      medium: ['cuisiner', 'jecuisine', 'recettemaison', 'passioncuisine', 'ideerepas'],
+      large: ['cuisinemaison', 'cuisine', 'faitmaison', 'encuisine', 'instacuisine'],
+      medium: ['cuisiner', 'jecuisine', 'cuisinepassion', 'passioncuisine', 'gourmandise'],
       small: [
         'cuisineduquotidien',
         'auxfourneaux',
@@ -299,15 +293,15 @@ préparation physique, renforcement musculaire, cross training, entraînement, c
 entraînement, musculation, squats, haltères, échauffement, pompes, cardio, gainage, étirements,
 récupération`),
     hashtags: {
-      large: ['fitness', 'sport', 'entrainement', 'training', 'workout'],
-      medium: [
-        'motivationsport',
-        'remiseenforme',
-        'fitnessfrance',
-        'activitephysique',
-        'seancedesport',
+      large: ['fitness', 'sport', 'entrainement', 'activitephysique', 'sportif'],
+      medium: ['sportfrance', 'remiseenforme', 'fitnessfrance', 'viedesportif', 'sportpourtous'],
+      small: [
+        'sportauquotidien',
+        'bougerplus',
+        'communautefitness',
+        'passionsport',
+        'objectifforme',
       ],
-      small: ['sportauquotidien', 'bougerplus', 'routinesportive', 'passionsport', 'objectifforme'],
     },
     angles: parseAngles(`
 teach: musculation, haltères, progression
@@ -371,9 +365,9 @@ yin yoga, yogi, yogini, yoga et méditation`),
 postures, respiration, méditation, équilibre, salutation au soleil, savasana, tapis de yoga,
 cours de yoga, souplesse, relaxation`),
     hashtags: {
-      large: ['yoga', 'yogi', 'bienetre', 'asana', 'namaste'],
-      medium: ['yogafrance', 'coursdeyoga', 'yogapourtous', 'profdeyoga', 'instantpresent'],
-      small: ['yogaauquotidien', 'pratiqueduyoga', 'surmontapis', 'yogaenfrancais', 'passionyoga'],
+      large: ['yoga', 'yogi', 'yogafrance', 'pratiqueduyoga', 'communauteyoga'],
+      medium: ['bienetre', 'coursdeyoga', 'yogapourtous', 'profdeyoga', 'yogini'],
+      small: ['yogaauquotidien', 'viedeyogi', 'surmontapis', 'yogaenfrancais', 'passionyoga'],
     },
     angles: parseAngles(`
 teach: postures, chien tête en bas
@@ -437,12 +431,12 @@ maquilleuse, maquilleur, makeup, conseillère beauté`),
 peau, routine visage, sérum, crème hydratante, maquillage, rouge à lèvres, pinceaux, masque,
 soin du visage, teint`),
     hashtags: {
-      large: ['soins', 'instabeaute', 'skincare', 'prendresoindesoi', 'beauteaddict'],
-      medium: ['routinebeaute', 'miseenbeaute', 'momentbeaute', 'universbeaute', 'instantbeaute'],
+      large: ['soins', 'instabeaute', 'beaute', 'esthetique', 'universbeaute'],
+      medium: ['beauteaddict', 'miseenbeaute', 'momentbeaute', 'prendresoindesoi', 'instantbeaute'],
       small: [
-        'rituelbeaute',
+        'metiersdelabeaute',
         'beauteauquotidien',
-        'gestesbeaute',
+        'beautefrance',
         'parenthesebeaute',
         'passionbeaute',
       ],
@@ -508,21 +502,9 @@ artisan coiffeur, coiffure mixte, styliste capillaire`),
     topics: splitList(`
 coupe, couleur, balayage, boucles, chignon, frange, brushing, tresses, carré, soin des cheveux`),
     hashtags: {
-      large: ['coiffure', 'cheveux', 'coiffeur', 'salondecoiffure', 'coupedecheveux'],
-      medium: [
-        'beauxcheveux',
-        'soincheveux',
-        'coiffurefrance',
-        'passioncoiffure',
-        'soincapillaire',
-      ],
-      small: [
-        'passioncheveux',
-        'inspirationcoiffure',
-        'viedesalon',
-        'universcoiffure',
-        'metiercoiffure',
-      ],
+      large: ['coiffure', 'cheveux', 'coiffeur', 'salondecoiffure', 'coiffurefrance'],
+      medium: ['beauxcheveux', 'coiffeurs', 'instacoiffure', 'passioncoiffure', 'chevelure'],
+      small: ['passioncheveux', 'viedecoiffeur', 'viedesalon', 'universcoiffure', 'metiercoiffure'],
     },
     angles: parseAngles(`
 teach: shampoing, soin des cheveux
@@ -585,8 +567,8 @@ personal shopper, styliste, créatrice de mode, créateur de mode, friperie, blo
     topics: splitList(`
 tenue du jour, robe, chemise, jean, veste, accessoires, chaussures, maille, basiques, essayage`),
     hashtags: {
-      large: ['style', 'look', 'tenue', 'outfit', 'vetements'],
-      medium: ['ideelook', 'inspirationmode', 'pretaporter', 'passionmode', 'ideetenue'],
+      large: ['style', 'mode', 'instamode', 'modefrance', 'vetements'],
+      medium: ['look', 'universmode', 'pretaporter', 'passionmode', 'garderobe'],
       small: ['styleauquotidien', 'trouversonstyle', 'modeaddict', 'bienshabiller', 'dressing'],
     },
     angles: parseAngles(`
@@ -727,9 +709,9 @@ peinture à l'huile, beaux-arts, cours de dessin, atelier d'artiste`),
     topics: splitList(`
 croquis, illustration, toile, aquarelle, pinceaux, palette, portrait, carnet, dessin, œuvre en cours`),
     hashtags: {
-      large: ['artiste', 'instaart', 'artwork', 'creativite', 'artistique'],
+      large: ['artiste', 'instaart', 'creation', 'creativite', 'artistique'],
       medium: [
-        'oeuvredart',
+        'artistes',
         'atelierdartiste',
         'artsvisuels',
         'artsplastiques',
@@ -805,7 +787,13 @@ photographe lifestyle, photographe événementiel, reportage photo, artisan phot
 portrait, séance photo, lumière naturelle, appareil photo, coucher de soleil, paysage,
 noir et blanc, retouche, album, cadrage`),
     hashtags: {
-      large: ['photographe', 'artphoto', 'seancephoto', 'shooting', 'shootingphoto'],
+      large: [
+        'photographe',
+        'artphoto',
+        'photographie',
+        'photographefrancais',
+        'photographiefrance',
+      ],
       medium: [
         'passionphoto',
         'photographeprofessionnel',
@@ -883,9 +871,9 @@ coach déco`),
     topics: splitList(`
 salon, chambre, canapé, luminaires, rideaux, tapis, murs, meubles, textiles, coin lecture`),
     hashtags: {
-      large: ['deco', 'decoration', 'decorationinterieur', 'interieur', 'homedecor'],
-      medium: ['ideedeco', 'inspirationdeco', 'decoaddict', 'amenagementinterieur', 'decomaison'],
-      small: ['passiondeco', 'bienchezsoi', 'universdeco', 'interieurchaleureux', 'ambiancedeco'],
+      large: ['deco', 'decoration', 'decorationinterieur', 'interieur', 'habitat'],
+      medium: ['instadeco', 'decointerieure', 'decoaddict', 'amenagementinterieur', 'decomaison'],
+      small: ['passiondeco', 'bienchezsoi', 'universdeco', 'amoureuxdeladeco', 'ambiancedeco'],
     },
     angles: parseAngles(`
 teach: rideaux, fenêtre, textiles
@@ -949,13 +937,13 @@ urban jungle, potager`),
 plantes vertes, pots, feuillage, boutures, fleurs, succulentes, monstera, jardin, arrosage,
 rempotage`),
     hashtags: {
-      large: ['plantes', 'verdure', 'jardinage', 'vegetal', 'plantlover'],
-      medium: ['mainverte', 'plantesaddict', 'passionplantes', 'botanique', 'vegetaux'],
+      large: ['plantes', 'verdure', 'jardinage', 'vegetal', 'botanique'],
+      medium: ['mainverte', 'plantesaddict', 'passionplantes', 'instaplantes', 'vegetaux'],
       small: [
         'passionvegetal',
         'amoureuxdesplantes',
         'coinvert',
-        'entretiendesplantes',
+        'mondevegetal',
         'vivreaveclesplantes',
       ],
     },
@@ -1020,14 +1008,8 @@ toiletteur, toiletteuse, vétérinaire, clinique vétérinaire, comportementalis
     topics: splitList(`
 chien, chat, chiot, chaton, promenade, jouets, sieste, friandises, brossage, câlins`),
     hashtags: {
-      large: ['animaux', 'pets', 'animal', 'petlovers', 'instapets'],
-      medium: [
-        'animauxdecompagnie',
-        'bienetreanimal',
-        'nosanimaux',
-        'bouledepoils',
-        'amisdesanimaux',
-      ],
+      large: ['animaux', 'animauxdecompagnie', 'animal', 'nosanimaux', 'mondeanimal'],
+      medium: ['instaanimaux', 'bienetreanimal', 'noscompagnons', 'bouledepoils', 'amisdesanimaux'],
       small: [
         'compagnonaquatrepattes',
         'nosamislesbetes',
@@ -1168,14 +1150,14 @@ backpacker, tour du monde, globe-trotteur, globe-trotteuse`),
     topics: splitList(`
 plage, montagne, ville, valise, road trip, panorama, marché local, hôtel, train, escapade`),
     hashtags: {
-      large: ['tourisme', 'voyager', 'vacances', 'decouverte', 'evasion'],
-      medium: ['escapade', 'voyageurs', 'passionvoyage', 'inspirationvoyage', 'ideevoyage'],
+      large: ['tourisme', 'voyager', 'voyage', 'mondeduvoyage', 'voyageurs'],
+      medium: ['escapade', 'evasion', 'passionvoyage', 'instavoyage', 'decouverte'],
       small: [
         'enviedailleurs',
         'carnetdevoyage',
         'partirenvoyage',
         'enviedevoyage',
-        'prochainedestination',
+        'amoureuxduvoyage',
       ],
     },
     angles: parseAngles(`
@@ -1245,11 +1227,11 @@ maison, appartement, façade, clés, balcon, vue, quartier, visite, plan, démé
         'projetimmobilier',
         'conseillerimmobilier',
         'bienimmobilier',
-        'marcheimmobilier',
+        'immobilierfrance',
         'logement',
       ],
       small: [
-        'actuimmo',
+        'parlonsimmo',
         'metierimmobilier',
         'viedagentimmobilier',
         'projetimmo',
@@ -1319,7 +1301,7 @@ chargé de communication, chargée de communication`),
 stratégie, contenu, marque, réseaux sociaux, statistiques, campagne, calendrier éditorial, réunion,
 site web, bureau`),
     hashtags: {
-      large: ['marketing', 'communication', 'marketingdigital', 'entrepreneuriat', 'business'],
+      large: ['marketing', 'communication', 'marketingdigital', 'entrepreneuriat', 'entreprise'],
       medium: [
         'communicationdigitale',
         'strategiedigitale',
@@ -1397,7 +1379,7 @@ chroniques littéraires, littérature, blog littéraire, bibliothèque, médiath
 livres, roman, lecture en cours, bibliothèque, couverture, poésie, classiques, bande dessinée,
 pages, pile à lire`),
     hashtags: {
-      large: ['livre', 'lecture', 'livres', 'litterature', 'bookstagram'],
+      large: ['livres', 'lecture', 'mondedulivre', 'litterature', 'bookstagram'],
       medium: ['livrestagram', 'passionlecture', 'instalivre', 'lire', 'livreaddict'],
       small: [
         'plaisirdelire',

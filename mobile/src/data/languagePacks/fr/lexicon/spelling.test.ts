@@ -8,11 +8,11 @@ describe('French spelling', () => {
     ['ma pate feuilletée', 'ma pâte feuilletée'],
     ['mon eleve', 'mon élève'],
     ['si ca vous interesse', 'si ça vous intéresse'],
-    ['désistement jeudi 10h massage', 'désistement jeudi 10h, massage'],
-    [
-      'un joint suffit pas la peine de tout changer',
-      'un joint suffit, pas la peine de tout changer',
-    ],
+    ['la machine a espresso', 'la machine à espresso'],
+    ['au dessus de la porte', 'au-dessus de la porte'],
+    ['merci mme perrot', 'merci mme Perrot'],
+    ['selon l art. 22', 'selon l’article 22'],
+    ['tout va bien mais on ferme', 'tout va bien, mais on ferme'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });
@@ -21,7 +21,14 @@ describe('French spelling', () => {
     'Praline dort',
     'des taches de vin',
     'mon chat semble très fier',
-    'ça ne vaut pas la peine de le réparer',
+    'mon fils a la varicelle',
+    'On a tous appris',
+    'Je reporte les cours',
+    'du marc de café',
+    'chauffer au bain-marie',
+    'dix burpees',
+    'un monsieur cherchait du pain',
+    'petit mais lumineux',
   ])('leaves "%s" unchanged', text => {
     expect(cleanText(text, spelling)).toBe(text);
   });

@@ -1,14 +1,16 @@
 import { foldText } from '../../../../domain/text/fold';
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
-import { punctuationRepairs, WEEKDAY, WORD_END } from './punctuation';
 import { accentedWords, capitalizedWords } from './words';
 
+const WEEKDAY = '(?:lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)';
+// `\b` treats an accented letter as a boundary.
+const WORD_END = '(?![a-zà-ÿœ’-])';
 const DATE_START = `(?:${WEEKDAY}|demain|aujourd|ce |cette |du \\d|le \\d|jusqu|pour |exceptionnellement)`;
 const ADVERB = '(?:(?:enfin|déjà|bien|tout|pas|jamais|beaucoup|encore|trop|presque) )?';
 /** Stems of -er verbs, whose final "e" after an auxiliary can only be "é". */
 const VERB_STEM =
-  '(?:termin|commenc|pass|test|gagn|trouv|oubli|quitt|lanc|sign|chang|ador|aim|achet|demand|essay|rat|cass|cram|pleur|donn|travaill|ferm|annul|report|arriv|tomb|livr|command|appel|envoy|rencontr|remport|vol|pirat|cambriol|inond|pos|laiss|augment|adopt|install|visit|os)';
+  '(?:termin|commenc|pass|test|gagn|trouv|oubli|quitt|lanc|sign|chang|ador|aim|achet|demand|essay|rat|cass|cram|pleur|donn|travaill|ferm|annul|report|arriv|tomb|livr|command|appel|envoy|rencontr|remport|vol|pirat|cambriol|inond|pos|laiss|augment|adopt|install|visit|os|arrêt)';
 
 const PREAMBLES = [
   '(?:(?:fais|faire|écris|écrire|rédige|je veux)(?:[ -]moi)? )?(?:une? )?(?:post|publication|légende) (?:sur |pour (?:dire|annoncer) (?:que |qu’)?)',
@@ -21,7 +23,7 @@ const PREAMBLES = [
 
 export const spelling: Spelling = {
   abbreviations: splitList(`
-av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
+appt, av, bât, bd, cf, chap, hab, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     ...Object.fromEntries(accentedWords.map(word => [foldText(word), word])),
@@ -31,7 +33,6 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
     jaime: 'j’aime',
     jadore: 'j’adore',
     jen: 'j’en',
-    jetais: 'j’étais',
     javais: 'j’avais',
     jespere: 'j’espère',
     jsuis: 'je suis',
@@ -73,7 +74,6 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
     qq: 'quelques',
     qqs: 'quelques',
     qqn: 'quelqu’un',
-    avc: 'avec',
     ns: 'nous',
     mtn: 'maintenant',
     pdt: 'pendant',
@@ -88,12 +88,11 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
     reduc: 'réduction',
     réduc: 'réduction',
     anniv: 'anniversaire',
-    we: 'week-end',
     weekend: 'week-end',
     aprem: 'après-midi',
-    preferes: 'préfères',
     lachés: 'lâchés',
     laché: 'lâché',
+    arreté: 'arrêté',
     boeuf: 'bœuf',
     coeur: 'cœur',
     oeuf: 'œuf',
@@ -111,6 +110,7 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
     malgre: 'malgré',
   },
   phraseRepairs: [
+    [/\b(ce|le|du|un|bon|en) we\b/gi, '$1 week-end'],
     // Elisions. The later rules expect the typographic apostrophe.
     [/'(?<=[a-zà-ÿ]')/gi, '’'],
     [
@@ -119,10 +119,11 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
     ],
     [/\b(s)i (?=ils? )/gi, '$1’'],
     [
-      /(^|\s)(?<!\d |taille |\b(?:en|du|au) |vitamine |jour )([cdjlmns]|qu|jusqu) (?=[aeiouyhéèêà])/gi,
+      /(^|\s)(?<!\d |taille |\b(?:en|du|au) |vitamine |jour |permis |plan )([cdjlmns]|qu|jusqu) (?=[aeiouyhéèêà])/gi,
       '$1$2’',
     ],
     [/aujourd hui/g, 'aujourd’hui'],
+    [/\bnb (?=d[e’])/g, 'nombre '],
     [/il il y a/g, 'il y a'],
     // "à", only where the verb "a" is impossible.
     [
@@ -130,11 +131,11 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
       '$1à ',
     ],
     [
-      / a (?=(?:partir|bientôt|très vite|demain|vendre|louer|emporter|gagner|découvrir|tous|toutes|vous|toi|nous|domicile|midi|minuit|cause|nouveau|faire|venir|éviter|pied|vélo|moitié|jour|base|volonté|mes|nos|vos|ceux|celles|chaque|prendre|boire|savoir|[a-zéèêû]{3,}er)(?![a-zà-ÿ]))(?<!\b(?:y|on|il|elle|qui) a )(?!super|hyper)/g,
+      / a (?=(?:partir|bientôt|très vite|demain|vendre|louer|emporter|gagner|découvrir|tous|toutes|vous|toi|nous|domicile|midi|minuit|cause|nouveau|faire|venir|éviter|pied|vélo|moitié|jour|base|volonté|mes|nos|vos|ceux|celles|chaque|prendre|boire|savoir|[a-zéèêû]{3,}er)(?![a-zà-ÿ]))(?<!\b(?:y|en|les|[Oo]n|[Ii]l|[Ee]lle|[Qq]ui) a )(?!super|hyper)/g,
       ' à ',
     ],
     [
-      / a (?=\d|la |l’|[A-ZÉ]|notre |votre |ma |mon )(?<!(?:\b(?:y|[Oo]n|[Ii]l|[Ee]lle|qui|monde|chacun)|ça) a )(?!\d+ (?!euros|heures|minutes|km|pas )[a-zé]+s\b|\d+ (?:an|mois)\b|l’air|la chance)/g,
+      / a (?=\d+ ?h|\d+(?:,\d+)? ?(?:€|euros|°|degrés)|la (?:main|maison|rentrée|fois|fin)\b)(?<!(?:\b(?:y|en|[Oo]n|[Ii]l|[Ee]lle|qui|monde|chacun)|ça) a )/g,
       ' à ',
     ],
     [
@@ -151,17 +152,15 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
       /\b(est|sont|enfin|suis|sommes|sera|tre|déjà|toujours) la(?=$|[,.!?]| [!?]| (?:pour|et|depuis)\b)/gm,
       '$1 là',
     ],
-    [/\b(jour|moment|là|endroit) ou /g, '$1 où '],
+    [/\b(le jour|moment|endroit) ou (?=j[e’]|on |ils? |elles? )/g, '$1 où '],
     [/\bbien sur(?=$|[,.!]| que)/g, 'bien sûr'],
-    [/\b(je|on|il|elle|qui) préféré/g, '$1 préfère'],
-    [/\bla gene\b/g, 'la gêne'],
-    [/\b(b)ain[ -]Marie/gi, '$1ain-marie'],
+    [/\b(je|on|il|elle|qui) prefere\b/g, '$1 préfère'],
+    [/\b(b)ain marie/gi, '$1ain-marie'],
     [/([a-zé]{2}ez|\bpas|partie?|allée?) a /g, '$1 à '],
     [
       / a (?=(?:(?!plaisir)[a-zé]+(?:ir|[nur]dre|uire)|lire|dire|suivre|vivre|mettre|poils?|plusieurs$|quelle heure|quel (?:point|moment)|café|espresso|bois|chaleur|vins?|dents|mains?|dos|lèvres|ongles|gaz|outils|elles?$|eux|-\d+)(?![a-zà-ÿ]))(?<!\b(?:y|on) a )/g,
       ' à ',
     ],
-    [/\bde a [aà] z\b/g, 'de A à Z'],
     [
       /\b(ai|a|avons|ont) du (?=(?:tout )?(?:abattre|faire|refaire|fermer|annuler|jeter|arrêter|partir)\b)/g,
       '$1 dû ',
@@ -197,7 +196,6 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
       ),
       '$1é ',
     ],
-    [/\b(annul|report)e\b(?<!(?:j’|je |on |il |elle |qui )\w+)/g, '$1é'],
     [
       /(\d (?:[a-zà-ÿ]+ )?achet|enfin termin|stock limit|beurre sal|café glac|thé glac|intéress(?=e par ))e\b/g,
       '$1é',
@@ -210,7 +208,7 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
     [/\b(parlons|profitez) en$/gi, '$1-en'],
     [/\b(?<!c’)(e)st ce (?=qu)/gi, '$1st-ce '],
     [
-      /(dites|dis|écrivez|écris|contactez|envoyez|appelez|rejoignez|retrouvez|suivez|aidez) (moi|nous)\b/gi,
+      /(?<!\b(?:je|tu) )(dites|dis|écrivez|écris|contactez|envoyez|appelez|rejoignez|retrouvez|suivez|aidez) (moi|nous)\b/gi,
       '$1-$2',
     ],
     [
@@ -222,17 +220,17 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
       'Saint-',
     ],
     [/\b(grands?|belle|beaux?) (?=[mp]ères?\b|parents)/gi, '$1-'],
+    [/\b(a)rt\. ?(?=\d)(?<=(?:selon|d’après|vu) l’art\. ?)/gi, '$1rticle '],
+    [/\b(r)ond point\b/gi, '$1ond-point'],
+    [/\b(mon|ton|son|votre) tel\b(?! (?:ou|que))/g, '$1 téléphone'],
+    [/([a-zà-ÿ])(?<!\b(?:non|oui|ah|oh)) (?=mais (?:je |j’|on |nous |il |elle |c’est ))/gi, '$1, '],
     [/(\d)[eè]me\b/g, '$1e'],
     [/\b(a)vant après/gi, '$1vant/après'],
     [/(\d) ?m2\b/g, '$1\u00A0m²'],
     [/,? \b(?:mdr|ptdr|lol|omg)\b/g, ''],
-    ...punctuationRepairs,
+    [/\b(au|ci) (?=dess(?:o)?us\b)/gi, '$1-'],
+    [/\b(après) (?=shampo)/gi, '$1-'],
     [/(^|[,.] )((?!chez|assez)[a-zé]+ez) vous\b/gm, '$1$2-vous'],
-    // A choice or a question that only its intonation would mark.
-    [
-      /^(?:vous (?:vous )?(?!pouvez|devez|avez|\S+rez)\S+ez [^,.!?\n]* ou |quel(?:le)?s? \S+ (?:avec une?|choisir))[^,.!?\n]*\w$/gi,
-      '$& ?',
-    ],
     // No-break spaces, except inside times and emoticons.
     [/(\d) ?([%€]|(?:kg|km|cm)\b)/g, '$1\u00A0$2'],
     [/([^\s!?]) ?([!?])/g, '$1\u00A0$2'],
@@ -243,9 +241,12 @@ av, bd, cf, dr, env, ex, mme, mlle, p.ex, réf, st, ste, tél`),
   namePatterns: [
     /\b[sml](?=$|[ ,.])(?<=(?:taille|\bdu|\bau) .)/g,
     /black friday|new york|mont(?= d’or\b)|or\b(?<=[Mm]ont d’or)/g,
-    /(?<=(?:à|sur) )(?:bordeaux|rennes|tours|nancy|porto|vannes|cannes|pau|la rochelle)\b/g,
+    /(?<=(?:à|sur) )(?:paris|nice|brest|bordeaux|rennes|tours|nancy|porto|vannes|cannes|pau|la rochelle)\b/g,
     /(?<=Saint-)[a-zé]+/g,
-    /(?:pierre|jean|claire|rose|romain|olivier|charlotte|max)\b(?<=(?:merci à|bienvenue à|présente|voici|s’appelle|chien|chat) \w+)/g,
+    / (?<=\b(?:[Mm]me|[Mm]lle)\.? )(?!(?:est|qui|une|les|des|pour|avec)\b)[a-zà-ÿ]{3,}/g,
+    / (?<=\b(?:[Mm]adame|[Mm]onsieur) )(?:martin|bernard|dubois|durand|dupont|moreau|lefebvre|leroy|girard|fournier|garnier|lambert|faure|garcia|nguyen)\b/g,
+    /var\b(?<=\b(?:le|du) var)|achille\b(?<=d’achille)/g,
+    /(?:pierre|jean|claire|rose|romain|olivier|charlotte|max|rom[eé]o)\b(?<=(?:merci à|bienvenue à|présente|voici|s’appelle|chien|chat) \w+)/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
   fragmentRewrites: [

@@ -1,171 +1,149 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NOTICE_HOOKS = [
-  'À noter : {lead}',
-  'Important : {lead}',
-  'Info pratique : {lead}',
-  'Information importante : {lead}',
-  'À savoir : {lead}',
-  'Un point important : {lead}',
-  'Pour information : {lead}',
-  'Cela peut [te|vous] concerner : {lead}',
-  '<Je tiens|Nous tenons> à [te|vous] prévenir : {lead}',
-  'Un mot pour [te|vous] prévenir : {lead}',
-  'En toute transparence : {lead}',
-  '<Je [te|vous] tiens|Nous [te|vous] tenons> au courant : {lead}',
-  'L’info à retenir : {lead}',
-  '<Je préfère|Nous préférons> [te|vous] le dire : {lead}',
-];
+export const noticePatterns = {
+  notice: parseCategory(`
+hook: Petite info pratique
+hook: Bon à savoir
+hook: Pour [te|vous] simplifier la vie
+hook: Un petit point d’organisation
+hook: Pour que tout soit clair
+remark: Une question\u00A0? [Écris|Écrivez]-<moi|nous>.
+save: [Enregistre|Enregistrez] ce post pour l’avoir sous la main.
+share: Merci de partager l’info autour de [toi|vous].
+share: Merci de partager l’info.`),
 
-const NOTICE_TITLES = [
-  'Une information importante',
-  'Merci de lire ces quelques lignes',
-  'Cela peut [te|vous] concerner',
-  'L’info à retenir',
-];
+  vacation: parseCategory(`
+hook: C’est l’heure de faire une pause
+hook: Pour [t’|vous ]aider à [t’|vous ]organiser
+hook: À noter dans [ton|votre] agenda
+hook: Une pause s’annonce
+remark: Au plaisir de [te|vous] retrouver à la reprise.
+save: [Enregistre|Enregistrez] ce post pour [t’|vous ]en souvenir.
+share: Merci de partager l’info.`),
 
-const NOTICE_SAVE_CTAS = [
-  '[Enregistre|Enregistrez] ce post pour garder l’info sous la main.',
-  '[Enregistre|Enregistrez] ce post pour retrouver l’info.',
-];
+  priceRise: parseCategory(`
+hook: Un mot sur <mes|nos> tarifs
+hook: En toute transparence
+hook: <Mes|Nos> tarifs évoluent
+hook: <Je préfère|Nous préférons> [te|vous] prévenir
+story: Merci de [ta|votre] compréhension.
+remark: Merci de [ta|votre] compréhension.
+save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
+share: Merci de partager l’info avec les personnes concernées.
+share: Merci de partager l’info.`),
 
-const NOTICE_SHARE_CTAS = [
-  'Merci de partager l’info avec les personnes concernées.',
-  '[Partage|Partagez] ce post pour que l’info circule.',
-];
+  disruption: parseCategory(`
+hook: Un imprévu à [te|vous] signaler
+hook: Changement de programme
+hook: <Je préfère|Nous préférons> [te|vous] prévenir
+story: Merci de [ta|votre] compréhension.
+story: Merci pour [ta|votre] patience.
+remark: Merci de [ta|votre] compréhension.
+remark: Toutes <mes|nos> excuses pour ce contretemps.
+save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
+share: Merci de partager l’info avec les personnes concernées.
+share: Merci de partager l’info.`),
 
-const SOMBER_CLOSINGS = ['Merci d’être là.', '[Ta|Votre] bienveillance compte beaucoup.'];
+  apology: parseCategory(`
+hook: <Je [te|vous] dois|Nous [te|vous] devons> une explication
+hook: Avec toutes <mes|nos> excuses
+hook: <J’aurais|Nous aurions> aimé annoncer autre chose
+hook: En toute transparence
+story: Merci de [ta|votre] compréhension.
+remark: Merci de [ta|votre] compréhension.
+share: Merci de partager ce message avec les personnes concernées.
+share: Merci de partager ce message.`),
 
-export const notice: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      'Une question ? <Je réponds|Nous répondons> en commentaire.',
-      'Merci de [ta|votre] compréhension.',
-    ],
-    soft_sell: [
-      'Pour toute question, [écris|écrivez]-<moi|nous> en message privé.',
-      'Merci pour [ta|votre] confiance.',
-    ],
-    story: [
-      'Merci de [ta|votre] compréhension.',
-      '<Je préférais|Nous préférions> [te|vous] prévenir.',
-    ],
-    teach: [
-      'Une question ? Un message suffit.',
-      'Pour toute question, [écris|écrivez]-<moi|nous>.',
-    ],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: ['information', 'infopratique', 'asavoir', 'actualite'],
-};
+  setback: parseCategory(`
+hook: Il y a des jours plus durs que d’autres
+hook: Un coup dur
+hook: Ce n’est pas la nouvelle espérée
+hook: Tout ne se passe pas toujours comme prévu
+hook: Pas facile à encaisser
+remark: Il va falloir un peu de temps pour digérer.
+share: Un mot ou un partage, ça compte beaucoup.
+share: Un mot ou un partage, ça aide déjà.`),
 
-export const apology: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      'Une question ? <Je réponds|Nous répondons> en commentaire.',
-      'Merci de [ta|votre] compréhension.',
-    ],
-    soft_sell: [
-      'Si cela [te|vous] concerne, [écris|écrivez]-<moi|nous> en message privé.',
-      'Merci pour [ta|votre] patience.',
-    ],
-    story: ['Merci pour [ta|votre] compréhension.', 'Merci d’avance pour [ta|votre] patience.'],
-    teach: [
-      'Pour savoir si cela [te|vous] concerne, un message suffit.',
-      'Merci de [ta|votre] compréhension.',
-    ],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: ['imprevu', 'infopratique', 'actualite', 'information'],
-};
+  farewell: parseCategory(`
+hook: Une page se tourne
+hook: C’est la fin d’un chapitre
+hook: <Je tenais|Nous tenions> à [te|vous] l’annoncer
+hook: Le moment est venu de tourner la page
+story: Merci d’avoir fait partie de cette histoire.
+remark: Merci d’avoir fait partie de cette histoire.
+share: Merci à celles et ceux qui partageront.`),
 
-export const setback: IntentPatterns = {
-  leadHooks: [
-    'Sans filtre : {lead}',
-    'En toute franchise : {lead}',
-    'Honnêtement : {lead}',
-    'À cœur ouvert : {lead}',
-    'Entre nous : {lead}',
-    'La réalité, c’est aussi ça : {lead}',
-    'Sans enjoliver : {lead}',
-    'Côté coulisses : {lead}',
-    'Ce qu’on montre moins : {lead}',
-    'Parlons vrai : {lead}',
-    'Sans détour : {lead}',
-    'L’envers du décor : {lead}',
-    'Pas facile à écrire : {lead}',
-    'Pour être honnête : {lead}',
-  ],
-  standaloneHooks: [
-    'Sans filtre aujourd’hui',
-    'À cœur ouvert',
-    'Ce qu’on montre moins',
-    'Parlons vrai',
-  ],
-  closings: {
-    engage: [
-      'Ça [t’|vous ]est déjà arrivé ?',
-      'Qu’est-ce qui [t’|vous ]aide dans ces moments-là ?',
-    ],
-    soft_sell: [
-      '[Ton|Votre] soutien compte, dans les bons jours comme dans les autres.',
-      'Merci d’être là, même quand tout n’est pas rose.',
-    ],
-    story: [
-      'Pas simple, mais <j’avance|on avance>.',
-      'Merci d’être là, dans les bons jours comme dans les autres.',
-    ],
-    teach: ['Ça [t’|vous ]est déjà arrivé ?', 'Si ça peut servir à quelqu’un, autant en parler.'],
-  },
-  ctas: {
-    save: ['[Enregistre|Enregistrez] ce post s’il [te|vous] parle.'],
-    share: ['[Partage|Partagez] ce post si le cœur [t’|vous ]en dit.'],
-  },
-  hashtags: ['sansfiltre', 'vraievie', 'hautsetbas', 'enversdudecor'],
-};
+  appeal: parseCategory(`
+hook: <J’ai|Nous avons> besoin de [ton|votre] aide
+hook: [Tu peux|Vous pouvez] peut-être aider
+hook: <Je lance|Nous lançons> un appel
+hook: [Ton|Votre] aide peut faire la différence
+hook: Merci de prendre un instant pour lire
+hook: <Je compte|Nous comptons> sur [toi|vous]
+hook: Un appel à faire circuler
+hook: Toute aide est précieuse
+remark: Merci d’avance, du fond du cœur.
+share: Merci de partager le plus possible.
+share: Un partage peut toucher la bonne personne.`),
 
-export const somber: IntentPatterns = {
-  leadHooks: [
-    'Quelques mots : {lead}',
-    'Un mot personnel : {lead}',
-    '<Je tenais|Nous tenions> à [te|vous] le dire : {lead}',
-    'Avec émotion : {lead}',
-    'À cœur ouvert : {lead}',
-    'Un post différent aujourd’hui : {lead}',
-    'À <ma|notre> communauté : {lead}',
-    'Un message important : {lead}',
-    'À vous qui <me|nous> suivez : {lead}',
-    'Des mots difficiles à écrire : {lead}',
-    'En toute sincérité : {lead}',
-    'Un moment à part : {lead}',
-    'Si [tu as|vous avez] un instant : {lead}',
-    'Un message plus personnel : {lead}',
-  ],
-  standaloneHooks: [
-    'Quelques mots aujourd’hui',
-    'Un message plus personnel',
-    'À <ma|notre> communauté',
-    'À cœur ouvert',
-  ],
-  closings: {
-    engage: SOMBER_CLOSINGS,
-    soft_sell: SOMBER_CLOSINGS,
-    story: SOMBER_CLOSINGS,
-    teach: SOMBER_CLOSINGS,
-  },
-  ctas: {
-    save: ['[Tu peux|Vous pouvez] enregistrer ce message si [tu le souhaites|vous le souhaitez].'],
-    share: ['[Tu peux|Vous pouvez] partager ce message si [tu le souhaites|vous le souhaitez].'],
-  },
-  hashtags: ['momentdifficile', 'pensees', 'emotion', 'soutien'],
+  hardship: parseCategory(`
+hook: Une nouvelle difficile
+hook: Ces mots ne sont pas faciles à écrire
+hook: C’est une période éprouvante
+remark: Merci pour [ta|votre] bienveillance.
+share: Merci de partager ce message avec les personnes concernées.
+share: Merci pour [tes|vos] mots et [tes|vos] partages.`),
+
+  mourning: parseCategory(`
+hook: <J’ai|Nous avons> le cœur lourd
+hook: Une bien triste nouvelle
+hook: Avec une profonde tristesse
+hook: Des mots difficiles à écrire
+hook: Il est si dur de dire adieu
+hook: Avec beaucoup d’émotion
+remark: Les mots <me|nous> manquent.
+share: Si [tu as|vous avez] un souvenir à partager, il sera précieux.
+share: Merci de partager ce dernier hommage.`),
+
+  mishap: parseCategory(`
+hook: Tout ne s’est pas passé comme prévu
+hook: <J’aurais|On aurait> aimé annoncer autre chose
+hook: Une mauvaise nouvelle, malheureusement
+hook: Autant le dire franchement
+remark: Merci pour [ta|votre] bienveillance.
+share: Merci à celles et ceux qui partageront.`),
+
+  sadNews: parseCategory(`
+hook: Un message difficile à écrire
+hook: Ce n’est pas facile à annoncer
+hook: <J’ai|Nous avons> le cœur serré
+hook: Pas simple de trouver les mots
+remark: Merci d’être là.
+share: Merci pour [tes|vos] mots et [tes|vos] partages.`),
+
+  announcement: parseCategory(`
+hook: Un mot pour [te|vous] prévenir
+hook: Pour [te|vous] tenir au courant
+hook: Cela peut [te|vous] concerner
+hook: Une info à noter
+hook: Pour éviter toute surprise
+remark: Merci de [ta|votre] compréhension.
+save: [Enregistre|Enregistrez] ce post pour [t’|vous ]en souvenir.
+share: Merci d’avance pour [tes|vos] partages.`),
+
+  serious: parseCategory(`
+hook: <Je tenais|Nous tenions> à [te|vous] le dire
+hook: À [toi|vous] qui <me|nous> [suis|suivez]
+hook: <J’ai|Nous avons> quelque chose à [te|vous] dire
+hook: <Je voulais|Nous voulions> [t’|vous ]en parler
+hook: <Je [te|vous] dois|Nous [te|vous] devons> quelques nouvelles
+hook: Voilà ce qui se passe
+hook: En toute sincérité
+hook: À celles et ceux qui <me|nous> lisent
+hook: Une nouvelle à [t’|vous ]annoncer
+hook: <Je voulais|Nous voulions> l’écrire ici
+hook: Pour que [tu le saches|vous le sachiez]
+hook: Quelques lignes pour [t’|vous ]informer
+remark: <Je voulais|Nous voulions> [te|vous] tenir au courant.
+share: Merci à celles et ceux qui partageront.`),
 };

@@ -1,360 +1,269 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NEWS_HOOKS = [
-  'Bonne nouvelle : {lead}',
-  'C’est officiel : {lead}',
-  '~Psst… {lead}',
-  '{lead}. [Fais|Faites] passer le mot.',
-  '~{lead}. Oui, oui.',
-  'Ça devrait [te|vous] plaire : {lead}',
-  'À ne pas manquer : {lead}',
-];
+export const promotionPatterns = {
+  offer: parseCategory(`
+hook: Une offre qui devrait [te|vous] plaire
+hook: Un bon plan, ça [te|vous] dit\u00A0?
+hook: C’est le moment d’en profiter
+hook: Bonne nouvelle pour [ton|votre] budget
+hook: Voilà une offre qui tombe bien
+hook: [Tu attendais|Vous attendiez] une occasion\u00A0?
+hook: ~Alerte bon plan
+engage: Qui va en profiter\u00A0?
+engage: Ça [te|vous] tente\u00A0?
+soft_sell: Si [tu hésitais|vous hésitiez], c’est l’occasion.
+soft_sell: Une question\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+remark: Si [tu hésitais|vous hésitiez], c’est l’occasion.
+save: [Enregistre|Enregistrez] ce post pour ne pas passer à côté.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça pourrait intéresser.
+share: Un bon plan, ça se partage.
+tag: bonplan`),
 
-export const offer: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when} : {what}',
-    'Bon plan : {lead}',
-    '~Alerte bon plan : {lead}',
-    '{lead}. [Tu as|Vous avez] bien lu.',
-    '{lead}. C’est le moment d’en profiter.',
-    '{lead}. [Profites-en|Profitez-en] !',
-    '[Tu hésitais|Vous hésitiez] encore ? {lead}',
-    '~Il [te|vous] fallait une excuse ? {lead}',
-    '[Tu attendais|Vous attendiez] le bon moment ? {lead}',
-    'Une occasion à saisir : {lead}',
-  ],
-  standaloneHooks: [
-    '{topic} : c’est le moment',
-    'Une occasion à saisir',
-    'C’est le moment d’en profiter',
-    'Le bon plan du moment',
-    '[Ton|Votre] budget va apprécier',
-  ],
-  closings: {
-    engage: [
-      'Qui attendait ça avec impatience ?',
-      'Alors, ça [te|vous] tente ? [Dis|Dites]-le en commentaire.',
-      'Qui [vas-tu|allez-vous] prévenir en premier ?',
-    ],
-    soft_sell: [
-      'Si l’idée [te|vous] trotte dans la tête depuis un moment, voilà l’occasion.',
-      'Une hésitation ? [Écris|Écrivez]-<moi|nous>, <je [te|vous] conseille|on [te|vous] conseille> avec plaisir.',
-    ],
-    story: [
-      'C’est <ma|notre> façon de [te|vous] dire merci d’être là.',
-      '<J’avais|Nous avions> envie de [te|vous] gâter un peu, alors voilà.',
-    ],
-    teach: [
-      'Un doute sur les conditions ? [Pose ta|Posez votre] question en commentaire.',
-      'Pour savoir ce qui est compris dans l’offre, un message suffit.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post pour ne pas passer à côté.',
-      '[Enregistre|Enregistrez] ce post pour garder l’offre sous la main.',
-    ],
-    share: [
-      '[Partage|Partagez] ce post avec quelqu’un qui aime les bonnes affaires.',
-      'Un bon plan, ça se partage : [envoie|envoyez]-le à [tes|vos] proches.',
-    ],
-  },
-  hashtags: ['bonplan'],
-};
+  launch: parseCategory(`
+hook: Il y a du nouveau par ici
+hook: <J’avais|On avait> hâte de [te|vous] l’annoncer
+hook: C’est officiel
+hook: Place à la nouveauté
+hook: <J’ai|On a> une bonne nouvelle
+hook: Envie de nouveauté\u00A0?
+hook: <Je peux|On peut> enfin [t’|vous ]en parler
+engage: Qu’en [dis-tu|dites-vous]\u00A0?
+engage: Ça [te|vous] tente\u00A0?
+soft_sell: Hâte d’avoir [tes|vos] retours.
+soft_sell: <J’espère|On espère> que ça [te|vous] plaira.
+story: Hâte d’avoir [tes|vos] retours.
+remark: <J’espère|On espère> que ça [te|vous] plaira.
+save: [Enregistre|Enregistrez] ce post pour ne pas oublier.
+share: [Envoie|Envoyez] ce post à quelqu’un à qui ça plairait.
+share: [Partage|Partagez] la nouvelle autour de [toi|vous].`),
 
-export const giveaway: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{lead}. Bonne chance !',
-    'Et si c’était [ton|votre] jour de chance ? {lead}',
-    '[Tente ta|Tentez votre] chance : {lead}',
-    'À [toi|vous] de jouer : {lead}',
-    '{lead}. On croise les doigts pour [toi|vous].',
-    'Envie de gagner ? {lead}',
-    'C’est parti : {lead}',
-  ],
-  standaloneHooks: [
-    '[Tente ta|Tentez votre] chance',
-    'À [toi|vous] de jouer',
-    'Et si c’était [ton|votre] jour de chance ?',
-    'C’est l’heure du concours',
-  ],
-  closings: {
-    engage: ['Qui tente sa chance ?', 'Qui croise déjà les doigts ?'],
-    soft_sell: [
-      'Il faut bien que quelqu’un gagne, alors pourquoi pas [toi|vous] ?',
-      'En attendant le résultat, [viens|venez] découvrir le reste de <mon|notre> univers.',
-    ],
-    story: [
-      'C’est <ma|notre> façon de [te|vous] dire merci d’être là.',
-      '<J’ai|Nous avons> déjà hâte d’annoncer le résultat.',
-    ],
-    teach: [
-      'Une question sur les règles ? [Pose|Posez]-la en commentaire.',
-      '[Relis|Relisez] bien les conditions pour que [ta|votre] participation compte.',
-    ],
-  },
-  ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour penser à participer.'],
-    share: ['[Partage|Partagez] ce post avec quelqu’un qui adorerait gagner.'],
-  },
-  hashtags: ['jeuconcours'],
-};
+  restock: parseCategory(`
+hook: L’attente est terminée
+hook: Un retour qui fait plaisir
+hook: Voilà qui va faire des heureux
+hook: [Tu guettais|Vous guettiez] la nouvelle\u00A0?
+hook: Les bonnes choses finissent par revenir
+hook: ~C’est reparti
+engage: Qui attendait ça\u00A0?
+engage: Ça [te|vous] tente\u00A0?
+soft_sell: C’est le moment d’en profiter.
+remark: C’est le moment d’en profiter.
+remark: <J’avais|On avait> hâte de [te|vous] l’annoncer.
+save: [Enregistre|Enregistrez] ce post pour ne pas passer à côté.
+share: [Envoie|Envoyez] ce post à quelqu’un qui attendait ça.
+share: [Partage|Partagez] la bonne nouvelle.`),
 
-export const launch: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when} : {what}',
-    '~Roulement de tambour… {lead}',
-    'Avis aux curieux : {lead}',
-    'La bonne nouvelle du jour : {lead}',
-    '{lead}. <J’avais|Nous avions> hâte de [te|vous] le dire.',
-    'À découvrir : {lead}',
-    '[Tu connais|Vous connaissez] la nouvelle ? {lead}',
-    'Ça y est : {lead}',
-    'Impossible de garder ça pour <moi|nous> : {lead}',
-  ],
-  standaloneHooks: [
-    'À découvrir : {topic}',
-    'Zoom sur la nouveauté : {topic}',
-    'Il y a du nouveau par ici',
-    'Fin du suspense',
-    'Ce n’est plus un secret',
-    '<J’ai|Nous avons> une annonce à faire',
-  ],
-  closings: {
-    engage: [
-      'Alors, qu’en [dis-tu|dites-vous] ?',
-      'Qui a hâte de découvrir ça ?',
-      '[Ta|Votre] première impression ? <Je veux|On veut> tout savoir en commentaire.',
-    ],
-    soft_sell: [
-      'Ça [te|vous] fait de l’œil ? [Écris|Écrivez]-<moi|nous> pour en savoir plus.',
-      'Si ça [te|vous] tente, un petit message suffit.',
-    ],
-    story: [
-      '<J’espère|Nous espérons> que ça [te|vous] plaira.',
-      'Il ne manque plus qu’une chose : [ton|votre] avis.',
-    ],
-    teach: [
-      'Envie de connaître les détails ? [Pose tes|Posez vos] questions en commentaire.',
-      'Pour savoir si c’est fait pour [toi|vous], [demande|demandez]-<moi|nous> conseil.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post pour ne pas l’oublier.',
-      '[Enregistre|Enregistrez] ce post pour y penser.',
-    ],
-    share: [
-      '[Partage|Partagez] ce post avec quelqu’un qui va adorer.',
-      '[Partage|Partagez] la nouvelle autour de [toi|vous].',
-    ],
-  },
-  hashtags: [],
-};
+  lastChance: parseCategory(`
+hook: Ne [tarde|tardez] pas trop
+hook: C’est le moment de se décider
+hook: Petit rappel avant qu’il soit trop tard
+hook: [Tu hésites|Vous hésitez] encore\u00A0?
+hook: Il est encore temps
+hook: ~Avis aux retardataires
+soft_sell: Ce serait dommage de passer à côté.
+remark: Ce serait dommage de passer à côté.
+save: [Enregistre|Enregistrez] ce post pour y penser à temps.
+share: [Envoie|Envoyez] ce post à quelqu’un qui hésite encore.
+share: [Partage|Partagez] l’info autour de [toi|vous].`),
 
-export const event: IntentPatterns = {
-  leadHooks: [
-    '{when} : {what}',
-    'À vos agendas : {lead}',
-    'Au programme : {lead}',
-    'À ne pas manquer : {lead}',
-    'Ça approche : {lead}',
-    'Rien de prévu ? {lead}',
-    '{lead}. On s’y retrouve ?',
-    '{lead}. [Tu viens|Vous venez] ?',
-    '{lead}. [Note|Notez] bien la date.',
-    '{lead}. [Fais|Faites] passer le mot.',
-    '[Réserve|Réservez] la date : {lead}',
-    '{lead}. Il ne manque plus que [toi|vous].',
-    'Le prochain rendez-vous : {lead}',
-    '{lead}. <J’ai|On a> déjà hâte.',
-    'Une date à entourer : {lead}',
-    '{lead}. <Je compte|On compte> sur [toi|vous].',
-  ],
-  standaloneHooks: [
-    'Au programme : {topic}',
-    'À vos agendas',
-    'Une date à entourer',
-    'On s’y retrouve ?',
-    'Il ne manque plus que [toi|vous]',
-  ],
-  closings: {
-    engage: [
-      'Qui sera de la partie ?',
-      'Avec qui [viendrais-tu|viendriez-vous] ?',
-      '[Tu en es|Vous en êtes] ? [Fais|Faites] signe en commentaire.',
-    ],
-    soft_sell: [
-      'Ce sera un plaisir de [t’y|vous y] voir.',
-      'Envie de venir ? [Écris|Écrivez]-<moi|nous> pour les détails pratiques.',
-    ],
-    story: ['<J’espère|Nous espérons> [t’y|vous y] voir.', 'Au plaisir de [t’y|vous y] retrouver.'],
-    teach: [
-      'C’est une première pour [toi|vous] ? [Demande|Demandez]-<moi|nous> comment ça se passe.',
-      'Une question avant le jour J ? [Pose|Posez]-la en commentaire.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post pour avoir les infos le moment venu.',
-      '[Enregistre|Enregistrez] ce post pour retenir la date.',
-    ],
-    share: [
-      '[Partage|Partagez] ce post avec la personne qui [t’|vous ]accompagnera.',
-      '[Partage|Partagez] ce post avec quelqu’un qui ne doit pas rater ça.',
-    ],
-  },
-  hashtags: [],
-};
+  product: parseCategory(`
+hook: Ça pourrait bien [te|vous] plaire
+hook: Ça vaut le détour
+hook: Et si [tu te laissais|vous vous laissiez] tenter\u00A0?
+hook: Voici ce <que je|qu’on> [te|vous] propose
+hook: Ça [te|vous] tente\u00A0?
+engage: Ça [te|vous] dit\u00A0?
+engage: Qu’en [penses-tu|pensez-vous]\u00A0?
+soft_sell: Une question\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+soft_sell: Pour en savoir plus, un petit message suffit.
+remark: Pour en savoir plus, un petit message suffit.
+save: [Enregistre|Enregistrez] ce post pour le retrouver facilement.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça pourrait intéresser.
+share: Un partage, ça <m’|nous >aide beaucoup.`),
 
-export const booking: IntentPatterns = {
-  leadHooks: [
-    '{when} : {what}',
-    'À vos agendas : {lead}',
-    '~Psst… {lead}',
-    'Envie de réserver ? {lead}',
-    'Côté planning : {lead}',
-    '{lead}. Ça [te|vous] tente ?',
-    '{lead}. C’est le moment.',
-    '{lead}. [Fais|Faites] passer le mot.',
-    '[Tu attendais|Vous attendiez] le bon moment ? {lead}',
-    'À saisir : {lead}',
-    'Ça tombe bien : {lead}',
-    '{lead}. À qui le tour ?',
-    '{lead}. [Penses|Pensez]-y dès maintenant.',
-    'Bonne nouvelle : {lead}',
-    '{lead}. On cale ça ?',
-  ],
-  standaloneHooks: [
-    'C’est le moment de réserver',
-    'Le point sur le planning',
-    'À vos agendas',
-    'On cale une date ?',
-  ],
-  closings: {
-    engage: ['Qui attendait ça ?', 'Ça [t’|vous ]intéresse ? [Fais|Faites] signe en commentaire.'],
-    soft_sell: [
-      'Un petit message et on organise ça ensemble.',
-      'Pour réserver, [écris|écrivez]-<moi|nous>.',
-    ],
-    story: [
-      'Voir le planning se remplir de vos noms, c’est toujours un plaisir.',
-      '<J’ai|Nous avons> hâte de savoir qui sera au rendez-vous.',
-    ],
-    teach: [
-      'C’est une première ? [Demande|Demandez]-<moi|nous> comment ça se passe.',
-      'Le bon réflexe : s’y prendre tôt.',
-    ],
-  },
-  ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour penser à réserver.'],
-    share: ['[Partage|Partagez] ce post avec quelqu’un que ça peut intéresser.'],
-  },
-  hashtags: [],
-};
+  listing: parseCategory(`
+hook: Et si c’était la bonne adresse\u00A0?
+hook: Un bien à découvrir
+hook: [Tu cherches|Vous cherchez] dans le secteur\u00A0?
+hook: Ça mérite une visite
+hook: Une annonce à regarder de près
+hook: [Ta|Votre] recherche s’arrête peut-être ici
+hook: Et si [ton|votre] projet commençait ici\u00A0?
+hook: On visite\u00A0?
+engage: [Tu t’y verrais|Vous vous y verriez]\u00A0?
+soft_sell: Pour en savoir plus ou visiter, [écris|écrivez]-<moi|nous>.
+remark: Pour en savoir plus ou visiter, [écris|écrivez]-<moi|nous>.
+save: [Enregistre|Enregistrez] l’annonce pour la retrouver facilement.
+share: [Envoie|Envoyez] cette annonce à quelqu’un qui cherche.
+share: [Partage|Partagez] l’annonce autour de [toi|vous].`),
 
-export const hiring: IntentPatterns = {
-  leadHooks: [
-    'Et si c’était [toi|vous] ? {lead}',
-    'Envie de changement ? {lead}',
-    'L’équipe va s’agrandir : {lead}',
-    'Avis aux talents : {lead}',
-    'Avis de recherche : {lead}',
-    '{lead}. [Fais|Faites] passer le mot.',
-    '{lead}. Ça [te|vous] parle ?',
-    '{lead}. Pourquoi pas [toi|vous] ?',
-    'Une place à prendre : {lead}',
-    'Emploi : {lead}',
-    'Envie d’un nouveau défi ? {lead}',
-    'C’est officiel : {lead}',
-    'À vos CV : {lead}',
-    '[Rejoins|Rejoignez] l’aventure : {lead}',
-  ],
-  standaloneHooks: [
-    'Et si on travaillait ensemble ?',
-    'L’équipe va s’agrandir',
-    'Une place à prendre',
-    'À vos CV',
-  ],
-  closings: {
-    engage: [
-      'Un nom [te|vous] vient en tête ?',
-      'Une question sur le poste ? [Pose|Posez]-la en commentaire.',
-    ],
-    soft_sell: [
-      '[Tu te reconnais|Vous vous reconnaissez] ? [Écris|Écrivez]-<moi|nous>, faisons connaissance.',
-      'Dans le doute, [lance-toi|lancez-vous] : tout commence par une discussion.',
-    ],
-    story: [
-      'Chaque arrivée écrit un nouveau chapitre de l’aventure.',
-      '<J’ai|Nous avons> hâte de rencontrer la personne qui écrira la suite avec <moi|nous>.',
-    ],
-    teach: [
-      'Un conseil : quelques lignes sincères valent mieux qu’une lettre type.',
-      'Pour savoir à quoi ressemble une journée ici, il suffit de demander.',
-    ],
-  },
-  ctas: {
-    save: ['[Enregistre|Enregistrez] ce post pour préparer [ta|votre] candidature.'],
-    share: [
-      '[Partage|Partagez] cette annonce : la bonne personne est peut-être dans [tes|vos] contacts.',
-    ],
-  },
-  hashtags: ['recrutement', 'emploi'],
-};
+  booking: parseCategory(`
+hook: C’est le moment de réserver
+hook: Il y a de la place pour [toi|vous]
+hook: [Tu comptais|Vous comptiez] réserver\u00A0?
+hook: Bonne nouvelle côté planning
+hook: Ça tombe peut-être à pic
+hook: Pas encore réservé\u00A0?
+hook: Un petit point sur les disponibilités
+engage: Ça intéresse quelqu’un\u00A0?
+soft_sell: Pour réserver, un message suffit.
+soft_sell: Ça [t’|vous ]intéresse\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+remark: Ça [t’|vous ]intéresse\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+remark: Pour réserver, un message suffit.
+save: [Enregistre|Enregistrez] ce post pour y penser.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça pourrait intéresser.
+share: [Partage|Partagez] l’info autour de [toi|vous].`),
 
-export const product: IntentPatterns = {
-  leadHooks: [
-    '{lead}. Ça [te|vous] tente ?',
-    '{lead}. Ça [te|vous] dit ?',
-    'À découvrir : {lead}',
-    'Ça devrait [te|vous] plaire : {lead}',
-    '~Psst… {lead}',
-    '<Ma|Notre> suggestion : {lead}',
-    'Une idée pour [toi|vous] : {lead}',
-    '{lead}. [Penses|Pensez]-y.',
-    'En ce moment : {lead}',
-    'Ça vaut le coup d’œil : {lead}',
-    '{lead}. Avis aux amateurs.',
-    '~{lead}. <Je dis ça, je dis rien|On dit ça, on dit rien>.',
-    'Coup de projecteur : {lead}',
-    '{lead}. Et si c’était pour [toi|vous] ?',
-    'À l’honneur : {lead}',
-  ],
-  standaloneHooks: [
-    'À découvrir : {topic}',
-    'Ça devrait [te|vous] plaire',
-    'Ça vaut le coup d’œil',
-    'À ajouter à [ta|votre] liste',
-    '<Ma|Notre> suggestion du moment',
-  ],
-  closings: {
-    engage: [
-      'Alors, qu’en [dis-tu|dites-vous] ?',
-      'Ça [t’|vous ]intéresse ? [Dis|Dites]-le en commentaire.',
-    ],
-    soft_sell: [
-      'Envie d’en savoir plus ? Un petit message suffit.',
-      'Une envie, une question ? [Écris|Écrivez]-<moi|nous>.',
-    ],
-    story: [
-      '<J’espère|Nous espérons> que ça [te|vous] plaira.',
-      'Si ça [te|vous] tente, [fais|faites]-<moi|nous> signe.',
-    ],
-    teach: [
-      'Pour savoir si c’est fait pour [toi|vous], [demande|demandez]-<moi|nous> conseil.',
-      'Une question avant de [te|vous] décider ? [Pose|Posez]-la en commentaire.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Enregistre|Enregistrez] ce post pour le retrouver au bon moment.',
-      '[Enregistre|Enregistrez] ce post pour garder l’info sous la main.',
-    ],
-    share: ['[Partage|Partagez] ce post avec quelqu’un à qui ça plairait.'],
-  },
-  hashtags: [],
+  course: parseCategory(`
+hook: Et si [tu te lançais|vous vous lanciez]\u00A0?
+hook: Envie d’essayer\u00A0?
+hook: Ça [te|vous] dirait de participer\u00A0?
+hook: C’est l’occasion de découvrir
+hook: On tente l’expérience\u00A0?
+engage: Qui est de la partie\u00A0?
+engage: Ça [te|vous] tente\u00A0?
+soft_sell: Infos et inscriptions en message privé.
+soft_sell: Pour réserver une place, [écris|écrivez]-<moi|nous>.
+story: <J’ai|On a> hâte de [t’|vous ]y retrouver.
+remark: <J’ai|On a> déjà hâte d’y être.
+save: [Enregistre|Enregistrez] ce post pour garder les infos sous la main.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça tenterait.
+share: [Partage|Partagez] l’info autour de [toi|vous].`),
+
+  event: parseCategory(`
+hook: Un rendez-vous à ne pas manquer
+hook: On s’y retrouve\u00A0?
+hook: [Tu as|Vous avez] quelque chose de prévu\u00A0?
+hook: Voici le programme
+hook: Ça [te|vous] dit de venir\u00A0?
+engage: Qui sera là\u00A0?
+soft_sell: Au plaisir de [t’|vous ]y voir.
+story: <J’ai|On a> déjà hâte d’y être.
+remark: Au plaisir de [t’|vous ]y voir.
+save: [Enregistre|Enregistrez] ce post pour ne pas oublier la date.
+share: [Envoie|Envoyez] ce post à la personne qui [t’|vous ]accompagnera.
+share: [Partage|Partagez] l’info autour de [toi|vous].`),
+
+  giveaway: parseCategory(`
+hook: Et si c’était [ton|votre] jour de chance\u00A0?
+hook: À [toi|vous] de jouer
+hook: Place au concours
+hook: Envie de tenter [ta|votre] chance\u00A0?
+hook: Et pourquoi pas [toi|vous]\u00A0?
+hook: ~Qui dit concours dit cadeau
+engage: Qui participe\u00A0?
+soft_sell: Bonne chance à tout le monde.
+remark: Bonne chance à tout le monde.
+save: [Enregistre|Enregistrez] ce post pour penser à participer.
+share: [Envoie|Envoyez] ce post à quelqu’un qui aimerait gagner.
+share: [Partage|Partagez] le concours autour de [toi|vous].
+tag: jeuconcours`),
+
+  invitation: parseCategory(`
+hook: À noter dans [ton|votre] agenda
+hook: <Je [te|vous] donne|On [te|vous] donne> rendez-vous
+hook: Un bon moment en perspective
+hook: Ça [te|vous] dit\u00A0?
+hook: <Je [t’|vous ]attends|On [t’|vous ]attend>
+hook: [Tu seras|Vous serez] de la partie\u00A0?
+engage: Qui sera là\u00A0?
+soft_sell: Au plaisir de [t’|vous ]y voir.
+remark: Au plaisir de [t’|vous ]y voir.
+save: [Enregistre|Enregistrez] ce post pour garder les infos sous la main.
+share: [Envoie|Envoyez] ce post à quelqu’un qui aimerait venir.
+share: [Partage|Partagez] l’info autour de [toi|vous].`),
+
+  goods: parseCategory(`
+hook: Ça devrait [te|vous] plaire
+hook: Ça mérite un coup d’œil
+hook: <J’ai|On a> pensé à [toi|vous]
+hook: Avis aux amateurs
+engage: Ça [te|vous] tente\u00A0?
+soft_sell: Une question\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+remark: Pour en savoir plus, un petit message suffit.
+save: [Enregistre|Enregistrez] ce post pour le retrouver facilement.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça pourrait intéresser.
+share: Un partage, ça <m’|nous >aide beaucoup.`),
+
+  promotion: parseCategory(`
+hook: Ça pourrait [t’|vous ]intéresser
+hook: C’est peut-être pour [toi|vous]
+hook: Ne [passe|passez] pas à côté
+hook: <J’ai|On a> quelque chose à [te|vous] proposer
+hook: Ça [te|vous] dirait\u00A0?
+hook: Au cas où ça [t’|vous ]aurait échappé
+hook: Il fallait <que je|qu’on> [t’|vous ]en parle
+hook: [Tu es|Vous êtes] au courant\u00A0?
+hook: À ne pas manquer
+hook: Avis aux intéressés
+hook: [Jette|Jetez] un œil à ça
+hook: Voilà qui pourrait [te|vous] tenter
+engage: Ça [te|vous] tente\u00A0?
+soft_sell: Une question\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+remark: Pour en savoir plus, un petit message suffit.
+save: [Enregistre|Enregistrez] ce post pour garder les infos sous la main.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça pourrait intéresser.
+share: [Partage|Partagez] l’info autour de [toi|vous].`),
+
+  newContent: parseCategory(`
+hook: Il y a du nouveau à découvrir
+hook: <J’espère|On espère> que ça [te|vous] plaira
+hook: <Je [t’|vous ]ai|On [t’|vous ]a> préparé quelque chose
+hook: De quoi occuper [ta|votre] prochaine pause
+hook: Au cas où ça [t’|vous ]aurait échappé
+hook: <J’avais|On avait> hâte de [t’|vous ]en parler
+hook: [Installe-toi|Installez-vous] confortablement
+hook: Ça devrait [t’|vous ]intéresser
+hook: À découvrir tranquillement
+hook: Voilà ce qui <m’a|nous a> pris du temps
+hook: À ajouter à [ta|votre] liste
+hook: C’est tout frais
+engage: Hâte de savoir ce que [tu en penses|vous en pensez].
+remark: Hâte d’avoir [tes|vos] retours.
+save: [Enregistre|Enregistrez] ce post pour y revenir à tête reposée.
+share: [Envoie|Envoyez] ce post à quelqu’un que le sujet intéresse.
+share: Un partage, ça <m’|nous >aide beaucoup.`),
+
+  hiring: parseCategory(`
+hook: Et si on travaillait ensemble\u00A0?
+hook: Envie de <me|nous> rejoindre\u00A0?
+hook: Il y a une place à prendre
+hook: [Ton|Votre] prochain poste est peut-être ici
+hook: <J’ai|On a> besoin de renfort
+hook: [Tu cherches|Vous cherchez] un poste\u00A0?
+engage: Ça [t’|vous ]intéresse\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+soft_sell: Ça [t’|vous ]intéresse\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
+remark: Pour postuler ou en savoir plus, [écris|écrivez]-<moi|nous>.
+save: [Enregistre|Enregistrez] l’annonce si le poste [t’|vous ]intéresse.
+share: [Tu connais|Vous connaissez] la bonne personne\u00A0? [Partage|Partagez] l’annonce.
+share: Merci de partager autour de [toi|vous].
+tag: recrutement`),
+
+  callout: parseCategory(`
+hook: <J’ai|On a> besoin de [toi|vous]
+hook: <Je lance|On lance> un petit appel
+hook: [Tu peux|Vous pouvez] peut-être <m’|nous >aider
+hook: <J’ai|On a> un service à [te|vous] demander
+engage: Un message privé, et on en discute.
+soft_sell: Un message privé, et on en discute.
+remark: Un message privé, et on en discute.
+save: [Enregistre|Enregistrez] ce post pour y repenser.
+share: Merci de partager autour de [toi|vous].`),
+
+  recruitment: parseCategory(`
+hook: Et si c’était [toi|vous]\u00A0?
+hook: L’appel est lancé
+hook: <Je compte|On compte> sur le bouche-à-oreille
+hook: [Tu connais|Vous connaissez] peut-être quelqu’un
+hook: [Fais|Faites] passer le mot
+hook: Quelqu’un [te|vous] vient à l’esprit\u00A0?
+hook: <Je fais|On fait> appel à [ton|votre] réseau
+hook: La recherche est lancée
+hook: Ça pourrait [t’|vous ]intéresser
+hook: [Parles|Parlez]-en autour de [toi|vous]
+hook: Une petite annonce à faire circuler
+hook: <Je tente ma|On tente notre> chance ici
+remark: Pour en savoir plus, un petit message suffit.
+save: [Enregistre|Enregistrez] ce post pour y repenser.
+share: Merci de partager autour de [toi|vous].`),
 };

@@ -12,9 +12,9 @@ biscottificio, bakery`),
     topics: splitList(`
 pane, focaccia, cornetti, crostata, biscotti, impasto, torta, farina, lievitati, vetrina`),
     hashtags: {
-      large: ['artebianca', 'forno', 'bakery', 'lievitati', 'dolciesalati'],
+      large: ['artebianca', 'forno', 'bakery', 'fornai', 'artigianidelgusto'],
       medium: [
-        'appenasfornato',
+        'panificiopasticceria',
         'maniinpasta',
         'fornoartigianale',
         'prodottidaforno',
@@ -22,7 +22,7 @@ pane, focaccia, cornetti, crostata, biscotti, impasto, torta, farina, lievitati,
       ],
       small: [
         'profumodiforno',
-        'sfornatooggi',
+        'vitadafornaio',
         'vitadilaboratorio',
         'passioneartebianca',
         'bontadalforno',
@@ -90,8 +90,8 @@ espresso bar, bar di quartiere`),
 caffè, espresso, cappuccino, latte art, colazione, chicchi di caffè, moka, caffè freddo, bancone,
 tavolini`),
     hashtags: {
-      large: ['caffe', 'caffetteria', 'barista', 'pausacaffe', 'coffeetime'],
-      medium: ['buoncaffe', 'amantidelcaffe', 'caffeitaliano', 'tazzinadicaffe', 'caffealbar'],
+      large: ['caffe', 'caffetteria', 'barista', 'baritaliano', 'mondobar'],
+      medium: ['buoncaffe', 'amantidelcaffe', 'caffeitaliano', 'vitadabar', 'caffealbar'],
       small: [
         'culturadelcaffe',
         'vitadabarista',
@@ -161,7 +161,13 @@ ristorante pizzeria`),
     topics: splitList(`
 piatto del giorno, antipasti, primi piatti, risotto, pesce, carne, dolce, sala, menù, brigata`),
     hashtags: {
-      large: ['ristorante', 'ristoranti', 'gastronomia', 'mangiarebene', 'buoncibo'],
+      large: [
+        'ristorante',
+        'mondoristorazione',
+        'gastronomia',
+        'ristoratori',
+        'ristorantiitaliani',
+      ],
       medium: ['buonacucina', 'ristorazione', 'dovemangiare', 'buonatavola', 'mangiarefuori'],
       small: [
         'piaceridellatavola',
@@ -232,19 +238,19 @@ cucina italiana`),
     topics: splitList(`
 pasta, verdure, sugo, risotto, insalata, zuppa, erbe aromatiche, ingredienti, arrosto, cena`),
     hashtags: {
-      large: ['ricette', 'fattoincasa', 'cucinare', 'ricetta', 'incucina'],
+      large: ['cucina', 'foodblog', 'cucinare', 'foodbloggeritaliani', 'incucina'],
       medium: [
         'cucinacasalinga',
         'passionecucina',
         'cucinarechepassione',
         'cucinaconme',
-        'ideeincucina',
+        'amocucinare',
       ],
       small: [
         'cucinadituttiigiorni',
         'aifornelli',
-        'trucchiincucina',
-        'ricettedicasa',
+        'vitaincucina',
+        'cucinadicasa',
         'cucinareacasa',
       ],
     },
@@ -309,8 +315,8 @@ fitness coach, centro fitness, bodybuilding, allenamento a casa, gym`),
     topics: splitList(`
 allenamento, pesi, squat, manubri, riscaldamento, piegamenti, cardio, plank, stretching, recupero`),
     hashtags: {
-      large: ['fitness', 'allenamento', 'palestra', 'sport', 'workout'],
-      medium: ['fitnessitalia', 'allenarsi', 'attivitafisica', 'informa', 'eserciziofisico'],
+      large: ['fitness', 'allenamento', 'palestra', 'sport', 'movimento'],
+      medium: ['fitnessitalia', 'allenarsi', 'attivitafisica', 'mondofitness', 'eserciziofisico'],
       small: [
         'allenarsibene',
         'costanzaeimpegno',
@@ -381,8 +387,8 @@ ashtanga, yin yoga, yogi, yogini, yoga e meditazione`),
 asana, respiro, meditazione, equilibrio, saluto al sole, savasana, tappetino, lezione di yoga,
 flessibilità, rilassamento`),
     hashtags: {
-      large: ['yoga', 'benessere', 'asana', 'yogaitalia', 'namaste'],
-      medium: ['yogapertutti', 'praticayoga', 'lezionidiyoga', 'consapevolezza', 'yogaognigiorno'],
+      large: ['yoga', 'benessere', 'asana', 'yogaitalia', 'mondoyoga'],
+      medium: ['yogapertutti', 'praticayoga', 'yogaitaliano', 'consapevolezza', 'yogaognigiorno'],
       small: ['sultappetino', 'yogaquotidiano', 'passioneyoga', 'yogaerespiro', 'vivereloyoga'],
     },
     angles: parseAngles(`
@@ -447,10 +453,10 @@ make-up, make-up artist, consulente di bellezza, bioprofumeria`),
 pelle, skincare, siero, crema viso, trucco, rossetto, pennelli, maschera viso, pulizia del viso,
 protezione solare`),
     hashtags: {
-      large: ['estetica', 'cosmesi', 'beautyroutine', 'skincare', 'beautycare'],
+      large: ['estetica', 'cosmesi', 'bellezza', 'mondobeauty', 'beautycare'],
       medium: [
-        'curadellapelle',
-        'consiglidibellezza',
+        'curadise',
+        'passionebeauty',
         'bellezzaebenessere',
         'beautyitalia',
         'prendersicuradise',
@@ -524,14 +530,14 @@ salone di acconciature, parrucchiera a domicilio`),
     topics: splitList(`
 taglio, colore, schiariture, ricci, acconciatura, frangia, piega, trecce, caschetto, cambio look`),
     hashtags: {
-      large: ['capelli', 'parrucchieri', 'hairstyle', 'hairstylist', 'haircare'],
+      large: ['capelli', 'parrucchieri', 'parrucchiere', 'hairstylist', 'haircare'],
       medium: ['curadeicapelli', 'capellisani', 'capellibelli', 'hairitalia', 'modacapelli'],
       small: [
         'mondocapelli',
         'passionecapelli',
         'vitadasalone',
         'capellicurati',
-        'ispirazionecapelli',
+        'parrucchieriitaliani',
       ],
     },
     angles: parseAngles(`
@@ -595,9 +601,15 @@ stilista, fashion stylist, fashion blogger, abbigliamento vintage, vestiti, fash
     topics: splitList(`
 look del giorno, abito, camicia, jeans, giacca, accessori, scarpe, maglieria, tessuti, camerino`),
     hashtags: {
-      large: ['abbigliamento', 'stile', 'outfit', 'look', 'tendenze'],
-      medium: ['consiglidistile', 'ideeoutfit', 'stilepersonale', 'tendenzemoda', 'modaestile'],
-      small: ['vestirebene', 'ispirazionemoda', 'stilequotidiano', 'questionedistile', 'ideelook'],
+      large: ['abbigliamento', 'stile', 'modaitalia', 'moda', 'vestire'],
+      medium: ['passionemoda', 'mondomoda', 'stilepersonale', 'amolamoda', 'modaestile'],
+      small: [
+        'vestirebene',
+        'vestireconstile',
+        'stilequotidiano',
+        'questionedistile',
+        'modaquotidiana',
+      ],
     },
     angles: parseAngles(`
 teach: armadio, acquisti, abbinamenti
@@ -662,9 +674,9 @@ pelletteria, amigurumi`),
 creazione, laboratorio, materiali, attrezzi, lavorazione, dettagli, pezzo unico, regalo,
 banco da lavoro, rifiniture`),
     hashtags: {
-      large: ['artigianato', 'fattoamano', 'handmade', 'creazioni', 'fattoamanoconamore'],
+      large: ['artigianato', 'fattoamano', 'handmade', 'creazioni', 'artigiani'],
       medium: [
-        'pezziunici',
+        'artigianatoitaliano',
         'lavorazioneartigianale',
         'creazioniartigianali',
         'artigianatoartistico',
@@ -740,8 +752,8 @@ corsi di disegno, studio d'arte`),
 schizzo, illustrazione, tela, acquerello, pennelli, tavolozza, ritratto, taccuino, disegno,
 opera in corso`),
     hashtags: {
-      large: ['artista', 'disegno', 'artwork', 'creativita', 'artisti'],
-      medium: ['operadarte', 'artistiitaliani', 'artivisive', 'artistiemergenti', 'studiodarte'],
+      large: ['artista', 'arteitaliana', 'arte', 'creativita', 'mondoarte'],
+      medium: ['mondodellarte', 'artistiitaliani', 'artivisive', 'passionearte', 'studiodarte'],
       small: [
         'processocreativo',
         'vitadartista',
@@ -813,9 +825,9 @@ shooting, photographer`),
 ritratto, servizio fotografico, luce naturale, fotocamera, tramonto, paesaggio, bianco e nero,
 postproduzione, album, inquadratura`),
     hashtags: {
-      large: ['scatti', 'shooting', 'photographer', 'immagini', 'photoshoot'],
+      large: ['scatti', 'fotografia', 'fotografiaitaliana', 'immagini', 'fotografi'],
       medium: [
-        'serviziofotografico',
+        'mondofotografia',
         'passionefotografia',
         'fotografiitaliani',
         'fotografare',
@@ -892,14 +904,14 @@ soggiorno, camera da letto, divano, illuminazione, tende, tappeto, pareti, mobil
 angolo lettura`),
     hashtags: {
       large: ['arredamento', 'interiordesign', 'homedecor', 'interni', 'arredo'],
-      medium: ['arredamentointerni', 'arredarecasa', 'ideearredo', 'casadolcecasa', 'ideecasa'],
-      small: [
-        'consiglidiarredo',
-        'casaaccogliente',
-        'ispirazionicasa',
-        'arredareconstile',
-        'abitarebene',
+      medium: [
+        'arredamentointerni',
+        'arredarecasa',
+        'designdinterni',
+        'casadolcecasa',
+        'passionecasa',
       ],
+      small: ['mondoarredo', 'casaaccogliente', 'viverelacasa', 'arredareconstile', 'abitarebene'],
     },
     angles: parseAngles(`
 teach: tende, finestra, tessili
@@ -962,13 +974,13 @@ paesaggista, urban jungle, orto, pollice verde`),
     topics: splitList(`
 piante da interno, vasi, foglie, talee, fiori, piante grasse, monstera, giardino, balcone, rinvaso`),
     hashtags: {
-      large: ['piante', 'giardinaggio', 'giardino', 'verde', 'plantlover'],
+      large: ['piante', 'giardinaggio', 'giardino', 'verde', 'mondoverde'],
       medium: ['polliceverde', 'passionepiante', 'pianteefiori', 'botanica', 'amolepiante'],
       small: [
         'curadellepiante',
         'angoloverde',
         'viverenelverde',
-        'consiglidigiardinaggio',
+        'passioneverde',
         'vitatralepiante',
       ],
     },
@@ -1035,7 +1047,7 @@ cane, gatto, cucciolo, passeggiata, giochi, pisolino, premietti, coccole, spazzo
     hashtags: {
       large: ['animali', 'pets', 'amicia4zampe', 'petlovers', 'animalidomestici'],
       medium: [
-        'caniegatti',
+        'mondoanimale',
         'amiciaquattrozampe',
         'benessereanimale',
         'pelosetti',
@@ -1181,19 +1193,19 @@ tour operator, viaggi su misura, viaggi di gruppo, zaino in spalla`),
     topics: splitList(`
 mare, montagna, città, borgo, valigia, panorama, mercato locale, albergo, treno, itinerario`),
     hashtags: {
-      large: ['viaggiare', 'vacanze', 'turismo', 'viaggiatori', 'inviaggio'],
+      large: ['viaggiare', 'viaggi', 'turismo', 'viaggiatori', 'inviaggio'],
       medium: [
         'viaggiarechepassione',
         'amoviaggiare',
-        'consiglidiviaggio',
+        'viaggiatoriitaliani',
         'vogliadiviaggiare',
         'ingiroperilmondo',
       ],
       small: [
-        'ideediviaggio',
+        'vitainviaggio',
         'prossimameta',
         'vogliadipartire',
-        'ispirazionidiviaggio',
+        'passioneviaggi',
         'valigiapronta',
       ],
     },
@@ -1259,7 +1271,13 @@ mercato immobiliare, studio immobiliare, intermediazione immobiliare, property f
 casa, appartamento, facciata, chiavi, terrazzo, vista, quartiere, visita, planimetria, trasloco`),
     hashtags: {
       large: ['immobiliare', 'agenziaimmobiliare', 'casa', 'realestate', 'agenteimmobiliare'],
-      medium: ['immobili', 'mercatoimmobiliare', 'consulenzaimmobiliare', 'casanuova', 'cercocasa'],
+      medium: [
+        'immobili',
+        'mercatoimmobiliare',
+        'consulenzaimmobiliare',
+        'settoreimmobiliare',
+        'immobiliareitalia',
+      ],
       small: [
         'mondoimmobiliare',
         'cambiarecasa',
@@ -1340,10 +1358,10 @@ scrivania`),
         'strategiadigitale',
       ],
       small: [
-        'consiglidimarketing',
+        'mondomarketing',
         'marketingperpmi',
         'comunicarebene',
-        'pilloledimarketing',
+        'marketingecomunicazione',
         'marketingpratico',
       ],
     },
@@ -1409,7 +1427,7 @@ scrittore, scrittrice, romanzi`),
 libri, romanzo, lettura in corso, scaffali, copertina, poesia, classici, biblioteca, pagine,
 libri da leggere`),
     hashtags: {
-      large: ['libri', 'leggere', 'lettura', 'libro', 'bookstagram'],
+      large: ['libri', 'leggere', 'lettura', 'mondodeilibri', 'bookstagram'],
       medium: ['bookstagramitalia', 'leggerechepassione', 'amoleggere', 'lettori', 'letteratura'],
       small: [
         'vitadalettori',

@@ -1,13 +1,6 @@
 import type { Calendar, Grammar, VoiceMarkers } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
 
-// Italian omits subject pronouns, so a conjugated verb also starts a clause.
-const subjectOpeners = splitList(`
-^io, ^noi, ^tu, ^voi, ^lui, ^lei, ^ho, ^abbiamo, ^sono, ^siamo, ^sto, ^stiamo, ^sarò, ^saremo,
-^sarà, ^c'è, ^ci sono, ^ci sarà, ^ci ho, ^mi ha, ^mi sono, ^mi sento, ^è stato, ^è stata, ^ecco,
-^oggi ho, ^oggi abbiamo, ^ora sono, ^adesso, ^cerchiamo, ^apriamo, ^riapriamo, ^chiudiamo,
-^torniamo`);
-
 export const grammar: Grammar = {
   stopWords: splitList(`
 il, lo, la, i, gli, le, l, un, uno, una, di, d, a, ad, da, in, con, su, per, tra, fra, del,
@@ -18,29 +11,7 @@ loro, mi, ti, ci, c, vi, si, ne, mio, mia, miei, mie, tuo, tua, tuoi, tue, suo, 
 nostra, nostri, nostre, vostro, vostra, vostri, vostre, questo, questa, questi, queste, quello,
 quella, ogni, tutto, tutta, tutti, tutte, sono, siamo, ho, hai, ha, abbiamo, avete, hanno,
 senza, fino, enorme`),
-  subjectOpeners,
-  sentenceOpeners: [
-    ...subjectOpeners,
-    ...splitList(`
-^grazie, ^scusate, ^scusa, ^ci scusiamo, ^mi scuso, ^mi dispiace, ^ci dispiace, ^venite,
-^vieni, ^passate, ^prenota*, ^ordina, ^ordinate, ^scrivi*, ^scrivete*, ^chiama, ^chiamate*,
-^contatta*, ^manda, ^mandate*, ^invia, ^inviate, ^iscriv*, ^iscrizion*, ^portate, ^provate,
-^usa, ^usate, ^aggiungi, ^metti, ^evita, ^ricorda*, ^tagga*, ^commenta*, ^ditemi, ^diteci,
-^fatemi, ^fateci, ^vi aspett*, ^ti aspett*, ^ci vediamo, ^non vedo, ^non vediamo,
-^non ci credo, ^link in, ^posti limitati, ^ingresso, ^info, ^si riapre, ^spero, ^speriamo,
-^che emozione, ^che soddisfazione, ^estrazione, ^controllate, ^evitate, ^mettete, ^lasciate,
-^tenete, ^approfitta*, ^affrettatevi, ^per info, ^mi raccomando, ^complimenti, ^ne è valsa,
-^non so, ^vorrei, ^devo, ^dobbiamo, ^ci mancher*, ^mi mancher*, ^ora ho, ^ora abbiamo,
-^auguri`),
-  ],
-  runOnOpeners: splitList(`
-^link in bio, ^scrivetemi, ^scriveteci, ^scrivimi, ^scrivici, ^contattaci, ^contattateci,
-^prenota ora, ^prenota subito, ^vi aspettiamo, ^vi aspetto, ^ti aspettiamo, ^ti aspetto,
-^venite a, ^passate a, ^scusate il, ^scusate per, ^ci scusiamo, ^grazie a tutti,
-^grazie di cuore, ^grazie mille, ^grazie di tutto, ^estrazione il, ^posti limitati,
-^ingresso libero, ^prenotazione obbligatoria, ^fatemi sapere, ^fateci sapere, ^che ne pensate,
-^che ne dite, ^non vedo l'ora, ^non vediamo l'ora, ^mandate il cv, ^mandate cv, ^inviare cv,
-^che emozione`),
+  requestOpeners: splitList('^link in bio, ^scrivetemi, ^scriveteci, ^info in dm, ^info in direct'),
   continuations: splitList(`
 ^e, ^ed, ^o, ^oppure, ^ma, ^però, ^quindi, ^perché, ^che, ^dove, ^con, ^senza, ^soprattutto,
 ^poi, ^tranne, ^come, ^anche, ^per, ^invece, ^fino, ^mentre, ^così, ^cioè, ^compres*,
@@ -48,32 +19,7 @@ senza, fino, enorme`),
   subordinators: splitList(`
 ^se, ^quando, ^dopo, ^prima di, ^siccome, ^poiché, ^visto che, ^dato che, ^anche se, ^mentre,
 ^una volta, ^a causa, ^causa, ^per, ^a partire, ^nonostante, ^invece di, ^in caso, ^in occasione`),
-  // Cues ignore accents, so "è" needs context to differ from the conjunction "e".
-  finiteVerbs: splitList(`
-^è, c'è, non è, si è, è stat*, è arrivat*, è tornat*, è pront*, è meglio, è qui, è sempre,
-è già, è online, sono, sei, siamo, siete, ho, hai, ha, abbiamo, avete, hanno, era, erano,
-sarà, saranno, saremo, sto, sta, stiamo, fa, fanno, faccio, va, vanno, può, puoi, deve, devi,
-serve, servono, basta, arriva, arrivano, torna, tornano, apre, apriamo, chiude, chiudiamo,
-inizia, resta, restano, amo, adoro, piace, cambia, aiuta, cerco, cerchiamo, manca, mancano,
-piove, voglio, sarò, starò, costano, durano, sembra, diventa, funziona, viene, vengono,
-vuole, possono, devono`),
-  questionOpeners: splitList(`
-^qual è, ^quale, ^quali, ^chi viene, ^chi vuole, ^chi di voi, ^cosa ne, ^che ne, ^cosa fate,
-^cosa fai, ^cosa state, ^cosa vorreste, ^cosa vi, ^come fate, ^come vi, ^quante volte,
-^quanti di voi, ^dove andate, preferite, preferisci, ^vi piace*, ^ti piace*, ^vi va, ^ti va,
-^vi interess*, ^avete mai, ^hai mai, ^avete consigli, ^lo sapevi, ^lo sapevate, ^sapevi,
-^sapevate, ^siete più, ^sei più, ^siete team, ^team, ^secondo voi, ^voi come, ^voi cosa,
-^voi che, ^e voi, ^e tu, ^qualcuno sa, ^qualcuno conosce, ^voi quale, ^cosa mi consigliate,
-^capita anche a voi, ^succede anche a voi, ^chi c'è$, ^chi ci sarà, ^secondo te,
-^quanto spesso, ^cosa leggete, ^cosa cucinate, ^dove mi consigliate, ^chi si sta, sì o no$,
-secondo voi$, ^a che età, ^a che ora, ^voi quant*, ^voi dove, ^sono l'unica$, ^sono l'unico$,
-*ate o no$, *ete o no$, *ite o no$, oppure no$, ^chi indovina, ^che nome, ^cosa preparo,
-^cosa faccio$, ^cosa facciamo$, ^chi altro, ^chi si ricorda, ^vi ricordate, ^vi è mai,
-^ti è mai, ^è normale$, ^solo io$, ^che dite, ^che faccio$, ^voi quando, ^voi lo, ^voi la,
-^voi li, ^voi le, ^voi ci, si può o, o è reato, ^voi riuscite, ^quanti ne, ^quante ne`),
   andWords: ['e', 'ed', '&'],
-  butWords: ['ma', 'però', 'quindi'],
-  choiceWords: ['o', 'oppure'],
   negations: splitList(`
 non, mai, nessuno, nessuna, niente, nulla`),
   nounSuffixes: ['a', 'e', 'i', 'o'],
@@ -84,10 +30,26 @@ export const calendar: Calendar = {
 lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica, gennaio, febbraio, marzo,
 aprile, maggio, giugno, luglio, agosto, settembre, ottobre, novembre, dicembre, oggi, domani,
 dopodomani, stasera, weekend, fine settimana, prossima settimana, settimana prossima, ferragosto`),
-  dateConnectors: splitList(`
-questo, questa, ogni, il, da, dal, fino, entro, solo, a, al, alle, dalle`),
   timePattern: /\b(?:alle|dalle|ore) \d{1,2}\b|\b\d{1,2}:\d\d\b|\b(?:mezzogiorno|mezzanotte)\b/i,
 };
+
+/** Excludes frequent nouns, and participles that precede their subject: "arrivate le fragole". */
+const AMBIGUOUS_VOI_VERB =
+  '(?!(?:est|pat|giorn|ser|punt|crost|insal|marmell|passeggi|arriv|torn|rientr|sforn|consegn|st|fin|usc|part|vis|vend|esaur|gratu|lim|tram|cellul|priv)[ai]te\\b)[a-z]{2,}[ai]te';
+
+const VOI_FORMS = [
+  'voi|vi|ve|vostr[oaie]|a tutt[ie](?! (?:i|gli|le) )',
+  '[a-z]+[aei]r(?<!\\b[cn]er|ser)v(?:i|el[oaie]|ene)|eccovi',
+  '[a-z]+[aei]te(?:[cmv]i|(?<!cate)ne|gli|l[oi]|(?:[cmv]|gli)el[oaie])|(?!clien|paren)[a-z]+[aei]tel[ae]',
+  '(?!(?:[cf]o?res|ag?res|ab|di|par|segr|magn|concr|discr|compl|com|mon|pin|atl|diab|ari|li|qui|rip|pr|interpr|obsol|consu)e?te\\b)[a-z]{2,}(?:ete|reste)',
+  '(?:av|er|sap|vol|pot|dov|conosc|aspett|pens)[ae]vate|fate|dite|venite|riuscite|capite|dormite',
+  // Other forms in -ate and -ite are also feminine participles or nouns, so the context decides.
+  `(?:se|che|cosa|come|dove|quando|quant[oaie]|qual[ei]|perché|mi|ci|lo|la|li|ne) ${AMBIGUOUS_VOI_VERB}`,
+  `(?<!(?:sono|state|siamo|già|appena) )${AMBIGUOUS_VOI_VERB} (?:il|l[oae]|l(?=['’])|i|gli|un[oa]?|sempre|mai|pure|subito|a [a-z]+r(?:e|[cm]i))`,
+  '(?<!\\b(?:le|mie|nostre|sue|sono|già) )(?:scusate|preferite|guardate|indovinate|pensate|votate|commentate|taggate|ricordate|evitate|approfittate)',
+  '(?<=^|[.,:!?\\n] ?)(?:non )?(?:pass|prenot|ordin|chiam|port|prov|us|lasci|controll|mand|aspett|and)ate',
+  '(?:prenot|ordin|chiam|pass)ate (?:entro|prima|presto|per tempo|in negozio|da noi|quando)|state (?:[a-z]+ndo|attent[ie])',
+];
 
 export const voiceMarkers: VoiceMarkers = {
   singular: splitList(`
@@ -102,11 +64,17 @@ boutique, agenzia, clinica, agriturismo, hotel, scuola, azienda, associazione, c
 libreria, officina, cantina, macelleria, pescheria, gastronomia, ferramenta, farmacia,
 autoscuola, vivaio, caseificio, frantoio, pub, impresa, carrozzeria, autofficina, lavanderia,
 falegnameria, pastificio, bistrot`),
+  // A verb that is also a noun or a third person ("porta", "usi") needs a context.
   informal: splitList(`
-tu, ti, tuo, tua, tuoi, tue, hai, vuoi, puoi, scrivimi, scrivici`),
+tu, ti, tuo, tua, tuoi, tue, hai, vuoi, puoi, devi, sai, se fai, stai, vai, vieni, tieni, metti,
+togli, scegli, preferisci, conosci, riesci, vedi, senti, prendi, chiedi, scrivi, bevi,
+aggiungi, pulisci, spingi, smetti, pensi, trovi, sapevi, vorresti, faresti, scrivimi, scrivici,
+chiamami, chiamaci, contattami, contattaci, dimmi, dicci, fammi, facci, mettil*, toglil*, tienil*,
+lascialo, lasciala, provalo, provala, usalo, usala, se sei, se usi, se cerchi, se compri,
+se prenoti, se porti, se lavori, ^prenota, controlla$, ^evita, ^usa, ^non usare, ^non mettere, ^non buttare,
+^non lavare, ^non lasciare, ^non comprare, ^non fare, ^non aspettare`),
   // The second address variant is "voi": posts do not use "Lei".
-  formal:
-    /\b(?:[Vv]oi|[Vv]i|[Vv]ostr[oaie]|[Ss]iete|[Aa]vete|[Vv]olete|[Pp]otete|[Vv]enite|[Ss]cusate|[Pp]referite|[Pp]renotate|[Pp]ensate|[Ss]tate [a-z]+ndo|[Ss]apevate|[Mm]andate|[Cc]ontrollate|[Rr]icordate|[Ee]vitate|[Mm]ettete|[Tt]enete|[Ss]apete|[Bb]evete|[Ll]eggete|[Cc]hiedete|[Gg]uardate|[Dd]ovete|[Ss]cegliete|[a-z]+(?:ate|ete|ite)(?:vi|ci|mi|l[oaie])|[a-z]+[aeir]reste|[Ss]crivete(?:mi|ci)?|[DdFf][ia]te(?:mi|ci)?)\b|\b(?:[Pp]ort|[Oo]rdin|[Uu]s|[Ll]asci|[Pp]rov|[Cc]hiam|[Pp]ass)ate (?:il|l[oae]|i|gli|una?|sempre|entro|a \w+r(?:e|[cm]i))\b|\b[Nn]on [a-z]+(?:ate|ete|ite) (?:il|l[oae]|i|gli|mai)\b|\ba tutt[ie](?! (?:i|gli|le) )/,
+  formal: new RegExp(`(?<![a-zà-ù])(?:${VOI_FORMS.join('|')})(?![a-zà-ù])`, 'i'),
   greetings: splitList(`
 ^ciao, ^buongiorno, ^buonasera, ^salve, ^ehi, ^hey, ^cari, ^care, ^carissim*`),
   signOffs: splitList(`

@@ -1,12 +1,9 @@
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
-import { punctuationRepairs, WEEKDAY } from './punctuation';
 
+const WEEKDAY = '(?:(?:lune|marte|mercole|giove|vener)dì|sabato|domenica)';
 const DATE_START = `(?:${WEEKDAY}|oggi|domani|stasera|quest[oa] |dal |il \\d|fino |per |tutt)`;
 const CLAUSE_START = '(^|[.!?:] |\\n)';
-/** Text with no verb yet, where a following "e" before a predicate must be "è". */
-const SUBJECT =
-  '(?:(?:[Ii]l|[Ll][oa]|[Qq]uest[oa]|[Mm]i[oa]|[Oo]gni) |[Ll]’)(?:(?!(?:è|e|ha|sono|era|sarà|resta|tra) )[^\\s.,!?:]+ ){1,5}';
 const PREDICATE =
   '(?:(?:chius|apert|pront|finit|annullat|rimandat|rinviat|spostat|gratuit|fatt|perfett|unic|divers|esaurit|inclus|obbligatori|asciutt|secc|rott|mort|mancat)[oa]|disponibile|online|gratis|importante|fondamentale|normale|meglio|qui|in (?:arrivo|offerta|vendita|ritardo|ferie))\\b';
 
@@ -20,7 +17,8 @@ const PREAMBLES = [
 
 export const spelling: Spelling = {
   abbreviations: splitList(`
-avv, arch, ca, cell, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra, tel`),
+art, l’art, all’art, dall’art, dell’art, avv, arch, ca, cad, cell, cfr, cod, c.so, d.lgs, fraz,
+loc, nr, p.zza, prof.ssa, vol, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra, tel`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     perche: 'perché',
@@ -35,7 +33,6 @@ avv, arch, ca, cell, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra,
     gia: 'già',
     giu: 'giù',
     puo: 'può',
-    pero: 'però',
     percio: 'perciò',
     cio: 'ciò',
     cioe: 'cioè',
@@ -155,7 +152,6 @@ avv, arch, ca, cell, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra,
     dv: 'dove',
     lho: 'l’ho',
     daccordo: 'd’accordo',
-    apposto: 'a posto',
     sopratutto: 'soprattutto',
     propio: 'proprio',
     pultroppo: 'purtroppo',
@@ -210,20 +206,12 @@ avv, arch, ca, cell, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra,
     [/\b(c)(?: [eè]|e)(?= (?:un|una|il|ancora|sempre|posto|tempo|da|anche|stat[oa])\b)/gi, '$1’è'],
     [/\b(quest|dell|dall|nell|sull) (?=[aeiou])/gi, '$1’'],
     [/\b([sc]e) n[ ’][eè] /g, '$1 n’è '],
-    [/ e (?=(?:finit|iniziat|cominciat)[oa](?:$|[,.!]| (?:chi|ma|e) ))/gm, ' è '],
     [/\bun po(?![a-zà-ù’])/g, 'un po’'],
-    [/ x (?<!\d x )/g, ' per '],
+    [/ x (?:(?<!\d x )|(?!\d))/g, ' per '],
     // Accents that depend on context.
     [
-      /\b(non|qual|si|mi|ti|ci|vi|che|chi|quando|perché|se|ma|ed|finalmente) e (?!come |dove |quando |perché )/gi,
+      /\b(non|qual|si|mi|ti|ci|vi|che|chi|quando|perché|se|ma|ed|finalmente) e (?!no\b|quanto |come |dove |quando |perché )/gi,
       '$1 è ',
-    ],
-    [
-      new RegExp(
-        `${CLAUSE_START}(oggi|domani|questo|questa|lui|lei|ieri|stamattina) e (?!domani|dopodomani|oggi|quell|io |l[ue]i |${WEEKDAY})`,
-        'gi',
-      ),
-      '$1$2 è ',
     ],
     [
       /(^|\s)e (?=(?:appena |finalmente |già )?(?:stat|arrivat|tornat|uscit|venut|entrat|nat|diventat|andat)[oa]\b|passat[oa] da)/g,
@@ -232,13 +220,6 @@ avv, arch, ca, cell, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra,
     [
       new RegExp(`${CLAUSE_START}e (?=ora di|tempo di|il momento|ufficiale|${PREDICATE})`, 'g'),
       '$1è ',
-    ],
-    [
-      new RegExp(
-        ` e (?=${PREDICATE}|(?:il mio|la mia|il nostro|la nostra) (?:\\S+ )?(?:preferit|passione))(?<=(?:^|[.,!?:] |quando |se |che )${SUBJECT}e )`,
-        'g',
-      ),
-      ' è ',
     ],
     [
       /\bsara(?= (?:un|una|il|chius[oa]|apert[oa]|disponibile|possibile|pront[oa]|online|presente|anche|bellissimo)\b)|\bsara\b(?<=(?:ci|non|che|chi) sara)/g,
@@ -266,36 +247,19 @@ avv, arch, ca, cell, dott, dott.ssa, es, geom, ing, pag, prof, rif, sig, sig.ra,
       /\bun (?=(?:ora|idea|amica|altra|occasione|offerta|esperienza|estetista|emozione|azienda)\b)/g,
       'un’',
     ],
+    [/\bpero\b(?<!\b(?:il|un|del|al|dal|sul|di|in|melo,|melo e) pero)/g, 'però'],
+    [/\b(com|dov) (?=era(?:no)?\b)/gi, '$1’'],
+    [/([a-zà-ù]) (?=ma (?:non|oggi|domani|purtroppo|ho|abbiamo|siamo) )/g, '$1, '],
     [/\bmezz ?ora\b/g, 'mezz’ora'],
     [/\bsi terra\b/g, 'si terrà'],
     [/\b(il|un|del|caffè o) te\b/g, '$1 tè'],
     [/\bte (?=verde|nero|caldo|freddo|matcha|o caffè)/g, 'tè '],
     [/\bsi o no\b/g, 'sì o no'],
-    // Missing punctuation between details.
-    [/ (?=grazie di tutto$)(?<=\d [a-z]+ )/gm, '. '],
-    [
-      /(\d ?(?:€|euro)) (?=posti limitati|prenotazione|visite|valid[oa] |ritiro |consegna (?:a|in) |taglie |disponibil|durata|spedisco|spediamo|ricevo )/g,
-      '$1, ',
-    ],
-    [
-      / (?=\d{3}\.?\d{3} ?(?:€|euro))(?<=(?:terrazzo|balcon[ei]|giardino|garage|box|camere|mq|ascensore|cantina|auto|piano|bagni) )/g,
-      ', ',
-    ],
-    [/((?:annullat|rimandat|rinviat|chius)[oaie]) (?=ho |abbiamo |sono |siamo )/g, '$1, '],
-    [/ (?=scusate$)(?<=[a-zà-ù\d] )/gm, ', '],
-    [/(benvenut[oa] (?:a )?[a-z]+) (?=(?:la nostra|il nostro) )/gi, '$1, '],
-    [/^(giveaway|contest) (?=\d|in palio|vinci)/gi, '$1: '],
     [
       /\b(dal|il) 1 (?=gennaio|febbraio|marzo|aprile|maggio|giugno|luglio|agosto|[a-z]+bre)/gi,
       '$1 1° ',
     ],
-    [/((?:alle|ore) \d{1,2}(?:[:.]\d\d)?) (?=\d+(?:,\d+)? ?(?:€|euro)|costo)/g, '$1, '],
-    [
-      / (?=riapriamo|si riapre)(?<=[a-zà-ù]{4} |\d )(?<!(?:quindi|però|domani|oggi|dì|sabato|finalmente) )(?<=chius.*)/g,
-      ', ',
-    ],
     [/,? \b(?:lol|omg|(?:ah){2,}a?)\b/g, ''],
-    ...punctuationRepairs,
   ],
   capitalizedWords: splitList(`
 Natale, Pasqua, Pasquetta, Capodanno, Ferragosto, Epifania, Befana, Halloween, Instagram,
@@ -317,7 +281,7 @@ Roberta, Roberto, Silvia, Simona, Simone, Sofia, Stefano, Tommaso, Valentina, Va
 Vincenzo, Guatemala, Kenya, Perù, Messico, India, Cina, Thailandia, Vietnam, Egitto, Turchia,
 Albania, Croazia, Slovenia, Austria, Olanda, Irlanda, Scozia, Norvegia, Inghilterra, America,
 Africa, Asia, Australia, Canada, Basilicata, Molise, Friuli, Maremma, Gargano, Cilento,
-Vesuvio, Elba, Ischia, Capri, Amalfi, Sorrento, Taormina, Siracusa, Messina, Trapani, Taranto,
+Vesuvio, Elba, Ischia, Capri, Amalfi, Sorrento, Taormina, Siracusa, Messina, Taranto,
 Foggia, Pescara, Ancona, Pesaro, Ravenna, Ferrara, Mantova, Cremona, Pavia, Monza, Varese,
 Novara, Vicenza, Treviso, Udine, Bolzano, Aosta, Livorno, Arezzo, Viterbo, Caserta, Cosenza,
 Sassari, Olbia, Sanremo, Trastevere, Navigli, Madrid, Siviglia, Valencia, Amsterdam, Vienna,
@@ -343,9 +307,11 @@ Chianti, Barolo`),
   capitalizedSuffixes: [],
   namePatterns: [
     /\b(?:[sml](?<=(?:taglia|alla) .)|[b-dfg](?<=(?:piano|classe|vitamina|patente) .))(?=$|[ ,.])/g,
-    /black friday|new york|cinque terre|tre cime|gran sasso|monte bianco|alto adige|\bsan [A-Za-z]+|\b(?<=(?:dott\.(?:ssa)?|signor) )[a-zà-ù]{4,}/g,
+    /black friday|new york|cinque terre|tre cime|gran sasso|monte bianco|alto adige|\bsan [A-Za-z]+|\b(?<=(?:dott\.(?:ssa)?|sig\.(?:ra)?|avv\.|signor) )[a-zà-ù]{4,}/g,
+    / (?<=\bsignora )(?:rossi|bianchi|russo|ferrari|ferri|esposito|colombo|ricci|conti|[a-z]{3,}(?:etti|elli|otti|ucci))\b/g,
     /toscana(?<=in toscana)|veneto(?<=in veneto)|svizzera(?<=in svizzera)|(?:monaco|porto)\b(?<=\ba \w+)|po\b(?<=\bsul po)/g,
     /(?:sara|chiara|alice|aurora|serena|viola|rosa|luna|franco|bruno|massimo)\b(?<=(?:grazie a|[Bb]envenut[oa](?: a)?|presento|presentiamo|si chiama|nonn[oa]|signora?) \w+)/g,
+    /\b(?:romeo|nala|simba|luna|leo|kira|rocky|birba|milo)\b(?<=(?:gatt[oa]|cane|cagnolin[oa]|smarrit[oa]) \w+)/g,
     /(?:garibaldi|mazzini|cavour|dante|verdi|manzoni|marconi|matteotti|duomo)\b(?<=(?:via|viale|piazza|corso) \w+)/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),

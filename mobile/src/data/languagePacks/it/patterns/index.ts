@@ -1,69 +1,79 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
-import { openTopic, question, tip, topic } from './conversations';
-import { factHooks } from './factHooks';
-import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { conversationPatterns } from './conversations';
+import { momentPatterns } from './moments';
+import { noticePatterns } from './notices';
+import { promotionPatterns } from './promotions';
 import { tradeHashtags } from './tradeHashtags';
+import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
-  intents: {
-    offer,
-    giveaway,
-    launch,
-    event,
-    booking,
-    hiring,
-    product,
-    showcase,
-    milestone,
-    thanks,
-    introduction,
-    wishes,
-    tip,
-    behindTheScenes,
-    anecdote,
-    question,
-    update,
-    topic,
-    openTopic,
-    notice,
-    apology,
-    setback,
-    somber,
+  categories: {
+    ...promotionPatterns,
+    ...momentPatterns,
+    ...conversationPatterns,
+    ...noticePatterns,
   },
-  factHooks,
-  tipLines: ['Una dritta in più: {tip}', 'Un consiglio in più: {tip}', 'Buono a sapersi: {tip}'],
-  defaultAddress: { social: 'informal', professional: 'informal' },
+  topicHooks: {
+    engage: ['{topic}: parliamone', '{topic}: a [te|voi] la parola', 'Tema del giorno: {topic}'],
+    soft_sell: [
+      'In primo piano: {topic}',
+      '{topic}: [ti|vi] interessa?',
+      'Potrebbe [interessarti|interessarvi]: {topic}',
+    ],
+    story: [
+      'Dal <mio|nostro> mondo: {topic}',
+      'Tema del giorno: {topic}',
+      'Intanto, da queste parti: {topic}',
+    ],
+    teach: [
+      '{topic}: un consiglio al volo',
+      '{topic}: una cosa da ricordare',
+      '{topic}: buono a sapersi',
+    ],
+    any: [
+      '{topic}: facciamo due chiacchiere',
+      '{topic}: facciamo il punto',
+      '{topic}, in poche parole',
+      '{topic}: un capitolo a parte',
+      '{topic}: c’è tanto da dire',
+      '{topic}: apriamo il discorso',
+      'Un tema che <mi|ci> sta a cuore: {topic}',
+      'Cosa <ho|abbiamo> in mente: {topic}',
+      '{topic}: uno sguardo da vicino',
+    ],
+  },
+  tipLines: ['Una dritta: {tip}', 'Un piccolo consiglio: {tip}', 'Buono a sapersi: {tip}'],
+  // `formal` selects "voi", which most ideas use, so an undetected verb rarely causes a mismatch.
+  videoLines: [
+    'È tutto nel video. Per le domande ci sono i commenti.',
+    'I dettagli sono nel video.',
+  ],
+  defaultAddress: { social: 'formal', professional: 'formal' },
   shortCtas: {
-    save: ['[Salvalo|Salvatelo] per dopo.', 'Se [vuoi|volete], [salvalo|salvatelo].'],
-    share: ['Se [ti|vi] va, [condividi|condividete].', '[Condividi|Condividete] pure.'],
+    save: ['[Salva|Salvate] il post.', 'Da salvare.'],
+    share: [
+      'Grazie a chi condivide.',
+      'Se [ti|vi] va, [condividi|condividete].',
+      '[Condividi|Condividete].',
+    ],
   },
   professionalCtas: {
-    save: ['[Salva|Salvate] il post per ritrovarlo quando serve.'],
+    save: ['Da salvare per quando servirà.'],
     share: [
+      'Se può essere utile, [condividilo|condividetelo] con la [tua|vostra] rete.',
       '[Condividi|Condividete] il post con la [tua|vostra] rete.',
-      'Può servire a qualcuno della [tua|vostra] rete? [Condividilo|Condividetelo].',
     ],
   },
   linkLines: ['Tutte le info: {link}', '[Trovi|Trovate] tutto qui: {link}'],
   locationLines: ['Dove trovar<mi|ci>: {location}', '<Mi|Ci> [trovi|trovate] qui: {location}'],
+  tradeLines,
   tradeHashtags,
-  nicheHashtags: ['{niche}italia'],
+  nicheHashtags: ['{niche}'],
   fallbackHashtags: [
     'piccoleimprese',
-    'vitaquotidiana',
-    'giornopergiorno',
-    'lavorareconpassione',
     'piccolerealta',
+    'attivitalocali',
+    'smallbusinessitalia',
+    'mestieri',
   ],
 };

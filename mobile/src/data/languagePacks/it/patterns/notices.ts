@@ -1,167 +1,144 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NOTICE_HOOKS = [
-  'Avviso: {lead}',
-  'Importante: {lead}',
-  'Attenzione: {lead}',
-  'Comunicazione di servizio: {lead}',
-  'Avviso importante: {lead}',
-  '[Ti|Vi] <avviso|avvisiamo> subito: {lead}',
-  'Una cosa importante: {lead}',
-  'Da sapere: {lead}',
-  'Ci <tengo|teniamo> ad [avvisarti|avvisarvi]: {lead}',
-  '[Prendi|Prendete] nota: {lead}',
-  'Avviso per chi <mi|ci> segue: {lead}',
-  'Un minuto di attenzione: {lead}',
-  '[Ti|Vi] <aggiorno|aggiorniamo>: {lead}',
-  'Un aggiornamento importante: {lead}',
-];
+export const noticePatterns = {
+  notice: parseCategory(`
+hook: Una cosa utile da sapere
+hook: Piccola comunicazione di servizio
+hook: Per chi se lo stesse chiedendo
+hook: Un piccolo promemoria
+hook: Buono a sapersi
+remark: Per qualsiasi dubbio, basta chiedere.
+save: [Salva|Salvate] il post per averlo sottomano.
+share: [Giralo|Giratelo] a chi può servire.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
 
-const NOTICE_TITLES = [
-  'Un avviso importante',
-  'Comunicazione di servizio',
-  'Potrebbe [riguardarti|riguardarvi]',
-  'Un minuto di attenzione',
-];
+  vacation: parseCategory(`
+hook: Per organizzarsi in tempo
+hook: Ogni tanto una pausa ci vuole
+hook: Da segnare sul calendario
+hook: Una piccola pausa in vista
+remark: A presto.
+save: [Salva|Salvate] il post come promemoria.
+share: [Giralo|Giratelo] a chi può servire.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
 
-const NOTICE_SAVE_CTAS = ['[Salva|Salvate] il post per averlo sottomano.'];
+  priceRise: parseCategory(`
+hook: Due parole sui prezzi
+hook: <Preferisco|Preferiamo> dirlo con chiarezza
+hook: Una questione di trasparenza
+hook: Perché non sia una sorpresa
+story: Grazie per la comprensione.
+remark: Grazie per la fiducia e la comprensione.
+save: [Salva|Salvate] il post per averlo sottomano.
+share: [Condividi|Condividete] il post per avvisare anche gli altri.`),
 
-const NOTICE_SHARE_CTAS = [
-  '[Condividi|Condividete] il post con chi deve saperlo.',
-  '[Condividi|Condividete] il post per far girare la voce.',
-];
+  disruption: parseCategory(`
+hook: C’è un cambio di programma
+hook: Purtroppo c’è un imprevisto
+hook: Un contrattempo da segnalare
+story: Grazie per la pazienza.
+story: Grazie per la comprensione.
+remark: Grazie per la pazienza.
+remark: Grazie per la comprensione.
+share: [Condividi|Condividete] il post per avvisare anche gli altri.
+share: [Giralo|Giratelo] a chi deve saperlo.`),
 
-const NOTICE_HASHTAGS = ['avviso', 'aggiornamento', 'comunicazionediservizio', 'infoutili'];
+  apology: parseCategory(`
+hook: <Mi|Ci> dispiace davvero
+hook: [Ti|Vi] <devo|dobbiamo> una spiegazione
+hook: <Avrei|Avremmo> voluto [darti|darvi] notizie migliori
+hook: <Preferisco|Preferiamo> dirlo con chiarezza
+story: Grazie per la comprensione.
+remark: Grazie per la comprensione.
+share: Grazie a chi vorrà condividere il messaggio.`),
 
-const SOMBER_CLOSINGS = [
-  'Grazie per aver letto queste righe.',
-  'La [tua|vostra] vicinanza conta molto.',
-];
+  setback: parseCategory(`
+hook: Non è il post che <speravo|speravamo> di scrivere
+hook: Questa non ci voleva
+hook: Non sempre va come si spera
+hook: Ci sono giorni più duri di altri
+hook: Stavolta è andata storta
+remark: Inutile negarlo, dispiace.
+share: Grazie a chi vorrà condividere.`),
 
-export const notice: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: ['Grazie per l’attenzione.', 'Per qualsiasi cosa, [lascia|lasciate] un commento.'],
-    soft_sell: [
-      'Per qualsiasi domanda, [scrivi|scrivete]<mi|ci> in privato.',
-      'Grazie, come sempre, per la fiducia.',
-    ],
-    story: [
-      'Ci <tenevo|tenevamo> a [dirtelo|dirvelo] direttamente.',
-      'Grazie, come sempre, di esserci.',
-    ],
-    teach: [
-      '[Tienine|Tenetene] conto per [organizzarti|organizzarvi].',
-      'Grazie per la comprensione.',
-    ],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: NOTICE_HASHTAGS,
-};
+  farewell: parseCategory(`
+hook: Si chiude un capitolo
+hook: Salutare non è mai facile
+hook: È il momento dei saluti
+hook: È tempo di voltare pagina
+story: Grazie di tutto.
+remark: Grazie per la strada fatta insieme.
+share: Grazie a chi vorrà condividere questo saluto.`),
 
-export const apology: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: ['Grazie per l’attenzione.', 'Per qualsiasi cosa, [lascia|lasciate] un commento.'],
-    soft_sell: [
-      'Se la cosa [ti|vi] riguarda, [scrivi|scrivete]<mi|ci> in privato.',
-      'Grazie per la pazienza.',
-    ],
-    story: [
-      '<Avrei|Avremmo> preferito dare un’altra notizia. Grazie per la pazienza.',
-      'La [tua|vostra] comprensione conta molto.',
-    ],
-    teach: ['Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.', 'Grazie per la comprensione.'],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: NOTICE_HASHTAGS,
-};
+  appeal: parseCategory(`
+hook: Serve l’aiuto di tutti
+hook: Ogni aiuto può fare la differenza
+hook: Un appello a chi legge
+hook: Per favore, un minuto di attenzione
+hook: Chi può dare una mano?
+hook: C’è bisogno di aiuto
+hook: Il passaparola può fare molto
+hook: Una richiesta che <mi|ci> sta a cuore
+remark: Grazie di cuore a chi potrà aiutare.
+share: Per favore, [condividi|condividete] il più possibile.
+share: Anche una condivisione può aiutare.`),
 
-export const setback: IntentPatterns = {
-  leadHooks: [
-    'Senza filtri: {lead}',
-    'In tutta sincerità: {lead}',
-    'Onestamente: {lead}',
-    'A cuore aperto: {lead}',
-    'Detto tra noi: {lead}',
-    'La realtà è anche questa: {lead}',
-    'Senza indorare la pillola: {lead}',
-    'Tanto vale dirlo: {lead}',
-    'Quello che si mostra meno: {lead}',
-    'Parliamoci chiaro: {lead}',
-    'Senza giri di parole: {lead}',
-    'L’altra faccia della medaglia: {lead}',
-    'Non è facile da scrivere: {lead}',
-    'Le cose come stanno: {lead}',
-  ],
-  standaloneHooks: [
-    'Oggi senza filtri',
-    'A cuore aperto',
-    'Quello che si mostra meno',
-    'Le cose come stanno',
-  ],
-  closings: {
-    engage: ['[Ti|Vi] è mai capitato?', 'Cosa [ti|vi] aiuta in momenti così?'],
-    soft_sell: [
-      'Il [tuo|vostro] sostegno conta, nei giorni sì e nei giorni no.',
-      'Grazie di esserci anche quando non è tutto rose e fiori.',
-    ],
-    story: [
-      '<Preferisco|Preferiamo> mostrare la realtà, non solo la parte bella.',
-      'Grazie di esserci anche in giornate così.',
-    ],
-    teach: [
-      'Se [hai|avete] domande, [scrivi|scrivete]<mi|ci>.',
-      'Ne <parlo|parliamo> perché può servire a qualcuno.',
-    ],
-  },
-  ctas: {
-    save: ['Se [ti|vi] va, [salva|salvate] il post.'],
-    share: ['[Condividilo|Condividetelo] con chi può capire.'],
-  },
-  hashtags: ['vitavera', 'senzafiltri', 'altiebassi', 'storievere'],
-};
+  hardship: parseCategory(`
+hook: Non è facile scriverlo
+hook: È un momento difficile
+hook: Parole che non <avrei|avremmo> voluto scrivere
+remark: Grazie a chi <mi|ci> è vicino.
+share: Grazie a chi vorrà condividere queste righe.`),
 
-export const somber: IntentPatterns = {
-  leadHooks: [
-    'Non è facile da dire: {lead}',
-    'Una nota personale: {lead}',
-    'Ci <tenevo|tenevamo> a [dirtelo|dirvelo]: {lead}',
-    'Con commozione: {lead}',
-    'A cuore aperto: {lead}',
-    'Oggi un post diverso: {lead}',
-    'A chi <mi|ci> segue: {lead}',
-    'Un messaggio importante: {lead}',
-    'Con il cuore in mano: {lead}',
-    'Parole difficili da scrivere: {lead}',
-    'In tutta sincerità: {lead}',
-    'Oggi <mi fermo|ci fermiamo> un momento: {lead}',
-    'Se [hai|avete] un istante: {lead}',
-    'Qualcosa di personale: {lead}',
-  ],
-  standaloneHooks: [
-    'Poche parole, oggi',
-    'Un messaggio personale',
-    'A chi <mi|ci> segue',
-    'Con il cuore in mano',
-  ],
-  closings: {
-    engage: SOMBER_CLOSINGS,
-    soft_sell: SOMBER_CLOSINGS,
-    story: SOMBER_CLOSINGS,
-    teach: SOMBER_CLOSINGS,
-  },
-  ctas: {
-    save: ['Se [vuoi|volete], [salva|salvate] questo messaggio.'],
-    share: ['Se [vuoi|volete], [condividi|condividete] queste righe con chi vorrebbe saperlo.'],
-  },
-  hashtags: ['pensieri', 'vitavera', 'momentidifficili', 'vicinanza'],
+  mourning: parseCategory(`
+hook: Con il cuore pieno di tristezza
+hook: È difficile trovare le parole
+hook: Il saluto più difficile
+hook: Un ricordo che resterà
+hook: Con affetto e con dolore
+hook: Certi vuoti non si colmano
+remark: Il ricordo resterà sempre con <me|noi>.
+share: Chi vuole può condividere un ricordo.
+share: Chi vuole può condividere un pensiero.`),
+
+  mishap: parseCategory(`
+hook: Questa non ci voleva
+hook: Non tutto va secondo i piani
+hook: Non è la notizia che <volevo|volevamo> dare
+hook: Purtroppo capita anche questo
+remark: <Speravo|Speravamo> andasse diversamente.
+share: Grazie a chi vorrà condividere.`),
+
+  sadNews: parseCategory(`
+hook: Non è un post facile da scrivere
+hook: <Avrei|Avremmo> voluto dare un’altra notizia
+hook: È difficile trovare le parole
+hook: Certe cose sono dure da dire
+remark: Grazie di esserci.
+share: Grazie a chi vorrà condividere queste righe.`),
+
+  announcement: parseCategory(`
+hook: Una cosa da sapere
+hook: Ci <tengo|teniamo> ad avvisare
+hook: Due righe per avvisare
+hook: Un minuto di attenzione
+hook: Potrebbe [riguardarti|riguardarvi]
+remark: Grazie per la comprensione.
+share: [Giralo|Giratelo] a chi deve saperlo.`),
+
+  serious: parseCategory(`
+hook: Ci <tenevo|tenevamo> a [dirtelo|dirvelo]
+hook: Due righe per chi <mi|ci> segue
+hook: <Volevo|Volevamo> che lo [sapessi|sapeste] da <me|noi>
+hook: Per chi ancora non lo sapesse
+hook: <Mi|Ci> sembra giusto [parlartene|parlarvene]
+hook: <Ho|Abbiamo> una notizia da [darti|darvi]
+hook: Ecco come stanno le cose
+hook: C’è una cosa che <voglio|vogliamo> [dirti|dirvi]
+hook: Per [te|voi] che <mi|ci> [leggi|leggete]
+hook: In tutta sincerità
+hook: Qualche riga da leggere con calma
+hook: Lo <scrivo|scriviamo> qui, per tutti
+remark: <Volevo|Volevamo> [tenerti|tenervi] al corrente.
+share: Grazie a chi vorrà condividere.`),
 };

@@ -1,356 +1,264 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NEWS_HOOKS = [
-  'Bella notizia: {lead}',
-  'È ufficiale: {lead}',
-  '~Psst… {lead}',
-  '{lead}. Passaparola.',
-  '~{lead}. Sì, davvero.',
-  '~[Senti|Sentite] questa: {lead}',
-  'Da non perdere: {lead}',
-];
+export const promotionPatterns = {
+  offer: parseCategory(`
+hook: Un’occasione da cogliere al volo
+hook: Buone notizie per il portafoglio
+hook: Un’offerta che merita un’occhiata
+hook: A chi non piace un buon affare?
+hook: <Ho|Abbiamo> pensato a [te|voi]
+hook: Quando si dice un’occasione
+hook: ~Ecco la scusa che mancava
+engage: Chi ne approfitta?
+engage: Che ne [dici|dite]?
+soft_sell: Se ci [stavi|stavate] pensando, è il momento giusto.
+soft_sell: Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.
+remark: Se ci [stavi|stavate] pensando, è il momento giusto.
+save: [Salva|Salvate] il post per non perdere l’occasione.
+share: [Giralo|Giratelo] a chi potrebbe approfittarne.
+share: [Mandalo|Mandatelo] a chi ama le occasioni.
+tag: promozione`),
 
-export const offer: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    'Da prendere al volo: {lead}',
-    '{lead}. [Hai|Avete] letto bene.',
-    '{lead}. È il momento di approfittarne.',
-    '{lead}. [Approfittane|Approfittatene]!',
-    'Ci [stavi|stavate] pensando? {lead}',
-    '~[Cercavi|Cercavate] una scusa? {lead}',
-    '[Aspettavi|Aspettavate] il momento giusto? {lead}',
-    'Occasione: {lead}',
-    '~{lead}. Il portafoglio ringrazia.',
-  ],
-  standaloneHooks: [
-    '{topic}: è il momento giusto',
-    'Un’occasione da prendere al volo',
-    'È il momento di approfittarne',
-    'Il portafoglio ringrazia',
-    '[Aspettavi|Aspettavate] l’occasione giusta?',
-  ],
-  closings: {
-    engage: [
-      'Chi non aspettava altro?',
-      'Allora, [ti|vi] tenta? [Scrivilo|Scrivetelo] nei commenti.',
-      'Chi è la prima persona a cui lo [dirai|direte]?',
-    ],
-    soft_sell: [
-      'Se ci [pensi|pensate] da un po’, questa è la volta buona.',
-      'Un dubbio prima di decidere? [Scrivi|Scrivete]<mi|ci> e [ti|vi] <consiglio|consigliamo> volentieri.',
-    ],
-    story: [
-      'È il <mio|nostro> modo per [dirti|dirvi] grazie di esserci.',
-      '<Avevo|Avevamo> voglia di [viziarti|viziarvi] un po’, tutto qui.',
-    ],
-    teach: [
-      'Un dubbio su come funziona? [Chiedi|Chiedete] pure nei commenti.',
-      'Per sapere cosa comprende l’offerta basta un messaggio.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Salva|Salvate] il post per non perdere l’occasione.',
-      '[Salva|Salvate] il post per avere l’offerta a portata di mano.',
-    ],
-    share: [
-      '[Condividilo|Condividetelo] con chi ha fiuto per gli affari.',
-      '[Mandalo|Mandatelo] a chi ne approfitterebbe subito.',
-    ],
-  },
-  hashtags: ['offerta'],
-};
+  launch: parseCategory(`
+hook: C’è aria di novità
+hook: Non <vedevo|vedevamo> l’ora di [dirtelo|dirvelo]
+hook: <Ho|Abbiamo> una novità per [te|voi]
+hook: Adesso è ufficiale
+hook: Finalmente si può dire
+hook: Ecco cosa bolliva in pentola
+hook: Voglia di qualcosa di nuovo?
+engage: Che ne [pensi|pensate]?
+soft_sell: Per saperne di più, [scrivi|scrivete]<mi|ci>.
+story: Che bello poterlo finalmente dire.
+teach: Domande? <Rispondo|Rispondiamo> nei commenti.
+remark: Non <vedo|vediamo> l’ora di sapere che ne [pensi|pensate].
+save: [Salva|Salvate] il post come promemoria.
+share: [Condividilo|Condividetelo] per far girare la voce.
+share: [Giralo|Giratelo] a chi può interessare.`),
 
-export const giveaway: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{lead}. In bocca al lupo!',
-    'E se fosse il [tuo|vostro] giorno fortunato? {lead}',
-    '[Tenta|Tentate] la fortuna: {lead}',
-    'Ora tocca a [te|voi]: {lead}',
-    '{lead}. Dita incrociate.',
-    'Voglia di vincere? {lead}',
-    'Si parte: {lead}',
-  ],
-  standaloneHooks: [
-    '[Tenta|Tentate] la fortuna',
-    'Ora tocca a [te|voi]',
-    'Oggi la fortuna passa di qui',
-    'Voglia di vincere?',
-  ],
-  closings: {
-    engage: ['Chi ci prova?', 'Chi ha già le dita incrociate?'],
-    soft_sell: [
-      'Qualcuno dovrà pur vincere: perché non [tu|voi]?',
-      'In attesa del risultato, [dai|date] un’occhiata a tutto il resto.',
-    ],
-    story: [
-      'È il <mio|nostro> modo per [dirti|dirvi] grazie di esserci.',
-      'Non <vedo|vediamo> l’ora di annunciare chi ha vinto.',
-    ],
-    teach: [
-      'Dubbi su come partecipare? [Chiedi|Chiedete] nei commenti.',
-      '[Rileggi|Rileggete] bene le regole, così la partecipazione è valida.',
-    ],
-  },
-  ctas: {
-    save: ['[Salva|Salvate] il post per [ricordarti|ricordarvi] di partecipare.'],
-    share: ['[Condividilo|Condividetelo] con chi vorrebbe vincere.'],
-  },
-  hashtags: ['giveawayitalia'],
-};
+  restock: parseCategory(`
+hook: L’attesa è finita
+hook: Buone notizie per chi aspettava
+hook: Certi ritorni fanno proprio piacere
+hook: Ci siamo di nuovo
+hook: Ogni tanto aspettare conviene
+hook: Una notizia che <do|diamo> volentieri
+engage: Chi non vedeva l’ora?
+engage: Chi aspettava questa notizia?
+soft_sell: Se ci [avevi|avevate] fatto un pensierino, ci siamo.
+remark: Se ci [avevi|avevate] fatto un pensierino, ci siamo.
+remark: Non <vedevo|vedevamo> l’ora di [dirtelo|dirvelo].
+save: [Salva|Salvate] il post come promemoria.
+share: [Giralo|Giratelo] a chi stava aspettando.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
 
-export const launch: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    '~Rullo di tamburi… {lead}',
-    'Ci siamo: {lead}',
-    'Non è più un segreto: {lead}',
-    '{lead}. Non <vedevo|vedevamo> l’ora di [dirtelo|dirvelo].',
-    'Da scoprire: {lead}',
-    '[Sai|Sapete] l’ultima? {lead}',
-    'Ora si può dire: {lead}',
-    '~[Indovina|Indovinate] un po’? {lead}',
-    'Notizia fresca: {lead}',
-  ],
-  standaloneHooks: [
-    'C’è aria di novità',
-    'Ora si può dire',
-    'Non è più un segreto',
-    '<Ho|Abbiamo> un annuncio da fare',
-  ],
-  closings: {
-    engage: [
-      'Allora, che ne [dici|dite]?',
-      'Chi non vede l’ora?',
-      'Prima impressione? [Scrivila|Scrivetela] nei commenti.',
-    ],
-    soft_sell: ['Per qualsiasi info, [scrivi|scrivete]<mi|ci>.', '[Ti|Vi] <aspetto|aspettiamo>.'],
-    story: [
-      'Dare notizie così è una delle parti più belle del <mio|nostro> lavoro.',
-      'Adesso manca solo una cosa: il [tuo|vostro] parere.',
-    ],
-    teach: [
-      '[Vuoi|Volete] i dettagli? [Chiedi|Chiedete] pure nei commenti.',
-      'Per capire se fa per [te|voi], [chiedi|chiedete]<mi|ci> un consiglio.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Salva|Salvate] il post per non [dimenticartene|dimenticarvene].',
-      '[Salva|Salvate] il post per ritrovarlo al volo.',
-    ],
-    share: [
-      '[Condividilo|Condividetelo] con chi deve saperlo subito.',
-      '[Condividi|Condividete] la notizia con chi apprezzerà.',
-    ],
-  },
-  hashtags: ['novita'],
-};
+  lastChance: parseCategory(`
+hook: Meglio non aspettare troppo
+hook: Ci [stai|state] ancora pensando?
+hook: È il momento di decidersi
+hook: Prima che sia troppo tardi
+hook: Chi ha tempo non aspetti tempo
+hook: ~Per chi si riduce sempre all’ultimo
+engage: Chi si fa avanti?
+soft_sell: Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.
+remark: Sarebbe un peccato arrivare tardi.
+save: [Salva|Salvate] il post come promemoria.
+share: [Giralo|Giratelo] a chi rimanda sempre.
+share: [Condividilo|Condividetelo] finché c’è tempo.`),
 
-export const event: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Da segnare in agenda: {lead}',
-    'In programma: {lead}',
-    'Da non perdere: {lead}',
-    'Ci siamo quasi: {lead}',
-    'Ancora niente in agenda? {lead}',
-    '{lead}. Ci vediamo lì?',
-    '{lead}. Ci [sarai|sarete]?',
-    '{lead}. [Segna|Segnate] la data.',
-    '{lead}. Passaparola.',
-    '[Non prendere|Non prendete] impegni: {lead}',
-    'Un invito per [te|voi]: {lead}',
-    'Prossimo appuntamento: {lead}',
-    '{lead}. Non <vedo|vediamo> l’ora.',
-    'Una data da cerchiare: {lead}',
-  ],
-  standaloneHooks: [
-    'In programma: {topic}',
-    'Da segnare in agenda',
-    'Una data da cerchiare',
-    'Ci vediamo lì?',
-    'Il prossimo appuntamento',
-  ],
-  closings: {
-    engage: [
-      'Chi ci sarà? Su la mano nei commenti.',
-      'Con chi [verresti|verreste]?',
-      '[Sei|Siete] dei nostri? [Batti|Battete] un colpo nei commenti.',
-    ],
-    soft_sell: [
-      '[Ti|Vi] va? Sarà un piacere [averti|avervi] con <me|noi>.',
-      '[Pensi|Pensate] di esserci? [Scrivi|Scrivete]<mi|ci> per i dettagli.',
-    ],
-    story: [
-      'Il bello di questi momenti sono le persone che si incontrano.',
-      'Non <vedo|vediamo> l’ora di viverlo con [te|voi].',
-    ],
-    teach: [
-      'È la prima volta? [Chiedi|Chiedete]<mi|ci> pure come funziona.',
-      'Domande? C’è spazio nei commenti.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Salva|Salvate] il post per avere le info al momento giusto.',
-      '[Salva|Salvate] il post come promemoria.',
-    ],
-    share: [
-      '[Mandalo|Mandatelo] a chi verrà con [te|voi].',
-      '[Condividilo|Condividetelo] con chi non può mancare.',
-    ],
-  },
-  hashtags: [],
-};
+  product: parseCategory(`
+hook: Potrebbe fare al caso [tuo|vostro]
+hook: Ecco cosa <ho|abbiamo> per [te|voi]
+hook: Da farci un pensierino
+hook: [Ti|Vi] <do|diamo> un’idea
+hook: Magari è proprio quello che [cerchi|cercate]
+engage: Che ne [dici|dite]?
+engage: [Ti|Vi] ispira?
+soft_sell: Per saperne di più, [scrivi|scrivete]<mi|ci>.
+soft_sell: Per qualsiasi curiosità, basta chiedere.
+remark: Per qualsiasi curiosità, basta chiedere.
+save: [Salva|Salvate] il post per ritrovarlo al volo.
+share: [Giralo|Giratelo] a chi può interessare.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
 
-export const booking: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Agenda alla mano: {lead}',
-    '~Psst… {lead}',
-    '[Volevi|Volevate] prenotare? {lead}',
-    'Occhio all’agenda: {lead}',
-    '{lead}. [Ti|Vi] interessa?',
-    '{lead}. È il momento giusto.',
-    '{lead}. Passaparola.',
-    '[Aspettavi|Aspettavate] l’occasione? {lead}',
-    'Da prendere al volo: {lead}',
-    'Tempismo perfetto: {lead}',
-    '{lead}. A chi tocca?',
-    '{lead}. Meglio pensarci ora.',
-    'Bella notizia: {lead}',
-    '{lead}. Ci organizziamo?',
-  ],
-  standaloneHooks: [
-    'È il momento di prenotare',
-    'Occhio all’agenda',
-    'Agenda alla mano',
-    'Fissiamo una data?',
-  ],
-  closings: {
-    engage: [
-      'Chi non aspettava altro?',
-      '[Ti|Vi] interessa? [Batti|Battete] un colpo nei commenti.',
-    ],
-    soft_sell: [
-      'Basta un messaggio e organizziamo tutto.',
-      'Se ci [stai|state] pensando, questo è un buon momento.',
-    ],
-    story: [
-      'Vedere l’agenda riempirsi dei vostri nomi è sempre una gioia.',
-      'Non <vedo|vediamo> l’ora di scoprire chi ci sarà.',
-    ],
-    teach: [
-      'È la prima volta? [Chiedi|Chiedete]<mi|ci> pure come funziona.',
-      'Il trucco è uno solo: muoversi per tempo.',
-    ],
-  },
-  ctas: {
-    save: ['[Salva|Salvate] il post per [ricordarti|ricordarvi] di prenotare.'],
-    share: ['[Mandalo|Mandatelo] a chi può interessare.'],
-  },
-  hashtags: [],
-};
+  listing: parseCategory(`
+hook: E se fosse il posto giusto?
+hook: Ancora in cerca del posto giusto?
+hook: Da vedere di persona
+hook: La ricerca potrebbe finire qui
+hook: Questo posto merita una visita
+hook: Un indirizzo da segnare
+hook: C’è spazio per nuovi progetti
+hook: Un annuncio da leggere fino in fondo
+engage: Potrebbe fare per [te|voi]?
+soft_sell: Per informazioni o per una visita, [scrivi|scrivete]<mi|ci>.
+remark: Per informazioni o per una visita, [scrivi|scrivete]<mi|ci>.
+save: [Salva|Salvate] l’annuncio per riguardarlo con calma.
+share: [Giralo|Giratelo] a chi sta cercando in zona.
+share: [Conosci|Conoscete] qualcuno che cerca? [Condividi|Condividete] l’annuncio.`),
 
-export const hiring: IntentPatterns = {
-  leadHooks: [
-    'E se [fossi tu|foste voi]? {lead}',
-    'Voglia di cambiare? {lead}',
-    'La squadra cresce: {lead}',
-    'Cercasi talento: {lead}',
-    'C’è posto in squadra: {lead}',
-    '{lead}. Passaparola.',
-    '{lead}. Fa per [te|voi]?',
-    '{lead}. Ci conosciamo?',
-    'Posizione aperta: {lead}',
-    'Si cresce: {lead}',
-    'Voglia di una nuova sfida? {lead}',
-    'È ufficiale: {lead}',
-    'Curriculum alla mano: {lead}',
-    '[Lavora|Lavorate] con <me|noi>: {lead}',
-  ],
-  standaloneHooks: [
-    'E se lavorassimo insieme?',
-    'La squadra cresce',
-    'C’è posto in squadra',
-    'Curriculum alla mano',
-  ],
-  closings: {
-    engage: [
-      '[Ti|Vi] viene già in mente un nome?',
-      'Domande sul ruolo? [Scrivile|Scrivetele] nei commenti.',
-    ],
-    soft_sell: [
-      '[Ti ci rivedi|Vi ci rivedete]? [Scrivi|Scrivete]<mi|ci> e conosciamoci.',
-      'Nel dubbio, [fatti|fatevi] avanti: tutto comincia da due chiacchiere.',
-    ],
-    story: [
-      'Ogni persona che arriva apre un capitolo nuovo.',
-      'Non <vedo|vediamo> l’ora di conoscere chi farà il prossimo pezzo di strada con <me|noi>.',
-    ],
-    teach: [
-      'Un consiglio: due righe sincere valgono più di una lettera standard.',
-      'Per sapere com’è una giornata qui, basta chiedere.',
-    ],
-  },
-  ctas: {
-    save: ['[Salva|Salvate] il post per preparare la candidatura.'],
-    share: [
-      '[Condividi|Condividete] l’annuncio: la persona giusta potrebbe essere tra i [tuoi|vostri] contatti.',
-    ],
-  },
-  hashtags: ['lavoraconnoi', 'offertadilavoro'],
-};
+  booking: parseCategory(`
+hook: C’è posto per [te|voi]
+hook: È un buon momento per prenotare
+hook: Buone notizie dall’agenda
+hook: [Pensavi|Pensavate] di prenotare?
+hook: Per chi non ha ancora prenotato
+hook: Fissiamo una data?
+hook: In agenda c’è ancora spazio
+engage: Chi ne approfitta?
+soft_sell: Per prenotare basta un messaggio.
+soft_sell: [Scrivi|Scrivete]<mi|ci> e ci mettiamo d’accordo.
+remark: Per prenotare basta un messaggio.
+save: [Salva|Salvate] il post come promemoria.
+share: [Giralo|Giratelo] a chi può interessare.
+share: [Mandalo|Mandatelo] a chi cercava posto.`),
 
-export const product: IntentPatterns = {
-  leadHooks: [
-    '{lead}. [Ti|Vi] tenta?',
-    '{lead}. Che ne [dici|dite]?',
-    'Da scoprire: {lead}',
-    'Potrebbe [piacerti|piacervi]: {lead}',
-    '[Ti|Vi] <segnalo|segnaliamo>: {lead}',
-    'La <mia|nostra> proposta: {lead}',
-    'Un’idea per [te|voi]: {lead}',
-    'Da mettere in lista: {lead}',
-    'Merita un’occhiata: {lead}',
-    'In evidenza: {lead}',
-    '~{lead}. <Io la butto|Noi la buttiamo> lì.',
-    'Da segnare: {lead}',
-    '{lead}. E se facesse per [te|voi]?',
-    '[Ti|Vi] interessa? {lead}',
-  ],
-  standaloneHooks: [
-    'Potrebbe [piacerti|piacervi]',
-    'Merita un’occhiata',
-    'Da mettere in lista',
-    'La <mia|nostra> proposta di oggi',
-  ],
-  closings: {
-    engage: ['Allora, [ti|vi] ispira?', 'Che [te|ve] ne pare?'],
-    soft_sell: [
-      'Per saperne di più basta un messaggio.',
-      'Per qualsiasi domanda, [scrivi|scrivete]<mi|ci> pure.',
-    ],
-    story: [
-      'Ci <metto|mettiamo> tanta cura, e <spero|speriamo> che si veda.',
-      'È il genere di cose che <mi|ci> piace [proporti|proporvi].',
-    ],
-    teach: [
-      'Per capire se fa per [te|voi], [chiedi|chiedete]<mi|ci> un consiglio.',
-      'Un dubbio prima di scegliere? [Scrivilo|Scrivetelo] nei commenti.',
-    ],
-  },
-  ctas: {
-    save: [
-      '[Salva|Salvate] il post per ritrovarlo al momento giusto.',
-      'Se [ti|vi] interessa, [salva|salvate] il post.',
-    ],
-    share: ['[Mandalo|Mandatelo] a chi cerca proprio questo.'],
-  },
-  hashtags: [],
+  course: parseCategory(`
+hook: [Ti|Vi] va di provare?
+hook: Un po’ di tempo ben speso
+hook: L’occasione giusta per provare
+hook: C’è sempre qualcosa da imparare
+hook: Voglia di mettersi in gioco?
+engage: Chi si unisce?
+engage: Chi ci sta?
+soft_sell: Per partecipare basta un messaggio.
+soft_sell: Per info e iscrizioni, [scrivi|scrivete]<mi|ci>.
+story: Non <vedo|vediamo> l’ora.
+remark: [Ti|Vi] <aspetto|aspettiamo>.
+save: [Salva|Salvate] il post per avere i dettagli sottomano.
+share: [Giralo|Giratelo] a chi vorrebbe partecipare.
+share: [Mandalo|Mandatelo] a chi può interessare.`),
+
+  event: parseCategory(`
+hook: Da segnare in agenda
+hook: [Hai|Avete] già impegni?
+hook: Un appuntamento da non perdere
+hook: <Ho|Abbiamo> un programma da [proporti|proporvi]
+hook: Una bella occasione per vedersi
+engage: Chi ci sarà?
+soft_sell: [Ti|Vi] <aspetto|aspettiamo>.
+story: Non <vedo|vediamo> l’ora.
+remark: [Ti|Vi] <aspetto|aspettiamo>.
+save: [Salva|Salvate] il post come promemoria.
+share: [Mandalo|Mandatelo] a chi vorrebbe esserci.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
+
+  giveaway: parseCategory(`
+hook: Chi vuole tentare la fortuna?
+hook: C’è un regalo in palio
+hook: È tempo di giveaway
+hook: Qualcuno dovrà pur vincere
+hook: E se stavolta toccasse a [te|voi]?
+hook: ~Tentar non nuoce
+engage: Chi ci prova?
+soft_sell: In bocca al lupo.
+remark: In bocca al lupo.
+save: [Salva|Salvate] il post per [ricordarti|ricordarvi] di partecipare.
+share: [Giralo|Giratelo] a chi vorrebbe partecipare.`),
+
+  invitation: parseCategory(`
+hook: Da segnare in agenda
+hook: C’è un invito per [te|voi]
+hook: Un appuntamento da ricordare
+hook: Sarebbe bello [averti|avervi] con <me|noi>
+hook: Agenda alla mano
+hook: [Ti|Vi] va di esserci?
+engage: Chi ci sarà?
+soft_sell: [Ti|Vi] <aspetto|aspettiamo>.
+remark: [Ti|Vi] <aspetto|aspettiamo>.
+save: [Salva|Salvate] il post come promemoria.
+share: [Giralo|Giratelo] a chi vorrebbe esserci.`),
+
+  goods: parseCategory(`
+hook: Ecco cosa <ho|abbiamo> per [te|voi]
+hook: Da farci un pensierino
+hook: Merita un’occhiata
+hook: Secondo <me|noi> [ti|vi] piacerà
+engage: Che ne [dici|dite]?
+remark: Per qualsiasi curiosità, basta chiedere.
+save: [Salva|Salvate] il post per ritrovarlo al volo.
+share: [Giralo|Giratelo] a chi può interessare.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
+
+  promotion: parseCategory(`
+hook: Potrebbe fare al caso [tuo|vostro]
+hook: <Ho|Abbiamo> una proposta per [te|voi]
+hook: Un’occasione da tenere presente
+hook: Da tenere d’occhio
+hook: Questa potrebbe [interessarti|interessarvi]
+hook: Nel caso [ti|vi] fosse sfuggito
+hook: [Ti|Vi] <do|diamo> un’idea
+hook: C’è qualcosa per [te|voi]
+hook: Da non lasciarsi scappare
+hook: Vale la pena fermarsi un attimo
+hook: Questa è da segnare
+hook: Ecco cosa <ho|abbiamo> in serbo
+engage: Che ne [dici|dite]?
+soft_sell: Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.
+remark: Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.
+save: [Salva|Salvate] il post per ritrovarlo al volo.
+share: [Giralo|Giratelo] a chi può interessare.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
+
+  newContent: parseCategory(`
+hook: C’è qualcosa di nuovo per [te|voi]
+hook: Non <vedevo|vedevamo> l’ora di [parlartene|parlarvene]
+hook: Ecco a cosa <ho|abbiamo> lavorato
+hook: Un’idea per la prossima pausa
+hook: Nel caso [ti|vi] fosse sfuggito
+hook: Per chi ha voglia di approfondire
+hook: Da gustare con calma
+hook: C’è una nuova uscita
+hook: <Ho|Abbiamo> preparato una cosa per [te|voi]
+hook: Qualche minuto ben speso
+hook: Secondo <me|noi> [ti|vi] piacerà
+hook: Da mettere in lista
+engage: [Fa<mmi|cci>|Fate<mi|ci>] sapere che ne [pensi|pensate].
+remark: <Aspetto|Aspettiamo> il [tuo|vostro] parere.
+save: [Salva|Salvate] il post per quando [avrai|avrete] un momento.
+share: [Giralo|Giratelo] a chi può interessare.`),
+
+  hiring: parseCategory(`
+hook: [Ti|Vi] va di lavorare con <me|noi>?
+hook: <Cerco|Cerchiamo> rinforzi
+hook: In cerca di un nuovo lavoro?
+hook: C’è un posto in squadra
+hook: Voglia di cambiare lavoro?
+hook: Il prossimo lavoro potrebbe essere qui
+engage: Per candidarsi basta un messaggio.
+soft_sell: Per candidarsi basta un messaggio.
+remark: Per candidarsi basta un messaggio.
+save: [Salva|Salvate] l’annuncio se ci [stai|state] pensando.
+share: [Conosci|Conoscete] la persona giusta? [Condividi|Condividete] l’annuncio.
+share: [Giralo|Giratelo] a chi sta cercando lavoro.
+tag: offertadilavoro`),
+
+  callout: parseCategory(`
+hook: Qui [entri|entrate] in gioco [tu|voi]
+hook: Serve un po’ di passaparola
+hook: <Mi|Ci> [dai|date] una mano?
+hook: Chi si fa avanti?
+engage: Per farsi avanti basta un messaggio.
+soft_sell: Per saperne di più, [scrivi|scrivete]<mi|ci>.
+remark: Per saperne di più, [scrivi|scrivete]<mi|ci>.
+save: [Salva|Salvate] il post se [vuoi|volete] pensarci su.
+share: [Condividilo|Condividetelo] per far girare la voce.
+share: [Ti|Vi] viene in mente qualcuno? [Condividi|Condividete] il post.`),
+
+  recruitment: parseCategory(`
+hook: Forse <cerco|cerchiamo> proprio [te|voi]
+hook: Serve un po’ di passaparola
+hook: La ricerca è aperta
+hook: Chi si fa avanti?
+hook: Magari [conosci|conoscete] la persona giusta
+hook: <Provo|Proviamo> a chiedere qui
+hook: Facciamo girare la voce
+hook: C’è qualcuno in ascolto?
+hook: Chi risponde all’appello?
+hook: Potrebbe [interessarti|interessarvi]
+hook: <Mi affido|Ci affidiamo> al passaparola
+hook: Chi cerca trova, dicono
+remark: Per saperne di più, [scrivi|scrivete]<mi|ci>.
+save: [Salva|Salvate] il post se [ti|vi] interessa.
+share: [Condividilo|Condividetelo] per far girare la voce.`),
 };

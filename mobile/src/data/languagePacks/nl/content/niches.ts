@@ -13,9 +13,15 @@ bakery`),
 brood, desembrood, croissants, taart, gebak, koekjes, deeg, appeltaart, krentenbollen,
 kaneelbroodjes`),
     hashtags: {
-      large: ['bakkerij', 'bakken', 'bakker', 'versgebakken', 'baking'],
-      medium: ['bakliefde', 'ambachtelijk', 'versuitdeoven', 'ovenvers', 'vandebakker'],
-      small: ['bakkersvak', 'uitdebakkerij', 'baktips', 'bakplezier', 'metliefdegebakken'],
+      large: ['bakkerij', 'bakken', 'bakker', 'ambachtelijk', 'bakkersvak'],
+      medium: ['bakliefde', 'bakkersleven', 'bakkenisleuk', 'ambacht', 'vandebakker'],
+      small: [
+        'bakkersambacht',
+        'uitdebakkerij',
+        'passievoorbakken',
+        'bakplezier',
+        'liefdevoorbakken',
+      ],
     },
     angles: parseAngles(`
 teach: brood, desembrood, zuurdesem
@@ -78,8 +84,8 @@ koffiewinkel`),
     topics: splitList(`
 koffie, cappuccino, espresso, latte art, ijskoffie, koffiebonen, thee, ontbijt, taart, flat white`),
     hashtags: {
-      large: ['koffie', 'koffietijd', 'coffeetime', 'barista', 'coffeelover'],
-      medium: ['koffiemomentje', 'koffiebar', 'koffiepauze', 'koffieliefhebber', 'kopjekoffie'],
+      large: ['koffie', 'koffiezaak', 'koffiebar', 'barista', 'horeca'],
+      medium: ['koffiemomentje', 'koffietijd', 'koffiepauze', 'koffieliefhebber', 'kopjekoffie'],
       small: ['goedekoffie', 'koffieleut', 'koffietentje', 'tijdvoorkoffie', 'koffieliefde'],
     },
     angles: parseAngles(`
@@ -142,8 +148,8 @@ trattoria, kokkin, chef, chef-kok, chefkok, restauranthouder, fine dining, grand
     topics: splitList(`
 diner, lunch, dessert, menukaart, pasta, pizza, voorgerecht, salade, keuken, terras`),
     hashtags: {
-      large: ['restaurant', 'horeca', 'lekkereten', 'uiteten', 'culinair'],
-      medium: ['dineren', 'gastvrijheid', 'restauranttip', 'gastronomie', 'tafelen'],
+      large: ['restaurant', 'horeca', 'gastvrijheid', 'uiteten', 'culinair'],
+      medium: ['etenendrinken', 'lekkereten', 'horecaleven', 'gastronomie', 'tafelen'],
       small: [
         'gezelliguiteten',
         'uitdekeuken',
@@ -212,9 +218,9 @@ kookblog, kookworkshops, kookstudio, kookles, meal prep, receptontwikkelaar, gez
     topics: splitList(`
 pasta, soep, salade, groenten, curry, ovenschotel, stamppot, kruiden, avondeten, ingrediënten`),
     hashtags: {
-      large: ['koken', 'recepten', 'lekkereten', 'recept', 'homecooking'],
-      medium: ['lekkerkoken', 'kokenisleuk', 'zelfkoken', 'thuiskoken', 'watetenwevandaag'],
-      small: ['kookinspiratie', 'kooktips', 'uitmijnkeuken', 'kookplezier', 'versgekookt'],
+      large: ['koken', 'keuken', 'eten', 'indekeuken', 'thuiskok'],
+      medium: ['lekkerkoken', 'kokenisleuk', 'zelfkoken', 'thuiskoken', 'hobbykok'],
+      small: ['kookliefde', 'achterhetfornuis', 'uitmijnkeuken', 'kookplezier', 'passievoorkoken'],
     },
     angles: parseAngles(`
 teach: pasta, saus, spaghetti
@@ -278,9 +284,9 @@ bootcamp, workout, bodybuilding, calisthenics, sporten`),
 training, krachttraining, squats, dumbbells, warming-up, conditie, kettlebell, stretchen, rustdag,
 push-ups`),
     hashtags: {
-      large: ['sporten', 'workout', 'training', 'fitdutchies', 'fitfamnl'],
-      medium: ['fitnessmotivatie', 'fitworden', 'fitblijven', 'sterkerworden', 'sportenisleuk'],
-      small: ['trainingstips', 'lekkersporten', 'blijvenbewegen', 'sportroutine', 'fitensterk'],
+      large: ['sporten', 'sport', 'training', 'fitdutchies', 'fitfamnl'],
+      medium: ['bewegen', 'fitworden', 'fitblijven', 'sterkerworden', 'sportenisleuk'],
+      small: ['sportleven', 'lekkersporten', 'blijvenbewegen', 'sportroutine', 'fitensterk'],
     },
     angles: parseAngles(`
 teach: krachttraining, dumbbells, gewichten
@@ -343,8 +349,8 @@ yogalessen, yogi, vinyasa, hatha yoga, yin yoga, ashtanga, yoga retreat, online 
 yogamat, ochtendroutine, ademhaling, meditatie, balans, zonnegroet, savasana, stretchen,
 yogablokken, ontspanning`),
     hashtags: {
-      large: ['yoga', 'yogalife', 'yogapractice', 'yogalove', 'mindfulness'],
-      medium: ['yoganederland', 'yogales', 'ontspanning', 'yogavooriedereen', 'yogainspiratie'],
+      large: ['yoga', 'yogalife', 'yogacommunity', 'yoganederland', 'mindfulness'],
+      medium: ['yogaleven', 'yogales', 'ontspanning', 'yogavooriedereen', 'yogabeoefening'],
       small: ['opdemat', 'yogamoment', 'tijdvooryoga', 'bewustbewegen', 'yogaliefde'],
     },
     angles: parseAngles(`
@@ -409,15 +415,15 @@ make-up artist, visagist, visagiste, visagie, beautyblog, huidverzorging en make
 huidverzorging, make-up, gezichtsbehandeling, serum, lippenstift, foundation, kwasten, reiniging,
 masker, mascara`),
     hashtags: {
-      large: ['huidverzorging', 'skincare', 'selfcare', 'beautytips', 'beautycare'],
-      medium: ['verzorging', 'cosmetica', 'gezichtsverzorging', 'beautyroutine', 'schoonheid'],
-      small: [
-        'beautymomentje',
-        'verzorgingstips',
-        'beautyadvies',
-        'verzorgingsritueel',
-        'beautyweetjes',
+      large: [
+        'verzorging',
+        'schoonheid',
+        'uiterlijkeverzorging',
+        'beautynederland',
+        'beautybranche',
       ],
+      medium: ['zelfzorg', 'cosmetica', 'verzorgd', 'beautyliefhebber', 'tijdvoorjezelf'],
+      small: ['beautymomentje', 'goedverzorgd', 'beautyvak', 'verzorgingsritueel', 'beautywereld'],
     },
     angles: parseAngles(`
 teach: huidverzorging, serum, zonnebrand
@@ -480,9 +486,9 @@ kleurspecialist, balayage`),
     topics: splitList(`
 kapsel, balayage, krullen, highlights, haarkleur, bob, vlechten, opsteekkapsel, pony, haarverzorging`),
     hashtags: {
-      large: ['kapper', 'hairstyle', 'kapsalon', 'hairstylist', 'haircare'],
-      medium: ['haarverzorging', 'kapsel', 'kapsels', 'mooihaar', 'haarinspiratie'],
-      small: ['haartips', 'kappersvak', 'kappersleven', 'haaradvies', 'kapselinspiratie'],
+      large: ['kapper', 'haar', 'kapsalon', 'hairstylist', 'kappersvak'],
+      medium: ['haarverzorging', 'kapsel', 'kapsels', 'mooihaar', 'kappers'],
+      small: ['bijdekapper', 'haarliefde', 'kappersleven', 'passievoorhaar', 'haarmode'],
     },
     angles: parseAngles(`
 teach: shampoo, conditioner, haarverzorging
@@ -545,9 +551,9 @@ kledingadvies, personal stylist, vintage kleding, streetwear`),
     topics: splitList(`
 outfit, jurk, jeans, trui, blazer, schoenen, accessoires, blouse, tas, jas`),
     hashtags: {
-      large: ['kleding', 'outfitinspo', 'styleinspo', 'fashionstyle', 'outfitideas'],
-      medium: ['outfitinspiratie', 'stylingtips', 'kledingstijl', 'modeinspiratie', 'stijlvol'],
-      small: ['eigenstijl', 'kledingtips', 'outfitvandedag', 'stijladvies', 'kledinginspiratie'],
+      large: ['kleding', 'mode', 'stijl', 'modenederland', 'garderobe'],
+      medium: ['outfit', 'modeliefhebber', 'kledingstijl', 'modebewust', 'stijlvol'],
+      small: ['eigenstijl', 'kledingkast', 'modeliefde', 'persoonlijkestijl', 'kledingliefde'],
     },
     angles: parseAngles(`
 teach: outfit, kledingkast
@@ -611,7 +617,7 @@ macramé, handgemaakte sieraden, kaarsen maken`),
 materiaal, werktafel, gereedschap, cadeau, verpakking, details, atelier, marktkraam, maatwerk,
 maakproces`),
     hashtags: {
-      large: ['handmade', 'handgemaakt', 'handwerk', 'zelfgemaakt', 'handmadewithlove'],
+      large: ['handmade', 'handgemaakt', 'handwerk', 'zelfgemaakt', 'makers'],
       medium: ['metliefdegemaakt', 'creatiefbezig', 'ambacht', 'metdehandgemaakt', 'zelfmaken'],
       small: ['maakproces', 'koophandgemaakt', 'uithetatelier', 'echthandwerk', 'maakplezier'],
     },
@@ -676,7 +682,7 @@ tekenares, aquarel, olieverf, schilderles`),
     topics: splitList(`
 schilderij, schetsboek, tekening, illustratie, portret, doek, atelier, verf, aquarel, print`),
     hashtags: {
-      large: ['kunstwerk', 'kunstenaar', 'artwork', 'dutchartist', 'creativiteit'],
+      large: ['kunst', 'kunstenaar', 'kunstwereld', 'dutchartist', 'creativiteit'],
       medium: ['atelier', 'beeldendekunst', 'kunstinhuis', 'kunstliefhebber', 'kunstaandemuur'],
       small: ['uithetatelier', 'creatiefproces', 'kunstmaken', 'origineelwerk', 'kunstkijken'],
     },
@@ -741,12 +747,18 @@ familiefotograaf, familiefotografie, bedrijfsfotograaf, lifestylefotograaf`),
     topics: splitList(`
 portret, fotoshoot, avondlicht, camera, landschap, bruiloft, familiefoto's, studio, licht, afdrukken`),
     hashtags: {
-      large: ['fotograaf', 'fotoshoot', 'photographer', 'photoshoot', 'dutchphotographer'],
-      medium: ['fotograferen', 'fotoliefde', 'fotosessie', 'fotoreportage', 'momentopname'],
+      large: [
+        'fotograaf',
+        'fotografie',
+        'fotografievak',
+        'fotografienederland',
+        'dutchphotographer',
+      ],
+      medium: ['fotograferen', 'fotoliefde', 'fotografieliefde', 'doordelens', 'momentopname'],
       small: [
         'achterdecamera',
         'momentenvastleggen',
-        'mooilicht',
+        'passievoorfotografie',
         'verhaleninbeeld',
         'fotografenleven',
       ],
@@ -813,7 +825,7 @@ verkoopstyling, meubelzaak`),
     topics: splitList(`
 woonkamer, slaapkamer, keuken, verlichting, bank, vloerkleed, kast, gordijnen, muurkleur, moodboard`),
     hashtags: {
-      large: ['interieur', 'wonen', 'interieurinspiratie', 'wooninspiratie', 'interieurstyling'],
+      large: ['interieur', 'wonen', 'inrichting', 'woonstijl', 'interieurstyling'],
       medium: [
         'binnenkijken',
         'interieuradvies',
@@ -821,7 +833,13 @@ woonkamer, slaapkamer, keuken, verlichting, bank, vloerkleed, kast, gordijnen, m
         'sfeervolwonen',
         'stijlvolwonen',
       ],
-      small: ['interieurtips', 'woonideeën', 'thuisgevoel', 'interieurliefde', 'woontips'],
+      small: [
+        'interieurliefhebber',
+        'huisenthuis',
+        'thuisgevoel',
+        'interieurliefde',
+        'woonplezier',
+      ],
     },
     angles: parseAngles(`
 teach: verlichting, lampen, woonkamer
@@ -884,9 +902,9 @@ urban jungle, vetplanten`),
     topics: splitList(`
 kamerplanten, monstera, stekjes, vetplanten, verpotten, tuin, balkon, zaailingen, bloemen, blad`),
     hashtags: {
-      large: ['planten', 'plantlover', 'groen', 'groenevingers', 'plantlife'],
-      medium: ['plantenliefde', 'plantenliefhebber', 'plantjes', 'plantenverzorging', 'plantengek'],
-      small: ['plantentips', 'plantenwereld', 'levenmetplanten', 'groengeluk', 'meergroen'],
+      large: ['planten', 'plantenliefhebber', 'groen', 'groenevingers', 'plantenwereld'],
+      medium: ['plantenliefde', 'plantenmens', 'plantjes', 'plantenverzorging', 'plantengek'],
+      small: ['plantenpassie', 'groenleven', 'levenmetplanten', 'groengeluk', 'meergroen'],
     },
     angles: parseAngles(`
 teach: water geven, potgrond, kamerplanten
@@ -949,8 +967,8 @@ dierenoppas, kattenoppas, dierenpension, dierenwinkel, dierenspeciaalzaak`),
     topics: splitList(`
 hond, kat, puppy, kitten, wandeling, snoepjes, speelgoed, dutje, vachtverzorging, training`),
     hashtags: {
-      large: ['huisdieren', 'dieren', 'dierenwereld', 'huisdier', 'petlovers'],
-      medium: ['dierenliefde', 'dierenvriend', 'viervoeter', 'dierenliefhebber', 'viervoeters'],
+      large: ['huisdieren', 'dieren', 'dierenvriend', 'dierenliefde', 'baasjes'],
+      medium: ['dierenwereld', 'huisdierenleven', 'viervoeter', 'dierenliefhebber', 'dierenmens'],
       small: ['levenmetdieren', 'dierenleven', 'huisdierenliefde', 'blijebaasjes', 'trouwemaatjes'],
     },
     angles: parseAngles(`
@@ -1013,8 +1031,8 @@ mamablog, mamablogger, papablog, papablogger, momfluencer, opvoedcoach, oudercoa
     topics: splitList(`
 spelen, bedtijd, gezin, peuter, baby, speelgoed, knutselen, ochtendspits, speeltuin, voorlezen`),
     hashtags: {
-      large: ['ouderschap', 'kinderen', 'gezin', 'opvoeden', 'familylife'],
-      medium: ['gezinsleven', 'opvoeding', 'ouderzijn', 'ouders', 'opgroeien'],
+      large: ['ouderschap', 'kinderen', 'gezin', 'opvoeden', 'gezinsleven'],
+      medium: ['familie', 'opvoeding', 'ouderzijn', 'ouders', 'opgroeien'],
       small: [
         'levenmetkinderen',
         'eerlijkouderschap',
@@ -1084,9 +1102,9 @@ stedentrips`),
     topics: splitList(`
 strand, stedentrip, bergen, roadtrip, zonsondergang, hotel, koffer, binnenstad, zee, uitzicht`),
     hashtags: {
-      large: ['reizen', 'opreis', 'vakantie', 'wanderlust', 'travelgram'],
-      medium: ['reistips', 'reizenisleuk', 'reislust', 'opvakantie', 'eropuit'],
-      small: ['reisverhalen', 'reiskriebels', 'reisplannen', 'reisideeën', 'dewereldontdekken'],
+      large: ['reizen', 'opreis', 'reisleven', 'onderweg', 'reiziger'],
+      medium: ['reisliefde', 'reizenisleuk', 'reislust', 'opvakantie', 'eropuit'],
+      small: ['reisverhalen', 'reiskriebels', 'reisplannen', 'reisliefhebber', 'dewereldontdekken'],
     },
     angles: parseAngles(`
 teach: koffer, inpakken, vliegen
@@ -1150,9 +1168,9 @@ onroerend goed, woningverkoop, real estate`),
 huis, appartement, bezichtiging, sleuteloverdracht, plattegrond, keuken, tuin, nieuwbouw, voordeur,
 verhuizing`),
     hashtags: {
-      large: ['makelaar', 'vastgoed', 'wonen', 'realestate', 'droomhuis'],
-      medium: ['makelaardij', 'huiskopen', 'huisverkopen', 'woningmarkt', 'nieuwhuis'],
-      small: ['huizenjacht', 'makelaarstips', 'makelaarsleven', 'woonwensen', 'verhuisplannen'],
+      large: ['makelaar', 'vastgoed', 'wonen', 'makelaardij', 'woningmarkt'],
+      medium: ['makelaarskantoor', 'huizen', 'onroerendgoed', 'woning', 'huizenmarkt'],
+      small: ['huizenjacht', 'makelaarsvak', 'makelaarsleven', 'woonwensen', 'verhuisplannen'],
     },
     angles: parseAngles(`
 teach: huis, bezichtiging, buurt
@@ -1217,21 +1235,15 @@ merkstrategie, reclame`),
 contentplanning, huisstijl, website, nieuwsbrief, strategie, cijfers, campagne, workshop, werkplek,
 teksten`),
     hashtags: {
-      large: ['marketing', 'onlinemarketing', 'ondernemen', 'branding', 'digitalmarketing'],
+      large: ['marketing', 'onlinemarketing', 'ondernemen', 'communicatie', 'marketeer'],
       medium: [
-        'marketingtips',
+        'ondernemerschap',
         'marketingstrategie',
         'zichtbaarheid',
         'onlineondernemen',
-        'ondernemerstips',
+        'ondernemers',
       ],
-      small: [
-        'merkstrategie',
-        'marketingadvies',
-        'onlinezichtbaar',
-        'merkverhaal',
-        'marketinginspiratie',
-      ],
+      small: ['merkstrategie', 'marketingadvies', 'onlinezichtbaar', 'merkverhaal', 'marketingvak'],
     },
     angles: parseAngles(`
 teach: teksten, reviews, copywriting
@@ -1294,7 +1306,7 @@ bibliotheek, literatuur, antiquariaat`),
     topics: splitList(`
 boeken, boekenkast, roman, thriller, leesstapel, leeshoek, leesclub, paperback, poëzie, omslag`),
     hashtags: {
-      large: ['boeken', 'lezen', 'bookstagram', 'booklover', 'dutchbookstagram'],
+      large: ['boeken', 'lezen', 'bookstagram', 'lezers', 'dutchbookstagram'],
       medium: ['lezenisleuk', 'boekenwurm', 'boekenliefde', 'boekstagram', 'leesplezier'],
       small: ['leestijd', 'leesmoment', 'boekenliefhebber', 'lekkerlezen', 'boekenpraat'],
     },

@@ -1,6 +1,12 @@
 import type { Spelling } from '../../../../domain/writing/lexicon';
 import { splitList } from '../../splitList';
-import { DATE_RANGE, punctuationRepairs } from './punctuation';
+
+const WEEKDAY = '(?:maan|dins|woens|donder|vrij|zater|zon)dag';
+const MONTH =
+  '(?:januari|februari|maart|april|mei|ju[nl]i|augustus|(?:septem|okto|novem|decem)ber)';
+const DAY = `(?:${WEEKDAY}(?: \\d+(?: ${MONTH})?)?|\\d+ ${MONTH}|vandaag|morgen|vanmiddag|vanavond|dit weekend|(?:deze|volgende) week)`;
+/** A day or a range of days, as regular expression source. */
+const DATE_RANGE = `(?:(?:vanaf|van|op|aanstaande|komende) )?(?:(?:${DAY}|\\d+) (?:en|tot|t/m) )?${DAY}`;
 
 const PARTICIPLE =
   '(?:af|op|aan|in|uit)?ge(?:maakt|zet|bakken|kregen|kocht|haald|lopen|had|geven|daan|lezen|wonnen|plaatst|legd|leverd|schilderd|knipt|probeerd|slingerd|tekend|trimd)';
@@ -16,7 +22,7 @@ const PREAMBLES = [
 export const spelling: Spelling = {
   abbreviations: splitList(`
 bijv, bv, ca, dhr, mevr, dr, evt, excl, incl, max, nr, tel, st, vs, ong, feb, mrt, apr, aug,
-sep, sept, okt, nov, dec`),
+sep, sept, okt, nov, dec, mw, mr, drs, ir, prof, art, blz, zgn`),
   hasOrdinalPeriod: false,
   wordRepairs: {
     mn: "m'n",
@@ -32,7 +38,7 @@ sep, sept, okt, nov, dec`),
     iig: 'in ieder geval',
     nie: 'niet',
     vd: 'van de',
-    ivm: 'in verband met',
+    ivm: 'vanwege',
     ipv: 'in plaats van',
     dmv: 'door middel van',
     icm: 'in combinatie met',
@@ -48,6 +54,8 @@ sep, sept, okt, nov, dec`),
     pp: 'per persoon',
     'p.p': 'per persoon',
     'p.p.': 'per persoon',
+    'k.k': 'kosten koper',
+    'k.k.': 'kosten koper',
     oke: 'oké',
     fotos: "foto's",
     videos: "video's",
@@ -144,12 +152,15 @@ sep, sept, okt, nov, dec`),
     slpk: 'slaapkamers',
     wss: 'waarschijnlijk',
     eig: 'eigenlijk',
+    muv: 'met uitzondering van',
+    tov: 'ten opzichte van',
+    wnr: 'wanneer',
   },
   phraseRepairs: [
     // Shorthand, apostrophes and compounds.
     [/clusief\.(?= [a-z\d])/g, 'clusief'],
     [/(bijvoorbeeld|eventueel)\.(?= [a-z\d])/g, '$1'],
-    [/i\.v\.m\.?/g, 'in verband met'],
+    [/i\.v\.m\.?/g, 'vanwege'],
     [/\ba\.?s\.? (?=[a-z]+dag\b)/g, 'aanstaande '],
     [/\bmax\.? (?=\d)/g, 'maximaal '],
     [/(^| )s (?=(?:avond|morgen|ochtend|middag|nacht)s\b)/g, "$1's "],
@@ -159,13 +170,10 @@ sep, sept, okt, nov, dec`),
     [/([2-9]) pers\b(?:\.(?= [a-z]))?/g, '$1 personen'],
     [/(?<=[a-z]{3})(foto|video)s\b/g, "$1's"],
     [/(^| )k (?=(?:heb|ben|ga|was|had|wil|kan)\b)/g, '$1ik '],
+    [/\b(wat|was|is|echt) zon (?=(?:leuk|mooi|fijn|lie[fv]|gezellig|geweldig)e?\b)/g, "$1 zo'n "],
     [
-      /\bzon (?<!\b(?:de|volle|veel|geen|directe|weinig|en|met) zon )(?=(?:leuk|mooi|fijn|lie[fv]|gezellig|lekker|goed|drukk|tof|geweldig|\d))/g,
-      "zo'n ",
-    ],
-    [
-      /\bme (?=(?:moeder|vader|zus|broer|oma|opa|hond|kat|dochter|zoon|eerste|nieuwe|eigen)\b)/g,
-      'mijn ',
+      /(^|\b(?:met|van|voor|bij) )me (?=(?:moeder|vader|zus|broer|oma|opa|hond|kat|dochter|zoon)\b)/g,
+      '$1mijn ',
     ],
     [/\bsuper (?=(?:leuk|mooi|blij|trots|lekker|gezellig|fijn|druk|lief)e?\b)/g, 'super'],
     [/\b(gluten|suiker|lactose|alcohol) vrij/g, '$1vrij'],
@@ -182,17 +190,20 @@ sep, sept, okt, nov, dec`),
       /\b(kerst|paas|zomer|winter|herfst|lente|yoga|yin|flow|pilates|dans|proef|pompoen|tomaten|appel|kaneel|desem|zuurdesem|wijn|bier|cadeau|foto|chocolade|aardbeien|lunch|kamer|kinder|puppy|gel|openings|verjaardags|bruids) (?=(?:collectie|menu|kaart|markt|les|lessen|mat|soep|taart|brood|broodjes|proeverij|bon|bonnen|shoot|banden|cursus|nagels|tijden|uren|boeket|pakket|pakketten|workshop)\b)(?<!\b(?:met|deze|na|voor|tot|in de) (?:kerst|zomer|winter|herfst|lente|lunch) )/g,
       '$1',
     ],
+    [/(\d) kk\b/g, '$1 kosten koper'],
+    [/\b(kosten koper) (?=open huis|bezichtig|kijkdag|[A-Z])/g, '$1. '],
+    [/ want (?<=[a-zà-ÿ] want )(?<!\b(?:een|de|die|deze|mijn|andere) want )/g, ', want '],
     [/\bwin actie/g, 'winactie'],
     [/\bmini shoot/g, 'minishoot'],
     [/\bvrij gekomen/g, 'vrijgekomen'],
-    [/\b(op|vol) ?= ?\1\b/gi, '$1 is $1'],
+    [/\b(op|met|voor|van) dr(?=$|[,!?])/g, '$1 haar'],
+    [/\bprivé (?=gebruik\b|les)/g, 'privé'],
     [/(\d) ?(?:procent\b|%)/g, '$1%'],
     [/(\d) ?(?:euro?|eu)\b/g, '$1 euro'],
     [/(\d)(km|kg|cm|uur)\b/g, '$1 $2'],
     [/(\d) ?m2\b/g, '$1 m²'],
     [/\b(stuur (?:me |ons )?(?:even |gerust )?)(?=DM|berichtje|appje)/g, '$1een '],
     [/,? \b(?:omg|lol|haha+h?a?)\b/g, ''],
-    ...punctuationRepairs,
   ],
   capitalizedWords: splitList(`
 Kerstmis, Pasen, Pinksteren, Hemelvaart, Hemelvaartsdag, Koningsdag, Bevrijdingsdag,
@@ -214,7 +225,7 @@ Friesland, Drenthe, Twente, Zeeland, Zeeuwse, Limburg, Limburgse, Brabant, Braba
 Scheveningen, Antwerpen, Gent, Brugge, Leuven, Brussel, Mechelen, Hasselt, Kortrijk, Oostende,
 Aalst, Genk, Knokke, Ardennen, Parijs, Londen, Berlijn, Rome, Lissabon, Porto, Barcelona,
 Valencia, Ibiza, Toscane, Anna, Anne, Anouk, Bart, Bram, Daan, Dirk, Eline, Ellen, Els, Emma,
-Esther, Eva, Fatima, Femke, Finn, Fleur, Hanne, Hans, Henk, Ilse, Inge, Jasper, Jeroen, Jesse,
+Esther, Eva, Fatima, Femke, Finn, Hanne, Hans, Henk, Ilse, Inge, Jasper, Jeroen, Jesse,
 Joost, Joris, Julia, Julie, Karin, Kees, Kevin, Kim, Koen, Lars, Laura, Lieke, Linda, Lisa,
 Lotte, Lucas, Luna, Luuk, Maarten, Marieke, Marloes, Maud, Mila, Milan, Mohamed, Niels, Nina,
 Noah, Noor, Peter, Pieter, Robin, Ruben, Sam, Sander, Sanne, Sara, Sarah, Sem, Sofie, Sophie,
@@ -233,14 +244,17 @@ Yasmin, Priya, Romy, Demi, Lisanne, Rianne, Janneke, Mieke, Loes`),
   capitalizedSuffixes: [],
   namePatterns: [
     /\b[sml]\b(?<=\bmaat .)/g,
-    /\b(?:max|bella|bo|beau|saar|bas|jan|mark|roos|guus|joep|ton|pip|coco|charlie|teddy|nala|simba|bobby|lola)\b(?<=\b(?:hond|hondje|doodle|teckel|labrador|kat|kater|poes|pup|puppy|collega|chef|zoon|dochter|klant|lieve) \w+)/g,
+    /\b(?:max|bella|bo|beau|saar|bas|jan|mark|roos|guus|joep|ton|pip|coco|charlie|teddy|nala|simba|bobby|lola)\b(?<=\b(?:hond|hondje|doodle|teckel|labrador|kat|kater|poes|pup|puppy|collega|chef|zoon|dochter|klant|lieve|onze oude) \w+)/g,
     /\b(?:den (?:haag|bosch|helder)|black friday|goede vrijdag|new york|grote markt)\b/g,
     /\b(?!(?:winkel|was|milieu|zij|hoofd|school|speel|dorps|markt)(?:straat|plein))[a-z]{3,}(?:straat|plein|gracht|steenweg)\b/g,
     /\b[a-z]{3,}(?:laan|weg|kade)(?= \d+\b(?! ?(?:%|euro|uur|dag|min|we|keer)))/g,
     // Only a name can stand between the subject and the verb of a main clause.
     /\b(?<=^(?:[Oo]nze |[Oo]ns |[Mm]ijn )?(?:lieve |oude |nieuwe )?(?:\w*hond|hondje|\w*kat|kater|poes|pup|pony|paard|merrie|veulen(?:tje)?|poedel|teckel|kitten|konijn|collega|stagiaire?|leerling|kok|zoon|dochter) )(?!hier|daar|thuis|zelf|die|dat|zijn|kwijt|[a-z]{3,}en )[a-z]+(?= (?:is|heeft|gaat|wordt|werkt|was|had|kreeg|zat|kwam)\b)/g,
     /\b(?<=\b(?:aan|voor|van|met|bij) )stichting [a-z]{4,}/g,
-    /\b(?<=^[Mm]aak kennis met )[a-z]+(?=,)/g,
+    // Without a first name, only the first prefix of a surname is capitalised: "meneer Van der Berg".
+    /\b(?<=\b(?:[Mm]eneer|[Mm]evrouw) (?:(?:de|van|van de[nr]?) )?)(?:wit|vries|jong|boer|groot|bruin|dijk|dam|berg|veen|leeuwen|janss?en|bakker|visser|smit|mulder|peeters|bos)\b(?<!\b(?:[Ee]en|[Dd]ie|[Dd]e) me\w+ van de \w+)/g,
+    /\b(?:de|van)(?<=\b(?:[Mm]eneer|[Mm]evrouw) \w+)(?= (?:de[nr]? )?[A-Z])(?<!\b(?:[Ee]en|[Dd]ie|[Dd]e) me\w+ \w+)/g,
+    /\b(?<=^[Mm]aak kennis met )[a-z]+(?=,? (?:onze|ons|mijn) )/g,
   ],
   preamble: new RegExp(`^(?:${PREAMBLES.join('|')})`, 'i'),
   fragmentRewrites: [
@@ -279,6 +293,7 @@ Yasmin, Priya, Romy, Demi, Lisanne, Rianne, Janneke, Mieke, Loes`),
       '$1 is er $2een ',
     ],
     [/^(?=terras is )/, 'het '],
+    [/^(?=(?:zaten|zitten|stonden|lagen) \d(?!.*\?))/, 'er '],
     [/^(aanmelden|inschrijven|reserveren|bestellen|boeken) via /, '$1 kan via '],
   ],
   questionMarks: ['', '?'],

@@ -1,49 +1,53 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
-import { openTopic, question, tip, topic } from './conversations';
-import { factHooks } from './factHooks';
-import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { conversationPatterns } from './conversations';
+import { momentPatterns } from './moments';
+import { noticePatterns } from './notices';
+import { promotionPatterns } from './promotions';
 import { tradeHashtags } from './tradeHashtags';
+import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
-  intents: {
-    offer,
-    giveaway,
-    launch,
-    event,
-    booking,
-    hiring,
-    product,
-    showcase,
-    milestone,
-    thanks,
-    introduction,
-    wishes,
-    tip,
-    behindTheScenes,
-    anecdote,
-    question,
-    update,
-    topic,
-    openTopic,
-    notice,
-    apology,
-    setback,
-    somber,
+  categories: {
+    ...promotionPatterns,
+    ...momentPatterns,
+    ...conversationPatterns,
+    ...noticePatterns,
   },
-  factHooks,
+  topicHooks: {
+    engage: [
+      '{topic}: praat mee',
+      '{topic}: <ik ben|we zijn> benieuwd',
+      '{topic}: altijd een gesprek waard',
+    ],
+    soft_sell: [
+      'Even uitgelicht: {topic}',
+      'In de schijnwerpers: {topic}',
+      'Even aandacht voor: {topic}',
+    ],
+    story: [
+      'Ondertussen bij <mij|ons>: {topic}',
+      'Een momentopname: {topic}',
+      'Dit houdt <me|ons> bezig: {topic}',
+    ],
+    teach: ['Uit de praktijk: {topic}', '{topic}: een kleine tip', '{topic}: goed om te weten'],
+    any: [
+      'Dit keer: {topic}',
+      '{topic}: laten we het erover hebben',
+      'Even tussendoor: {topic}',
+      '{topic}: daar valt veel over te zeggen',
+      'Even inzoomen: {topic}',
+      'Uit <mijn|onze> wereld: {topic}',
+      'Onder de loep: {topic}',
+      '{topic}, in het kort',
+      'Hier draait het even om: {topic}',
+    ],
+  },
   tipLines: ['Kleine tip: {tip}', 'Goed om te weten: {tip}'],
   // Dutch LinkedIn posts use "je"; "u" is used only when the idea or the samples do.
+  videoLines: [
+    'Alles zit in de video. Vragen zijn welkom in de reacties.',
+    'De details zitten in de video.',
+  ],
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
     save: ['Bewaar dit voor later.', 'Bewaar deze post.'],
@@ -52,12 +56,13 @@ export const patterns: Patterns = {
   professionalCtas: {
     save: ['Bewaar deze post om later terug te lezen.'],
     share: [
-      'Deel dit gerust met [je|uw] netwerk.',
-      'Interessant voor iemand in [je|uw] netwerk? Delen mag.',
+      'Deel dit gerust met [je|uw|jullie] netwerk.',
+      'Interessant voor iemand in [je|uw|jullie] netwerk? Delen mag.',
     ],
   },
   linkLines: ['Meer info: {link}', 'Kijk op {link}'],
-  locationLines: ['Hier [vind je|vindt u] <me|ons>: {location}', 'Waar? {location}'],
+  locationLines: ['Hier [vind je|vindt u|vinden jullie] <me|ons>: {location}', 'Waar? {location}'],
+  tradeLines,
   tradeHashtags,
   nicheHashtags: [],
   fallbackHashtags: [

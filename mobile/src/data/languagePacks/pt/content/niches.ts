@@ -12,9 +12,15 @@ bakery`),
     topics: splitList(`
 pão, bolo, pão de queijo, massa, croissant, biscoitos, fornada, farinha, torta, vitrine`),
     hashtags: {
-      large: ['padaria', 'delicias', 'panificacao', 'feitocomcarinho', 'gastronomia'],
-      medium: ['fornada', 'saindodoforno', 'horadolanche', 'padariaeconfeitaria', 'feitonoforno'],
-      small: ['fornadadodia', 'diretodoforno', 'amoassar', 'fornoeafeto', 'maonamassa'],
+      large: ['padaria', 'confeitaria', 'panificacao', 'padoca', 'gastronomia'],
+      medium: [
+        'panificadora',
+        'padariabrasil',
+        'paesedoces',
+        'padariaeconfeitaria',
+        'feitonoforno',
+      ],
+      small: ['vidadepadaria', 'amopadaria', 'amoassar', 'rotinadepadaria', 'maonamassa'],
     },
     angles: parseAngles(`
 teach: pão, geladeira, conservação
@@ -77,7 +83,7 @@ mestre de torra`),
     topics: splitList(`
 café, espresso, cappuccino, café coado, grãos, latte art, café da manhã, café gelado, xícara, balcão`),
     hashtags: {
-      large: ['cafe', 'cafeteria', 'barista', 'cafezinho', 'amocafe'],
+      large: ['cafe', 'cafeteria', 'barista', 'cafezinho', 'cafeterias'],
       medium: [
         'horadocafe',
         'pausaparaocafe',
@@ -148,12 +154,12 @@ dona de restaurante, restaurante à la carte, taberna, restaurante caseiro`),
     topics: splitList(`
 prato do dia, almoço, sobremesa, peixe, carne, massa, mesa, salão, cardápio, equipe`),
     hashtags: {
-      large: ['restaurante', 'gastronomia', 'comidaboa', 'restaurantes', 'comerbem'],
+      large: ['restaurante', 'gastronomia', 'culinaria', 'restaurantes', 'comida'],
       medium: [
         'ondecomer',
         'boagastronomia',
         'experienciagastronomica',
-        'dicaderestaurante',
+        'amogastronomia',
         'boamesa',
       ],
       small: [
@@ -225,8 +231,8 @@ gastronomia, food blogger`),
     topics: splitList(`
 legumes, macarrão, arroz, feijão, salada, sopa, temperos, ingredientes, frango, jantar`),
     hashtags: {
-      large: ['receitas', 'culinaria', 'comidacaseira', 'cozinha', 'receita'],
-      medium: ['receitascaseiras', 'cozinhando', 'amocozinhar', 'cozinhaafetiva', 'dicasdecozinha'],
+      large: ['receitas', 'culinaria', 'gastronomia', 'cozinha', 'comida'],
+      medium: ['nacozinha', 'cozinhando', 'amocozinhar', 'cozinhaafetiva', 'amoculinaria'],
       small: [
         'cozinhandoemcasa',
         'cozinhadodiaadia',
@@ -297,7 +303,7 @@ preparadora física, treino de força, consultoria fitness, estúdio de treino`)
 treino, musculação, agachamento, halteres, aquecimento, flexão, cardio, academia, alongamento,
 descanso`),
     hashtags: {
-      large: ['fitness', 'treino', 'academia', 'vidasaudavel', 'atividadefisica'],
+      large: ['fitness', 'treino', 'academia', 'exercicio', 'atividadefisica'],
       medium: ['exerciciofisico', 'boratreinar', 'vidaativa', 'foconotreino', 'treinamento'],
       small: [
         'constancianotreino',
@@ -369,8 +375,8 @@ yogini, yoga e meditação`),
 posturas, respiração, meditação, equilíbrio, saudação ao sol, savasana, tapetinho, aula de yoga,
 flexibilidade, relaxamento`),
     hashtags: {
-      large: ['yoga', 'ioga', 'asanas', 'namaste', 'yogatododia'],
-      medium: ['yogaparatodos', 'praticadeyoga', 'auladeyoga', 'pratiqueyoga', 'amoyoga'],
+      large: ['yoga', 'ioga', 'yogi', 'namaste', 'yogabrasil'],
+      medium: ['yogaparatodos', 'praticadeyoga', 'estilodevidayoga', 'pratiqueyoga', 'amoyoga'],
       small: ['yoganodiaadia', 'vidacomyoga', 'yogaemeditacao', 'notapetinho', 'yogaconsciente'],
     },
     angles: parseAngles(`
@@ -435,13 +441,13 @@ maquiador, make, consultora de beleza, consultor de beleza`),
 pele, skincare, sérum, hidratante, maquiagem, batom, pincéis, máscara facial, limpeza de pele,
 protetor solar`),
     hashtags: {
-      large: ['autocuidado', 'skincare', 'cuidadoscomapele', 'instabeleza', 'autoestima'],
+      large: ['autocuidado', 'estetica', 'cuidadoscomapele', 'instabeleza', 'cuidadospessoais'],
       medium: [
-        'dicasdebeleza',
-        'pelebonita',
+        'universodabeleza',
+        'belezaebemestar',
         'rotinadebeleza',
         'pelebemcuidada',
-        'cuidadosfaciais',
+        'belezaeestetica',
       ],
       small: [
         'ritualdebeleza',
@@ -514,10 +520,10 @@ corte, coloração, mechas, cachos, penteado, franja, escova, tranças, hidrata�
     hashtags: {
       large: ['cabelo', 'cabelos', 'salao', 'salaodebeleza', 'hairstylist'],
       medium: [
-        'cabelolindo',
+        'cabeleireiros',
         'cuidadoscomocabelo',
         'cabelosaudavel',
-        'dicasdecabelo',
+        'amocabelo',
         'cuidadoscapilares',
       ],
       small: ['cabelobemcuidado', 'vidadesalao', 'amorporcabelos', 'rotinacapilar', 'diadesalao'],
@@ -583,9 +589,9 @@ estilista, designer de moda, brechó, vestuário, blog de moda`),
     topics: splitList(`
 look do dia, vestido, camisa, jeans, blazer, acessórios, sapatos, tecidos, peças básicas, provador`),
     hashtags: {
-      large: ['estilo', 'look', 'roupas', 'tendenciasdemoda', 'looks'],
-      medium: ['dicasdemoda', 'estilopessoal', 'modaeestilo', 'dicasdeestilo', 'inspiracaodelook'],
-      small: ['ideiasdelooks', 'vestirbem', 'modavidareal', 'estilonodiaadia', 'estilocomconforto'],
+      large: ['estilo', 'vestuario', 'roupas', 'modabrasil', 'modabrasileira'],
+      medium: ['amomoda', 'estilopessoal', 'modaeestilo', 'mundodamoda', 'instamoda'],
+      small: ['modacomestilo', 'vestirbem', 'modavidareal', 'estilonodiaadia', 'estilocomconforto'],
     },
     angles: parseAngles(`
 teach: peças básicas, compras, guarda-roupa
@@ -649,12 +655,12 @@ costura criativa, amigurumi, bijuteria artesanal, patchwork`),
 peça artesanal, ateliê, materiais, ferramentas, processo, detalhes, texturas, presente, bancada,
 acabamento`),
     hashtags: {
-      large: ['artesanato', 'feitoamao', 'artesanal', 'feitocomamor', 'atelie'],
+      large: ['artesanato', 'feitoamao', 'artesanal', 'artesanatobrasil', 'atelie'],
       medium: [
         'compredequemfaz',
         'trabalhomanual',
         'amoartesanato',
-        'pecasunicas',
+        'artesanatobrasileiro',
         'produtoartesanal',
       ],
       small: [
@@ -726,7 +732,7 @@ aquarelista, pintura a óleo, aulas de desenho`),
     topics: splitList(`
 esboço, ilustração, tela, aquarela, pincéis, paleta, retrato, sketchbook, desenho, obra em andamento`),
     hashtags: {
-      large: ['artesvisuais', 'desenho', 'artista', 'artistas', 'obradearte'],
+      large: ['artesvisuais', 'artebrasileira', 'artista', 'artistas', 'artistasbrasileiros'],
       medium: [
         'processocriativo',
         'artistavisual',
@@ -808,7 +814,7 @@ enquadramento`),
       large: [
         'fotografia',
         'fotografiabrasil',
-        'ensaiofotografico',
+        'fotografar',
         'fotografiaprofissional',
         'fotografos',
       ],
@@ -891,17 +897,17 @@ sala, quarto, sofá, iluminação, cortinas, tapete, paredes, móveis, varanda, 
       large: ['decoracao', 'designdeinteriores', 'interiores', 'decor', 'homedecor'],
       medium: [
         'decoracaodeinteriores',
-        'dicasdedecoracao',
+        'decorbrasil',
         'casaedecoracao',
         'amodecorar',
-        'inspiracaodecor',
+        'instadecor',
       ],
       small: [
         'casacomalma',
         'decoracaoafetiva',
         'casaaconchegante',
-        'ideiasparadecorar',
-        'ambientesqueinspiram',
+        'universodecor',
+        'casacomestilo',
       ],
     },
     angles: parseAngles(`
@@ -965,7 +971,7 @@ horta em casa, paisagismo, paisagista`),
     topics: splitList(`
 plantas, vasos, folhagens, mudas, flores, suculentas, orquídeas, jardim, rega, substrato`),
     hashtags: {
-      large: ['plantas', 'jardinagem', 'jardim', 'plantasemcasa', 'amoplantas'],
+      large: ['plantas', 'jardinagem', 'jardim', 'cultivo', 'natureza'],
       medium: [
         'loucosporplantas',
         'plantinhas',
@@ -973,7 +979,7 @@ plantas, vasos, folhagens, mudas, flores, suculentas, orquídeas, jardim, rega, 
         'apaixonadosporplantas',
         'botanica',
       ],
-      small: ['vidacomplantas', 'cantinhoverde', 'dicasdeplantas', 'dedoverde', 'cultivandoemcasa'],
+      small: ['vidacomplantas', 'cantinhoverde', 'amoplantas', 'dedoverde', 'cultivandoemcasa'],
     },
     angles: parseAngles(`
 teach: rega, substrato, plantas
@@ -1036,7 +1042,7 @@ veterinário, clínica veterinária, loja de animais`),
     topics: splitList(`
 cachorro, gato, filhote, passeio, brinquedos, soneca, petiscos, brincadeira, escovação, patinhas`),
     hashtags: {
-      large: ['pets', 'instapet', 'animais', 'petlovers', 'caesegatos'],
+      large: ['pets', 'instapet', 'animais', 'petsbrasil', 'bichos'],
       medium: ['animaisdeestimacao', 'mundopet', 'amopets', 'bemestaranimal', 'amordepet'],
       small: [
         'cuidadoscompets',
@@ -1109,7 +1115,7 @@ brincadeira, histórias, rotina, parquinho, família, brinquedos, hora de dormir
 colo`),
     hashtags: {
       large: ['familia', 'filhos', 'infancia', 'criancas', 'paisefilhos'],
-      medium: ['parentalidade', 'vidaemfamilia', 'momentosemfamilia', 'educarcomamor', 'maesepais'],
+      medium: ['parentalidade', 'vidaemfamilia', 'rotinadefamilia', 'educarcomamor', 'maesepais'],
       small: [
         'criacaodefilhos',
         'vidacomfilhos',
@@ -1179,14 +1185,14 @@ roteiros de viagem, operadora de turismo, travel blogger`),
     topics: splitList(`
 praia, serra, cidade, mala, estrada, mirante, mercado local, hospedagem, aeroporto, cachoeira`),
     hashtags: {
-      large: ['turismo', 'ferias', 'viajando', 'viajante', 'dicasdeviagem'],
+      large: ['turismo', 'viagem', 'viagens', 'viajante', 'viajar'],
       medium: ['amoviajar', 'viajarfazbem', 'viajarepreciso', 'destinos', 'boraviajar'],
       small: [
-        'inspiracaodeviagem',
+        'vidadeviajante',
         'vontadedeviajar',
         'almaviajante',
-        'ideiasdeviagem',
-        'planejandoaviagem',
+        'loucosporviagem',
+        'apaixonadosporviagem',
       ],
     },
     angles: parseAngles(`
@@ -1252,13 +1258,19 @@ negócios imobiliários, real estate`),
 imóvel, fachada, chaves, varanda, vista, bairro, visita, planta baixa, apartamento, mudança`),
     hashtags: {
       large: ['imoveis', 'imobiliaria', 'corretagem', 'mercadoimobiliario', 'imovel'],
-      medium: ['novolar', 'casanova', 'consultoriaimobiliaria', 'imoveldossonhos', 'morarbem'],
+      medium: [
+        'corretordeimoveis',
+        'negociosimobiliarios',
+        'consultoriaimobiliaria',
+        'imoveisbrasil',
+        'morarbem',
+      ],
       small: [
-        'dicasimobiliarias',
+        'setorimobiliario',
         'vidadeimobiliaria',
-        'seunovolar',
+        'vidadecorretor',
         'procurandoimovel',
-        'dicasdeimoveis',
+        'ramoimobiliario',
       ],
     },
     angles: parseAngles(`
@@ -1327,7 +1339,7 @@ escritório`),
       large: ['marketing', 'marketingdigital', 'empreendedorismo', 'negocios', 'publicidade'],
       medium: [
         'estrategiadigital',
-        'dicasdemarketing',
+        'marketingbrasil',
         'estrategiademarketing',
         'presencadigital',
         'posicionamentodemarca',
@@ -1336,7 +1348,7 @@ escritório`),
         'marketingparapequenosnegocios',
         'marketinghumanizado',
         'marketingnapratica',
-        'ideiasdemarketing',
+        'mundodomarketing',
         'comunicacaodemarca',
       ],
     },
@@ -1402,8 +1414,8 @@ escritora`),
 livros, romance, leitura atual, estante, capa, poesia, clássicos, biblioteca, páginas,
 próximas leituras`),
     hashtags: {
-      large: ['livros', 'leitura', 'literatura', 'bookstagram', 'amoler'],
-      medium: ['leitores', 'amolivros', 'livrosemaislivros', 'lerfazbem', 'dicadeleitura'],
+      large: ['livros', 'leitura', 'literatura', 'bookstagram', 'livro'],
+      medium: ['leitores', 'amolivros', 'livrosemaislivros', 'lerfazbem', 'bookstagrambrasil'],
       small: [
         'vidaentrelivros',
         'entrelivros',

@@ -1,70 +1,76 @@
 import type { Patterns } from '../../../../domain/writing/patterns';
-import { openTopic, question, tip, topic } from './conversations';
-import { factHooks } from './factHooks';
-import { apology, notice, setback, somber } from './notices';
-import { booking, event, giveaway, hiring, launch, offer, product } from './promotions';
-import {
-  anecdote,
-  behindTheScenes,
-  introduction,
-  milestone,
-  showcase,
-  thanks,
-  update,
-  wishes,
-} from './stories';
+import { conversationPatterns } from './conversations';
+import { momentPatterns } from './moments';
+import { noticePatterns } from './notices';
+import { promotionPatterns } from './promotions';
 import { tradeHashtags } from './tradeHashtags';
+import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
-  intents: {
-    offer,
-    giveaway,
-    launch,
-    event,
-    booking,
-    hiring,
-    product,
-    showcase,
-    milestone,
-    thanks,
-    introduction,
-    wishes,
-    tip,
-    behindTheScenes,
-    anecdote,
-    question,
-    update,
-    topic,
-    openTopic,
-    notice,
-    apology,
-    setback,
-    somber,
+  categories: {
+    ...promotionPatterns,
+    ...momentPatterns,
+    ...conversationPatterns,
+    ...noticePatterns,
   },
-  factHooks,
-  tipLines: ['Uma dica: {tip}', 'Dica extra: {tip}'],
-  // "Você" suits every register in Brazil, so no pattern has an address variant.
+  topicHooks: {
+    engage: [
+      '{topic}: esse assunto rende',
+      'O assunto da vez: {topic}',
+      '{topic}: vamos conversar?',
+    ],
+    soft_sell: [
+      'Em destaque: {topic}',
+      '{topic}: é <comigo|com a gente> mesmo',
+      'O destaque da vez: {topic}',
+    ],
+    story: [
+      'Por aqui: {topic}',
+      'O capítulo da vez: {topic}',
+      'Direto do <meu|nosso> dia a dia: {topic}',
+    ],
+    teach: ['{topic}: fica a dica', '{topic}: é bom saber', '{topic}: uma dica rápida'],
+    any: [
+      'O tema da vez: {topic}',
+      '{topic}: vamos trocar uma ideia?',
+      'Em pauta por aqui: {topic}',
+      '{topic}: quem conhece sabe',
+      'Na <minha|nossa> cabeça agora: {topic}',
+      '{topic}, mais de perto',
+      'Uma pausa no feed: {topic}',
+      '{topic}, em poucas palavras',
+      '{topic}, na vida real',
+      'Para puxar conversa: {topic}',
+    ],
+  },
+  tipLines: ['Uma dica: {tip}', 'Aproveitando, fica a dica: {tip}'],
+  // "Você" suits every register in Brazil, so address variants differ only in the plural "vocês".
+  videoLines: [
+    'Está tudo no vídeo. Qualquer dúvida, é só comentar.',
+    'Os detalhes estão no vídeo.',
+  ],
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
-    save: ['Salve para depois.', 'Salve para lembrar.'],
-    share: ['Compartilhe com alguém.', 'Compartilhe este post.'],
+    save: ['Salve para depois.', 'Salve este post.'],
+    share: ['Pode compartilhar.', 'Compartilhe.'],
   },
   professionalCtas: {
     save: ['Salve esta publicação para consultar depois.'],
     share: [
       'Se fizer sentido, compartilhe com a sua rede.',
-      'Se pode interessar a alguém da sua rede, compartilhe.',
+      'Compartilhe com quem pode se interessar.',
     ],
   },
   linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
   locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
+  tradeLines,
   tradeHashtags,
-  nicheHashtags: ['{niche}brasil', '{niche}br'],
+  nicheHashtags: ['{niche}brasil'],
   fallbackHashtags: [
     'pequenosnegocios',
-    'rotinadetrabalho',
-    'vidaempreendedora',
+    'empreendedorismo',
     'negociolocal',
-    'meutrabalho',
+    'apoieopequeno',
+    'empreender',
   ],
 };

@@ -1,178 +1,146 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NOTICE_HOOKS = [
-  'Aviso: {lead}',
-  'Importante: {lead}',
-  'Um aviso rápido: {lead}',
-  '<Preciso|Precisamos> avisar: {lead}',
-  'Atenção: {lead}',
-  'Aviso importante: {lead}',
-  'Um recado: {lead}',
-  'Para ninguém ser pego de surpresa: {lead}',
-  'Recado importante: {lead}',
-  'Informação importante: {lead}',
-  'Passando para avisar: {lead}',
-  'Recado rápido: {lead}',
-  'Um minuto da sua atenção: {lead}',
-  'Comunicado: {lead}',
-];
+export const noticePatterns = {
+  notice: parseCategory(`
+hook: Passando com um recado rápido
+hook: Para todo mundo ficar sabendo
+hook: Para não ficar dúvida
+hook: Vale anotar
+hook: Não custa avisar
+remark: Qualquer dúvida, é só chamar.
+save: [Salve|Salve|Salvem o post] para ter à mão.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
-const NOTICE_TITLES = [
-  'Um aviso importante',
-  'Um minuto da sua atenção',
-  'Informação importante',
-  'Passando para avisar',
-];
+  vacation: parseCategory(`
+hook: Vem uma pausa por aí
+hook: Para todo mundo se programar
+hook: Vale anotar na agenda
+hook: É só uma pausa
+remark: A gente se vê na volta.
+save: [Salve|Salve|Salvem o post] para se programar.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
-const NOTICE_SAVE_CTAS = [
-  'Salve este post para ter as informações à mão.',
-  'Salve este aviso para consultar depois.',
-];
+  priceRise: parseCategory(`
+hook: Uma conversa franca sobre preços
+hook: Para não pegar ninguém de surpresa
+hook: Um recado sobre os valores
+hook: Com toda a transparência
+story: <Agradeço|Agradecemos> a compreensão.
+remark: <Agradeço|Agradecemos> a compreensão e a confiança.
+save: [Salve|Salve|Salvem o post] para consultar depois.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
-const NOTICE_SHARE_CTAS = [
-  'Compartilhe com quem precisa saber.',
-  'Por favor, compartilhe para o aviso chegar a mais gente.',
-];
+  disruption: parseCategory(`
+hook: <Tive|Tivemos> um imprevisto
+hook: Mudança de planos por aqui
+hook: Para não pegar ninguém de surpresa
+story: <Agradeço|Agradecemos> a compreensão.
+story: <Agradeço|Agradecemos> a paciência.
+remark: <Agradeço|Agradecemos> a compreensão.
+remark: <Peço|Pedimos> desculpas pelo transtorno.
+save: [Salve|Salve|Salvem] o aviso para se programar.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.
+share: [Compartilhe|Compartilhe|Compartilhem] para o aviso chegar a mais gente.`),
 
-const SOMBER_CLOSINGS = [
-  '<Agradeço|Agradecemos> a quem está por perto neste momento.',
-  '<Agradeço|Agradecemos> desde já pelo apoio.',
-];
+  apology: parseCategory(`
+hook: <Conto|Contamos> com a [sua compreensão|sua compreensão|compreensão de vocês]
+hook: <Devo|Devemos> uma explicação
+hook: Não era o que <eu|a gente> queria
+hook: <Sinto|Sentimos> muito por isso
+story: <Agradeço|Agradecemos> a compreensão.
+remark: <Agradeço|Agradecemos> a compreensão.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
-export const notice: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      'Alguma dúvida? Deixe nos comentários que <eu respondo|a gente responde>.',
-      'Se algo não ficou claro, pergunte nos comentários.',
-    ],
-    soft_sell: [
-      'Qualquer dúvida, é só mandar mensagem.',
-      '<Agradeço|Agradecemos>, como sempre, pela confiança.',
-    ],
-    story: [
-      'Qualquer dúvida, <estou|estamos> por aqui.',
-      '<Agradeço|Agradecemos> pela compreensão e pela parceria de sempre.',
-    ],
-    teach: ['Qualquer dúvida, é só perguntar.', 'Vale anotar para evitar surpresas.'],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: ['aviso', 'comunicado', 'informacao', 'recado'],
-};
+  setback: parseCategory(`
+hook: Essa doeu
+hook: Nem todo dia é fácil
+hook: Nem tudo sai como a gente espera
+hook: Tem dia que pesa
+hook: A parte difícil também existe
+remark: Não é fácil passar por isso.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem vai entender.
+share: Quem quiser pode compartilhar.`),
 
-export const apology: IntentPatterns = {
-  leadHooks: NOTICE_HOOKS,
-  standaloneHooks: NOTICE_TITLES,
-  closings: {
-    engage: [
-      'Se tiver alguma dúvida, deixe nos comentários que <eu respondo|a gente responde>.',
-      'Se algo não ficou claro, pode perguntar.',
-    ],
-    soft_sell: [
-      'Se isso afeta você, mande uma mensagem, por favor.',
-      '<Agradeço|Agradecemos> pela paciência.',
-    ],
-    story: [
-      'Qualquer coisa, <estou|estamos> por aqui.',
-      '<Agradeço|Agradecemos> pela paciência e pela compreensão.',
-    ],
-    teach: [
-      'Se não souber se isso afeta você, é só perguntar.',
-      '<Agradeço|Agradecemos> pela compreensão.',
-    ],
-  },
-  ctas: {
-    save: NOTICE_SAVE_CTAS,
-    share: NOTICE_SHARE_CTAS,
-  },
-  hashtags: ['aviso', 'comunicado', 'transparencia', 'recado'],
-};
+  farewell: parseCategory(`
+hook: Um ciclo se encerra
+hook: Despedida nunca é fácil
+hook: É o fim de um capítulo
+hook: Chegou a hora de virar a página
+story: Ficam as lembranças e a gratidão.
+remark: Ficam as lembranças e a gratidão.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem gostaria de saber.`),
 
-export const setback: IntentPatterns = {
-  leadHooks: [
-    'Sinceramente: {lead}',
-    'Um desabafo: {lead}',
-    'Falando sério: {lead}',
-    'Hoje, sem filtro: {lead}',
-    'Nem tudo são flores: {lead}',
-    '<Preciso|Precisamos> contar: {lead}',
-    'Com toda a franqueza: {lead}',
-    'Isso também acontece: {lead}',
-    'O que quase ninguém mostra: {lead}',
-    'Abrindo o jogo: {lead}',
-    'Dividindo com vocês: {lead}',
-    'Vida real: {lead}',
-    'Sem rodeios: {lead}',
-    'O outro lado: {lead}',
-  ],
-  standaloneHooks: [
-    'Um momento de sinceridade',
-    'O que quase ninguém mostra',
-    'Hoje, sem filtro',
-    'Isso também acontece',
-  ],
-  closings: {
-    engage: [
-      'Você já passou por algo parecido?',
-      'Se você se identificou, <quero|queremos> ouvir a sua história.',
-    ],
-    soft_sell: [
-      'O seu apoio significa muito, nos dias bons e nos difíceis.',
-      'É bom ter você por perto também nessas horas.',
-    ],
-    story: [
-      'Nem todo dia é fácil, e é bom ter vocês por perto.',
-      'Agora é respirar fundo e seguir.',
-    ],
-    teach: [
-      'Se já aconteceu com você, saiba que não foi só com você.',
-      'Nenhum feed mostra a história inteira.',
-    ],
-  },
-  ctas: {
-    save: ['Se quiser, salve para reler depois.'],
-    share: ['Compartilhe com alguém que vai entender.'],
-  },
-  hashtags: ['vidareal', 'semfiltro', 'desabafo', 'diasdificeis'],
-};
+  appeal: parseCategory(`
+hook: <Conto|Contamos> com [você|você|vocês]
+hook: Toda ajuda é bem-vinda
+hook: Quem pode dar uma força?
+hook: <Preciso|Precisamos> de ajuda
+hook: Um minuto de atenção, por favor
+hook: Isso precisa chegar a mais gente
+hook: Este é um pedido de ajuda
+hook: <Venho|Viemos> fazer um apelo
+remark: Qualquer ajuda significa muito.
+share: Por favor, [compartilhe|compartilhe|compartilhem].
+share: [Compartilhe|Compartilhe|Compartilhem], por favor. Pode chegar à pessoa certa.`),
 
-/** Every post type gets the same restrained closing: nothing is sold, taught or asked. */
-export const somber: IntentPatterns = {
-  leadHooks: [
-    'Algumas palavras: {lead}',
-    'Uma nota pessoal: {lead}',
-    '<Queria|Queríamos> que você soubesse: {lead}',
-    '<Preciso|Precisamos> contar: {lead}',
-    'Hoje, só algumas linhas: {lead}',
-    'Para quem está por aqui: {lead}',
-    'Hoje, uma mensagem diferente: {lead}',
-    'De coração: {lead}',
-    '<Quero|Queremos> dividir com você: {lead}',
-    'Uma mensagem <minha|nossa>: {lead}',
-    'É difícil escrever isto: {lead}',
-    'Hoje <faço|fazemos> uma pausa: {lead}',
-    'A quem <me|nos> acompanha: {lead}',
-    'Se você tiver um momento: {lead}',
-  ],
-  standaloneHooks: [
-    'Algumas palavras',
-    'Uma nota pessoal',
-    'Hoje, uma mensagem diferente',
-    'A quem <me|nos> acompanha',
-  ],
-  closings: {
-    engage: SOMBER_CLOSINGS,
-    soft_sell: SOMBER_CLOSINGS,
-    story: SOMBER_CLOSINGS,
-    teach: SOMBER_CLOSINGS,
-  },
-  ctas: {
-    save: ['Se quiser, guarde esta mensagem.'],
-    share: ['Se puder, compartilhe com quem precisa saber.'],
-  },
-  hashtags: ['momentodificil', 'apoio', 'uniao', 'solidariedade'],
+  hardship: parseCategory(`
+hook: Um momento difícil por aqui
+hook: Não é fácil escrever isto
+hook: Uma notícia difícil de dar
+remark: <Agradeço|Agradecemos> o carinho e a compreensão.
+share: Se puder, compartilhe com quem precisa saber.
+share: Quem quiser pode compartilhar.`),
+
+  mourning: parseCategory(`
+hook: Com o coração apertado
+hook: É difícil encontrar palavras
+hook: Fica a saudade
+hook: Uma despedida que dói
+hook: Com carinho e saudade
+hook: Não existe jeito fácil de dizer isto
+remark: A saudade vai ser para sempre.
+share: Quem quiser pode compartilhar uma lembrança.
+share: Se quiser, compartilhe uma lembrança.`),
+
+  mishap: parseCategory(`
+hook: Nem tudo sai como planejado
+hook: A notícia não é das melhores
+hook: Não era o que <eu|a gente> queria contar
+hook: Falando com franqueza
+remark: <Agradeço|Agradecemos> a compreensão.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
+
+  sadNews: parseCategory(`
+hook: Não é fácil escrever isto
+hook: Com o coração apertado
+hook: <Queria|Queríamos> ter uma notícia melhor
+hook: Tem coisa que é difícil de contar
+remark: <Agradeço|Agradecemos> a quem está por perto.
+share: Quem quiser pode compartilhar.`),
+
+  announcement: parseCategory(`
+hook: Passando para avisar
+hook: Um recado importante
+hook: Para todo mundo ficar sabendo
+hook: Um minutinho de atenção
+hook: <Achei|Achamos> melhor avisar
+remark: <Agradeço|Agradecemos> a compreensão.
+save: [Salve|Salve|Salvem o post] para não esquecer.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
+
+  serious: parseCategory(`
+hook: <Preciso|Precisamos> contar uma coisa
+hook: Para quem <me|nos> acompanha
+hook: <Achei|Achamos> importante contar
+hook: <Preciso|Precisamos> dividir isto com [você|você|vocês]
+hook: Para quem ainda não soube
+hook: <Faço|Fazemos> questão de contar
+hook: Falando abertamente
+hook: <Tenho|Temos> algo a dizer
+hook: Em poucas palavras
+hook: <Tenho|Temos> um recado importante
+hook: Para quem está sempre por perto
+hook: <De mim|Da gente> para [você|você|vocês]
+remark: <Queria|Queríamos> que [você soubesse|você soubesse|vocês soubessem].
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 };

@@ -1,348 +1,264 @@
-import type { IntentPatterns } from '../../../../domain/writing/patterns';
+import { parseCategory } from '../../parseCategory';
 
-const NEWS_HOOKS = [
-  'Notícia boa: {lead}',
-  'Para quem ainda não viu: {lead}',
-  'É oficial: {lead}',
-  '~Olha só: {lead}',
-  '~Psiu… {lead}',
-  'Tem novidade: {lead}',
-  'Já viu? {lead}',
-  '{lead}. Pode espalhar.',
-];
+export const promotionPatterns = {
+  offer: parseCategory(`
+hook: Olha só essa oportunidade
+hook: Notícia boa para o bolso
+hook: Essa vale a pena aproveitar
+hook: Quem não gosta de uma vantagem?
+hook: Tem condição especial por aqui
+hook: <Preparei|Preparamos> um agrado
+hook: ~Era a desculpa que faltava
+engage: Quem vai aproveitar?
+engage: Quem se animou?
+soft_sell: Para quem já estava de olho, a hora é boa.
+soft_sell: Qualquer dúvida, é só mandar mensagem.
+teach: Ficou alguma dúvida? É só perguntar nos comentários.
+remark: Para quem já estava de olho, a hora é boa.
+save: Salve para lembrar de aproveitar.
+share: Mande para quem vai querer aproveitar.
+share: Compartilhe com quem adora uma promoção.
+tag: promocao`),
 
-export const offer: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    '~{lead}. É sério.',
-    '~{lead}. É isso mesmo que você leu.',
-    '{lead}. A hora é essa.',
-    '{lead}. Aproveite.',
-    '~O sinal que você esperava: {lead}',
-    'Não deixe passar: {lead}',
-    '~Precisava de um motivo? {lead}',
-    'Um mimo para você: {lead}',
-    'Ainda pensando? {lead}',
-    'Promoção: {lead}',
-    'Oportunidade: {lead}',
-  ],
-  standaloneHooks: [
-    'Em promoção: {topic}',
-    '{topic}: tem promoção',
-    'Uma oferta que vale a pena',
-    'Olha essa oportunidade',
-    'Um mimo para você',
-    'Estava esperando uma promoção?',
-  ],
-  closings: {
-    engage: [
-      'Quem estava esperando por essa?',
-      'Deu vontade? Conta nos comentários.',
-      'Quem vai aproveitar?',
-      'Para quem você vai contar primeiro?',
-    ],
-    soft_sell: [
-      'Se você já estava de olho, vale aproveitar.',
-      'Quer aproveitar? É só mandar uma mensagem.',
-      'Qualquer dúvida, é só chamar.',
-    ],
-    story: [
-      'É o <meu|nosso> jeito de agradecer por você estar aqui.',
-      'O seu apoio faz tudo isso acontecer, e é muito bom poder retribuir.',
-    ],
-    teach: [
-      'Ficou na dúvida de como funciona? Pergunte que <eu explico|a gente explica>.',
-      'Quer saber o que está incluído? É só perguntar.',
-    ],
-  },
-  ctas: {
-    save: ['Salve para não perder.', 'Salve este post para ter os detalhes à mão.'],
-    share: [
-      'Compartilhe com quem vai gostar de saber.',
-      'Envie para alguém que vai querer aproveitar.',
-    ],
-  },
-  hashtags: ['promocao'],
-};
+  launch: parseCategory(`
+hook: Tem novidade por aqui
+hook: <Eu|A gente> não via a hora de contar
+hook: Agora é oficial
+hook: Quem aí gosta de novidade?
+hook: Novidade em primeira mão
+hook: Já <posso|podemos> contar a novidade
+hook: Olha só a novidade
+engage: [Gostou|Gostou|Gostaram] da novidade?
+engage: Quem se animou?
+soft_sell: Para saber mais, é só mandar mensagem.
+story: Que alegria poder contar isso.
+teach: Ficou alguma dúvida? É só perguntar nos comentários.
+remark: Que alegria poder contar essa novidade.
+save: Salve para não esquecer.
+share: Mande para quem vai gostar da novidade.
+share: Compartilhe e ajude a espalhar a novidade.`),
 
-export const giveaway: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    'Que tal tentar a sorte? {lead}',
-    '{lead}. Boa sorte!',
-    '~{lead}. É sério.',
-    'Pode ser o seu dia de sorte: {lead}',
-    'Não fique de fora: {lead}',
-    'Um mimo para você: {lead}',
-    '{lead}. Topa?',
-  ],
-  standaloneHooks: [
-    'Tem sorteio por aqui',
-    'Que tal tentar a sorte?',
-    'A sua chance de ganhar',
-    'O prêmio pode ser seu',
-  ],
-  closings: {
-    engage: ['Quem vai participar?', 'Quem já está de dedos cruzados?'],
-    soft_sell: [
-      'Aproveite para conhecer tudo o que <eu faço|a gente faz>.',
-      'Alguém vai ganhar, e pode ser você.',
-    ],
-    story: [
-      'É o <meu|nosso> jeito de agradecer por você estar aqui.',
-      'Não <vejo|vemos> a hora de alegrar o dia de alguém.',
-    ],
-    teach: [
-      'Não sabe como participar? É só perguntar.',
-      'Alguma dúvida sobre as regras? Pode perguntar.',
-    ],
-  },
-  ctas: {
-    save: ['Salve para lembrar de participar.'],
-    share: ['Compartilhe com quem ia amar ganhar.'],
-  },
-  hashtags: ['sorteio'],
-};
+  restock: parseCategory(`
+hook: Acabou a espera
+hook: Notícia boa para quem estava esperando
+hook: Quem estava com saudade?
+hook: Adivinha o que voltou?
+hook: Já dá para matar a saudade
+hook: ~Olha só o que tem de novo por aqui
+engage: Quem estava esperando?
+engage: Quem vai querer?
+soft_sell: Para quem ficou na vontade, a chance é agora.
+story: Como é bom dar essa notícia.
+remark: Para quem ficou na vontade, a chance é agora.
+remark: Como é bom dar essa notícia.
+save: Salve para não esquecer.
+share: Mande para quem vai gostar de saber.
+share: Compartilhe a boa notícia.`),
 
-export const launch: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{when}: {what}',
-    'Novidade: {lead}',
-    '~Adivinha? {lead}',
-    'Agora já dá para contar: {lead}',
-    'Que alegria anunciar: {lead}',
-    'Pode comemorar: {lead}',
-    '~Que rufem os tambores: {lead}',
-    '{lead}. Não <via|víamos> a hora de contar.',
-    'Em primeira mão: {lead}',
-    'Já ficou sabendo? {lead}',
-  ],
-  standaloneHooks: [
-    'Novidade: {topic}',
-    '{topic}: os detalhes',
-    'Em destaque: {topic}',
-    'Tem novidade por aqui',
-    'Notícia em primeira mão',
-    'Agora já dá para contar',
-    'Já ficou sabendo?',
-  ],
-  closings: {
-    engage: [
-      'O que achou? Conta nos comentários.',
-      'Quem estava esperando por essa?',
-      'Primeiras impressões? <Vou|Vamos> adorar ler.',
-    ],
-    soft_sell: [
-      'Gostou? Mande uma mensagem que <eu conto|a gente conta> mais.',
-      'Se chamou a sua atenção, é só mandar uma mensagem.',
-      'Qualquer dúvida, é só chamar.',
-    ],
-    story: ['<Queria|Queríamos> contar logo para vocês.', 'Se quiser saber mais, é só perguntar.'],
-    teach: [
-      'Quer saber mais? Pergunte aqui embaixo que <eu conto|a gente conta>.',
-      'Faltou algum detalhe? Pode perguntar.',
-    ],
-  },
-  ctas: {
-    save: ['Salve para não esquecer.', 'Salve este post como lembrete.'],
-    share: ['Compartilhe com alguém que vai amar.', 'Envie para quem vai gostar de saber.'],
-  },
-  hashtags: [],
-};
+  lastChance: parseCategory(`
+hook: Ainda dá tempo
+hook: Melhor não deixar para depois
+hook: Para ninguém ficar de fora
+hook: Passando para lembrar
+hook: Chegou a hora de decidir
+hook: ~Depois não vale dizer que não sabia
+soft_sell: Para garantir, é só mandar mensagem.
+remark: Para quem estava pensando, a hora é agora.
+save: Salve para não deixar passar.
+share: Mande para quem não pode perder.
+share: Compartilhe com quem deixa tudo para a última hora.`),
 
-export const event: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Anote na agenda: {lead}',
-    'Reserve a data: {lead}',
-    'Vem aí: {lead}',
-    'Fica o convite: {lead}',
-    'Vem <comigo|com a gente>: {lead}',
-    'Procurando o que fazer? {lead}',
-    'O plano é este: {lead}',
-    'Encontro marcado: {lead}',
-    'Não perca: {lead}',
-    'Já tem programa: {lead}',
-    '{lead}. Vamos?',
-    '{lead}. Topa?',
-    '{lead}. Pode espalhar.',
-    'Para quem ainda não viu: {lead}',
-    'Programe-se: {lead}',
-  ],
-  standaloneHooks: [
-    'Vem aí: {topic}',
-    '{topic}: fica o convite',
-    '{topic}: os detalhes',
-    'Para anotar na agenda',
-    'Temos um encontro marcado',
-    'Olha o que vem aí',
-    'Reserve a data',
-  ],
-  closings: {
-    engage: [
-      'Quem topa? Conta nos comentários.',
-      'Quem você chamaria?',
-      '<Posso|Podemos> contar com você?',
-    ],
-    soft_sell: [
-      'Vai ser muito bom ter você com a gente.',
-      'Está pensando em participar? Tire suas dúvidas por mensagem.',
-    ],
-    story: [
-      'O melhor desses encontros são as pessoas, então tomara que você consiga participar.',
-      'Já <estou|estamos> na contagem regressiva, e com você vai ser ainda melhor.',
-    ],
-    teach: [
-      'Primeira vez? Pergunte aqui embaixo que <eu conto|a gente conta> como vai ser.',
-      'Se quiser saber algo antes, é só perguntar.',
-    ],
-  },
-  ctas: {
-    save: ['Salve para ter as informações no dia.', 'Salve este post como lembrete.'],
-    share: [
-      'Compartilhe com quem não pode ficar de fora.',
-      'Envie para aquela pessoa que topa tudo.',
-    ],
-  },
-  hashtags: [],
-};
+  product: parseCategory(`
+hook: Fica a sugestão
+hook: Olha só o que tem por aqui
+hook: Vale conhecer
+hook: Para quem estava procurando
+hook: Pode ser justo o que faltava
+hook: Uma boa pedida
+engage: Quem se interessou?
+engage: Quem vai querer?
+soft_sell: Para saber mais, é só mandar mensagem.
+soft_sell: Qualquer dúvida, é só mandar mensagem.
+remark: Qualquer dúvida, é só chamar.
+save: Salve para não esquecer.
+share: Mande para quem vai se interessar.`),
 
-export const booking: IntentPatterns = {
-  leadHooks: [
-    '{when}: {what}',
-    'Para quem ainda não viu: {lead}',
-    '~Olha só: {lead}',
-    '~Psiu… {lead}',
-    'Pensando em marcar? {lead}',
-    'Essa é a sua chance: {lead}',
-    'Garanta a sua vez: {lead}',
-    'Programe-se: {lead}',
-    '{lead}. Tem interesse?',
-    '{lead}. A hora é essa.',
-    '~O sinal que você esperava: {lead}',
-    '{lead}. Pode espalhar.',
-    'Passando para avisar: {lead}',
-    'Ainda pensando? {lead}',
-    'Anota aí: {lead}',
-  ],
-  standaloneHooks: [
-    'Agenda aberta: {topic}',
-    'Pensando em marcar?',
-    'Tem lugar para você',
-    'É hora de reservar',
-    'Já dá para se programar',
-  ],
-  closings: {
-    engage: ['Quem vai querer? Conta nos comentários.', 'Quem estava esperando por essa?'],
-    soft_sell: [
-      'Mande uma mensagem e a gente já deixa tudo combinado.',
-      'Se você vinha deixando para depois, essa é uma boa hora.',
-    ],
-    story: [
-      'Seja a sua primeira vez ou não, vai ser um prazer falar com você.',
-      'É sempre bom ver mais um nome na agenda.',
-    ],
-    teach: [
-      'Primeira vez? Pergunte que <eu explico|a gente explica> como funciona.',
-      'Se quiser saber algo antes, é só perguntar.',
-    ],
-  },
-  ctas: {
-    save: ['Salve para lembrar de reservar.'],
-    share: ['Compartilhe com quem estava esperando essa chance.'],
-  },
-  hashtags: ['agendaaberta'],
-};
+  listing: parseCategory(`
+hook: Que tal um endereço novo?
+hook: A busca pode terminar aqui
+hook: Esse lugar merece uma visita
+hook: Para quem procura o lugar certo
+hook: Já dá para se imaginar aqui?
+hook: Olha só este imóvel
+hook: Mais um para a lista de visitas
+hook: O próximo endereço pode ser este
+engage: Quem já se imaginou aqui?
+soft_sell: Para saber mais ou marcar uma visita, é só mandar mensagem.
+remark: Para saber mais, é só mandar mensagem.
+save: Salve para ver com calma depois.
+share: Mande para quem está procurando.`),
 
-export const hiring: IntentPatterns = {
-  leadHooks: [
-    ...NEWS_HOOKS,
-    '{lead}. Será que é você?',
-    '{lead}. Conhece alguém?',
-    '{lead}. Tem interesse?',
-    'Trabalhe <comigo|com a gente>: {lead}',
-    'Oportunidade: {lead}',
-    'Em busca de um novo desafio? {lead}',
-    'O time vai crescer: {lead}',
-  ],
-  standaloneHooks: [
-    'Tem vaga aberta',
-    'Venha fazer parte do time',
-    'Em busca de um novo desafio?',
-    'Pode ser o seu próximo trabalho',
-  ],
-  closings: {
-    engage: ['Lembrou de alguém?', 'É a sua cara, ou a de alguém que você conhece?'],
-    soft_sell: [
-      'Se é a sua cara, <quero|queremos> conhecer você.',
-      'Tem interesse? Mande uma mensagem.',
-    ],
-    story: [
-      'Quem faz este lugar são as pessoas, e não <vejo|vemos> a hora de conhecer a próxima.',
-      'Vai ser muito bom receber mais alguém por aqui.',
-    ],
-    teach: [
-      'Quer saber mais sobre a vaga? É só perguntar.',
-      'Perguntas sobre a vaga são bem-vindas.',
-    ],
-  },
-  ctas: {
-    save: ['Salve se estiver pensando em se candidatar.'],
-    share: ['Compartilhe com quem está procurando trabalho.'],
-  },
-  hashtags: ['vagadeemprego'],
-};
+  booking: parseCategory(`
+hook: Vamos deixar reservado?
+hook: Tem espaço na agenda
+hook: Boa hora para garantir um lugar
+hook: Para quem estava esperando vaga
+hook: Que tal já deixar marcado?
+hook: Era o sinal que faltava para marcar
+hook: Já dá para se programar
+engage: Quem vai querer?
+soft_sell: Para reservar, é só mandar mensagem.
+soft_sell: É só mandar mensagem que a gente combina.
+remark: Para reservar, é só mandar mensagem.
+remark: Vai ser um prazer atender [você|você|vocês].
+save: Salve para lembrar de reservar.
+share: Mande para quem estava esperando vaga.
+share: Compartilhe com quem pode se interessar.`),
 
-export const product: IntentPatterns = {
-  leadHooks: [
-    'Dá uma olhada: {lead}',
-    'Para quem ainda não viu: {lead}',
-    'Vale conferir: {lead}',
-    'Já viu? {lead}',
-    'Passando para lembrar: {lead}',
-    'Anota aí: {lead}',
-    '{lead}. Vai querer?',
-    'Em destaque: {lead}',
-    'Fica a sugestão: {lead}',
-    'Pode ser o que você procura: {lead}',
-    'Olha só: {lead}',
-    '~Psiu… {lead}',
-    '~Só <vou|vamos> deixar isso aqui: {lead}',
-    '{lead}. Que tal?',
-  ],
-  standaloneHooks: [
-    'Em destaque: {topic}',
-    '{topic}: os detalhes',
-    'Pode ser o que você procura',
-    'Dá uma olhada nisso',
-    'Vale conferir',
-    'Olha o que tem por aqui',
-  ],
-  closings: {
-    engage: ['O que achou? Conta nos comentários.', 'De quem você lembrou ao ver isso?'],
-    soft_sell: [
-      'Tem interesse? É só chamar.',
-      'Quer saber mais? É só mandar uma mensagem.',
-      'Qualquer dúvida, é só chamar.',
-    ],
-    story: [
-      'É daquelas coisas que <eu adoro|a gente adora> poder oferecer.',
-      'Já merecia um post próprio, e aqui está.',
-    ],
-    teach: [
-      'Alguma dúvida? Pergunte que <eu respondo|a gente responde>.',
-      'Quer mais detalhes antes de decidir? É só perguntar.',
-    ],
-  },
-  ctas: {
-    save: [
-      'Salve para quando precisar.',
-      'Salve este post como lembrete.',
-      'Salve este post para ter os detalhes à mão.',
-    ],
-    share: ['Envie para alguém que vai gostar.'],
-  },
-  hashtags: [],
+  course: parseCategory(`
+hook: Que tal experimentar algo novo?
+hook: Para quem sempre teve vontade
+hook: Era o empurrãozinho que faltava
+hook: Vale abrir espaço na agenda
+hook: Vem fazer parte dessa turma
+engage: Quem topa?
+engage: Quem se animou?
+soft_sell: Para participar, é só mandar mensagem.
+soft_sell: Qualquer dúvida, é só mandar mensagem.
+story: Vai ser muito bom ter [você|você|vocês] na turma.
+remark: Vai ser muito bom ter [você|você|vocês] na turma.
+save: Salve para ter os detalhes à mão.
+share: Mande para quem ia adorar participar.`),
+
+  event: parseCategory(`
+hook: Temos um encontro marcado
+hook: Tem programa bom chegando
+hook: Já pode anotar na agenda
+hook: Que tal um programa diferente?
+hook: O convite está feito
+engage: Quem vem?
+soft_sell: <Espero|Esperamos> por [você|você|vocês].
+story: Não <vejo|vemos> a hora.
+remark: Vai ser muito bom ter [você|você|vocês] por perto.
+save: Salve para não esquecer a data.
+share: Mande para quem não pode perder.
+share: Compartilhe e já combine a companhia.`),
+
+  giveaway: parseCategory(`
+hook: Tem sorteio por aqui
+hook: Que tal tentar a sorte?
+hook: Quem aí está com sorte?
+hook: Alguém vai sair ganhando
+hook: Quem gosta de ganhar presente?
+hook: ~Vai que a sorte ajuda
+engage: Quem vai participar?
+soft_sell: Boa sorte para todo mundo.
+remark: Boa sorte para todo mundo.
+save: Salve para lembrar de participar.
+share: Mande para quem ia adorar ganhar.`),
+
+  invitation: parseCategory(`
+hook: Fica o convite
+hook: Vem <comigo|com a gente>?
+hook: Já pode anotar na agenda
+hook: Tem coisa boa vindo aí
+hook: <Tenho|Temos> um convite para fazer
+hook: Vamos nessa?
+engage: Quem topa?
+soft_sell: <Espero|Esperamos> por [você|você|vocês].
+remark: O convite está feito.
+save: Salve para ter os detalhes à mão.
+share: Mande para quem ia gostar de participar.`),
+
+  goods: parseCategory(`
+hook: Olha só o que tem por aqui
+hook: Vale a pena conferir
+hook: Fica a sugestão
+hook: Já pode pôr na lista
+engage: Quem vai querer?
+soft_sell: Qualquer dúvida, é só mandar mensagem.
+remark: Qualquer dúvida, é só chamar.
+save: Salve para não esquecer.
+share: Mande para quem vai gostar.`),
+
+  promotion: parseCategory(`
+hook: Vale a pena conferir
+hook: Tem coisa boa por aqui
+hook: Olha só que boa pedida
+hook: Para quem ainda não viu
+hook: Vale ficar de olho
+hook: [Você vai|Você vai|Vocês vão] gostar de saber
+hook: Passando com uma notícia boa
+hook: Já [ficou|ficou|ficaram] sabendo?
+hook: Essa é para [você|você|vocês]
+hook: Um minutinho, que vale a pena
+hook: Para não deixar passar
+hook: Olha o que <eu tenho|a gente tem> para [você|você|vocês]
+engage: Quem se interessou?
+soft_sell: Qualquer dúvida, é só mandar mensagem.
+remark: Qualquer dúvida, é só chamar.
+save: Salve para ter os detalhes à mão.
+share: Mande para quem pode se interessar.`),
+
+  newContent: parseCategory(`
+hook: Tem conteúdo novo por aqui
+hook: Vale separar uns minutinhos
+hook: Para a próxima pausa do dia
+hook: Acabou de sair
+hook: Para quem ainda não conferiu
+hook: Olha o que <eu preparei|a gente preparou>
+hook: Tem assunto novo no ar
+hook: Esse deu gosto de fazer
+hook: Já pode pôr na lista
+hook: Vale a pena conferir
+hook: <Fiz|Fizemos> pensando em [você|você|vocês]
+hook: Para conferir com calma
+engage: Depois <quero|queremos> saber o que [você achou|você achou|vocês acharam].
+remark: <Espero|Esperamos> que [você goste|você goste|vocês gostem].
+save: Salve para conferir com calma.
+share: Mande para quem gosta do assunto.`),
+
+  hiring: parseCategory(`
+hook: Vem trabalhar <comigo|com a gente>
+hook: <Estou|Estamos> contratando
+hook: Tem oportunidade de trabalho por aqui
+hook: O time vai ganhar reforço
+hook: Quem está procurando trabalho?
+hook: O próximo trabalho pode estar aqui
+engage: Quem tiver interesse pode mandar mensagem.
+soft_sell: Quem tiver interesse pode mandar mensagem.
+remark: Quem tiver interesse pode mandar mensagem.
+remark: Vai ser um prazer conhecer você.
+save: Salve para lembrar de se candidatar.
+share: Mande para quem tem esse perfil.
+share: Conhece a pessoa certa? Compartilhe com ela.
+tag: vagadeemprego`),
+
+  callout: parseCategory(`
+hook: Será que tem alguém por aí?
+hook: <Tenho|Temos> um pedido para fazer
+hook: Quem topa?
+hook: <Conto|Contamos> com [você|você|vocês] nessa
+engage: Quem topar pode mandar mensagem.
+soft_sell: Quem tiver interesse pode mandar mensagem.
+remark: É só chamar que a gente combina.
+save: Salve para não esquecer.
+share: Lembrou de alguém? Compartilhe.`),
+
+  recruitment: parseCategory(`
+hook: <Estou|Estamos> à procura
+hook: Será que tem alguém por aí?
+hook: Quem sabe não é você?
+hook: Toda indicação é bem-vinda
+hook: Alguém vem à cabeça?
+hook: A busca começou
+hook: Tem oportunidade por aqui
+hook: Alguém se interessa?
+hook: Ajuda a espalhar?
+hook: A pessoa certa pode estar lendo isto
+hook: Vamos conversar?
+hook: Quem se habilita?
+remark: Quem tiver interesse pode mandar mensagem.
+save: Salve para não esquecer.
+share: Lembrou de alguém? Compartilhe.`),
 };

@@ -1,0 +1,82 @@
+import { foldText } from '../../text/fold';
+import type { Spelling } from '../lexicon';
+import { isAbbreviation, isLiteral } from '../prose';
+import type { Vocabulary } from './vocabulary';
+import { lookUpWord } from './vocabulary';
+
+export type Mark = '' | '-' | ',' | ':' | '.' | '?';
+
+/** A word, a part of a hyphenated or elided word, or any other run of characters. */
+export interface Token {
+  text: string;
+  start: number;
+  end: number;
+  /** `text` in lower case without accents. Every number is `0`, and a URL or mention `@`. */
+  key: string;
+  wordClass: number;
+  /** The vocabulary's spelling of `key`. */
+  spelling: string | undefined;
+  /** The punctuation that follows it. */
+  mark: Mark;
+}
+
+/** Stands for the positions before the first token and after the last. */
+export const EDGE_TOKEN: Token = {
+  text: '',
+  start: 0,
+  end: 0,
+  key: '',
+  wordClass: -1,
+  spelling: '',
+  mark: '.',
+};
+
+const LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
+const CHUNK_END = '[,.;:!?…]*(?:\\s|$)';
+const ELISION = `[${LETTER}]+['’](?=[${LETTER}]{3})`;
+const WORD = `[${LETTER}][${LETTER}'’]*(?=-[${LETTER}]|${CHUNK_END})`;
+const TOKEN = new RegExp(
+  `((?=[${LETTER}'’-]+${CHUNK_END})(?:${ELISION}|${WORD})|\\S+?(?=${CHUNK_END}))` +
+    `(-|\\s?[,.;:!?…]+(?=\\s|$)|)`,
+  'g',
+);
+
+const MARKS: Record<string, Mark> = { '': '', '-': '-', ',': ',', ';': ',', ':': ':', '?': '?' };
+
+function toKey(text: string): string {
+  if (/^[a-z]+$/.test(text)) return text;
+  if (isLiteral(text) && !/^\d/.test(text)) return '@';
+  return foldText(text)
+    .replace(/\d+(?:[.,]\d+)*/g, '0')
+    .replace('’', "'");
+}
+
+export function splitTokens(text: string, vocabulary: Vocabulary, rules: Spelling): Token[] {
+  return Array.from(text.matchAll(TOKEN), ({ 1: word = '', 2: punctuation = '', index }) => {
+    const key = toKey(word);
+    const { wordClass, spelling } = lookUpWord(key, vocabulary);
+    const includesPeriod = punctuation === '.' && isAbbreviation(word, rules);
+    return {
+      text: includesPeriod ? `${word}.` : word,
+      start: index,
+      end: index + word.length + (includesPeriod ? 1 : 0),
+      key,
+      wordClass,
+      spelling,
+      mark: includesPeriod ? '' : (MARKS[punctuation.slice(-1)] ?? '.'),
+    };
+  });
+}
+
+/** Returns the words of `tokens`, with no mark but hyphens. */
+export function joinTokens(tokens: readonly Token[]): string {
+  return tokens
+    .map(({ text, key, mark }) => (mark === '-' || key.endsWith("'") ? text + mark : `${text} `))
+    .join('')
+    .trim();
+}
+
+/** Returns the bit length of `count`, so that similar counts share a feature. */
+export function toMagnitude(count: number): number {
+  return 32 - Math.clz32(count);
+}
