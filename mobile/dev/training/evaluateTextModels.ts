@@ -5,7 +5,10 @@ import { predictLabels, type LinearModel } from '../../src/domain/writing/models
 import { predictMarks } from '../../src/domain/writing/models/punctuation';
 import type { TextModels } from '../../src/domain/writing/models/textModels';
 import type { Mark, Token } from '../../src/domain/writing/models/tokens';
-import { detectTypingHabits } from '../../src/domain/writing/models/typingHabits';
+import {
+  detectTypingHabits,
+  type TypingHabits,
+} from '../../src/domain/writing/models/typingHabits';
 import {
   createAccentSamples,
   createCapitalSamples,
@@ -41,14 +44,14 @@ function scoreModel(model: LinearModel<boolean>, samples: Sample<boolean>[]) {
 }
 
 /** Removes every mark, and counts a comma in place of a period as found. */
-function scoreBreaks(models: TextModels, notes: TokenizedNote[]) {
+function scoreBreaks(models: TextModels, notes: TokenizedNote[], habits: TypingHabits) {
   const isBreak = (mark: Mark = '') => mark !== '' && mark !== '-';
   return scoreDecisions(
     notes.flatMap(({ tokens }) => {
       const marks = predictMarks(
         tokens.map((token): Token => ({ ...token, mark: '' })),
         models,
-        detectTypingHabits(''),
+        habits,
       );
       return tokens
         .slice(0, -1)
@@ -74,7 +77,7 @@ export function evaluateTextModels(models: TextModels, heldOutNotes: Note[], lex
   const { grammar, spelling } = lexicon;
   const notes = heldOutNotes.map(note => tokenizeNote(note, models.vocabulary, spelling));
   return {
-    punctuation: scoreBreaks(models, notes),
+    punctuation: scoreBreaks(models, notes, detectTypingHabits('', spelling)),
     questions: scoreModel(models.questions, notes.flatMap(createQuestionSamples)),
     accents: scoreModel(models.accents, notes.flatMap(createAccentSamples)),
     capitals: scoreModel(

@@ -9,9 +9,9 @@ import { joinTokens } from './models/tokens';
 import { hasNegation } from './negation';
 
 /** Those whose patterns are tactful even if the idea is about a death. */
-const TACTFUL_CATEGORIES: readonly Category[] = ['touching', 'reflection', 'warning', 'any'];
+const TACTFUL_CATEGORIES: readonly Category[] = ['reflection', 'warning', 'any'];
 /** With a grave word in the idea, this chance of a death or a hardship is enough. */
-const MIN_GRIEF_PROBABILITY = 0.3;
+const MIN_GRIEF_PROBABILITY = 0.25;
 /** Those that a joke is mistaken for, or too vague to tell from. */
 const JOKE_LOOKALIKES: readonly Category[] = [
   'setback',

@@ -25,6 +25,8 @@ export interface Spelling {
   wordRepairs: Readonly<Record<string, string>>;
   /** Repairs that need context, with the `g` flag. They run after `wordRepairs`. */
   phraseRepairs: readonly Replacement[];
+  /** Matches the words that the accent model must not produce, as they would change the meaning. */
+  unsafeAccents?: RegExp;
   /** Words that are never lower case, correctly spelled: names, acronyms, German nouns. */
   capitalizedWords: readonly string[];
   /** Endings that identify a capitalised word, such as `ung` and `kuchen` in German. */

@@ -73,6 +73,23 @@ describe('parseIdea', () => {
     },
   );
 
+  it('adds no period for a writer who types periods', () => {
+    expect(listTexts('rye is back, we missed it. baked this morning')).toEqual([
+      'rye is back, we missed it',
+      'baked this morning',
+    ]);
+  });
+
+  it('adds no accent that changes a word', () => {
+    expect(listTexts('doble empanado y te la llevas', 'es')).toEqual([
+      'doble empanado y te la llevas',
+    ]);
+  });
+
+  it('keeps the dash of a route', () => {
+    expect(listTexts('vienna - venice by night train')).toEqual(['Vienna - Venice by night train']);
+  });
+
   it('adds no mark inside quotes', () => {
     expect(listTexts('the sign says "we are closed we are sorry" today')[0]).toContain(
       '"we are closed we are sorry"',

@@ -68,7 +68,7 @@ export function parseIdea(idea: string, postType: PostType, pack: LanguagePack):
   const { lexicon, models } = pack;
   const { spelling } = lexicon;
   const { text: prose, hashtags } = separateHashtags(idea);
-  const habits = detectTypingHabits(prose);
+  const habits = detectTypingHabits(prose, spelling);
   const cleanedText = cleanText(prose, spelling);
   const body = cleanedText.replace(spelling.preamble, '') || cleanedText;
   const segments = splitIdea(body, { lexicon, models, habits })
@@ -89,7 +89,7 @@ export function parseIdea(idea: string, postType: PostType, pack: LanguagePack):
     const tokens = setFinalMark(tokenLists[index] ?? [], finalMark).map(
       (token, tokenIndex, typedTokens) => ({
         ...token,
-        text: predictSpelling(typedTokens, tokenIndex, models, habits),
+        text: predictSpelling(typedTokens, tokenIndex, pack, habits),
       }),
     );
     const spelledText = replaceRanges(text, tokens, token => token.text);

@@ -78,7 +78,7 @@ export function planOpening({ statements, topic, subject }: OpeningRequest, styl
   }
 
   // The heading of a list stays first, and a teaser can only follow it.
-  const isHeading = Boolean(split.body[0]?.listStyle) && !hasTerminator(split.lead);
+  const isHeading = Boolean(split.body[0]?.listStyle) && !hasTerminator(statements[0]?.text ?? '');
   const leadHooks = [
     createPlainHook(split.lead),
     ...(isHeading ? writeTitles(openers, split.lead, style) : []),

@@ -49,7 +49,7 @@ export function planStatementPost(
   const topics =
     style.tone === 'serious' ? [] : [findTopic(idea.tokens, style.pack), ...photoTopics];
   const topic = topics.find(Boolean);
-  const subjectText = isFeaturing(style)
+  const subjectText = isFeaturing(style, postType)
     ? (topic ?? getAffirmedOpening(idea.tokens, style.pack.lexicon))
     : '';
   const subject = subjectText ? findSubject(subjectText, style) : undefined;

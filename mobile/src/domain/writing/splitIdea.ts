@@ -50,7 +50,10 @@ function toInlineList(heading: string, items: string[], context: SplitContext): 
   const isSentence =
     !isListTitle(heading, itemCount, context.lexicon) &&
     (hasCue(itemsText, grammar.continuations) || hasCue(itemsText, grammar.subordinators));
-  if (itemCount < MIN_INLINE_ITEMS || isSentence || items.at(-1)?.endsWith('?')) return null;
+  // In "Bled, Bohinj and Piran, 310 euros" the enumeration ends before the last part.
+  const endsEarly = hasCue(searchTexts.slice(1, itemCount - 1).join(''), grammar.andWords);
+  if (itemCount < MIN_INLINE_ITEMS || isSentence || endsEarly || items.at(-1)?.endsWith('?'))
+    return null;
   return [
     ...toProse(heading, context),
     ...toItems(items.slice(0, itemCount), 'bullet'),

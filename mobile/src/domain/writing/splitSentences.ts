@@ -47,10 +47,12 @@ export function splitSentences(line: string, lexicon: Lexicon): string[] {
   );
 }
 
-/** True in "9 - 5" and "Monday - Friday", but not in "starts May 6 - 3 classes - £40". */
+/** True in "9 - 5" and "Vienna - Venice", but not in "starts May 6 - 3 classes - £40". */
 function isRangeDash(words: string[], index: number, lexicon: Lexicon): boolean {
   const [from = '', , to = '', unit = '-'] = words.slice(index - 1, index + 3);
-  if (!/\d/.test(from + to)) return isDateOrTime(from, lexicon) && isDateOrTime(to, lexicon);
+  const isEndpoint = (word: string) =>
+    /^[A-ZÀ-Þ][a-zß-ÿ]/.test(word) || isDateOrTime(word, lexicon);
+  if (!/\d/.test(from + to)) return isEndpoint(from) && isEndpoint(to);
   const isNumeric =
     /\d/.test(from) && /^[$€£]?\d/.test(to) && /[$€£]/.test(from) === /[$€£]/.test(to);
   const isOnlyDash = words.filter(word => DASH.test(word)).length === 1;

@@ -40,7 +40,9 @@ const ALTERNATIVE_TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
 const MAX_SHARED_WORD_COUNT = 2;
 
 /** Whether the idea presents its subject favourably, so that all of the subject's lines apply. */
-export function isFeaturing({ categories }: Style): boolean {
+export function isFeaturing({ categories }: Style, postType: PostType): boolean {
+  // A story about some work is seldom about the thing that it names.
+  if (postType === 'story' && categories.includes('work')) return false;
   return FEATURING_CATEGORIES.some(category => categories.includes(category));
 }
 

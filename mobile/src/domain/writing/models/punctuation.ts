@@ -4,16 +4,11 @@ import type { Mark, Token } from './tokens';
 import { EDGE_TOKEN, toMagnitude } from './tokens';
 import type { TypingHabits } from './typingHabits';
 
-const MIN_BREAK_PROBABILITIES: Record<TypingHabits['punctuation'], number> = {
-  none: 0.55,
-  periods: 0.7,
-  commas: 0.88,
-};
-/** A comma in place of a period is harmless, but a period inside a sentence is not. */
-const MIN_PERIOD_PROBABILITY = 0.88;
-const MIN_COMMA_SPLICE_PROBABILITY = 0.75;
 const MIN_COLON_PROBABILITY = 0.6;
 const MIN_HYPHEN_PROBABILITY = 0.7;
+/** A comma in place of a period is harmless, but a period inside a sentence is not. */
+const MIN_PERIOD_PROBABILITY = 0.96;
+const MIN_COMMA_SPLICE_PROBABILITY = 0.78;
 const MAX_INSERTION_LENGTH = 3;
 
 /** Describes the gap after `tokens[index]`, in a clause that starts at `clauseIndex`. */
@@ -76,24 +71,35 @@ export function decideMarks(
   });
 }
 
+function getMinBreakProbability({ typesCommas, typesPeriods }: TypingHabits): number {
+  if (typesCommas) return 0.88;
+  return typesPeriods ? 0.75 : 0.55;
+}
+
+/** A sentence goes on after a colon, and after an insertion: "our loaf, the rye, is back". */
+function canEndSentence(tokens: readonly Token[], index: number): boolean {
+  const nextTokens = tokens.slice(index + 1, index + 1 + MAX_INSERTION_LENGTH);
+  return (
+    !tokens.slice(0, index).some(({ mark }) => mark === ':') &&
+    !nextTokens.some(({ mark }) => mark === ',')
+  );
+}
+
 export function predictMarks(
   tokens: readonly Token[],
   { linkingWords, punctuation }: TextModels,
   habits: TypingHabits,
 ): Mark[] {
-  const minProbability = MIN_BREAK_PROBABILITIES[habits.punctuation];
+  const minBreakProbability = getMinBreakProbability(habits);
   return decideMarks(tokens, linkingWords, (features, { mark: typedMark }, index) => {
     const getProbability = predictLabels(punctuation, features);
     if (typedMark === '') {
       if (getProbability('-') >= MIN_HYPHEN_PROBABILITY) return '-';
-      if (1 - getProbability('') - getProbability('-') < minProbability) return '';
+      if (1 - getProbability('') - getProbability('-') < minBreakProbability) return '';
     }
     const minPeriodProbability = typedMark ? MIN_COMMA_SPLICE_PROBABILITY : MIN_PERIOD_PROBABILITY;
-    // In "our oldest loaf, the dark rye, is back", the sentence goes on after the insertion.
-    const isBeforeInsertion =
-      typedMark === ',' &&
-      tokens.slice(index + 1, index + 1 + MAX_INSERTION_LENGTH).some(({ mark }) => mark === ',');
-    if (getProbability('.') >= minPeriodProbability && !isBeforeInsertion) return '.';
+    const needsPeriod = !habits.typesPeriods && getProbability('.') >= minPeriodProbability;
+    if (needsPeriod && canEndSentence(tokens, index)) return '.';
     return getProbability(':') >= MIN_COLON_PROBABILITY ? ':' : ',';
   });
 }

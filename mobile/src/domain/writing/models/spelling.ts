@@ -1,6 +1,6 @@
+import type { LanguagePack } from '../languagePack';
 import { capitalizeText } from '../prose';
 import { predictLabels } from './linearModel';
-import type { TextModels } from './textModels';
 import type { Token } from './tokens';
 import { EDGE_TOKEN } from './tokens';
 import type { TypingHabits } from './typingHabits';
@@ -67,22 +67,25 @@ export function listCapitalFeatures(tokens: readonly Token[], index: number): st
 export function predictSpelling(
   tokens: readonly Token[],
   index: number,
-  models: Pick<TextModels, 'accents' | 'capitals'>,
+  { lexicon, models }: LanguagePack,
   { typesAccents, typesCapitals }: TypingHabits,
 ): string {
+  const { unsafeAccents } = lexicon.spelling;
   const { text, spelling = text } = tokens[index] ?? EDGE_TOKEN;
   const accentFeatures = listAccentFeatures(tokens, index);
   const needsAccents =
     accentFeatures &&
+    !unsafeAccents?.test(spelling) &&
     predictLabels(models.accents, accentFeatures)(true) >=
       (typesAccents ? MIN_OVERSIGHT_PROBABILITY : MIN_ACCENT_PROBABILITY);
   const word = needsAccents ? copyCase(text, spelling.toLowerCase()) : text;
 
   const capitalFeatures = listCapitalFeatures(tokens, index);
+  const mayBeShorthand = text.length <= 2;
   const needsCapital =
     capitalFeatures &&
     predictLabels(models.capitals, capitalFeatures)(true) >=
-      (typesCapitals ? MIN_OVERSIGHT_PROBABILITY : MIN_CAPITAL_PROBABILITY);
+      (typesCapitals || mayBeShorthand ? MIN_OVERSIGHT_PROBABILITY : MIN_CAPITAL_PROBABILITY);
   if (!needsCapital) return word;
   // "ISO" and "iPhone" have other capitals than the first.
   return /.[A-Z]/.test(spelling) ? copyCase(spelling, word) : capitalizeText(word);

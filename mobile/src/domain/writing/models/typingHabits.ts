@@ -1,19 +1,24 @@
+import type { Spelling } from '../lexicon';
+import { isAbbreviation } from '../prose';
+
 /** What the writer bothers to type. One who typed a comma has probably typed all that matter. */
 export interface TypingHabits {
-  /** The finest mark anywhere in the idea. */
-  punctuation: 'none' | 'periods' | 'commas';
+  typesCommas: boolean;
+  typesPeriods: boolean;
   typesAccents: boolean;
   typesCapitals: boolean;
 }
 
 const ACCENTED_LETTER = /[à-æè-ðò-öù-ÿ]/i;
 const INNER_CAPITAL = /[a-zß-ÿ\d,] [A-ZÀ-Þ][a-zß-ÿ]/;
-const INNER_SENTENCE_END = /[^\d\s]{4}[.!?]\s+\S|\n/;
+const WORD_BEFORE_INNER_PERIOD = /(?<!\S)\S+(?=\.\s+\S)/g;
 
-export function detectTypingHabits(text: string): TypingHabits {
-  const coarserHabit = INNER_SENTENCE_END.test(text) ? 'periods' : 'none';
+export function detectTypingHabits(text: string, spelling: Spelling): TypingHabits {
   return {
-    punctuation: /[,;](?!\d)/.test(text) ? 'commas' : coarserHabit,
+    typesCommas: /[,;](?!\d)/.test(text),
+    typesPeriods: (text.match(WORD_BEFORE_INNER_PERIOD) ?? []).some(
+      word => !isAbbreviation(word, spelling),
+    ),
     typesAccents: ACCENTED_LETTER.test(text.normalize('NFC')),
     typesCapitals: INNER_CAPITAL.test(text),
   };

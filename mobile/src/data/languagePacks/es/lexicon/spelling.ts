@@ -158,6 +158,8 @@ a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
     [/([a-zà-ÿ]) (?=pero (?:no|ya|hoy|mañana|me|nos|se|el|l[oa]s?|hay|es) )/g, '$1, '],
   ],
   capitalizedWords: properNouns,
+  // "Ñ" has a key of its own, and an accent turns "llevas" into the voseo "llevás".
+  unsafeAccents: /ñ|(?<![rm])ás$|(?<!r|^est|^mam|^pap|^sof)á$/,
   capitalizedSuffixes: [],
   namePatterns: [
     / (?<=\b(?:[Dd]oña|(?:^|\b(?:a|de|para|y) )[Dd]on) )(?!(?:del|para|que|por|con|una|l[oa]s|nos)\b)[a-zà-ÿ]{3,}/g,
