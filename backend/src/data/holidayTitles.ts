@@ -1,9 +1,11 @@
 import type { Language } from '../schemas/language.ts';
 
-/** Errors in `date-holidays`, by country and English title: the right title, or null to omit. */
+/** Errors in `date-holidays`, by country and rule or English title: the right title, or null to omit. */
 export const HOLIDAY_CORRECTIONS: Record<string, Record<string, string | null>> = {
   // The library lists 24 April, a day of mourning, as Mother's Day.
   AM: { 'Mother’s Day': 'Genocide Remembrance Day' },
+  // The library calls the half day off on Ash Wednesday "Carnival".
+  BR: { 'easter -46 PT14H': 'Ash Wednesday' },
   // The library has the second Monday of May; occasions.ts supplies the Sunday.
   HN: { 'Mother’s Day': null },
 };
@@ -25,6 +27,14 @@ export const HOLIDAY_TITLES: Record<string, Partial<Record<Language, string>>> =
     de: 'Christi Himmelfahrt',
     it: 'Ascensione',
     nl: 'Hemelvaartsdag',
+  },
+  'Ash Wednesday': {
+    es: 'Miércoles de Ceniza',
+    pt: 'Quarta-feira de Cinzas',
+    fr: 'Mercredi des Cendres',
+    de: 'Aschermittwoch',
+    it: 'Mercoledì delle Ceneri',
+    nl: 'Aswoensdag',
   },
   'Australia Day': {
     es: 'Día de Australia',

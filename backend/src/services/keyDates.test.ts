@@ -40,6 +40,11 @@ test.each([
   expect(tags.filter(tag => tag !== 'holiday')).toEqual(['solemn']);
 });
 
+test('Ash Wednesday in Brazil is not called Carnival', () => {
+  const titles = listByDate('BR', '2027-02-10').map(keyDate => keyDate.titles.pt);
+  expect(titles).toEqual(['Quarta-feira de Cinzas']);
+});
+
 test('a holiday of unknown character is only a holiday', () => {
   expect(listByDate('PT', '2027-10-05')).toMatchObject([{ tags: ['holiday'] }]);
 });

@@ -23,7 +23,8 @@ export function listHolidays(country: string, year: number): Holiday[] {
 
   return entries.flatMap(({ date, name: entryName, rule, type }) => {
     const name = entryName.replace(' (substitute day)', '');
-    const correctedTitle = HOLIDAY_CORRECTIONS[country]?.[name];
+    const corrections = HOLIDAY_CORRECTIONS[country] ?? {};
+    const correctedTitle = corrections[rule] ?? corrections[name];
     // A substitute day would list its occasion a second time, on a date that is not the occasion's.
     if (correctedTitle === null || (name !== entryName && names.has(name))) return [];
 
