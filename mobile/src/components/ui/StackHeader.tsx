@@ -9,6 +9,8 @@ import { useHasLargeText } from './breakpoints';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const MIN_ACTIONS_WIDTH = sizes.touchTarget + spacing.md;
+
 interface StackHeaderProps {
   title?: string;
   dismissal?: 'back' | 'close';
@@ -21,7 +23,7 @@ interface StackHeaderProps {
 export function StackHeader({ title, dismissal = 'back', onDismiss, children }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
+  const [actionsWidth, setActionsWidth] = useState(MIN_ACTIONS_WIDTH);
   const isStacked = useHasLargeText();
   const heading = title ? (
     <Text role="heading" variant="headline" align={isStacked ? undefined : 'center'}>
@@ -30,7 +32,6 @@ export function StackHeader({ title, dismissal = 'back', onDismiss, children }: 
   ) : null;
   return (
     <>
-      {' '}
       <View style={styles.header}>
         <View style={[styles.dismissal, { maxWidth: actionsWidth }]}>
           <IconButton
@@ -54,15 +55,9 @@ export function StackHeader({ title, dismissal = 'back', onDismiss, children }: 
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 56,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
   // Takes the free space first, up to the width of the actions, which centres the title.
-  dismissal: { flexGrow: 1000, flexBasis: sizes.touchTarget },
+  dismissal: { flexGrow: 1000, flexBasis: sizes.touchTarget + spacing.xs, paddingLeft: spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
   stackedTitle: { paddingHorizontal: spacing.lg },
   shrinkableActions: { flexShrink: 1 },
@@ -70,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minWidth: sizes.touchTarget,
+    minWidth: MIN_ACTIONS_WIDTH,
+    paddingRight: spacing.md,
   },
 });
