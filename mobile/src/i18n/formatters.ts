@@ -22,6 +22,7 @@ export function createFormatters(language: Language, country: string, uses24Hour
   // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
   const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
   let secondsFormat: Intl.NumberFormat | undefined;
+  let timecodeFormat: Intl.NumberFormat | undefined;
 
   function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
     const format =
@@ -39,6 +40,15 @@ export function createFormatters(language: Language, country: string, uses24Hour
     formatSeconds(durationMs: number) {
       secondsFormat ??= new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
       return secondsFormat.format(durationMs / 1000);
+    },
+    /** Returns `m:ss.t` with the language's decimal separator. */
+    formatTimecode(timeMs: number) {
+      timecodeFormat ??= new Intl.NumberFormat(language, {
+        minimumIntegerDigits: 2,
+        minimumFractionDigits: 1,
+      });
+      const seconds = Math.floor((timeMs % 60_000) / 100) / 10;
+      return `${Math.floor(timeMs / 60_000)}:${timecodeFormat.format(seconds)}`;
     },
     formatCountry: (countryCode: string) => getCountryNames(language)[countryCode] ?? countryCode,
   };

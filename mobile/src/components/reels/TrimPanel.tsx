@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { moveTrimEdge } from '../../domain/reels/edits';
 import type { TimeRange } from '../../domain/reels/reelProject';
-import { formatDuration } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/metrics';
+import { useFontScale } from '../ui/breakpoints';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -14,18 +15,15 @@ import type { Playhead } from './Playhead';
 import type { ReelEditing } from './useReelEditing';
 
 const STEP_MS = 200;
+const SET_BUTTON_MIN_WIDTH = 104;
 
 const EDGES = ['startMs', 'endMs'] as const;
-
-/** Returns `m:ss.t`. */
-function formatTimecode(timeMs: number): string {
-  const fractionMs = timeMs % 1000;
-  return `${formatDuration(timeMs - fractionMs)}.${Math.floor(fractionMs / 100)}`;
-}
 
 export function TrimPanel({ editing, playhead }: { editing: ReelEditing; playhead: Playhead }) {
   const { project, applyEdit } = editing;
   const { t } = useTranslation();
+  const { formatTimecode } = useFormatters();
+  const fontScale = useFontScale();
 
   function moveEdge(edge: keyof TimeRange, timeMs: number, mergeKey?: string) {
     const trim = moveTrimEdge(project.trim, edge, timeMs, project.video.durationMs);
@@ -42,7 +40,7 @@ export function TrimPanel({ editing, playhead }: { editing: ReelEditing; playhea
             size="compact"
             label={t(`reels.trim.${edge}.set`)}
             onPress={() => moveEdge(edge, playhead.positionMs)}
-            style={styles.setButton}
+            style={[styles.setButton, { flexBasis: SET_BUTTON_MIN_WIDTH * fontScale }]}
           />
           <View style={styles.stepper}>
             <IconButton
@@ -72,7 +70,7 @@ export function TrimPanel({ editing, playhead }: { editing: ReelEditing; playhea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
-  setButton: { flexGrow: 1, flexBasis: 104 },
+  setButton: { flexGrow: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   timecode: { fontVariant: ['tabular-nums'] },
 });

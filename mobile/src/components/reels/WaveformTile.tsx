@@ -29,6 +29,11 @@ interface WaveformTileProps extends TimeRange {
 export const WaveformTile = memo(function WaveformTile(props: WaveformTileProps) {
   const { analysis, cuts, trim, startMs, endMs, width } = props;
   const getX = (timeMs: number) => ((timeMs - startMs) / (endMs - startMs)) * width;
+  const getWidth = (range: TimeRange) => getX(range.endMs) - getX(range.startMs);
+  const clipToTile = (range: TimeRange) => ({
+    startMs: Math.max(range.startMs, startMs),
+    endMs: Math.min(range.endMs, endMs),
+  });
   const getRectanglePath = (range: TimeRange) =>
     `M${getX(range.startMs)} 0H${getX(range.endMs)}V${WAVEFORM_HEIGHT}H${getX(range.startMs)}Z`;
 
@@ -43,9 +48,11 @@ export const WaveformTile = memo(function WaveformTile(props: WaveformTileProps)
   }, [analysis, startMs, endMs, width]);
 
   const visibleCuts = findOverlappingRanges(cuts, { startMs, endMs });
-  const wideCuts = visibleCuts.filter(
-    cut => getX(cut.endMs) - getX(cut.startMs) >= MIN_WIDTH_FOR_ICON,
-  );
+  // A long cut has an icon in each tile, since its centre may be off screen. A short cut stays
+  // whole, since both of its parts could be narrower than `MIN_WIDTH_FOR_ICON`.
+  const iconRanges = visibleCuts
+    .map(cut => (getWidth(cut) >= 2 * MIN_WIDTH_FOR_ICON ? clipToTile(cut) : cut))
+    .filter(range => getWidth(range) >= MIN_WIDTH_FOR_ICON);
   const trimmedRanges = subtractRanges({ startMs, endMs }, [trim]);
 
   return (
@@ -64,10 +71,10 @@ export const WaveformTile = memo(function WaveformTile(props: WaveformTileProps)
         />
         <Path d={trimmedRanges.map(getRectanglePath).join('')} fill={colors.backdrop} />
       </Svg>
-      {wideCuts.map(cut => (
+      {iconRanges.map(range => (
         <View
-          key={cut.startMs}
-          style={[styles.icon, { left: getX((cut.startMs + cut.endMs) / 2) }]}
+          key={range.startMs}
+          style={[styles.icon, { left: getX((range.startMs + range.endMs) / 2) }]}
         >
           <Icon icon={Scissors} size={ICON_SIZE} color="dangerText" />
         </View>
