@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NETWORK_NAMES, type NetworkId } from '../../domain/networks/network';
 import { useRequestAccess } from '../../hooks/useRequestAccess';
 import { composerChanged, selectComposerTarget } from '../../store/composerSlice';
@@ -15,6 +15,15 @@ import { Section } from '../ui/Section';
 import { Selectable } from '../ui/Selectable';
 
 const LOGO_SIZE = 42;
+const OPTION_SIZE = 50;
+const MIN_OPTION_GAP = 2;
+
+/** Returns the gap at which the window's edge halves a logo, which shows that the row scrolls. */
+function getOptionGap(windowWidth: number): number {
+  const availableWidth = windowWidth - spacing.lg - OPTION_SIZE / 2;
+  const wholeOptionCount = Math.floor(availableWidth / (OPTION_SIZE + MIN_OPTION_GAP));
+  return availableWidth / wholeOptionCount - OPTION_SIZE;
+}
 
 interface NetworkOptionProps {
   network: NetworkId;
@@ -53,6 +62,7 @@ export function NetworkPicker() {
   const options = useAppSelector(selectNetworkOptions);
   const selectedNetwork = useAppSelector(selectComposerTarget).network;
   const scrollViewRef = useRef<ScrollView>(null);
+  const gap = getOptionGap(useWindowDimensions().width);
 
   function revealSelectedNetwork() {
     const index = options.findIndex(({ network }) => network === selectedNetwork);
@@ -73,7 +83,7 @@ export function NetworkPicker() {
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}
       >
-        <View role="radiogroup" aria-label={t('create.network')} style={styles.row}>
+        <View role="radiogroup" aria-label={t('create.network')} style={[styles.row, { gap }]}>
           {options.map(({ network, isLocked }) => (
             <NetworkOption
               key={network}
@@ -91,9 +101,12 @@ export function NetworkPicker() {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', paddingHorizontal: spacing.lg },
   option: {
-    padding: 2,
+    width: OPTION_SIZE,
+    height: OPTION_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 2,
     borderRadius: radii.capsule,
     borderColor: colors.transparent,

@@ -20,19 +20,20 @@ export function PostTypePicker() {
     <Section title={t('create.postType')}>
       <View role="radiogroup" aria-label={t('create.postType')} style={styles.grid}>
         {POST_TYPES.map(postType => (
-          <Selectable
-            key={postType}
-            role="radio"
-            label={t(`common.postType.${postType}`)}
-            isSelected={postType === selectedType}
-            onPress={() => dispatch(composerChanged({ postType }))}
-            style={[styles.option, postType === selectedType && styles.selected]}
-          >
-            <Icon icon={POST_TYPE_ICONS[postType]} size={18} />
-            <Text variant="bodyStrong" style={styles.label}>
-              {t(`common.postType.${postType}`)}
-            </Text>
-          </Selectable>
+          <View key={postType} style={styles.cell}>
+            <Selectable
+              role="radio"
+              label={t(`common.postType.${postType}`)}
+              isSelected={postType === selectedType}
+              onPress={() => dispatch(composerChanged({ postType }))}
+              style={[styles.option, postType === selectedType && styles.selected]}
+            >
+              <Icon icon={POST_TYPE_ICONS[postType]} size={18} />
+              <Text variant="bodyStrong" style={styles.label}>
+                {t(`common.postType.${postType}`)}
+              </Text>
+            </Selectable>
+          </View>
         ))}
       </View>
     </Section>
@@ -40,14 +41,13 @@ export function PostTypePicker() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  // Padding replaces `gap`, so that two cells are exactly 50% each. A longer label takes a row.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.xs },
   option: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minWidth: '48.5%',
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,

@@ -23,6 +23,7 @@ export function WeeklyGoalCard() {
       </Text>
       <View style={styles.progress}>
         <ProgressRing
+          size={50}
           progress={published / goal}
           text={`${published}/${goal}`}
           color={isReached ? 'success' : 'accent'}

@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   name: { maxWidth: '100%' },
   reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

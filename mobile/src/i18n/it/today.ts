@@ -28,8 +28,8 @@ export const today: Catalog['today'] = {
   goal: {
     title: 'Questa settimana',
     progress: 'Pubblicati questa settimana: {{published}} su {{goal}}',
-    remaining_one: 'Ne manca {{count}}',
-    remaining_other: 'Ne mancano {{count}}',
+    remaining_one: 'Ancora {{count}}',
+    remaining_other: 'Ancora {{count}}',
     reached: 'Obiettivo raggiunto',
   },
   tools: 'Strumenti',
