@@ -232,7 +232,7 @@ describe('hashtag insights', () => {
     expect(await screen.findByText('Trends unavailable offline.')).toBeOnTheScreen();
     expect(screen.getByText('A real audience, with room to be noticed.')).toBeOnTheScreen();
     expect(screen.getByText('Not flagged')).toBeOnTheScreen();
-    expect(screen.getByText('#bakingday')).toBeOnTheScreen();
+    expect(screen.getByText('#bakinglife')).toBeOnTheScreen();
   });
 
   test('shows Radar’s trend with its source', async () => {

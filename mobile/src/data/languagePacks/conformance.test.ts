@@ -1,5 +1,4 @@
 import { LANGUAGES } from '../../domain/language';
-import { POST_TYPES } from '../../domain/posts/post';
 import { hasSaveOrSharePrompt } from '../../domain/reach/savePrompt';
 import { findTagListEntry } from '../../domain/reach/tagFlags';
 import { parseHashtagInput } from '../../domain/text/hashtags';
@@ -103,12 +102,12 @@ describe.each(LANGUAGES)('language pack %s', language => {
     expect(hooks.length).toBeGreaterThanOrEqual(12);
   });
 
-  it('has 12 topic hooks without ~ for each post type', () => {
-    const countHooks = postType => {
-      const hooks = [...patterns.topicHooks[postType], ...patterns.topicHooks.any];
+  it('has 12 topic hooks without ~ of each kind', () => {
+    const countHooks = kind => {
+      const hooks = [...patterns.topicHooks[kind], ...patterns.topicHooks.any];
       return new Set(hooks.filter(hook => !hook.startsWith('~'))).size;
     };
-    expect(POST_TYPES.filter(postType => countHooks(postType) < 12)).toEqual([]);
+    expect(['soft_sell', 'story', 'teach'].filter(kind => countHooks(kind) < 12)).toEqual([]);
   });
 
   it('has hooks of at most 45 characters, with no colon or final period', () => {

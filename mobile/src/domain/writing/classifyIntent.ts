@@ -1,5 +1,5 @@
 import type { PostType } from '../posts/post';
-import type { Category, Classification } from './intent';
+import type { Category, Classification, Intent } from './intent';
 import { classifyAs, selectCategories, UNKNOWN_MOOD } from './intent';
 import type { LanguagePack } from './languagePack';
 import { describeIntent } from './models/intents';
@@ -29,6 +29,17 @@ function listPostTypeCategories(postType: PostType, marks: string): Category[] {
   return postType === 'engage' && marks.includes('?') ? ['request'] : [];
 }
 
+/** The model has seen too few of the rarer words for death and disaster to overrule them. */
+function classifyGraveIdea(getProbability: (intent: Intent) => number): Classification {
+  const { categories } = selectCategories(getProbability);
+  const isGrief = getProbability('mourning') + getProbability('hardship') >= MIN_GRIEF_PROBABILITY;
+  if (isGrief && !categories.includes('sadNews'))
+    return { categories: ['sadNews', 'serious', 'any'], tone: 'serious' };
+  const isTactful = (id: Category) =>
+    categories.includes('serious') || TACTFUL_CATEGORIES.includes(id);
+  return { categories: categories.filter(isTactful), tone: 'serious' };
+}
+
 /** Without `tokens`, the post is about a photo or a hashtag. */
 export function classifyIntent(
   { tokens, hasLaughter }: { tokens: readonly Token[]; hasLaughter?: boolean },
@@ -42,38 +53,19 @@ export function classifyIntent(
 
   const { features, scale, hasGraveWord } = describeIntent(tokens, postType, lexicon.signals);
   const getProbability = predictLabels(models.intents, features, scale);
-  const { categories, tone } = selectCategories(getProbability);
+  if (hasGraveWord) return classifyGraveIdea(getProbability);
 
-  // The model has seen too few of the rarer words for death and disaster to overrule them.
-  if (hasGraveWord && !categories.includes('sadNews')) {
-    if (getProbability('mourning') + getProbability('hardship') >= MIN_GRIEF_PROBABILITY) {
-      return { categories: ['sadNews', 'serious', 'any'], tone: 'serious' };
-    }
-    if (!categories.includes('serious')) {
-      return {
-        categories: categories.filter(id => TACTFUL_CATEGORIES.includes(id)),
-        tone: 'serious',
-      };
-    }
-  }
+  const { categories, tone } = selectCategories(getProbability);
   if (hasLaughter && JOKE_LOOKALIKES.some(id => id === categories[0])) return classifyAs('funny');
   // "We are not at the market on Friday" has all the words of an invitation.
-  if (
-    categories.includes('invitation') &&
-    hasNegation(tokens.slice(0, OPENING_TOKEN_COUNT), lexicon)
-  )
-    return UNKNOWN_MOOD;
+  const opening = tokens.slice(0, OPENING_TOKEN_COUNT);
+  if (categories.includes('invitation') && hasNegation(opening, lexicon)) return UNKNOWN_MOOD;
 
   const hasSeveralStatements = /[.?]./.test(marks);
   const possibleCategories = categories.filter(
     id => !hasSeveralStatements || (id !== 'topic' && id !== 'openTopic'),
   );
   const isVague = possibleCategories[0] === 'everyday' || possibleCategories[0] === 'any';
-  return {
-    categories: [
-      ...(isVague ? listPostTypeCategories(postType, marks) : []),
-      ...possibleCategories,
-    ],
-    tone,
-  };
+  const chosenCategories = isVague ? listPostTypeCategories(postType, marks) : [];
+  return { categories: [...chosenCategories, ...possibleCategories], tone };
 }

@@ -18,6 +18,7 @@ import type { Style } from './style';
 import { createStyle } from './style';
 import type { WritingRequest, WrittenPost } from './writingRequest';
 
+/** Fits the shortest hook limit of any network. */
 const MAX_TOPIC_LENGTH = 38;
 
 /** Runs the stages that the local engine and the system model share. */

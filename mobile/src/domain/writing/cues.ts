@@ -55,13 +55,6 @@ export function hasCue(searchText: string, cues: Cues): boolean {
   );
 }
 
-const removeAnchors = cacheByKey((cues: Cues) => cues.map(cue => cue.replace('^', '')));
-
-/** `hasCue`, ignoring each cue's `^` anchor. */
-export function hasCueAnywhere(searchText: string, cues: Cues): boolean {
-  return hasCue(searchText, removeAnchors(cues));
-}
-
 export function countCues(searchText: string, cues: Cues): number {
   if (!hasCue(searchText, cues)) return 0;
   return compileCues(cues).reduce((count, cue) => count + searchText.split(cue).length - 1, 0);

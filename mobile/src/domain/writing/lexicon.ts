@@ -53,8 +53,6 @@ export interface Spelling {
 export interface Grammar {
   /** Articles, prepositions, pronouns, conjunctions and auxiliaries, as single words. */
   stopWords: readonly string[];
-  /** Requests that always start a sentence, in at most three words: `^dm to`, `^link in bio`. */
-  requestOpeners: Cues;
   /** What continues a sentence after a comma or a line break: `^but`, `^which`, `^with`. */
   continuations: Cues;
   /** What starts a clause that cannot stand alone: `^if`, `^when`, `^after`, `^due to`. */

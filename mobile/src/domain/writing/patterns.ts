@@ -40,10 +40,13 @@ export interface FactHook {
   hooks: readonly Template[];
 }
 
+/** `story` hooks only name the topic, whereas `teach` hooks promise a tip. */
+export type TopicHookKind = Exclude<PostType, 'engage'>;
+
 export interface Patterns {
   categories: Record<Category, CategoryPatterns>;
-  /** With `{topic}`, for a bare topic or a photo. Those of the post type come before `any`. */
-  topicHooks: Record<PostType | 'any', readonly Template[]>;
+  /** With `{topic}`, for a bare topic or a photo. Those of one kind come before `any`. */
+  topicHooks: Record<TopicHookKind | 'any', readonly Template[]>;
   /** With `{tip}`, at the end. They introduce a subject's tip after the user's own statements. */
   tipLines: readonly Template[];
   /** The caption of a video whose idea is only its title. */

@@ -1,7 +1,6 @@
 import { isHookWithinLimits } from '../networks/limits';
 import { isIntentKnown } from './intent';
 import type { Statement } from './parseIdea';
-import { hasTerminator } from './prose';
 import { forceLead, selectLead } from './selectLead';
 import type { Style } from './style';
 import type { Subject } from './subjects';
@@ -77,23 +76,17 @@ export function planOpening({ statements, topic, subject }: OpeningRequest, styl
     };
   }
 
-  // The heading of a list stays first, and a teaser can only follow it.
-  const isHeading = Boolean(split.body[0]?.listStyle) && !hasTerminator(statements[0]?.text ?? '');
-  const leadHooks = [
-    createPlainHook(split.lead),
-    ...(isHeading ? writeTitles(openers, split.lead, style) : []),
-  ];
   // The user's own words come first, unless they would leave the caption with a mere remark.
   const isLeadBest =
     Boolean(style.limits.titleMax) ||
     !(isIntentKnown(style) || subject) ||
     statements[0]?.isQuestion ||
     (split.body.length > 0 && factTeasers.length === 0);
+  const plainHook = createPlainHook(split.lead);
   const candidates = [...teasers];
-  candidates.splice(isLeadBest ? 0 : 1, 0, ...leadHooks);
+  candidates.splice(isLeadBest ? 0 : 1, 0, plainHook);
   const hooks = orderHooksByAttempt(candidates, style);
-  const hooksWithLead = hooks.filter(hook => leadHooks.includes(hook));
-  return hooks[0] === hooksWithLead[0]
-    ? { hooks: [...hooksWithLead, ...writeLeadHooks(split.lead, openers, style)], body: split.body }
-    : { hooks: hooks.filter(hook => !leadHooks.includes(hook)), body: statements };
+  return hooks[0] === plainHook
+    ? { hooks: [plainHook, ...writeLeadHooks(split.lead, openers, style)], body: split.body }
+    : { hooks: hooks.filter(hook => hook !== plainHook), body: statements };
 }

@@ -55,7 +55,8 @@ export function planStatementPost(
   const subject = subjectText ? findSubject(subjectText, style) : undefined;
   const { hooks, body } = planOpening({ statements, topic, subject }, style);
   const closing =
-    (subject && writeSubjectClosing({ subject, postType, statements }, style)) ??
+    (subject &&
+      writeSubjectClosing({ subject, postType, statements, hookId: hooks[0]?.id }, style)) ??
     writeClosing({ postType, statements, isRequired: body.length === 0 }, style);
   const blocks = appendParagraph(layOutStatements(body, postType, style), closing, style);
   return {

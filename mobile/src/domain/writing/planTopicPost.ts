@@ -1,11 +1,11 @@
 import type { PostType } from '../posts/post';
 import { foldText } from '../text/fold';
-import type { IdentifiedAngle } from './angles';
 import { cleanText, separateHashtags } from './cleanText';
 import { layOutAngle, listUsableAngles } from './composeAnglePost';
 import type { Category } from './intent';
 import { lookUpWord } from './models/vocabulary';
 import type { ParsedIdea } from './parseIdea';
+import type { TopicHookKind } from './patterns';
 import type { Block, PostPlan } from './postPlan';
 import { writeCtas } from './saveShareCta';
 import type { Style } from './style';
@@ -15,15 +15,16 @@ import { planHashtags } from './suggestHashtags';
 import { listStems, toStemText } from './words';
 import { writeBusinessLines, writeClosing } from './writeClosing';
 import type { Hook } from './writeHooks';
-import { orderHooksByAttempt, renderHooks, writeTitles, writeTopicHooks } from './writeHooks';
+import { orderHooksByAttempt, renderHooks, writeOpeners, writeTitles } from './writeHooks';
 import { writeSubjectCaption } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
 
-const CTA_CATEGORIES: Record<PostType, Category> = {
-  engage: 'question',
-  soft_sell: 'topic',
-  story: 'everyday',
-  teach: 'advice',
+/** The hooks and CTAs that suit each post type's caption. */
+const FRAMINGS: Record<PostType, { hookKind: TopicHookKind; ctaCategory: Category }> = {
+  engage: { hookKind: 'story', ctaCategory: 'question' },
+  soft_sell: { hookKind: 'soft_sell', ctaCategory: 'topic' },
+  story: { hookKind: 'story', ctaCategory: 'everyday' },
+  teach: { hookKind: 'teach', ctaCategory: 'advice' },
 };
 
 /** Removes the capital that a keyboard adds. An unknown word may be a name and keeps it. */
@@ -42,10 +43,36 @@ function writeSubjectHooks({ hook }: Subject, topic: string, style: Style): Hook
   });
 }
 
-/** Plans a post for a bare topic or a photo: from an angle, its subject, or else the trade. */
-export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: Style): PostPlan {
-  const { postType, photoTopics = [], recentPatternIds = [] } = request;
-  const { lexicon } = style.pack;
+/** Writes about `topic` from its subject, or else an angle, or else the trade. May be empty. */
+function writeTopicLines(
+  topic: string,
+  subject: Subject | undefined,
+  postType: PostType,
+  style: Style,
+): Block[] {
+  if (subject) return writeSubjectCaption(subject, postType, style);
+
+  const { grammar } = style.pack.lexicon;
+  // An angle that mentions the topic only in its lines is about something else.
+  const angle = listUsableAngles(topic, style).find(
+    candidate =>
+      candidate.postType === postType &&
+      !style.target.recentPatternIds?.includes(candidate.id) &&
+      toStemText(candidate.hook, grammar).includes(toStemText(topic, grammar)),
+  );
+  if (angle) return layOutAngle(angle, true, style);
+
+  const tradeLines = findTradeLines(style);
+  return tradeLines ? writeSubjectCaption(tradeLines, postType, style) : [];
+}
+
+/** Plans a post for a bare topic or a photo. */
+export function planTopicPost(
+  { postType, photoTopics = [] }: WritingRequest,
+  idea: ParsedIdea,
+  style: Style,
+): PostPlan {
+  const { lexicon, patterns } = style.pack;
   const topics = [
     ...idea.statements.map(({ text }) => removeInitialCapital(text, style)),
     ...photoTopics.map(text =>
@@ -53,40 +80,31 @@ export function planTopicPost(request: WritingRequest, idea: ParsedIdea, style: 
     ),
   ].filter(Boolean);
   const topic = topics[0] ?? idea.hashtags[0] ?? '';
-  const topicHooks = writeTopicHooks(topic, postType, style);
-  const completePlan = (hooks: Hook[], blocks: Block[]): PostPlan => ({
-    hooks,
-    blocks: [...blocks, ...writeBusinessLines({ postType, statements: [] }, style)],
-    ctas: writeCtas({ ...style, categories: [CTA_CATEGORIES[postType]] }, blocks.at(-1)?.text),
-    ...planHashtags(
-      { text: topics.join('\n'), topics: topics.slice(0, 1), typedHashtags: idea.hashtags },
-      style,
-    ),
-  });
-
   const subject = findSubject(topic, style);
-  // An angle that mentions the topic only in its lines is about something else.
-  const isAboutTopic = ({ hook }: IdentifiedAngle) =>
-    toStemText(hook, lexicon.grammar).includes(toStemText(topic, lexicon.grammar));
-  const angle = (subject ? [] : listUsableAngles(topic, style)).find(
-    candidate =>
-      candidate.postType === postType &&
-      !recentPatternIds.includes(candidate.id) &&
-      isAboutTopic(candidate),
-  );
-  if (angle)
-    return completePlan(orderHooksByAttempt(topicHooks, style), layOutAngle(angle, true, style));
-
-  const hooks = orderHooksByAttempt(
-    [...(subject ? writeSubjectHooks(subject, topic, style) : []), ...topicHooks],
-    style,
-  );
-  const captionSubject = subject ?? findTradeLines(style);
-  const lines = captionSubject ? writeSubjectCaption(captionSubject, postType, style) : [];
+  const lines = writeTopicLines(topic, subject, postType, style);
   const needsClosing =
     lines.length === 0 || (postType === 'soft_sell' && style.layout !== 'overlay');
   const closing = needsClosing
     ? writeClosing({ postType, statements: [], isRequired: true }, style)
     : [];
-  return completePlan(hooks, [...lines, ...closing]);
+  const blocks = [...lines, ...closing];
+
+  const lacksTip = postType === 'teach' && lines.length === 0;
+  const { hookKind, ctaCategory } = FRAMINGS[lacksTip ? 'story' : postType];
+  const hooks = [
+    ...(subject ? writeSubjectHooks(subject, topic, style) : []),
+    ...renderHooks(patterns.topicHooks[hookKind], { topic }, style),
+    ...renderHooks(['{topic}'], { topic }, style),
+    ...renderHooks(patterns.topicHooks.any, { topic }, style),
+  ];
+  return {
+    // No hook fits a photo topic that exceeds the network's hook limit.
+    hooks: orderHooksByAttempt(hooks.length > 0 ? hooks : writeOpeners(style), style),
+    blocks: [...blocks, ...writeBusinessLines({ postType, statements: [] }, style)],
+    ctas: writeCtas({ ...style, categories: [ctaCategory] }, blocks.at(-1)?.text),
+    ...planHashtags(
+      { text: topics.join('\n'), topics: topics.slice(0, 1), typedHashtags: idea.hashtags },
+      style,
+    ),
+  };
 }

@@ -1,14 +1,12 @@
 import { replaceRanges } from '../text/ranges';
-import { hasCue, hasCueAnywhere, toSearchText } from './cues';
 import { isDateOrTime } from './facts';
 import type { LanguagePack } from './languagePack';
 import type { Lexicon } from './lexicon';
 import { predictMarks } from './models/punctuation';
-import type { Token } from './models/tokens';
-import { joinTokens, splitTokens } from './models/tokens';
+import type { Mark, Token } from './models/tokens';
+import { splitTokens } from './models/tokens';
 import type { TypingHabits } from './models/typingHabits';
 import { isAbbreviation } from './prose';
-import { isStopWord } from './words';
 
 export interface SplitContext extends Pick<LanguagePack, 'lexicon' | 'models'> {
   habits: TypingHabits;
@@ -69,20 +67,11 @@ export function splitAtDashes(text: string, lexicon: Lexicon): string[] {
   return parts.map(part => part.replace(DASH, ''));
 }
 
-/** Ends the sentence before a set phrase such as "DM to order", unless a condition precedes it. */
-function markRequests(tokens: Token[], { grammar }: Lexicon): Token[] {
-  const searchText = toSearchText(joinTokens(tokens));
-  if (
-    !hasCueAnywhere(searchText, grammar.requestOpeners) ||
-    hasCue(searchText, grammar.subordinators)
-  )
-    return tokens;
-  return tokens.map((token, index) => {
-    const nextWords = toSearchText(joinTokens(tokens.slice(index + 1, index + 4)));
-    const endsSentence =
-      index > 0 && !isStopWord(token.key, grammar) && hasCue(nextWords, grammar.requestOpeners);
-    return endsSentence ? { ...token, mark: '.' } : token;
-  });
+const SEPARATORS: Partial<Record<Mark, string>> = { '-': '-', ',': ', ', '.': '\n' };
+
+/** No mark is added beside a symbol or an emoji. */
+function isBetweenWords(left: Token, right: Token): boolean {
+  return /[a-z0-9@%€]\)?$/.test(left.key) && /^[a-z0-9@$€£¿]/.test(right.key);
 }
 
 /** Restores the commas of a run-on `sentence` and splits it where a period is missing. */
@@ -90,23 +79,20 @@ export function splitRunOn(sentence: string, { lexicon, models, habits }: SplitC
   // A writer who set the capital and the period has also set the commas.
   if (FINISHED_SENTENCE.test(sentence)) return [sentence];
 
-  const { colon } = lexicon.spelling;
-  const tokens = splitTokens(sentence, models.vocabulary, lexicon.spelling);
+  const { spelling } = lexicon;
+  const tokens = splitTokens(sentence, models.vocabulary, spelling);
   const maskedSentence = sentence.replace(ENCLOSED_TEXT, text => text.replaceAll(' ', '_'));
-  const gaps = predictMarks(markRequests(tokens, lexicon), models, habits).flatMap(
-    (mark, index) => {
-      const [left, right] = [tokens[index], tokens[index + 1]];
-      if (!left || !right || mark === left.mark) return [];
-      // No mark is added inside brackets or quotes, or beside a symbol or an emoji.
-      const isBetweenWords =
-        /[a-z0-9@%€]\)?$/.test(left.key) &&
-        /^[a-z0-9@$€£¿]/.test(right.key) &&
-        maskedSentence[right.start - 1] === ' ';
-      const isAfterPeriod =
-        left.text.endsWith('.') && mark !== '.' && !lexicon.spelling.hasOrdinalPeriod;
-      return isBetweenWords && !isAfterPeriod ? { start: left.end, end: right.start, mark } : [];
-    },
-  );
-  const separators = { '': ' ', '-': '-', ',': ', ', ':': `${colon} `, '.': '\n', '?': '\n' };
-  return replaceRanges(sentence, gaps, ({ mark }) => separators[mark]).split('\n');
+  const gaps = predictMarks(tokens, models, habits).flatMap((mark, index) => {
+    const [left, right] = [tokens[index], tokens[index + 1]];
+    if (!left || !right || mark === left.mark || !isBetweenWords(left, right)) return [];
+    const isEnclosed = maskedSentence[right.start - 1] !== ' ';
+    // The period of "Jan." may also end the sentence.
+    const isAfterPeriod = left.text.endsWith('.') && mark !== '.' && !spelling.hasOrdinalPeriod;
+    return isEnclosed || isAfterPeriod ? [] : { start: left.end, end: right.start, mark };
+  });
+  return replaceRanges(
+    sentence,
+    gaps,
+    ({ mark }) => SEPARATORS[mark] ?? `${spelling.colon} `,
+  ).split('\n');
 }

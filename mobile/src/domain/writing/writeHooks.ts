@@ -1,5 +1,4 @@
 import { isHookWithinLimits } from '../networks/limits';
-import type { PostType } from '../posts/post';
 import { repairWord } from './cleanText';
 import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
 import type { Template } from './patterns';
@@ -61,14 +60,6 @@ export function writeOpeners(style: Style): Hook[] {
     }
   }
   return [...openers.values()];
-}
-
-/** Returns hooks that state nothing but `topic`, those of the post type first. */
-export function writeTopicHooks(topic: string, postType: PostType, style: Style): Hook[] {
-  const { topicHooks } = style.pack.patterns;
-  return [topicHooks[postType], topicHooks.any].flatMap(templates =>
-    renderHooks(templates, { topic }, style),
-  );
 }
 
 export function createPlainHook(lead: string): Hook {

@@ -4,7 +4,7 @@ import type { Statement } from './parseIdea';
 import type { Block } from './postPlan';
 import { createPatternId } from './rotation';
 import type { Style } from './style';
-import type { SubjectLines } from './subjects';
+import type { Subject, SubjectLines } from './subjects';
 import { renderTemplates, resolveVariants } from './templates';
 import { listStems } from './words';
 import { getParagraphSeparator } from './writeCaption';
@@ -61,19 +61,23 @@ function introduceTip(tip: string, style: Style): string {
 }
 
 interface SubjectClosingRequest {
-  subject: SubjectLines;
+  subject: Subject;
+  hookId: string | undefined;
   postType: PostType;
   statements: Statement[];
 }
 
 /** Returns the subject's line that follows the user's statements, if one suits them. */
 export function writeSubjectClosing(
-  { subject, postType, statements }: SubjectClosingRequest,
+  { subject, hookId, postType, statements }: SubjectClosingRequest,
   style: Style,
 ): Block[] | null {
   if (style.layout === 'overlay' || statements.some(({ isQuestion }) => isQuestion)) return null;
 
   const line = FEATURING_CLOSINGS[postType];
+  // The subject's hook and its pitch are both slogans, and one is enough.
+  if (line === 'pitch' && hookId === createPatternId(subject.hook)) return null;
+
   const { grammar } = style.pack.lexicon;
   const block = createBlock(subject, line, style);
   const ideaStems = listStems(statements.map(({ text }) => text).join(' '), grammar);

@@ -158,7 +158,7 @@ Mehl, Ei, Brösel: Die Finger werden immer mitpaniert.
 Die Brösel nur leicht andrücken, dann wird die Panade locker.
 
 Gans, Gänseessen, Martinsgans, Schweinebraten, Sauerbraten, Roulade, Gulasch
-Herzhaft, mit reichlich Soße
+Jetzt wird es herzhaft
 Klöße, Spätzle oder Kartoffeln dazu?
 Ein Essen, nach dem man gern noch sitzen bleibt.
 Eine gute Soße lässt sich nicht beschleunigen.

@@ -14,7 +14,6 @@ wegen, gegen, durch, ist, sind, bin, bist, seid, war, waren, hat, haben, habe, h
 werden, kann, können, gibt, nicht, sehr, auch, noch, nur, schon, mal, ganz, bitte, mehr, viel,
 viele, s, großes, riesiges, sagen, sage, einfach, vorherige, vorheriger`),
   // A comma precedes every dependent clause, so each word that can open one keeps the comma.
-  requestOpeners: splitList('^link in bio, ^link in der, ^link im profil'),
   continuations: splitList(`
 ^und, ^oder, ^aber, ^sondern, ^denn, ^doch, ^weil, ^dass, ^ob, ^obwohl, ^wenn, ^falls, ^damit,
 ^sodass, ^bevor, ^nachdem, ^sobald, ^solange, ^während, ^als, ^da, ^um, ^ohne, ^statt,

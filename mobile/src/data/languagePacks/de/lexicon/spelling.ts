@@ -180,7 +180,7 @@ dez, abs, gem, bzgl, vgl, sog, lt, zzt, bspw, ggü, geb, dipl, med, ehem, einsch
     [/(?<=[a-zäöüß])(?<!\b(?:die|der|zur|und|aber)) hauptsache\b/g, ', Hauptsache'],
     // These conjunctions always take a comma, which precedes a particle such as "nur" or "ohne".
     [
-      / (?=(?:dass|weil|obwohl|sondern) )(?<=[a-zäöüß] )(?<!\b(?:und|oder|aber|denn|doch|sondern|so|also|als|ohne|statt|anstatt|außer|nur|auch|nicht|kaum|gerade|einfach|bloß|eben|allem|allein|vielleicht|besonders|sogar|schon|dass|weil) )/gi,
+      / (?=(?:dass|weil|obwohl|sondern) )(?<=[a-zäöüß] )(?<!\b(?:und|oder|aber|denn|doch|sondern|so|also|als|ohne|statt|anstatt|außer|nur|auch|kaum|gerade|einfach|bloß|eben|allem|allein|vielleicht|besonders|sogar|schon|dass|weil) )/gi,
       ', ',
     ],
     [/\bseit ihr\b(?= (?:dabei|bereit|auch|eher|schon|Team))/g, 'seid ihr'],

@@ -16,11 +16,6 @@ export const patterns: Patterns = {
   },
   // `{topic}` is in the nominative, so no preposition may govern it.
   topicHooks: {
-    engage: [
-      '{topic}: eine Frage in die Runde',
-      '{topic}: Reden wir darüber',
-      '{topic}: mal kurz nachgefragt',
-    ],
     soft_sell: [
       'Für die Merkliste: {topic}',
       'Diesmal im Blick: {topic}',

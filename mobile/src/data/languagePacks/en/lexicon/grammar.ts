@@ -9,9 +9,6 @@ of, in, on, at, to, for, from, with, without, by, about, into, over, under, unti
 is, are, am, was, were, be, been, have, has, had, do, does, did, will, would, can, could, should,
 not, no, very, really, just, also, too, what, which, who, how, why, where, please, s, t, re, ve,
 ll, m, d, big, huge, massive, say, special, truly, many, more, most`),
-  requestOpeners: splitList(
-    '^dm to, ^dm me, ^dm us, ^dm for, ^dm if, ^pm me, ^link in bio, ^use code, ^tag a friend',
-  ),
   continuations: splitList(`
 ^and, ^or, ^but, ^so, ^because, ^which, ^who, ^where, ^with, ^without, ^plus, ^including, ^especially,
 ^not, ^then, ^than, ^although, ^though, ^unless, ^except, ^like, ^such as, ^due to, ^as, ^even, ^to,

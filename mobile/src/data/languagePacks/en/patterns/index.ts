@@ -14,11 +14,6 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    engage: [
-      "Let's talk {topic}",
-      "{topic}: let's hear from you",
-      'On <my mind|our minds>: {topic}',
-    ],
     soft_sell: ['Thinking about {topic}?', 'Worth a look: {topic}', 'One for your list: {topic}'],
     story: ['On <my mind|our minds>: {topic}', 'Current chapter: {topic}', 'Life lately: {topic}'],
     teach: ["Let's talk {topic}", 'Wondering about {topic}?', 'A word on {topic}'],

@@ -28,9 +28,6 @@ son, soy, somos, estoy, estamos, están, fue, era, ser, hay, he, ha, has, han, h
 más, menos, ya, tan, también, todo, toda, cada, mucho, mucha, muchos, muchas, muchísimas, mil,
 así, tengo, tiene, tienen, tenemos, hacemos, ofrecemos, aceptamos, acepto, tomamos, tomo,
 recibimos, habrá, será, siendo, quedan, decir, dar, siempre, solo, dos, tres`),
-  requestOpeners: splitList(
-    '^link en bio, ^link en la, ^enlace en bio, ^enlace en la, ^más info en, ^info por privado',
-  ),
   continuations: splitList(`
 ^y, ^e, ^o, ^ni, ^pero, ^sino, ^porque, ^así que, ^ya que, ^que es, ^que son, ^que se,
 ^que no, ^que ya, ^lo que, ^donde, ^con, ^sin, ^incluso, ^sobre todo, ^aunque, ^salvo,

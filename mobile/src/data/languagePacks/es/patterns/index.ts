@@ -15,11 +15,6 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    engage: [
-      '{topic}: abrimos la charla',
-      'Tema del día: {topic}',
-      '{topic}: <quiero|queremos> leer[te|le|os]',
-    ],
     soft_sell: [
       'En primer plano: {topic}',
       '{topic}: ¿[te|le|os] interesa?',

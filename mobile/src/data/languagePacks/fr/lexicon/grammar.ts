@@ -9,7 +9,6 @@ ils, elles, me, m, te, t, se, s, y, en, et, ou, mais, donc, car, si, que, qu, qu
 quand, comme, comment, pourquoi, à, dans, sur, sous, pour, par, avec, sans, chez, vers, entre,
 depuis, jusqu, est, sont, suis, sommes, ai, avons, avez, ont, être, sera, ne, n, pas, plus,
 très, trop, tout, tous, toute, toutes, aussi, grand, immense, énorme`),
-  requestOpeners: splitList('^lien en bio, ^lien dans la, ^infos en mp'),
   continuations: splitList(`
 ^et, ^ou, ^mais, ^donc, ^car, ^parce, ^qui, ^que, ^qu, ^dont, ^avec, ^sans, ^surtout, ^puis,
 ^sauf, ^comme, ^même, ^pour, ^plutôt, ^jusqu, ^alors, ^pas, ^y compris, ^ce qui, ^afin,

@@ -14,11 +14,6 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    engage: [
-      '{topic}\u00A0: on en parle\u00A0?',
-      '{topic}\u00A0: petite question pour [toi|vous]',
-      '{topic}\u00A0: à [toi|vous] la parole',
-    ],
     soft_sell: [
       'Coup de projecteur\u00A0: {topic}',
       '{topic}\u00A0: et si on en parlait\u00A0?',

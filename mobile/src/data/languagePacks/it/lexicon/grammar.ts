@@ -11,7 +11,6 @@ loro, mi, ti, ci, c, vi, si, ne, mio, mia, miei, mie, tuo, tua, tuoi, tue, suo, 
 nostra, nostri, nostre, vostro, vostra, vostri, vostre, questo, questa, questi, queste, quello,
 quella, ogni, tutto, tutta, tutti, tutte, sono, siamo, ho, hai, ha, abbiamo, avete, hanno,
 senza, fino, enorme`),
-  requestOpeners: splitList('^link in bio, ^scrivetemi, ^scriveteci, ^info in dm, ^info in direct'),
   continuations: splitList(`
 ^e, ^ed, ^o, ^oppure, ^ma, ^però, ^quindi, ^perché, ^che, ^dove, ^con, ^senza, ^soprattutto,
 ^poi, ^tranne, ^come, ^anche, ^per, ^invece, ^fino, ^mentre, ^così, ^cioè, ^compres*,

@@ -14,7 +14,6 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    engage: ['{topic}: parliamone', '{topic}: a [te|voi] la parola', 'Tema del giorno: {topic}'],
     soft_sell: [
       'In primo piano: {topic}',
       '{topic}: [ti|vi] interessa?',

@@ -12,7 +12,6 @@ had, wordt, worden, zal, zou, kan, kun, kunt, kunnen, moet, moeten, mag, wil, wi
 geen, heel, erg, echt, ook, nog, al, even, zo, wel, wat, welke, wie, hoe, waarom, waar, wanneer,
 s, t, n, m, veel, meer, enorm, ontzettend, super, hartelijk, alvast, allemaal, iedereen,
 nogmaals, helaas, nu, benieuwd, weet, eens`),
-  requestOpeners: splitList('^link in bio, ^link in de'),
   continuations: splitList(`
 ^en, ^of, ^maar, ^dus, ^want, ^omdat, ^die, ^dat je, ^dat we, ^dat ik, ^waar*, ^met, ^zonder,
 ^plus, ^inclusief, ^incl, ^vooral, ^niet, ^dan, ^daarna, ^anders, ^hoewel, ^tenzij, ^behalve,

@@ -159,7 +159,7 @@ soft_sell: Meer weten? Stuur even een berichtje.
 teach: Vragen hierover? Stel ze in de reacties.
 remark: Daar <raak ik|raken we> niet snel over uitgepraat.
 save: Bewaar deze post voor later.
-share: Deel dit met wie het ook aanspreekt.`),
+share: Stuur dit gerust door.`),
   thought: parseCategory(`
 hook: Zomaar een gedachte
 hook: Dit <wil ik|willen we> even kwijt

@@ -14,11 +14,6 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    engage: [
-      '{topic}: praat mee',
-      '{topic}: <ik ben|we zijn> benieuwd',
-      '{topic}: altijd een gesprek waard',
-    ],
     soft_sell: [
       'Even uitgelicht: {topic}',
       'In de schijnwerpers: {topic}',

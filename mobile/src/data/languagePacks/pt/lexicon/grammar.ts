@@ -22,7 +22,6 @@ meus, minhas, seu, sua, seus, suas, nosso, nossa, nossos, nossas, eu, você, voc
 me, te, se, e, ou, nem, mas, que, porque, como, quando, onde, quem, qual, enquanto, são, sou,
 somos, estou, estamos, estão, foi, era, ser, tem, vai, não, muito, muita, mais, menos, já,
 só, tão, também, todo, toda, cada, então`),
-  requestOpeners: splitList('^link na bio, ^chama no direct, ^chama no whatsapp, ^chama na dm'),
   continuations: splitList(`
 ^e, ^ou, ^nem o, ^nem a, ^mas, ^porque, ^pois, ^então, ^já que, ^que, ^onde, ^com, ^sem,
 ^inclusive, ^principalmente, ^embora, ^exceto, ^como, ^para, ^pra, ^por, ^até, ^enquanto,

@@ -14,11 +14,6 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    engage: [
-      '{topic}: esse assunto rende',
-      'O assunto da vez: {topic}',
-      '{topic}: vamos conversar?',
-    ],
     soft_sell: [
       'Em destaque: {topic}',
       '{topic}: é <comigo|com a gente> mesmo',
