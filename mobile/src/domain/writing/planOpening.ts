@@ -28,6 +28,8 @@ interface Opening {
   body: Statement[];
 }
 
+/** A reader notices a word that is repeated within this many characters. */
+const REPETITION_DISTANCE = 160;
 /** With its blank line. */
 const SHORT_CTA_LENGTH = 20;
 const TWO_HASHTAGS_LENGTH = 30;
@@ -62,7 +64,11 @@ function getSpareLength(ideaText: string, { limits, layout }: Style): number {
 export function planOpening({ statements, topic, subject }: OpeningRequest, style: Style): Opening {
   const ideaText = statements.map(({ text }) => text).join('. ');
   const spareLength = getSpareLength(ideaText, style);
-  const openers = moveRepetitionsLast(writeOpeners(style), ideaText, style.pack.lexicon.grammar);
+  const openers = moveRepetitionsLast(
+    writeOpeners(style),
+    ideaText.slice(0, REPETITION_DISTANCE),
+    style.pack.lexicon.grammar,
+  );
   const factTeasers = writeFactTeasers(statements, style);
   const subjectTeasers = renderHooks(subject ? [subject.hook] : [], {}, style);
   const allTeasers = addTitles([...factTeasers, ...subjectTeasers, ...openers], topic, style);

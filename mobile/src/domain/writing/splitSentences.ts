@@ -76,8 +76,10 @@ function isBetweenWords(left: Token, right: Token): boolean {
 
 /** Restores the commas of a run-on `sentence` and splits it where a period is missing. */
 export function splitRunOn(sentence: string, { lexicon, models, habits }: SplitContext): string[] {
-  // A writer who set the capital and the period has also set the commas.
-  if (FINISHED_SENTENCE.test(sentence)) return [sentence];
+  // A writer who types both marks, or a capital and a period, is a better judge than the model.
+  const isPunctuated =
+    (habits.typesCommas && habits.typesPeriods) || FINISHED_SENTENCE.test(sentence);
+  if (isPunctuated) return [sentence];
 
   const { spelling } = lexicon;
   const tokens = splitTokens(sentence, models.vocabulary, spelling);

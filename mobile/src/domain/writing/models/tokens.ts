@@ -52,7 +52,7 @@ function toKey(text: string): string {
 }
 
 export function splitTokens(text: string, vocabulary: Vocabulary, rules: Spelling): Token[] {
-  return Array.from(text.matchAll(TOKEN), ({ 1: word = '', 2: punctuation = '', index }) => {
+  return [...text.matchAll(TOKEN)].map(({ 1: word = '', 2: punctuation = '', index }) => {
     const key = toKey(word);
     const { wordClass, spelling } = lookUpWord(key, vocabulary);
     const includesPeriod = punctuation === '.' && isAbbreviation(word, rules);

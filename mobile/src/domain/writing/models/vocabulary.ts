@@ -33,9 +33,10 @@ export function lookUpWord(key: string, vocabulary: Vocabulary) {
   const entries = indexVocabulary(vocabulary);
   const entry = entries.get(key);
   if (entry && entry.wordClass !== RARE_WORD_CLASS) return entry;
-  const ending = listEndingKeys(key).find(endingKey => entries.has(endingKey)) ?? '';
-  return {
-    wordClass: entries.get(ending)?.wordClass ?? RARE_WORD_CLASS,
-    spelling: entry?.spelling,
-  };
+  const spelling = entry?.spelling;
+  for (const endingKey of listEndingKeys(key)) {
+    const ending = entries.get(endingKey);
+    if (ending) return { wordClass: ending.wordClass, spelling };
+  }
+  return { wordClass: RARE_WORD_CLASS, spelling };
 }
