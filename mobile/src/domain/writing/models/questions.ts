@@ -4,7 +4,8 @@ import { predictLabels } from './linearModel';
 import type { Token } from './tokens';
 import { EDGE_TOKEN, toMagnitude } from './tokens';
 
-const MIN_QUESTION_PROBABILITY = 0.6;
+/** A false question mark changes the meaning, whereas a missed one only looks careless. */
+const MIN_QUESTION_PROBABILITY = 0.7;
 
 export function listQuestionFeatures(
   statements: readonly Token[][],
