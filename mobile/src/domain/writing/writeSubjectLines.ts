@@ -24,7 +24,7 @@ const FEATURING_CLOSINGS: Record<PostType, SubjectLine> = {
 const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
   engage: ['scene', 'question'],
   soft_sell: ['pitch'],
-  story: ['scene', 'question'],
+  story: ['scene', 'pitch'],
   teach: ['tip', 'question'],
 };
 
@@ -32,7 +32,7 @@ const TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
 const ALTERNATIVE_TOPIC_CAPTIONS: Record<PostType, SubjectLine[]> = {
   engage: ['tip', 'question'],
   soft_sell: ['scene'],
-  story: ['scene', 'pitch'],
+  story: ['scene', 'question'],
   teach: ['scene', 'tip'],
 };
 
