@@ -5,7 +5,6 @@ import type { TextRange } from '../../src/domain/text/ranges';
 import { INTENTS, type Intent } from '../../src/domain/writing/intent';
 
 export interface Note {
-  niche: string;
   intent: Intent;
   postType: PostType;
   /** Correctly spelled and punctuated. */
@@ -18,14 +17,13 @@ const HELD_OUT_INTERVAL = 20;
 
 const lineSchema = z.tuple([z.enum(INTENTS), z.enum(POST_TYPES), z.string().min(1)]);
 
-function parseNote(line: string, niche: string): Note {
+function parseNote(line: string): Note {
   const result = lineSchema.safeParse(line.split('|'));
   if (!result.success) throw new Error(`A note must be "intent|postType|text": "${line}"`);
   const [intent, postType, source] = result.data;
   const markedText = source.replaceAll('¿', '').replaceAll('’', "'");
   const start = markedText.indexOf('[');
   return {
-    niche,
     intent,
     postType,
     text: markedText.replace(/[[\]]/g, ''),
@@ -35,12 +33,9 @@ function parseNote(line: string, niche: string): Note {
 
 export function readNotes(filePath: string): { trainingNotes: Note[]; heldOutNotes: Note[] } {
   const accounts = readFileSync(filePath, 'utf8')
-    .split(/^# /m)
+    .split(/^# .*/m)
     .slice(1)
-    .map(block => {
-      const [niche = '', ...lines] = block.split('\n').filter(Boolean);
-      return lines.map(line => parseNote(line, niche));
-    });
+    .map(block => block.split('\n').filter(Boolean).map(parseNote));
   return {
     trainingNotes: accounts.filter((_, index) => index % HELD_OUT_INTERVAL !== 0).flat(),
     heldOutNotes: accounts.filter((_, index) => index % HELD_OUT_INTERVAL === 0).flat(),
