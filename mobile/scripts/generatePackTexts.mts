@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { z } from 'zod';
 import type { PackTexts } from '../src/data/languagePacks/createLanguagePack';
 import { LANGUAGES, type Language } from '../src/domain/language';
-import { compressJson } from './compressJson';
+import { compressJson } from './compress';
 
 const TEXT_LOADERS: Record<Language, () => Promise<{ texts: PackTexts }>> = {
   en: () => import('../src/data/languagePacks/en/texts'),

@@ -1,24 +1,18 @@
+import type { Language } from '../../src/domain/language';
+import { getLanguagePack } from '../../src/data/languagePacks';
 import { classifyIntent } from '../../src/domain/writing/classifyIntent';
 import { classifyAs } from '../../src/domain/writing/intent';
-import type { Lexicon } from '../../src/domain/writing/lexicon';
-import { predictLabels, type LinearModel } from '../../src/domain/writing/models/linearModel';
-import { predictMarks } from '../../src/domain/writing/models/punctuation';
-import type { TextModels } from '../../src/domain/writing/models/textModels';
-import type { Mark, Token } from '../../src/domain/writing/models/tokens';
-import {
-  detectTypingHabits,
-  type TypingHabits,
-} from '../../src/domain/writing/models/typingHabits';
-import {
-  createAccentSamples,
-  createCapitalSamples,
-  createQuestionSamples,
-  createTopicSamples,
-  tokenizeNote,
-  type TokenizedNote,
-} from './createSamples';
+import { splitTokens, type Token } from '../../src/domain/writing/models/tokens';
+import { parseIdea } from '../../src/domain/writing/parseIdea';
+import { isSentenceStart } from './buildVocabulary';
+import { removeAccents } from './createSample';
 import type { Note } from './notes';
-import type { Sample } from './trainLinearModel';
+
+/** In percent. */
+interface Score {
+  precision: number;
+  recall: number;
+}
 
 type Decision = [isPredicted: boolean, isExpected: boolean];
 
@@ -26,68 +20,61 @@ function getPercentage(flags: boolean[]): number {
   return Math.round((100 * flags.filter(Boolean).length) / flags.length);
 }
 
-function scoreDecisions(decisions: Decision[]) {
-  return {
-    precision: getPercentage(
-      decisions.flatMap(([isPredicted, isExpected]) => (isPredicted ? isExpected : [])),
-    ),
-    recall: getPercentage(
-      decisions.flatMap(([isPredicted, isExpected]) => (isExpected ? isPredicted : [])),
-    ),
-  };
+function scoreDecisions(decisions: Decision[]): Score {
+  const precision = getPercentage(decisions.filter(([a]) => a).map(([, isExpected]) => isExpected));
+  const recall = getPercentage(decisions.filter(([, b]) => b).map(([isPredicted]) => isPredicted));
+  return { precision, recall };
 }
 
-function scoreModel(model: LinearModel<boolean>, samples: Sample<boolean>[]) {
-  return scoreDecisions(
-    samples.map(({ features, label }) => [predictLabels(model, features)(true) > 0.5, label]),
+/** Types `text` in lower case, without accents or any mark but hyphens. */
+function toRoughIdea(text: string): string {
+  return removeAccents(text.toLowerCase()).replace(/ ?[,.:;?!]+(?= |$)/g, '');
+}
+
+/** What a word of a note has or lacks. A comma counts for a period. */
+const TOKEN_TESTS: Record<string, (token: Token, index: number, tokens: Token[]) => boolean> = {
+  punctuation: ({ mark }, index, tokens) => index < tokens.length - 1 && !/^-?$/.test(mark),
+  questions: ({ mark }) => mark === '?',
+  accents: ({ text }) => removeAccents(text) !== text,
+};
+
+/** Scores the writer's reading of `notes` when they are typed roughly. */
+export function evaluateTextModels(notes: Note[], language: Language): Record<string, Score> {
+  const pack = getLanguagePack(language);
+  const { lexicon, models } = pack;
+  const readings = notes.map(note => ({
+    note,
+    expectedTokens: splitTokens(note.text, models.vocabulary, lexicon.spelling),
+    idea: parseIdea(toRoughIdea(note.text), note.postType, pack),
+  }));
+  // Expanding shorthand or removing a preamble leaves no word to compare with.
+  const alignedReadings = readings.filter(
+    ({ expectedTokens, idea }) => idea.tokens.length === expectedTokens.length,
   );
-}
-
-/** Removes every mark, and counts a comma in place of a period as found. */
-function scoreBreaks(models: TextModels, notes: TokenizedNote[], habits: TypingHabits) {
-  const isBreak = (mark: Mark = '') => mark !== '' && mark !== '-';
-  return scoreDecisions(
-    notes.flatMap(({ tokens }) => {
-      const marks = predictMarks(
-        tokens.map((token): Token => ({ ...token, mark: '' })),
-        models,
-        habits,
-      );
-      return tokens
-        .slice(0, -1)
-        .map(({ mark }, index): Decision => [isBreak(marks[index]), isBreak(mark)]);
-    }),
-  );
-}
-
-/** Precision is among the notes that get a narrower category than `any`. */
-function scoreCategories(models: TextModels, notes: TokenizedNote[], lexicon: Lexicon) {
-  const results = notes.map(({ tokens, postType, intent }) => {
-    const [category = 'any'] = classifyIntent({ tokens }, postType, { models, lexicon }).categories;
-    return category === 'any' ? null : classifyAs(intent).categories.includes(category);
+  const scoreTokens = (test: (typeof TOKEN_TESTS)[string], skipsSentenceStart = false) =>
+    scoreDecisions(
+      alignedReadings.flatMap(({ expectedTokens, idea }) =>
+        idea.tokens.flatMap((token, index): Decision[] => {
+          const expected = expectedTokens[index];
+          if (!expected || (skipsSentenceStart && isSentenceStart(expectedTokens, index)))
+            return [];
+          return [[test(token, index, idea.tokens), test(expected, index, expectedTokens)]];
+        }),
+      ),
+    );
+  const categoryResults = readings.map(({ note, idea }) => {
+    const [category = 'any'] = classifyIntent(idea, note.postType, lexicon).categories;
+    return category === 'any' ? null : classifyAs(note.intent).categories.includes(category);
   });
+  const categoryPrecision = getPercentage(categoryResults.filter(result => result !== null));
   return {
-    precision: getPercentage(results.filter(result => result !== null)),
-    recall: getPercentage(results.map(Boolean)),
-  };
-}
-
-/** Returns each model's precision and recall on `heldOutNotes`, in percent. */
-export function evaluateTextModels(models: TextModels, heldOutNotes: Note[], lexicon: Lexicon) {
-  const { grammar, spelling } = lexicon;
-  const notes = heldOutNotes.map(note => tokenizeNote(note, models.vocabulary, spelling));
-  return {
-    punctuation: scoreBreaks(models, notes, detectTypingHabits('', spelling)),
-    questions: scoreModel(models.questions, notes.flatMap(createQuestionSamples)),
-    accents: scoreModel(models.accents, notes.flatMap(createAccentSamples)),
-    capitals: scoreModel(
-      models.capitals,
-      notes.flatMap(note => createCapitalSamples(note, spelling)),
+    ...Object.fromEntries(
+      Object.entries(TOKEN_TESTS).map(([name, test]) => [name, scoreTokens(test)]),
     ),
-    topics: scoreModel(
-      models.topics,
-      notes.flatMap(note => createTopicSamples(note, grammar)),
-    ),
-    intents: scoreCategories(models, notes, lexicon),
+    capitals: scoreTokens(({ text }) => text !== text.toLowerCase(), true),
+    categories: {
+      precision: categoryPrecision,
+      recall: getPercentage(categoryResults.map(Boolean)),
+    },
   };
 }

@@ -7,27 +7,39 @@ import { INTENTS, type Intent } from '../../src/domain/writing/intent';
 export interface Note {
   intent: Intent;
   postType: PostType;
-  /** Correctly spelled and punctuated. */
+  /** Correctly spelled and punctuated, but without "¿". */
   text: string;
-  topicRange: TextRange | null;
+  topicRanges: TextRange[];
+  questionRanges: TextRange[];
 }
 
 /** Every twentieth account is kept out of training, to measure the models on. */
 const HELD_OUT_INTERVAL = 20;
 
+const ANNOTATION = /[[\]¿]/g;
+const TOPIC = /\[.*?\]/g;
+/** From "¿" or the start of the sentence. A period without a space, as in "7.30", ends none. */
+const QUESTION = /(?:[^.?!:¿]|[.:](?! ))*\?/g;
+
 const lineSchema = z.tuple([z.enum(INTENTS), z.enum(POST_TYPES), z.string().min(1)]);
 
-function parseNote(line: string): Note {
+export function parseNote(line: string): Note {
   const result = lineSchema.safeParse(line.split('|'));
   if (!result.success) throw new Error(`A note must be "intent|postType|text": "${line}"`);
-  const [intent, postType, source] = result.data;
-  const markedText = source.replaceAll('¿', '').replaceAll('’', "'");
-  const start = markedText.indexOf('[');
+  const [intent, postType, typedSource] = result.data;
+  const source = typedSource.replaceAll('’', "'");
+  const toTextIndex = (index: number) => source.slice(0, index).replace(ANNOTATION, '').length;
+  const findRanges = (pattern: RegExp) =>
+    [...source.matchAll(pattern)].map(({ 0: match, index }) => ({
+      start: toTextIndex(index),
+      end: toTextIndex(index + match.length),
+    }));
   return {
     intent,
     postType,
-    text: markedText.replace(/[[\]]/g, ''),
-    topicRange: start === -1 ? null : { start, end: markedText.indexOf(']') - 1 },
+    text: source.replace(ANNOTATION, ''),
+    topicRanges: findRanges(TOPIC),
+    questionRanges: source.includes('?') ? findRanges(QUESTION) : [],
   };
 }
 

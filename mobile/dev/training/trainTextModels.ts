@@ -1,84 +1,118 @@
-import { INTENTS } from '../../src/domain/writing/intent';
-import type { Lexicon } from '../../src/domain/writing/lexicon';
-import type { TextModels } from '../../src/domain/writing/models/textModels';
-import type { Mark } from '../../src/domain/writing/models/tokens';
-import { buildVocabulary, classifyWords, listLinkingWords } from './buildVocabulary';
-import {
-  createAccentSamples,
-  createCapitalSamples,
-  createIntentSamples,
-  createPunctuationSamples,
-  createQuestionSamples,
-  createTopicSamples,
-  tokenizeNote,
-  type TokenizedNote,
-} from './createSamples';
+import type { Spelling } from '../../src/domain/writing/lexicon';
+import { listNoteFeatures } from '../../src/domain/writing/models/features';
+import { encodeList } from '../../src/domain/writing/models/frontCoding';
+import { TAP_COUNT } from '../../src/domain/writing/models/network';
+import type { LanguageModel, SharedModel } from '../../src/domain/writing/models/textModels';
+import { splitTokens } from '../../src/domain/writing/models/tokens';
+import type { Vocabulary } from '../../src/domain/writing/models/vocabulary';
+import { buildVocabulary } from './buildVocabulary';
+import { countValues, listMostCommon } from './counts';
+import { createSample, labelNote, type LabelledNote } from './createSample';
+import { assignRows, listTokenRows, type FeatureRows } from './embeddingTable';
+import type { Glossary } from './glossary';
 import type { Note } from './notes';
-import { trainLinearModel, type TrainingOptions } from './trainLinearModel';
+import { quantizeEmbeddings, quantizeLayer } from './quantize';
+import { createRandom, type Random } from './random';
+import { trainNetwork, type EncodedSample } from './trainNetwork';
 
-const BOOLEANS = [false, true];
-const MARKS: Mark[] = ['', '-', ',', ':', '.'];
-const FOLD_COUNT = 10;
-
-/** The weight counts divide the room that the bundle's limit leaves. */
-const OPTIONS = {
-  punctuation: { weightCount: 5500, epochCount: 2, dropoutRate: 0.1, learningRate: 0.13 },
-  questions: { weightCount: 1200, epochCount: 8, dropoutRate: 0.2, learningRate: 0.3 },
-  accents: { weightCount: 1000, epochCount: 5, dropoutRate: 0.1, learningRate: 0.3 },
-  capitals: { weightCount: 1300, epochCount: 4, dropoutRate: 0.1, learningRate: 0.3 },
-  topics: { weightCount: 1500, epochCount: 4, dropoutRate: 0.1, learningRate: 0.2 },
-  intents: { weightCount: 8000, epochCount: 8, dropoutRate: 0.3, learningRate: 0.3 },
-} satisfies Record<string, TrainingOptions>;
-
-/**
- * Reads each note with a vocabulary built without it, so that training meets unknown and
- * misleading words as often as the app does.
- */
-function tokenizeOutOfFold(
-  notes: TokenizedNote[],
-  classes: Map<string, number>,
-  { spelling }: Lexicon,
-): TokenizedNote[] {
-  const foldSize = Math.ceil(notes.length / FOLD_COUNT);
-  return Array.from({ length: FOLD_COUNT }, (_, fold) => fold * foldSize).flatMap(start => {
-    const otherNotes = [...notes.slice(0, start), ...notes.slice(start + foldSize)];
-    const vocabulary = buildVocabulary(otherNotes, classes, spelling);
-    return notes
-      .slice(start, start + foldSize)
-      .map(note => tokenizeNote(note, vocabulary, spelling));
-  });
+export interface Corpus {
+  notes: Note[];
+  glossary: Glossary;
+  spelling: Spelling;
 }
 
-export function trainTextModels(trainingNotes: Note[], lexicon: Lexicon): TextModels {
-  const { grammar, signals, spelling } = lexicon;
-  const plainNotes = trainingNotes.map(note => tokenizeNote(note, [], spelling));
-  const classes = classifyWords(plainNotes);
-  const notes = tokenizeOutOfFold(plainNotes, classes, lexicon);
-  const linkingWords = listLinkingWords(notes);
+/** Set by the size limit of the language packs. */
+const GLOSS_COUNT = 3000;
+const EMPTY_VOCABULARY: Vocabulary = { words: '', tags: '', glossSizes: [] };
+
+/** The app meets far more unknown words than the notes hold, so rare words often pose as such. */
+function getUnknownRate(wordCount: number): number {
+  return 0.5 / (wordCount + 0.5) ** 1.5 + (wordCount < 100 ? 0.03 : 0);
+}
+
+function encodeSample(
+  note: LabelledNote,
+  keyCounts: Map<string, number>,
+  featureRows: FeatureRows,
+  getRandom: Random,
+): EncodedSample {
+  const { intent, postType, habits, tokens } = createSample(note, getRandom);
+  const noteFeatures = listNoteFeatures(postType, habits);
   return {
-    linkingWords,
-    vocabulary: buildVocabulary(plainNotes, classes, spelling),
-    punctuation: trainLinearModel(
-      notes.flatMap(note => createPunctuationSamples(note, linkingWords)),
-      MARKS,
-      OPTIONS.punctuation,
+    intent,
+    tokens: tokens.map(token => {
+      const isKnown = getRandom() >= getUnknownRate(keyCounts.get(token.key) ?? 0);
+      return {
+        rows: listTokenRows(
+          isKnown ? token : { ...token, entry: undefined },
+          noteFeatures,
+          featureRows,
+        ),
+        labels: isKnown ? token.labels : { ...token.labels, accent: null },
+      };
+    }),
+  };
+}
+
+/** Trains one network on all `corpora`. `languageModels` are in their order. */
+export async function trainTextModels(
+  corpora: readonly Corpus[],
+  epochCount: number,
+): Promise<{ sharedModel: SharedModel; languageModels: LanguageModel[] }> {
+  const tokenizedCorpora = corpora.map(corpus => ({
+    ...corpus,
+    tokenLists: corpus.notes.map(({ text }) =>
+      splitTokens(text, EMPTY_VOCABULARY, corpus.spelling),
     ),
-    questions: trainLinearModel(notes.flatMap(createQuestionSamples), BOOLEANS, OPTIONS.questions),
-    accents: trainLinearModel(notes.flatMap(createAccentSamples), BOOLEANS, OPTIONS.accents),
-    capitals: trainLinearModel(
-      notes.flatMap(note => createCapitalSamples(note, spelling)),
-      BOOLEANS,
-      OPTIONS.capitals,
+  }));
+  const glosses = listMostCommon(
+    tokenizedCorpora.flatMap(({ tokenLists, glossary }) =>
+      tokenLists.flat().flatMap(({ key }) => glossary.get(key)?.gloss ?? []),
     ),
-    topics: trainLinearModel(
-      notes.flatMap(note => createTopicSamples(note, grammar)),
-      BOOLEANS,
-      OPTIONS.topics,
-    ),
-    intents: trainLinearModel(
-      notes.flatMap(note => createIntentSamples(note, signals)),
-      INTENTS,
-      OPTIONS.intents,
-    ),
+    GLOSS_COUNT,
+  ).sort();
+  const getRandom = createRandom('features');
+  const languages = tokenizedCorpora.map(({ notes, tokenLists, glossary, spelling }) => {
+    const vocabulary = buildVocabulary(tokenLists, glossary, glosses);
+    const labelledNotes = notes.map(note => labelNote(note, vocabulary, spelling));
+    return {
+      vocabulary,
+      labelledNotes,
+      samples: labelledNotes.map(note => createSample(note, getRandom)),
+      keyCounts: countValues(tokenLists.flat().map(({ key }) => key)),
+    };
+  });
+  const { featureRowsByLanguage, rowCount } = assignRows(languages, glosses.length);
+  const getFeatureRows = (index: number): FeatureRows => featureRowsByLanguage[index] ?? new Map();
+
+  const trainingNotes = languages.flatMap(({ labelledNotes, keyCounts }, index) =>
+    labelledNotes.map(note => ({
+      tokenCount: note.tokens.length,
+      encodeSample: (getSampleRandom: Random) =>
+        encodeSample(note, keyCounts, getFeatureRows(index), getSampleRandom),
+    })),
+  );
+  const { embeddings, hiddenLayers, tokenLayer, noteLayer } = await trainNetwork(
+    trainingNotes,
+    rowCount,
+    epochCount,
+  );
+  return {
+    sharedModel: {
+      glossEmbeddings: quantizeEmbeddings(
+        embeddings,
+        glosses.map((_, row) => [row]),
+      ),
+      network: {
+        hiddenLayers: hiddenLayers.map(layer => quantizeLayer(layer, TAP_COUNT)),
+        tokenLayer: quantizeLayer(tokenLayer, TAP_COUNT),
+        noteLayer: quantizeLayer(noteLayer, 1),
+      },
+    },
+    languageModels: languages.map(({ vocabulary }, index) => ({
+      vocabulary,
+      features: encodeList([...getFeatureRows(index).keys()]),
+      featureEmbeddings: quantizeEmbeddings(embeddings, [...getFeatureRows(index).values()]),
+    })),
   };
 }

@@ -9,3 +9,12 @@ export function cacheByKey<Key extends object, Value>(compute: (key: Key) => Val
     return value;
   };
 }
+
+/** Memoises the last result of `compute`, for an argument that seldom changes. */
+export function cacheLastResult<Value>(compute: (text: string) => Value) {
+  let last: { text: string; value: Value } | undefined;
+  return (text: string): Value => {
+    if (last?.text !== text) last = { text, value: compute(text) };
+    return last.value;
+  };
+}

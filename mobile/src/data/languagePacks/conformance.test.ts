@@ -78,7 +78,7 @@ describe.each(LANGUAGES)('language pack %s', language => {
     expect([
       ...listInvalid([...categoryHooks, ...closings], ['']),
       ...listInvalid(topicHooks, ['{topic}']),
-      ...listInvalid(ctaGroups.flatMap(listCtas), ['']),
+      ...listInvalid(ctaGroups.flatMap(listCtas), ['', '{audience}']),
       ...listInvalid(factTemplates, ['{fact}']),
       ...listInvalid(subjectLines, ['']),
       ...listInvalid(patterns.tipLines, ['{tip}']),
@@ -115,11 +115,11 @@ describe.each(LANGUAGES)('language pack %s', language => {
     expect(expandVariants(categoryHooks).filter(isInvalid)).toEqual([]);
   });
 
-  it('has a remark and a share CTA without ~ in each category', () => {
-    const isCasual = text => text.startsWith('~');
+  it('has a remark and a share CTA without ~ or a slot in each category', () => {
+    const isOptional = text => /^~|\{/.test(text);
     expect(
       listCategoriesWhere(
-        ({ remarks, ctas }) => remarks.every(isCasual) || ctas.share.every(isCasual),
+        ({ remarks, ctas }) => remarks.every(isOptional) || ctas.share.every(isOptional),
       ),
     ).toEqual([]);
   });
@@ -157,8 +157,8 @@ describe.each(LANGUAGES)('language pack %s', language => {
   it('has only valid, unflagged hashtags', () => {
     const tags = [
       ...patterns.fallbackHashtags,
-      ...patterns.tradeHashtags.flatMap(trade => trade.hashtags),
-      ...categories.flatMap(([, value]) => value.hashtags),
+      ...patterns.tradeProfiles.flatMap(trade => trade.hashtags),
+      ...categories.flatMap(([, value]) => [...value.hashtags, ...value.fallbackHashtags]),
       ...niches.flatMap(([, niche]) => Object.values(niche.hashtags).flat()),
     ];
     expect(
@@ -209,6 +209,10 @@ describe.each(LANGUAGES)('language pack %s', language => {
     const isIncomplete = niche =>
       new Set(Object.values(niche.hashtags).flat()).size < 15 || niche.angles.length < 10;
     expect(niches.filter(([, niche]) => isIncomplete(niche)).map(([id]) => id)).toEqual([]);
+  });
+
+  it('has an audience for every niche', () => {
+    expect(niches.map(([id]) => id).filter(id => !patterns.nicheAudiences[id])).toEqual([]);
   });
 
   it('has 100 subjects', () => {

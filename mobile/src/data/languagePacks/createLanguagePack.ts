@@ -1,43 +1,54 @@
 import { toByteArray } from 'base64-js';
 import { inflateSync, strFromU8 } from 'fflate';
 import type { LanguagePack } from '../../domain/writing/languagePack';
+import type { LanguageModel, TextModels } from '../../domain/writing/models/textModels';
+import { COMPRESSED_MODEL as SHARED_MODEL } from '../generated/textModels/shared';
 
 /** The parts that `scripts/generatePackTexts.mts` compresses. */
 export type PackTexts = Pick<LanguagePack, 'content' | 'patterns' | 'subjectGroups'>;
 
-type CompressedPart = keyof PackTexts | 'models';
+type CompressedModel = typeof SHARED_MODEL;
 
-/** Returns a getter that reverses `scripts/compressJson.ts` at its first call. */
-function createInflater<Value>(base64: string): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= JSON.parse(strFromU8(inflateSync(toByteArray(base64)))) as Value);
+function inflateJson<Value>(base64: string): Value {
+  return JSON.parse(strFromU8(inflateSync(toByteArray(base64)))) as Value;
 }
 
-/** The large parts are bundled compressed, and each is inflated when it is first read. */
+function inflateEmbeddings({ embeddings }: CompressedModel): Int8Array {
+  return new Int8Array(inflateSync(toByteArray(embeddings)));
+}
+
+function inflateModels(model: CompressedModel): TextModels {
+  return {
+    ...inflateJson<Omit<LanguageModel, 'featureEmbeddings'>>(model.json),
+    featureEmbeddings: inflateEmbeddings(model),
+    network: inflateJson(SHARED_MODEL.json),
+    glossEmbeddings: inflateEmbeddings(SHARED_MODEL),
+  };
+}
+
+/** The large parts are bundled as `scripts/compress.ts` writes them, and inflated when first read. */
 export function createLanguagePack(
-  { factHooks, lexicon, photoTopics }: Omit<LanguagePack, CompressedPart>,
-  compressedParts: Record<CompressedPart, string>,
+  { factHooks, lexicon, photoTopics }: Omit<LanguagePack, keyof PackTexts | 'models'>,
+  texts: Record<keyof PackTexts, string>,
+  model: CompressedModel,
 ): LanguagePack {
-  const getContent = createInflater<LanguagePack['content']>(compressedParts.content);
-  const getModels = createInflater<LanguagePack['models']>(compressedParts.models);
-  const getPatterns = createInflater<LanguagePack['patterns']>(compressedParts.patterns);
-  const getGroups = createInflater<LanguagePack['subjectGroups']>(compressedParts.subjectGroups);
+  const parts: Partial<LanguagePack> = {};
   // A spread in this literal would compile to Object.assign, which runs the getters.
   return {
     factHooks,
     lexicon,
     photoTopics,
     get content() {
-      return getContent();
+      return (parts.content ??= inflateJson<PackTexts['content']>(texts.content));
     },
     get models() {
-      return getModels();
+      return (parts.models ??= inflateModels(model));
     },
     get patterns() {
-      return getPatterns();
+      return (parts.patterns ??= inflateJson<PackTexts['patterns']>(texts.patterns));
     },
     get subjectGroups() {
-      return getGroups();
+      return (parts.subjectGroups ??= inflateJson<PackTexts['subjectGroups']>(texts.subjectGroups));
     },
   };
 }

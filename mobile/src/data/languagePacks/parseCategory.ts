@@ -1,11 +1,11 @@
 import { POST_TYPES } from '../../domain/posts/post';
 import type { CategoryPatterns } from '../../domain/writing/patterns';
 
-const LINE = new RegExp(`^(hook|${POST_TYPES.join('|')}|remark|save|share|tag): (.+)$`);
+const LINE = new RegExp(`^(hook|${POST_TYPES.join('|')}|remark|save|share|tag|fallbackTag): (.+)$`);
 
 /**
  * Reads one template from each `kind: template` line of `text`. The kinds are `hook`, a post type
- * (a closing), `remark`, `save`, `share` and `tag`.
+ * (a closing), `remark`, `save`, `share`, `tag` and `fallbackTag`.
  */
 export function parseCategory(text: string): CategoryPatterns {
   const entries = text
@@ -24,5 +24,6 @@ export function parseCategory(text: string): CategoryPatterns {
     remarks: listTemplates('remark'),
     ctas: { save: listTemplates('save'), share: listTemplates('share') },
     hashtags: listTemplates('tag'),
+    fallbackHashtags: listTemplates('fallbackTag'),
   };
 }

@@ -2,13 +2,14 @@ import { getLanguagePack } from '../../data/languagePacks';
 import { NETWORK_RULES } from '../../data/networkRules';
 import { isHookWithinLimits, resolveFormat } from '../networks/limits';
 import type { PostContent } from '../posts/post';
+import { MAX_IDEA_LENGTH } from '../posts/post';
 import { hasSaveOrSharePrompt } from '../reach/savePrompt';
+import { sliceGraphemes } from '../text/graphemes';
 import { finishText, replaceForbiddenCharacters } from './applyVoice';
 import { classifyIntent } from './classifyIntent';
 import { separateHashtags } from './cleanText';
 import { fitPost } from './fitPost';
-import { splitTokens } from './models/tokens';
-import { createStatement } from './parseIdea';
+import { createStatement, parseIdea } from './parseIdea';
 import type { Block } from './postPlan';
 import { toSentence } from './prose';
 import { writeCtas } from './saveShareCta';
@@ -51,10 +52,10 @@ export function adaptPost(content: PostContent, target: PostTarget): WrittenPost
   const cta = separateHashtags(content.cta);
   const toStatement = (text: string) => createStatement({ text, listStyle: null }, lexicon);
   const text = `${hook.text}\n${caption.text}`;
-  const tokens = splitTokens(text, pack.models.vocabulary, lexicon.spelling);
+  const idea = parseIdea(sliceGraphemes(text, MAX_IDEA_LENGTH), 'engage', pack);
   const style = createStyle(
     { ...target, format: resolveFormat(network, target.format) },
-    classifyIntent({ tokens }, 'engage', pack),
+    classifyIntent(idea, 'engage', lexicon),
     text,
   );
   const finishPhrase = (phrase: { text: string }) => ({

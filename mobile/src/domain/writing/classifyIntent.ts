@@ -1,12 +1,11 @@
 import type { PostType } from '../posts/post';
+import { hasCue } from './cues';
 import type { Category, Classification, Intent } from './intent';
 import { classifyAs, selectCategories, UNKNOWN_MOOD } from './intent';
-import type { LanguagePack } from './languagePack';
-import { describeIntent } from './models/intents';
-import { predictLabels } from './models/linearModel';
-import type { Token } from './models/tokens';
+import type { Lexicon } from './lexicon';
 import { joinTokens } from './models/tokens';
 import { hasNegation } from './negation';
+import type { ParsedIdea, Statement } from './parseIdea';
 
 /** Those whose patterns are tactful even if the idea is about a death. */
 const TACTFUL_CATEGORIES: readonly Category[] = ['reflection', 'warning', 'any'];
@@ -24,9 +23,11 @@ const JOKE_LOOKALIKES: readonly Category[] = [
 const OPENING_TOKEN_COUNT = 5;
 
 /** Where the words reveal no purpose, the post type that the user chose does. */
-function listPostTypeCategories(postType: PostType, marks: string): Category[] {
+function listPostTypeCategories(postType: PostType, statements: Statement[]): Category[] {
   if (postType === 'teach') return ['advice'];
-  return postType === 'engage' && marks.includes('?') ? ['request'] : [];
+  return postType === 'engage' && statements.some(({ isQuestion }) => isQuestion)
+    ? ['request']
+    : [];
 }
 
 /** The model has seen too few of the rarer words for death and disaster to overrule them. */
@@ -40,20 +41,20 @@ function classifyGraveIdea(getProbability: (intent: Intent) => number): Classifi
   return { categories: categories.filter(isTactful), tone: 'serious' };
 }
 
-/** Without `tokens`, the post is about a photo or a hashtag. */
+/** Without `intents`, the post is about a photo or a hashtag. */
 export function classifyIntent(
-  { tokens, hasLaughter }: { tokens: readonly Token[]; hasLaughter?: boolean },
+  { statements, tokens, intents, hasLaughter }: ParsedIdea,
   postType: PostType,
-  { models, lexicon }: Pick<LanguagePack, 'models' | 'lexicon'>,
+  lexicon: Lexicon,
 ): Classification {
-  if (tokens.length === 0) return classifyAs('topic');
-  const marks = tokens.map(({ mark }) => mark).join('');
+  if (!intents) return classifyAs('topic');
+  const [first, second] = statements;
   const isListTitle = lexicon.signals.titleCount.test(joinTokens(tokens));
-  if (isListTitle && !/[,:.?]./.test(marks)) return classifyAs('openTopic');
+  if (isListTitle && !second && !/[,:]./.test(first?.text ?? '')) return classifyAs('openTopic');
 
-  const { features, scale, hasGraveWord } = describeIntent(tokens, postType, lexicon.signals);
-  const getProbability = predictLabels(models.intents, features, scale);
-  if (hasGraveWord) return classifyGraveIdea(getProbability);
+  const getProbability = (intent: Intent) => intents[intent];
+  const searchText = statements.map(statement => statement.searchText).join('');
+  if (hasCue(searchText, lexicon.signals.graveWords)) return classifyGraveIdea(getProbability);
 
   const { categories, tone } = selectCategories(getProbability);
   if (hasLaughter && JOKE_LOOKALIKES.some(id => id === categories[0])) return classifyAs('funny');
@@ -61,11 +62,14 @@ export function classifyIntent(
   const opening = tokens.slice(0, OPENING_TOKEN_COUNT);
   if (categories.includes('invitation') && hasNegation(opening, lexicon)) return UNKNOWN_MOOD;
 
-  const hasSeveralStatements = /[.?]./.test(marks);
-  const possibleCategories = categories.filter(
-    id => !hasSeveralStatements || (id !== 'topic' && id !== 'openTopic'),
-  );
+  const hasList = statements.some(({ listStyle }) => listStyle);
+  // The patterns of `tip` announce a single tip.
+  const impossibleCategories = [
+    ...(second ? ['topic', 'openTopic'] : []),
+    ...(hasList ? ['tip'] : []),
+  ];
+  const possibleCategories = categories.filter(id => !impossibleCategories.includes(id));
   const isVague = possibleCategories[0] === 'everyday' || possibleCategories[0] === 'any';
-  const chosenCategories = isVague ? listPostTypeCategories(postType, marks) : [];
+  const chosenCategories = isVague ? listPostTypeCategories(postType, statements) : [];
   return { categories: [...chosenCategories, ...possibleCategories], tone };
 }

@@ -31,10 +31,7 @@ export function analyzeRequest(request: WritingRequest) {
   }
   const pack = getLanguagePack(request.language);
   const idea = parseIdea(request.idea, request.postType, pack);
-  const { categories, tone } = classifyIntent(idea, request.postType, pack);
-  // The patterns of `tip` announce a single tip.
-  const hasList = idea.statements.some(({ listStyle }) => listStyle);
-  const classification = { categories: categories.filter(id => id !== 'tip' || !hasList), tone };
+  const classification = classifyIntent(idea, request.postType, pack.lexicon);
   const ideaText = idea.statements.map(({ text }) => text).join('\n');
   return { idea, style: createStyle(request, classification, ideaText) };
 }

@@ -8,7 +8,14 @@ const MOMENT = [...GOOD_NEWS, ...WORK, 'funny', 'diary'] as const;
 const THOUGHT = ['reflection', 'opinion', 'review'] as const;
 const ADVICE = ['tip', 'fact', 'recipe', 'warning', 'caseStudy'] as const;
 const REQUEST = ['poll', 'adviceRequest', 'question', 'quiz'] as const;
-const ANNOUNCEMENT = ['notice', 'vacation', 'priceRise', 'disruption', 'apology'] as const;
+const ANNOUNCEMENT = [
+  'notice',
+  'vacation',
+  'priceRise',
+  'disruption',
+  'apology',
+  'recall',
+] as const;
 const SAD_NEWS = ['setback', 'farewell', 'hardship', 'mourning'] as const;
 const BRIGHT = [...PROMOTION, ...RECRUITMENT, ...MOMENT, 'newContent', 'wishes'] as const;
 const SERIOUS = [...ANNOUNCEMENT, ...SAD_NEWS, 'appeal'] as const;
@@ -88,10 +95,6 @@ export function selectCategories(getProbability: (intent: Intent) => number): Cl
   }
   if (isSerious) return { categories, tone: 'serious' };
   return { categories, tone: isProbable(BRIGHT) ? 'bright' : 'plain' };
-}
-
-export function isIntentKnown({ categories }: Classification): boolean {
-  return INTENTS.some(intent => intent === categories[0]);
 }
 
 /** The classification of a text whose intent is known. */

@@ -1,6 +1,6 @@
 import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
-import { cacheByKey } from '../cacheByKey';
+import { cacheByKey, cacheLastResult } from '../cacheByKey';
 import type { LanguagePack } from './languagePack';
 import type { Grammar } from './lexicon';
 import type { Niche, NicheId } from './nicheContent';
@@ -23,14 +23,19 @@ const getNicheTerms = cacheByKey(({ content, lexicon: { grammar, signals } }: La
   }).sort((a, b) => b.stems.length - a.stems.length);
 });
 
+const getNicheFinder = cacheByKey((pack: LanguagePack) =>
+  cacheLastResult(text => {
+    const stemText = toStemText(text, pack.lexicon.grammar);
+    const term = getNicheTerms(pack).find(({ stems, isAmbiguous }) =>
+      isAmbiguous ? stemText === stems : stemText.includes(stems),
+    );
+    return term?.niche ?? null;
+  }),
+);
+
 /** Returns the listed niche that the user's own description names, or null for an unlisted one. */
 export function findNiche(text: string, language: Language): IdentifiedNiche | null {
-  const pack = getLanguagePack(language);
-  const stemText = toStemText(text, pack.lexicon.grammar);
-  const term = getNicheTerms(pack).find(({ stems, isAmbiguous }) =>
-    isAmbiguous ? stemText === stems : stemText.includes(stems),
-  );
-  return term?.niche ?? null;
+  return getNicheFinder(getLanguagePack(language))(text);
 }
 
 function compactTerm(term: string, grammar: Grammar): string {

@@ -1,17 +1,19 @@
 import type { PostType } from '../posts/post';
-import { replaceRanges } from '../text/ranges';
 import { cleanText, separateHashtags } from './cleanText';
-import { hasCue, removeCues, toSearchText } from './cues';
+import { hasCue } from './cues';
 import type { FactKind } from './facts';
 import { findFactKinds } from './facts';
 import type { LanguagePack } from './languagePack';
 import type { Lexicon } from './lexicon';
-import { predictQuestion } from './models/questions';
-import { predictSpelling } from './models/spelling';
+import type { IntentProbabilities, PredictedToken } from './models/predict';
+import { predictNote } from './models/predict';
 import type { Token } from './models/tokens';
 import { splitTokens } from './models/tokens';
 import { detectTypingHabits } from './models/typingHabits';
-import { applyMarks, hasTerminator } from './prose';
+import { toLiteralSearchText } from './negation';
+import { hasTerminator } from './prose';
+import type { TypedSegment } from './restoreSentences';
+import { restoreSentences } from './restoreSentences';
 import type { Segment } from './splitIdea';
 import { splitIdea } from './splitIdea';
 
@@ -27,13 +29,16 @@ export interface Statement extends Segment {
 export interface ParsedIdea {
   statements: Statement[];
   /** Those of all statements, with corrected `text` and a `mark` at the end of each statement. */
-  tokens: Token[];
+  tokens: PredictedToken[];
+  /** Undefined without `tokens`. */
+  intents: IntentProbabilities | undefined;
   hashtags: string[];
   /** True if the idea has a "haha" or "lol", which cleaning removes. */
   hasLaughter: boolean;
 }
 
 const LAUGHTER = /\b(?:a?(?:ha){2,}h?|(?:ja){3,}|k{3,}|lol|lmao|mdr|ptdr)\b|😂|🤣/i;
+const FINISHED_SENTENCE = /^[¿¡]?[A-ZÀ-Þ].*[.!]$/;
 
 /** The period of "a.m." or of the date "24.12." is part of the word. */
 function trimPunctuation(text: string, { spelling }: Lexicon): string {
@@ -44,24 +49,34 @@ function trimPunctuation(text: string, { spelling }: Lexicon): string {
     : trimmedText.replace(/\.$/, '');
 }
 
-function hasQuestionMark(text: string): boolean {
-  return /\?[^\w=]*$/.test(text);
-}
-
 export function createStatement({ text, listStyle }: Segment, lexicon: Lexicon): Statement {
-  const searchText = removeCues(toSearchText(text), lexicon.signals.idioms);
+  const searchText = toLiteralSearchText(text, lexicon);
   return {
     text,
     listStyle,
     searchText,
     factKinds: findFactKinds(text, searchText, lexicon),
-    isQuestion: hasQuestionMark(text),
+    isQuestion: /\?[^\w=]*$/.test(text),
     isNegated: hasCue(searchText, lexicon.grammar.negations),
   };
 }
 
-function setFinalMark(tokens: readonly Token[], mark: Token['mark']): Token[] {
-  return tokens.map((token, index) => (index === tokens.length - 1 ? { ...token, mark } : token));
+function listTypedSegments(text: string, lexicon: Lexicon): TypedSegment[] {
+  return splitIdea(text, lexicon)
+    .filter(segment => trimPunctuation(segment.text, lexicon) !== '')
+    .map((segment, index, segments) => ({
+      text: trimPunctuation(segment.text, lexicon),
+      listStyle: segment.listStyle,
+      mayBeQuestion:
+        !hasTerminator(segment.text) && !(segment.listStyle ?? segments[index + 1]?.listStyle),
+      isFinished: FINISHED_SENTENCE.test(segment.text),
+    }));
+}
+
+/** The network must see where a segment ends, whether the user typed a period or a line break. */
+function markSegmentEnd(tokens: Token[]): Token[] {
+  const lastToken = tokens.at(-1);
+  return lastToken?.mark === '' ? [...tokens.slice(0, -1), { ...lastToken, mark: '.' }] : tokens;
 }
 
 export function parseIdea(idea: string, postType: PostType, pack: LanguagePack): ParsedIdea {
@@ -71,36 +86,22 @@ export function parseIdea(idea: string, postType: PostType, pack: LanguagePack):
   const habits = detectTypingHabits(prose, spelling);
   const cleanedText = cleanText(prose, spelling);
   const body = cleanedText.replace(spelling.preamble, '') || cleanedText;
-  const segments = splitIdea(body, { lexicon, models, habits })
-    .map(segment => ({
-      ...segment,
-      text: trimPunctuation(segment.text, lexicon),
-      hasFinalMark: hasTerminator(segment.text),
-    }))
-    .filter(segment => segment.text !== '');
-  const tokenLists = segments.map(({ text }) => splitTokens(text, models.vocabulary, spelling));
+  const segments = listTypedSegments(body, lexicon);
+  const tokenLists = segments.map(({ text, mayBeQuestion }, index) => {
+    const tokens = splitTokens(text, models.vocabulary, spelling);
+    return mayBeQuestion && index === segments.length - 1 ? tokens : markSegmentEnd(tokens);
+  });
+  const prediction = predictNote(tokenLists.flat(), postType, habits, models);
 
-  const parts = segments.map(({ text, listStyle, hasFinalMark }, index) => {
-    const needsQuestionMarks = hasFinalMark
-      ? text.endsWith('?')
-      : !(listStyle ?? segments[index + 1]?.listStyle) &&
-        predictQuestion(tokenLists, index, postType, models.questions);
-    const finalMark = needsQuestionMarks || hasQuestionMark(text) ? '?' : '.';
-    const tokens = setFinalMark(tokenLists[index] ?? [], finalMark).map(
-      (token, tokenIndex, typedTokens) => ({
-        ...token,
-        text: predictSpelling(typedTokens, tokenIndex, pack, habits),
-      }),
-    );
-    const spelledText = replaceRanges(text, tokens, token => token.text);
-    const markedText = needsQuestionMarks
-      ? applyMarks(spelledText, spelling.questionMarks)
-      : spelledText;
-    return { tokens, statement: createStatement({ text: markedText, listStyle }, lexicon) };
+  const remainingTokens = [...(prediction?.tokens ?? [])];
+  const sentences = segments.flatMap((segment, index) => {
+    const tokens = remainingTokens.splice(0, tokenLists[index]?.length);
+    return restoreSentences(segment, tokens, spelling, habits);
   });
   return {
-    statements: parts.map(({ statement }) => statement),
-    tokens: parts.flatMap(({ tokens }) => tokens),
+    statements: sentences.map(sentence => createStatement(sentence, lexicon)),
+    tokens: sentences.flatMap(({ tokens }) => tokens),
+    intents: prediction?.intents,
     hashtags,
     hasLaughter: LAUGHTER.test(prose),
   };

@@ -1,6 +1,7 @@
 import type { PostType } from '../posts/post';
 import type { Category } from './intent';
 import type { Cues } from './lexicon';
+import type { NicheId } from './nicheContent';
 import type { SubjectLines, Trade } from './subjects';
 import type { Address } from './voice';
 
@@ -16,11 +17,14 @@ export type Template = string;
 export interface CtaPatterns {
   /** Empty where there is nothing to come back to. */
   save: readonly Template[];
-  /** Facebook demotes posts that ask for shares, and gets one only with personal bad news. */
+  /**
+   * Facebook demotes posts that ask for shares, and gets one only with personal bad news.
+   * One with `{audience}` is preferred wherever the user's trade has an audience.
+   */
   share: readonly Template[];
 }
 
-/** Every line must suit every idea of the category, from any trade. None has a slot. */
+/** Every line must suit every idea of the category, from any trade. */
 export interface CategoryPatterns {
   /** Whole sentences that precede the idea, best first. */
   hooks: readonly Template[];
@@ -29,7 +33,19 @@ export interface CategoryPatterns {
   /** The caption when the hook holds the whole idea and no closing applies. */
   remarks: readonly Template[];
   ctas: CtaPatterns;
+  /** They come before most of the niche's. */
   hashtags: readonly string[];
+  /** They come last, for an account whose niche has too few. */
+  fallbackHashtags: readonly string[];
+}
+
+/** What suits any post of a trade. */
+export interface TradeProfile {
+  /** Matched against the user's own description of their niche. */
+  cues: Cues;
+  hashtags: readonly string[];
+  /** Who would like a post, for `{audience}`: "a fellow runner". */
+  audience: string | undefined;
 }
 
 /** Hooks made of one striking fact. The caption then holds the whole idea. */
@@ -63,9 +79,11 @@ export interface Patterns {
   locationLines: readonly Template[];
   /** The caption of a bare topic that is no known subject. */
   tradeLines: readonly (Trade & SubjectLines)[];
-  /** Hashtags that suit any post of a trade. The first entry whose cue is in the niche applies. */
-  tradeHashtags: readonly { cues: Cues; hashtags: readonly string[] }[];
-  /** Hashtags derived from an unlisted niche of no known trade, with `{niche}`. */
+  /** The first whose cue is in the niche applies. */
+  tradeProfiles: readonly TradeProfile[];
+  /** The `{audience}` of a niche whose trade names none. */
+  nicheAudiences: Partial<Record<NicheId, string>>;
+  /** Hashtags derived from a one-word niche of no known trade, with `{niche}`. */
   nicheHashtags: readonly Template[];
   /** Hashtags that suit any account, used last. */
   fallbackHashtags: readonly string[];

@@ -1,11 +1,11 @@
 import { isHookWithinLimits } from '../networks/limits';
-import { isIntentKnown } from './intent';
 import type { Statement } from './parseIdea';
-import { forceLead, selectLead } from './selectLead';
+import type { LeadSplit } from './selectLead';
+import { forceLead, MAX_LABEL_WORDS, selectLead } from './selectLead';
 import type { Style } from './style';
 import type { Subject } from './subjects';
 import type { Phrase } from './templates';
-import { moveRepetitionsLast } from './words';
+import { countWords, moveRepetitionsLast } from './words';
 import type { Hook } from './writeHooks';
 import {
   createPlainHook,
@@ -60,7 +60,31 @@ function getSpareLength(ideaText: string, { limits, layout }: Style): number {
   return limits.captionMax - ideaText.length - SHORT_CTA_LENGTH - hashtagsLength;
 }
 
-/** The hook is either the idea's first statement, or a teaser ahead of the whole idea. */
+/** Returns this attempt's hook, and the others that suit the same caption. */
+function selectOpening(
+  { lead, body: rest }: LeadSplit,
+  statements: Statement[],
+  { teasers, openers }: Record<'teasers' | 'openers', Hook[]>,
+  style: Style,
+): Opening {
+  const plainHook = createPlainHook(lead);
+  const leadHooks = writeLeadHooks(lead, openers, style);
+  // An opener alone says little, but one joined to the whole idea would leave no caption.
+  const isJoinable = rest.length > 0 && countWords(lead) > MAX_LABEL_WORDS;
+  const joinOpener = (hook: Hook) =>
+    (isJoinable && leadHooks.find(({ id }) => id === hook.id)) || hook;
+  const hooks = orderHooksByAttempt([plainHook, ...teasers.map(joinOpener)], style);
+  const hasLead = (hook: Hook | undefined) =>
+    hook === plainHook || leadHooks.some(other => other === hook);
+  return hasLead(hooks[0])
+    ? { hooks: [...new Set([...hooks.slice(0, 1), plainHook, ...leadHooks])], body: rest }
+    : {
+        hooks: [...new Set([...hooks.filter(hook => !hasLead(hook)), ...teasers])],
+        body: statements,
+      };
+}
+
+/** The hook is the idea's first statement, after an opener or not, or a teaser ahead of the idea. */
 export function planOpening({ statements, topic, subject }: OpeningRequest, style: Style): Opening {
   const ideaText = statements.map(({ text }) => text).join('. ');
   const spareLength = getSpareLength(ideaText, style);
@@ -71,28 +95,16 @@ export function planOpening({ statements, topic, subject }: OpeningRequest, styl
   );
   const factTeasers = writeFactTeasers(statements, style);
   const subjectTeasers = renderHooks(subject ? [subject.hook] : [], {}, style);
-  const allTeasers = addTitles([...factTeasers, ...subjectTeasers, ...openers], topic, style);
-  const teasers = allTeasers.filter(({ text }) => text.length <= spareLength);
+  const allTeasers = [...factTeasers, ...subjectTeasers, ...openers];
+  const listFitting = (hooks: Hook[]) => hooks.filter(({ text }) => text.length <= spareLength);
+  const titles = listFitting(addTitles(allTeasers, topic, style));
   const split =
-    selectLead(statements, style) ?? (teasers.length === 0 ? forceLead(statements, style) : null);
+    selectLead(statements, style) ?? (titles.length === 0 ? forceLead(statements, style) : null);
   if (!split) {
-    return {
-      hooks: orderHooksByAttempt(teasers.length > 0 ? teasers : allTeasers, style),
-      body: statements,
-    };
+    const hooks = titles.length > 0 ? titles : allTeasers;
+    return { hooks: orderHooksByAttempt(hooks, style), body: statements };
   }
 
-  // The user's own words come first, unless they would leave the caption with a mere remark.
-  const isLeadBest =
-    Boolean(style.limits.titleMax) ||
-    !(isIntentKnown(style) || subject) ||
-    statements[0]?.isQuestion ||
-    (split.body.length > 0 && factTeasers.length === 0);
-  const plainHook = createPlainHook(split.lead);
-  const candidates = [...teasers];
-  candidates.splice(isLeadBest ? 0 : 1, 0, plainHook);
-  const hooks = orderHooksByAttempt(candidates, style);
-  return hooks[0] === plainHook
-    ? { hooks: [plainHook, ...writeLeadHooks(split.lead, openers, style)], body: split.body }
-    : { hooks: hooks.filter(hook => hook !== plainHook), body: statements };
+  const teasers = split.body.length > 0 ? listFitting(allTeasers) : titles;
+  return selectOpening(split, statements, { teasers, openers }, style);
 }

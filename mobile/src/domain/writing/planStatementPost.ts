@@ -1,11 +1,10 @@
-import { findTopic, getAffirmedOpening } from './findTopic';
+import { findTopics, getAffirmedOpening } from './findTopics';
 import type { ParsedIdea, Statement } from './parseIdea';
 import { createStatement } from './parseIdea';
 import { planOpening } from './planOpening';
 import type { PostPlan } from './postPlan';
 import { writeCtas } from './saveShareCta';
 import type { Style } from './style';
-import { getCategoryPatterns } from './style';
 import { findSubject } from './subjects';
 import { planHashtags } from './suggestHashtags';
 import { resolveVariants } from './templates';
@@ -46,9 +45,12 @@ export function planStatementPost(
     completeFragment(statement, style),
   );
   // Bad news is not advertised by its topic, which may be a victim's name.
-  const topics =
-    style.tone === 'serious' ? [] : [findTopic(idea.tokens, style.pack), ...photoTopics];
-  const topic = topics.find(Boolean);
+  const { topics: ideaTopics, minorTopics } = findTopics(
+    style.tone === 'serious' ? [] : idea.tokens,
+    style.pack.lexicon,
+  );
+  const topics = style.tone === 'serious' ? [] : [...ideaTopics, ...photoTopics];
+  const [topic] = topics;
   const subjectText = isFeaturing(style, postType)
     ? (topic ?? getAffirmedOpening(idea.tokens, style.pack.lexicon))
     : '';
@@ -66,8 +68,8 @@ export function planStatementPost(
     ...planHashtags(
       {
         text: topic ?? subjectText,
-        topics: topic ? [topic] : [],
-        categoryHashtags: getCategoryPatterns(style).hashtags,
+        topics,
+        minorTopics,
         typedHashtags: idea.hashtags,
       },
       style,

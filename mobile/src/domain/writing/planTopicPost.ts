@@ -1,9 +1,7 @@
 import type { PostType } from '../posts/post';
-import { foldText } from '../text/fold';
 import { cleanText, separateHashtags } from './cleanText';
 import { layOutAngle, listUsableAngles } from './composeAnglePost';
 import type { Category } from './intent';
-import { lookUpWord } from './models/vocabulary';
 import type { ParsedIdea } from './parseIdea';
 import type { TopicHookKind } from './patterns';
 import type { Block, PostPlan } from './postPlan';
@@ -15,7 +13,13 @@ import { planHashtags } from './suggestHashtags';
 import { listStems, toStemText } from './words';
 import { writeBusinessLines, writeClosing } from './writeClosing';
 import type { Hook } from './writeHooks';
-import { orderHooksByAttempt, renderHooks, writeOpeners, writeTitles } from './writeHooks';
+import {
+  orderHooksByAttempt,
+  removeInitialCapital,
+  renderHooks,
+  writeOpeners,
+  writeTitles,
+} from './writeHooks';
 import { writeSubjectCaption } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
 
@@ -26,14 +30,6 @@ const FRAMINGS: Record<PostType, { hookKind: TopicHookKind; ctaCategory: Categor
   story: { hookKind: 'story', ctaCategory: 'everyday' },
   teach: { hookKind: 'teach', ctaCategory: 'advice' },
 };
-
-/** Removes the capital that a keyboard adds. An unknown word may be a name and keeps it. */
-function removeInitialCapital(topic: string, { pack }: Style): string {
-  return topic.replace(/^[A-ZÀ-Þ][a-zß-ÿ]+(?= [^A-ZÀ-Þ]|$)/, word => {
-    const { spelling } = lookUpWord(foldText(word), pack.models.vocabulary);
-    return spelling === word.toLowerCase() ? spelling : word;
-  });
-}
 
 /** "Zeeland mussels: time for mussels" would say its topic twice. */
 function writeSubjectHooks({ hook }: Subject, topic: string, style: Style): Hook[] {
@@ -102,9 +98,6 @@ export function planTopicPost(
     hooks: orderHooksByAttempt(hooks.length > 0 ? hooks : writeOpeners(style), style),
     blocks: [...blocks, ...writeBusinessLines({ postType, statements: [] }, style)],
     ctas: writeCtas({ ...style, categories: [ctaCategory] }, blocks.at(-1)?.text),
-    ...planHashtags(
-      { text: topics.join('\n'), topics: topics.slice(0, 1), typedHashtags: idea.hashtags },
-      style,
-    ),
+    ...planHashtags({ text: topics.join('\n'), topics, typedHashtags: idea.hashtags }, style),
   };
 }

@@ -7,6 +7,7 @@ import type { CtaPatterns } from './patterns';
 import { orderByFreshness } from './rotation';
 import type { Style } from './style';
 import { createStyle, getCategoryPatterns } from './style';
+import { findAudience } from './subjects';
 import type { Phrase } from './templates';
 import { renderTemplates } from './templates';
 import { moveRepetitionsLast } from './words';
@@ -31,9 +32,16 @@ export function writeCtas(style: Style, precedingText = ''): Phrase[] {
   const isExpertise = categories.includes('advice') || categories.includes('thought');
   const fullCtas =
     isProfessional && isExpertise ? professionalCtas : getCategoryPatterns(style).ctas;
+  const audience = findAudience(style);
   const renderCtas = (patterns: CtaPatterns) =>
-    renderTemplates(listCtaTemplates(patterns, style), {}, style);
-  const candidates = moveRepetitionsLast(renderCtas(fullCtas), precedingText, pack.lexicon.grammar);
+    renderTemplates(listCtaTemplates(patterns, style), { audience }, style);
+  const namesAudience = ({ text }: Phrase) =>
+    Number(audience !== undefined && text.includes(audience));
+  const candidates = moveRepetitionsLast(
+    renderCtas(fullCtas).sort((a, b) => namesAudience(b) - namesAudience(a)),
+    precedingText,
+    pack.lexicon.grammar,
+  );
   return [
     ...orderByFreshness(candidates, 0, target.recentPatternIds ?? []).slice(0, 1),
     ...renderCtas(shortCtas).sort((a, b) => b.text.length - a.text.length),

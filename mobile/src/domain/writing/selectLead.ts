@@ -14,7 +14,7 @@ export interface LeadSplit {
   body: Statement[];
 }
 
-const MAX_LABEL_WORDS = 2;
+export const MAX_LABEL_WORDS = 2;
 const MIN_LEAD_WORDS = 3;
 /** A longer hook reads as a paragraph, even where the network shows all of it. */
 const MAX_LEAD_LENGTH = 110;

@@ -1,8 +1,7 @@
 import { hasCue, toSearchText } from './cues';
 import { isDateOrTime } from './facts';
 import type { Lexicon } from './lexicon';
-import type { SplitContext } from './splitSentences';
-import { splitAtDashes, splitRunOn, splitSentences } from './splitSentences';
+import { splitAtDashes, splitSentences } from './splitSentences';
 
 export interface Segment {
   text: string;
@@ -14,12 +13,8 @@ const BULLET_MARKER = /^(?:[-–—*] ?(?!\d)|[-–—*] |[•·▪✓✔] ?)/;
 const NUMBER_MARKER = /(?:^|\s)(\d{1,2})(?:\. |\) ?)(?=(\S+))/g;
 const MIN_INLINE_ITEMS = 3;
 
-function toItems(texts: string[], listStyle: Segment['listStyle']): Segment[] {
+function toSegments(texts: string[], listStyle: Segment['listStyle']): Segment[] {
   return texts.map(text => ({ text, listStyle }));
-}
-
-function toProse(text: string, context: SplitContext): Segment[] {
-  return toItems(splitRunOn(text, context), null);
 }
 
 /** True for "3 rye tips" when that many items follow. */
@@ -41,55 +36,53 @@ function splitItems(text: string, heading: string, { grammar }: Lexicon): string
 }
 
 /** A closing request ("DM to order") follows the list instead of being its last item. */
-function toInlineList(heading: string, items: string[], context: SplitContext): Segment[] | null {
+function toInlineList(heading: string, items: string[], lexicon: Lexicon): Segment[] | null {
   if (items.length < MIN_INLINE_ITEMS) return null;
-  const { grammar, signals } = context.lexicon;
+  const { grammar, signals } = lexicon;
   const searchTexts = items.map(toSearchText);
   const itemCount = items.length - Number(hasCue(searchTexts.at(-1) ?? '', signals.themes.contact));
   const itemsText = searchTexts.slice(0, itemCount).join('');
   const isSentence =
-    !isListTitle(heading, itemCount, context.lexicon) &&
+    !isListTitle(heading, itemCount, lexicon) &&
     (hasCue(itemsText, grammar.continuations) || hasCue(itemsText, grammar.subordinators));
   // In "Bled, Bohinj and Piran, 310 euros" the enumeration ends before the last part.
   const endsEarly = hasCue(searchTexts.slice(1, itemCount - 1).join(''), grammar.andWords);
   if (itemCount < MIN_INLINE_ITEMS || isSentence || endsEarly || items.at(-1)?.endsWith('?'))
     return null;
   return [
-    ...toProse(heading, context),
-    ...toItems(items.slice(0, itemCount), 'bullet'),
-    ...toProse(items.slice(itemCount).join(', '), context),
+    { text: heading, listStyle: null },
+    ...toSegments(items.slice(0, itemCount), 'bullet'),
+    { text: items.slice(itemCount).join(', '), listStyle: null },
   ];
 }
 
-function findCommaList(sentence: string, context: SplitContext): Segment[] | null {
+function findCommaList(sentence: string, lexicon: Lexicon): Segment[] | null {
   if (!sentence.includes(', ') && !sentence.includes('; ')) return null;
   const [, heading = '', separator = '', rest = ''] =
     /^(.+?)( ?: | [-–—] |, )(.+)$/.exec(sentence) ?? [];
-  const items = splitItems(rest, heading, context.lexicon);
-  const isHeading = separator !== ', ' || isListTitle(heading, items.length, context.lexicon);
-  return isHeading ? toInlineList(heading, items, context) : null;
+  const items = splitItems(rest, heading, lexicon);
+  const isHeading = separator !== ', ' || isListTitle(heading, items.length, lexicon);
+  return isHeading ? toInlineList(heading, items, lexicon) : null;
 }
 
-function splitSentence(sentence: string, context: SplitContext): Segment[] {
-  const [heading = '', ...parts] = splitAtDashes(sentence, context.lexicon);
-  const list = toInlineList(heading, parts, context) ?? findCommaList(sentence, context);
+function splitSentence(sentence: string, lexicon: Lexicon): Segment[] {
+  const [heading = '', ...parts] = splitAtDashes(sentence, lexicon);
+  const list = toInlineList(heading, parts, lexicon) ?? findCommaList(sentence, lexicon);
   if (list) return list;
-  const { continuations } = context.lexicon.grammar;
+  const { continuations } = lexicon.grammar;
   const isOneSentence = hasCue(parts.map(toSearchText).join(''), continuations);
-  return (isOneSentence ? [sentence] : [heading, ...parts]).flatMap(part => toProse(part, context));
+  return toSegments(isOneSentence ? [sentence] : [heading, ...parts], null);
 }
 
-function splitLines(text: string, context: SplitContext): Segment[] {
+function splitLines(text: string, lexicon: Lexicon): Segment[] {
   const lines = text.split('\n').map(line => line.trim());
   const hasBullets = lines.some(line => BULLET_MARKER.test(line));
   let isAfterHeading = false;
   return lines.flatMap(line => {
     const isItem = BULLET_MARKER.test(line) || (isAfterHeading && !line.endsWith(':'));
     isAfterHeading = !hasBullets && line !== '' && (isAfterHeading || line.endsWith(':'));
-    if (isItem) return toItems([line.replace(BULLET_MARKER, '')], 'bullet');
-    return splitSentences(line, context.lexicon).flatMap(sentence =>
-      splitSentence(sentence, context),
-    );
+    if (isItem) return toSegments([line.replace(BULLET_MARKER, '')], 'bullet');
+    return splitSentences(line, lexicon).flatMap(sentence => splitSentence(sentence, lexicon));
   });
 }
 
@@ -103,14 +96,14 @@ function findNumberMarkers(text: string, lexicon: Lexicon): RegExpExecArray[] {
   return markers.length >= 2 ? markers : [];
 }
 
-/** Splits cleaned `text` into statements and list items. Some may be empty. */
-export function splitIdea(text: string, context: SplitContext): Segment[] {
-  const markers = findNumberMarkers(text, context.lexicon);
+/** Splits cleaned `text` into statements and list items, by what the user typed. Some may be empty. */
+export function splitIdea(text: string, lexicon: Lexicon): Segment[] {
+  const markers = findNumberMarkers(text, lexicon);
   const numberedSegments = markers.flatMap((marker, index) => {
     const [item = '', ...lines] = text
       .slice(marker.index + marker[0].length, markers[index + 1]?.index)
       .split('\n');
-    return [...toItems([item], 'number'), ...splitLines(lines.join('\n'), context)];
+    return [...toSegments([item], 'number'), ...splitLines(lines.join('\n'), lexicon)];
   });
-  return [...splitLines(text.slice(0, markers[0]?.index), context), ...numberedSegments];
+  return [...splitLines(text.slice(0, markers[0]?.index), lexicon), ...numberedSegments];
 }

@@ -1,9 +1,10 @@
-import { cacheByKey } from '../cacheByKey';
+import { cacheByKey, cacheLastResult } from '../cacheByKey';
 import { hasCue, toSearchText } from './cues';
+import type { LanguagePack } from './languagePack';
 import type { Cues, Grammar } from './lexicon';
 import type { NicheId } from './nicheContent';
 import { findNiche } from './niches';
-import type { Template } from './patterns';
+import type { Template, TradeProfile } from './patterns';
 import type { Style } from './style';
 import { listContentWords, toStemText } from './words';
 
@@ -55,6 +56,25 @@ function filterByTrade<Item extends Trade>(items: readonly Item[], { target }: S
       ...items.filter(({ nicheIds }) => nicheId && nicheIds.includes(nicheId)),
     ]),
   ];
+}
+
+const getTradeFinder = cacheByKey(({ patterns }: LanguagePack) =>
+  cacheLastResult(niche => {
+    const nicheText = toSearchText(niche);
+    return patterns.tradeProfiles.find(({ cues }) => hasCue(nicheText, cues));
+  }),
+);
+
+export function findTradeProfile(niche: string, pack: LanguagePack): TradeProfile | undefined {
+  return getTradeFinder(pack)(niche);
+}
+
+/** Returns who would like the user's posts, as the object of "send this to". */
+export function findAudience({ target: { niche, language }, pack }: Style): string | undefined {
+  const nicheId = findNiche(niche, language)?.id;
+  return (
+    findTradeProfile(niche, pack)?.audience ?? (nicheId && pack.patterns.nicheAudiences[nicheId])
+  );
 }
 
 /** Returns lines that suit any topic of the user's trade. */

@@ -5,14 +5,15 @@ import { findTagListEntry } from '../reach/tagFlags';
 import { foldText } from '../text/fold';
 import { deduplicateHashtags, parseHashtagInput } from '../text/hashtags';
 import { cacheByKey } from '../cacheByKey';
-import { hasCue, toSearchText } from './cues';
 import type { LanguagePack } from './languagePack';
 import type { Grammar } from './lexicon';
 import type { Niche } from './nicheContent';
 import { findNiche, isNicheMatch } from './niches';
+import type { CategoryPatterns } from './patterns';
 import type { PostPlan } from './postPlan';
 import { rotateItems } from './rotation';
 import type { Style } from './style';
+import { findTradeProfile } from './subjects';
 import { countWords, findPhrases, isStopWord, stemWord, toStemText } from './words';
 import type { WritingContext } from './writingRequest';
 
@@ -24,7 +25,10 @@ interface HashtagRequest extends Pick<
   seed?: number;
   /** Noun phrases that are known to be what the post is about. */
   topics?: readonly string[];
-  categoryHashtags?: readonly string[];
+  /** Noun phrases that the post mentions, for when its niche has too few hashtags. */
+  minorTopics?: readonly string[];
+  /** Those of the post's categories, narrowest first. */
+  categoryPatterns?: readonly CategoryPatterns[];
   isSerious?: boolean;
 }
 
@@ -45,7 +49,7 @@ const MAX_SERIOUS_HASHTAG_COUNT = 2;
 const MAX_TAG_WORDS = 3;
 const MAX_NICHE_TAG_WORDS = 4;
 const MAX_TAG_LENGTH = 25;
-const MAX_SUBJECT_COUNT = 2;
+const MAX_SUBJECT_COUNT = 3;
 
 /** Joins a short phrase into one tag. A long one, or one with a stop word, gives none. */
 function toHashtags(phrase: string, grammar: Grammar, maxWordCount = MAX_TAG_WORDS): string[] {
@@ -94,15 +98,16 @@ function listNicheTags({ hashtags }: Niche, seed: number): string[] {
   return hashtags.medium.flatMap((_, index) => columns.flatMap(tags => tags[index] ?? []));
 }
 
-function deriveNicheTags(
-  niche: string,
-  { lexicon: { grammar }, patterns }: LanguagePack,
-): string[] {
-  const [ownTag] = listOwnNicheTags(niche, grammar);
-  const templates = patterns.nicheHashtags.slice(0, countWords(niche) > 1 ? 1 : undefined);
-  return ownTag
-    ? templates.flatMap(template => toHashtags(template.replace('{niche}', ownTag), grammar))
-    : [];
+/** Nobody uses a tag like #selfstoragelife, so a niche of several words gives its longest word. */
+function deriveNicheTags(niche: string, { lexicon, patterns }: LanguagePack): string[] {
+  const phrases =
+    countWords(niche) === 1
+      ? patterns.nicheHashtags.map(template => template.replace('{niche}', () => niche.trim()))
+      : niche
+          .split(/[\s'’,/&+|]+/)
+          .sort((a, b) => b.length - a.length)
+          .slice(0, 1);
+  return phrases.flatMap(phrase => toHashtags(phrase, lexicon.grammar));
 }
 
 /** A trade such as "nail studio" is narrower than its niche, so its tags come first. */
@@ -111,9 +116,8 @@ function listTradeTags(
   listedNiche: Niche | null,
   pack: LanguagePack,
 ): readonly string[] {
-  const nicheText = toSearchText(niche);
-  const trade = pack.patterns.tradeHashtags.find(({ cues }) => hasCue(nicheText, cues));
-  if (!listedNiche) return trade?.hashtags ?? deriveNicheTags(niche, pack);
+  const trade = findTradeProfile(niche, pack);
+  if (!listedNiche) return trade?.hashtags ?? [];
   // The broadest tags only name the niche, whereas narrower ones are often cheerful.
   const nicheTags = isSerious
     ? listedNiche.hashtags.large
@@ -135,8 +139,9 @@ export function suggestHashtags(request: HashtagRequest): string[] {
     text,
     niche,
     language,
-    seed = 0,
     topics = [],
+    minorTopics = [],
+    categoryPatterns = [],
     trends = [],
     tagList = BUNDLED_TAG_LIST,
   } = request;
@@ -181,14 +186,17 @@ export function suggestHashtags(request: HashtagRequest): string[] {
       ...subjectTags.slice(0, 1),
       ...ownTags.slice(0, 1),
       ...parseHashtagInput(request.businessDetails?.hashtags.join(' ') ?? ''),
-      ...subjectTags.slice(1, MAX_SUBJECT_COUNT),
       ...trendTags.slice(0, 1),
+      ...subjectTags.slice(1, MAX_SUBJECT_COUNT),
       ...ownTags.slice(1),
       ...nicheTags.slice(0, 1),
-      ...(request.categoryHashtags ?? []),
+      ...(categoryPatterns[0]?.hashtags ?? []),
       ...nicheTags,
       ...subjectTags.slice(MAX_SUBJECT_COUNT),
-      ...rotateItems(pack.patterns.fallbackHashtags, seed),
+      ...minorTopics.flatMap(topic => toHashtags(topic, grammar)),
+      ...(nicheTags.length > 0 ? [] : deriveNicheTags(niche, pack)),
+      ...categoryPatterns.flatMap(({ fallbackHashtags }) => fallbackHashtags),
+      ...pack.patterns.fallbackHashtags,
     ],
     grammar,
   ).filter(tag => !findTagListEntry(tag, tagList));
@@ -199,10 +207,10 @@ export function planHashtags(
   {
     typedHashtags = [],
     ...source
-  }: Pick<HashtagRequest, 'text' | 'topics' | 'categoryHashtags'> & {
+  }: Pick<HashtagRequest, 'text' | 'topics' | 'minorTopics'> & {
     typedHashtags?: readonly string[];
   },
-  { target, limits, layout, seed, tone }: Style,
+  { target, limits, layout, seed, tone, pack, categories }: Style,
 ): Pick<PostPlan, 'hashtags' | 'userHashtags'> {
   const { tagList = BUNDLED_TAG_LIST, extraHashtags = [] } = target;
   const userHashtags = parseHashtagInput([...typedHashtags, ...extraHashtags].join(' '));
@@ -211,9 +219,10 @@ export function planHashtags(
   const maxCount =
     isSerious && target.network !== 'instagram' ? MAX_SERIOUS_HASHTAG_COUNT : Infinity;
   const usualCount = layout === 'overlay' ? 0 : Math.min(HASHTAG_COUNTS[target.network], maxCount);
+  const categoryPatterns = categories.map(id => pack.patterns.categories[id]);
   const suggestedTags =
     allowedTags.length < usualCount
-      ? suggestHashtags({ ...target, ...source, seed, isSerious })
+      ? suggestHashtags({ ...target, ...source, seed, isSerious, categoryPatterns })
       : [];
   const count = Math.min(Math.max(usualCount, allowedTags.length), limits.hashtagMax);
   return {

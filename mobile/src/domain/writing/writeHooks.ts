@@ -1,8 +1,9 @@
 import { isHookWithinLimits } from '../networks/limits';
+import { foldText } from '../text/fold';
 import { repairWord } from './cleanText';
-import { ALTERNATIVE_HOOK_COUNT } from './fitPost';
+import { lookUpWord } from './models/vocabulary';
 import type { Template } from './patterns';
-import { capitalizeText, toSentence } from './prose';
+import { capitalizeText, hasTerminator, toSentence } from './prose';
 import { createPatternId, orderByFreshness, rotateItems } from './rotation';
 import type { Style } from './style';
 import type { Phrase, Slots } from './templates';
@@ -15,6 +16,16 @@ export type Hook = Required<Phrase>;
 const HOOK_CYCLE_LENGTH = 13;
 /** Different ideas start with different ones of a list's first, and best, hooks. */
 const FIRST_CHOICE_COUNT = 3;
+/** A longer hook reads as a paragraph, even where the network shows all of it. */
+const MAX_JOINED_LENGTH = 125;
+
+/** Removes the capital that a keyboard adds. An unknown word may be a name and keeps it. */
+export function removeInitialCapital(text: string, { pack }: Style): string {
+  return text.replace(/(?<=^[¿¡]?)[A-ZÀ-Þ][a-zß-ÿ]+(?= [^A-ZÀ-Þ]|[,'’]|$)/, word => {
+    const spelling = lookUpWord(foldText(word), pack.models.vocabulary)?.spelling;
+    return spelling && spelling === spelling.toLowerCase() ? word.toLowerCase() : word;
+  });
+}
 
 /** Prepares a pack's own text to follow a colon. */
 export function toInlineCase(text: string, { pack }: Style): string {
@@ -66,13 +77,19 @@ export function createPlainHook(lead: string): Hook {
   return { id: createPatternId(lead), text: capitalizeText(lead) };
 }
 
-/** Returns alternatives to the hook `lead`: an opener, followed by `lead`. */
-export function writeLeadHooks(lead: string, openers: Hook[], { limits }: Style): Hook[] {
+/** Returns each of `openers` followed by `lead`, where that fits. It keeps the opener's id. */
+export function writeLeadHooks(lead: string, openers: Hook[], style: Style): Hook[] {
+  const { capitalizesAfterColon, colon } = style.pack.lexicon.spelling;
   const sentence = toSentence(lead);
+  const clause = capitalizesAfterColon ? capitalizeText(lead) : removeInitialCapital(lead, style);
+  const joinLead = (opener: string) =>
+    hasTerminator(opener) || lead.includes(':')
+      ? `${toSentence(opener)} ${sentence}`
+      : `${opener}${colon} ${clause}`;
+  const maxLength = Math.min(style.limits.hookVisibleChars, MAX_JOINED_LENGTH);
   return openers
-    .filter(({ text }) => `${text}. ${sentence}`.length <= limits.hookVisibleChars)
-    .slice(0, ALTERNATIVE_HOOK_COUNT)
-    .map(({ id, text }) => ({ id, text: `${toSentence(text)} ${sentence}` }));
+    .map(({ id, text }) => ({ id, text: joinLead(text) }))
+    .filter(({ text }) => text.length <= maxLength);
 }
 
 /** Orders `hooks`, which are best first, so that the one for this attempt leads. */

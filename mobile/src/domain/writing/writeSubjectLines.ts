@@ -5,9 +5,10 @@ import type { Block } from './postPlan';
 import { createPatternId } from './rotation';
 import type { Style } from './style';
 import type { Subject, SubjectLines } from './subjects';
+import type { Phrase } from './templates';
 import { renderTemplates, resolveVariants } from './templates';
 import { listStems } from './words';
-import { getParagraphSeparator } from './writeCaption';
+import { toFillerBlocks } from './writeClosing';
 import { toInlineCase } from './writeHooks';
 
 type SubjectLine = keyof SubjectLines;
@@ -46,13 +47,8 @@ export function isFeaturing({ categories }: Style, postType: PostType): boolean 
   return FEATURING_CATEGORIES.some(category => categories.includes(category));
 }
 
-function createBlock(subject: SubjectLines, line: SubjectLine, style: Style): Block {
-  return {
-    id: createPatternId(subject[line]),
-    text: resolveVariants(subject[line], style),
-    role: 'filler',
-    separator: getParagraphSeparator(style),
-  };
+function renderLine(subject: SubjectLines, line: SubjectLine, style: Style): Required<Phrase> {
+  return { id: createPatternId(subject[line]), text: resolveVariants(subject[line], style) };
 }
 
 function introduceTip(tip: string, style: Style): string {
@@ -79,14 +75,12 @@ export function writeSubjectClosing(
   if (line === 'pitch' && hookId === createPatternId(subject.hook)) return null;
 
   const { grammar } = style.pack.lexicon;
-  const block = createBlock(subject, line, style);
-  const ideaStems = listStems(statements.map(({ text }) => text).join(' '), grammar);
-  const sharedStems = new Set(
-    listStems(block.text, grammar).filter(stem => ideaStems.includes(stem)),
-  );
-  const isRecent = style.target.recentPatternIds?.some(id => id === block.id);
+  const { id, text } = renderLine(subject, line, style);
+  const ideaStems = listStems(statements.map(statement => statement.text).join(' '), grammar);
+  const sharedStems = new Set(listStems(text, grammar).filter(stem => ideaStems.includes(stem)));
+  const isRecent = style.target.recentPatternIds?.includes(id);
   if (isRecent || sharedStems.size > MAX_SHARED_WORD_COUNT) return null;
-  return [line === 'tip' ? { ...block, text: introduceTip(block.text, style) } : block];
+  return toFillerBlocks([{ id, text: line === 'tip' ? introduceTip(text, style) : text }], style);
 }
 
 /** Returns a whole caption for a bare topic or a photo. */
@@ -96,10 +90,13 @@ export function writeSubjectCaption(
   style: Style,
 ): Block[] {
   if (style.layout === 'overlay')
-    return [createBlock(subject, FEATURING_CLOSINGS[postType], style)];
+    return toFillerBlocks([renderLine(subject, FEATURING_CLOSINGS[postType], style)], style);
   const isRepeat = TOPIC_CAPTIONS[postType].every(line =>
     style.target.recentPatternIds?.includes(createPatternId(subject[line])),
   );
   const lines = (isRepeat ? ALTERNATIVE_TOPIC_CAPTIONS : TOPIC_CAPTIONS)[postType];
-  return lines.map(line => createBlock(subject, line, style));
+  return toFillerBlocks(
+    lines.map(line => renderLine(subject, line, style)),
+    style,
+  );
 }

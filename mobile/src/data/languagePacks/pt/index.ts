@@ -1,5 +1,5 @@
 import { COMPRESSED_TEXTS } from '../../generated/packTexts/pt';
-import { COMPRESSED_MODELS } from '../../generated/textModels/pt';
+import { COMPRESSED_MODEL } from '../../generated/textModels/pt';
 import { createLanguagePack } from '../createLanguagePack';
 import { factHooks } from './factHooks';
 import { lexicon } from './lexicon';
@@ -7,5 +7,6 @@ import { photoTopics } from './photoTopics';
 
 export const languagePack = createLanguagePack(
   { factHooks, lexicon, photoTopics },
-  { ...COMPRESSED_TEXTS, models: COMPRESSED_MODELS },
+  COMPRESSED_TEXTS,
+  COMPRESSED_MODEL,
 );

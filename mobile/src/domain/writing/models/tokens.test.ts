@@ -2,9 +2,11 @@ import { getLanguagePack } from '../../../data/languagePacks';
 import { splitTokens } from './tokens';
 
 const listKeys = (text, language) =>
-  splitTokens(text, [], getLanguagePack(language).lexicon.spelling).map(
-    ({ key, mark }) => key + mark,
-  );
+  splitTokens(
+    text,
+    { words: '', tags: '', glossSizes: [] },
+    getLanguagePack(language).lexicon.spelling,
+  ).map(({ key, mark }) => key + mark);
 
 describe('splitTokens', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { foldText } from '../../text/fold';
 import type { Spelling } from '../lexicon';
 import { isAbbreviation, isLiteral } from '../prose';
-import type { Vocabulary } from './vocabulary';
+import type { Vocabulary, WordEntry } from './vocabulary';
 import { lookUpWord } from './vocabulary';
 
 export type Mark = '' | '-' | ',' | ':' | '.' | '?';
@@ -13,23 +13,11 @@ export interface Token {
   end: number;
   /** `text` in lower case without accents. Every number is `0`, and a URL or mention `@`. */
   key: string;
-  wordClass: number;
-  /** The vocabulary's spelling of `key`. */
-  spelling: string | undefined;
+  /** Undefined for an unknown word. */
+  entry: WordEntry | undefined;
   /** The punctuation that follows it. */
   mark: Mark;
 }
-
-/** Stands for the positions before the first token and after the last. */
-export const EDGE_TOKEN: Token = {
-  text: '',
-  start: 0,
-  end: 0,
-  key: '',
-  wordClass: -1,
-  spelling: '',
-  mark: '.',
-};
 
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
 const CHUNK_END = '[,.;:!?…]*(?:\\s|$)';
@@ -54,15 +42,13 @@ function toKey(text: string): string {
 export function splitTokens(text: string, vocabulary: Vocabulary, rules: Spelling): Token[] {
   return [...text.matchAll(TOKEN)].map(({ 1: word = '', 2: punctuation = '', index }) => {
     const key = toKey(word);
-    const { wordClass, spelling } = lookUpWord(key, vocabulary);
     const includesPeriod = punctuation === '.' && isAbbreviation(word, rules);
     return {
       text: includesPeriod ? `${word}.` : word,
       start: index,
       end: index + word.length + (includesPeriod ? 1 : 0),
       key,
-      wordClass,
-      spelling,
+      entry: lookUpWord(key, vocabulary),
       mark: includesPeriod ? '' : (MARKS[punctuation.slice(-1)] ?? '.'),
     };
   });
@@ -74,9 +60,4 @@ export function joinTokens(tokens: readonly Token[]): string {
     .map(({ text, key, mark }) => (mark === '-' || key.endsWith("'") ? text + mark : `${text} `))
     .join('')
     .trim();
-}
-
-/** Returns the bit length of `count`, so that similar counts share a feature. */
-export function toMagnitude(count: number): number {
-  return 32 - Math.clz32(count);
 }

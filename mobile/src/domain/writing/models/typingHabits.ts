@@ -4,6 +4,7 @@ import { isAbbreviation } from '../prose';
 /** What the writer bothers to type. One who typed a comma has probably typed all that matter. */
 export interface TypingHabits {
   typesCommas: boolean;
+  /** Or line breaks or dashes in their place. */
   typesPeriods: boolean;
   typesAccents: boolean;
   typesCapitals: boolean;
@@ -11,14 +12,15 @@ export interface TypingHabits {
 
 const ACCENTED_LETTER = /[à-æè-ðò-öù-ÿ]/i;
 const INNER_CAPITAL = /[a-zß-ÿ\d,] [A-ZÀ-Þ][a-zß-ÿ]/;
+const SENTENCE_SEPARATOR = /\n| [-–—] \D/;
 const WORD_BEFORE_INNER_PERIOD = /(?<!\S)\S+(?=\.\s+\S)/g;
 
 export function detectTypingHabits(text: string, spelling: Spelling): TypingHabits {
   return {
     typesCommas: /[,;](?!\d)/.test(text),
-    typesPeriods: (text.match(WORD_BEFORE_INNER_PERIOD) ?? []).some(
-      word => !isAbbreviation(word, spelling),
-    ),
+    typesPeriods:
+      SENTENCE_SEPARATOR.test(text) ||
+      (text.match(WORD_BEFORE_INNER_PERIOD) ?? []).some(word => !isAbbreviation(word, spelling)),
     typesAccents: ACCENTED_LETTER.test(text.normalize('NFC')),
     typesCapitals: INNER_CAPITAL.test(text),
   };

@@ -3,40 +3,39 @@ import { foldText } from '../../text/fold';
 import type { FrontCodedList } from './frontCoding';
 import { decodeList } from './frontCoding';
 
-/**
- * Words in their usual spelling, one list per word class. Words of one class
- * occur in similar contexts. `~ing` stands for the rare words with that ending, which are listed
- * under `RARE_WORD_CLASS` or not at all.
- */
-export type Vocabulary = readonly FrontCodedList[];
+/** The words of one language. A gloss is an English lemma, which all languages share. */
+export interface Vocabulary {
+  /** In their usual spelling: those of the first gloss, of the second, and lastly those of none. */
+  words: FrontCodedList;
+  /** The parts of speech of each word, separated by spaces. `docs/training.md` lists them. */
+  tags: string;
+  /** The number of words of each gloss. */
+  glossSizes: readonly number[];
+}
 
-export const RARE_WORD_CLASS = 0;
+export interface WordEntry {
+  spelling: string;
+  tags: string;
+  glossIndex: number | undefined;
+}
 
-const indexVocabulary = cacheByKey((vocabulary: Vocabulary) => {
-  const entries = new Map<string, { wordClass: number; spelling: string | undefined }>();
-  vocabulary.forEach((words, wordClass) => {
-    const spellings = decodeList(words);
-    foldText(spellings.join(' '))
-      .split(' ')
-      .forEach((key, index) => entries.set(key, { wordClass, spelling: spellings[index] }));
-  });
+const indexVocabulary = cacheByKey(({ words, tags, glossSizes }: Vocabulary) => {
+  const spellings = decodeList(words);
+  const keys = foldText(spellings.join(' ')).split(' ');
+  const tagList = tags.split(' ');
+  const glossIndices = glossSizes.flatMap((size, index) => new Array<number>(size).fill(index));
+  const entries = new Map<string | undefined, WordEntry>();
+  spellings.forEach((spelling, index) =>
+    entries.set(keys[index], {
+      spelling,
+      tags: tagList[index] ?? '',
+      glossIndex: glossIndices[index],
+    }),
+  );
   return entries;
 });
 
-/** The keys that may stand for a rare word, most specific first. */
-export function listEndingKeys(key: string): string[] {
-  return [`~${key.slice(-3)}`, `~${key.slice(-2)}`, `~${key.slice(-1)}`];
-}
-
-/** `spelling` is undefined for an unknown word. */
-export function lookUpWord(key: string, vocabulary: Vocabulary) {
-  const entries = indexVocabulary(vocabulary);
-  const entry = entries.get(key);
-  if (entry && entry.wordClass !== RARE_WORD_CLASS) return entry;
-  const spelling = entry?.spelling;
-  for (const endingKey of listEndingKeys(key)) {
-    const ending = entries.get(endingKey);
-    if (ending) return { wordClass: ending.wordClass, spelling };
-  }
-  return { wordClass: RARE_WORD_CLASS, spelling };
+/** `key` is in lower case, without accents. */
+export function lookUpWord(key: string, vocabulary: Vocabulary): WordEntry | undefined {
+  return indexVocabulary(vocabulary).get(key);
 }

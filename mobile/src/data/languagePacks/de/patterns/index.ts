@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
@@ -63,7 +63,8 @@ export const patterns: Patterns = {
     'Standort: {location}',
   ],
   tradeLines,
-  tradeHashtags,
+  tradeProfiles,
+  nicheAudiences: {},
   // A derived compound would need a linking s after some nouns.
   nicheHashtags: [],
   fallbackHashtags: ['einblicke', 'neuigkeiten', 'aktuelles', 'community', 'ineigenersache'],

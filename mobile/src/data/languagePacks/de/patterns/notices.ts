@@ -42,6 +42,16 @@ remark: Tut <mir|uns> leid für die Umstände.
 share: Bitte weitersagen, damit alle Bescheid wissen.
 share: Bitte an alle weiterleiten, die es betrifft.`),
 
+  recall: parseCategory(`
+hook: Leider läuft nicht alles nach Plan
+hook: Das war anders geplant
+hook: Da ist leider etwas dazwischengekommen
+story: Danke für [dein|Ihr|euer] Verständnis.
+remark: Danke für [dein|Ihr|euer] Verständnis.
+remark: Tut <mir|uns> leid für die Umstände.
+share: Bitte weitersagen, damit alle Bescheid wissen.
+share: Bitte an alle weiterleiten, die es betrifft.`),
+
   apology: parseCategory(`
 hook: Das tut <mir|uns> leid
 hook: Das war so nicht geplant

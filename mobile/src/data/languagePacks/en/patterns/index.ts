@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
@@ -49,8 +49,8 @@ export const patterns: Patterns = {
   linkLines: ['More here: {link}', 'Find out more: {link}'],
   locationLines: ['Find <me|us> here: {location}', 'Where to find <me|us>: {location}'],
   tradeLines,
-  tradeHashtags,
-  // A niche of several words gets only the first, since nobody uses a tag like #selfstoragelife.
+  tradeProfiles,
+  nicheAudiences: {},
   nicheHashtags: ['{niche}', '{niche}life', '{niche}community'],
   fallbackHashtags: [
     'smallbusiness',

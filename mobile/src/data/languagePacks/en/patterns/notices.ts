@@ -43,6 +43,17 @@ remark: Thank you for understanding.
 share: Please share this with anyone it affects.
 share: Please share this so others know.`),
 
+  recall: parseCategory(`
+hook: A change of plan
+hook: Sorry, a quick heads-up
+hook: Not quite business as usual
+story: Thanks for bearing with <me|us>.
+story: Thank you for understanding.
+remark: Thanks for bearing with <me|us>.
+remark: Thank you for understanding.
+share: Please share this with anyone it affects.
+share: Please share this so others know.`),
+
   apology: parseCategory(`
 hook: <I'm|We're> sorry about this one
 hook: This wasn't the plan

@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 // Templates avoid second-person verbs, which would contradict an idea that uses "vos" or "ustedes".
@@ -64,7 +64,8 @@ export const patterns: Patterns = {
   linkLines: ['Más información: {link}', 'Todos los detalles: {link}'],
   locationLines: ['Dónde <estoy|estamos>: {location}', 'Dónde encontrar<me|nos>: {location}'],
   tradeLines,
-  tradeHashtags,
+  tradeProfiles,
+  nicheAudiences: {},
   // Spanish compounds need an article or agreement, which a template cannot supply.
   nicheHashtags: [],
   fallbackHashtags: [

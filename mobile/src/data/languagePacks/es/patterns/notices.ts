@@ -43,6 +43,17 @@ remark: Gracias por la comprensión.
 share: Gracias por compartir el aviso.
 share: Gracias por compartirlo con quien necesite saberlo.`),
 
+  recall: parseCategory(`
+hook: Hay cambio de planes
+hook: Surgió un imprevisto
+hook: No todo sale según lo previsto
+story: Gracias por la paciencia.
+story: Gracias por la comprensión.
+remark: Gracias por la paciencia.
+remark: Gracias por la comprensión.
+share: Gracias por compartir el aviso.
+share: Gracias por compartirlo con quien necesite saberlo.`),
+
   apology: parseCategory(`
 hook: Lo <siento|sentimos> de verdad
 hook: [Te|Le|Os] <debo|debemos> una explicación

@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
@@ -66,7 +66,8 @@ export const patterns: Patterns = {
   linkLines: ['Toutes les infos\u00A0: {link}', 'C’est par ici\u00A0: {link}'],
   locationLines: ['Où <me|nous> trouver\u00A0: {location}', 'L’adresse\u00A0: {location}'],
   tradeLines,
-  tradeHashtags,
+  tradeProfiles,
+  nicheAudiences: {},
   nicheHashtags: ['passion{niche}'],
   fallbackHashtags: ['savoirfaire', 'monmetier', 'independant', 'petiteentreprise', 'proximite'],
 };

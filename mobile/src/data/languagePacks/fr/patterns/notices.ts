@@ -44,6 +44,18 @@ save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
 share: Merci de partager l’info avec les personnes concernées.
 share: Merci de partager l’info.`),
 
+  recall: parseCategory(`
+hook: Un imprévu à [te|vous] signaler
+hook: Changement de programme
+hook: <Je préfère|Nous préférons> [te|vous] prévenir
+story: Merci de [ta|votre] compréhension.
+story: Merci pour [ta|votre] patience.
+remark: Merci de [ta|votre] compréhension.
+remark: Toutes <mes|nos> excuses pour ce contretemps.
+save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
+share: Merci de partager l’info avec les personnes concernées.
+share: Merci de partager l’info.`),
+
   apology: parseCategory(`
 hook: <Je [te|vous] dois|Nous [te|vous] devons> une explication
 hook: Avec toutes <mes|nos> excuses

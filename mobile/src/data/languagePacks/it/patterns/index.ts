@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
@@ -66,7 +66,8 @@ export const patterns: Patterns = {
   linkLines: ['Tutte le info: {link}', '[Trovi|Trovate] tutto qui: {link}'],
   locationLines: ['Dove trovar<mi|ci>: {location}', '<Mi|Ci> [trovi|trovate] qui: {location}'],
   tradeLines,
-  tradeHashtags,
+  tradeProfiles,
+  nicheAudiences: {},
   nicheHashtags: ['{niche}'],
   fallbackHashtags: [
     'piccoleimprese',

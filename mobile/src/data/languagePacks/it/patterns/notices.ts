@@ -43,6 +43,17 @@ remark: Grazie per la comprensione.
 share: [Condividi|Condividete] il post per avvisare anche gli altri.
 share: [Giralo|Giratelo] a chi deve saperlo.`),
 
+  recall: parseCategory(`
+hook: C’è un cambio di programma
+hook: Purtroppo c’è un imprevisto
+hook: Un contrattempo da segnalare
+story: Grazie per la pazienza.
+story: Grazie per la comprensione.
+remark: Grazie per la pazienza.
+remark: Grazie per la comprensione.
+share: [Condividi|Condividete] il post per avvisare anche gli altri.
+share: [Giralo|Giratelo] a chi deve saperlo.`),
+
   apology: parseCategory(`
 hook: <Mi|Ci> dispiace davvero
 hook: [Ti|Vi] <devo|dobbiamo> una spiegazione

@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
@@ -58,7 +58,8 @@ export const patterns: Patterns = {
   linkLines: ['Meer info: {link}', 'Kijk op {link}'],
   locationLines: ['Hier [vind je|vindt u|vinden jullie] <me|ons>: {location}', 'Waar? {location}'],
   tradeLines,
-  tradeHashtags,
+  tradeProfiles,
+  nicheAudiences: {},
   nicheHashtags: [],
   fallbackHashtags: [
     'kleineondernemer',

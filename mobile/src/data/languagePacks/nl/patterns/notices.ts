@@ -36,6 +36,15 @@ remark: Bedankt voor [je|uw|jullie] begrip.
 remark: Sorry voor het ongemak.
 share: Deel dit met wie het moet weten.
 share: Deel dit, dan weten anderen het ook.`),
+  recall: parseCategory(`
+hook: Het loopt even anders
+hook: Helaas zit het even tegen
+hook: Even anders dan gepland
+story: Bedankt voor [je|uw|jullie] begrip.
+remark: Bedankt voor [je|uw|jullie] begrip.
+remark: Sorry voor het ongemak.
+share: Deel dit met wie het moet weten.
+share: Deel dit, dan weten anderen het ook.`),
   apology: parseCategory(`
 hook: Dit <had ik|hadden we> graag anders gezien
 hook: Even een woordje uitleg

@@ -3,7 +3,7 @@ import { conversationPatterns } from './conversations';
 import { momentPatterns } from './moments';
 import { noticePatterns } from './notices';
 import { promotionPatterns } from './promotions';
-import { tradeHashtags } from './tradeHashtags';
+import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
@@ -59,7 +59,8 @@ export const patterns: Patterns = {
   linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
   locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
   tradeLines,
-  tradeHashtags,
+  tradeProfiles,
+  nicheAudiences: {},
   nicheHashtags: ['{niche}brasil'],
   fallbackHashtags: [
     'pequenosnegocios',

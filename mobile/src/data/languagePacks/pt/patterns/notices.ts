@@ -42,6 +42,18 @@ save: [Salve|Salve|Salvem] o aviso para se programar.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.
 share: [Compartilhe|Compartilhe|Compartilhem] para o aviso chegar a mais gente.`),
 
+  recall: parseCategory(`
+hook: <Tive|Tivemos> um imprevisto
+hook: Mudança de planos por aqui
+hook: Para não pegar ninguém de surpresa
+story: <Agradeço|Agradecemos> a compreensão.
+story: <Agradeço|Agradecemos> a paciência.
+remark: <Agradeço|Agradecemos> a compreensão.
+remark: <Peço|Pedimos> desculpas pelo transtorno.
+save: [Salve|Salve|Salvem] o aviso para se programar.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.
+share: [Compartilhe|Compartilhe|Compartilhem] para o aviso chegar a mais gente.`),
+
   apology: parseCategory(`
 hook: <Conto|Contamos> com a [sua compreensão|sua compreensão|compreensão de vocês]
 hook: <Devo|Devemos> uma explicação

@@ -1,6 +1,6 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 fotografo matrimon*, fotografa matrimon*, fotografo di matrimon*, fotografa di matrimon*: fotografiadimatrimonio fotografomatrimonio fotografia fotografiitaliani fotografi fotografiaitaliana
 fotograf*, photograph*: fotografia fotografiitaliani passionefotografia fotografi dietrolobiettivo fotografiaitaliana
 social media, smm: socialmediamarketing socialmedia comunicazionedigitale marketingdigitale marketing strategiadigitale

@@ -1,7 +1,7 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 // The first match applies, so "photographe de mariage" precedes "photo*" and "mariage".
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 photographe de mariage, photographe mariage: photographedemariage photographe photographie photodemariage photographefrancais mondedelaphoto
 argentique: argentique photographieargentique photographie photographe pellicule mondedelaphoto
 photographe*, studio photo: photographe photographie passionphoto photographefrancais viedephotographe mondedelaphoto

@@ -1,7 +1,7 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 /** The first matching line applies, so specific cues precede general ones. */
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 hochzeitsfoto*: hochzeitsfotografie fotografie hochzeitsfotos hochzeitsreportage hinterderkamera hochzeit
 babyfoto*, familienfoto*, newborn*: familienfotografie fotografie familienfotos familienbilder hinterderkamera fotografenleben
 tierfoto*, hundefoto*: tierfotografie fotografie tierfotos tiere hinterderkamera

@@ -1,7 +1,7 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 // The first match applies, so "flower farm" precedes "farm", and the broadest cues are last.
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 wedding photo*: weddingphotographer weddingphotography photographer photographerlife behindthelens weddings
 family photo*, baby photo*, newborn photo*: familyphotographer familyphotography photographer photographerlife behindthelens photography
 landscape photo*, nature photo*, wildlife photo*: naturephotography outdoorphotography photographer photographerlife behindthelens

@@ -1,7 +1,7 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 // A service precedes the trades that it serves: "fotógrafo de comida" is a photographer.
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 fotógrafo de casamento*, fotógrafa de casamento*, fotografia de casamento*: fotografiadecasamento fotografia casamento fotografiaprofissional fotografiabrasil
 fotógraf*: fotografia fotografiabrasil fotografos olharfotografico fotografar vidadefotografo
 videomaker, filmmaker, audiovisual, drone: audiovisual videomaker producaoaudiovisual filmmaker audiovisualbrasileiro

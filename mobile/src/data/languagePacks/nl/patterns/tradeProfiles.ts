@@ -1,7 +1,7 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 /** The first matching line applies, so specific cues precede general ones. */
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 trouwfotogra*, bruidsfotogra*: trouwfotograaf bruidsfotograaf trouwfotografie bruidsfotografie fotograaf
 natuurfotogra*: natuurfotografie natuurfotograaf natuur fotografie natuurliefhebber
 *fotogra*: fotografie fotograaf fotograferen fotografenleven achterdecamera nederlandsefotograaf

@@ -1,7 +1,7 @@
-import { parseTradeHashtags } from '../../parseTradeHashtags';
+import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 // The first matching line applies, so a specific trade precedes a general one.
-export const tradeHashtags = parseTradeHashtags(`
+export const tradeProfiles = parseTradeProfiles(`
 fotógrafo de bodas, fotógrafa de bodas, fotografía de bodas: fotografia fotografiadebodas bodas fotografos fotosdeboda mundofotografico
 analógica: fotografia fotografiaanalogica analogica fotografos fotos mundofotografico
 videógraf*, audiovisual*: videografos audiovisual produccionaudiovisual videografia filmmaker
