@@ -2,275 +2,272 @@ import { parseCategory } from '../../parseCategory';
 
 export const conversationPatterns = {
   reflection: parseCategory(`
-hook: Something <I've|we've> been thinking about
-hook: A moment of honesty
+hook: Real talk
 hook: Can <I|we> be honest?
-hook: This one's a bit personal
 hook: Thinking out loud
+hook: Lately
+hook: Note to self
 engage: Can anyone relate?
-engage: Does that sound familiar?
-remark: Maybe you know the feeling.
-save: Save this if it speaks to you.
-share: Share this with someone who'd understand.
-share: Share this if it rings true.`),
+engage: Sound familiar?
+remark: Can anyone relate?
+save: Save this for a day you need the reminder.
+share: Send this to someone who needs to hear it.`),
 
   opinion: parseCategory(`
-hook: Somebody has to say it
-hook: Here's where <I|we> stand
-hook: <My|Our> honest opinion
+hook: Hot take
 hook: Hear <me|us> out
-hook: Feel free to disagree
+hook: Somebody has to say it
+hook: Honest opinion
+hook: <I'll|We'll> say it
 engage: Agree or disagree?
 engage: Where do you stand?
-remark: That's <my|our> take, anyway.
+remark: Agree or disagree?
+remark: Where do you stand?
 save: Save this for the next time it comes up.
-share: Share this if you agree.`),
+share: Send this to {audience} for their take.
+share: Send this to a friend and see if they agree.`),
 
   review: parseCategory(`
-hook: <My|Our> honest verdict
-hook: The verdict is in
-hook: Here's what <I|we> thought
-hook: A quick review
+hook: The verdict
+hook: Honest review
+hook: <My|Our> two cents
+hook: Quick review
 hook: In case you were curious
-engage: What's your take?
-remark: <I'd|We'd> love to hear your take.
-save: Save this for when you need a second opinion.
-share: Share this with someone who's been wondering.
-share: Send this to someone who'd want to know.`),
+engage: What's your verdict?
+remark: What's your verdict?
+save: Save this for when you're deciding.
+share: Send this to {audience}.
+share: Send this to a friend who's on the fence.
+fallbackTag: honestreview`),
 
   tip: parseCategory(`
-hook: A quick tip
-hook: Worth a try
-hook: One to remember
-hook: Small change, big difference
-hook: A tip worth keeping
-hook: Try this next time
-hook: Simple, but easy to forget
-engage: Anything you'd add?
+hook: Quick tip
+hook: Pro tip
+hook: Take note
+hook: Make life easier
+hook: For next time
+engage: What would you add?
 engage: Have you tried this?
-soft_sell: Want more advice? Just send <me|us> a message.
-remark: The little things really do add up.
+soft_sell: Want a hand with this? Send <me|us> a message.
 remark: You'll thank yourself later.
-save: Save this for when you need it.
+remark: What would you add?
 save: Save this for next time.
-share: Share this with someone who could use it.
-share: Send this to a friend who needs it.`),
+share: Send this to {audience}.
+share: Send this to a friend who could use the tip.
+fallbackTag: tipsandtricks`),
 
   fact: parseCategory(`
 hook: Did you know?
 hook: Good to know
-hook: A quick explainer
-hook: Here's something not everyone knows
-hook: In case you've ever wondered
+hook: Quick fact
+hook: In case you've wondered
+hook: Here's the thing
 engage: Was this news to you?
-remark: It's one of those things that's good to know.
+remark: Was this news to you?
+remark: Now you know.
 save: Save this for the next time it comes up.
-share: Share this with someone who'd find it interesting.
-share: Send this to a curious friend.`),
+share: Send this to {audience}.
+share: Send this to a curious friend.
+fallbackTag: didyouknow`),
 
   recipe: parseCategory(`
-hook: One to try at home
-hook: A recipe worth keeping
-hook: Here's how to make it
-hook: Add this to your list
-hook: Give this one a go
-hook: One for your recipe collection
+hook: Make this next
+hook: Recipe time
+hook: This one's a keeper
+hook: Try this at home
+hook: Here's how
 engage: Would you make this?
 remark: Let <me|us> know how yours turns out.
-save: Save this for when you want to make it.
-share: Send this to someone who'd love it.`),
+save: Save this recipe for later.
+share: Send this to someone who should make it for you.
+fallbackTag: recipe
+fallbackTag: homemade`),
 
   warning: parseCategory(`
-hook: Worth knowing
-hook: A friendly reminder
-hook: This one's easy to overlook
-hook: A quick heads-up
-hook: Better to know now
-hook: One to keep in mind
-remark: It's worth keeping in mind.
+hook: Heads up
+hook: Important
+hook: Please read
+hook: Take note
+hook: Don't get caught out
+remark: Better safe than sorry.
 save: Save this so you don't forget.
-share: Share this with anyone who should know.`),
+share: Share this so nobody finds out the hard way.
+fallbackTag: psa`),
 
   caseStudy: parseCategory(`
 hook: The results are in
-hook: Here's what happened
-hook: What a difference a change can make
-hook: Here's how it played out
-hook: Does it really make a difference?
-hook: A quick case study
+hook: Real results
+hook: What worked
+hook: Case in point
+hook: Does it make a difference?
 engage: Have you tried anything similar?
 soft_sell: Wondering what would work for you? Send <me|us> a message.
-remark: It's worth seeing what a change can do.
-save: Save this as an idea to try.
-share: Share this with someone who could use the idea.
-share: Share this with anyone it could help.`),
+remark: Have you tried anything similar?
+save: Save this idea to try later.
+share: Share this with {audience}.
+share: Send this to someone who should try it.
+fallbackTag: casestudy`),
 
   poll: parseCategory(`
-hook: <I|We> need your opinion
-hook: Help <me|us> settle this
 hook: Quick poll
-hook: Have your say
-hook: Where do you stand?
-hook: Let's see a show of hands
+hook: Help <me|us> out
+hook: You decide
+hook: Time to vote
+hook: Let's settle this
 engage: Cast your vote in the comments.
 remark: Cast your vote in the comments.
-remark: Every vote counts.
-save: Save this to check back on the results.
-share: Share this so friends can weigh in too.`),
+save: Save this and check back for the results.
+share: Send this to {audience} so they can vote too.
+share: Send this to a friend so they can vote too.
+fallbackTag: poll`),
 
   adviceRequest: parseCategory(`
-hook: Can <I|we> pick your brains?
-hook: <I'd|We'd> love your thoughts on this
-hook: Open to ideas
-hook: Someone out there will know
-hook: Asking the people who'd know
-engage: Drop your suggestions in the comments.
-remark: All suggestions are welcome in the comments.
-save: Save this to come back to the replies.
-share: Know someone who'd have an idea? Share this with them.
-share: Share this with someone who might know.`),
+hook: Help <me|us> out
+hook: Can <I|we> pick your brain?
+hook: Ideas, please
+hook: Calling all experts
+hook: Over to you
+engage: Tell <me|us> in the comments.
+remark: <I'm|We're> all ears in the comments.
+save: Save this and check back for the replies.
+share: Send this to {audience} for their take.
+share: Send this to the friend who always has ideas.
+fallbackTag: adviceneeded`),
 
   question: parseCategory(`
-hook: <I'm|We're> curious
+hook: Just curious
 hook: ~Be honest
-hook: Let's hear from you
-hook: <I've|We've> been wondering
+hook: Quick question
+hook: Your turn
+hook: <I|We> have to know
+hook: Tell <me|us>
 engage: Tell <me|us> in the comments.
 remark: Tell <me|us> in the comments.
 remark: <I'd|We'd> love to know.
-save: Save this to see what everyone else says.
-share: Share this with a friend and compare answers.
-share: Share this and compare answers.`),
+save: Save this and check back for the replies.
+share: Send this to {audience}, then compare answers.
+share: Send this to a friend and compare answers.`),
 
   quiz: parseCategory(`
-hook: Time for a guessing game
+hook: Pop quiz
+hook: Take a guess
 hook: Think you know?
+hook: Guessing game
 hook: Let's see who gets this
-hook: Quiz time
-hook: ~No cheating
-engage: Leave your guess in the comments.
-remark: Leave your guess in the comments.
-save: Save this to check back later.
-share: Share this and test your friends.`),
+engage: Drop your guess in the comments.
+remark: Drop your guess in the comments.
+save: Save this and check back for the answer.
+share: Send this to {audience}, then compare guesses.
+share: Send this to a friend and compare guesses.
+fallbackTag: quiztime`),
 
   openTopic: parseCategory(`
 hook: Let's get into it
 hook: Ask away
-hook: Up for discussion
+hook: Let's talk
 hook: Got questions?
 hook: Let's compare notes
-hook: Been wondering about this?
-hook: Let's talk about this
-hook: Let's start a conversation
-hook: A topic worth talking about
-hook: Curious about this?
-hook: Ask <me|us> anything on this
-hook: Is this on your mind too?
+hook: Up for discussion
+hook: Your questions, please
+hook: Curious?
 remark: What would you most like to know? Ask in the comments and <I'll|we'll> answer.
-remark: Send <me|us> your questions and <I'll|we'll> answer them.
-save: Save this to come back to the answers.
+remark: What's worked for you? Let's compare notes in the comments.
+save: Save this and check back for the answers.
+share: Send this to {audience}.
 share: Send this to a curious friend.`),
 
   topic: parseCategory(`
-hook: This deserved a post
 hook: In the spotlight
-engage: What comes to mind for you? Tell <me|us> in the comments.
-soft_sell: Want to know more? Send <me|us> a message.
+hook: Appreciation post
+engage: Any fans here? Tell <me|us> in the comments.
+soft_sell: Interested? Send <me|us> a message.
 teach: What would you like to know? Ask in the comments and <I'll|we'll> answer.
-remark: Some things just deserve a post.
+remark: What's the first thing that comes to mind?
 save: Save this for later.
-share: Share this with someone who'd love it.`),
+share: Send this to {audience}.
+share: Send this to a friend who'd love it.`),
 
   thought: parseCategory(`
 hook: Just a thought
-hook: Been meaning to say this
-hook: Here's <my|our> take
-hook: Just being honest
-hook: On <my mind|our minds> lately
-hook: For what it's worth
-hook: Let's talk about this
+hook: Honestly
+hook: <My|Our> take
 hook: Food for thought
-hook: A few honest words
-hook: Something worth saying
-hook: Putting this out there
-hook: From where <I|we> stand
-engage: What do you think?
-remark: That's how <I|we> see it, anyway.
-save: Save this if it speaks to you.
-share: Share this if it speaks to you.`),
+hook: For what it's worth
+hook: Real talk
+engage: What's your take?
+remark: What's your take?
+save: Save this to come back to.
+share: Send this to a friend who'll get it.
+fallbackTag: realtalk
+fallbackTag: foodforthought
+fallbackTag: perspective`),
 
   advice: parseCategory(`
 hook: Good to know
-hook: Worth knowing
-hook: One for your notes
-hook: In case it helps
-hook: This might come in handy
+hook: Take note
+hook: Keep this in mind
 hook: Here's the thing
 hook: Worth remembering
-hook: A bit of know-how
-hook: File this under useful
-hook: Something to think about
-hook: Passing this on
-hook: Keep this one in mind
-engage: What do you think?
-remark: Any questions? Just ask.
-save: Save this for when you need it.
-share: Share this with someone who'd find it useful.
-share: Share this with anyone it could help.`),
+hook: File under useful
+engage: What would you add?
+remark: Questions? Ask away in the comments.
+save: Save this so it's there when you need it.
+share: Send this to {audience}.
+share: Send this to a friend who could use it.
+fallbackTag: goodtoknow
+fallbackTag: tips
+fallbackTag: learnsomethingnew`),
 
   request: parseCategory(`
-hook: Over to you
 hook: Quick question
+hook: Over to you
+hook: Just curious
 hook: <I|We> have to ask
-hook: Curious what you'll say
-hook: A question for you
 hook: Your turn
-hook: <I'd|We'd> love to hear from you
 hook: Let's hear it
-hook: What do you think?
-hook: <I'm|We're> all ears
-hook: Here's one for you
-hook: The floor is yours
 engage: Tell <me|us> in the comments.
 remark: Tell <me|us> in the comments.
 remark: <I'd|We'd> love to know.
-save: Save this to see what everyone else says.
-share: Share this so friends can weigh in too.
-share: Share this and see what your friends say.`),
+save: Save this and check back for the replies.
+share: Send this to {audience} for their take.
+share: Send this to a friend and see what they say.
+fallbackTag: questionoftheday
+fallbackTag: letschat
+fallbackTag: qotd`),
 
   everyday: parseCategory(`
-hook: Here's the latest
-hook: A quick catch-up
-hook: Meanwhile, over here
-hook: Between you and <me|us>
-hook: On <my mind|our minds>
+hook: Quick one
+hook: Had to share
 hook: By the way
-hook: From <my|our> corner of the world
-hook: Here's what's happening
+hook: Here's the thing
 hook: While you're here
-hook: Thought you'd like to know
-hook: Just putting this out there
+hook: Meanwhile, over here
 hook: For the record
-engage: <I'd|We'd> love to hear your thoughts.
-remark: <I'd|We'd> love to hear what you think.
+hook: Just so you know
+hook: Before you scroll on
+hook: Got a second?
+hook: One more thing
+hook: Putting this out there
+engage: What do you think?
+remark: Thoughts? <I'm|We're> all ears.
 save: Save this for later.
-share: Share this with someone who'd appreciate it.
-share: Share this with a friend.`),
+share: Send this to {audience}.
+share: Send this to a friend who'll get it.
+fallbackTag: dayinthelife`),
 
   any: parseCategory(`
-hook: Here's what's been on <my mind|our minds>
-hook: Here's what's going on
-hook: <I|We> wanted to share this with you
-hook: Where things are right now
-hook: What's been happening here
-hook: For everyone following along
-hook: Keeping you in the loop
-hook: Thought you'd want to know
-hook: Here's the latest
+hook: Quick update
+hook: The latest
+hook: Just so you know
+hook: A quick note
 hook: Keeping you posted
-hook: Something <I|we> wanted to tell you
+hook: Here's what's going on
+hook: For the record
+hook: While you're here
+hook: Checking in
+hook: In case you missed it
+hook: Got a minute?
 hook: From <me|us> to you
-remark: <I|We> wanted to share that with you.
-share: Feel free to share this.
-share: Feel free to share this with anyone who'd understand.`),
+remark: Thanks for following along.
+share: Pass this on to anyone who'd want to know.`),
 };

@@ -2,156 +2,174 @@ import { parseCategory } from '../../parseCategory';
 
 export const noticePatterns = {
   notice: parseCategory(`
-hook: A quick heads-up
+hook: Heads up
 hook: Good to know
-hook: In case you were wondering
+hook: Quick note
 hook: A bit of housekeeping
-hook: So everyone's in the loop
-remark: Any questions, just ask.
+hook: Just so you know
+remark: Questions? Just ask.
 save: Save this so you have it handy.
-share: Share this with anyone who needs to know.
-share: Share this with anyone it affects.`),
+share: Pass this on to anyone who needs to know.`),
 
   vacation: parseCategory(`
+hook: Heads up
 hook: So you can plan ahead
-hook: A note for your calendar
-hook: Pressing pause for a bit
-hook: A break in the usual schedule
+hook: For your calendar
+hook: Pressing pause
+hook: Time for a break
 remark: See you when <I'm|we're> back.
 save: Save this so you have the dates.
-share: Share this with anyone who needs to know.
-share: Share this with anyone it affects.`),
+share: Pass this on to anyone who needs to know.`),
 
   priceRise: parseCategory(`
-hook: A note about prices
-hook: <I|We> want to be upfront with you
-hook: An update on pricing
-hook: So it doesn't come as a surprise
+hook: Pricing update
+hook: A note on prices
+hook: So there are no surprises
+hook: Heads up
+hook: To be upfront
 story: Thank you for understanding.
 remark: Thank you for your continued support.
-save: Save this so you have the details.
-share: Please share this with anyone it affects.`),
+save: Save this so you have it handy.
+share: Pass this on to anyone who needs to know.`),
 
   disruption: parseCategory(`
-hook: A change of plan
-hook: Sorry, a quick heads-up
-hook: Not quite business as usual
+hook: Change of plans
+hook: Heads up
+hook: Sorry, everyone
+hook: Quick update
+hook: A bump in the road
 story: Thanks for bearing with <me|us>.
-story: Thank you for understanding.
 remark: Thanks for bearing with <me|us>.
-remark: Thank you for understanding.
-share: Please share this with anyone it affects.
-share: Please share this so others know.`),
+remark: Sorry for the hassle.
+save: Save this so you have the latest.
+share: Please share so nobody gets caught out.
+share: Please pass this on to anyone it affects.`),
 
   recall: parseCategory(`
-hook: A change of plan
-hook: Sorry, a quick heads-up
-hook: Not quite business as usual
-story: Thanks for bearing with <me|us>.
-story: Thank you for understanding.
-remark: Thanks for bearing with <me|us>.
-remark: Thank you for understanding.
-share: Please share this with anyone it affects.
-share: Please share this so others know.`),
+hook: Important safety notice
+hook: Product recall
+hook: Please read
+hook: Please check now
+hook: Safety alert
+remark: Please check whether you have one, and contact <me|us> with any questions.
+save: Save this so you can check yours.
+share: Please share this with anyone who may have bought one.
+tag: productrecall
+fallbackTag: safetyalert
+fallbackTag: recall
+fallbackTag: productsafety`),
 
   apology: parseCategory(`
-hook: <I'm|We're> sorry about this one
-hook: This wasn't the plan
-hook: An honest update
-hook: Not how <I|we> wanted things to go
+hook: An apology
+hook: This one's on <me|us>
+hook: Owning up
+hook: <I|We> got this wrong
+hook: Setting things straight
 story: Thank you for understanding.
 remark: Thank you for understanding.
-share: Please share this with anyone it affects.`),
+share: Please pass this on to anyone it affects.`),
 
   setback: parseCategory(`
-hook: Not the post <I|we> hoped to write
 hook: This one hurts
-hook: Some days are harder than others
-hook: A tough one
-hook: It doesn't always go to plan
+hook: Tough news
+hook: Not the plan
+hook: A rough one
+hook: Not the post <I|we> hoped to write
 remark: It's a hard one to take.
-share: Feel free to share this with anyone who'd understand.
-share: Feel free to share this.`),
+share: Share this with someone who's been there.`),
 
   farewell: parseCategory(`
 hook: The end of a chapter
-hook: Goodbyes are never easy
-hook: <I|We> wanted you to hear it from <me|us>
-hook: Time to turn the page
-story: Thank you for all the support.
-remark: Thank you for all the support.
-share: Please share this with anyone who'd want to know.`),
+hook: Time to say goodbye
+hook: Goodbyes are hard
+hook: Not easy to write
+hook: The end of an era
+story: Thank you for being part of it.
+remark: Thank you for being part of it.
+share: Please share this with anyone who'd want to know.
+fallbackTag: endofanera`),
 
   appeal: parseCategory(`
-hook: <I|We> could use your help
+hook: Please help
 hook: Can you help?
-hook: <I|We> have something to ask
-hook: Please help if you can
-hook: Please help spread the word
-hook: Your help could make the difference
-hook: Please take a moment
+hook: <I|We> need your help
+hook: Please read
+hook: Please spread the word
 hook: Please don't scroll past
+hook: Help needed
 remark: Anything you can do would mean a lot.
+share: Please share. It could reach the right person.
 share: Please share this as widely as you can.
-share: Please share. It could reach the right person.`),
+fallbackTag: pleasehelp
+fallbackTag: spreadtheword`),
 
   hardship: parseCategory(`
 hook: Some difficult news
 hook: This isn't easy to write
+hook: A hard update
 hook: Things are hard right now
+hook: Where things stand
 remark: Please keep <me|us> in your thoughts.
-share: Please share this with anyone who would want to know.`),
+share: Please share this with anyone who'd want to know.`),
 
   mourning: parseCategory(`
 hook: With <a heavy heart|heavy hearts>
-hook: This is hard to write
 hook: Some very sad news
 hook: The hardest goodbye
+hook: This is hard to write
 hook: In loving memory
 hook: There's no easy way to say this
-remark: There are no words big enough.
-share: You're welcome to share a memory.
-share: Please share this with anyone who would want to know.`),
+remark: It's hard to find the words.
+share: If you have a memory to share, <I'd|we'd> love to hear it.
+share: Please share this with anyone who'd want to know.
+fallbackTag: inlovingmemory
+fallbackTag: alwaysremembered`),
 
   mishap: parseCategory(`
-hook: Not the update <I|we> wanted to give
-hook: Things haven't gone to plan
-hook: A bit of bad news
+hook: Bad news
+hook: Not the plan
 hook: An honest update
+hook: A bump in the road
+hook: Not ideal
 remark: It's not what <I|we> hoped for.
-share: Please share this with anyone who should know.`),
+share: Please pass this on to anyone who should know.`),
 
   sadNews: parseCategory(`
-hook: Not an easy post to write
 hook: Some hard news
+hook: Not an easy post
 hook: <I|We> wish <I|we> had better news
-hook: This is a difficult one
+hook: A difficult update
 remark: Thank you for being here.
-share: Please share this with anyone who would want to know.`),
+share: Please share this with anyone who'd want to know.
+fallbackTag: lifeupdate
+fallbackTag: onedayatatime`),
 
   announcement: parseCategory(`
-hook: A quick heads-up
-hook: Just so you know
-hook: Keeping you posted
+hook: Heads up
 hook: Please note
+hook: Quick update
+hook: Just so you know
 hook: In case this affects you
-remark: Thank you for understanding.
-share: Please share this with anyone who needs to know.`),
+remark: Questions? Just ask.
+save: Save this so you have the latest.
+share: Please pass this on to anyone who needs to know.
+fallbackTag: update
+fallbackTag: announcement
+fallbackTag: pleasenote`),
 
   serious: parseCategory(`
+hook: An update
+hook: Please read
+hook: Some news
+hook: Where things stand
+hook: So you know
+hook: Keeping you posted
+hook: A note from <me|us>
+hook: Here's what's going on
 hook: <I|We> wanted to let you know
-hook: Here's what's been happening
-hook: <I|We> wanted to share this with you
-hook: For everyone following along
-hook: So you hear it from <me|us>
-hook: Here's where things stand
-hook: Some news to share
 hook: An honest update
-hook: Here's what's been on <my mind|our minds>
-hook: <I|We> have something to tell you
-hook: Keeping you in the loop
-hook: An update from <me|us>
-remark: Thank you for being here.
-share: You're welcome to share this.
-share: Feel free to share this with anyone who'd want to know.`),
+hook: For everyone following along
+hook: The latest
+remark: Thank you for reading.
+share: Please pass this on to anyone who should know.`),
 };

@@ -2,268 +2,258 @@ import { parseCategory } from '../../parseCategory';
 
 export const promotionPatterns = {
   offer: parseCategory(`
-hook: Who doesn't love a good deal?
-hook: A little something for you
-hook: Good news for your budget
-hook: An offer worth a look
-hook: Been waiting for an offer?
+hook: Deal alert
+hook: Treat yourself
+hook: Good news for your wallet
 hook: Here's the deal
+hook: Love a bargain?
 hook: ~Consider this your excuse
 engage: Who's taking <me|us> up on it?
 engage: Tempted?
-soft_sell: If you've been thinking about it, now's a good time.
-soft_sell: Any questions, just ask.
-story: <I|We> hope you make the most of it.
-remark: If you've been thinking about it, now's a good time.
-save: Save this so you don't forget.
-share: Share this with a friend who'd want in.
-share: Send this to someone who'd use it.
+soft_sell: Been waiting for a reason? This is it.
+remark: Been waiting for a reason? This is it.
+remark: Go on, treat yourself.
+save: Save this so you don't miss the deal.
+share: Send this to {audience}.
+share: Send this to a friend who loves a deal.
 tag: specialoffer`),
 
   launch: parseCategory(`
-hook: <I've|We've> been waiting to tell you this
-hook: <I|We> have news
-hook: Ready for something new?
+hook: Big news
 hook: It's official
+hook: The secret's out
 hook: You heard it here first
-hook: Here's what's new
-hook: Time to let you in on something
+hook: Ready for something new?
+hook: ~Drumroll, please
+engage: First impressions?
 engage: What do you think?
-soft_sell: Want to know more? Just ask.
 soft_sell: <I|We> can't wait to hear what you think.
-story: It feels good to say it out loud.
-teach: Curious about anything? Ask in the comments.
-remark: <I'm|We're> really excited about this one.
-save: Save this so you don't forget.
-share: Share this to help spread the word.
-share: Send this to someone who'd want to know.`),
+story: It feels so good to finally say it.
+teach: Questions? Ask away in the comments.
+remark: <I|We> can't wait to hear what you think.
+remark: <I'm|We're> so excited about this one.
+save: Save this so you don't miss it.
+share: Share the news with {audience}.
+share: Share the news with a friend.
+fallbackTag: somethingnew`),
 
   restock: parseCategory(`
+hook: Good news
 hook: The wait is over
-hook: Guess what's back?
-hook: Good news if you've been waiting
-hook: Look what's made a comeback
+hook: Guess what?
 hook: Missed out last time?
-hook: A very welcome return
-engage: Who's happy about this?
+hook: In case you've been waiting
+engage: Who's been waiting for this?
 engage: Who's first in line?
-soft_sell: If it's been on your list, now's your chance.
-story: <I'm|We're> pretty pleased about it.
-remark: If it's been on your list, now's your chance.
-remark: <I'm|We're> pretty pleased about it.
-save: Save this so you don't forget.
-share: Send this to someone who'd want to know.
-share: Share this with a fellow fan.`),
+soft_sell: Come and get yours.
+remark: Who's been waiting for this?
+remark: Now's your chance.
+save: Save this so you don't miss out.
+share: Send this to {audience}.
+share: Send this to a friend who's been waiting.`),
 
   lastChance: parseCategory(`
-hook: Don't leave it too late
-hook: Still thinking about it?
-hook: A friendly nudge
+hook: Heads up
+hook: Don't wait on this one
 hook: Now's the time
-hook: Before it's too late
-hook: ~Been putting it off?
+hook: Before you miss it
+hook: Quick reminder
 engage: Who's getting in just in time?
 soft_sell: <I'd|We'd> hate for you to miss out.
 remark: <I'd|We'd> hate for you to miss out.
 save: Save this so it doesn't slip your mind.
-share: Send this to a friend who needs the reminder.
-share: Share this while there's still time.`),
+share: Send this to {audience} before it's too late.
+share: Send this to your last-minute friend.`),
 
   product: parseCategory(`
 hook: One for your list
-hook: Worth a look
-hook: This one might be for you
-hook: How about this?
-hook: Have you seen this yet?
-engage: What do you think?
-engage: Sound good?
-soft_sell: Want to know more? Just ask.
-soft_sell: Sound good? Send <me|us> a message.
-remark: Want to know more? Just ask.
-save: Save this so you have the details handy.
-share: Know someone who'd be interested? Share this with them.
-share: Send this to someone who'd like it.`),
+hook: Take a look
+hook: Just the thing
+hook: Need an idea?
+hook: In the spotlight
+engage: Tempted?
+engage: Who's this perfect for?
+soft_sell: Interested? Send <me|us> a message.
+remark: Sound like your kind of thing?
+remark: Interested? Send <me|us> a message.
+save: Save this so it's easy to find later.
+share: Send this to {audience}.
+share: Send this to a friend who'd love it.`),
 
   listing: parseCategory(`
 hook: Could this be the one?
-hook: Still looking for the right place?
+hook: On the market
 hook: One for your shortlist
-hook: Take a look at this place
-hook: Picture the possibilities
+hook: Come take a look
 hook: Ready to make a move?
-hook: Your search might end here
-hook: Worth a viewing
 engage: Could you see yourself here?
-soft_sell: Message <me|us> to find out more.
-remark: Message <me|us> to find out more.
-save: Save this to keep the details handy.
-share: Know someone who's searching? Share this with them.
-share: Send this to someone it would suit.`),
+soft_sell: Message <me|us> to set up a viewing.
+remark: Message <me|us> to set up a viewing.
+save: Save this to your shortlist.
+share: Send this to someone looking for a place.
+fallbackTag: realestate
+fallbackTag: property`),
 
   booking: parseCategory(`
 hook: Been meaning to book?
-hook: <I've|We've> got room for you
+hook: Grab a spot
 hook: Looking for a spot?
-hook: Let's get you on the calendar
-hook: Here's your chance to get booked in
-hook: Still need to book?
-hook: Now's a good time to book
+hook: Good timing
+hook: Here's your chance
 engage: Any takers?
-soft_sell: Message <me|us> to arrange it.
+soft_sell: Message <me|us> to book.
 soft_sell: Interested? Send <me|us> a message.
+remark: Message <me|us> to book.
 remark: <I'd|We'd> love to fit you in.
-remark: Message <me|us> to arrange it.
-save: Save this so you don't forget.
-share: Know someone who's been waiting? Send this to them.
-share: Share this with anyone who's looking.`),
+save: Save this as your reminder to book.
+share: Send this to a friend who's been meaning to book.
+share: Share this with {audience}.
+fallbackTag: booknow`),
 
   course: parseCategory(`
-hook: Come and give it a go
-hook: This could be just your thing
-hook: Make some time for this one
-hook: Been wanting to try this?
-hook: Ready to try something new?
+hook: Come join <me|us>
+hook: Want in?
+hook: Your turn to try
+hook: Save your spot
+hook: Up for something new?
 engage: Who's joining <me|us>?
 engage: Who's up for it?
-soft_sell: Message <me|us> to reserve a spot.
-soft_sell: Want a spot? Just send <me|us> a message.
+soft_sell: Message <me|us> to reserve your spot.
 story: <I'm|We're> really looking forward to it.
 remark: <I'd|We'd> love to have you there.
-save: Save this so you have the details.
-share: Share this with someone who'd love it.
-share: Send this to a friend who'd sign up with you.`),
+save: Save this so you remember to sign up.
+share: Send this to {audience}, then sign up together.
+share: Send this to a friend and sign up together.
+fallbackTag: learnsomethingnew`),
 
   event: parseCategory(`
-hook: One for the calendar
+hook: Mark your calendar
 hook: Got plans?
-hook: Here's something to look forward to
-hook: Here's a plan for you
-hook: Come and join in
+hook: Coming up
+hook: Don't miss it
+hook: It's happening
 engage: Who's coming?
-soft_sell: <I'd|We'd> love to see you there.
-story: It should be a good one.
-remark: <I'd|We'd> love to see you there.
-save: Save this as your reminder.
-share: Send this to whoever you'd bring along.
-share: Share this to help spread the word.`),
+soft_sell: Hope to see you there.
+story: It's going to be a good one.
+remark: Hope to see you there.
+remark: Who's coming?
+save: Save this so you don't miss it.
+share: Send this to your plus-one.
+share: Send this to {audience}, then make a plan.`),
 
   giveaway: parseCategory(`
 hook: Feeling lucky?
-hook: It's giveaway time
-hook: Here's your chance to win
-hook: This could be your lucky day
-hook: Somebody has to win
-hook: ~Who doesn't love a giveaway?
+hook: Giveaway time
+hook: Want to win?
+hook: It could be you
+hook: Up for grabs
 engage: Who's in?
 soft_sell: Good luck, everyone.
 remark: Good luck, everyone.
 save: Save this so you remember to enter.
-share: Share this with a friend who'd want to enter.
-share: Share this so friends can enter too.`),
+share: Share this with {audience}.
+share: Send this to a friend who'd love to win.
+fallbackTag: giveaway`),
 
   invitation: parseCategory(`
-hook: One for the calendar
-hook: Join <me|us>
 hook: You're invited
-hook: Something to look forward to
 hook: Mark your calendar
+hook: Join <me|us>
+hook: Coming up
 hook: Are you in?
+hook: Something to look forward to
 engage: Who's coming?
-soft_sell: <I'd|We'd> love to see you there.
-remark: <I'd|We'd> love to see you there.
-save: Save this so you have the details.
-share: Share this with someone who'd enjoy it.`),
+soft_sell: Hope to see you there.
+remark: Hope to see you there.
+save: Save this so you don't miss it.
+share: Send this to {audience}, then make a plan.
+share: Send this to your plus-one.
+fallbackTag: thingstodo
+fallbackTag: whatson`),
 
   goods: parseCategory(`
+hook: Take a look
 hook: One for your list
-hook: <I|We> think you'll like this
-hook: Worth a look
-hook: Have you seen this yet?
-engage: What do you think?
-remark: <I|We> didn't want you to miss it.
-save: Save this so you don't forget.
-share: Know someone who'd be interested? Share this with them.
-share: Send this to someone who'd like it.`),
+hook: Good news
+hook: Don't miss this
+hook: Seen this yet?
+engage: Tempted?
+remark: Sound like your kind of thing?
+remark: Questions? Just ask.
+save: Save this so it's easy to find later.
+share: Send this to {audience}.
+share: Send this to a friend who'd love it.
+fallbackTag: shopsmall`),
 
   promotion: parseCategory(`
-hook: This one might be for you
-hook: Don't miss this one
-hook: Here's one for you
-hook: How does this sound?
-hook: Put this on your radar
-hook: Thought you'd like to know
-hook: In case you missed it
-hook: Here's one to think about
+hook: Heads up
+hook: Good news
+hook: Don't miss this
 hook: Have you heard?
-hook: You'll want to know about this
-hook: Something for you
-hook: Here's what <I've|we've> got for you
+hook: One for your radar
+hook: In case you missed it
 engage: Who's interested?
-soft_sell: Any questions, just ask.
-remark: Any questions, just ask.
-save: Save this so you have the details.
-share: Share this with someone who'd want in.
-share: Know someone who'd like this? Pass it on.`),
+soft_sell: Questions? Just ask.
+remark: Interested? Send <me|us> a message.
+remark: Questions? Just ask.
+save: Save this so the details are handy.
+share: Send this to {audience}.
+share: Send this to a friend who'd love it.
+fallbackTag: smallbusiness
+fallbackTag: supportlocal
+fallbackTag: supportsmallbusiness`),
 
   newContent: parseCategory(`
-hook: Something new from <me|us>
+hook: New from <me|us>
 hook: Got a few minutes?
-hook: Here's <my|our> latest
-hook: <I|We> made this one for you
-hook: One for your next break
+hook: <My|Our> latest
+hook: For your next break
 hook: In case you missed it
 hook: Ready when you are
-hook: Here's what <I've|we've> been working on
-hook: Get comfortable for this one
-hook: One to catch up on
-hook: <I|We> think you'll like this one
-hook: Have you caught up yet?
+hook: Settle in
+hook: All caught up?
 engage: Let <me|us> know what you think.
-remark: <I'd|We'd> love to know what you think.
-save: Save this for when you have a moment.
-share: Share this with someone who'd enjoy it.`),
+remark: Check it out and tell <me|us> what you think.
+save: Save this for your next break.
+share: Send this to {audience}.
+share: Send this to a friend who'd enjoy it.`),
 
   hiring: parseCategory(`
-hook: Come and work with <me|us>
-hook: <I'm|We're> hiring
-hook: Looking for your next job?
-hook: Want to join the team?
+hook: Come work with <me|us>
+hook: Job alert
+hook: Join the team
 hook: Ready for a change?
-hook: This could be your next role
+hook: Know the right person?
 engage: Sound like you? Get in touch.
 soft_sell: Sound like you? Get in touch.
-remark: <I'd|We'd> love to hear from you.
+remark: Sound like you? Get in touch.
 save: Save this if you're thinking of applying.
-share: Know the right person? Share this with them.
-share: Share this with someone who'd be great.
-tag: hiring`),
+share: Send this to someone who'd be a great fit.
+tag: hiring
+fallbackTag: jobopening
+fallbackTag: joinourteam`),
 
   callout: parseCategory(`
+hook: Can you help?
 hook: Putting the word out
+hook: A quick ask
 hook: This is where you come in
-hook: Can you help <me|us> out?
-hook: Hoping this finds the right people
+hook: Small favor
 engage: Interested? Send <me|us> a message.
 soft_sell: Interested? Send <me|us> a message.
-remark: <I'd|We'd> love to hear from you.
-save: Save this if you'd like to think it over.
-share: Share this to help spread the word.
-share: Know someone? Share this with them.`),
+remark: If that's you, send <me|us> a message.
+save: Save this so the details are handy.
+share: Know just the person? Send this their way.`),
 
   recruitment: parseCategory(`
 hook: Could this be you?
 hook: Putting the word out
-hook: <I'm|We're> on the lookout
-hook: Is this you, or someone you know?
 hook: The search is on
-hook: You might know just the person
-hook: Anyone come to mind?
-hook: Does this sound like you?
-hook: Who's up for this?
-hook: Maybe you're who <I'm|we're> looking for
+hook: Know anyone?
 hook: Here's an opportunity
-hook: <I'm|We're> asking around
-remark: <I'd|We'd> love to hear from you.
-save: Save this if you're interested.
-share: Know someone? Share this with them.`),
+remark: Sound like you? Get in touch.
+save: Save this so the details are handy.
+share: Know just the person? Send this their way.
+fallbackTag: opportunity
+fallbackTag: getinvolved`),
 };
