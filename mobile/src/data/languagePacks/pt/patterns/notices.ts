@@ -2,157 +2,170 @@ import { parseCategory } from '../../parseCategory';
 
 export const noticePatterns = {
   notice: parseCategory(`
-hook: Passando com um recado rápido
-hook: Para todo mundo ficar sabendo
+hook: Recado rápido
+hook: Anota aí
+hook: Só para avisar
+hook: Fica o aviso
 hook: Para não ficar dúvida
-hook: Vale anotar
-hook: Não custa avisar
 remark: Qualquer dúvida, é só chamar.
 save: [Salve|Salve|Salvem o post] para ter à mão.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
   vacation: parseCategory(`
-hook: Vem uma pausa por aí
-hook: Para todo mundo se programar
-hook: Vale anotar na agenda
+hook: Pausa à vista
+hook: Para se programar
+hook: Anota na agenda
+hook: Aviso de pausa
 hook: É só uma pausa
 remark: A gente se vê na volta.
 save: [Salve|Salve|Salvem o post] para se programar.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
   priceRise: parseCategory(`
-hook: Uma conversa franca sobre preços
+hook: Sobre os valores
+hook: Com transparência
+hook: Aviso sobre preços
 hook: Para não pegar ninguém de surpresa
-hook: Um recado sobre os valores
-hook: Com toda a transparência
+hook: Papo franco
 story: <Agradeço|Agradecemos> a compreensão.
 remark: <Agradeço|Agradecemos> a compreensão e a confiança.
 save: [Salve|Salve|Salvem o post] para consultar depois.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
   disruption: parseCategory(`
+hook: Aviso importante
+hook: Mudança de planos
 hook: <Tive|Tivemos> um imprevisto
-hook: Mudança de planos por aqui
+hook: Atenção
 hook: Para não pegar ninguém de surpresa
 story: <Agradeço|Agradecemos> a compreensão.
 story: <Agradeço|Agradecemos> a paciência.
 remark: <Agradeço|Agradecemos> a compreensão.
 remark: <Peço|Pedimos> desculpas pelo transtorno.
 save: [Salve|Salve|Salvem] o aviso para se programar.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.
-share: [Compartilhe|Compartilhe|Compartilhem] para o aviso chegar a mais gente.`),
+share: [Mande|Mande|Mandem] este aviso para quem precisa saber.`),
 
   recall: parseCategory(`
-hook: <Tive|Tivemos> um imprevisto
-hook: Mudança de planos por aqui
-hook: Para não pegar ninguém de surpresa
-story: <Agradeço|Agradecemos> a compreensão.
-story: <Agradeço|Agradecemos> a paciência.
-remark: <Agradeço|Agradecemos> a compreensão.
-remark: <Peço|Pedimos> desculpas pelo transtorno.
-save: [Salve|Salve|Salvem] o aviso para se programar.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.
-share: [Compartilhe|Compartilhe|Compartilhem] para o aviso chegar a mais gente.`),
+hook: Aviso de segurança
+hook: Atenção, por favor
+hook: Comunicado urgente
+hook: Importante
+hook: [Leia|Leia|Leiam] com atenção
+story: <Peço|Pedimos> desculpas pelo ocorrido.
+remark: Em caso de dúvida, [fale|fale|falem] <comigo|com a gente> antes de usar ou consumir.
+save: [Salve|Salve|Salvem] este aviso para conferir o produto.
+share: [Compartilhe|Compartilhe|Compartilhem] com quem possa ter comprado.
+fallbackTag: recall`),
 
   apology: parseCategory(`
-hook: <Conto|Contamos> com a [sua compreensão|sua compreensão|compreensão de vocês]
 hook: <Devo|Devemos> uma explicação
-hook: Não era o que <eu|a gente> queria
-hook: <Sinto|Sentimos> muito por isso
+hook: <Sinto|Sentimos> muito
+hook: Com toda a franqueza
+hook: Não era para ser assim
+hook: Sobre o que aconteceu
 story: <Agradeço|Agradecemos> a compreensão.
 remark: <Agradeço|Agradecemos> a compreensão.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
   setback: parseCategory(`
 hook: Essa doeu
-hook: Nem todo dia é fácil
-hook: Nem tudo sai como a gente espera
-hook: Tem dia que pesa
-hook: A parte difícil também existe
-remark: Não é fácil passar por isso.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem vai entender.
-share: Quem quiser pode compartilhar.`),
+hook: Nem tudo são flores
+hook: Dia difícil
+hook: Um desabafo
+hook: Nem sempre dá certo
+remark: Agora é respirar fundo e seguir.
+share: [Mande|Mande|Mandem] para quem vai entender.
+fallbackTag: desabafo`),
 
   farewell: parseCategory(`
-hook: Um ciclo se encerra
+hook: Fim de um ciclo
+hook: Hora da despedida
 hook: Despedida nunca é fácil
-hook: É o fim de um capítulo
-hook: Chegou a hora de virar a página
+hook: Um capítulo se encerra
+hook: Hora de virar a página
 story: Ficam as lembranças e a gratidão.
 remark: Ficam as lembranças e a gratidão.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem gostaria de saber.`),
+share: [Compartilhe|Compartilhe|Compartilhem] com quem fez parte dessa história.
+fallbackTag: despedida`),
 
   appeal: parseCategory(`
-hook: <Conto|Contamos> com [você|você|vocês]
-hook: Toda ajuda é bem-vinda
-hook: Quem pode dar uma força?
 hook: <Preciso|Precisamos> de ajuda
-hook: Um minuto de atenção, por favor
-hook: Isso precisa chegar a mais gente
-hook: Este é um pedido de ajuda
-hook: <Venho|Viemos> fazer um apelo
+hook: <Conto|Contamos> com [você|você|vocês]
+hook: Pedido de ajuda
+hook: Toda ajuda conta
+hook: Quem pode dar uma força?
+hook: Atenção, por favor
 remark: Qualquer ajuda significa muito.
+share: [Compartilhe|Compartilhe|Compartilhem] para chegar a quem pode ajudar.
 share: Por favor, [compartilhe|compartilhe|compartilhem].
-share: [Compartilhe|Compartilhe|Compartilhem], por favor. Pode chegar à pessoa certa.`),
+fallbackTag: ajuda
+fallbackTag: solidariedade`),
 
   hardship: parseCategory(`
-hook: Um momento difícil por aqui
+hook: Momento difícil
 hook: Não é fácil escrever isto
-hook: Uma notícia difícil de dar
+hook: Notícia difícil
+hook: De coração aberto
+hook: Dias difíceis por aqui
 remark: <Agradeço|Agradecemos> o carinho e a compreensão.
-share: Se puder, compartilhe com quem precisa saber.
-share: Quem quiser pode compartilhar.`),
+share: Se puder, compartilhe com quem precisa saber.`),
 
   mourning: parseCategory(`
 hook: Com o coração apertado
-hook: É difícil encontrar palavras
+hook: Com muita tristeza
 hook: Fica a saudade
-hook: Uma despedida que dói
+hook: Faltam palavras
 hook: Com carinho e saudade
-hook: Não existe jeito fácil de dizer isto
-remark: A saudade vai ser para sempre.
-share: Quem quiser pode compartilhar uma lembrança.
-share: Se quiser, compartilhe uma lembrança.`),
+remark: Vai fazer muita falta.
+share: Se quiser, compartilhe uma lembrança.
+fallbackTag: luto
+fallbackTag: saudade
+fallbackTag: homenagem`),
 
   mishap: parseCategory(`
 hook: Nem tudo sai como planejado
 hook: A notícia não é das melhores
-hook: Não era o que <eu|a gente> queria contar
-hook: Falando com franqueza
+hook: Com franqueza
+hook: Não estava nos planos
 remark: <Agradeço|Agradecemos> a compreensão.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 
   sadNews: parseCategory(`
 hook: Não é fácil escrever isto
 hook: Com o coração apertado
-hook: <Queria|Queríamos> ter uma notícia melhor
-hook: Tem coisa que é difícil de contar
+hook: <Queria|Queríamos> ter notícia melhor
+hook: De coração aberto
 remark: <Agradeço|Agradecemos> a quem está por perto.
-share: Quem quiser pode compartilhar.`),
+share: Se puder, compartilhe com quem gostaria de saber.
+fallbackTag: umdiadecadavez
+fallbackTag: forca`),
 
   announcement: parseCategory(`
 hook: Passando para avisar
-hook: Um recado importante
-hook: Para todo mundo ficar sabendo
-hook: Um minutinho de atenção
-hook: <Achei|Achamos> melhor avisar
-remark: <Agradeço|Agradecemos> a compreensão.
+hook: Recado importante
+hook: Atenção
+hook: Fica o aviso
+hook: Comunicado
+remark: Qualquer dúvida, é só chamar.
 save: [Salve|Salve|Salvem o post] para não esquecer.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
+share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.
+fallbackTag: aviso
+fallbackTag: comunicado
+fallbackTag: avisoimportante`),
 
   serious: parseCategory(`
-hook: <Preciso|Precisamos> contar uma coisa
+hook: Importante
 hook: Para quem <me|nos> acompanha
-hook: <Achei|Achamos> importante contar
-hook: <Preciso|Precisamos> dividir isto com [você|você|vocês]
+hook: <Preciso|Precisamos> contar
+hook: Direto ao ponto
 hook: Para quem ainda não soube
-hook: <Faço|Fazemos> questão de contar
+hook: É o seguinte
 hook: Falando abertamente
-hook: <Tenho|Temos> algo a dizer
+hook: Um recado
 hook: Em poucas palavras
-hook: <Tenho|Temos> um recado importante
-hook: Para quem está sempre por perto
-hook: <De mim|Da gente> para [você|você|vocês]
-remark: <Queria|Queríamos> que [você soubesse|você soubesse|vocês soubessem].
+hook: Sem rodeios
+hook: Um minuto de atenção
+hook: Com transparência
+remark: Qualquer coisa, <estou|estamos> por aqui.
 share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
 };

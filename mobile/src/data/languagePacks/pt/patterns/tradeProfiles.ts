@@ -2,162 +2,188 @@ import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 // A service precedes the trades that it serves: "fotógrafo de comida" is a photographer.
 export const tradeProfiles = parseTradeProfiles(`
-fotógrafo de casamento*, fotógrafa de casamento*, fotografia de casamento*: fotografiadecasamento fotografia casamento fotografiaprofissional fotografiabrasil
-fotógraf*: fotografia fotografiabrasil fotografos olharfotografico fotografar vidadefotografo
-videomaker, filmmaker, audiovisual, drone: audiovisual videomaker producaoaudiovisual filmmaker audiovisualbrasileiro
-tráfego: trafegopago gestaodetrafego marketingdigital anunciosonline marketing
-social media, redes sociais: socialmedia redessociais marketingdigital gestaoderedessociais marketing
-marketing, copywriter, seo: marketing marketingdigital negocios comunicacao estrategiadigital marketingbrasil
-ugc, influenciador*: criacaodeconteudo ugcbrasil criadoresdeconteudo redessociais conteudodigital
-veterinári*: veterinaria medicinaveterinaria saudeanimal medvet animais pets
-tosa, tosador*: banhoetosa esteticaanimal petshop pets mundopet
-adestra*: adestramento adestramentodecaes comportamentocanino educacaocanina cachorros
-pet sitter, passeador*, dog walker, hotelzinho, para cães, pra cachorro*, para cachorro*: pets cuidadoscompets cachorros mundopet bemestaranimal universopet
-protetora, protetor de animais, resgate, resgatad*: protecaoanimal causaanimal resgateanimal animais bemestaranimal
-cão, cães, cachorros: cachorros caes vidadecachorro mundocanino pets
-gato*, gatil, felin*: gatos gateiros felinos vidadegato mundofelino
-aquaris*: aquarismo aquario aquarismobrasil aquaristas peixesornamentais
-pet, pets, petshop, ração: pets mundopet animaisdeestimacao animais bemestaranimal universopet
-lava jato, lava rápido, estética automotiva: esteticaautomotiva lavajato carros cuidadoscomocarro automotivo
-unha*, manicure, nail*, esmalteria: unhas manicure naildesigner unhasbrasil vidademanicure mundodasunhas
-cílios, lash*: cilios lashdesigner extensaodecilios lashbrasil estudiodebeleza
-micropigment*: micropigmentacao micropigmentacaobrasil dermopigmentacao estetica estudiodebeleza
-sobrancelha*: sobrancelhas designdesobrancelhas designerdesobrancelhas estudiodebeleza estetica
-maquia*: maquiagem maquiagemprofissional make maquiagembrasil universodamaquiagem
-barbe*: barbearia barbeiro barbershop barbeirosbrasil barbeariabrasil vidadebarbeiro
-trancista, trança*: trancista trancas trancistasbrasil trancasafro vidadetrancista
-cacho, cachos, cachead*, crespo*: cachos cacheadas cabelocacheado crespasecacheadas cabelo
-depila*: depilacao depilacaoprofissional estetica esteticacorporal estudiodebeleza
-massag*, massot*, spa: massoterapia massagem massoterapeuta terapiascorporais bemestar
-esteticista, estética: estetica esteticista esteticaprofissional cuidadoscomapele esteticabrasil mundodaestetica
-perfum*: perfumaria perfumes fragrancias mundodosperfumes perfumariabrasil
-cosmético*: cosmeticos cuidadospessoais autocuidado cuidadoscomapele produtosdebeleza
-tatua*, tattoo*: tatuagem tattoo tattoobrasil estudiodetatuagem artenapele tatuadores
-pierc*: piercing bodypiercing bodypiercer piercingbrasil perfuracao
-pilates: pilates studiopilates pilatesbrasil metodopilates movimento pilateiros
-yoga, ioga, ashtanga: yoga yogabrasil praticadeyoga ioga vidacomyoga comunidadeyoga
-medita*: meditacao meditar atencaoplena autoconhecimento mindfulness
+fotógrafo de casamento*, fotógrafa de casamento*, fotografia de casamento*: fotografiadecasamento fotografia casamento fotografiaprofissional fotografiabrasil: quem vai casar
+fotógraf*: fotografia fotografiabrasil fotografos olharfotografico: quem ama fotografia
+videomaker, filmmaker, audiovisual, drone: audiovisual videomaker producaoaudiovisual filmmaker audiovisualbrasileiro: quem curte audiovisual
+tráfego: trafegopago gestaodetrafego marketingdigital anunciosonline marketing: quem anuncia online
+social media, redes sociais: socialmedia redessociais marketingdigital gestaoderedessociais marketing: quem trabalha com redes
+marketing, copywriter, seo: marketing marketingdigital negocios comunicacao estrategiadigital marketingbrasil: quem tem um negócio
+ugc, influenciador*: criacaodeconteudo ugcbrasil criadoresdeconteudo redessociais conteudodigital: quem cria conteúdo
+veterinári*: veterinaria medicinaveterinaria saudeanimal medvet animais pets: quem tem pet
+tosa, tosador*: banhoetosa esteticaanimal petshop pets mundopet: quem tem pet
+adestra*: adestramento adestramentodecaes comportamentocanino educacaocanina cachorros: quem tem cachorro
+pet sitter, passeador*, dog walker, hotelzinho, para cães, pra cachorro*, para cachorro*: pets cuidadoscompets cachorros mundopet bemestaranimal universopet: quem tem pet
+protetora, protetor de animais, resgate de, resgatad*: protecaoanimal causaanimal resgateanimal animais bemestaranimal: quem ama bichos
+cão, cães, cachorros: cachorros caes vidadecachorro mundocanino pets: quem ama cachorro
+gato*, gatil, felin*: gatos gateiros felinos vidadegato mundofelino: quem ama gatos
+aquaris*: aquarismo aquario aquarismobrasil aquaristas peixesornamentais: quem tem aquário
+pet, pets, petshop, ração: pets mundopet animaisdeestimacao animais bemestaranimal universopet: quem ama bichos
+lava jato, lava rápido, estética automotiva: esteticaautomotiva lavajato carros cuidadoscomocarro automotivo: quem tem ciúme do carro
+unha*, manicure, nail*, esmalteria: unhas manicure naildesigner unhasbrasil vidademanicure mundodasunhas: quem ama unha feita
+cílios, lash*: cilios lashdesigner lashbrasil: quem ama cílios
+micropigment*: micropigmentacao micropigmentacaobrasil estetica
+sobrancelha*: sobrancelhas designdesobrancelhas designerdesobrancelhas estetica: quem cuida da sobrancelha
+maquia*: maquiagem maquiagemprofissional make maquiagembrasil: quem ama maquiagem
+barbe*: barbearia barbeiro barbershop barbeirosbrasil barbeariabrasil vidadebarbeiro: quem cuida do visual
+trancista, trança*: trancista trancas trancistasbrasil: quem ama tranças
+cachos, cachead*, crespo*: cachos cacheadas cabelocacheado crespasecacheadas cabelo: quem tem cachos
+depila*: depilacao depilacaoprofissional estetica esteticacorporal
+massag*, massot*, spa: massoterapia massagem massoterapeuta terapiascorporais bemestar: quem precisa relaxar
+esteticista, estética: estetica esteticista esteticaprofissional cuidadoscomapele esteticabrasil: quem adora se cuidar
+perfum*: perfumaria perfumes fragrancias mundodosperfumes perfumariabrasil: quem ama perfume
+cosmético*: cosmeticos cuidadospessoais autocuidado cuidadoscomapele produtosdebeleza: quem adora se cuidar
+tatua*, tattoo*: tatuagem tattoo tattoobrasil artenapele tatuadores: quem ama tatuagem
+pierc*: piercing bodypiercing bodypiercer piercingbrasil: quem ama piercing
+pilates: pilates pilatesbrasil metodopilates movimento: quem ama pilates
+yoga, ioga, ashtanga: yoga yogabrasil praticadeyoga ioga: quem pratica yoga
+medita*: meditacao meditar atencaoplena autoconhecimento mindfulness: quem precisa de uma pausa
 fisio*: fisioterapia fisioterapeuta fisio reabilitacao saude fisioterapiabrasil
 nutri*: nutricao nutricionista nutri alimentacao saude nutricaobrasil
 ocupacional, psicopedag*: desenvolvimentoinfantil aprendizagem inclusao neurodesenvolvimento terapias
 psicólog*, psicanal*, psicoterap*: saudemental psicologia terapia psicoterapia saudeemocional psicologiabrasil
-dentista, odonto*, ortodont*: odontologia dentista saudebucal odonto consultorioodontologico odontologiabrasil
+dentista, odonto*, ortodont*: odontologia dentista saudebucal odonto odontologiabrasil
 fono*: fonoaudiologia fono fonoaudiologiabrasil comunicacao saude
 podólog*: podologia saudedospes cuidadoscomospes podologiabrasil saude
 pediatr*: pediatria pediatra saudeinfantil infancia saude
 doula, amamentação: maternidade doula maternar apoiomaterno maes
 cuidador de idosos, cuidadora de idosos: cuidadordeidosos idosos terceiraidade cuidadores envelhecimento
 farmácia, drogaria: farmacia saude farmaceutico cuidadoscomasaude comerciolocal
-ótica, óculos: otica oculos saudevisual oticabrasil comerciolocal
-corrida, corredor*: corrida corridaderua corredores corredoresderua vidadecorredor
-crossfit: crossfit crossfitbrasil treino crossfiteiros condicionamentofisico
-funcional: treinofuncional funcional treinamentofuncional treino atividadefisica
-personal trainer, treinador de força, preparador físico, preparadora física: personaltrainer treino educacaofisica atividadefisica treinamento vidadepersonal
-jiu jitsu: jiujitsu bjj artesuave artesmarciais tatame
-luta*, boxe, muay thai, karatê, judô: artesmarciais luta treino lutadores esportedecombate
-capoeira: capoeira capoeirabrasil capoeirista culturaafrobrasileira culturapopular
-natação: natacao nadar natacaobrasil piscina esporte
-futebol, futsal: futebol esporte futebolbrasileiro boleiros vidadeatleta
-surf*: surf surfe surfbrasil surfistas mar
-beach tennis, vôlei, escola de tênis, quadra*, escalada, skate, patins, triatlo, remo: esporte esportebrasil atletas vidadeatleta atividadefisica
-dança, balé, ballet, dance: danca dancar dancabrasil mundodadanca movimento
-bicicl*, bike, bikes, ciclis*, ciclotur*: bike ciclismo pedal ciclistas pedalando
-padaria, padeir*, pães, panifica*: padaria panificacao paes vidadepadeiro padoca comerciolocal
-chocolat*: chocolate chocolateria chocolateartesanal cacau chocolatras
-confeit*, doce*, bolo*, brigad*, brownie*, biscoit*, sobremesa*: confeitaria doces doceria confeitariaartesanal confeitariabrasil mundodaconfeitaria
-pizza*: pizzaria pizza pizzaiolo vidadepizzaiolo comerciolocal negociolocal
-hamburg*, burger*: hamburgueria hamburguer burger lanche gastronomia
-lanchonete, lanches, salgad*, pastelaria, food truck: lanches lanchonete comida negociolocal comerciolocal
-marmit*, quentinha*: marmitaria marmita marmitex comidadeverdade alimentacao
-sushi, temak*, restaurante japonês: comidajaponesa sushi culinariajaponesa restaurantejapones gastronomia
-açaiteria, ^açaí, loja de açaí: acai acaiteria acaibrasil gelados comerciolocal
-sorvet*, gelat*: sorveteria sorvete sorveteiro gelados comerciolocal
-churras*, espet*: churrasco churrasqueiro brasa carnes churrascobrasileiro
-açougue, carnes: acougue carnes casadecarnes acougueiro comerciolocal
-peixaria, pescados: peixaria peixe pescados peixeiro comerciolocal
-queijaria, queijos, laticínio*: queijaria queijo queijoartesanal queijobrasileiro produtorlocal
-adega, vinho*, vinícola: vinho vinhosbrasil mundodovinho enofilos adega
-cervej*: cervejaria cerveja cervejaartesanal culturacervejeira cervejeiros
-cachaça*, alambique: cachaca alambique cachacaartesanal cachacaria cachacadealambique
-bartender, coquetel*: coquetelaria bartender drinks mixologia bar
-restaurante, bistrô, cantina: restaurante vidaderestaurante comerciolocal negociolocal bareserestaurantes restaurantesbrasil
-bar, boteco, pub: bar boteco barzinho botequim vidadeboteco
-hortifrúti, feirante, sacolão: hortifruti feira feirante frutaseverduras comerciolocal
-apicult*, mel, apiário: apicultura abelhas mel apiario apicultor
-pousada, hotel, hostel, chalé*, temporada: hospedagem turismo viagem hotelaria hospitalidade
-horta*: horta cultivo horticultura daterra plantar
-agric*, agrônom*, sítio, fazenda, produtor rural, produtora rural, de leite, cafeicult*, galinha*, cabras, ovelhas: vidanocampo agro produtorrural campo roca
-floric*, florista, flores: flores floricultura florista artefloral vidadeflorista
-bonsai, orquíd*, suculenta*, terrário*: plantas cultivo jardinagem botanica natureza
-paisagis*, jardineir*: paisagismo jardinagem jardim plantas jardins
-camping, trilha*: natureza aventura ecoturismo arlivre trilheiros
-guia de, passeios: turismo guiadeturismo passeios turismolocal viagem
-velas: velasartesanais velas feitoamao artesanal compredequemfaz
-saboaria, sabonete*: saboaria saboariaartesanal feitoamao artesanal compredequemfaz
-cerâmic*, ceramista: ceramica ceramicaartesanal ceramista feitoamao ateliedeceramica ceramicabrasileira
-crochê, amigurumi*: croche crochebrasil feitoamao artesanato crocheteiras crochetando
-tricô: trico tricobrasil feitoamao artesanato tricoteiras
-bordad*: bordado bordadobrasil bordadeiras artesanato artetextil
-joia*, joalh*, semijoia*, biju*: acessorios acessoriosfemininos estilo modaeacessorios compredopequeno
-marcen*, planejados: marcenaria marceneiro marcenariabrasil madeira moveis vidademarceneiro
+ótica, óculos: otica oculos saudevisual comerciolocal
+corrida$, corrida de rua, corrida de trilha, corredor*, maraton*: corrida corridaderua corredores corredoresderua vidadecorredor: quem corre com você
+crossfit: crossfit crossfitbrasil treino crossfiteiros condicionamentofisico: a sua dupla de treino
+funcional: treinofuncional funcional treinamentofuncional treino atividadefisica: a sua dupla de treino
+personal trainer, treinador de força, preparador físico, preparadora física: personaltrainer treino educacaofisica atividadefisica treinamento vidadepersonal: a sua dupla de treino
+jiu jitsu: jiujitsu bjj artesuave artesmarciais tatame: a turma do tatame
+luta, lutas, lutador*, boxe, muay thai, karatê, judô: artesmarciais luta treino lutadores esportedecombate: quem curte luta
+capoeira: capoeira capoeirabrasil capoeirista culturaafrobrasileira culturapopular: a turma da roda
+natação: natacao nadar natacaobrasil piscina esporte: quem ama nadar
+futebol, futsal: futebol esporte futebolbrasileiro boleiros: quem ama futebol
+surf*: surf surfe surfbrasil surfistas mar: quem vive no mar
+rpg: rpg rpgdemesa rpgbrasil: a sua mesa de RPG
+xadrez: xadrez xadrezbrasil enxadrista: quem joga xadrez
+astronom*, astrônom*: astronomia ceunoturno universo ciencia: quem vive olhando o céu
+astrolog*, tarô, taról*: astrologia autoconhecimento espiritualidade: quem curte esoterismo
+pesca, pescaria: pesca pescaria pescador natureza: quem ama pescar
+observação de aves, passarinh*: aves observacaodeaves avesdobrasil natureza: quem ama passarinho
+cavalo*, haras, equitação: cavalos equinos mundodocavalo: quem ama cavalos
+cinema, cinéfil*, filmes, cineasta: cinema filmes cinefilos: quem ama cinema
+dorama*, dorameira: dorama doramas kdrama dorameira: quem ama dorama
+k pop, kpop: kpop kpopbrasil kpopper: quem ama k-pop
+anime*, mangás, cosplay*: geek otaku culturapop: a turma geek
+vinil, discos: vinil discosdevinil musica: quem ama vinil
+colecion*, antiqu*, antiguidades: colecionismo colecao colecionadores: quem ama uma raridade
+miniaturas, maquetes, *modelismo: miniaturas modelismo hobby: quem ama miniaturas
+genealogia: genealogia historiadafamilia antepassados: quem ama história de família
+lettering, caligrafia: lettering caligrafia letteringbrasil: quem ama letra bonita
+macramê: macrame feitoamao artesanato: quem ama macramê
+escalada: escalada escaladabrasil climbing: quem escala com você
+skate, skatista: skate skateboard skatebrasil: quem anda de skate
+mergulh*: mergulho mergulhobrasil fundodomar: quem ama o mar
+caiaque, canoa*, remo: remada remar natureza: quem ama remar
+calistenia: calistenia calisteniabrasil treino: a sua dupla de treino
+kombucha, fermentados: fermentados fermentacao probioticos: quem curte fermentados
+minimalis*: minimalismo vidasimples menosemais: quem quer simplificar a vida
+concurseir*: concurseiro concursopublico estudos rotinadeestudos: quem estuda com você
+intercâmbio, morando fora: morarfora brasileirospelomundo vidanoexterior: quem sonha em morar fora
+beach tennis, vôlei, escola de tênis, quadra, quadras, patins, triatlo: esporte esportebrasil atletas atividadefisica: quem ama esporte
+dança, balé, ballet, dance: danca dancar dancabrasil mundodadanca movimento: quem ama dançar
+bicicl*, bike, bikes, ciclis*, ciclotur*: bike ciclismo pedal ciclistas pedalando: a turma do pedal
+padaria, padeir*, pães, panifica*: paes panificacao pao padaria: quem ama pão quentinho
+chocolat*: chocolate chocolateartesanal cacau chocolatras: quem ama chocolate
+confeit*, doce*, bolo*, brigad*, brownie*, biscoit*, sobremesa*: confeitaria doces doceria confeitariaartesanal confeitariabrasil: quem ama um doce
+pizza*: pizza pizzas pizzalovers pizzaiolo: quem ama pizza
+hamburg*, burger*: hamburguer burger lanche gastronomia: quem ama hambúrguer
+lanchonete, lanches, salgad*, pastelaria, food truck: lanches lanchonete comida negociolocal comerciolocal: quem não recusa um lanche
+marmit*, quentinha*: marmitaria marmita marmitex comidadeverdade alimentacao: quem vive de marmita
+sushi, temak*, restaurante japonês: comidajaponesa sushi culinariajaponesa restaurantejapones gastronomia: quem ama comida japonesa
+açaiteria, ^açaí, loja de açaí: acai acailovers acaibrasil: quem ama açaí
+sorvet*, gelat*: sorvete sobremesa: quem ama sorvete
+churras*, espeto*, espetinho*: churrasco churrasqueiro brasa carnes churrascobrasileiro: a turma do churrasco
+açougue, carnes: acougue carnes casadecarnes comerciolocal: a turma do churrasco
+peixaria, pescados: peixaria peixe pescados comerciolocal: quem ama peixe
+queijaria, queijos, laticínio*: queijo queijoartesanal queijobrasileiro produtorlocal: quem ama queijo
+adega, vinho*, vinícola: vinho vinhosbrasil mundodovinho enofilos adega: quem ama vinho
+cervej*: cerveja cervejaartesanal culturacervejeira cervejeiros: quem ama cerveja
+cachaça*, alambique: cachaca alambique cachacaartesanal cachacaria cachacadealambique: quem aprecia cachaça
+bartender, coquetel*: coquetelaria bartender drinks mixologia bar: quem ama um bom drinque
+restaurante, bistrô, cantina: restaurante comerciolocal negociolocal bareserestaurantes restaurantesbrasil: quem ama comer bem
+bar, boteco, pub: bar boteco barzinho botequim vidadeboteco: a turma do bar
+hortifrúti, feirante, sacolão: hortifruti feira feirante frutaseverduras comerciolocal: quem ama uma feira
+apicult*, mel, apiário: apicultura abelhas mel apiario apicultor: quem gosta de abelhas
+pousada, hotel, hostel, chalé*, temporada: hospedagem turismo viagem hotelaria hospitalidade: quem ama viajar
+horta, hortas, hidroponia: horta cultivo horticultura plantar: quem ama uma horta
+agric*, agrônom*, sítio, fazenda, produtor rural, produtora rural, de leite, cafeicult*, galinha*, cabras, ovelhas: vidanocampo agro produtorrural campo roca: quem ama a vida no campo
+floric*, florista, flores: flores floricultura florista artefloral: quem ama flores
+bonsai, orquíd*, suculenta*, terrário*: plantas cultivo jardinagem botanica natureza: quem ama plantas
+paisagis*, jardineir*: paisagismo jardinagem jardim plantas jardins: quem ama jardim
+camping, trilha*: natureza aventura ecoturismo arlivre trilheiros: quem ama natureza
+guia de, passeios: turismo guiadeturismo passeios turismolocal viagem: quem adora passear
+velas: velasartesanais velas feitoamao artesanal: quem ama velas
+saboaria, sabonete*: saboaria saboariaartesanal feitoamao artesanal: quem ama sabonete artesanal
+cerâmic*, ceramista: ceramica ceramicaartesanal ceramista feitoamao ceramicabrasileira: quem ama cerâmica
+crochê, amigurumi*: croche crochebrasil feitoamao artesanato crocheteiras crochetando: quem ama crochê
+tricô: trico tricobrasil feitoamao artesanato tricoteiras: quem ama tricô
+bordad*: bordado bordadobrasil bordadeiras artesanato artetextil: quem ama bordado
+joia*, joalh*, semijoia*, biju*: acessorios acessoriosfemininos estilo modaeacessorios: quem ama acessórios
+marcen*, planejados: marcenaria marceneiro marcenariabrasil madeira moveis: quem curte marcenaria
 estofador*, estofaria: estofaria tapecaria estofados moveis estofador
-costur*, alfaiat*, armarinho: costura ateliedecostura corteecostura costurando mundodacostura costurabrasil
+costur*, alfaiat*, armarinho: costura corteecostura costurando mundodacostura costurabrasil: quem gosta de costura
 sapateiro, sapataria: sapataria sapateiro calcados consertodesapatos comerciolocal
-brechó: brecho modacircular modasustentavel segundamao consumoconsciente
-streetwear: streetwear streetwearbrasil modaurbana culturaurbana estilo
+brechó: brecho modacircular modasustentavel segundamao consumoconsciente: quem ama garimpar
+streetwear: streetwear streetwearbrasil modaurbana culturaurbana estilo: quem curte streetwear
 plus size: modaplussize plussize plussizebrasil modainclusiva estilo
-moda infantil, roupa infantil: modainfantil roupainfantil lojainfantil modakids criancas
-moda feminina: modafeminina roupasfemininas lojaderoupas estilo modabrasil
-moda masculina: modamasculina estilomasculino roupasmasculinas lojamasculina estilo
-calçado*, sapatos: calcados sapatos lojadecalcados estilo comerciolocal
-papelaria, encaderna*: papelaria papelariacriativa papelariabrasil papelarias compredopequeno
-aquarel*: aquarela aquarelabrasil pintura artesvisuais artistasbrasileiros
-ilustra*: ilustracao desenho ilustradoresbrasileiros artesvisuais artistasbrasileiros
-mural*, grafit*: arteurbana muralismo grafite artederua artistasbrasileiros
-escritor, escritora, poeta, poesia, editora: literatura literaturabrasileira escrita autoresnacionais livros
-livraria, sebo: livros livraria leitura literatura leitores
-organizer: personalorganizer organizacao casaorganizada organizar organizacaoresidencial
-arquitet*: arquitetura arquitetos arquiteturabrasileira arquiteturaedesign escritoriodearquitetura projetos
-engenheiro civil, engenheira civil, engenharia: engenharia engenhariacivil construcaocivil obra construcao
-solar: energiasolar energiafotovoltaica energialimpa energiarenovavel fotovoltaico
-eletricista: eletricista eletrica servicoseletricos eletricidade vidadeeletricista eletricistasbrasil
-encanador*, hidráulic*, desentup*: encanador hidraulica encanamento servicoshidraulicos manutencaoresidencial
+moda infantil, roupa infantil: modainfantil roupainfantil modakids criancas: quem tem criança em casa
+moda feminina: modafeminina roupasfemininas estilo modabrasil
+moda masculina: modamasculina estilomasculino roupasmasculinas estilo
+calçado*, sapatos: calcados sapatos estilo: quem ama sapatos
+papelaria, encaderna*: papelaria papelariacriativa papelariabrasil: quem ama papelaria
+aquarel*: aquarela aquarelabrasil pintura artesvisuais artistasbrasileiros: quem ama aquarela
+ilustra*: ilustracao desenho ilustradoresbrasileiros artesvisuais artistasbrasileiros: quem ama ilustração
+mural*, grafit*: arteurbana muralismo grafite artederua artistasbrasileiros: quem curte arte urbana
+escritor, escritora, poeta, poesia, editora: literatura literaturabrasileira escrita autoresnacionais livros: quem ama ler
+livraria, sebo: livros livraria leitura literatura leitores: quem ama ler
+organizer: personalorganizer organizacao casaorganizada organizar organizacaoresidencial: quem ama casa arrumada
+arquitet*: arquitetura arquitetos arquiteturabrasileira arquiteturaedesign projetos: quem ama arquitetura
+engenheiro civil, engenheira civil, engenharia: engenharia engenhariacivil construcaocivil obra construcao: quem está em obra
+energia solar, fotovolt*: energiasolar energiafotovoltaica energialimpa energiarenovavel fotovoltaico: quem reclama da conta de luz
+eletricista: eletricista eletrica servicoseletricos eletricidade vidadeeletricista eletricistasbrasil: quem cuida da casa
+encanador*, hidráulic*, desentup*: encanador hidraulica encanamento servicoshidraulicos manutencaoresidencial: quem cuida da casa
 ar condicionado, refrigeração, climatiza*: arcondicionado climatizacao refrigeracao refrigerista hvac
-pintor residencial, pintura residencial, pintor de parede*: pinturaresidencial pintorprofissional pintura pinturaimobiliaria pintores
-pedreiro, reforma*, construção, construtora, gesseiro, telhad*: obra construcao construcaocivil reforma vidadeobra
-chaveiro: chaveiro chaves fechaduras chaveiroprofissional comerciolocal
-serralh*: serralheria serralheiro solda serralheriabrasil metalurgia
-vidraç*: vidracaria vidros vidraceiro vidracariabrasil construcao
-piscineiro, piscinas: piscina piscineiro piscinas tratamentodepiscina manutencaodepiscina
+pintor residencial, pintura residencial, pintor de parede*: pinturaresidencial pintorprofissional pintura pinturaimobiliaria pintores: quem vai reformar
+pedreiro, reforma*, construção, construtora, gesseiro, telhad*: obra construcao construcaocivil reforma: quem está em obra
+chaveiro: chaveiro chaves fechaduras comerciolocal
+serralh*: serralheria serralheiro solda metalurgia
+vidraç*: vidracaria vidros vidraceiro construcao
+piscineiro, piscinas: piscina piscineiro piscinas tratamentodepiscina manutencaodepiscina: quem tem piscina
 dedetiza*: dedetizacao controledepragas dedetizadora pragasurbanas saudeambiental
-lavanderia: lavanderia cuidadoscomasroupas lavanderiaprofissional roupas comerciolocal
-diarista, limpeza, faxin*, higieniza*: limpeza limpezaprofissional servicosdelimpeza higienizacao cuidadoscomacasa
-moto, motos, motociclis*: motos motociclismo duasrodas motociclistas motosbrasil
-borrach*, pneu*: borracharia borracheiro pneus carros automotivo
-funilaria, martelinho: funilaria funilariaepintura oficina carros automotivo
-mecânic*, auto center, autoelétrica: oficinamecanica mecanica mecanicaautomotiva carros vidadeoficina automotivo
-seminovos, veículos: seminovos carros veiculos lojadecarros automoveis
-autoescola, cfc: autoescola cnh habilitacao transito cfc
-frete*, mudanças: fretes mudancas fretesemudancas transporte carreto
-motorista, caminhoneir*, táxi: motorista vidademotorista transporte naestrada aovolante
+lavanderia: lavanderia cuidadoscomasroupas roupas comerciolocal
+diarista, limpeza, faxin*, higieniza*: limpeza limpezaprofissional servicosdelimpeza higienizacao cuidadoscomacasa: quem ama casa limpa
+moto, motos, motociclis*: motos motociclismo duasrodas motociclistas motosbrasil: quem anda de moto
+borrach*, pneu*: borracharia borracheiro pneus carros automotivo: quem dirige
+funilaria, martelinho: funilaria funilariaepintura oficina carros automotivo: quem tem carro
+^mecânico, ^mecânica, oficina mecânica, auto center, autoelétrica: oficinamecanica mecanica mecanicaautomotiva carros automotivo: quem dirige
+seminovos, veículos: seminovos carros veiculos lojadecarros automoveis: quem quer trocar de carro
+autoescola, cfc: autoescola cnh habilitacao transito cfc: quem vai tirar a CNH
+frete*, mudanças: fretes mudancas fretesemudancas transporte carreto: quem vai se mudar
+motorista, caminhoneir*, táxi: motorista vidademotorista transporte naestrada
 assistência técnica, celular*, informática, eletrodoméstico*: assistenciatecnica tecnologia manutencao conserto eletronicos
-desenvolvedor*, programador*, software: tecnologia programacao desenvolvimento devbrasil software
-contab*, contador$, contadora$, mei: contabilidade contabil escritoriocontabil gestao empresas contadores
+desenvolvedor*, programador*, software: tecnologia programacao desenvolvimento devbrasil software: quem curte tecnologia
+contab*, contador$, contadora$, mei: contabilidade contabil escritoriocontabil gestao empresas contadores: quem tem um negócio
 finanças, financeir*: financas educacaofinanceira financaspessoais planejamentofinanceiro dinheiro
-seguros: seguros corretoradeseguros seguro corretordeseguros mercadodeseguros
+seguros: seguros corretoradeseguros seguro corretordeseguros
 advog*, advocacia: direito advocacia juridico advocaciabrasil advogados mundojuridico
 rh, recursos humanos, carreira: recursoshumanos carreira gestaodepessoas mercadodetrabalho vidaprofissional
-inglês: ingles aprenderingles auladeingles idiomas estudaringles
-idioma*, espanhol, tradutor*: idiomas linguas linguagem linguaestrangeira comunicacao
-músic*, banda, cantor*, dj, coral, violão, luthier, piano: musica musicos musicabrasil vidademusico vidacommusica musicistas
-teatro, circo: artescenicas cultura artistas palco culturabrasileira
-berçário, creche, educação infantil, escola infantil: educacaoinfantil primeirainfancia infancia educacao escola
+inglês: ingles aprenderingles auladeingles idiomas estudaringles: quem estuda inglês
+idioma*, espanhol, tradutor*: idiomas linguas linguagem linguaestrangeira comunicacao: quem ama idiomas
+músic*, banda, cantor*, dj, coral, violão, luthier, piano, guitarr*, baterista: musica musicos musicabrasil musicistas: quem ama música
+teatro, circo: artescenicas cultura artistas palco culturabrasileira: quem ama um palco
+berçário, creche, educação infantil, escola infantil: educacaoinfantil primeirainfancia infancia educacao escola: quem tem criança pequena
 reforço, matemática, redação, alfabetização, cursinho, concurso*, professor$, professora$, particular*, escola$: educacao estudos ensino aprendizagem estudantes aprender
-podcast*: podcast podcastbrasil podcaster podosfera podcastbr
-tabuleiro: jogosdetabuleiro boardgames boardgamesbrasil jogos jogatina
-game*, jogos, streamer: games gamer gamerbr jogos videogame
-festas, de festa, eventos, buffet, cerimoni*, celebrante: eventos festas festaseeventos mercadodeeventos producaodeeventos
-designer gráfic*, design gráfico, ^designer$: design designgrafico designer designbrasil comunicacaovisual
+podcast*: podcast podcastbrasil podcaster podosfera podcastbr: quem ama podcast
+jogos de tabuleiro, board game*: jogosdetabuleiro boardgames boardgamesbrasil jogos jogatina: a turma da jogatina
+game, games, gamer, jogos, streamer: games gamer gamerbr jogos videogame: quem joga com você
+festas, de festa, eventos, buffet, cerimoni*, celebrante: eventos festas festaseeventos producaodeeventos: quem ama uma festa
+designer gráfic*, design gráfico, ^designer$: design designgrafico designer designbrasil comunicacaovisual: quem curte design
 gráfica: grafica impressao graficarapida comunicacaovisual impressos
 ong, paróquia, associação, ação social: comunidade acaosocial projetosocial terceirosetor voluntariado
 mercadinho, mercearia, supermercado, empório, ^mercado$, ^loja$: comerciolocal compredobairro varejo compredopequeno negociolocal
