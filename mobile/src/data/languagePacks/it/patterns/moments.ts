@@ -2,178 +2,182 @@ import { parseCategory } from '../../parseCategory';
 
 export const momentPatterns = {
   milestone: parseCategory(`
-hook: C’è qualcosa da festeggiare
-hook: Un traguardo che vale tanto
-hook: A scriverlo fa un certo effetto
+hook: Si festeggia
 hook: Che soddisfazione
-hook: Un passo dopo l’altro, ecco<mi|ci> qui
-hook: Un pizzico di orgoglio ci sta
+hook: Che traguardo
+hook: A scriverlo fa effetto
+hook: Momento orgoglio
 hook: ~Ancora non ci <credo|crediamo>
 engage: Chi festeggia con <me|noi>?
-remark: Che bello poterlo dire.
+remark: Chi festeggia con <me|noi>?
 remark: E adesso, avanti così.
+save: [Salva|Salvate] il post come ricordo di questo traguardo.
+share: [Mandalo|Mandatelo] a chi c’era dall’inizio.
 share: [Condividi|Condividete] e [festeggia|festeggiate] con <me|noi>.
-share: Le belle notizie vanno condivise.`),
+fallbackTag: traguardi`),
 
   clientWin: parseCategory(`
 hook: Qui ci vuole un applauso
-hook: Queste sì che sono soddisfazioni
-hook: Una conquista da festeggiare
-hook: Momenti così ripagano di tutto
-hook: Un pizzico di orgoglio ci sta
-hook: Certi traguardi vanno raccontati
-hook: ~Momento orgoglio
+hook: Che soddisfazione
+hook: Momento orgoglio
+hook: Questo ripaga di tutto
+hook: Da festeggiare
 engage: Facciamo partire un applauso nei commenti?
-remark: Che soddisfazione.
-share: Le belle notizie vanno condivise.
-share: [Condividi|Condividete] e [festeggia|festeggiate] con <me|noi>.`),
+remark: Un applauso nei commenti ci sta tutto.
+save: [Salva|Salvate] il post per quando serve una spinta.
+share: [Mandalo|Mandatelo] a chi ha bisogno di una spinta.`),
 
   thanks: parseCategory(`
-hook: Certe cose vanno dette
-hook: Non è affatto scontato
-hook: Dal profondo del cuore
+hook: Di cuore
+hook: Non è scontato
+hook: Va detto
 hook: Un grazie ci sta tutto
-hook: Con tanta gratitudine
 hook: Poche parole, ma sentite
 story: Per <me|noi> vuol dire tanto.
 remark: Per <me|noi> vuol dire davvero tanto.
-share: [Condividilo|Condividetelo], così il grazie arriva lontano.
-share: Un grazie da condividere.`),
+share: [Mandalo|Mandatelo] a chi merita questo grazie.
+fallbackTag: grazie
+fallbackTag: gratitudine`),
 
   introduction: parseCategory(`
-hook: È il momento delle presentazioni
 hook: Facciamo le presentazioni
 hook: Facciamo conoscenza?
-hook: Una presentazione come si deve
-hook: Mancavano solo le presentazioni
+hook: Momento presentazioni
+hook: Per chi arriva adesso
+hook: Due righe per conoscerci
 engage: Chi lascia un saluto nei commenti?
 remark: Un saluto nei commenti fa sempre piacere.
-share: Una condivisione fa sempre piacere.`),
+share: [Mandalo|Mandatelo] a chi ancora non <mi|ci> conosce.
+fallbackTag: presentazioni`),
 
   touching: parseCategory(`
 hook: Certi momenti restano
-hook: Una piccola storia a cui <tengo|teniamo>
 hook: Ci <sto|stiamo> ancora pensando
-hook: Ci sono cose che non hanno prezzo
-hook: Di quelle storie che fanno bene
+hook: Dritto al cuore
 hook: Una piccola grande storia
-hook: Sono queste le cose che contano
-hook: Di quelle cose che non si dimenticano
+hook: Cose che non hanno prezzo
 engage: [Hai|Avete] anche [tu|voi] una storia così?
-remark: Sono cose che rimangono.
+remark: Certe cose non si dimenticano.
+save: [Salva|Salvate] il post per quando serve una bella storia.
 share: [Mandalo|Mandatelo] a chi ama le belle storie.
-share: Le belle storie vanno condivise.`),
+fallbackTag: emozioni`),
 
   showcase: parseCategory(`
-hook: Ed ecco il risultato
-hook: <Dovevo|Dovevamo> proprio [fartelo|farvelo] vedere
-hook: Un lavoro che dà soddisfazione
+hook: Ecco il risultato
+hook: Che soddisfazione
 hook: Da guardare da vicino
-hook: Merita un post tutto suo
-hook: Il bello è vedere il risultato
+hook: Meritava un post
+hook: Ecco qua
 hook: ~[Guarda|Guardate] un po’ qui
 engage: Che ne [pensi|pensate]?
 engage: Che [te|ve] ne pare?
 soft_sell: [Hai|Avete] in mente qualcosa di simile? [Scrivi|Scrivete]<mi|ci>.
 teach: Curiosità su questo lavoro? <Rispondo|Rispondiamo> nei commenti.
+remark: Che [te|ve] ne pare?
 remark: Sono soddisfazioni.
 save: [Salva|Salvate] il post come ispirazione.
-share: Se [ti|vi] piace, [condividi|condividete] il post.`),
+share: [Manda|Mandate] questo post a {audience}.
+share: [Mandalo|Mandatelo] a chi cerca ispirazione.`),
 
   behindTheScenes: parseCategory(`
-hook: Un’occhiata dietro le quinte
-hook: Quello che di solito non si vede
-hook: Intanto, dietro le quinte
-hook: Ecco cosa c’è dietro
-hook: Il lavoro visto da vicino
-hook: [Ti|Vi] <porto|portiamo> dietro le quinte
+hook: Dietro le quinte
+hook: Quello che non si vede
+hook: Lavori in corso
+hook: Cosa c’è dietro
+hook: Visto da vicino
 engage: Che ne [pensi|pensate]?
 engage: [Ti|Vi] <leggo|leggiamo> nei commenti.
 teach: Curiosità? <Rispondo|Rispondiamo> nei commenti.
+remark: Lo [immaginavi|immaginavate] così?
 remark: Anche questo fa parte del lavoro.
 save: [Salva|Salvate] il post se [ti|vi] piacciono i retroscena.
+share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi ama i retroscena.
-share: [Giralo|Giratelo] a una persona curiosa.`),
+fallbackTag: dietrolequinte`),
 
   funny: parseCategory(`
+hook: Storia vera
 hook: Qui non ci si annoia mai
-hook: Tratto da una storia vera
+hook: Questa mancava
 hook: Meglio riderci su
+hook: Tutto normale
 hook: Scene di ordinaria follia
-hook: Questa <dovevo|dovevamo> raccontarla
-hook: Sembra una barzelletta, e invece
-hook: Ordinaria amministrazione, più o meno
-hook: ~Sì, è tutto vero
-hook: ~Questa mancava
-engage: È mai capitato anche a [te|voi] qualcosa del genere?
-engage: Chi ha una storia che batte questa?
+engage: [Di<mmi|cci>|Dite<mi|ci>] che non capita solo a <me|noi>.
+engage: Chi offre di più?
+remark: [Di<mmi|cci>|Dite<mi|ci>] che non capita solo a <me|noi>.
 remark: Non <aggiungo|aggiungiamo> altro.
-remark: Ogni commento è superfluo.
 save: Da salvare per quando serve una risata.
+share: [Manda|Mandate] questo post a {audience}: capirà.
 share: [Mandalo|Mandatelo] a chi ha bisogno di una risata.
-share: [Giralo|Giratelo] a chi può capire.`),
+fallbackTag: ironia
+fallbackTag: cosechecapitano`),
 
   diary: parseCategory(`
-hook: Una pagina di diario
-hook: Un piccolo momento da ricordare
-hook: Cose semplici che vale la pena raccontare
-hook: Un pezzetto di vita
-hook: Appunti di vita vera
-hook: Una cartolina per [te|voi]
+hook: Piccole cose
+hook: Pagina di diario
+hook: Da queste parti
+hook: Momenti così
+hook: Cartolina da qui
 engage: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
+remark: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
 remark: A volte basta poco.
-share: Una condivisione fa sempre piacere.`),
+save: [Salva|Salvate] il post se [ti|vi] ha messo di buonumore.
+share: [Manda|Mandate] questo post a {audience}.
+share: [Mandalo|Mandatelo] a chi ama le piccole cose.`),
 
   wishes: parseCategory(`
-hook: Un pensiero che viene dal cuore
+hook: Di cuore
+hook: Con affetto
+hook: È tempo di auguri
+hook: Un pensiero speciale
 hook: Gli auguri non potevano mancare
-hook: <Passo|Passiamo> di qui per un augurio
-hook: Con tutto il <mio|nostro> affetto
-hook: Un augurio sincero
 hook: Poche parole, ma sentite
-hook: È il momento degli auguri
-hook: Ci <tenevo|tenevamo> a dirlo
-hook: Un piccolo pensiero
-hook: Due righe, di cuore
-hook: Un augurio fa sempre piacere
-hook: Prima di tutto, gli auguri
 engage: Nei commenti c’è posto anche per i [tuoi|vostri] auguri.
 remark: Un abbraccio.
-share: [Giralo|Giratelo] a chi [vuoi|volete] bene.`),
+share: [Giralo|Giratelo] a chi [vuoi|volete] bene.
+fallbackTag: auguri`),
 
   work: parseCategory(`
-hook: Ecco a cosa <mi dedico|ci dedichiamo>
-hook: Uno sguardo al <mio|nostro> lavoro
-hook: Il lavoro visto da vicino
+hook: Visto da vicino
+hook: Ecco qua
 hook: [Ti|Vi] <faccio|facciamo> vedere una cosa
+hook: Ecco a cosa <mi dedico|ci dedichiamo>
 engage: Che ne [pensi|pensate]?
+remark: Che [te|ve] ne pare?
 remark: Dietro c’è tanta cura.
 save: [Salva|Salvate] il post se [ti|vi] ispira.
-share: [Mandalo|Mandatelo] a chi apprezzerebbe.`),
+share: [Manda|Mandate] questo post a {audience}.
+share: [Mandalo|Mandatelo] a chi ama le cose fatte bene.
+fallbackTag: dietrolequinte
+fallbackTag: passione
+fallbackTag: dettagli`),
 
   goodNews: parseCategory(`
-hook: Una cosa bella da raccontare
-hook: Di quelle cose che fanno bene
-hook: Un buon motivo per sorridere
+hook: Che bello
+hook: Cose che fanno bene
+hook: Un motivo per sorridere
 hook: Le cose belle vanno dette
 remark: Sono cose che fanno bene.
-share: Le cose belle vanno condivise.`),
+save: [Salva|Salvate] il post per quando serve un sorriso.
+share: [Mandalo|Mandatelo] a chi ha voglia di una cosa bella.
+fallbackTag: cosebelle
+fallbackTag: bellenotizie
+fallbackTag: soddisfazioni`),
 
   moment: parseCategory(`
-hook: Non <potevo|potevamo> tenerlo per <me|noi>
-hook: Scene di vita vera
+hook: Da queste parti
 hook: Succede anche questo
-hook: Non ci sono due giornate uguali
-hook: Piccole cronache quotidiane
-hook: Un pezzetto del <mio|nostro> mondo
-hook: Un momento da ricordare
-hook: Intanto, da queste parti
-hook: Una pagina di diario
-hook: Tratto da una storia vera
-hook: Una piccola storia per [te|voi]
-hook: Le ultime da queste parti
-engage: [Ti|Vi] è mai successo qualcosa di simile?
-remark: Ogni giorno ha la sua storia.
-share: Se [ti|vi] ha strappato un sorriso, [condividilo|condividetelo].
-share: I sorrisi vanno condivisi.`),
+hook: Scene di vita vera
+hook: Momenti così
+hook: Questa va raccontata
+hook: Piccole cronache
+engage: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
+remark: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
+remark: Meritava un post.
+save: [Salva|Salvate] il post se [ti|vi] ha strappato un sorriso.
+share: [Manda|Mandate] questo post a {audience}.
+share: [Mandalo|Mandatelo] a chi ha bisogno di un sorriso.
+fallbackTag: momenti
+fallbackTag: vitaquotidiana
+fallbackTag: piccolecose`),
 };

@@ -2,115 +2,124 @@ import { parseCategory } from '../../parseCategory';
 
 export const noticePatterns = {
   notice: parseCategory(`
-hook: Una cosa utile da sapere
-hook: Piccola comunicazione di servizio
-hook: Per chi se lo stesse chiedendo
-hook: Un piccolo promemoria
-hook: Buono a sapersi
+hook: Comunicazione di servizio
+hook: Piccolo promemoria
+hook: Da sapere
+hook: Avviso
+hook: Per chi se lo chiedeva
 remark: Per qualsiasi dubbio, basta chiedere.
 save: [Salva|Salvate] il post per averlo sottomano.
-share: [Giralo|Giratelo] a chi può servire.
-share: [Condividilo|Condividetelo] per far girare la voce.`),
+share: [Mandalo|Mandatelo] a chi deve saperlo.`),
 
   vacation: parseCategory(`
-hook: Per organizzarsi in tempo
-hook: Ogni tanto una pausa ci vuole
 hook: Da segnare sul calendario
-hook: Una piccola pausa in vista
+hook: Pausa in vista
+hook: Per organizzarsi in tempo
+hook: Comunicazione di servizio
+hook: Ogni tanto una pausa ci vuole
 remark: A presto.
-save: [Salva|Salvate] il post come promemoria.
-share: [Giralo|Giratelo] a chi può servire.
-share: [Condividilo|Condividetelo] per far girare la voce.`),
+save: [Salva|Salvate] il post per ricordare le date.
+share: [Mandalo|Mandatelo] a chi deve organizzarsi.`),
 
   priceRise: parseCategory(`
 hook: Due parole sui prezzi
-hook: <Preferisco|Preferiamo> dirlo con chiarezza
-hook: Una questione di trasparenza
+hook: Per trasparenza
+hook: Aggiornamento prezzi
 hook: Perché non sia una sorpresa
+hook: <Preferisco|Preferiamo> dirlo chiaro
 story: Grazie per la comprensione.
 remark: Grazie per la fiducia e la comprensione.
 save: [Salva|Salvate] il post per averlo sottomano.
-share: [Condividi|Condividete] il post per avvisare anche gli altri.`),
+share: [Mandalo|Mandatelo] a chi deve saperlo.`),
 
   disruption: parseCategory(`
-hook: C’è un cambio di programma
-hook: Purtroppo c’è un imprevisto
-hook: Un contrattempo da segnalare
+hook: Cambio di programma
+hook: Avviso importante
+hook: C’è un imprevisto
+hook: Attenzione
+hook: Comunicazione di servizio
 story: Grazie per la pazienza.
 story: Grazie per la comprensione.
 remark: Grazie per la pazienza.
 remark: Grazie per la comprensione.
-share: [Condividi|Condividete] il post per avvisare anche gli altri.
-share: [Giralo|Giratelo] a chi deve saperlo.`),
+save: [Salva|Salvate] il post come promemoria.
+share: [Mandalo|Mandatelo] a chi deve saperlo.
+share: [Condividi|Condividete] il post per avvisare gli altri.`),
 
   recall: parseCategory(`
-hook: C’è un cambio di programma
-hook: Purtroppo c’è un imprevisto
-hook: Un contrattempo da segnalare
-story: Grazie per la pazienza.
-story: Grazie per la comprensione.
-remark: Grazie per la pazienza.
-remark: Grazie per la comprensione.
-share: [Condividi|Condividete] il post per avvisare anche gli altri.
-share: [Giralo|Giratelo] a chi deve saperlo.`),
+hook: Avviso di sicurezza
+hook: Attenzione
+hook: Avviso importante
+hook: Da leggere subito
+hook: Richiamo di prodotto
+story: Per qualsiasi dubbio, [contatta|contattate]<mi|ci> subito.
+remark: Per qualsiasi dubbio, [contatta|contattate]<mi|ci> subito.
+save: [Salva|Salvate] l’avviso per controllare il prodotto.
+share: [Gira|Girate] questo avviso a chi potrebbe averlo acquistato.
+fallbackTag: richiamo
+fallbackTag: sicurezza`),
 
   apology: parseCategory(`
-hook: <Mi|Ci> dispiace davvero
-hook: [Ti|Vi] <devo|dobbiamo> una spiegazione
-hook: <Avrei|Avremmo> voluto [darti|darvi] notizie migliori
-hook: <Preferisco|Preferiamo> dirlo con chiarezza
+hook: <Mi|Ci> dispiace
+hook: [Ti|Vi] <devo|dobbiamo> delle scuse
+hook: Una spiegazione è dovuta
+hook: Con sincerità
+hook: Per correttezza
 story: Grazie per la comprensione.
 remark: Grazie per la comprensione.
-share: Grazie a chi vorrà condividere il messaggio.`),
+share: [Mandalo|Mandatelo] a chi aspettava una risposta.`),
 
   setback: parseCategory(`
-hook: Non è il post che <speravo|speravamo> di scrivere
 hook: Questa non ci voleva
+hook: Stavolta è andata male
 hook: Non sempre va come si spera
-hook: Ci sono giorni più duri di altri
-hook: Stavolta è andata storta
+hook: Giornata no
+hook: Brutto colpo
 remark: Inutile negarlo, dispiace.
-share: Grazie a chi vorrà condividere.`),
+share: [Mandalo|Mandatelo] a chi ci è già passato.`),
 
   farewell: parseCategory(`
 hook: Si chiude un capitolo
+hook: È tempo di saluti
 hook: Salutare non è mai facile
-hook: È il momento dei saluti
-hook: È tempo di voltare pagina
+hook: Si volta pagina
+hook: Dopo tanta strada
 story: Grazie di tutto.
 remark: Grazie per la strada fatta insieme.
-share: Grazie a chi vorrà condividere questo saluto.`),
+share: [Mandalo|Mandatelo] a chi ha fatto parte di questa storia.`),
 
   appeal: parseCategory(`
-hook: Serve l’aiuto di tutti
-hook: Ogni aiuto può fare la differenza
-hook: Un appello a chi legge
-hook: Per favore, un minuto di attenzione
+hook: Serve aiuto
+hook: Un appello
 hook: Chi può dare una mano?
-hook: C’è bisogno di aiuto
-hook: Il passaparola può fare molto
-hook: Una richiesta che <mi|ci> sta a cuore
+hook: Ogni aiuto conta
+hook: Un minuto, per favore
+hook: Facciamo girare la voce
 remark: Grazie di cuore a chi potrà aiutare.
-share: Per favore, [condividi|condividete] il più possibile.
-share: Anche una condivisione può aiutare.`),
+share: [Condividi|Condividete]: può arrivare alla persona giusta.
+fallbackTag: appello
+fallbackTag: passaparola`),
 
   hardship: parseCategory(`
 hook: Non è facile scriverlo
 hook: È un momento difficile
-hook: Parole che non <avrei|avremmo> voluto scrivere
+hook: A cuore aperto
+hook: Giorni duri
+hook: Con sincerità
 remark: Grazie a chi <mi|ci> è vicino.
-share: Grazie a chi vorrà condividere queste righe.`),
+share: [Mandalo|Mandatelo] a chi vorrebbe saperlo.`),
 
   mourning: parseCategory(`
-hook: Con il cuore pieno di tristezza
+hook: Con grande dolore
 hook: È difficile trovare le parole
 hook: Il saluto più difficile
-hook: Un ricordo che resterà
-hook: Con affetto e con dolore
+hook: Con tutto l’affetto
 hook: Certi vuoti non si colmano
 remark: Il ricordo resterà sempre con <me|noi>.
 share: Chi vuole può condividere un ricordo.
-share: Chi vuole può condividere un pensiero.`),
+share: Chi vuole può condividere un pensiero.
+fallbackTag: ricordo
+fallbackTag: persempre`),
 
   mishap: parseCategory(`
 hook: Questa non ci voleva
@@ -118,7 +127,8 @@ hook: Non tutto va secondo i piani
 hook: Non è la notizia che <volevo|volevamo> dare
 hook: Purtroppo capita anche questo
 remark: <Speravo|Speravamo> andasse diversamente.
-share: Grazie a chi vorrà condividere.`),
+share: [Mandalo|Mandatelo] a chi deve saperlo.
+fallbackTag: imprevisti`),
 
   sadNews: parseCategory(`
 hook: Non è un post facile da scrivere
@@ -126,30 +136,34 @@ hook: <Avrei|Avremmo> voluto dare un’altra notizia
 hook: È difficile trovare le parole
 hook: Certe cose sono dure da dire
 remark: Grazie di esserci.
-share: Grazie a chi vorrà condividere queste righe.`),
+share: [Mandalo|Mandatelo] a chi vorrebbe saperlo.
+fallbackTag: pensieri
+fallbackTag: momentidifficili`),
 
   announcement: parseCategory(`
-hook: Una cosa da sapere
-hook: Ci <tengo|teniamo> ad avvisare
-hook: Due righe per avvisare
+hook: Avviso
+hook: Da sapere
+hook: Comunicazione di servizio
 hook: Un minuto di attenzione
-hook: Potrebbe [riguardarti|riguardarvi]
-remark: Grazie per la comprensione.
-share: [Giralo|Giratelo] a chi deve saperlo.`),
+hook: Per [tua|vostra] informazione
+remark: Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.
+save: [Salva|Salvate] il post come promemoria.
+share: [Giralo|Giratelo] a chi deve saperlo.
+fallbackTag: avviso
+fallbackTag: informazioniutili
+fallbackTag: comunicazioni`),
 
   serious: parseCategory(`
-hook: Ci <tenevo|tenevamo> a [dirtelo|dirvelo]
-hook: Due righe per chi <mi|ci> segue
-hook: <Volevo|Volevamo> che lo [sapessi|sapeste] da <me|noi>
-hook: Per chi ancora non lo sapesse
-hook: <Mi|Ci> sembra giusto [parlartene|parlarvene]
-hook: <Ho|Abbiamo> una notizia da [darti|darvi]
-hook: Ecco come stanno le cose
-hook: C’è una cosa che <voglio|vogliamo> [dirti|dirvi]
-hook: Per [te|voi] che <mi|ci> [leggi|leggete]
+hook: Un aggiornamento
+hook: Come stanno le cose
+hook: Per chi <mi|ci> segue
+hook: Due righe
+hook: Per chiarezza
+hook: Da sapere
+hook: Per chi ancora non lo sa
+hook: Una notizia
+hook: In poche parole
 hook: In tutta sincerità
-hook: Qualche riga da leggere con calma
-hook: Lo <scrivo|scriviamo> qui, per tutti
-remark: <Volevo|Volevamo> [tenerti|tenervi] al corrente.
-share: Grazie a chi vorrà condividere.`),
+remark: Grazie per aver letto.
+share: [Mandalo|Mandatelo] a chi vorrebbe saperlo.`),
 };

@@ -1,181 +1,205 @@
 import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 export const tradeProfiles = parseTradeProfiles(`
-fotografo matrimon*, fotografa matrimon*, fotografo di matrimon*, fotografa di matrimon*: fotografiadimatrimonio fotografomatrimonio fotografia fotografiitaliani fotografi fotografiaitaliana
-fotograf*, photograph*: fotografia fotografiitaliani passionefotografia fotografi dietrolobiettivo fotografiaitaliana
-social media, smm: socialmediamarketing socialmedia comunicazionedigitale marketingdigitale marketing strategiadigitale
-copywrit*: copywriting copywriter comunicazione scrittura marketing strategiadigitale
-marketing, seo, ufficio stampa: marketing comunicazione marketingitalia marketingecomunicazione marketingdigitale strategiadigitale
+scacch*: scacchi scacchiitalia chess scacchisti giochidistrategia: chi gioca a scacchi
+giochi da tavolo, giochi di ruolo, escape room: giochi giocareinsieme giochidisocieta nerditalia: chi ama giocare
+astronom*, astrofil*, astrofoto*: astronomia cielo stelle spazio universo: chi ama le stelle
+modellismo, miniatur*: modellismo miniature modellismoitalia hobby: chi ama il modellismo
+lego: lego legoitalia mattoncini afol: chi ama i mattoncini
+cosplay*: cosplay cosplayitalia cosplayer nerditalia: chi ama il cosplay
+stampa 3d: stampa3d 3dprinting maker makeritalia: chi ama la stampa 3D
+calligraf*, lettering: calligrafia lettering handlettering bellascrittura: chi ama la calligrafia
+scrapbook*, origami, journal*: carta papercraft creativita fattoamano: chi ama la carta
+macramè, tessitura, telaio, feltro, cesteria: fattoamano artigianato handmadeitalia creativita: chi ama il fatto a mano
+bonsai: bonsai bonsaiitalia artebonsai piante: chi ama i bonsai
+birdwatching, ornitolog*: birdwatching uccelli avifauna natura: chi ama la natura
+genealog*: genealogia storiadifamiglia alberogenealogico radici: chi ama le storie di famiglia
+lievito madre, pane fatto in casa: lievitomadre panefattoincasa lievitati panificazione: chi fa il pane in casa
+fermentat*, kombucha: fermentazione fermentati cibifermentati autoproduzione: chi ama i fermentati
+galline, pollaio: galline pollaio vitaincampagna animalidacortile: chi sogna un pollaio
+skate*, pattin*: rotelle skate sport skateitalia: chi vive sulle rotelle
+golf: golf golfitalia golfisti sport: chi gioca a golf
+triathlon: triathlon triathlonitalia triatleta endurance: chi fa triathlon
+fotografo matrimon*, fotografa matrimon*, fotografo di matrimon*, fotografa di matrimon*: fotografiadimatrimonio fotografomatrimonio fotografia fotografiitaliani fotografi fotografiaitaliana: chi sta per sposarsi
+fotograf*, photograph*: fotografia fotografiitaliani passionefotografia fotografi scatti fotografiaitaliana: chi ama la fotografia
+social media, smm: socialmediamarketing socialmedia comunicazionedigitale marketingdigitale marketing strategiadigitale: chi lavora con i social
+copywrit*: copywriting copywriter comunicazione scrittura marketing strategiadigitale: chi lavora con le parole
+marketing, seo, ufficio stampa: marketing comunicazione marketingitalia marketingecomunicazione marketingdigitale strategiadigitale: chi ha un’attività
 onoranze, funebr*: onoranzefunebri servizifunebri impresafunebre agenziafunebre pompefunebri
-sci, snowboard: sportinvernali montagna vitainmontagna sullepiste sportsullaneve
+sci, snowboard*: sportinvernali montagna vitainmontagna sullepiste sportsullaneve: chi ama la neve
 fabbro: fabbro lavorazioneferro carpenteriametallica artigiani mestieri
 edicola, tabacch*: commerciolocale negozidivicinato vitadiquartiere attivitalocali negozi
-fumett*: fumetti fumettiitalia passionefumetti nonaarte comics
-liut*: liuteria liutaio liuteriaitaliana strumentimusicali artigianato saperfare
+fumett*: fumetti fumettiitalia passionefumetti nonaarte comics: chi divora fumetti
+liut*: liuteria liutaio liuteriaitaliana strumentimusicali artigianato saperfare: chi suona
 logoped*: logopedia logopedista linguaggio logopedisti riabilitazione salute
-pizz*: pizzeria pizza pizzaioli pizzaitaliana artebianca artigianidelgusto
-gelat*: gelateria gelato gelatoartigianale gelatieri gelateriaitaliana artigianidelgusto
-cioccolat*: cioccolato cioccolateria cioccolatoartigianale cioccolatieri artedolciaria artigianidelgusto
-cake*, torte: cakedesign cakedesignitalia cakedesigner torte artedolciaria artigianidelgusto
-panific*, panetteri*, panettier*, fornai*: artebianca panificazione fornoartigianale fornai forno artigianidelgusto
-pasticc*: pasticceria pasticceriaartigianale pasticceriaitaliana artedolciaria pasticceri artigianidelgusto
-torrefazion*: torrefazione caffe torrefazioneartigianale culturadelcaffe mondodelcaffe
-sala da tè: saladate culturadelte amantidelte mondodelte tearoom
-macell*: macelleria macellai macelleriaitaliana macelleriadifiducia botteghe commerciolocale
-norcin*, salum*: salumi norcineria salumeria salumiitaliani botteghe commerciolocale
-pescher*, pescivend*: pescheria pesce prodottiittici pescheriadifiducia botteghe commerciolocale
-pesca, pescator*: pesca pescatori passionepesca pescaitalia vitadapescatore
-caseific*, formagg*, latteria: formaggi latticini formaggiitaliani artecasearia artigianidelgusto saperfare
-pastific*, pasta fresca: pastificio pastaartigianale pastai pasta artigianidelgusto saperfare
-alimentari, sfuso: alimentari botteghe negozidivicinato commerciolocale spesasottocasa attivitalocali
-gastronom*, rosticc*: gastronomia botteghe cucina ristorazione attivitalocali commerciolocale
-catering, banqueting, cuoco a domicilio, chef a domicilio: catering ristorazione cucina cuochi vitadachef ristorazioneitaliana
-street food, food truck, piadin*, chiosco di: streetfood cibodistrada streetfooditalia ristorazione mangiarefuori ristorazioneitaliana
-panin*, hamburg*: paninoteca panini ristorazione mangiarefuori attivitalocali ristorazioneitaliana
-barbecue, bbq: barbecue bbq bbqitalia griglia passionebbq
-trattoria, osteria: cucinaitaliana cucinatradizionale ristorazione trattorie cucinatipica ristorazioneitaliana
-birrific*: birrificio birraartigianale birraitaliana birra culturabirraria mondobirra
-birr*, pub: birreria pub birra culturabirraria vitadapub mondobirra
-cocktail*, bartend*: cocktailbar mixology bartender bartending vitadabar
-liquor*, distill*: liquori liquoriartigianali distillati liquoriitaliani artigianidelgusto saperfare
-vino, vini, enotec*, cantina, vitivin*, vignai*, sommelier: vino vinoitaliano culturadelvino mondodelvino enologia winelovers
-apicol*, miele, api: apicoltura api apicoltori apicolturaitaliana mondodelleapi alveare
-frantoio, olivic*, oliveto: frantoio olivicoltura olioevo olivicoltori agricoltura mondoagricolo
-agritur*: agriturismo campagna turismorurale vitaincampagna ospitalita
-agricol*, contadin*, riseria, coltivazion*, fattoria didattica, ^fattoria: agricoltura aziendaagricola agricolturaitaliana vitaincampagna campagna mondoagricolo
-fruttiv*, ortofrutt*, frutta: ortofrutta fruttaeverdura fruttivendolo negozidivicinato botteghe commerciolocale
-tartuf*, funghi: bosco sottobosco prodottidelbosco vitanelbosco natura
-affitti brevi, casa vacanz*, case vacanz*: casavacanze affittibrevi ospitalita turismo extralberghiero turismoitalia
-b b, bnb, bed, affittacamere: bedandbreakfast ospitalita turismo dovedormire ospitalitaitaliana turismoitalia
-hotel, albergo, ostello: ospitalita turismo dovedormire ospitalitaitaliana accoglienza turismoitalia
-campeggio, camping, camper: campeggio vitaallariaaperta campeggiatori pleinair turismoallariaaperta
-rifugio alpino, rifugio di montagna: rifugio rifugialpini montagna vitadirifugio vitainmontagna
-balneare, lido: stabilimentobalneare spiaggia mare vitadaspiaggia balneari
-arrampic*, boulder*: arrampicata arrampicatasportiva climbing arrampicare climbingitalia
-escursion*, trekking, cammini, nordic walking: escursionismo trekking sentieri camminare incammino
-guida turistica: guidaturistica visiteguidate guideturistiche turismoculturale cultura culturaitaliana
-museo, galleria: arte cultura mostre arteecultura mondodellarte culturaitaliana
-agenzia viaggi, agenzia di viaggi*: agenziaviaggi agentidiviaggio viaggi turismo viaggiare turismoitalia
-unghie, nail*, onicotec*: unghie onicotecnica nailsitalia curadelleunghie nailartist manicure
+pizza, pizze, pizzeri*, pizzai*: pizza pizzeria pizzalovers pizzaitaliana artebianca cosebuone: chi vive di pizza
+gelat*: gelateria gelato gelatoartigianale gelateriaitaliana cosebuone: chi non dice mai no a un gelato
+cioccolat*: cioccolato cioccolateria cioccolatoartigianale cioccolatieri artedolciaria cosebuone: chi ama il cioccolato
+cake*, torte: cakedesign cakedesignitalia cakedesigner torte artedolciaria cosebuone: chi ama le torte
+panific*, panetteri*, panettier*, fornai*: artebianca panificazione fornoartigianale fornai forno cosebuone: chi ama il pane fresco
+pasticc*: pasticceria pasticceriaartigianale pasticceriaitaliana artedolciaria pasticceri cosebuone: chi ha un debole per i dolci
+torrefazion*: torrefazione caffe torrefazioneartigianale culturadelcaffe mondodelcaffe: chi vive di caffè
+sala da tè: saladate culturadelte amantidelte mondodelte tearoom: chi ama il tè
+macell*: macelleria macellai macelleriaitaliana macelleriadifiducia botteghe commerciolocale: chi ama la buona carne
+norcin*, salum*: salumi norcineria salumeria salumiitaliani botteghe commerciolocale: chi ama i salumi
+pescher*, pescivend*: pescheria pesce prodottiittici pescheriadifiducia botteghe commerciolocale: chi ama il pesce fresco
+pesca, pescator*: pesca pescatori passionepesca pescaitalia vitadapescatore: chi ama pescare
+caseific*, formagg*, latteria: formaggi latticini formaggiitaliani artecasearia cosebuone saperfare: chi va matto per il formaggio
+pastific*, pasta fresca: pastificio pastaartigianale pastai pasta cosebuone saperfare: chi ama la pasta
+alimentari, sfuso: alimentari botteghe negozidivicinato commerciolocale spesasottocasa attivitalocali: chi ama le botteghe
+gastronom*, rosticc*: gastronomia botteghe cucina ristorazione attivitalocali commerciolocale: una buona forchetta
+catering, banqueting, cuoco a domicilio, chef a domicilio: catering ristorazione cucina cuochi vitadachef ristorazioneitaliana: una buona forchetta
+street food, food truck, piadin*, chiosco di: streetfood cibodistrada streetfooditalia ristorazione mangiarefuori ristorazioneitaliana: chi ha sempre fame
+panin*, hamburg*: paninoteca panini ristorazione mangiarefuori attivitalocali ristorazioneitaliana: chi ha sempre fame
+barbecue, bbq: barbecue bbq bbqitalia griglia passionebbq: chi comanda alla griglia
+trattoria, osteria: cucinaitaliana cucinatradizionale ristorazione trattorie cucinatipica ristorazioneitaliana: una buona forchetta
+birrific*: birrificio birraartigianale birraitaliana birra culturabirraria mondobirra: chi ama la buona birra
+birr*, pub: birreria pub birra culturabirraria vitadapub mondobirra: chi ama la buona birra
+cocktail*, bartend*: cocktailbar mixology bartender bartending vitadabar: chi non salta un aperitivo
+liquor*, distill*: liquori liquoriartigianali distillati liquoriitaliani saperfare: chi ama i buoni liquori
+vino, vini, enotec*, cantina, vitivin*, vignai*, sommelier: vino vinoitaliano culturadelvino mondodelvino enologia winelovers: chi ama il buon vino
+apicol*, miele, api: apicoltura api apicoltori apicolturaitaliana mondodelleapi alveare: chi ama le api
+frantoio, olivic*, oliveto: frantoio olivicoltura olioevo olivicoltori agricoltura mondoagricolo: chi ama l’olio buono
+agritur*: agriturismo campagna turismorurale vitaincampagna ospitalita: chi ama la campagna
+agricol*, contadin*, riseria, coltivazion*, fattoria didattica, ^fattoria: agricoltura aziendaagricola agricolturaitaliana vitaincampagna campagna mondoagricolo: chi ama la campagna
+fruttiv*, ortofrutt*, frutta: ortofrutta fruttaeverdura fruttivendolo negozidivicinato botteghe commerciolocale: chi mangia di stagione
+tartuf*, funghi: bosco sottobosco prodottidelbosco vitanelbosco natura: chi ama andare per boschi
+affitti brevi, casa vacanz*, case vacanz*: casavacanze affittibrevi ospitalita turismo extralberghiero turismoitalia: chi ha voglia di partire
+b b, bnb, bed, affittacamere: bedandbreakfast ospitalita turismo dovedormire ospitalitaitaliana turismoitalia: chi ha voglia di partire
+hotel, albergo, ostello: ospitalita turismo dovedormire ospitalitaitaliana accoglienza turismoitalia: chi ha voglia di partire
+campeggio, camping, camper: campeggio vitaallariaaperta campeggiatori pleinair turismoallariaaperta: chi ama il campeggio
+rifugio alpino, rifugio di montagna: rifugio rifugialpini montagna vitadirifugio vitainmontagna: chi ama la montagna
+balneare, lido: stabilimentobalneare spiaggia mare vitadaspiaggia balneari: chi ama il mare
+arrampic*, boulder*: arrampicata arrampicatasportiva climbing arrampicare climbingitalia: chi arrampica
+escursion*, trekking, cammini, nordic walking: escursionismo trekking sentieri camminare incammino: chi ama camminare
+guida turistica: guidaturistica visiteguidate guideturistiche turismoculturale cultura culturaitaliana: chi ama scoprire posti nuovi
+museo, galleria: arte cultura mostre arteecultura mondodellarte culturaitaliana: chi ama l’arte
+agenzia viaggi, agenzia di viaggi*: agenziaviaggi agentidiviaggio viaggi turismo viaggiare turismoitalia: chi ha voglia di partire
+unghie, nail*, onicotec*: unghie onicotecnica nailsitalia curadelleunghie nailartist manicure: chi tiene alle proprie unghie
 ciglia, lash*: ciglia lashmaker lashartist lashesitalia estetica bellezza
-make up, makeup, truccat*, visagist*: makeupartist trucco makeupitalia muaitalia makeup
+make up, makeup, truccat*, visagist*: makeupartist trucco makeupitalia muaitalia makeup: chi ama il make-up
 estetist*, estetic*: estetica estetista esteticaprofessionale bellezzaebenessere estetisteitaliane bellezza
-profumeri*: profumeria profumi fragranze profumerie mondobeauty bellezza
-barbier*, barber*: barbiere barbershop barberia barbieriitaliani barberitalia barberlife
+profumeri*: profumeria profumi fragranze profumerie mondobeauty bellezza: chi ama i profumi
+barbier*, barber*: barbiere barbershop barberia barbieriitaliani barberitalia barberlife: chi tiene a barba e capelli
 parrucchier*, capelli: parrucchieri capelli parrucchieriitaliani curadeicapelli vitadasalone hairstylist
-tatua*, tattoo*: tatuaggi tattoo tattooitalia tattooartist tatuatoriitaliani inchiostro
-pilates: pilates pilatesitalia metodopilates movimento movimentoconsapevole
+tatua*, tattoo*: tatuaggi tattoo tattooitalia tattooartist tatuatoriitaliani inchiostro: chi ama i tatuaggi
+pilates: pilates pilatesitalia metodopilates movimento movimentoconsapevole: chi fa pilates
 fisioter*, riabilit*: fisioterapia riabilitazione fisioterapista fisioterapisti salute professionisanitarie
 osteopat*: osteopatia osteopata terapiamanuale osteopatiaitalia salute professionisanitarie
 podolog*: podologia podologo salutedelpiede curadelpiede salute professionisanitarie
 ostetric*, doula: maternita nascita perinatale sostegnoallamaternita genitorialita
-massagg*, shiatsu: massaggi benessere massaggio operatoriolistici corpoemente
-spa, centro benessere, olistic*: benessere centrobenessere curadise corpoemente wellness
-meditazion*, mindfulness: meditazione mindfulness consapevolezza meditare meditazioneitalia
+massagg*, shiatsu: massaggi benessere massaggio operatoriolistici corpoemente: chi ha bisogno di staccare
+spa, centro benessere, olistic*: benessere centrobenessere curadise corpoemente wellness: chi ha bisogno di staccare
+meditazion*, mindfulness: meditazione mindfulness consapevolezza meditare meditazioneitalia: chi ha bisogno di rallentare
 nutrizion*, dietist*, dietolog*: nutrizione alimentazione educazionealimentare nutrizionista salute professionisanitarie
 psico*: psicologia benesserepsicologico salutementale psicologi psicologiaitalia psiche
 dentist*, odontoiatr*, dentale: odontoiatria saluteorale studiodentistico dentista dentisti salute
 veterin*: veterinaria veterinario medicinaveterinaria saluteanimale animali mondoanimale
 farmac*, parafarmac*: farmacia farmacisti salute farmacista farmaciadifiducia professionisanitarie
-erborist*: erboristeria erbeofficinali erborista pianteofficinali benesserenaturale
-ottic*: ottica ottico centroottico optometria benesserevisivo occhiali
+erborist*: erboristeria erbeofficinali erborista pianteofficinali benesserenaturale: chi ama le erbe
+ottic*: ottica ottico centroottico optometria benesserevisivo occhiali: chi porta gli occhiali
 personal trainer: personaltrainer allenamento fitness fitnessitalia personaltraining sport
-crossfit, calisthenics: allenamento allenamentofunzionale fitness fitnessitalia sport vitadasportivi
-running, corsa, podis*: corsa running correre podismo runningitalia
-padel: padel padelitalia passionepadel circolosportivo sport vitadasportivi
-tennis: tennis tennisitalia passionetennis tennisti sport vitadasportivi
-calcio: calcio calciodilettanti passionecalcio squadra sport vitadasportivi
-basket, pallacanestro: basket pallacanestro basketitalia squadra sport vitadasportivi
-pallavolo, volley: pallavolo volley volleyitalia squadra sport vitadasportivi
-rugby: rugby rugbyitalia pallaovale squadra sport vitadasportivi
-nuoto, piscina: nuoto nuotare nuotatori nuotoitalia sport vitadasportivi
-marziali, karate, judo, boxe: sportdacombattimento artimarziali allenamento disciplina sport vitadasportivi
-vela, surf, kayak, canottaggio, diving: sportacquatici sportdacqua sportallariaaperta outdoor sport vitadasportivi
-maneggio, equitazion*, cavalli: equitazione cavalli maneggio mondoequestre vitadiscuderia
-danza, ballo, dance: danza ballo scuoladidanza ballare passionedanza danzaitalia
-fiorai*, fiorist*, fioreria, floral*, flower*: fiori fioristi artefloreale fioristiitaliani floraldesign passionefiori
-giardinier*: giardiniere giardinaggio curadelverde manutenzionedelverde giardini verde
-vivai*, garden: vivaio piante florovivaismo giardinaggio polliceverde
-orto, orti: orto orticoltura coltivare passioneorto vitanellorto
-canile, gattile, rifugio per animali, protezione animali: volontariato animali tutelaanimali dallapartedeglianimali benessereanimale mondoanimale
+crossfit, calisthenics: allenamento allenamentofunzionale fitness fitnessitalia sport passionesport
+running, corsa, podis*: corsa running correre podismo runningitalia: chi corre
+padel: padel padelitalia passionepadel padelmania sport passionesport: chi vive di padel
+tennis: tennis tennisitalia passionetennis tennisti sport passionesport: chi gioca a tennis
+calcio: calcio calcioitaliano passionecalcio squadra sport passionesport: chi vive di calcio
+basket, pallacanestro: basket pallacanestro basketitalia squadra sport passionesport: chi vive di basket
+pallavolo, volley: pallavolo volley volleyitalia squadra sport passionesport: chi vive di pallavolo
+rugby: rugby rugbyitalia pallaovale squadra sport passionesport: chi vive di rugby
+nuoto, piscina: nuoto nuotare nuotatori nuotoitalia sport passionesport: chi ama nuotare
+marziali, karate, judo, boxe: sportdacombattimento artimarziali allenamento disciplina sport passionesport: chi ama gli sport da combattimento
+vela, surf, kayak, canottaggio, diving: sportacquatici sportdacqua sportallariaaperta outdoor sport passionesport: chi starebbe sempre in acqua
+maneggio, equitazion*, cavalli: equitazione cavalli mondoequestre vitadiscuderia: chi ama i cavalli
+danza, ballo, dance: danza ballo ballare passionedanza danzaitalia: chi ama ballare
+fiorai*, fiorist*, fioreria, floral*, flower*: fiori fioristi artefloreale fioristiitaliani floraldesign passionefiori: chi ama i fiori
+giardinier*: giardiniere giardinaggio curadelverde manutenzionedelverde giardini verde: chi ha un giardino
+vivai*, garden: vivaio piante florovivaismo giardinaggio polliceverde: chi ha il pollice verde
+orto, orti: orto orticoltura coltivare passioneorto vitanellorto: chi ha un orto
+canile, gattile, rifugio per animali, protezione animali: volontariato animali tutelaanimali dallapartedeglianimali benessereanimale mondoanimale: chi ama gli animali
 toelett*: toelettatura toelettatori grooming curadeglianimali animalidomestici
-cinofil*, addestr*: cinofilia cani educazionecinofila vitacolcane benessereanimale animali
-cane, cani, dog*: cani amiciaquattrozampe vitacolcane caniitalia amoicani animali
-gatto, gatti: gatti amiciaquattrozampe vitadagatti gattiitalia amoigatti animali
-acquari*: acquariofilia acquario acquari acquariofili acquariofiliaitalia acquariofilo
-pappagall*, tartarugh*, conigli, rettili: animali animalidomestici animalinonconvenzionali benessereanimale mondoanimale
-allevament*: allevamento allevatori vitaincampagna animali agricoltura mondoanimale
-ceram*: ceramica ceramicaartigianale ceramisti fattoamano artigianato saperfare
-uncinetto, amigurumi: uncinetto crochet uncinettoitalia fattoamano uncinettocreativo
-maglia, filati: lavoroamaglia filati knittingitalia maglia fattoamano
-ricam*: ricamo ricamoamano ricamare agoefilo fattoamano
-candel*: candele candeleartigianali fattoamano handmadeitalia artigianato saperfare
-sapon*: saponi saponeartigianale fattoamano saponificazione artigianato saperfare
-bijoux, bigiott*: bijoux bigiotteria accessori bijouxitalia accessorimoda
-gioiell*, oraf*: gioielli gioielleria arteorafa gioielliitaliani accessori
-orolog*: orologeria orologi orologiaio passioneorologi mestieri orologeriaitaliana
-pellett*: pelletteria pelletteriaartigianale lavorazionepelle artigianato fattoamano saperfare
-merceria, tessuti: merceria tessuti cucito agoefilo negozidivicinato commerciolocale
-sarto, sarta, sartori*, cucito: sartoria cucito cucire agoefilo artigianato saperfare
-calzol*: calzoleria calzolaio botteghe antichimestieri artigianato commerciolocale
-scarpe, calzatur*: scarpe calzature negoziodiscarpe accessori moda
-vintage, usato: secondamano vintage riuso secondhanditalia vintageitalia
-antiqua*: antiquariato antiquari collezionismo antichita botteghe commerciolocale
-falegnam*, legno: falegnameria legno lavorazionelegno artigianato falegname saperfare
+cinofil*, addestr*: cinofilia cani educazionecinofila vitacolcane benessereanimale animali: chi ha un cane
+cane, cani, dog*: cani amiciaquattrozampe vitacolcane caniitalia amoicani animali: chi ama i cani
+gatto, gatti: gatti amiciaquattrozampe vitadagatti gattiitalia amoigatti animali: chi ama i gatti
+acquari*: acquariofilia acquario acquari acquariofili acquariofiliaitalia acquariofilo: chi ha un acquario
+pappagall*, tartarugh*, conigli, rettili: animali animalidomestici animalinonconvenzionali benessereanimale mondoanimale: chi ama gli animali
+allevament*: allevamento allevatori vitaincampagna animali agricoltura mondoanimale: chi ama gli animali
+ceram*: ceramica ceramicaartigianale ceramisti fattoamano artigianato saperfare: chi ama la ceramica
+uncinetto, amigurumi: uncinetto crochet uncinettoitalia fattoamano uncinettocreativo: chi ama l’uncinetto
+maglia, filati: lavoroamaglia filati knittingitalia maglia fattoamano: chi ama la maglia
+ricam*: ricamo ricamoamano ricamare agoefilo fattoamano: chi ama il ricamo
+candel*: candele candeleartigianali fattoamano handmadeitalia artigianato saperfare: chi ama le candele
+sapon*: saponi saponeartigianale fattoamano saponificazione artigianato saperfare: chi ama il fatto a mano
+bijoux, bigiott*: bijoux bigiotteria accessori bijouxitalia accessorimoda: chi ama i bijoux
+gioiell*, oraf*: gioielli gioielleria arteorafa gioielliitaliani accessori: chi ama i gioielli
+orolog*: orologeria orologi passioneorologi orologeriaitaliana: chi ama gli orologi
+pelletter*, pellettier*: pelletteria pelletteriaartigianale lavorazionepelle artigianato fattoamano saperfare: chi ama il fatto a mano
+merceria, tessuti: merceria tessuti cucito agoefilo cucitocreativo: chi ama cucire
+sarto, sarta, sartori*, cucito: sartoria cucito cucire agoefilo artigianato saperfare: chi ama ago e filo
+calzol*: calzoleria calzolaio botteghe antichimestieri artigianato commerciolocale: chi tiene alle proprie scarpe
+scarpe, calzatur*: scarpe calzature shoes accessori moda: chi ama le scarpe
+vintage, usato: secondamano vintage riuso secondhanditalia vintageitalia: chi ama il vintage
+antiqua*: antiquariato antiquari collezionismo antichita: chi ama le cose antiche
+falegnam*, legno: falegnameria legno lavorazionelegno artigianato falegname saperfare: chi ama il legno
 tappezz*: tappezzeria tappezziere artigianato antichimestieri botteghe commerciolocale
-restaur*: restauro restauratori artigianato antichimestieri saperfare
+restauro, restauri, restaurat*: restauro restauratori artigianato antichimestieri saperfare: chi ama le cose antiche
 cornici*: corniciaio cornici artigianato botteghe mestieri commerciolocale
-ferrament*, bricolage: ferramenta negozidivicinato utensileria commerciolocale bricolage
-*idraulic*, caldai*: termoidraulica idraulica impianti impiantistica artigiani mestieri
-elettricist*, fotovolta*, antennist*: impiantielettrici elettricista impianti impiantistica installatori
-imbianch*: imbianchino tinteggiatura pitturazioni imbianchini artigiani mestieri
-serrament*, infissi: serramenti infissi serramentisti edilizia artigiani mestieri
-edil*, murator*, ristruttur*, piastrellist*, parquet: edilizia ristrutturazioni cantiere vitadicantiere lavoriincasa settoreedile
-architett*: architettura progettazione architetti studiodiarchitettura architetturaitaliana
+ferrament*: ferramenta negozidivicinato utensileria commerciolocale bricolage: chi ama il fai da te
+*idraulic*, caldai*: termoidraulica idraulica impianti impiantistica artigiani mestieri: chi sta sistemando casa
+elettricist*, fotovolta*, antennist*: impiantielettrici elettricista impianti impiantistica installatori: chi sta sistemando casa
+imbianch*: imbianchino tinteggiatura pitturazioni imbianchini artigiani mestieri: chi sta sistemando casa
+serrament*, infissi: serramenti infissi serramentisti edilizia artigiani mestieri: chi sta sistemando casa
+edil*, murator*, ristruttur*, piastrellist*, parquet: edilizia ristrutturazioni cantiere vitadicantiere lavoriincasa settoreedile: chi sta ristrutturando
+architett*: architettura progettazione architetti studiodiarchitettura architetturaitaliana: chi ama l’architettura
 geometra: geometra studiotecnico geometri edilizia liberaprofessione settoreedile
 condomini*: condominio amministratoredicondominio gestioneimmobili vitadicondominio amministrazione
 pulizi*: pulizie impresadipulizie pulizieprofessionali igiene servizidipulizia
 lavander*, tintoria: lavanderia tintoria curadeicapi lavasecco negozidivicinato commerciolocale
-trasloc*: traslochi trasloco traslocatori trasporti logistica servizi
+trasloc*: traslochi trasloco traslocatori trasporti logistica servizi: chi sta per traslocare
 taxi, ncc: trasportopersone mobilita autisti trasporti alvolante
-bici*, cicl*, mtb: bici bicicletta ciclismo pedalare passionebici dueruote
-scuola guida, autoscuol*: autoscuola patente scuolaguida sicurezzastradale educazionestradale
-gommist*: gommista pneumatici gomme officina motori mondomotori
-moto, motocicl*: moto dueruote motociclismo motociclisti passionemoto
-carrozzeri*, carrozzier*, detailing, autolavaggio, lavaggio auto: auto curadellauto automobili passioneauto carcare
-autofficina, ^officina$, meccanic*: officina autofficina meccanico motori autoriparazioni mondomotori
-auto, concessionari*: auto motori automobili passioneauto automotive mondomotori
+bici*, ciclis*, cicloturis*, ciclofficin*, mtb: bici bicicletta ciclismo pedalare passionebici dueruote: chi ama pedalare
+scuola guida, autoscuol*: autoscuola patente scuolaguida sicurezzastradale educazionestradale: chi sta prendendo la patente
+gommist*: gommista pneumatici gomme officina motori mondomotori: chi guida ogni giorno
+moto, motocicl*: moto dueruote motociclismo motociclisti passionemoto: chi vive su due ruote
+carrozzeri*, carrozzier*, detailing, autolavaggio, lavaggio auto: auto curadellauto automobili passioneauto carcare: chi tiene alla propria auto
+autofficina, ^officina$, officina meccanica, meccanico, meccatronic*: officina autofficina meccanico motori autoriparazioni mondomotori: chi guida ogni giorno
+auto, concessionari*: auto motori automobili passioneauto automotive mondomotori: chi ama i motori
 commercialist*, contabil*, fiscal*, caf: fisco consulenzafiscale commercialista contabilita studioprofessionale professionisti
 avvocat*, legale, notai*: diritto studiolegale consulenzalegale legge professionilegali giustizia
 assicura*: assicurazioni consulenzaassicurativa assicuratore agenziaassicurativa settoreassicurativo
 finanz*, mutui, creditizio: finanza finanzapersonale educazionefinanziaria economia culturafinanziaria
 risorse umane, hr, recruit*, carriera, per il lavoro: lavoro risorseumane carriera mondodellavoro crescitaprofessionale
-coworking: coworking coworkingitalia spazidilavoro freelance lavoro
-illustra*: illustrazione illustratoriitaliani disegno illustrazioni arte
+coworking: coworking coworkingitalia spazidilavoro freelance lavoro: chi lavora da remoto
+illustra*: illustrazione illustratoriitaliani disegno illustrazioni arte: chi ama l’illustrazione
 web design*: webdesign webdesigner sitiweb digitale webdesignitalia
 tipograf*, serigraf*, legatoria: stampa artigrafiche stampatori artigiani mestieri
-grafic*, graphic*: grafica graphicdesign comunicazionevisiva graphicdesigner design
-informatic*, sviluppat*, programmat*, tech, computer: tecnologia informatica digitale techitalia tech
-videomak*: videomaker videomaking produzionevideo videomakeritalia audiovisivo
-abiti da sposa: abitidasposa ateliersposa sposa modasposa matrimonio
-wedding plann*: weddingplanner matrimonio weddingitalia organizzazionematrimoni nozze
+grafic*, graphic*: grafica graphicdesign comunicazionevisiva graphicdesigner design: chi ama la grafica
+informatic*, sviluppat*, programmat*, tech, computer: tecnologia informatica digitale techitalia tech: chi ama la tecnologia
+videomak*: videomaker videomaking produzionevideo videomakeritalia audiovisivo: chi fa video
+abiti da sposa: abitidasposa ateliersposa sposa modasposa matrimonio: chi sta per sposarsi
+wedding plann*: weddingplanner matrimonio weddingitalia organizzazionematrimoni nozze: chi sta per sposarsi
 eventi, feste, animazion*: eventi organizzazioneeventi intrattenimento eventiitalia settoreeventi
-dischi, vinili: negoziodidischi dischi vinili musica collezionismo mondomusica
-music*, cantante, canto, cantaut*, chitarr*, pianofort*, band, dj: musica musicisti passionemusica faremusica vitainmusica mondomusica
-teatr*, attore, attrice: teatro recitazione palcoscenico teatroitaliano cultura culturaitaliana
-cinema: cinema film cinefili alcinema cultura culturaitaliana
-podcast*: podcast podcastitaliani podcastitalia podcasting podcaster
-libreri*: libreria libri librai librerie lettura lettori
-bibliotec*: biblioteca biblioteche libri lettura cultura lettori
-scrittor*, scrittric*, autore, autrice, poeta: scrittura scrivere scrittori autoriitaliani libri lettori
-gaming, gamer, videogioc*, streamer: videogiochi gamingitalia gamer videogames gaming
-tradu*: traduzione traduttori lingue traduzioni linguestraniere linguistica
-inglese, lingue: lingue linguestraniere impararelelingue formazione insegnamento
-nido, asilo, tata, baby sitter, babysitter, ludoteca, infanzia: infanzia educazione bambini crescereinsieme primainfanzia
+dischi, vinili: dischi vinili musica collezionismo mondomusica: chi colleziona dischi
+music*, cantante, canto, cantaut*, chitarr*, pianofort*, band, dj: musica musicisti passionemusica faremusica vitainmusica mondomusica: chi vive di musica
+teatr*, attore, attrice: teatro recitazione palcoscenico teatroitaliano cultura culturaitaliana: chi ama il teatro
+cinema: cinema film cinefili alcinema cultura culturaitaliana: chi ama il cinema
+podcast*: podcast podcastitaliani podcastitalia podcasting podcaster: chi ascolta podcast
+libreri*: libreria libri librai librerie lettura lettori: chi divora libri
+bibliotec*: biblioteca biblioteche libri lettura cultura lettori: chi divora libri
+scrittor*, scrittric*, autore, autrice, poeta: scrittura scrivere scrittori autoriitaliani libri lettori: chi ama leggere
+gaming, gamer, videogioc*, streamer: videogiochi gamingitalia gamer videogames gaming: chi ama i videogiochi
+traduzion*, tradutt*: traduzione traduttori lingue traduzioni linguestraniere linguistica: chi ama le lingue
+inglese, lingue: lingue linguestraniere impararelelingue formazione insegnamento: chi studia le lingue
+nido, asilo, tata, baby sitter, babysitter, ludoteca, infanzia: infanzia educazione bambini crescereinsieme primainfanzia: chi ha bimbi piccoli
 ripetizioni, tutor, doposcuola, maestra elementare, docente: scuola studio didattica insegnamento imparare
-cartol*: cartoleria cancelleria cartolibreria negozidivicinato botteghe commerciolocale
-giocattol*: giocattoli negoziodigiocattoli giochi infanzia negozidivicinato commerciolocale
+cartol*: cartoleria cancelleria cartolibreria stationery: chi ama la cancelleria
+giocattol*: giocattoli giochi infanzia bambini giocare: chi ha bambini
 life coach*, business coach*, ^coach$, crescita personale: coaching crescitapersonale consapevolezza coach coachingitalia
 pro loco, comitato: territorio comunita volontariato associazione partecipazione
 associazion*, volontari*, onlus, pubblica assistenza: associazione volontariato volontari noprofit terzosettore
+manga, anime: manga anime mangaitalia animeitalia: chi vive di anime e manga
+archeolog*, divulgazione storica, ^storia$: storia divulgazione cultura passato: chi ama la storia
+fai da te, bricolage: faidate bricolage diyitalia riciclocreativo: chi ama il fai da te
+expat, all'estero: expat italianiallestero vivereallestero vitadaexpat: chi vive all’estero
+borghi: borghi borghiitaliani gitefuoriporta italiadascoprire: chi ama le gite fuori porta
 ^negozio$, ^bottega$: negozio commerciolocale compralocale negozidivicinato botteghe attivitalocali`);
