@@ -392,7 +392,7 @@ Al estirar se busca una tensión suave, nunca dolor.
 pilates, reformer
 Parece fácil hasta que se prueba
 ¿Pilates en suelo o en máquina?
-Es un rato para moverse con toda la atención.
+Un rato para moverse y desconectar.
 El movimiento más pequeño es el que más hace temblar.
 Cuanto más lento el movimiento, más fácil es controlarlo.
 
@@ -691,7 +691,7 @@ Con tiempo de sobra para hacer pausas, todo sale más natural.
 # fashion | vintage, segunda mano, sastr*, modista, zapater*, calzado, accesorios
 
 vestido
-Una prenda y listo el look
+Un vestido y listo
 ¿Vestido corto, midi o largo?
 Resuelve la duda de qué ponerse en un minuto.
 Cuando es el indicado, se nota en el espejo.
@@ -1000,7 +1000,7 @@ Las manchas se absorben con un paño, sin frotar.
 
 rabieta, berrinche
 Emociones grandes, cuerpos pequeños
-¿Cuál ha sido el motivo más insólito de un berrinche?
+¿Cuál ha sido el motivo de llanto más insólito?
 Con compañía, estos momentos pesan menos.
 A veces todo empieza por el color de un vaso.
 Primero llega la calma, y después la explicación.

@@ -228,7 +228,7 @@ verduras, pasta, arroz, ensalada, sopa, guiso, especias, ingredientes, pollo, ce
       medium: ['cocineros', 'cocinaencasa', 'cocinar', 'cocinandoencasa', 'megustacocinar'],
       small: [
         'entrefogones',
-        'cocinadiaria',
+        'cocinafacil',
         'pasionporlacocina',
         'amorporlacocina',
         'cocinadeldiaadia',
@@ -437,13 +437,13 @@ limpieza facial, protector solar`),
       large: ['belleza', 'estetica', 'cosmetica', 'autocuidado', 'cuidadopersonal'],
       medium: [
         'bellezaycuidado',
-        'mundobelleza',
+        'beautylovers',
         'esteticaybelleza',
         'cuidadoybelleza',
         'bellezaybienestar',
       ],
       small: [
-        'momentodebelleza',
+        'bellezareal',
         'ritualdebelleza',
         'amantesdelabelleza',
         'bellezaconsciente',
@@ -511,7 +511,7 @@ mechas, balayage, hair stylist`),
     topics: splitList(`
 corte de pelo, color, mechas, rizos, peinado, flequillo, melena, trenzas, secado, cambio de look`),
     hashtags: {
-      large: ['cabello', 'peluqueria', 'pelo', 'estilista', 'mundopeluqueria'],
+      large: ['cabello', 'peluqueria', 'pelo', 'estilista', 'hair'],
       medium: ['estilistas', 'cuidadodelcabello', 'peluqueros', 'salondebelleza', 'estilismo'],
       small: [
         'peluqueriaprofesional',
@@ -582,7 +582,7 @@ diseñadora de moda, diseñador de moda, indumentaria, ropa vintage, blog de mod
     topics: splitList(`
 look del día, vestido, camisa, jeans, chaqueta, accesorios, zapatos, tejidos, básicos, probador`),
     hashtags: {
-      large: ['moda', 'ropa', 'estilo', 'mundomoda', 'sectormoda'],
+      large: ['moda', 'ropa', 'estilo', 'fashion', 'outfit'],
       medium: ['estilopersonal', 'estilismo', 'modayaccesorios', 'modayestilo', 'estilopropio'],
       small: ['pasionporlamoda', 'vestirconestilo', 'amolamoda', 'vestirbien', 'amantesdelamoda'],
     },
@@ -817,7 +817,7 @@ encuadre`),
         'miradafotografica',
         'fotosconalma',
         'pasionporlafotografia',
-        'mundofotografico',
+        'fotografiar',
       ],
     },
     angles: parseAngles(`
@@ -972,7 +972,7 @@ plantas de interior, macetas, hojas, esquejes, flores, suculentas, monstera, jar
         'rinconverde',
         'pasionporlasplantas',
         'jardineriaencasa',
-        'mundoplantas',
+        'plantlovers',
       ],
     },
     angles: parseAngles(`
@@ -1037,7 +1037,7 @@ peluquera canina, estética canina, tienda de animales`),
     topics: splitList(`
 perro, gato, cachorro, paseo, juguetes, siesta, premios, juego, cepillado, patitas`),
     hashtags: {
-      large: ['mascotas', 'animales', 'mundomascotas', 'cuidadoanimal', 'animalesdomesticos'],
+      large: ['mascotas', 'animales', 'pets', 'cuidadoanimal', 'animalesdomesticos'],
       medium: ['amoranimal', 'peludos', 'bienestaranimal', 'amordemascotas', 'mundoanimal'],
       small: [
         'vidaconmascotas',
@@ -1334,7 +1334,7 @@ escritorio`),
       small: [
         'marketingparaemprendedores',
         'marketingparapymes',
-        'mundomarketing',
+        'marketeros',
         'comunicaciondemarca',
         'marketinghumano',
       ],

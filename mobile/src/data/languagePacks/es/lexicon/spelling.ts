@@ -106,7 +106,6 @@ const SHORTHAND_REPAIRS: Replacement[] = [
   [/(\d de (?:sept|nov|dic))\b(?!\.)/g, '$1iembre'],
   [/ pa (?=el |l[oa]s? |que )/g, ' para '],
   [/% (?:dto|desc|dcto|descuento)\b(?:\.(?= [a-z]))?/g, '% de descuento'],
-  [/,? \b(?:(?:ja){2,}j?|(?:je){2,}|xd)\b/g, ''],
 ];
 
 export const spelling: Spelling = {
@@ -151,12 +150,7 @@ a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
     oy: 'hoy',
     aki: 'aquí',
   },
-  phraseRepairs: [
-    ...SUFFIX_REPAIRS,
-    ...HOMOGRAPH_REPAIRS,
-    ...SHORTHAND_REPAIRS,
-    [/([a-zà-ÿ]) (?=pero (?:no|ya|hoy|mañana|me|nos|se|el|l[oa]s?|hay|es) )/g, '$1, '],
-  ],
+  phraseRepairs: [...SUFFIX_REPAIRS, ...HOMOGRAPH_REPAIRS, ...SHORTHAND_REPAIRS],
   capitalizedWords: properNouns,
   // "Ñ" has a key of its own, and an accent turns "llevas" into the voseo "llevás".
   unsafeAccents: /ñ|(?<![rm])ás$|(?<!r|^est|^mam|^pap|^sof)á$/,

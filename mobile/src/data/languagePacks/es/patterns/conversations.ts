@@ -2,276 +2,267 @@ import { parseCategory } from '../../parseCategory';
 
 export const conversationPatterns = {
   reflection: parseCategory(`
-hook: Algo a lo que le <doy|damos> vueltas
-hook: Un momento de sinceridad
 hook: Pensando en voz alta
-hook: Esto es un poco personal
+hook: Entre nosotros
 hook: De esto se habla poco
+hook: Con sinceridad
+hook: Para pensar
 engage: ¿A alguien más le pasa?
 engage: ¿[Te|Le|Os] suena?
-remark: Quizá a alguien más le suene.
-save: Para guardar y releer con calma.
-share: Para compartir con quien lo entendería.
-share: Para compartir con quien necesite leerlo.`),
+remark: ¿A alguien más le pasa?
+remark: <Me dejó|Nos dejó> pensando.
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando haga falta recordarlo.
+share: [Mándaselo|Envíeselo|Mandádselo] a quien necesite leerlo hoy.`),
 
   opinion: parseCategory(`
 hook: Alguien tenía que decirlo
 hook: Así lo <veo|vemos>
-hook: <Mi|Nuestra> opinión, sin rodeos
+hook: Sin rodeos
 hook: Las cosas claras
-hook: Se abre el debate
+hook: <Abro|Abrimos> debate
 engage: ¿De acuerdo o para nada?
 engage: ¿Alguien lo ve de otra manera?
-remark: Al menos, esa es <mi|nuestra> forma de verlo.
-save: Para guardar hasta que vuelva a salir el tema.
-share: Quien piense igual, que lo comparta.`),
+remark: ¿De acuerdo o para nada?
+remark: Queda abierto el debate.
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando vuelva a salir el tema.
+share: [Mándaselo|Envíeselo|Mandádselo] a quien siempre [te|le|os] discute esto.
+fallbackTag: opinion`),
 
   review: parseCategory(`
 hook: <Mi|Nuestra> opinión sincera
 hook: Ya hay veredicto
-hook: Esto es lo que <me|nos> pareció
-hook: Va una reseña rápida
-hook: Por si alguien tenía curiosidad
+hook: Reseña rápida
+hook: Sin filtros
+hook: Por si [te|le|os] da curiosidad
 engage: ¿Alguien coincide?
 remark: Se aceptan segundas opiniones.
-save: Para guardar y tenerlo en cuenta.
-share: Para compartir con quien tenga la duda.
-share: Para compartir con quien busque una opinión sincera.`),
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando toque elegir.
+share: [Mándaselo|Envíeselo|Mandádselo] a quien lo tenga en su lista.
+fallbackTag: reseña`),
 
   tip: parseCategory(`
-hook: Para tomar nota
-hook: Un detalle que marca la diferencia
+hook: [Toma|Tome|Tomad] nota
+hook: Un consejo
 hook: Por si [te|le|os] sirve
-hook: Pequeños cambios que se notan
-hook: Para ponerlo en práctica
-hook: Esto ayuda más de lo que parece
-hook: De lo más útil
-engage: ¿Algún otro consejo para sumar?
-engage: ¿Quién se anima a probarlo?
-soft_sell: Para cualquier duda, <estoy|estamos> a un mensaje.
-remark: Parece poca cosa, pero cuenta.
+hook: Pequeño truco
+hook: Consejo rápido
+engage: ¿Qué otro consejo [sumarías|sumaría|sumaríais]?
+engage: ¿Ya lo [hacías|hacía|hacíais] así?
+soft_sell: Si queda alguna duda, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
+remark: ¿Ya lo [sabías|sabía|sabíais]?
 remark: Vale la pena tenerlo presente.
-save: Vale la pena guardarlo para cuando haga falta.
-save: Para guardar y poner en práctica.
-share: Para compartir con quien lo necesite.
-share: Los buenos consejos se comparten.`),
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando [te|le|os] haga falta.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le venga bien el consejo.
+fallbackTag: trucos`),
 
   fact: parseCategory(`
+hook: ¿Lo [sabías|sabía|sabíais]?
+hook: Un dato
 hook: Bueno saberlo
-hook: Un dato que no todo el mundo conoce
-hook: En pocas palabras
-hook: Por si alguien se lo preguntaba
-hook: Siempre se aprende algo
-engage: ¿Quién lo sabía ya?
+hook: Para mentes curiosas
+hook: No todo el mundo lo sabe
+engage: ¿Ya lo [sabías|sabía|sabíais]?
+remark: ¿Ya lo [sabías|sabía|sabíais]?
 remark: De esas cosas que viene bien saber.
-save: Vale la pena guardar el dato.
-share: Para compartir con alguien curioso.
-share: Para compartir con quien aún no lo sepa.`),
+save: [Guárdalo|Guárdelo|Guardadlo] para tener el dato a mano.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
+share: [Pásaselo|Páseselo|Pasádselo] a quien todavía no lo sepa.
+fallbackTag: sabiasque
+fallbackTag: curiosidades`),
 
   recipe: parseCategory(`
 hook: Para hacer en casa
-hook: Una receta de las que se repiten
-hook: Así se prepara
-hook: Directo a la lista de pendientes
+hook: Va receta
 hook: Esto hay que probarlo
-hook: Una más para el recetario
+hook: Para el recetario
+hook: Manos a la obra
 engage: ¿Quién se anima con la receta?
-remark: <Me|Nos> encantará saber qué tal sale.
-save: Para guardar en el recetario.
-share: Las buenas recetas se comparten.`),
+remark: ¿Quién se anima con la receta?
+remark: <Me|Nos> encantará saber qué tal [te|le|os] sale.
+save: [Guárdalo|Guárdelo|Guardadlo] en [tu|su|vuestro] recetario.
+share: [Mándaselo|Envíeselo|Mandádselo] a quien [te|se|os] lo va a preparar.
+fallbackTag: recetas
+fallbackTag: hechoencasa`),
 
   warning: parseCategory(`
-hook: Ojo con esto
-hook: Esto conviene saberlo a tiempo
-hook: Un detalle que se suele pasar por alto
-hook: Para tenerlo en cuenta
-hook: Mejor saberlo ahora
-hook: Nunca está de más recordarlo
-remark: Saberlo a tiempo ayuda mucho.
-save: Vale la pena guardarlo para no olvidarlo.
-share: Compartirlo puede ayudar a alguien.`),
+hook: Ojo
+hook: Mucho cuidado
+hook: Importante
+hook: Mejor saberlo a tiempo
+hook: Atención
+remark: Más vale prevenir.
+save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo presente.
+share: [Pásaselo|Páseselo|Pasádselo] a quien deba saberlo.
+fallbackTag: prevencion`),
 
   caseStudy: parseCategory(`
-hook: Los resultados hablan solos
-hook: Esto fue lo que pasó
-hook: Lo que puede lograr un cambio
-hook: Va un caso real
-hook: ¿De verdad se nota la diferencia?
+hook: Un caso real
+hook: Así fue
 hook: De la teoría a la práctica
+hook: Los resultados hablan
+hook: ¿Se nota la diferencia?
 engage: ¿Alguien ha probado algo parecido?
-soft_sell: Para hablar de [tu|su|vuestro] caso, basta un mensaje.
+soft_sell: Para hablar de [tu|su|vuestro] caso, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
+remark: ¿Alguien ha probado algo parecido?
 remark: A veces un cambio hace mucho.
-save: Una idea para guardar y probar.
-share: Para compartir con quien pueda aprovechar la idea.
-share: Para compartir con quien lo necesite.`),
+save: [Guárdalo|Guárdelo|Guardadlo] como referencia.
+share: [Mándaselo|Envíeselo|Mandádselo] a quien esté en las mismas.
+fallbackTag: casoreal`),
 
   poll: parseCategory(`
+hook: Encuesta rápida
+hook: Hay que elegir
+hook: A votar
+hook: Salgamos de dudas
 hook: <Necesito|Necesitamos> opiniones
-hook: Se abre la votación
-hook: Va una encuesta rápida
-hook: A ver qué dice la mayoría
-hook: Hay que salir de dudas
-hook: Esto se decide votando
-engage: Se vota en los comentarios.
-remark: Se vota en los comentarios.
-remark: Cada voto cuenta.
-save: Para guardar y volver a ver qué gana.
-share: Compartirlo ayuda a sumar votos.`),
+engage: [Te|Le|Os] <leo|leemos> en los comentarios.
+remark: [Te|Le|Os] <leo|leemos> en los comentarios.
+remark: A ver qué gana.
+save: [Guárdalo|Guárdelo|Guardadlo] para ver después qué gana.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver qué elige.
+share: [Pásaselo|Páseselo|Pasádselo] a quien elegiría lo contrario.
+fallbackTag: encuesta`),
 
   adviceRequest: parseCategory(`
-hook: <Necesito|Necesitamos> una mano con esto
-hook: <Recurro|Recurrimos> a la sabiduría colectiva
-hook: Se aceptan sugerencias
-hook: Seguro que alguien por aquí sabe
-hook: Mejor preguntar a quien sabe
-engage: <Leo|Leemos> todas las ideas en los comentarios.
+hook: <Necesito|Necesitamos> una mano
+hook: Se aceptan ideas
+hook: Una consulta
+hook: Seguro que alguien sabe
+hook: ¿Alguna sugerencia?
+engage: Toda idea es bienvenida en los comentarios.
 remark: Toda idea es bienvenida en los comentarios.
-save: Para guardar y volver a leer las respuestas.
-share: Mil gracias por compartirlo con quien sepa del tema.
-share: Compartirlo también <me|nos> ayuda.`),
+save: [Guárdalo|Guárdelo|Guardadlo], que las respuestas pueden servir[te|le|os].
+share: [Mándaselo|Envíeselo|Mandádselo] a quien siempre tiene buenas ideas.
+fallbackTag: recomendaciones`),
 
   question: parseCategory(`
 hook: <Tengo|Tenemos> curiosidad
-hook: ~Momento de confesiones
+hook: Pregunta rápida
 hook: Va una pregunta
-hook: Hay algo que <quiero|queremos> saber
-engage: Nos leemos en los comentarios.
-remark: Nos leemos en los comentarios.
-remark: <Me|Nos> encantará leer las respuestas.
-save: Para guardar y volver a leer las respuestas.
-share: Para compartir con alguien y comparar respuestas.
-share: Para compartir y comparar respuestas.`),
+hook: [Te|Le|Os] toca responder
+hook: <Quiero|Queremos> saber
+hook: ~Hora de confesar
+engage: [Te|Le|Os] <leo|leemos> en los comentarios.
+remark: [Te|Le|Os] <leo|leemos> en los comentarios.
+save: [Guárdalo|Guárdelo|Guardadlo] para ver después qué dice la gente.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver qué dice.
+share: [Pásaselo|Páseselo|Pasádselo] a alguien, a ver qué responde.`),
 
   quiz: parseCategory(`
-hook: A ver quién lo adivina
-hook: Va un pequeño reto
+hook: A ver quién acierta
+hook: Va un reto
 hook: ¿Jugamos?
-hook: Hora de ponerse a prueba
-hook: ~No vale hacer trampa
+hook: Sin hacer trampa
+hook: Hora de adivinar
 engage: Se aceptan apuestas en los comentarios.
 remark: Se aceptan apuestas en los comentarios.
-save: Para guardar y volver a ver quién acertó.
-share: Para compartir y retar a alguien.`),
+save: [Guárdalo|Guárdelo|Guardadlo] para ver después quién acertó.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver si acierta.
+share: [Pásaselo|Páseselo|Pasádselo] a alguien, a ver si acierta.
+fallbackTag: adivina`),
 
   openTopic: parseCategory(`
-hook: Abrimos la charla
-hook: ¿Alguna duda?
 hook: Hablemos de esto
-hook: Un tema que da para mucho
+hook: ¿Qué [te|le|os] gustaría saber?
 hook: Se aceptan preguntas
-hook: ¿Quién se lo ha preguntado alguna vez?
-hook: ¿[Te|Le|Os] da curiosidad este tema?
-hook: Este tema merece una charla
-hook: Entremos en materia
-hook: <Pongo|Ponemos> el tema sobre la mesa
-hook: ¿A quién le interesa este tema?
-hook: De esto hay que hablar
-remark: ¿Qué [te|le|os] gustaría saber? <Respondo|Respondemos> en los comentarios.
-remark: Las dudas son bienvenidas: las <respondo|respondemos> una por una.
-save: Para guardar y volver a leer las respuestas.
-share: Para compartir con quien tenga la duda.`),
+hook: ¿Por dónde empezamos?
+hook: ¿Alguna duda?
+hook: Vamos por partes
+remark: ¿Cuál es [tu|su|vuestra] mayor duda? [Te|Le|Os] <leo|leemos> en los comentarios.
+remark: [Deja|Deje|Dejad] [tu|su|vuestra] duda en los comentarios y la <respondo|respondemos>.
+save: [Guárdalo|Guárdelo|Guardadlo] para leer después las respuestas.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
+share: [Pásaselo|Páseselo|Pasádselo] a quien tenga la misma duda.`),
 
   topic: parseCategory(`
-hook: Esto merecía un post
-hook: Un tema que da para mucho
-engage: ¿A quién más le interesa? Nos leemos en los comentarios.
-soft_sell: Para saber más, basta un mensaje.
+hook: Hablemos de esto
+hook: Tema del día
+engage: ¿Qué es lo primero que se [te|le|os] viene a la cabeza?
+soft_sell: ¿[Te|Le|Os] da curiosidad? [Mánda<me|nos>|Mánde<me|nos>|Mandad<me|nos>] un mensaje y [te|le|os] <cuento|contamos> todo.
 teach: ¿Qué [te|le|os] gustaría saber? <Respondo|Respondemos> en los comentarios.
-remark: Hay cosas que merecen su propio post.
-save: Para guardar y volver cuando [te|le|os] venga bien.
-share: Compartirlo <me|nos> ayuda mucho.`),
+remark: <Podría|Podríamos> hablar de esto durante horas. ¿A quién más le pasa?
+save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
+share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le guste el tema.`),
 
   thought: parseCategory(`
 hook: Pensando en voz alta
-hook: <Tenía|Teníamos> ganas de decir esto
 hook: Así lo <veo|vemos>
-hook: Con toda sinceridad
-hook: Esto <me|nos> ronda la cabeza
-hook: Por si a alguien le sirve
-hook: Hablemos de esto
-hook: Para pensarlo un momento
+hook: Con sinceridad
 hook: Sin filtros
-hook: Esto había que decirlo
+hook: Para pensar
 hook: Lo <dejo|dejamos> por aquí
-hook: Desde <mi|nuestra> experiencia
 engage: ¿Qué [te|le|os] parece?
-remark: Al menos, esa es <mi|nuestra> forma de verlo.
-save: Para guardar y releer con calma.
-share: Para compartir con quien lo entendería.`),
+remark: ¿Alguien más lo ve así?
+remark: Al menos, así lo <veo|vemos>.
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando vuelva a salir el tema.
+share: [Mándaselo|Envíeselo|Mandádselo] a quien lo vaya a entender.
+fallbackTag: reflexiones
+fallbackTag: pensamientos`),
 
   advice: parseCategory(`
-hook: Para tomar nota
+hook: Bueno saberlo
 hook: Por si [te|le|os] sirve
-hook: Los detalles cuentan
-hook: Cosas que enseña la experiencia
-hook: En pocas palabras
-hook: Esto viene bien saberlo
-hook: Vale la pena fijarse en esto
-hook: Directo al grano
-hook: Siempre se aprende algo
-hook: Vamos por partes
-hook: Apuntes del oficio
-hook: Aquí hay más de lo que parece
-engage: ¿Qué [te|le|os] parece?
-remark: Cualquier duda, en los comentarios.
-save: Para guardar y releer con calma.
-share: Para compartir con quien pueda aprovecharlo.
-share: Compartirlo puede ayudar a alguien.`),
+hook: Para tener en cuenta
+hook: Ojo al dato
+hook: Que no se [te|le|os] olvide
+hook: Un apunte útil
+engage: ¿Qué [agregarías|agregaría|añadiríais]?
+remark: ¿Alguna duda? [Te|Le|Os] <leo|leemos> en los comentarios.
+remark: Si queda alguna duda, la <respondo|respondemos> en los comentarios.
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando [te|le|os] haga falta.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le venga bien saberlo.
+fallbackTag: consejos
+fallbackTag: tips
+fallbackTag: datosutiles`),
 
   request: parseCategory(`
-hook: <Tengo|Tenemos> una pregunta
-hook: <Quiero|Queremos> leer opiniones
+hook: Pregunta rápida
 hook: <Tengo|Tenemos> curiosidad
-hook: Una pregunta rápida
+hook: Salgamos de dudas
 hook: <Soy|Somos> todo oídos
 hook: ¿Quién rompe el hielo?
-hook: Salgamos de dudas
-hook: Aquí toda respuesta vale
-hook: <Lanzo|Lanzamos> una pregunta al aire
-hook: A ver quién responde primero
-hook: Ahora [te|le|os] toca responder
-hook: Charlemos un rato
-engage: Nos leemos en los comentarios.
-remark: Nos leemos en los comentarios.
-remark: <Me|Nos> encantará leer las respuestas.
-save: Para guardar y volver a leer las respuestas.
-share: Compartirlo ayuda a sumar respuestas.
-share: Para compartir con quien tenga algo que decir.`),
+hook: [Te|Le|Os] toca
+engage: [Te|Le|Os] <leo|leemos> en los comentarios.
+remark: [Te|Le|Os] <leo|leemos> en los comentarios.
+save: [Guárdalo|Guárdelo|Guardadlo] para ver después qué dice la gente.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver qué dice.
+share: [Pásaselo|Páseselo|Pasádselo] a alguien, a ver qué responde.
+fallbackTag: preguntadeldia
+fallbackTag: opiniones`),
 
   everyday: parseCategory(`
-hook: Lo que <tengo|tenemos> entre manos
-hook: [Te|Le|Os] <cuento|contamos>
-hook: Lo último por aquí
-hook: Entre nosotros
-hook: Un pedacito de <mi|nuestro> mundo
-hook: <Tenía|Teníamos> ganas de hablar de esto
-hook: A ver qué [te|le|os] parece
-hook: Esto [te|le|os] puede interesar
-hook: Charlemos un rato
-hook: Directo al grano
-hook: Lo que <tengo|tenemos> en mente
+hook: Por cierto
 hook: Mientras tanto, por aquí
-engage: Nos leemos en los comentarios.
-remark: Nos leemos en los comentarios.
-save: Para guardar y volver más tarde.
-share: Compartirlo <me|nos> ayuda un montón.
-share: Si [te|le|os] gustó, mil gracias por compartirlo.`),
+hook: Atención a esto
+hook: Lo <dejo|dejamos> por aquí
+hook: A ver qué [te|le|os] parece
+hook: Un apunte
+hook: Tal cual
+hook: Lo último por aquí
+engage: ¿Qué [te|le|os] parece?
+remark: ¿Qué [te|le|os] parece?
+remark: [Te|Le|Os] <leo|leemos> en los comentarios.
+save: [Guárdalo|Guárdelo|Guardadlo] para verlo después.
+share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le pueda interesar.`),
 
   any: parseCategory(`
-hook: <Quería|Queríamos> contar[te|le|os] algo
-hook: Para quienes <me|nos> acompañan por aquí
-hook: <Tengo|Tenemos> algo que contar
-hook: <Quería|Queríamos> contarlo por aquí
-hook: No <quería|queríamos> dejar de decirlo
-hook: Para quienes <me|nos> leen
-hook: [Te|Se|Os] lo <cuento|contamos> de primera mano
-hook: Hay algo que <quiero|queremos> decir
-hook: Lo <cuento|contamos> tal como es
-hook: Para quien aún no lo sepa
-hook: Entre nosotros
-hook: Lo que <tengo|tenemos> en mente
-soft_sell: Para cualquier duda, aquí <estoy|estamos>.
-teach: Para cualquier duda, aquí <estoy|estamos>.
-remark: Gracias por estar ahí.
-share: Gracias por leer y por compartir.`),
+hook: Por cierto
+hook: Un apunte
+hook: Lo último por aquí
+hook: Para que [lo sepas|lo sepa|lo sepáis]
+hook: [Te|Le|Os] <cuento|contamos>
+hook: Así están las cosas
+hook: Una cosa
+hook: Lo <dejo|dejamos> por aquí
+hook: Tal cual
+hook: Sin rodeos
+hook: De primera mano
+hook: Para estar al día
+remark: [Te|Le|Os] <leo|leemos> en los comentarios.
+save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le pueda interesar.`),
 };

@@ -6,7 +6,7 @@ import { promotionPatterns } from './promotions';
 import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
-// Templates avoid second-person verbs, which would contradict an idea that uses "vos" or "ustedes".
+// Templates prefer verbs whose "vos" form is the same or differs only by an accent ("guárdalo").
 export const patterns: Patterns = {
   categories: {
     ...promotionPatterns,
@@ -15,64 +15,63 @@ export const patterns: Patterns = {
     ...noticePatterns,
   },
   topicHooks: {
-    soft_sell: [
-      'En primer plano: {topic}',
-      '{topic}: ¿[te|le|os] interesa?',
-      'Por si [te|le|os] interesa: {topic}',
-    ],
-    story: [
-      'Últimamente por aquí: {topic}',
-      'Tema del momento: {topic}',
-      'En esto <ando|andamos>: {topic}',
-    ],
-    teach: [
-      '{topic}: para tomar nota',
-      '{topic}: un consejo rápido',
-      'Volvamos a lo básico: {topic}',
-    ],
+    soft_sell: ['¿Alguien dijo {topic}?', '{topic}: ¿quién se anima?', 'Hoy toca {topic}'],
+    story: ['Hoy toca {topic}', 'Hablemos de {topic}', '¿Alguien dijo {topic}?'],
+    teach: ['{topic}: un consejo rápido', 'Hablemos de {topic}', '{topic}: lo básico'],
     any: [
-      'Hablemos de esto: {topic}',
-      'Lo que <tengo|tenemos> en mente: {topic}',
-      '{topic}: un tema que da para mucho',
-      '{topic}, en pocas palabras',
-      'Nuevo capítulo: {topic}',
-      '<Tenía|Teníamos> este tema pendiente: {topic}',
-      '{topic}, más de cerca',
+      '{topic}, de cerca',
       '{topic}: todo un mundo',
-      'Esta vez toca: {topic}',
+      'Modo {topic}',
+      'Momento {topic}',
+      'Un poco de {topic}',
+      'Hoy la cosa va de {topic}',
+      '{topic}, y nada más',
       'Protagonista del día: {topic}',
+      '{topic} en primer plano',
     ],
   },
   tipLines: ['Un consejo: {tip}', 'Un dato útil: {tip}', 'Por si [te|le|os] sirve: {tip}'],
-  // Spanish posts use "tú" on LinkedIn too.
   videoLines: [
     'Todo está en el vídeo. Cualquier duda, en los comentarios.',
-    'Los detalles están en el vídeo.',
+    '[Te|Se|Os] lo <cuento|contamos> en el vídeo.',
   ],
+  // Spanish posts use "tú" on LinkedIn too.
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
-    save: ['Vale la pena guardarlo.', 'Para guardar.'],
-    share: ['Gracias por compartir.', '[A compartir|Compártalo|Compartid].'],
+    save: ['[Guárdalo|Guárdelo|Guardadlo] para luego.'],
+    share: ['Gracias por compartir.', '[Compártelo|Compártalo|Compartidlo].'],
   },
   professionalCtas: {
-    save: ['Vale la pena guardar esta publicación para más adelante.'],
-    share: [
-      'Si [te|le|os] resultó útil, gracias por compartirlo.',
-      'Compartirlo puede ayudar a alguien de [tu|su|vuestra] red.',
-    ],
+    save: ['[Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.'],
+    share: ['[Envíaselo|Envíeselo|Enviádselo] a quien le pueda servir.'],
   },
   linkLines: ['Más información: {link}', 'Todos los detalles: {link}'],
   locationLines: ['Dónde <estoy|estamos>: {location}', 'Dónde encontrar<me|nos>: {location}'],
   tradeLines,
   tradeProfiles,
-  nicheAudiences: {},
+  nicheAudiences: {
+    bakery: 'quien no se resiste a un antojo',
+    cafe: 'quien no vive sin café',
+    restaurant: 'alguien de buen comer',
+    cooking: 'quien disfrute cocinar',
+    fitness: 'quien esté entrenando',
+    yoga: 'quien practique yoga',
+    beauty: 'quien disfrute cuidarse',
+    hair: 'quien se cuide el pelo',
+    fashion: 'quien ame la moda',
+    handmade: 'quien valore lo hecho a mano',
+    art: 'quien ame el arte',
+    photography: 'quien ame la fotografía',
+    travel: 'quien vive pensando en viajar',
+    interior: 'quien disfrute decorar',
+    plants: 'quien adore las plantas',
+    pets: 'quien ame a los animales',
+    parenting: 'quien esté en plena crianza',
+    realEstate: 'quien esté pensando en mudarse',
+    marketing: 'quien tenga un negocio',
+    books: 'quien no para de leer',
+  },
   // Spanish compounds need an article or agreement, which a template cannot supply.
   nicheHashtags: [],
-  fallbackHashtags: [
-    'proyectopropio',
-    'emprendimiento',
-    'apoyalolocal',
-    'pequeñosnegocios',
-    'emprendedores',
-  ],
+  fallbackHashtags: ['comunidad', 'diaadia', 'vidareal', 'experiencias', 'historias'],
 };

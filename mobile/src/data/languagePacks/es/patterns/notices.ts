@@ -2,158 +2,166 @@ import { parseCategory } from '../../parseCategory';
 
 export const noticePatterns = {
   notice: parseCategory(`
-hook: Un aviso rápido
-hook: Esto viene bien saberlo
+hook: Aviso
+hook: Para tener en cuenta
 hook: Por si había dudas
-hook: Para tenerlo en cuenta
-hook: Para que todo el mundo esté al tanto
-remark: Para cualquier duda, aquí <estoy|estamos>.
-save: Conviene guardarlo para tenerlo a mano.
-share: Gracias por compartirlo con quien necesite saberlo.
-share: Gracias por compartir el aviso.`),
+hook: Un aviso rápido
+hook: Atención
+remark: Cualquier duda, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
+save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
+share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.`),
 
   vacation: parseCategory(`
-hook: Para organizarse con tiempo
 hook: Toca hacer una pausa
-hook: Para anotar en el calendario
+hook: Para organizarse
+hook: Para el calendario
 hook: Un pequeño paréntesis
+hook: <Aviso|Avisamos> con tiempo
 remark: Nos vemos a la vuelta.
-save: Conviene guardarlo para tener las fechas a mano.
-share: Gracias por compartirlo con quien necesite saberlo.
-share: Gracias por compartir el aviso.`),
+save: [Guárdalo|Guárdelo|Guardadlo] para tener las fechas a mano.
+share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.
+fallbackTag: vacaciones`),
 
   priceRise: parseCategory(`
-hook: Toca hablar de precios
-hook: <Prefiero|Preferimos> decirlo con claridad
+hook: Hablemos de precios
+hook: Con transparencia
 hook: Para que no haya sorpresas
-hook: Con total transparencia
-story: Gracias por la comprensión.
+hook: Aviso sobre precios
+hook: <Prefiero|Preferimos> avisar
 remark: Gracias por la confianza de siempre.
-save: Conviene guardarlo para tenerlo a mano.
-share: Gracias por compartir el aviso.`),
+save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo en cuenta.
+share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.`),
 
   disruption: parseCategory(`
-hook: Hay cambio de planes
+hook: Aviso importante
+hook: Cambio de planes
 hook: Surgió un imprevisto
-hook: No todo sale según lo previsto
-story: Gracias por la paciencia.
-story: Gracias por la comprensión.
+hook: Atención
+hook: Aviso de última hora
+story: <Siento|Sentimos> las molestias.
+remark: <Siento|Sentimos> las molestias.
 remark: Gracias por la paciencia.
-remark: Gracias por la comprensión.
-share: Gracias por compartir el aviso.
-share: Gracias por compartirlo con quien necesite saberlo.`),
+save: [Guarda|Guarde|Guardad] el aviso para tenerlo en cuenta.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le pueda afectar.`),
 
   recall: parseCategory(`
-hook: Hay cambio de planes
-hook: Surgió un imprevisto
-hook: No todo sale según lo previsto
-story: Gracias por la paciencia.
-story: Gracias por la comprensión.
-remark: Gracias por la paciencia.
-remark: Gracias por la comprensión.
-share: Gracias por compartir el aviso.
-share: Gracias por compartirlo con quien necesite saberlo.`),
+hook: Aviso importante
+hook: Aviso de seguridad
+hook: Atención, por favor
+hook: Aviso urgente
+hook: Por [tu|su|vuestra] seguridad
+remark: Ante cualquier duda, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje cuanto antes.
+save: [Guarda|Guarde|Guardad] este aviso para comprobar los datos.
+share: Por favor, [pásaselo|páseselo|pasádselo] a quien pueda haberlo comprado.
+fallbackTag: avisoimportante
+fallbackTag: retiradadeproducto
+fallbackTag: seguridad`),
 
   apology: parseCategory(`
 hook: Lo <siento|sentimos> de verdad
 hook: [Te|Le|Os] <debo|debemos> una explicación
-hook: Ojalá <tuviera|tuviéramos> mejores noticias
-hook: <Prefiero|Preferimos> decirlo con claridad
-story: Gracias por la paciencia.
+hook: Toca dar la cara
+hook: Sin excusas
+hook: Con sinceridad
 remark: Gracias por la paciencia.
-share: Gracias por compartirlo con quien necesite saberlo.
-share: Gracias por compartir este mensaje.`),
+save: [Guarda|Guarde|Guardad] el aviso por si [te|le|os] afecta.
+share: [Pásaselo|Páseselo|Pasádselo] a quien le haya afectado.`),
 
   setback: parseCategory(`
-hook: No es lo que <quería|queríamos> publicar
+hook: Un golpe duro
 hook: Esto duele
-hook: Hay días más difíciles que otros
+hook: Hay días difíciles
 hook: Lo malo también se cuenta
-hook: No siempre sale como se espera
+hook: Malas noticias
 remark: Cuesta asimilarlo.
-share: Compartir también es una forma de apoyar.
-share: Compartir también es acompañar.`),
+share: Si [te|le|os] ha pasado algo así, gracias por compartirlo.`),
 
   farewell: parseCategory(`
 hook: Se cierra una etapa
-hook: Las despedidas nunca son fáciles
-hook: <Quería|Queríamos> contarlo personalmente
 hook: Toca decir adiós
+hook: Llegó el momento
+hook: Cuesta despedirse
+hook: Fin de un capítulo
 story: Gracias por todo este tiempo.
 remark: Gracias por todo este tiempo.
-share: Gracias por compartirlo con quien fue parte de esta etapa.
-share: Gracias por compartir este mensaje.`),
+share: [Compártelo|Compártalo|Compartidlo] con quien fue parte de esta etapa.
+fallbackTag: despedida`),
 
   appeal: parseCategory(`
 hook: <Necesito|Necesitamos> ayuda
 hook: Toda ayuda cuenta
 hook: Un minuto, por favor
 hook: ¿Alguien puede ayudar?
-hook: Por favor, que esto no pase de largo
-hook: Cualquier ayuda puede ser decisiva
-hook: Esto es importante
-hook: Que llegue a quien pueda ayudar
+hook: Es importante
 remark: Cualquier ayuda significa mucho.
-share: Compartirlo ya es ayudar. Gracias.
-share: Gracias por compartirlo: puede llegar a la persona indicada.`),
+share: Por favor, [compártelo|compártalo|compartidlo] para que llegue a más gente.
+share: [Pásaselo|Páseselo|Pasádselo] a quien pueda ayudar, por favor.
+fallbackTag: ayuda
+fallbackTag: difusion
+fallbackTag: solidaridad`),
 
   hardship: parseCategory(`
-hook: Son momentos difíciles
+hook: Son días difíciles
 hook: No es fácil escribir esto
-hook: <Tengo|Tenemos> una noticia difícil
+hook: Una noticia difícil
+hook: Con el corazón en la mano
+hook: Cuesta contarlo
 remark: Gracias por acompañar<me|nos> en este momento.
-share: Gracias por compartirlo con quien necesite saberlo.
-share: Compartir también es acompañar.`),
+share: Gracias por compartir este momento <conmigo|con nosotros>.`),
 
   mourning: parseCategory(`
 hook: Con mucha tristeza
-hook: Cuesta mucho escribir esto
-hook: Una noticia muy triste
+hook: Cuesta escribir esto
 hook: El adiós más difícil
 hook: Siempre en el recuerdo
-hook: No hay forma fácil de decirlo
+hook: Con todo el dolor
 remark: No hay palabras que alcancen.
-share: Quien quiera puede compartir aquí un recuerdo.
-share: Compartir un recuerdo también acompaña.`),
+share: Gracias por guardar su recuerdo <conmigo|con nosotros>.
+tag: hastasiempre
+fallbackTag: enmemoria
+fallbackTag: duelo`),
 
   mishap: parseCategory(`
-hook: No es la noticia que <quería|queríamos> dar
-hook: Las cosas no salieron según el plan
-hook: <Traigo|Traemos> una mala noticia
-hook: Lo <cuento|contamos> tal como es
-remark: No es lo que <esperaba|esperábamos>.
-share: Gracias por compartirlo con quien necesite saberlo.`),
+hook: Malas noticias
+hook: Un contratiempo
+hook: <Prefiero|Preferimos> avisar
+hook: Así están las cosas
+remark: Gracias por la comprensión.
+save: [Guarda|Guarde|Guardad] el aviso por si [te|le|os] afecta.
+share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.`),
 
   sadNews: parseCategory(`
-hook: Este mensaje cuesta escribirlo
+hook: Cuesta escribir esto
 hook: Una noticia difícil
 hook: Ojalá <tuviera|tuviéramos> mejores noticias
 hook: Cuesta encontrar las palabras
 remark: Gracias por estar ahí.
-share: Compartir también es acompañar.`),
+share: Gracias por compartir este momento <conmigo|con nosotros>.
+fallbackTag: momentosdificiles
+fallbackTag: apoyo`),
 
   announcement: parseCategory(`
-hook: Un aviso rápido
+hook: Aviso
+hook: Atención
+hook: Para tener en cuenta
 hook: <Prefiero|Preferimos> avisar
-hook: Para que todo el mundo esté al tanto
-hook: Para tenerlo en cuenta
 hook: Por si [te|le|os] afecta
 remark: Gracias por la comprensión.
-share: Gracias por compartir el aviso.`),
+save: [Guarda|Guarde|Guardad] el aviso para tenerlo en cuenta.
+share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.
+fallbackTag: aviso
+fallbackTag: informacion
+fallbackTag: comunicado`),
 
   serious: parseCategory(`
-hook: <Quería|Queríamos> contar[te|le|os] algo
-hook: Para quienes <me|nos> acompañan por aquí
-hook: <Prefiero|Preferimos> contarlo de primera mano
-hook: <Tengo|Tenemos> algo que contar
-hook: Para quien aún no lo sepa
-hook: <Quería|Queríamos> contarlo por aquí
-hook: No <quería|queríamos> dejar de decirlo
-hook: Con toda sinceridad
+hook: Importante
 hook: Así están las cosas
-hook: Lo <cuento|contamos> tal como es
-hook: Para quienes <me|nos> leen
-hook: <Tengo|Tenemos> una noticia que dar
+hook: Un minuto, por favor
+hook: Para que [lo sepas|lo sepa|lo sepáis]
+hook: De primera mano
+hook: Sin rodeos
+hook: <Tengo|Tenemos> que contarlo
+hook: Para quien aún no lo sepa
 remark: Gracias por estar ahí.
-share: Gracias por leer y por compartir.`),
+share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.`),
 };

@@ -2,172 +2,198 @@ import { parseTradeProfiles } from '../../parseTradeProfiles';
 
 // The first matching line applies, so a specific trade precedes a general one.
 export const tradeProfiles = parseTradeProfiles(`
-fotógrafo de bodas, fotógrafa de bodas, fotografía de bodas: fotografia fotografiadebodas bodas fotografos fotosdeboda mundofotografico
-analógica: fotografia fotografiaanalogica analogica fotografos fotos mundofotografico
-videógraf*, audiovisual*: videografos audiovisual produccionaudiovisual videografia filmmaker
-fotógraf*, fotos: fotografia fotografos fotos mundofotografico detrasdelacamara fotografiaprofesional
-copywrit*: copywriting marketing redaccion copywriter marketingdigital estrategiadigital
-community manager, redes sociales, ugc: redessociales marketingdigital communitymanager marketing creaciondecontenido estrategiadigital
+teclados mecánicos, teclado mecánico: teclados tecladomecanico setup tecnologia: quien ame los teclados
+máquinas de escribir, vinilos, discos, coleccionis*, numismática: coleccionismo vintage retro coleccionistas: quien ame las cosas con historia
+rizos, rizado: rizos pelorizado metodocurly cuidadocapilar: quien tenga rizos
+lengua de signos, lengua de señas, sordera: comunidadsorda accesibilidad inclusion comunicacion
+fotógrafo de bodas, fotógrafa de bodas, fotografía de bodas: fotografia fotografiadebodas bodas fotografos fotosdeboda: quien esté por casarse
+analógica: fotografia fotografiaanalogica analogica fotografos fotos: quien ame la foto analógica
+videógraf*, audiovisual*: videografos audiovisual produccionaudiovisual videografia filmmaker: quien ame el mundo audiovisual
+fotógraf*, fotos: fotografia fotografos fotos detrasdelacamara
+copywrit*: copywriting marketing redaccion copywriter marketingdigital estrategiadigital: quien tenga un negocio
+community manager, redes sociales, ugc: redessociales marketingdigital communitymanager marketing creaciondecontenido estrategiadigital: quien lleve redes sociales
 marketing, publicidad: marketing marketingdigital publicidad negocios comunicacion estrategiadigital
-peluquería canina, estética canina: peluqueriacanina perros mascotas esteticacanina grooming animales
-veterinari*: veterinaria animales saludanimal veterinarios medicinaveterinaria mundoanimal
-protectora, refugio de perros, de animales, rescate animal: animales bienestaranimal rescateanimal proteccionanimal ayudaanimal mundoanimal
-adiestra*, educación canina: perros educacioncanina adiestramientocanino mascotas mundoperruno animales
-canin*, perr*: perros mascotas mundoperruno perritos animales mundoanimal
+peluquería canina, estética canina: peluqueriacanina perros mascotas esteticacanina grooming animales: quien tenga perro
+veterinari*: veterinaria animales saludanimal veterinarios medicinaveterinaria mundoanimal: quien viva con animales
+protectora, refugio de perros, de animales, rescate animal: animales bienestaranimal rescateanimal proteccionanimal ayudaanimal mundoanimal: quien ame a los animales
+adiestra*, educación canina: perros educacioncanina adiestramientocanino mascotas mundoperruno animales: quien tenga perro
+canin*, perro*, perrit*: perros mascotas mundoperruno perritos animales mundoanimal: quien adore a los perros
 cafetería con: cafeteria cafe cafeterias barista cafecito
-felin*, gato*: gatos mascotas michis felinos mundogatuno animales
-ecuestre, hípica, caballo*: caballos equitacion hipica mundoecuestre ecuestre
-acuario*, acuarismo: acuarios acuariofilia peces acuarismo acuario mundoacuatico
-uñas, manicur*, nail*: uñas manicura manicurista nails cuidadodeuñas belleza
+felin*, gato*: gatos mascotas michis felinos mundogatuno animales: quien adore a los gatos
+ecuestre, hípica, caballo*: caballos equitacion hipica ecuestre: quien ame los caballos
+acuari*, ajolote*, peces: acuarios acuariofilia peces acuarismo acuario pecera: quien tenga acuario
+uñas, manicur*, nail*: uñas manicura manicurista nails cuidadodeuñas belleza: quien adore hacerse las uñas
 pestaña*, lash*: pestañas belleza lashista estetica lashes cuidadopersonal
 ceja*, microblading, micropigmentación: belleza cejas diseñodecejas estetica estudiodebelleza cuidadopersonal
-maquilla*: maquillaje belleza makeup mundobelleza beauty cuidadopersonal
-barber*: barberia barbero barbershop barberos barber barberlife
-masaj*, spa: bienestar masajes autocuidado masoterapia cuidadocorporal
-depila*: estetica depilacion cuidadodelapiel belleza cuidadopersonal mundobelleza
-perfum*: perfumes perfumeria fragancias aromas perfume mundodelperfume
-cosmétic*, cosmetólog*, skincare: cuidadodelapiel cosmetica belleza skincare piel cuidadopersonal
-tatua*, tattoo*: tatuajes tattoo tinta estudiodetatuajes arteenlapiel tatuadores
-pilates: pilates metodopilates movimiento comunidadpilates bienestar pilateslovers
+maquilla*: maquillaje belleza makeup beauty cuidadopersonal: quien ame el maquillaje
+barber*: barberia barbero barbershop barberos barber barberlife: quien no perdona un buen corte
+masaj*, spa: bienestar masajes autocuidado masoterapia cuidadocorporal: quien necesite un respiro
+depila*: estetica depilacion cuidadodelapiel belleza cuidadopersonal
+perfum*: perfumes perfumeria fragancias aromas perfume: quien ame los perfumes
+cosmétic*, cosmetólog*, skincare: cuidadodelapiel cosmetica belleza skincare piel cuidadopersonal: quien se cuide la piel
+tatua*, tattoo*: tatuajes tattoo tinta estudiodetatuajes arteenlapiel tatuadores: quien ame los tatuajes
+pilates: pilates metodopilates movimiento comunidadpilates bienestar pilateslovers: quien haga pilates
 yoga: yoga yogaenespañol comunidadyoga practicadeyoga bienestar yoguis
-medita*, mindfulness: meditacion mindfulness atencionplena bienestar meditar consciencia
-fisio*, kinesi*: fisioterapia salud rehabilitacion fisio fisioterapeutas cuidadodelasalud
-nutri*, dietista: nutricion alimentacion nutricionista salud nutricionysalud cuidadodelasalud
+medita*, mindfulness: meditacion mindfulness atencionplena bienestar meditar consciencia: quien necesite una pausa
+fisio*, kinesi*: fisioterapia salud rehabilitacion fisio fisioterapeutas
+nutri*, dietista: nutricion alimentacion nutricionista salud nutricionysalud
 psic*: psicologia saludmental terapia bienestaremocional psicoterapia
 logoped*, fonoaudi*: logopedia lenguaje fonoaudiologia comunicacion terapiadelenguaje
 dental, dentista, odonto*, ortodon*: odontologia dentista saludbucal saluddental clinicadental salud
-podolog*: podologia salud cuidadodelospies saluddelpie podologos cuidadodelasalud
-pediatr*: pediatria saludinfantil pediatra infancia salud cuidadodelasalud
+podolog*: podologia salud cuidadodelospies saluddelpie podologos
+pediatr*: pediatria saludinfantil pediatra infancia salud
 óptica, optometr*: optica saludvisual optometria vision cuidadovisual salud
-farmac*: farmacia salud farmaceuticos farmaciacomunitaria farmacias cuidadodelasalud
+farmac*: farmacia salud farmaceuticos farmaciacomunitaria farmacias
 doula, matrona, partera, lactancia: maternidad saludmaterna acompañamiento madres perinatal
 residencia de mayores, geriátric*, cuidados a domicilio: personasmayores cuidados adultosmayores cuidadodemayores terceraedad
-funerari*: funeraria serviciosfunerarios acompañamiento duelo sectorfunerario
-crossfit: crossfit entrenamiento fitness deporte comunidadcrossfit deportistas
+funerari*: funeraria serviciosfunerarios acompañamiento duelo
+crossfit: crossfit entrenamiento fitness deporte comunidadcrossfit deportistas: alguien del box
 calistenia: calistenia entrenamiento fitness deporte streetworkout deportistas
-running, atletismo, trail, corredora popular, corredor popular: running correr runners deporte corredores deportistas
-triatl*: triatlon deporte triatletas entrenamiento triatleta deportistas
-boxeo: boxeo deporte entrenamiento deportesdecontacto boxeadores deportistas
-karate, judo, taekwondo, marciales: artesmarciales deporte entrenamiento tatami deportesdecontacto deportistas
-pádel: padel deporte mundopadel padeleros clubdepadel deportistas
-tenis de mesa: tenisdemesa pingpong deporte entrenamiento deportistas vidadeportiva
-de tenis: tenis deporte tenistas mundotenis entrenamiento deportistas
-surf*: surf mar surfistas olas surfing deporte
-buceo: buceo mar submarinismo buceadores mundosubmarino
-fútbol: futbol deporte futbolistas equipo futboleros deportistas
-baloncesto, básquet*: baloncesto basquet deporte basket equipo deportistas
-natación: natacion deporte nadar nadadores piscina deportistas
-escalada, rocódromo: escalada escaladores deporte escalar climbing deportistas
-de pesca, pesca deportiva: pesca pescadeportiva pescadores pescar naturaleza airelibre
-ballet, danza clásica: ballet danza danzaclasica bailarines baile movimiento
-baile, danza, flamenco, tango, zumba: baile danza bailar bailarines mundodeladanza movimiento
-bici*, ciclis*, cicloturismo: ciclismo bicicletas bici ciclistas enbici dosruedas
-helad*: heladeria helados heladeros mundodelhelado postres negociolocal
-chocolater*, bomboner*: chocolateria chocolate cacao chocolateros bomboneria mundodelchocolate
-churrer*: churreria churros churreros gastronomia negociolocal gastronomialocal
-panader*, masa madre: panaderia panaderos pan obrador oficiopanadero negociolocal
-tarta*, pasteler*, reposter*, postre*, confiter*, galleta*, cookies, alfajor*: reposteria pasteleria dulces reposteros mundodulce pasteleros
-pizz*: pizzeria pizza pizzas pizzeros gastronomia negociolocal
-taquer*, taco, tacos: taqueria comidamexicana tacos taqueros gastronomia negociolocal
-sushi, ramen: comidajaponesa cocinajaponesa gastronomia restaurantejapones comida negociolocal
-marisquer*, cevicher*: mariscos gastronomia restaurante cocinademar pescadosymariscos negociolocal
-catering, banquete*: catering gastronomia eventos serviciodecatering comida negociolocal
-hamburgues*, food truck, empanada*, areper*, tamales, fonda: gastronomia comida cocina negociolocal gastronomialocal apoyalolocal
-carnic*, charcuter*: carniceria carnes carniceros gastronomia comerciolocal negociolocal
-pescader*: pescaderia pescado productosdelmar pescaderos comerciolocal compralocal
-queser*, quesos: queseria quesos gastronomia queseros culturaquesera negociolocal
-fruter*, verduler*: fruteria frutasyverduras comerciolocal verduleria alimentacion compralocal
-té, teter*, infusiones: te infusiones teteria culturadelte mundodelte
-tostador*, cafetal, cafetera: cafe culturacafetera cafeteros mundodelcafe amantesdelcafe
-vino*, enolog*, viñedo*, bodega familiar: vino vinos culturadelvino mundodelvino bodegas enologia
-cerve*: cerveza cerveceria culturacervecera cerveceros mundocervecero amantesdelacerveza
-mezcal*: mezcal agave mezcaleria culturadelmezcal maguey
-coctel*: cocteleria bar bartender cocteles bares mixologia
-bar, pub, cantina, taberna, vermuter*, sidrer*, chiringuito: bar bares gastronomia negociolocal debares gastronomialocal
-apicult*, miel: apicultura abejas apicultores colmenas miel campo
-almazara, olivar: olivar aceitedeoliva almazara campo olivos productores
-huerto: huerto huertoencasa horticultura cultivar plantas mundovegetal
-granja, ganader*: campo ganaderia mundorural granja vidadecampo productores
-huerta, agric*: campo agricultura mundorural agricultores vidadecampo productores
-florist*, florer*, flores, floral: flores floristas artefloral diseñofloral floristeria mundofloral
-paisajis*, jardiner*: jardineria jardines paisajismo plantas jardineros mundovegetal
-bonsái*: bonsai bonsais plantas arboles artedelbonsai mundovegetal
-cerámic*, ceramista, alfarer*: ceramica hechoamano ceramicaartesanal ceramistas artesania artesanos
-crochet, ganchillo, amigurumi*: crochet hechoamano ganchillo tejido tejer artesania
-lanas, tejido*: tejer lanas tejido hechoamano tejidoamano artesania
-bordado*: bordado bordados bordar artetextil hiloyaguja bordadoamano
-macramé: macrame hechoamano artetextil artesania nudos artesanos
-velas: velas velasartesanales hechoamano artesania hogar artesanos
-jabon*: jabones jabonesartesanales hechoamano jaboneria artesania artesanos
-joy*, bisuter*: joyeria joyas accesorios complementos diseñodejoyas joyeros
-marroquiner*, cuero: marroquineria cuero artesania hechoamano trabajoencuero artesanos
-reloj*: relojeria relojes relojeros oficios reloj negociolocal
-costur*, modista, sastr*, mercer*: costura coser hiloyaguja confeccion telas oficiotextil
-zapat*, calzado, sneakers: calzado zapatos zapateria moda negociolocal apoyalolocal
-ropa vintage, ropa de segunda mano: segundamano modacircular moda ropavintage ropa
-tapicer*: tapiceria tapizado tapiceros muebles oficios negociolocal
-antigüedades, muebles restaurados, restauración de muebles: muebles decoracion restauracion vintage mueblesantiguos
-carpint*, ebanist*, madera: madera carpinteria carpinteros trabajoenmadera oficios negociolocal
-herrer*, forja, soldad*: herreria metal herreros hierro oficios negociolocal
-encuaderna*: encuadernacion hechoamano papel encuadernacionartesanal oficios negociolocal
-papeler*: papeleria papel articulosdepapeleria papelerias negociolocal apoyalolocal
-ilustrador*: ilustracion arte dibujo ilustradores artesvisuales creatividad
-mural*, grafiti: arte arteurbano muralismo pintura artistas creatividad
-librer*: libreria libros librerias lectura libreros lectores
-bibliotec*: biblioteca libros bibliotecas lectura cultura lectores
-escritor, escritora, novelista, poeta: escritores literatura escritura libros escribir lectores
-juegos de mesa: juegosdemesa juegos jugones ocio boardgames
-ajedrez: ajedrez ajedrecistas clubdeajedrez deporte chess deportistas
-moto, motos: motos motociclismo moteros dosruedas motor mundomotor
-autoescuela, de manejo: autoescuela seguridadvial conducir educacionvial autoescuelas conductores
-mecánic*, automotriz: mecanica tallermecanico motor mecanicos mecanicaautomotriz mundomotor
+running, atletismo, trail, corredora popular, corredor popular: running correr runners deporte corredores deportistas: quien salga a correr
+triatl*: triatlon deporte triatletas entrenamiento triatleta deportistas: quien haga triatlón
+boxeo: boxeo deporte entrenamiento deportesdecontacto boxeadores deportistas: quien ame el boxeo
+karate, judo, taekwondo, marciales: artesmarciales deporte entrenamiento tatami deportesdecontacto deportistas: alguien del tatami
+pádel: padel deporte mundopadel padeleros deportistas: quien juegue al pádel
+tenis de mesa: tenisdemesa pingpong deporte entrenamiento deportistas
+tenis$, de tenis: tenis deporte tenistas entrenamiento deportistas: quien juegue al tenis
+surf, surfista: surf mar surfistas olas surfing deporte: quien viva pendiente de las olas
+buceo: buceo mar submarinismo buceadores mundosubmarino: quien ame el mar
+fútbol: futbol deporte futbolistas equipo futboleros deportistas: quien viva el fútbol
+baloncesto, básquet*: baloncesto basquet deporte basket equipo deportistas: quien viva el baloncesto
+natación: natacion deporte nadar nadadores piscina deportistas: quien ame nadar
+escalada, rocódromo: escalada escaladores deporte escalar climbing deportistas: quien ame escalar
+pesca, pescador*: pesca pescadeportiva pescadores pescar naturaleza airelibre: quien ame la pesca
+ballet, danza clásica: ballet danza danzaclasica bailarines baile movimiento: quien ame la danza
+baile, danza, flamenco, tango, zumba: baile danza bailar bailarines movimiento: quien ame bailar
+bici*, ciclis*, cicloturismo, mtb: ciclismo bicicletas bici ciclistas enbici dosruedas: quien no se baja de la bici
+helad*: heladeria helados heladeros gelato postres: quien muere por un helado
+chocolater*, bomboner*: chocolateria chocolate cacao chocolateros bomboneria bombones: quien muere por el chocolate
+churrer*: churreria churros churreros gastronomia: quien muere por unos churros
+panader*, masa madre: panaderia panaderos pan obrador pancasero: quien muere por un buen pan
+tarta*, pasteler*, reposter*, postre*, confiter*, galleta*, cookies, alfajor*: reposteria pasteleria dulces reposteros postres pasteleros: quien nunca perdona el postre
+pizz*: pizzeria pizza pizzas pizzeros gastronomia: quien muere por una pizza
+taquer*, taco, tacos: taqueria comidamexicana tacos taqueros gastronomia: quien muere por unos tacos
+sushi, ramen: comidajaponesa cocinajaponesa gastronomia restaurantejapones comida: quien ame la comida japonesa
+marisquer*, cevicher*: mariscos gastronomia restaurante cocinademar pescadosymariscos: alguien de buen comer
+catering, banquete*: catering gastronomia eventos serviciodecatering comida
+hamburgues*, food truck, empanada*, areper*, tamales, fonda: gastronomia comida cocina: alguien de buen comer
+carnic*, charcuter*: carniceria carnes carniceros gastronomia comerciolocal: quien ame la buena carne
+pescader*: pescaderia pescado productosdelmar pescaderos comerciolocal compralocal: quien ame el buen pescado
+queser*, quesos: queseria quesos gastronomia queseros: quien muere por el queso
+fruter*, verduler*: fruteria frutasyverduras comerciolocal verduleria alimentacion compralocal: quien ame cocinar
+té, teter*, infusiones: te infusiones teteria culturadelte horadelte: quien ame el té
+tostador*, cafetal, cafetera: cafe culturacafetera cafeteros mundodelcafe amantesdelcafe: quien no vive sin café
+vino*, enolog*, viñedo*, bodega familiar: vino vinos culturadelvino mundodelvino bodegas enologia: quien disfrute un buen vino
+cerve*: cerveza cerveceria culturacervecera cerveceros mundocervecero amantesdelacerveza: quien ame la buena cerveza
+mezcal*: mezcal agave mezcaleria culturadelmezcal maguey: quien ame el mezcal
+coctel*: cocteleria bar bartender cocteles bares mixologia: quien disfrute un buen cóctel
+bar, pub, cantina, taberna, vermuter*, sidrer*, chiringuito: bar bares gastronomia debares: quien nunca dice que no a un plan
+apicult*, miel: apicultura abejas apicultores colmenas miel campo: quien ame la miel y las abejas
+almazara, olivar: olivar aceitedeoliva almazara campo olivos productores: quien aprecie un buen aceite
+huerto: huerto huertoencasa horticultura cultivar plantas naturaleza: quien tenga huerto
+granja, ganader*, alpacas, ovejas, gallinas: campo animalesdegranja mundorural granja vidadecampo productores: quien ame el campo
+huerta, agric*: campo agricultura mundorural agricultores vidadecampo productores: quien ame el campo
+florist*, florer*, flores, floral: flores floristas artefloral diseñofloral floristeria ramos: quien adore las flores
+paisajis*, jardiner*: jardineria jardines paisajismo plantas jardineros naturaleza: quien tenga jardín
+bonsái*: bonsai bonsais plantas arboles naturaleza: quien ame los bonsáis
+cerámic*, ceramista, alfarer*: ceramica hechoamano ceramicaartesanal ceramistas artesania artesanos: quien ame la cerámica
+crochet, ganchillo, amigurumi*: crochet hechoamano ganchillo tejido tejer artesania: quien ame el crochet
+lanas, tejido*, tejedor*: tejer lanas tejido hechoamano tejidoamano artesania: quien ame el tejido
+bordado*: bordado bordados bordar artetextil hiloyaguja bordadoamano: quien ame el bordado
+macramé: macrame hechoamano artetextil artesania nudos artesanos: quien valore lo hecho a mano
+velas: velas velasartesanales hechoamano artesania hogar artesanos: quien adore las velas
+jabon*: jabones jabonesartesanales hechoamano jaboneria artesania artesanos: quien valore lo hecho a mano
+joya*, joyer*, bisuter*, orfebr*: joyeria joyas accesorios complementos diseñodejoyas joyeros: quien adore las joyas
+marroquiner*, cuero: marroquineria cuero artesania hechoamano trabajoencuero artesanos: quien valore lo hecho a mano
+reloj*: relojeria relojes relojeros oficios reloj: quien ame los relojes
+costur*, modista, sastr*, mercer*: costura coser hiloyaguja confeccion telas: quien ame la costura
+zapat*, calzado, sneakers: calzado zapatos zapateria moda
+ropa vintage, ropa de segunda mano: segundamano modacircular moda ropavintage ropa: quien ame la moda vintage
+tapicer*: tapiceria tapizado tapiceros muebles oficios
+antigüedades, muebles restaurados, restauración de muebles: muebles decoracion restauracion vintage mueblesantiguos: quien ame las cosas con historia
+carpint*, ebanist*, madera: madera carpinteria carpinteros trabajoenmadera oficios: quien ame la madera
+herrer*, forja, soldad*: herreria forja herreros hierro oficios: quien valore un buen oficio
+encuaderna*: encuadernacion hechoamano papel encuadernacionartesanal oficios: quien ame los libros
+papeler*: papeleria papel articulosdepapeleria papelerias: quien adore la papelería
+ilustrador*: ilustracion arte dibujo ilustradores artesvisuales creatividad: quien ame la ilustración
+mural*, grafiti: arte arteurbano muralismo pintura artistas creatividad: quien ame el arte urbano
+librer*: libreria libros librerias lectura libreros lectores: quien no para de leer
+bibliotec*: biblioteca libros bibliotecas lectura cultura lectores: quien no para de leer
+escritor, escritora, novelista, poeta: escritores literatura escritura libros escribir lectores: quien no para de leer
+juegos de mesa: juegosdemesa juegos jugones ocio boardgames: quien nunca rechaza una partida
+ajedrez: ajedrez ajedrecistas deporte chess deportistas: quien juegue al ajedrez
+moto, motos: motos motociclismo moteros dosruedas motor mundomotor: quien ame las motos
+autoescuela, de manejo: autoescuela seguridadvial conducir educacionvial autoescuelas conductores: quien esté aprendiendo a conducir
+mecánica, mecánico, automotriz: mecanica tallermecanico motor mecanicos mecanicaautomotriz mundomotor: quien se pase el día al volante
 taxi*, traslados: taxi transporte traslados taxistas movilidad
-mudanza*, fletes: mudanzas transporte fletes logistica mudanza traslados
-auto, autos, coche*, detailing: motor automovil vehiculos autos mundomotor
-fontaner*: fontaneria fontaneros instalaciones reparaciones oficios negociolocal
-plomer*, gasfiter*: plomeria plomeros instalaciones reparaciones oficios negociolocal
+mudanza*, fletes: mudanzas transporte fletes logistica mudanza traslados: quien esté por mudarse
+auto, autos, coche*, detailing: motor automovil vehiculos autos mundomotor: quien ame el motor
+fontaner*: fontaneria fontaneros instalaciones reparaciones oficios
+plomer*, gasfiter*: plomeria plomeros instalaciones reparaciones oficios
 solares, energía solar, fotovoltaic*: energiasolar fotovoltaica energiasrenovables energia instaladores
-electricis*, electricidad: electricidad electricistas instalacioneselectricas instalaciones oficios negociolocal
+electricis*, electricidad: electricidad electricistas instalacioneselectricas instalaciones oficios
 climatiza*, acondicionado, calefacción: climatizacion instalaciones mantenimiento serviciotecnico instaladores
-cerrajer*: cerrajeria seguridad cerrajeros cerraduras oficios negociolocal
-arquitect*: arquitectura diseño arquitectos estudiodearquitectura espacios
-reforma*, remodela*, construc*, albañil*: reformas construccion obras remodelacion oficios negociolocal
-lavander*, tintorer*: lavanderia tintoreria cuidadodelaropa ropa negociolocal apoyalolocal
-limpieza: limpieza limpiezaprofesional higiene empresadelimpieza serviciodelimpieza
+cerrajer*: cerrajeria seguridad cerrajeros cerraduras oficios
+arquitect*: arquitectura diseño arquitectos espacios: quien ame la arquitectura
+reforma*, remodela*, construc*, albañil*: reformas construccion obras remodelacion oficios: quien quiera renovar su casa
+lavander*, tintorer*: lavanderia tintoreria cuidadodelaropa ropa
+limpieza: limpieza limpiezaprofesional higiene serviciodelimpieza
 plagas: controldeplagas sanidadambiental fumigacion higiene plagas
 móviles, celular*, informátic*, computador*: tecnologia serviciotecnico soportetecnico reparaciones electronica informatica
-web, programador*, programación, software: tecnologia desarrolloweb programacion digital tech informatica
+web, programador*, programación, software: tecnologia desarrolloweb programacion digital tech informatica: quien ame la tecnología
 imprenta, serigraf*, rótulos: artesgraficas impresion diseño grafica imprenta
-gráfico, gráfica: diseñografico diseño diseñadores creatividad comunicacionvisual
-gestoría, contab*, contador*, fiscal: asesoria contabilidad pymes negocios asesoriafiscal
+gráfico, gráfica: diseñografico diseño diseñadores creatividad comunicacionvisual: quien ame el diseño
+gestoría, contab*, contador*, fiscal: asesoria contabilidad pymes negocios asesoriafiscal: quien tenga un negocio
 abogad*, legal, jurídic*, derecho: derecho abogados asesorialegal leyes abogacia justicia
-seguros: seguros proteccion prevision agentedeseguros sectorasegurador aseguradoras
+seguros: seguros proteccion prevision agentedeseguros aseguradoras
 finan*, hipotec*: finanzas educacionfinanciera finanzaspersonales dinero economia
 recursos humanos, rrhh: recursoshumanos trabajo talento rrhh mundolaboral
 traduc*: traduccion idiomas traductores lenguas traducciones linguistica
 coworking: coworking espaciodetrabajo comunidad emprendedores oficinas
-de negocios, de ventas: negocios emprendimiento emprendedores pymes empresas
+de negocios, de ventas: negocios emprendimiento emprendedores pymes empresas: quien tenga un negocio
 entrenador personal, entrenadora personal, fitness: entrenamiento fitness ejercicio deporte vidaactiva deportistas
 coach*, mentor*: coaching desarrollopersonal crecimientopersonal coach acompañamiento
-inglés: ingles idiomas aprenderingles english clasesdeingles
-idioma*, de francés, de alemán, de español: idiomas aprenderidiomas educacion clasesdeidiomas aprendizaje aprender
-guardería, escuela infantil, preescolar: educacioninfantil infancia educacion primerainfancia familias aprender
-coro, coral: coro musica musicacoral canto coros amantesdelamusica
-músic*, banda, rock, cantante, cantautor*, canto, guitarr*, piano, dj, mariachi, luthier: musica musicos vidamusical mundomusical cultura amantesdelamusica
-teatro, actor, actriz: teatro artesescenicas cultura actuacion escena
-oposiciones: oposiciones opositores estudiar academia educacion aprender
+inglés: ingles idiomas aprenderingles english clasesdeingles: quien esté aprendiendo inglés
+idioma*, de francés, de alemán, de español: idiomas aprenderidiomas educacion clasesdeidiomas aprendizaje aprender: quien esté aprendiendo idiomas
+guardería, escuela infantil, preescolar: educacioninfantil infancia educacion primerainfancia familias aprender: quien tenga hijos pequeños
+coro, coral: coro musica musicacoral canto coros amantesdelamusica: quien ame cantar
+músic*, banda, rock, cantante, cantautor*, canto, guitarr*, piano, dj, mariachi, luthier: musica musicos cultura amantesdelamusica: quien no vive sin música
+teatro, actor, actriz: teatro artesescenicas cultura actuacion escena: quien ame el teatro
+oposiciones: oposiciones opositores estudiar academia educacion aprender: quien esté opositando
 matemáticas, particulares, colegio, secundaria, primaria: educacion aprendizaje estudiantes enseñanza comunidadeducativa aprender
-boda*, wedding, novia*: bodas novias wedding sectornupcial mundobodas
-eventos, fiestas, globo*: eventos organizaciondeeventos sectoreventos eventossociales negociolocal apoyalolocal
-casa rural, turismo rural, cabaña*: turismorural alojamientorural turismo naturaleza alojamiento viajar
-camping: camping campistas turismo airelibre acampada viajar
-hotel, hostal, albergue, huéspedes: alojamiento turismo viajes hospedaje viajeros viajar
-furgoneta, camper: vanlife camper viajes vidacamper viajeros
-senderis*, montaña: montaña senderismo naturaleza montañismo airelibre
+boda*, wedding, novia*: bodas novias wedding casamiento novios: quien esté por casarse
+eventos, fiestas, globo*: eventos organizaciondeeventos celebraciones eventossociales: quien tenga algo que celebrar
+casa rural, turismo rural, cabaña*: turismorural alojamientorural turismo naturaleza alojamiento viajar: quien necesite una escapada
+camping: camping campistas turismo airelibre acampada viajar: quien ame acampar
+hotel, hostal, albergue, huéspedes: alojamiento turismo viajes hospedaje viajeros viajar: quien necesite una escapada
+furgoneta, camper: vanlife camper viajes vidacamper viajeros: quien sueñe con la vida en ruta
+senderis*, montaña: montaña senderismo naturaleza montañismo airelibre: quien ame la montaña
 podcast*: podcast podcastenespañol podcasting audio podcasters
 radio: radio comunicacion emisora radiolocal medios
-gaming, gamer, videojuego*, stream*: videojuegos gaming gamers comunidadgamer juegos
-ferreter*: ferreteria herramientas comerciolocal bricolaje ferreteros compralocal
+gaming, gamer, videojuego*, stream*: videojuegos gaming gamers comunidadgamer juegos: quien nunca rechaza una partida
+ferreter*: ferreteria herramientas comerciolocal bricolaje ferreteros compralocal: quien lo arregla todo en casa
 asociación, ong, comedor comunitario, voluntari*: comunidad voluntariado solidaridad participacion accionsocial
-granel, jugueter*, abarrotes, herbolario, tienda de barrio, tienda de regalos: comerciolocal tienda compralocal pequeñocomercio negociolocal apoyalolocal
+granel, jugueter*, abarrotes, herbolario, tienda de barrio, tienda de regalos: comerciolocal tienda compralocal pequeñocomercio
+astronom*, astrofoto*, telescopio*: cielo estrellas universo cielonocturno: quien ame mirar las estrellas
+setas, hongos, micolog*: setas hongos micologia naturaleza fungi: quien ame los hongos
+ferment*, kombucha, kéfir: fermentados fermentacion probioticos hechoencasa: quien ame los fermentados
+aves, pájaros, ornitolog*, cetrería: aves naturaleza pajaros fauna: quien ame las aves
+hormigas, insectos, mariposas: insectos entomologia naturaleza biodiversidad: quien ame los bichos
+reptiles, tortugas, exóticos: animales animalesexoticos fauna naturaleza: quien ame a los animales
+genealog*: genealogia historiafamiliar arbolgenealogico antepasados: quien quiera conocer sus raíces
+^historia, de historia, arqueolog*, museo: historia cultura patrimonio curiosidades: quien ame la historia
+ciencia*, divulga*: ciencia divulgacion curiosidades aprender: alguien curioso
+cine, series, películas: cine peliculas series cinefilos: quien ame el cine y las series
+anime, manga, cómic*, cosplay: culturapop geek friki fandom: alguien bien friki
+miniaturas, maquetas, modelismo: miniaturas modelismo maquetas hobby: quien ame las miniaturas
+lettering, caligrafía: lettering caligrafia letrasbonitas hechoamano: quien ame las letras bonitas
+humor, comedia, stand up: humor comedia risas chistes: quien necesite reírse hoy
+^magia, mago, circo, títeres, titiritero: espectaculo artesescenicas cultura enescena: quien disfrute un buen show
+tarot: tarot espiritualidad arcanos tarotista: quien ame el tarot
+skate*, patinaje: patinar sobreruedas deporte patinadores: quien ame patinar
+esgrima, voleibol, rugby, hockey, golf, con arco, remo: deporte entrenamiento deportistas vidaactiva: quien ame el deporte
+velero, náutica, kayak: navegar nautica mar aventura: quien ame navegar
+camioner*: camiones camioneros transporte enruta: quien viva en la carretera
+dron, drones: drones dron vistaaerea tecnologia
+productividad, universitari*, estudiante: productividad organizacion habitos motivacion
 `);
