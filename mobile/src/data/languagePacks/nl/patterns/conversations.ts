@@ -2,248 +2,258 @@ import { parseCategory } from '../../parseCategory';
 
 export const conversationPatterns = {
   reflection: parseCategory(`
+hook: Even eerlijk
+hook: Hardop gedacht
 hook: Dit houdt <me|ons> bezig
-hook: Even heel eerlijk
-hook: Even hardop denken
-hook: Iets persoonlijks tussendoor
-hook: Dit zette <me|ons> aan het denken
+hook: Even persoonlijk
+hook: Onder ons gezegd
 engage: Wie herkent dit?
 engage: Herkenbaar?
-remark: Misschien klinkt het bekend.
-share: Deel dit met wie er iets aan heeft.`),
+remark: Wie herkent dit?
+remark: <Ik ben|We zijn> vast niet de enige.
+save: Bewaar dit voor als [je|u|jullie] het nodig [hebt|hebt|hebben].
+share: Stuur dit naar iemand die dit herkent.`),
   opinion: parseCategory(`
-hook: Dit moet <me|ons> even van het hart
+hook: Eerlijk is eerlijk
 hook: Iemand moet het zeggen
-hook: Zo <denk ik|denken wij> erover
-hook: <Mijn|Onze> eerlijke mening
-hook: <Ik zeg|We zeggen> het maar gewoon
+hook: <Mijn|Onze> mening
+hook: Even recht voor z'n raap
+hook: Het hoge woord moet eruit
 engage: Eens of oneens?
 engage: Hoe [zie jij|ziet u|zien jullie] dat?
+remark: Eens of oneens?
 remark: Zo, dat is eruit.
-share: Mee eens? Deel het gerust.`),
+save: Bewaar dit voor de volgende discussie.
+share: Stuur dit naar iemand die hier iets van vindt.`),
   review: parseCategory(`
-hook: <Mijn|Onze> eerlijke mening
-hook: Dit <vond ik|vonden we> ervan
+hook: <Mijn|Ons> oordeel
+hook: Eerlijk is eerlijk
 hook: Uit eigen ervaring
-hook: Een korte recensie
 hook: Voor wie benieuwd was
+hook: Minirecensie
 engage: Wie heeft er ook een mening over?
 remark: Benieuwd wat anderen ervan vinden.
-save: Bewaar deze post voor later.
-share: Stuur dit door naar wie nog twijfelt.
-share: Deel dit met wie er iets aan heeft.`),
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die nog twijfelt.`),
   tip: parseCategory(`
-hook: Een tip om te onthouden
+hook: Tip
+hook: Handig om te weten
+hook: Onthoud deze
+hook: Uit de praktijk
 hook: Het proberen waard
 hook: Kleine moeite, groot verschil
-hook: Een tip uit de praktijk
-hook: Zo kan het ook
-hook: Dit zouden meer mensen moeten weten
-hook: Het zit in de details
 engage: Wie heeft er nog een aanvulling?
 engage: Wie doet dit al?
 soft_sell: Meer advies nodig? Stuur <me|ons> een berichtje.
-remark: Het zit vaak in de kleine dingen.
+remark: Wie doet dit al?
+remark: Aanvullingen zijn welkom.
 save: Bewaar deze tip voor later.
 save: Sla dit op voor de volgende keer.
-share: Deel dit met wie er iets aan heeft.
-share: Stuur dit door naar wie het kan gebruiken.`),
+share: Stuur dit naar iemand die deze tip kan gebruiken.
+share: Deel deze tip met {audience}.
+fallbackTag: tipvandedag`),
   fact: parseCategory(`
-hook: [Wist je|Wist u|Wisten jullie] dit al?
-hook: Dit weet niet iedereen
+hook: Weetje
+hook: [Wist je|Wist u|Wisten jullie] dit?
 hook: Zo zit het
+hook: Dit weet niet iedereen
 hook: Even uitgelegd
-hook: Een weetje tussendoor
-engage: Voor wie is dit nieuw?
+engage: Wie wist dit al?
+remark: Wie wist dit al?
 remark: Weer wat geleerd.
 save: Bewaar dit weetje voor later.
-share: Deel dit met wie het nog niet wist.`),
+share: Deel dit met iemand die van weetjes houdt.
+share: Deel dit weetje met {audience}.
+fallbackTag: wistjedat`),
   recipe: parseCategory(`
-hook: Eentje om thuis te maken
-hook: Een recept om te onthouden
-hook: Zo [maak je|maakt u|maken jullie] het zelf
-hook: Zin om zelf aan de slag te gaan?
+hook: Zelf maken?
+hook: Schort om
 hook: Uit <mijn|onze> keuken
+hook: Aan de slag
 hook: Het proberen waard
 engage: Wie gaat dit proberen?
-remark: Laat vooral weten hoe het smaakte.
+remark: Wie gaat dit maken?
+remark: Laat weten hoe het smaakte.
 save: Bewaar dit recept voor later.
-share: Stuur dit door naar een lekkerbek.`),
+share: Stuur dit naar iemand die dit voor [je|u|jullie] moet maken.
+fallbackTag: recept
+fallbackTag: zelfmaken`),
   warning: parseCategory(`
-hook: Iets om op te letten
+hook: Let op
 hook: Goed om te weten
-hook: Dit wordt snel over het hoofd gezien
+hook: Even opletten
+hook: Belangrijk
 hook: Houd hier rekening mee
-hook: Beter om dit nu te weten
-hook: Dit zouden meer mensen moeten weten
-remark: Even opletten kan veel schelen.
-save: Bewaar deze post als geheugensteuntje.
-share: Deel dit met wie er iets aan heeft.`),
+remark: Een gewaarschuwd mens telt voor twee.
+save: Bewaar dit als geheugensteuntje.
+share: Stuur dit naar iemand die dit moet weten.
+fallbackTag: letop`),
   caseStudy: parseCategory(`
-hook: Het resultaat spreekt voor zich
-hook: Een voorbeeld uit de praktijk
+hook: Uit de praktijk
 hook: Wat een verschil
-hook: Maakt het echt iets uit?
-hook: Dit leverde het op
 hook: Meten is weten
+hook: Het bewijs
+hook: Maakt het echt iets uit?
 engage: Wie heeft zoiets al eens geprobeerd?
 soft_sell: Benieuwd wat er bij [jou|u|jullie] kan? Stuur een berichtje.
-remark: Iets anders proberen loont.
+remark: Wie heeft zoiets al eens geprobeerd?
+remark: Zo zie je maar.
 save: Bewaar dit idee voor later.
-share: Deel dit met wie er iets aan heeft.`),
+share: Stuur dit naar iemand die hier ook tegenaan loopt.
+share: Deel dit met {audience}.`),
   poll: parseCategory(`
 hook: Even peilen
-hook: [Jouw|Uw|Jullie] mening telt
-hook: Tijd om te stemmen
+hook: Kies maar
 hook: Wat wordt het?
-hook: Denk even mee
+hook: Stemmen maar
 hook: Meeste stemmen gelden
-engage: Laat het weten in de reacties.
-remark: Laat het weten in de reacties.
-remark: Elke stem telt.
-share: Stuur dit door, elke mening telt.
-share: Deel dit en laat anderen meestemmen.`),
+engage: Stem in de reacties.
+remark: Stem in de reacties.
+remark: <Ik ben|We zijn> benieuwd wat het wordt.
+save: Bewaar dit en kijk later wat er wint.
+share: Stuur dit door en kijk wie hetzelfde kiest.
+share: Stuur dit naar {audience}.`),
   adviceRequest: parseCategory(`
-hook: Wie denkt er even mee?
-hook: <Ik kan|We kunnen> wel wat hulp gebruiken
+hook: Hulp gevraagd
+hook: Wie denkt er mee?
 hook: Tijd voor een hulplijn
+hook: Durf te vragen
 hook: Iemand weet dit vast
-hook: Samen weten we meer
-engage: Alle suggesties zijn welkom in de reacties.
-remark: Alle suggesties zijn welkom.
-save: Bewaar deze post om de reacties terug te lezen.
-share: Stuur dit door naar wie het kan weten.`),
+engage: Alle tips zijn welkom.
+remark: Alle tips zijn welkom.
+save: Bewaar dit om de tips terug te lezen.
+share: Stuur dit naar iemand die er verstand van heeft.
+share: [Ken je|Kent u|Kennen jullie] {audience}? Stuur dit door.
+fallbackTag: durftevragen`),
   question: parseCategory(`
-hook: Even uit nieuwsgierigheid
 hook: Vertel eens
-hook: Dit <vraag ik me|vragen we ons> af
-hook: ~Eerlijk zeggen
+hook: Vraagje
+hook: Even uit nieuwsgierigheid
+hook: Eerlijk zeggen
+hook: Nu <ben ik|zijn we> benieuwd
 engage: Laat het weten in de reacties.
 remark: Laat het weten in de reacties.
-remark: <Ik hoor|We horen> het graag.
-save: Bewaar deze post om de reacties terug te lezen.
+remark: <Ik ben|We zijn> benieuwd.
+save: Bewaar dit om de antwoorden terug te lezen.
 share: Stuur dit door en vergelijk de antwoorden.
-share: Deel deze vraag gerust.`),
+share: Stuur deze vraag door naar {audience}.`),
   quiz: parseCategory(`
-hook: Tijd voor een quizvraag
-hook: Wie weet het?
 hook: Raad eens
-hook: Wie heeft het als eerste goed?
-hook: ~Niet spieken
+hook: Quizvraag
+hook: Wie weet het?
+hook: Voor de kenners
+hook: Niet spieken
 engage: Doe een gok in de reacties.
 remark: Doe een gok in de reacties.
 remark: Gokken mag ook.
-share: Stuur dit door en laat anderen meeraden.`),
+save: Bewaar dit en kijk later wie het goed had.
+share: Stuur dit naar iemand die altijd alles weet.
+share: Stuur deze vraag door naar {audience}.
+fallbackTag: quiz`),
   openTopic: parseCategory(`
-hook: Laten we het hier eens over hebben
 hook: Vraag maar raak
-hook: Ook benieuwd?
-hook: Altijd al willen weten?
-hook: Vragen hierover?
-hook: Hier valt veel over te zeggen
 hook: Praat mee
-hook: Een onderwerp dat aandacht verdient
+hook: Vragen zijn welkom
+hook: Altijd al willen weten?
 hook: Kom maar op met die vragen
-hook: Tijd voor een vragenrondje
-hook: Wie is hier ook mee bezig?
-hook: Even ervaringen uitwisselen
-remark: Wat [wil je|wilt u|willen jullie] hierover weten? Vraag het in de reacties, dan <geef ik|geven we> antwoord.
+remark: Wat [wil je|wilt u|willen jullie] hierover weten? Vraag het in de reacties.
 remark: Vragen hierover? <Ik beantwoord|We beantwoorden> ze graag.
-save: Bewaar deze post om later terug te lezen.
-share: Stuur dit door naar wie ook benieuwd is.`),
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die zich dit ook afvraagt.
+share: Deel dit met {audience}.`),
   topic: parseCategory(`
-hook: Dit verdient een post
 hook: Even uitgelicht
-engage: Wat is [jouw|uw|jullie] ervaring hiermee? Laat het weten in de reacties.
+hook: Voor de liefhebbers
+engage: Wat is [jouw|uw|jullie] ervaring hiermee?
 soft_sell: Meer weten? Stuur even een berichtje.
 teach: Vragen hierover? Stel ze in de reacties.
 remark: Daar <raak ik|raken we> niet snel over uitgepraat.
-save: Bewaar deze post voor later.
-share: Stuur dit gerust door.`),
+save: Bewaar dit voor later.
+share: Stuur dit naar een liefhebber.
+share: Stuur dit naar {audience}.`),
   thought: parseCategory(`
-hook: Zomaar een gedachte
-hook: Dit <wil ik|willen we> even kwijt
+hook: Even eerlijk
 hook: Zo <zie ik|zien wij> het
-hook: Even heel eerlijk
-hook: Dit houdt <me|ons> bezig
-hook: Voor wat het waard is
-hook: Laten we het hier eens over hebben
+hook: Hardop gedacht
 hook: Stof tot nadenken
-hook: Een paar eerlijke woorden
-hook: Dit mag ook eens gezegd worden
+hook: Voor wat het waard is
 hook: Zonder omwegen
-hook: <Mijn|Onze> kijk erop
+hook: Eerlijk is eerlijk
+hook: Even tussen ons
 engage: Hoe [zie jij|ziet u|zien jullie] dat?
+remark: Hoe [zie jij|ziet u|zien jullie] dat?
 remark: Benieuwd hoe anderen daarover denken.
-share: Herkenbaar? Deel het gerust.`),
+share: Stuur dit naar iemand die hier iets van vindt.
+fallbackTag: gedachten
+fallbackTag: eerlijkiseerlijk
+fallbackTag: stoftotnadenken`),
   advice: parseCategory(`
 hook: Goed om te weten
-hook: Eentje om te onthouden
+hook: Onthoud deze
 hook: Uit de praktijk
-hook: Dit komt nog eens van pas
-hook: Het zit in de details
 hook: Voor wie het nog niet wist
-hook: Dit maakt verschil
-hook: Het onthouden waard
-hook: Handig om te weten
-hook: Voor wie hier ook mee bezig is
-hook: Dit <geef ik|geven we> graag mee
-hook: Weer een beetje wijzer
-engage: Wat [vind jij|vindt u|vinden jullie]?
-remark: Vragen hierover zijn altijd welkom.
-save: Bewaar deze post voor later.
-share: Deel dit met wie er iets aan heeft.`),
+hook: Dit komt nog van pas
+hook: Weer wat wijzer
+hook: Even opfrissen
+hook: Voor in het achterhoofd
+engage: Wie wist dit al?
+remark: Wie wist dit al?
+remark: Vragen hierover zijn welkom.
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die er iets aan heeft.
+share: Deel dit met {audience}.
+fallbackTag: tips
+fallbackTag: goedomteweten
+fallbackTag: handig`),
   request: parseCategory(`
-hook: Even een vraagje
+hook: Vraagje
 hook: <Ik ben|We zijn> benieuwd
-hook: Een vraag voor [jou|u|jullie]
 hook: [Zeg|Zegt u] het maar
-hook: Even tijd voor een vraag?
 hook: Praat mee
-hook: Een vraag tussendoor
 hook: Laat maar horen
 hook: Even rondvragen
-hook: <Ik ben|We zijn> een en al oor
-hook: Het woord is aan [jou|u|jullie]
 hook: Wie bijt het spits af?
 engage: Laat het weten in de reacties.
 remark: Laat het weten in de reacties.
-remark: <Ik hoor|We horen> het graag.
-save: Bewaar deze post om de reacties terug te lezen.
-share: Deel deze vraag gerust.
-share: Stuur dit door en laat anderen meedenken.`),
+remark: <Ik ben|We zijn> benieuwd.
+save: Bewaar dit om de antwoorden terug te lezen.
+share: Stuur dit naar iemand die hier iets van vindt.
+share: Stuur deze vraag door naar {audience}.
+fallbackTag: vraagje
+fallbackTag: vraagvandedag
+fallbackTag: praatmee`),
   everyday: parseCategory(`
 hook: Even tussendoor
+hook: Ondertussen hier
 hook: Even onder ons
-hook: Ondertussen bij <mij|ons>
-hook: Dit houdt <me|ons> bezig
+hook: Trouwens
+hook: [Moet je|Moet u|Moeten jullie] horen
 hook: Even bijpraten
-hook: Uit het leven gegrepen
-hook: Een kijkje in <mijn|onze> wereld
 hook: Voor <ik het vergeet|we het vergeten>
-hook: Nog even dit
-hook: Voor wie hier graag meeleest
 hook: Even een scrolpauze
+hook: Nog even dit
 hook: Nu we hier toch zijn
+hook: Kort en krachtig
+hook: Even dit
 engage: Wat [vind jij|vindt u|vinden jullie]?
-remark: Benieuwd wat [je ervan vindt|u ervan vindt|jullie ervan vinden].
-remark: Dat <wilde ik|wilden we> even vertellen.
-save: Bewaar deze post voor later.
-share: Deel dit gerust.
-share: Stuur dit gerust door.`),
+remark: Wat [vind jij|vindt u|vinden jullie]?
+remark: Benieuwd naar de reacties.
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die dit moet zien.
+share: Stuur dit naar {audience}.`),
   any: parseCategory(`
-hook: Dit <wil ik|willen we> even vertellen
-hook: Dit speelt er bij <mij|ons>
-hook: Dit houdt <me|ons> bezig
-hook: <Ik heb|We hebben> iets te vertellen
-hook: Voor iedereen die hier meeleest
-hook: Voor wie het nog niet wist
-hook: Nieuws van <mijn|onze> kant
-hook: Dit <wil ik|willen we> even kwijt
-hook: <Ik praat|We praten> [je|u|jullie] even bij
+hook: Even dit
+hook: Ondertussen hier
+hook: Even bijpraten
+hook: Korte update
+hook: Van <mijn|onze> kant
+hook: Voor wie meeleest
 hook: Lees even mee
-hook: Dit <vertel ik|vertellen we> liever zelf
-hook: Van <mij|ons> aan [jou|u|jullie]
-remark: Dat <wilde ik|wilden we> even vertellen.
-share: Deel dit gerust.`),
+hook: Het zit zo
+hook: Voor wie het nog niet wist
+hook: Even laten weten
+hook: Kort gezegd
+hook: Zo staat het ervoor
+remark: Reageren mag altijd.
+share: Stuur dit naar iemand die dit wil weten.`),
 };

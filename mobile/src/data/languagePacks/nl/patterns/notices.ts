@@ -3,89 +3,100 @@ import { parseCategory } from '../../parseCategory';
 export const noticePatterns = {
   notice: parseCategory(`
 hook: Goed om te weten
-hook: Even iets praktisch
+hook: Even praktisch
+hook: Ter info
+hook: Let op
 hook: Even een seintje
-hook: Voor wie het zich afvroeg
-hook: Om rekening mee te houden
 remark: Vragen? <Ik hoor|We horen> het graag.
 save: Bewaar dit bericht voor de zekerheid.
-share: Deel dit met wie het moet weten.`),
+share: Stuur dit naar iemand die dit moet weten.`),
   vacation: parseCategory(`
 hook: Even ertussenuit
 hook: Handig voor de planning
 hook: Tijd voor een pauze
-hook: Alvast voor in de agenda
+hook: Noteer maar vast
+hook: Goed om te weten
 remark: Graag tot daarna.
 save: Bewaar dit bericht als geheugensteuntje.
-share: Deel dit met wie het moet weten.`),
+share: Stuur dit naar iemand die dit moet weten.
+fallbackTag: vakantie`),
   priceRise: parseCategory(`
 hook: Even over de prijzen
-hook: Hier <ben ik|zijn we> graag open over
+hook: Open kaart
 hook: Zodat het geen verrassing is
-hook: Er verandert iets aan de prijzen
+hook: Goed om te weten
+hook: Eerlijk is eerlijk
 story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
 save: Bewaar dit bericht om het terug te lezen.
-share: Deel dit met wie het moet weten.`),
+share: Stuur dit naar iemand die dit moet weten.`),
   disruption: parseCategory(`
-hook: Het loopt even anders
-hook: Helaas zit het even tegen
-hook: Even anders dan gepland
+hook: Let op
+hook: Helaas
+hook: Anders dan gepland
+hook: Het zit even tegen
+hook: Even een seintje
 story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
 remark: Sorry voor het ongemak.
-share: Deel dit met wie het moet weten.
-share: Deel dit, dan weten anderen het ook.`),
+share: Stuur dit naar iemand die dit moet weten.`),
   recall: parseCategory(`
-hook: Het loopt even anders
-hook: Helaas zit het even tegen
-hook: Even anders dan gepland
-story: Bedankt voor [je|uw|jullie] begrip.
-remark: Bedankt voor [je|uw|jullie] begrip.
-remark: Sorry voor het ongemak.
-share: Deel dit met wie het moet weten.
-share: Deel dit, dan weten anderen het ook.`),
+hook: Belangrijk
+hook: Let op
+hook: Terugroepactie
+hook: Belangrijke veiligheidswaarschuwing
+hook: Controleer dit [alsjeblieft|alstublieft]
+remark: Neem bij twijfel contact met <me|ons> op.
+save: Bewaar dit bericht en controleer [je|uw|jullie] aankoop.
+share: Stuur dit naar iedereen die dit in huis kan hebben.
+fallbackTag: terugroepactie
+fallbackTag: productveiligheid`),
   apology: parseCategory(`
 hook: Dit <had ik|hadden we> graag anders gezien
-hook: Even een woordje uitleg
+hook: Even rechtzetten
+hook: Eerlijk is eerlijk
 hook: Dit <vind ik|vinden we> erg vervelend
-hook: Het liep anders dan gehoopt
+hook: Een woordje uitleg
 story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
-share: Deel dit met wie het moet weten.`),
+share: Stuur dit naar iemand die dit moet weten.`),
   setback: parseCategory(`
-hook: Dit is even slikken
+hook: Even slikken
+hook: Balen
 hook: Soms zit het tegen
-hook: Dit <had ik|hadden we> liever niet geschreven
-hook: Niet elke dag is een goede dag
-hook: Dit valt zwaar tegen
+hook: Een flinke tegenvaller
+hook: Minder leuk nieuws
 remark: Dat moet even bezinken.
-share: Dit bericht mag gedeeld worden.`),
+share: Deel dit met wie meeleeft.`),
   farewell: parseCategory(`
 hook: Het einde van een hoofdstuk
-hook: Afscheid nemen is nooit makkelijk
-hook: Dit <wil ik|willen we> graag zelf vertellen
-hook: Tijd om een bladzijde om te slaan
+hook: Tijd voor afscheid
+hook: Aan alles komt een eind
+hook: Met gemengde gevoelens
+hook: Het hoge woord moet eruit
 remark: Dat zal wennen zijn.
-share: Deel dit met wie het zou willen weten.`),
+share: Deel dit met wie het nog niet weet.
+fallbackTag: afscheid`),
   appeal: parseCategory(`
-hook: Alle hulp is welkom
-hook: Wie kan er helpen?
+hook: Hulp gevraagd
+hook: Wie kan helpen?
+hook: Dringende oproep
 hook: Lees dit [alsjeblieft|alstublieft] even
-hook: <Ik heb|We hebben> hulp nodig
+hook: Alle hulp is welkom
 hook: Scrol hier niet voorbij
-hook: Een dringende oproep
-hook: Help [alsjeblieft|alstublieft] mee
-hook: [Jouw|Uw|Jullie] hulp kan het verschil maken
 remark: Alvast heel erg bedankt.
-share: Delen helpt enorm.
-share: Deel dit [alsjeblieft|alstublieft] zoveel mogelijk.`),
+share: Deel dit, zodat het de juiste mensen bereikt.
+fallbackTag: oproep
+fallbackTag: helpmee
+fallbackTag: hulpgevraagd`),
   hardship: parseCategory(`
 hook: Een moeilijk bericht
+hook: Even persoonlijk
 hook: Dit is niet makkelijk om te schrijven
-hook: Het is een zware tijd
+hook: Een zware tijd
+hook: Eerlijk gezegd
 remark: Het is even heel veel.
-share: Dit bericht mag gedeeld worden.`),
+share: Deel dit met wie meeleeft.`),
   mourning: parseCategory(`
 hook: Verdrietig nieuws
 hook: Met pijn in het hart
@@ -94,43 +105,50 @@ hook: Een zwaar afscheid
 hook: In liefdevolle herinnering
 hook: Met groot verdriet
 remark: Woorden schieten tekort.
-share: Een herinnering delen mag altijd.
-share: Dit bericht mag gedeeld worden.`),
+share: Deel een herinnering als [je|u|jullie] dat [wilt|wilt|willen].
+fallbackTag: inmemoriam
+fallbackTag: herinnering`),
   mishap: parseCategory(`
 hook: Minder leuk nieuws
-hook: Het liep anders dan gehoopt
-hook: Helaas geen goed nieuws
+hook: Helaas
+hook: Anders dan gehoopt
 hook: Dit <had ik|hadden we> graag anders gezien
 remark: Het is helaas niet anders.
-share: Delen mag.`),
+share: Stuur dit naar iemand die dit moet weten.`),
   sadNews: parseCategory(`
 hook: Geen makkelijk bericht
 hook: Dit valt <me|ons> zwaar
 hook: <Ik had|We hadden> liever ander nieuws gebracht
 hook: Het is zoeken naar woorden
 remark: Bedankt voor het meeleven.
-share: Dit bericht mag gedeeld worden.`),
+share: Deel dit met wie meeleeft.
+fallbackTag: persoonlijk
+fallbackTag: moeilijketijd`),
   announcement: parseCategory(`
-hook: Even een seintje
+hook: Let op
 hook: Goed om te weten
-hook: Even laten weten
-hook: Graag even aandacht hiervoor
+hook: Ter info
+hook: Even een seintje
 hook: Om rekening mee te houden
-remark: Bedankt voor [je|uw|jullie] begrip.
-share: Deel dit met wie het moet weten.`),
+remark: Vragen? <Ik hoor|We horen> het graag.
+save: Bewaar dit bericht voor de zekerheid.
+share: Stuur dit naar iemand die dit moet weten.
+fallbackTag: mededeling
+fallbackTag: goedomteweten
+fallbackTag: update`),
   serious: parseCategory(`
-hook: Dit <wil ik|willen we> laten weten
-hook: Dit speelt er bij <mij|ons>
-hook: <Ik moet|We moeten> iets vertellen
+hook: Een update
+hook: Even dit
 hook: Voor wie het nog niet wist
-hook: Dit <vertel ik|vertellen we> liever zelf
-hook: Nieuws van <mijn|onze> kant
-hook: Voor iedereen die hier meeleest
 hook: Zo staat het ervoor
-hook: Neem even de tijd om dit te lezen
-hook: Hier <ben ik|zijn we> graag open over
+hook: Even laten weten
+hook: Nieuws van <mijn|onze> kant
+hook: Voor wie meeleest
+hook: Het zit zo
 hook: Een bericht van <mij|ons>
+hook: Lees dit even
+hook: Open kaart
 hook: Zodat iedereen het weet
 remark: Dan [ben je|bent u|zijn jullie] op de hoogte.
-share: Deel dit met wie het zou willen weten.`),
+share: Deel dit met wie het nog niet weet.`),
 };

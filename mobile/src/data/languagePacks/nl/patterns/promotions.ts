@@ -2,248 +2,239 @@ import { parseCategory } from '../../parseCategory';
 
 export const promotionPatterns = {
   offer: parseCategory(`
-hook: Dat is mooi meegenomen
+hook: Actie
+hook: Mooi meegenomen
 hook: Goed nieuws voor de portemonnee
-hook: Tijd voor een mooie actie
 hook: Zin in een voordeeltje?
-hook: Daar zegt niemand nee tegen
+hook: Meevaller
 hook: Zonde om te laten liggen
-hook: ~Even een meevaller tussendoor
 engage: Wie gaat ervoor?
 engage: Wie <maak ik|maken we> hier blij mee?
-soft_sell: Een mooi moment om de knoop door te hakken.
-soft_sell: Vragen? Stuur even een berichtje.
-remark: Een mooi moment om de knoop door te hakken.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar wie hier blij van wordt.
-share: Deel de actie gerust.
+soft_sell: Pak die kans.
+remark: Dat is mooi meegenomen.
+save: Bewaar dit, zodat [je|u|jullie] de actie niet [vergeet|vergeet|vergeten].
+share: Stuur dit naar iemand die van een koopje houdt.
+share: Deel deze actie met {audience}.
 tag: aanbieding`),
   launch: parseCategory(`
-hook: Tijd voor iets nieuws
+hook: Nieuw
 hook: Het is zover
-hook: <Ik heb|We hebben> leuk nieuws
-hook: Eindelijk <mag ik|mogen we> het vertellen
+hook: Leuk nieuws
+hook: Primeur
+hook: Tromgeroffel
 hook: Hier <heb ik|hebben we> naar uitgekeken
-hook: Een kleine primeur
-hook: ~Tromgeroffel, graag
 engage: Wat [vind je|vindt u|vinden jullie] ervan?
-soft_sell: Meer weten? Stuur even een berichtje.
 soft_sell: Benieuwd wat [je ervan vindt|u ervan vindt|jullie ervan vinden].
 story: <Ik ben|We zijn> er heel blij mee.
 teach: Vragen? Stel ze in de reacties.
+remark: Wat [vind je|vindt u|vinden jullie] ervan?
 remark: <Ik ben|We zijn> er heel blij mee.
-save: Bewaar deze post alvast.
-share: Deel het nieuws gerust.
-share: Stuur dit door naar wie hier blij van wordt.`),
+save: Bewaar dit alvast.
+share: Stuur dit naar iemand die hier blij van wordt.
+share: Deel het nieuws met {audience}.
+fallbackTag: nieuw`),
   restock: parseCategory(`
-hook: Het wachten is voorbij
+hook: Goed nieuws
 hook: Terug van weggeweest
-hook: Goed nieuws voor de liefhebbers
+hook: Het wachten is voorbij
+hook: Voor de liefhebbers
 hook: Wie zat hierop te wachten?
-hook: Vorige keer misgegrepen?
-hook: Kijk eens wat er weer is
 engage: Wie wordt hier blij van?
-soft_sell: Voor wie erop zat te wachten: dit is het moment.
+soft_sell: Dit is [je|uw|jullie] kans.
 story: Daar <word ik|worden we> zelf ook blij van.
+remark: Wie zat hierop te wachten?
 remark: Daar <word ik|worden we> zelf ook blij van.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar een liefhebber.
-share: Deel dit met wie erop zat te wachten.`),
+save: Bewaar dit als geheugensteuntje.
+share: Stuur dit naar iemand die erop zat te wachten.
+share: Deel het nieuws met {audience}.`),
   lastChance: parseCategory(`
-hook: Wacht niet te lang
 hook: Nu kan het nog
+hook: Wacht niet te lang
 hook: Nog aan het twijfelen?
 hook: Even een seintje
 hook: Voor de late beslissers
-hook: Zonde om net te laat te zijn
 engage: Wie is er nog op tijd bij?
-soft_sell: Het zou zonde zijn om het net te missen.
-remark: Het zou zonde zijn om het net te missen.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar wie nog twijfelt.
-share: Deel dit nu het nog kan.`),
+soft_sell: Wees er op tijd bij.
+remark: Wees er op tijd bij.
+save: Bewaar dit als geheugensteuntje.
+share: Stuur dit naar iemand die nog twijfelt.
+share: Stuur dit snel naar {audience}.`),
   product: parseCategory(`
-hook: Even uitgelicht
-hook: Eentje om te onthouden
+hook: Aanrader
 hook: Al gezien?
-hook: Misschien net wat [je zoekt|u zoekt|jullie zoeken]
-hook: Deze mag even in de schijnwerpers
+hook: Even uitgelicht
+hook: Voor de liefhebbers
+hook: Iets voor [jou|u|jullie]?
 engage: Klinkt dat goed?
 engage: Wie <maak ik|maken we> hier blij mee?
-soft_sell: Meer weten? Stuur even een berichtje.
-remark: Meer weten? Stuur even een berichtje.
-save: Bewaar deze post voor later.
-share: Stuur dit door naar wie dit zoekt.
-share: Delen mag altijd.`),
+soft_sell: Iets voor [jou|u|jullie]?
+remark: Wie <maak ik|maken we> hier blij mee?
+remark: Vragen? Stuur een berichtje.
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die hier blij van wordt.
+share: Stuur dit naar {audience}.`),
   listing: parseCategory(`
-hook: Wordt dit de plek?
-hook: Nog op zoek naar de juiste plek?
+hook: Wordt dit 'm?
+hook: Even binnenkijken?
+hook: Nog op zoek?
 hook: Een bezichtiging waard
 hook: Toe aan een nieuwe plek?
-hook: Misschien stopt de zoektocht hier
-hook: Even binnenkijken?
-hook: Wie ziet zichzelf hier al zitten?
-hook: Kom eens een kijkje nemen
 engage: Zou dit iets voor [jou|u|jullie] zijn?
 soft_sell: Interesse? Stuur <me|ons> een bericht.
 remark: Interesse? Stuur <me|ons> een bericht.
 save: Bewaar deze post om rustig terug te kijken.
-share: Stuur dit door naar wie nog zoekt.
-share: Deel dit met iemand bij wie dit past.`),
+share: Stuur dit naar iemand die nog zoekt.
+fallbackTag: wonen`),
   booking: parseCategory(`
 hook: Er is nog plek
 hook: Zullen we iets inplannen?
-hook: Er is ruimte in de agenda
-hook: Nog niets vastgelegd?
-hook: Op zoek naar een plekje?
+hook: Ruimte in de agenda
+hook: Nog niets geboekt?
 hook: Wie het eerst komt, het eerst maalt
-hook: Een goed moment om te boeken
 engage: Wie <mag ik|mogen we> noteren?
 soft_sell: Stuur een berichtje, dan <regel ik|regelen we> het.
 remark: Stuur een berichtje, dan <regel ik|regelen we> het.
 remark: Van harte welkom.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar wie nog zoekt.
-share: Deel dit met wie nog een plekje zoekt.`),
+save: Bewaar dit als geheugensteuntje.
+share: Stuur dit naar iemand die nog een plekje zoekt.`),
   course: parseCategory(`
-hook: Zin om mee te doen?
-hook: Altijd al eens willen proberen?
-hook: Een goed plan voor in de agenda
-hook: Zin om iets nieuws te proberen?
+hook: [Doe je|Doet u|Doen jullie] mee?
+hook: Altijd al willen proberen?
+hook: Voor in de agenda
+hook: Zin in iets nieuws?
 hook: Kom het zelf ervaren
 engage: Wie is erbij?
 engage: Wie heeft er zin in?
 soft_sell: Aanmelden? Stuur <me|ons> een berichtje.
 story: <Ik kijk|We kijken> er nu al naar uit.
 remark: <Ik kijk|We kijken> er nu al naar uit.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar wie mee wil doen.
-share: Stuur dit door naar wie interesse kan hebben.`),
+save: Bewaar dit, dan [heb je|hebt u|hebben jullie] de info bij de hand.
+share: Stuur dit naar iemand die mee moet.
+share: Stuur dit naar {audience} en kom samen.`),
   event: parseCategory(`
-hook: Eentje voor in de agenda
+hook: Voor in de agenda
 hook: Al plannen?
+hook: [Kom je|Komt u|Komen jullie] ook?
+hook: Noteer maar vast
 hook: Iets om naar uit te kijken
-hook: Hier [wil je|wilt u|willen jullie] bij zijn
-hook: Houd de agenda maar vrij
 engage: Wie is er van de partij?
-soft_sell: Hopelijk tot dan.
+soft_sell: Tot dan!
 story: <Ik heb|We hebben> er zin in.
-remark: Hopelijk tot dan.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar wie erbij moet zijn.
-share: Deel dit met wie ook wil komen.`),
+remark: Wie is erbij?
+remark: Tot dan!
+save: Bewaar dit, dan [heb je|hebt u|hebben jullie] de info bij de hand.
+share: Stuur dit naar iemand die mee moet.
+share: Stuur dit naar {audience} en kom samen.`),
   giveaway: parseCategory(`
-hook: Tijd voor een winactie
+hook: Winactie
+hook: Kans maken?
 hook: Er valt iets te winnen
 hook: Wie wordt de gelukkige?
 hook: Waag een kansje
-hook: Iemand moet winnen
-hook: Zin om iets te winnen?
 engage: Wie doet er mee?
-soft_sell: Veel succes allemaal.
-remark: Veel succes allemaal.
-save: Bewaar deze post en doe op tijd mee.
-share: Stuur dit door naar wie ook wil winnen.
-share: Deel de actie gerust.`),
+soft_sell: Succes!
+remark: Succes!
+save: Bewaar dit en doe op tijd mee.
+share: Stuur dit naar iemand die ook wil winnen.
+share: Deel deze winactie met {audience}.
+fallbackTag: winactie`),
   invitation: parseCategory(`
-hook: Pak de agenda er maar bij
+hook: Pak de agenda erbij
 hook: [Ben je|Bent u|Zijn jullie] erbij?
-hook: Van harte uitgenodigd
-hook: Iets om naar uit te kijken
-hook: Noteer het alvast
+hook: Van harte welkom
+hook: Noteer maar vast
 hook: Samen is het leuker
 engage: Wie is er van de partij?
-soft_sell: Hopelijk tot dan.
-remark: Hopelijk tot dan.
-save: Bewaar deze post als geheugensteuntje.
-share: Stuur dit door naar wie erbij moet zijn.`),
+soft_sell: Tot dan!
+remark: Wie is erbij?
+remark: Tot dan!
+save: Bewaar dit, dan [heb je|hebt u|hebben jullie] de info bij de hand.
+share: Stuur dit naar iemand die mee moet.
+share: Stuur dit naar {audience} en kom samen.
+fallbackTag: uitje
+fallbackTag: uittip
+fallbackTag: eropuit`),
   goods: parseCategory(`
-hook: Eentje voor op het lijstje
-hook: Even uitgelicht
-hook: Hier <maak ik|maken we> vast iemand blij mee
+hook: Voor op het lijstje
 hook: Al gezien?
+hook: Voor de liefhebbers
+hook: Even uitgelicht
 engage: Wat [vind je|vindt u|vinden jullie] ervan?
-remark: Meer weten? Stuur even een berichtje.
-remark: Vragen zijn altijd welkom.
-save: Bewaar deze post voor later.
-share: Stuur dit door naar wie hier blij van wordt.
-share: Delen mag altijd.`),
+remark: Wie <maak ik|maken we> hier blij mee?
+remark: Vragen? Stuur een berichtje.
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die hier blij van wordt.
+share: Stuur dit naar {audience}.`),
   promotion: parseCategory(`
-hook: Misschien iets voor [jou|u|jullie]?
+hook: Iets voor [jou|u|jullie]?
 hook: Al gehoord?
-hook: Dit [wil je|wilt u|willen jullie] niet missen
-hook: Voor wie het nog niet wist
-hook: Hoe klinkt dit?
+hook: Niet te missen
 hook: Even een seintje
-hook: Goed om te weten
-hook: Eentje om te onthouden
-hook: Voor wie het gemist heeft
-hook: <Ik heb|We hebben> iets voor [je|u|jullie]
+hook: Hoe klinkt dit?
 hook: Zegt het voort
-hook: Het overwegen waard
+hook: Goed om te weten
+hook: Voor wie het gemist heeft
 engage: Wie heeft er interesse?
 soft_sell: Vragen? Stuur even een berichtje.
-remark: Vragen? Stuur even een berichtje.
-remark: Vragen zijn altijd welkom.
-save: Bewaar deze post voor later.
-share: Stuur dit door naar wie interesse kan hebben.
-share: Delen mag altijd.`),
+remark: Iets voor [jou|u|jullie]?
+remark: Vragen zijn welkom.
+save: Bewaar dit voor later.
+share: Stuur dit naar iemand die dit niet mag missen.
+share: Stuur dit naar {audience}.
+fallbackTag: steunlokaal
+fallbackTag: kleineondernemer
+fallbackTag: lokaalondernemen`),
   newContent: parseCategory(`
 hook: Vers van de pers
 hook: Even tijd over?
-hook: Er staat iets nieuws klaar
-hook: Hier <heb ik|hebben we> aan gewerkt
-hook: Eentje voor in de pauze
-hook: Voor wie het gemist heeft
+hook: Net uit
+hook: Voor in de pauze
 hook: Ga er even voor zitten
-hook: Voor een rustig moment
-hook: Nieuw van <mijn|onze> hand
-hook: Pak er iets te drinken bij
-hook: Voor [jou|u|jullie] gemaakt
-hook: Al helemaal bij?
+hook: Voor wie het gemist heeft
+hook: Pak er wat te drinken bij
 engage: Benieuwd wat [je ervan vindt|u ervan vindt|jullie ervan vinden].
 remark: Benieuwd wat [je ervan vindt|u ervan vindt|jullie ervan vinden].
 save: Nu geen tijd? Bewaar dit voor later.
-share: Deel dit met wie het ook boeiend vindt.`),
+share: Stuur dit naar iemand die dit niet mag missen.
+share: Deel dit met {audience}.`),
   hiring: parseCategory(`
-hook: <Ik zoek|We zoeken> versterking
-hook: Wie komt <mij|ons> versterken?
-hook: Toe aan een nieuwe werkplek?
+hook: Versterking gezocht
+hook: Toe aan iets nieuws?
+hook: Vacature
 hook: Er is plek in het team
 hook: Kom bij <mij|ons> werken
-hook: Wie wordt <mijn|onze> nieuwe collega?
 engage: Interesse? Stuur <me|ons> een bericht.
 soft_sell: Interesse? Stuur <me|ons> een bericht.
 remark: <Ik maak|We maken> graag kennis.
-save: Bewaar deze post om er rustig over na te denken.
+save: Interesse? Bewaar deze vacature.
 share: Iemand in gedachten? Stuur dit door.
-share: Delen helpt enorm.
-tag: vacature`),
+share: Deel dit met iemand die hier zou passen.
+tag: vacature
+fallbackTag: werkenbij
+fallbackTag: collegagezocht`),
   callout: parseCategory(`
-hook: Even een oproepje
+hook: Oproepje
 hook: Wie o wie?
 hook: Vragen staat vrij
-hook: Hopelijk bereikt dit de juiste mensen
-engage: Stuur <me|ons> vooral een berichtje.
-soft_sell: Stuur <me|ons> vooral een berichtje.
+hook: Wie helpt?
+hook: Zegt het voort
+engage: Stuur <me|ons> een berichtje.
+soft_sell: Stuur <me|ons> een berichtje.
+remark: Stuur <me|ons> een berichtje.
 remark: <Ik hoor|We horen> het graag.
-save: Bewaar deze post om er later op terug te komen.
-share: Iemand in gedachten? Stuur dit door.
-share: Delen helpt enorm.`),
+save: Bewaar dit voor als [je|u|jullie] iemand [weet|weet|weten].
+share: Iemand in gedachten? Stuur dit door.`),
   recruitment: parseCategory(`
-hook: <Ik ben|We zijn> op zoek
 hook: Wie o wie?
-hook: Even een oproepje
+hook: Oproepje
 hook: Iets voor [jou|u|jullie]?
-hook: De zoektocht is begonnen
 hook: Wie kent er iemand?
 hook: Zegt het voort
 hook: Wie voelt zich geroepen?
-hook: Even rondvragen
-hook: Via via lukt het vaak het best
 hook: Wie meldt zich?
-hook: Hopelijk leest de juiste persoon dit
 remark: <Ik hoor|We horen> het graag.
 save: Interesse? Bewaar deze post.
-share: Iemand in gedachten? Stuur dit door.`),
+share: Iemand in gedachten? Stuur dit door.
+fallbackTag: gezocht
+fallbackTag: oproep`),
 };
