@@ -7,7 +7,6 @@ import { tradeProfiles } from './tradeProfiles';
 import { tradeLines } from './tradeLines';
 
 export const patterns: Patterns = {
-  // Many lines use the infinitive, because an idea's imperative may not reveal its form of address.
   categories: {
     ...promotionPatterns,
     ...momentPatterns,
@@ -17,27 +16,26 @@ export const patterns: Patterns = {
   // `{topic}` is in the nominative, so no preposition may govern it.
   topicHooks: {
     soft_sell: [
-      'Für die Merkliste: {topic}',
-      'Diesmal im Blick: {topic}',
-      'Im Mittelpunkt: {topic}',
+      'Für [dich|Sie|euch]: {topic}',
+      '<Mein|Unser> Tipp: {topic}',
+      'Schon entdeckt? {topic}',
     ],
     story: [
-      'Gerade Thema bei <mir|uns>: {topic}',
-      '{topic}: ein Kapitel für sich',
-      'Momentaufnahme: {topic}',
+      'Heute bei <mir|uns>: {topic}',
+      'Heute dreht sich alles um eins: {topic}',
+      '{topic} – ein Kapitel für sich',
     ],
-    teach: ['Kurz zum Thema: {topic}', 'Aus der Praxis: {topic}', 'Genauer hingeschaut: {topic}'],
+    teach: ['{topic}: gut zu wissen', '{topic} in der Praxis', 'Heute im Fokus: {topic}'],
     any: [
-      'Im Fokus: {topic}',
-      'Darum geht’s: {topic}',
-      'Kurz notiert: {topic}',
+      '{topic} – reden wir darüber',
+      'Thema des Tages: {topic}',
+      '{topic} – wer redet mit?',
       'Immer wieder ein Thema: {topic}',
       'Was <mich|uns> gerade beschäftigt: {topic}',
-      'Kurz vor dem Weiterscrollen: {topic}',
-      'Apropos: {topic}',
-      'Aus der Nähe betrachtet: {topic}',
-      '{topic}: ein paar Gedanken dazu',
-      'Stichwort: {topic}',
+      'Apropos {topic}',
+      '{topic} aus der Nähe',
+      'Heute im Mittelpunkt: {topic}',
+      'Stichwort {topic}',
     ],
   },
   tipLines: ['Kleiner Tipp: {tip}', 'Ein Tipp dazu: {tip}', 'Noch ein Tipp: {tip}'],
@@ -47,15 +45,12 @@ export const patterns: Patterns = {
   ],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
-    save: ['Für später speichern.', 'Gern speichern.'],
+    save: ['Für später speichern.', 'Gleich speichern.'],
     share: ['Gern weitersagen.', 'Gern teilen.'],
   },
   professionalCtas: {
-    save: ['Gern zum Nachlesen speichern.'],
-    share: [
-      '[Teile|Teilen Sie|Teilt] den Beitrag gern in [deinem|Ihrem|eurem] Netzwerk.',
-      'Gern an alle weiterleiten, für die das interessant ist.',
-    ],
+    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.'],
+    share: ['[Teile|Teilen Sie|Teilt] das mit allen, die das Thema gerade beschäftigt.'],
   },
   linkLines: ['Mehr dazu: {link}', 'Alle Infos: {link}'],
   locationLines: [
@@ -64,8 +59,30 @@ export const patterns: Patterns = {
   ],
   tradeLines,
   tradeProfiles,
-  nicheAudiences: {},
+  // An audience is in the dative and may end in a relative clause, so `{audience}` ends its sentence.
+  nicheAudiences: {
+    bakery: 'allen, die Frischgebackenes lieben',
+    cafe: 'allen, die gern ins Café gehen',
+    restaurant: 'jemandem, der gutes Essen liebt',
+    cooking: 'jemandem, der gern kocht',
+    fitness: 'jemandem, der gern trainiert',
+    yoga: 'jemandem, der Yoga liebt',
+    beauty: 'allen Beauty-Fans',
+    hair: 'allen, die schöne Haare lieben',
+    fashion: 'jemandem, der Mode liebt',
+    handmade: 'jemandem, der Handgemachtes liebt',
+    art: 'jemandem, der Kunst liebt',
+    photography: 'jemandem, der schöne Fotos liebt',
+    travel: 'jemandem mit Fernweh',
+    interior: 'allen, die gern schön wohnen',
+    plants: 'jemandem, der Pflanzen liebt',
+    pets: 'jemandem, der Tiere liebt',
+    parenting: 'anderen Eltern',
+    realEstate: 'allen Immobilieninteressierten',
+    marketing: 'jemandem, der Marketing macht',
+    books: 'einer Leseratte',
+  },
   // A derived compound would need a linking s after some nouns.
   nicheHashtags: [],
-  fallbackHashtags: ['einblicke', 'neuigkeiten', 'aktuelles', 'community', 'ineigenersache'],
+  fallbackHashtags: ['ausdemleben', 'alltag', 'update', 'momente', 'gedanken'],
 };

@@ -2,176 +2,167 @@ import { parseCategory } from '../../parseCategory';
 
 export const momentPatterns = {
   milestone: parseCategory(`
+hook: Kaum zu glauben
 hook: Ein Grund zum Feiern
-hook: Das bedeutet <mir|uns> viel
 hook: Was für ein Gefühl
-hook: Ein großer Moment für <mich|uns>
 hook: ~Bitte einmal kneifen
-hook: Ein bisschen Stolz darf sein
-hook: <Ich kann|Wir können> es selbst kaum glauben
+hook: Ein großer Moment
 engage: Wer freut sich mit?
-story: Auf alles, was noch kommt.
-remark: Es tut richtig gut, das zu schreiben.
-remark: Auf alles, was noch kommt.
-share: Mitfreuen und teilen ausdrücklich erlaubt.
-share: [Teile|Teilen Sie|Teilt] die Freude gern mit <mir|uns>.`),
+story: Das bedeutet <mir|uns> richtig viel.
+remark: Das bedeutet <mir|uns> richtig viel.
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das als kleinen Mutmacher.
+share: [Teile das und feiere|Teilen Sie das und feiern Sie|Teilt das und feiert] mit.
+fallbackTag: meilenstein`),
 
   clientWin: parseCategory(`
-hook: Das hat einen Applaus verdient
-hook: <Ich bin|Wir sind> so stolz
-hook: Dieser Erfolg gehört gefeiert
-hook: Solche Momente sind die schönsten
-hook: ~<Ich muss|Wir müssen> mal kurz angeben
-hook: Hut ab vor dieser Leistung
-hook: Einfach nur stark
-engage: Applaus gern in die Kommentare.
-story: <Ich freue mich|Wir freuen uns> riesig mit.
+hook: So stolz
+hook: Einfach stark
+hook: Applaus, bitte
+hook: Hut ab
+hook: Ein Grund zum Feiern
+engage: Wer freut sich mit?
 remark: <Ich könnte|Wir könnten> kaum stolzer sein.
-share: Gute Nachrichten darf man gern teilen.
-share: Mitfreuen und teilen ausdrücklich erlaubt.`),
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das als kleinen Mutmacher.
+share: [Teile das und feiere|Teilen Sie das und feiern Sie|Teilt das und feiert] mit.
+fallbackTag: stolz`),
 
   thanks: parseCategory(`
-hook: Das bedeutet <mir|uns> viel
-hook: Zeit für ein großes Dankeschön
-hook: Das kommt von Herzen
-hook: Was <habe ich|haben wir> für ein Glück
-hook: Manches kann man nicht oft genug sagen
+hook: Von Herzen
 hook: Einfach nur dankbar
+hook: Was für ein Glück
+hook: Das muss mal gesagt werden
+hook: Ein großes Dankeschön
 story: Das ist alles andere als selbstverständlich.
-remark: Das ist alles andere als selbstverständlich.
-remark: <Ich weiß|Wir wissen> das sehr zu schätzen.
-share: Gern teilen, damit der Dank ankommt.
-share: Dieses Dankeschön darf gern geteilt werden.`),
+remark: Das bedeutet <mir|uns> richtig viel.
+share: [Teile|Teilen Sie|Teilt] das mit allen, die dazu beigetragen haben.
+fallbackTag: danke`),
 
   introduction: parseCategory(`
 hook: <Darf ich|Dürfen wir> vorstellen?
 hook: Zeit zum Kennenlernen
-hook: Höchste Zeit für eine kleine Vorstellung
-hook: Einmal Hallo in die Runde
-hook: Eine kleine Vorstellungsrunde
+hook: Hallo in die Runde
+hook: Kurz vorgestellt
+hook: Kleine Vorstellungsrunde
 engage: [Sag|Sagen Sie|Sagt] gern Hallo in den Kommentaren.
 remark: [Sag|Sagen Sie|Sagt] gern Hallo in den Kommentaren.
-share: Gern teilen, damit alle Hallo sagen können.`),
+share: [Teile|Teilen Sie|Teilt] das, damit alle Hallo sagen können.
+fallbackTag: vorstellung`),
 
   touching: parseCategory(`
-hook: Das <vergesse ich|vergessen wir> so schnell nicht
-hook: Solche Momente bleiben
-hook: Daran <muss ich|müssen wir> immer noch denken
-hook: Geschichten, die das Leben schreibt
-hook: Einer dieser besonderen Momente
-hook: Manchmal sind es die kleinen Dinge
-hook: Das erlebt man nicht alle Tage
-hook: Eine kleine Geschichte fürs Herz
+hook: Das bleibt in Erinnerung
+hook: Was für ein Moment
+hook: Das <muss ich|müssen wir> erzählen
+hook: Eine kleine Geschichte
+hook: Fürs Herz
 engage: Wer hat so etwas auch schon erlebt?
-remark: So etwas bleibt lange in Erinnerung.
-share: [Teile|Teilen Sie|Teilt] die Geschichte gern.
-share: Solche Geschichten darf man gern teilen.`),
+remark: So etwas vergisst man nicht so schnell.
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das für graue Tage.
+share: [Schick|Schicken Sie|Schickt] das jemandem, der heute ein Lächeln braucht.`),
 
   showcase: parseCategory(`
-hook: Das <muss ich|müssen wir> einfach zeigen
 hook: Das kann sich sehen lassen
-hook: Darauf <bin ich|sind wir> ein bisschen stolz
-hook: Das hat einen eigenen Beitrag verdient
+hook: Das <muss ich|müssen wir> zeigen
+hook: ~[Schau|Schauen Sie|Schaut] mal
+hook: Ein bisschen stolz
 hook: So ist es geworden
-hook: Hier lohnt sich ein zweiter Blick
-hook: ~[Schau dir|Schauen Sie sich|Schaut euch] das an
 engage: Wie gefällt [dir|Ihnen|euch] das Ergebnis?
-engage: Was [sagst du|sagen Sie|sagt ihr] dazu?
 soft_sell: Etwas Ähnliches im Kopf? Eine Nachricht genügt.
 teach: Fragen zur Umsetzung? Gern in die Kommentare.
-remark: <Ich freue mich|Wir freuen uns> sehr über das Ergebnis.
-save: [Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag als Inspiration.
-share: Gefällt [dir|Ihnen|euch]? Dann gern teilen.`),
+remark: Na, wie gefällt es [dir|Ihnen|euch]?
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das als Inspiration.
+share: [Schick|Schicken Sie|Schickt] das {audience}.
+share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.
+fallbackTag: inspiration`),
 
   behindTheScenes: parseCategory(`
-hook: Ein Blick hinter die Kulissen
-hook: Einmal über die Schulter geschaut
-hook: So läuft das bei <mir|uns>
+hook: Hinter den Kulissen
+hook: Kleiner Einblick
+hook: Über die Schulter geschaut
 hook: Was man sonst nicht sieht
-hook: Währenddessen hinter den Kulissen
-hook: Auch das gehört dazu
-engage: Was [meinst du|meinen Sie|meint ihr] dazu?
+hook: So läuft das hier
+engage: Lust auf mehr solche Einblicke?
 teach: Fragen dazu? Gern in die Kommentare.
-remark: Von außen bekommt man davon meist wenig mit.
-share: [Teile|Teilen Sie|Teilt] den Einblick gern.
-share: Gern an alle Neugierigen weiterleiten.`),
+remark: Lust auf mehr solche Einblicke?
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das als Inspiration.
+share: [Schick|Schicken Sie|Schickt] das {audience}.
+share: [Schick|Schicken Sie|Schickt] das jemandem, der gern hinter die Kulissen schaut.
+fallbackTag: hinterdenkulissen`),
 
   funny: parseCategory(`
-hook: Das kann man sich nicht ausdenken
-hook: Langweilig wird es hier nie
+hook: Kein Witz
+hook: Der ganz normale Wahnsinn
 hook: Mitten aus dem Leben
-hook: Da hilft nur Humor
-hook: ~Der ganz normale Wahnsinn
-hook: Die besten Pointen schreibt der Alltag
-hook: Etwas zum Schmunzeln
-hook: Kein Tag ist wie der andere
-hook: ~Ja, wirklich
+hook: Langweilig wird es nie
+hook: ~Kann man sich nicht ausdenken
 engage: Wer kennt so etwas auch?
 engage: Wer kann das toppen?
-remark: Das <lasse ich|lassen wir> einfach mal so stehen.
-remark: Mehr muss man dazu nicht sagen.
-share: [Teile|Teilen Sie|Teilt] das mit allen, die etwas zum Lachen brauchen.
-share: Geschmunzelt? Dann gern teilen.`),
+remark: Wer kennt so etwas auch?
+remark: Langweilig wird es hier jedenfalls nie.
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das für graue Tage.
+share: [Schick|Schicken Sie|Schickt] das {audience}.
+share: [Schick|Schicken Sie|Schickt] das jemandem, der das kennt.
+fallbackTag: humor`),
 
   diary: parseCategory(`
-hook: Ein Moment zum Festhalten
-hook: Eine kleine Momentaufnahme
 hook: Mitten aus dem Leben
-hook: Das kommt ins Tagebuch
-hook: Ein kleiner Gruß zwischendurch
-hook: Was bei <mir|uns> so los ist
+hook: Kleiner Einblick
+hook: Fürs Tagebuch
+hook: Kurz erzählt
+hook: Momentaufnahme
 engage: Und was war bei [dir|Ihnen|euch] so los?
-remark: Manche Momente muss man einfach festhalten.
-share: [Teile|Teilen Sie|Teilt] den Moment gern.`),
+remark: Und was war bei [dir|Ihnen|euch] so los?
+share: [Schick|Schicken Sie|Schickt] das {audience}.
+share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.`),
 
   wishes: parseCategory(`
-hook: Das kommt von Herzen
-hook: Ein lieber Gruß in die Runde
-hook: Zeit für gute Wünsche
+hook: Von Herzen
+hook: Ein lieber Gruß
 hook: So viel Zeit muss sein
-hook: Ein paar liebe Worte
-hook: Ein kleiner Gruß von <mir|uns>
-hook: Mit den besten Wünschen
-hook: Das liegt <mir|uns> am Herzen
-hook: Ein Gruß darf nicht fehlen
-hook: Für gute Wünsche ist immer Zeit
 hook: Kurz und herzlich
-hook: Von ganzem Herzen
-engage: In den Kommentaren ist Platz für [deine|Ihre|eure] Grüße.
+hook: Ein paar liebe Worte
+hook: Das liegt <mir|uns> am Herzen
+hook: Das darf nicht fehlen
+engage: Wen [möchtest du|möchten Sie|möchtet ihr] heute grüßen?
 remark: Ganz herzliche Grüße von <mir|uns>.
-share: [Teile|Teilen Sie|Teilt] die guten Wünsche gern.`),
+share: [Schick|Schicken Sie|Schickt] das jemandem, an den [du gerade denkst|Sie gerade denken|ihr gerade denkt].
+fallbackTag: grüße`),
 
   work: parseCategory(`
-hook: Ein Einblick in <meine|unsere> Arbeit
-hook: Einmal über die Schulter geschaut
-hook: Damit <verbringe ich meine|verbringen wir unsere> Zeit
-hook: Lust auf einen kleinen Einblick?
-engage: Was [sagst du|sagen Sie|sagt ihr] dazu?
+hook: Kleiner Einblick
+hook: Über die Schulter geschaut
+hook: Mit Herzblut
+engage: Na, was [sagst du|sagen Sie|sagt ihr]?
 remark: Da steckt viel Herzblut drin.
-share: [Teile|Teilen Sie|Teilt] den Einblick gern.`),
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das als Inspiration.
+share: [Schick|Schicken Sie|Schickt] das {audience}.
+share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.
+fallbackTag: herzblut
+fallbackTag: leidenschaft
+fallbackTag: projekt`),
 
   goodNews: parseCategory(`
-hook: Das freut <mich|uns> einfach
-hook: Zu schön, um es nicht zu erzählen
-hook: Ein Grund zum Lächeln
+hook: Wie schön
+hook: Was für eine Freude
 hook: So etwas tut gut
-remark: <Ich freue mich|Wir freuen uns> sehr darüber.
-share: Schönes darf man gern teilen.`),
+hook: Ein Grund zum Lächeln
+remark: Das bedeutet <mir|uns> richtig viel.
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das für graue Tage.
+share: [Schick|Schicken Sie|Schickt] das jemandem, der heute ein Lächeln braucht.
+fallbackTag: dankbar
+fallbackTag: glücksmomente
+fallbackTag: freude`),
 
   moment: parseCategory(`
 hook: Mitten aus dem Leben
+hook: Das <muss ich|müssen wir> erzählen
+hook: Fürs Tagebuch
 hook: Einer dieser Momente
-hook: Kein Tag ist wie der andere
-hook: Geschichten, die der Alltag schreibt
-hook: Das kommt ins Tagebuch
-hook: Langweilig wird es hier nie
-hook: Was bei <mir|uns> so los ist
-hook: Das <kann ich|können wir> nicht für <mich|uns> behalten
-hook: Eine kleine Momentaufnahme
-hook: Das bleibt in Erinnerung
-hook: So kann’s gehen
-hook: Aus dem Nähkästchen geplaudert
-remark: Manches muss man einfach festhalten.
-share: [Teile|Teilen Sie|Teilt] das gern, wenn [dir|Ihnen|euch] dabei jemand einfällt.
-share: [Teile|Teilen Sie|Teilt] den Moment gern.`),
+hook: Kleiner Einblick
+engage: Wer hat so etwas auch schon erlebt?
+remark: Das <musste ich|mussten wir> einfach festhalten.
+share: [Schick|Schicken Sie|Schickt] das {audience}.
+share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.
+fallbackTag: momente
+fallbackTag: momentaufnahme
+fallbackTag: alltagsgeschichten`),
 };

@@ -2,151 +2,169 @@ import { parseCategory } from '../../parseCategory';
 
 export const noticePatterns = {
   notice: parseCategory(`
+hook: Kurze Info
 hook: Gut zu wissen
-hook: Damit alle Bescheid wissen
-hook: Kurz etwas Organisatorisches
-hook: Ein kleiner Hinweis von <mir|uns>
+hook: Kleiner Hinweis
+hook: Bitte beachten
 hook: Falls die Frage aufkommt
 remark: Bei Fragen einfach kurz melden.
 save: Am besten speichern, dann ist die Info griffbereit.
-share: Gern an alle weiterleiten, die es betrifft.
-share: Gern weitersagen.`),
+share: Bitte an alle weiterleiten, die es betrifft.`),
 
   vacation: parseCategory(`
-hook: Kurz für [deine|Ihre|eure] Planung
-hook: Zeit für eine Pause
-hook: Ein Hinweis für den Kalender
-hook: <Ich drücke|Wir drücken> mal auf Pause
+hook: Für [deine|Ihre|eure] Planung
+hook: Kleine Pause
+hook: Bitte vormerken
+hook: Kurze Info
+hook: Zeit zum Durchatmen
 remark: Danach <bin ich|sind wir> wieder für [dich|Sie|euch] da.
 save: Am besten speichern, damit es nicht untergeht.
-share: Gern weitersagen, damit alle Bescheid wissen.
-share: Gern weitersagen.`),
+share: Bitte weitersagen, damit alle Bescheid wissen.
+fallbackTag: pause`),
 
   priceRise: parseCategory(`
-hook: Ein offenes Wort zu <meinen|unseren> Preisen
+hook: In eigener Sache
+hook: Ein offenes Wort
 hook: Damit es niemanden überrascht
-hook: Bei den Preisen ändert sich etwas
-hook: Das <möchte ich|möchten wir> offen sagen
+hook: Zu <meinen|unseren> Preisen
+hook: Wichtige Info
 story: Danke für [dein|Ihr|euer] Verständnis.
 remark: Danke für [dein|Ihr|euer] Verständnis und [deine|Ihre|eure] Treue.
-save: Gern zum Nachlesen speichern.
-share: Gern an alle weiterleiten, die es betrifft.`),
+save: Am besten speichern, dann ist die Info griffbereit.
+share: Bitte an alle weiterleiten, die es betrifft.`),
 
   disruption: parseCategory(`
-hook: Leider läuft nicht alles nach Plan
+hook: Wichtige Info
+hook: Planänderung
+hook: Bitte beachten
 hook: Das war anders geplant
-hook: Da ist leider etwas dazwischengekommen
+hook: Kurzfristige Änderung
 story: Danke für [dein|Ihr|euer] Verständnis.
 remark: Danke für [dein|Ihr|euer] Verständnis.
-remark: Tut <mir|uns> leid für die Umstände.
+remark: Danke für [deine|Ihre|eure] Geduld.
 share: Bitte weitersagen, damit alle Bescheid wissen.
 share: Bitte an alle weiterleiten, die es betrifft.`),
 
   recall: parseCategory(`
-hook: Leider läuft nicht alles nach Plan
-hook: Das war anders geplant
-hook: Da ist leider etwas dazwischengekommen
-story: Danke für [dein|Ihr|euer] Verständnis.
-remark: Danke für [dein|Ihr|euer] Verständnis.
-remark: Tut <mir|uns> leid für die Umstände.
-share: Bitte weitersagen, damit alle Bescheid wissen.
-share: Bitte an alle weiterleiten, die es betrifft.`),
+hook: Wichtiger Rückruf
+hook: Bitte unbedingt lesen
+hook: Wichtiger Sicherheitshinweis
+hook: Achtung, Rückruf
+hook: Bitte sofort prüfen
+remark: Das tut <mir|uns> sehr leid. Bei Fragen bitte direkt melden.
+save: Bitte speichern und zu Hause nachsehen.
+share: Bitte teilen, damit es alle Betroffenen erreicht.
+tag: rückruf
+fallbackTag: produktrückruf`),
 
   apology: parseCategory(`
 hook: Das tut <mir|uns> leid
-hook: Das war so nicht geplant
 hook: Ein offenes Wort
-hook: Das <hätte ich mir|hätten wir uns> anders gewünscht
+hook: In eigener Sache
+hook: Das war so nicht geplant
+hook: Ganz offen
 remark: Danke für [dein|Ihr|euer] Verständnis.
 share: Bitte an alle weiterleiten, die es betrifft.`),
 
   setback: parseCategory(`
-hook: Es gibt auch solche Tage
-hook: Darauf <hätte ich|hätten wir> gern verzichtet
-hook: Nicht alles läuft nach Plan
-hook: Auch das gehört leider dazu
+hook: Das ist bitter
+hook: Ein Rückschlag
+hook: Keine guten Nachrichten
+hook: Auch das gehört dazu
 hook: Das muss erst mal sacken
-remark: So etwas steckt man nicht einfach weg.
-share: Wer möchte, darf diesen Beitrag teilen.`),
+remark: Das muss erst mal sacken.
+share: [Teile|Teilen Sie|Teilt] das mit jemandem, der so etwas kennt.`),
 
   farewell: parseCategory(`
 hook: Ein Kapitel geht zu Ende
-hook: Abschiede sind nie leicht
+hook: Zeit, Abschied zu nehmen
 hook: Alles hat seine Zeit
-hook: Das <möchte ich|möchten wir> [dir|Ihnen|euch] selbst sagen
+hook: Mit etwas Wehmut
+hook: In eigener Sache
 story: Danke für die gemeinsame Zeit.
 remark: Danke für die gemeinsame Zeit.
-share: Gern an alle weiterleiten, die es wissen sollten.`),
+share: Bitte an alle weiterleiten, die es wissen sollten.
+fallbackTag: abschied`),
 
   appeal: parseCategory(`
-hook: <Ich brauche|Wir brauchen> [deine|Ihre|eure] Hilfe
-hook: Wer kann helfen?
-hook: Eine Bitte an [dich|Sie|euch]
-hook: Jede Hilfe zählt
-hook: Bitte kurz lesen
-hook: Bitte nicht weiterscrollen
-hook: Jetzt ist Unterstützung gefragt
 hook: Bitte [hilf|helfen Sie|helft] mit
+hook: Wer kann helfen?
+hook: <Ich brauche|Wir brauchen> Hilfe
+hook: Jede Hilfe zählt
+hook: Eine große Bitte
+hook: Dringend
+hook: Bitte nicht weiterscrollen
 remark: Danke an alle, die mithelfen.
 share: Bitte teilen, damit es möglichst viele sehen.
-share: Bitte teilen, auch das hilft.`),
+share: Bitte teilen, auch das hilft.
+fallbackTag: hilfegesucht
+fallbackTag: bitteteilen
+fallbackTag: zusammenhalt`),
 
   hardship: parseCategory(`
-hook: Diese Zeilen fallen <mir|uns> nicht leicht
-hook: Es ist gerade eine schwere Zeit
-hook: Dafür gibt es keine leichten Worte
+hook: Das fällt <mir|uns> nicht leicht
+hook: Eine schwere Zeit
+hook: Schweren Herzens
+hook: Ganz offen
+hook: Ein paar persönliche Zeilen
 remark: Danke an alle, die in Gedanken bei <mir|uns> sind.
 share: Wer möchte, darf diese Zeilen teilen.`),
 
   mourning: parseCategory(`
 hook: Schweren Herzens
-hook: Diese Zeilen fallen <mir|uns> schwer
-hook: Eine sehr traurige Nachricht
-hook: Ein Abschied, der wehtut
 hook: In liebevoller Erinnerung
+hook: Eine traurige Nachricht
+hook: Ein Abschied, der wehtut
 hook: <Ich bin|Wir sind> sehr traurig
 remark: Die Erinnerung bleibt.
 share: Wer möchte, darf hier eine Erinnerung teilen.
-share: Wer möchte, darf diese Zeilen teilen.`),
+fallbackTag: unvergessen
+fallbackTag: trauer`),
 
   mishap: parseCategory(`
 hook: Das war anders geplant
-hook: Leider keine guten Nachrichten
+hook: Keine guten Nachrichten
 hook: Manchmal kommt es anders
-hook: Das <hätte ich mir|hätten wir uns> anders gewünscht
-remark: So war das natürlich nicht gedacht.
-share: Gern an alle weiterleiten, die es wissen sollten.`),
+remark: Das <hätte ich mir|hätten wir uns> anders gewünscht.
+share: Bitte an alle weiterleiten, die es wissen sollten.`),
 
   sadNews: parseCategory(`
-hook: Dieser Beitrag fällt <mir|uns> nicht leicht
-hook: <Ich hätte|Wir hätten> gern bessere Nachrichten
+hook: Das fällt <mir|uns> nicht leicht
 hook: Keine leichte Nachricht
-hook: Manches ist schwer in Worte zu fassen
+hook: Schwer in Worte zu fassen
+hook: Schweren Herzens
 remark: Danke, dass [du da bist|Sie da sind|ihr da seid].
-share: Wer möchte, darf diese Zeilen teilen.`),
+share: Wer möchte, darf diese Zeilen teilen.
+fallbackTag: persönlich
+fallbackTag: gedanken
+fallbackTag: schwerezeiten`),
 
   announcement: parseCategory(`
-hook: Damit alle Bescheid wissen
-hook: Kurz in eigener Sache
-hook: Bitte kurz lesen
-hook: Ein kurzer Hinweis
+hook: Wichtige Info
+hook: Bitte beachten
+hook: Kurzer Hinweis
+hook: In eigener Sache
 hook: Für alle, die es betrifft
 remark: Danke für [dein|Ihr|euer] Verständnis.
-share: Gern an alle weiterleiten, die es betrifft.`),
+share: Bitte an alle weiterleiten, die es betrifft.
+fallbackTag: info
+fallbackTag: hinweis
+fallbackTag: wichtig
+fallbackTag: update`),
 
   serious: parseCategory(`
 hook: In eigener Sache
-hook: Was <mich|uns> gerade beschäftigt
-hook: Das <möchte ich|möchten wir> [dir|Ihnen|euch] selbst sagen
+hook: Ein offenes Wort
+hook: Kurzes Update
+hook: Stand der Dinge
+hook: Bitte kurz lesen
+hook: Ganz offen
+hook: Für alle, die mitlesen
+hook: Damit [du es weißt|Sie es wissen|ihr es wisst]
+hook: Zur aktuellen Lage
+hook: Ein paar Worte
 hook: An alle, die <mich|uns> begleiten
-hook: Was bei <mir|uns> gerade los ist
-hook: So sieht es gerade aus
-hook: Damit [du Bescheid weißt|Sie Bescheid wissen|ihr Bescheid wisst]
-hook: Ein paar offene Worte
-hook: Der Stand der Dinge
-hook: Ein paar persönliche Zeilen
-hook: Für alle, die hier mitlesen
 hook: Das [solltest du|sollten Sie|solltet ihr] wissen
 remark: Danke fürs Lesen.
-share: Wer möchte, darf diesen Beitrag teilen.`),
+share: Bitte an alle weiterleiten, die es wissen sollten.`),
 };
