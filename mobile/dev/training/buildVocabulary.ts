@@ -4,6 +4,8 @@ import type { Vocabulary } from '../../src/domain/writing/models/vocabulary';
 import { countValues, listMostCommon } from './counts';
 import type { Glossary } from './glossary';
 
+/** Set by the size limit of the language packs. */
+const MAX_WORD_COUNT = 10_000;
 const MAX_TAG_COUNT = 2;
 const MAX_EXCEPTION_COUNT = 2;
 
@@ -20,7 +22,7 @@ function selectSpelling(key: string, forms: string[], innerForms: string[]): str
   return usualForm?.toLowerCase() === lowerCaseForm ? usualForm : lowerCaseForm;
 }
 
-/** Lists the words of `glossary` in the order of `glosses`, spelled as the notes spell them. */
+/** Lists the commonest words of `glossary` in the order of `glosses`, spelled as the notes spell them. */
 export function buildVocabulary(
   tokenLists: readonly Token[][],
   glossary: Glossary,
@@ -37,7 +39,12 @@ export function buildVocabulary(
   }
 
   const glossIndices = new Map<string | undefined, number>(glosses.map((id, index) => [id, index]));
-  const words = [...glossary].map(([key, { word, tags, gloss }]) => {
+  const getCount = (key: string) => formsByKey.get(key)?.forms.length ?? 0;
+  // Of two equally rare words, the shorter is cheaper to list and likelier to be typed.
+  const listedEntries = [...glossary]
+    .sort(([a], [b]) => getCount(b) - getCount(a) || a.length - b.length)
+    .slice(0, MAX_WORD_COUNT);
+  const words = listedEntries.map(([key, { word, tags, gloss }]) => {
     const { forms = [word], innerForms = [word] } = formsByKey.get(key) ?? {};
     return {
       spelling: selectSpelling(key, forms, innerForms),

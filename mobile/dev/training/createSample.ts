@@ -36,11 +36,12 @@ export interface Sample extends LabelledNote {
   habits: TypingHabits;
 }
 
-/** Users leave out accents, but not umlauts. */
+/** Users leave out accents and apostrophes, but not umlauts. */
 export function removeAccents(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u0303\u0327]|(?<=[ei])\u0308/g, '')
+    .replace(/'(?=[a-z])/g, '')
     .normalize('NFC');
 }
 
@@ -88,21 +89,23 @@ const MARK_STYLES: MarkStyle[] = [
 ];
 /** The shares of its accents or capitals that a writer types. */
 const LETTER_RATES = [0, 0, 0, 0.6, 0.97];
+/** It includes those that `cleanText` restores. */
+const APOSTROPHE_RATE = 0.7;
 const FINAL_MARK_RATES: Partial<Record<Mark, number>> = { '.': 0.15, '?': 0.3 };
 /** Many users keep the default post type, whatever they write. */
 const DEFAULT_POST_TYPE_RATE = 0.3;
 
-function typeInnerMark(mark: Mark, chance: number, style: MarkStyle): Mark {
+function typeInnerMark(mark: Mark, randomValue: number, style: MarkStyle): Mark {
   if (mark === '.' || mark === '?') {
-    if (chance < style.periodRate) return mark;
-    return chance < style.periodRate + style.spliceRate ? ',' : '';
+    if (randomValue < style.periodRate) return mark;
+    return randomValue < style.periodRate + style.spliceRate ? ',' : '';
   }
-  if (chance >= style.commaRate) return '';
+  if (randomValue >= style.commaRate) return '';
   return mark === ':' && style.periodRate === 0 ? ',' : mark;
 }
 
-function typeFinalMark(mark: Mark, chance: number): Mark {
-  return chance < (FINAL_MARK_RATES[mark] ?? 0) ? mark : '';
+function typeFinalMark(mark: Mark, randomValue: number): Mark {
+  return randomValue < (FINAL_MARK_RATES[mark] ?? 0) ? mark : '';
 }
 
 /** Leaves out marks, accents and capitals as one kind of writer would. */
@@ -126,12 +129,14 @@ export function createSample(note: LabelledNote, getRandom: Random): Sample {
       : typeInnerMark(token.mark, getRandom(), markStyle);
     // A keyboard capitalises the start of a sentence only after a typed period.
     const hasCapital = (labels.capital ?? isAfterPeriod) && getRandom() < capitalRate;
-    const hasAccent = labels.accent === true && getRandom() < accentRate;
+    const hasApostrophe = text.includes("'");
+    const hasAccent =
+      labels.accent === true && getRandom() < (hasApostrophe ? APOSTROPHE_RATE : accentRate);
     const casedText = hasCapital ? text : cleanedText;
     isAfterPeriod = mark === '.' || mark === '?';
     habits.typesCommas ||= mark === ',';
     habits.typesPeriods ||= isAfterPeriod && !isLast;
-    habits.typesAccents ||= hasAccent;
+    habits.typesAccents ||= hasAccent && !hasApostrophe;
     habits.typesCapitals ||= hasCapital && labels.capital === true;
     const needsRemoval = labels.accent !== null && !hasAccent;
     const typedText = needsRemoval ? removeAccents(casedText) : casedText;

@@ -28,32 +28,35 @@ function scoreDecisions(decisions: Decision[]): Score {
 
 /** Types `text` in lower case, without accents or any mark but hyphens. */
 function toRoughIdea(text: string): string {
-  return removeAccents(text.toLowerCase()).replace(/ ?[,.:;?!]+(?= |$)/g, '');
+  return text
+    .toLowerCase()
+    .replace(/[à-ÿ]/g, removeAccents)
+    .replace(/ ?[,.:;?!]+(?= |$)/g, '');
 }
 
 /** What a word of a note has or lacks. A comma counts for a period. */
 const TOKEN_TESTS: Record<string, (token: Token, index: number, tokens: Token[]) => boolean> = {
   punctuation: ({ mark }, index, tokens) => index < tokens.length - 1 && !/^-?$/.test(mark),
   questions: ({ mark }) => mark === '?',
-  accents: ({ text }) => removeAccents(text) !== text,
+  accents: ({ text }) => text.replace(/[à-ÿ]/gi, removeAccents) !== text,
 };
 
 /** Scores the writer's reading of `notes` when they are typed roughly. */
 export function evaluateTextModels(notes: Note[], language: Language): Record<string, Score> {
   const pack = getLanguagePack(language);
   const { lexicon, models } = pack;
-  const readings = notes.map(note => ({
+  const results = notes.map(note => ({
     note,
     expectedTokens: splitTokens(note.text, models.vocabulary, lexicon.spelling),
     idea: parseIdea(toRoughIdea(note.text), note.postType, pack),
   }));
   // Expanding shorthand or removing a preamble leaves no word to compare with.
-  const alignedReadings = readings.filter(
+  const alignedResults = results.filter(
     ({ expectedTokens, idea }) => idea.tokens.length === expectedTokens.length,
   );
   const scoreTokens = (test: (typeof TOKEN_TESTS)[string], skipsSentenceStart = false) =>
     scoreDecisions(
-      alignedReadings.flatMap(({ expectedTokens, idea }) =>
+      alignedResults.flatMap(({ expectedTokens, idea }) =>
         idea.tokens.flatMap((token, index): Decision[] => {
           const expected = expectedTokens[index];
           if (!expected || (skipsSentenceStart && isSentenceStart(expectedTokens, index)))
@@ -62,7 +65,7 @@ export function evaluateTextModels(notes: Note[], language: Language): Record<st
         }),
       ),
     );
-  const categoryResults = readings.map(({ note, idea }) => {
+  const categoryResults = results.map(({ note, idea }) => {
     const [category = 'any'] = classifyIntent(idea, note.postType, lexicon).categories;
     return category === 'any' ? null : classifyAs(note.intent).categories.includes(category);
   });

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { foldText } from '../../src/domain/text/fold';
+import { toWordKey } from '../../src/domain/writing/models/vocabulary';
 
 export interface GlossaryEntry {
   word: string;
@@ -8,7 +8,7 @@ export interface GlossaryEntry {
   gloss: string | undefined;
 }
 
-/** Keyed by the word in lower case, without accents. */
+/** Keyed by `toWordKey`. */
 export type Glossary = Map<string, GlossaryEntry>;
 
 export function readGlossary(filePath: string): Glossary {
@@ -18,7 +18,7 @@ export function readGlossary(filePath: string): Glossary {
       const [word, tags, gloss] = line.split(' ');
       if (!word || !tags || !gloss)
         throw new Error(`A glossary line must be "word tags gloss": "${line}"`);
-      return [foldText(word), { word, tags, gloss: gloss === '-' ? undefined : gloss }];
+      return [toWordKey(word), { word, tags, gloss: gloss === '-' ? undefined : gloss }];
     }),
   );
 }

@@ -1,8 +1,14 @@
 import type { Matrix } from './matrix';
 import type { Random } from './random';
 
-/** A matrix that is being trained. */
+/**
+ * A matrix that is being trained. Its `values` are rounded as in the app, so that the network
+ * learns to work with them, while small steps add up in `exactValues`.
+ */
 export interface Parameter extends Matrix {
+  /** Each of `values` is a multiple of 1 / `scale`. */
+  scale: number;
+  exactValues: Float32Array;
   /** Running means of the gradient and of its square. */
   means: Float32Array;
   squares: Float32Array;
@@ -18,14 +24,17 @@ const WEIGHT_DECAY = 0.05;
 export function createParameter(
   height: number,
   width: number,
-  range: number,
+  { range, scale }: { range: number; scale: number },
   getRandom: Random,
 ): Parameter {
   const length = height * width;
+  const exactValues = Float32Array.from({ length }, () => (2 * getRandom() - 1) * range);
   return {
     height,
     width,
-    values: Float32Array.from({ length }, () => (2 * getRandom() - 1) * range),
+    scale,
+    exactValues,
+    values: exactValues.map(value => Math.round(value * scale) / scale),
     means: new Float32Array(length),
     squares: new Float32Array(length),
   };
@@ -33,7 +42,7 @@ export function createParameter(
 
 /** Takes one step of AdamW. `stepNumber` starts at 1. */
 export function updateParameter(
-  { values, means, squares }: Parameter,
+  { values, scale, exactValues, means, squares }: Parameter,
   { values: gradients }: Matrix,
   learningRate: number,
   stepNumber: number,
@@ -48,7 +57,9 @@ export function updateParameter(
     const square = SQUARE_DECAY * (squares[index] ?? 0) + (1 - SQUARE_DECAY) * gradient * gradient;
     means[index] = mean;
     squares[index] = square;
-    values[index] =
-      retention * (values[index] ?? 0) - (stepSize * mean) / (Math.sqrt(square) + EPSILON);
+    const value =
+      retention * (exactValues[index] ?? 0) - (stepSize * mean) / (Math.sqrt(square) + EPSILON);
+    exactValues[index] = value;
+    values[index] = Math.floor(value * scale + 0.5) / scale;
   }
 }

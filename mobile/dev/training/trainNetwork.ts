@@ -2,6 +2,8 @@ import { INTENTS, type Intent } from '../../src/domain/writing/intent';
 import {
   CHANNEL_COUNT,
   EMBEDDING_LENGTH,
+  EMBEDDING_SCALE,
+  WEIGHT_SCALE,
   TAP_COUNT,
 } from '../../src/domain/writing/models/network';
 import { PREDICTED_FLAGS, PREDICTED_MARKS } from '../../src/domain/writing/models/predict';
@@ -32,18 +34,28 @@ const HIDDEN_LAYER_COUNT = 3;
 const TOKEN_OUTPUT_COUNT = PREDICTED_MARKS.length + PREDICTED_FLAGS.length;
 const BATCH_TOKEN_COUNT = 1500;
 const MAX_LEARNING_RATE = 0.011;
-const WARM_UP_SHARE = 0.08;
+const WARM_UP_RATIO = 0.08;
 const DROPOUT_RATE = 0.1;
 /** In the loss, relative to a mark. Heavier ones cost the marks their accuracy. */
-const FLAG_WEIGHT = 0.25;
-const NOTE_WEIGHT = 0.8;
+const FLAG_WEIGHT = 0.4;
+const NOTE_WEIGHT = 1;
 
 function createParameters(rowCount: number, getRandom: Random): Parameters {
   const createLayer = (inputCount: number, outputCount: number) =>
-    createParameter(inputCount + 1, outputCount, 1 / Math.sqrt(inputCount), getRandom);
+    createParameter(
+      inputCount + 1,
+      outputCount,
+      { range: 1 / Math.sqrt(inputCount), scale: WEIGHT_SCALE },
+      getRandom,
+    );
   const windowLength = TAP_COUNT * CHANNEL_COUNT;
   return {
-    embeddings: createParameter(rowCount, EMBEDDING_LENGTH, 0.08, getRandom),
+    embeddings: createParameter(
+      rowCount,
+      EMBEDDING_LENGTH,
+      { range: 0.08, scale: EMBEDDING_SCALE },
+      getRandom,
+    ),
     hiddenLayers: Array.from({ length: HIDDEN_LAYER_COUNT }, () =>
       createLayer(windowLength, CHANNEL_COUNT),
     ),
@@ -131,7 +143,7 @@ function listMatrices<Item>(items: Layers<Item> & { embeddings: Item }): Item[] 
 
 /** Rises, then falls to 0 as `progress` reaches 1. */
 function getLearningRate(progress: number): number {
-  return MAX_LEARNING_RATE * Math.min(progress / WARM_UP_SHARE, 1 - progress);
+  return MAX_LEARNING_RATE * Math.min(progress / WARM_UP_RATIO, 1 - progress);
 }
 
 /** `rowCount` is the height of the embedding table. */

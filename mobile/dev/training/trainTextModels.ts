@@ -25,7 +25,7 @@ export interface Corpus {
 const GLOSS_COUNT = 3000;
 const EMPTY_VOCABULARY: Vocabulary = { words: '', tags: '', glossSizes: [] };
 
-/** The app meets far more unknown words than the notes hold, so rare words often pose as such. */
+/** The app meets far more unknown words than the notes hold, so rare words are often masked. */
 function getUnknownRate(wordCount: number): number {
   return 0.5 / (wordCount + 0.5) ** 1.5 + (wordCount < 100 ? 0.03 : 0);
 }

@@ -148,6 +148,19 @@ describe.each(LANGUAGES)('language pack %s', language => {
     ).toEqual([]);
   });
 
+  it('has only audiences that leave a CTA passing the reach check', () => {
+    const audiences = [
+      ...Object.values(patterns.nicheAudiences),
+      ...patterns.tradeProfiles.flatMap(({ audience }) => audience ?? []),
+    ];
+    const frames = expandVariants(ctaGroups.flatMap(listCtas)).filter(listSlots);
+    expect(
+      frames
+        .flatMap(frame => audiences.map(audience => frame.replace('{audience}', audience)))
+        .filter(text => !hasSaveOrSharePrompt(text, [language])),
+    ).toEqual([]);
+  });
+
   it('has short CTAs of at most 24 characters', () => {
     expect(expandVariants(listCtas(patterns.shortCtas)).filter(text => text.length > 24)).toEqual(
       [],

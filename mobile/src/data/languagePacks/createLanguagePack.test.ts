@@ -5,7 +5,8 @@ const content = { name: 'Pâtisserie' };
 const createPack = () =>
   createLanguagePack(
     {},
-    { content: deflateRawSync(JSON.stringify(content)).toString('base64'), models: 'not deflated' },
+    { content: deflateRawSync(JSON.stringify(content)).toString('base64') },
+    { json: 'not deflated' },
   );
 
 describe('createLanguagePack', () => {

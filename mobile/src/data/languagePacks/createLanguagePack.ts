@@ -1,7 +1,11 @@
 import { toByteArray } from 'base64-js';
 import { inflateSync, strFromU8 } from 'fflate';
 import type { LanguagePack } from '../../domain/writing/languagePack';
-import type { LanguageModel, TextModels } from '../../domain/writing/models/textModels';
+import type {
+  LanguageModel,
+  SharedModel,
+  TextModels,
+} from '../../domain/writing/models/textModels';
 import { COMPRESSED_MODEL as SHARED_MODEL } from '../generated/textModels/shared';
 
 /** The parts that `scripts/generatePackTexts.mts` compresses. */
@@ -17,12 +21,17 @@ function inflateEmbeddings({ embeddings }: CompressedModel): Int8Array {
   return new Int8Array(inflateSync(toByteArray(embeddings)));
 }
 
+let sharedModel: SharedModel | undefined;
+
 function inflateModels(model: CompressedModel): TextModels {
-  return {
-    ...inflateJson<Omit<LanguageModel, 'featureEmbeddings'>>(model.json),
-    featureEmbeddings: inflateEmbeddings(model),
+  sharedModel ??= {
     network: inflateJson(SHARED_MODEL.json),
     glossEmbeddings: inflateEmbeddings(SHARED_MODEL),
+  };
+  return {
+    ...sharedModel,
+    ...inflateJson<Omit<LanguageModel, 'featureEmbeddings'>>(model.json),
+    featureEmbeddings: inflateEmbeddings(model),
   };
 }
 

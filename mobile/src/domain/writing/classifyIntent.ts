@@ -15,6 +15,7 @@ const MIN_GRIEF_PROBABILITY = 0.25;
 const JOKE_LOOKALIKES: readonly Category[] = [
   'setback',
   'appeal',
+  'serious',
   'touching',
   'moment',
   'everyday',

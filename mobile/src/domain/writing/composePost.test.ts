@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createWritingRequest } from '../../../test/fixtures/writingRequests';
 import { BUNDLED_TAG_LIST } from '../../data/generated/tagList';
+import { getLanguagePack } from '../../data/languagePacks';
 import { LANGUAGES } from '../language';
 import { resolveFormat } from '../networks/limits';
 import { NETWORK_IDS, POST_FORMATS } from '../networks/network';
@@ -11,6 +12,7 @@ import { sliceGraphemes } from '../text/graphemes';
 import { extractEmoji } from '../text/length';
 import { adaptPost } from './adaptPost';
 import { composePost } from './composePost';
+import { findTradeProfile } from './subjects';
 
 const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
 const CHEERFUL_SAMPLES = [
@@ -111,6 +113,25 @@ describe('hooks', () => {
     );
   });
 
+  it("start with the user's own first sentence", () => {
+    expect(compose({ idea: 'we turn 5 today. cake at noon', seed: 0 }).hook).toBe(
+      'We turn 5 today',
+    );
+  });
+
+  it("put an opener before the user's first sentence on a regeneration", () => {
+    const { hook, caption } = compose({ idea: 'we turn 5 today. cake at noon', seed: 2 });
+    expect([hook, caption]).toEqual([
+      expect.stringMatching(/.[:?] we turn 5 today/i),
+      expect.stringMatching(/^Cake at noon/),
+    ]);
+  });
+
+  it('keep the capital of a name that is also a word', () => {
+    const { hook } = compose({ idea: 'Rose is our new baker. Come and say hi', seed: 2 });
+    expect(hook).toContain('Rose is');
+  });
+
   it('avoid the patterns of recent posts', () => {
     const firstPost = compose({});
     expect(compose({ recentPatternIds: firstPost.patternIds }).hook).not.toBe(firstPost.hook);
@@ -132,6 +153,21 @@ describe('hooks', () => {
 
   it('promise no count that the idea does not deliver', () => {
     expect(composeText({ idea: '5 tips for better sleep' })).not.toContain('5');
+  });
+});
+
+describe('a title without content', () => {
+  it('keeps its count on a video, which delivers it', () => {
+    expect(compose({ idea: '5 tips for better sleep', format: 'reel', seed: 0 }).hook).toBe(
+      '5 tips for better sleep',
+    );
+  });
+
+  it('has 12 different hooks under a tight title limit', () => {
+    const request = { idea: '3 mistakes when watering a monstera', network: 'pinterest' };
+    expect(
+      new Set(SEEDS.map(seed => compose({ ...request, seed }).hook)).size,
+    ).toBeGreaterThanOrEqual(12);
   });
 });
 
@@ -214,6 +250,12 @@ describe('the CTA', () => {
     },
   );
 
+  it("names the audience of the user's trade", () => {
+    const { audience } = findTradeProfile('beekeeping', getLanguagePack('en'));
+    const request = { idea: 'new spring honey for sale, £7 a jar', niche: 'beekeeping' };
+    expect(compose(request).cta).toContain(audience);
+  });
+
   it.each(['instagram', 'facebook'])('asks for no save after a death on %s', network => {
     const ctas = SEEDS.map(seed => compose({ idea: 'our dog passed away', network, seed }).cta);
     expect(ctas.filter(cta => /save/i.test(cta))).toEqual([]);
@@ -229,6 +271,12 @@ describe('hashtags', () => {
     const post = compose({ idea: 'rye is back #MillLane #love' });
     expect(post.hashtags[0]).toBe('MillLane');
     expect(post.omittedHashtags).toEqual(['love']);
+  });
+
+  it("do not take a hobbyist's story for a business", () => {
+    const idea = 'my hawk flew free for the first time today and came straight back';
+    const { hashtags } = compose({ idea, niche: 'falconry', postType: 'story' });
+    expect(hashtags.filter(tag => /business|support/.test(tag))).toEqual([]);
   });
 
   it('include a trend only if it matches the post', () => {
@@ -247,6 +295,15 @@ describe('input', () => {
     const post = compose({ idea: '', photoTopics: ['croissants'], postType: 'teach' });
     expect(post.hook).toMatch(/croissant/i);
     expect(post.caption.length).toBeGreaterThan(80);
+  });
+
+  it('may be a topic with an article, which no hook repeats', () => {
+    const hooks = SEEDS.map(seed => compose({ idea: 'le crochet', language: 'fr', seed }).hook);
+    expect(hooks.filter(hook => /\ble crochet/i.test(hook))).toEqual([]);
+  });
+
+  it('may be a name with an article, which stays', () => {
+    expect(compose({ idea: 'La Rochelle', language: 'fr' }).hook).toContain('La Rochelle');
   });
 
   it('may include business details', () => {

@@ -57,6 +57,8 @@ export interface Grammar {
   continuations: Cues;
   /** What starts a clause that cannot stand alone: `^if`, `^when`, `^after`, `^due to`. */
   subordinators: Cues;
+  /** In lower case, as they start a noun phrase: `the`, `l'`. */
+  articles: readonly string[];
   /** The words for "and", which end a list. */
   andWords: readonly string[];
   negations: Cues;

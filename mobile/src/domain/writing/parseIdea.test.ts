@@ -90,17 +90,30 @@ describe('parseIdea', () => {
     expect(listTexts('vienna - venice by night train')).toEqual(['Vienna - Venice by night train']);
   });
 
+  it.each([
+    ['en', 'open at 9 a.m.?', 'a.m.?'],
+    ['en', 'we sold out today…, thanks everyone', 'today…,'],
+    ['en', 'rye is back; we missed it', 'back;'],
+    ['en', 'I Love rye', 'Love'],
+  ])('keeps what was typed in the %s idea %j', (language, idea, expectedText) => {
+    expect(listTexts(idea, language).join(' ')).toContain(expectedText);
+  });
+
+  it('adds no question mark after a quoted question', () => {
+    expect(listTexts('« vous venez ? »', 'fr').join(' ')).toMatch(/»$/);
+  });
+
   it('adds no mark inside quotes', () => {
     expect(listTexts('the sign says "we are closed we are sorry" today')[0]).toContain(
       '"we are closed we are sorry"',
     );
   });
 
-  it('lets the models change nothing but marks, accents and capitals', () => {
+  it('lets the models change nothing but marks, apostrophes, accents and capitals', () => {
     const words = 'we are closed esta der que 12 7.30 sam l’atelier week-end ist a e 🥐 ß İ'.split(
       ' ',
     );
-    const toLetters = text => foldText(text).replace(/[\s,.:?¿-]/g, '');
+    const toLetters = text => foldText(text).replace(/[\s,.:?¿'’-]/g, '');
     fc.assert(
       fc.property(
         fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 30 }),

@@ -1,4 +1,5 @@
 import { isHookWithinLimits } from '../networks/limits';
+import type { PostType } from '../posts/post';
 import type { Statement } from './parseIdea';
 import type { LeadSplit } from './selectLead';
 import { forceLead, MAX_LABEL_WORDS, selectLead } from './selectLead';
@@ -10,13 +11,14 @@ import type { Hook } from './writeHooks';
 import {
   createPlainHook,
   orderHooksByAttempt,
+  prefixTopic,
   renderHooks,
   writeLeadHooks,
   writeOpeners,
-  writeTitles,
 } from './writeHooks';
 
 interface OpeningRequest {
+  postType: PostType;
   statements: Statement[];
   topic: string | undefined;
   subject: Subject | undefined;
@@ -26,6 +28,13 @@ interface OpeningRequest {
 interface Opening {
   hooks: Phrase[];
   body: Statement[];
+}
+
+interface Candidates {
+  /** Hooks that precede the whole idea, best first. They include the `openers` that fit. */
+  teasers: Hook[];
+  openers: Hook[];
+  isTeaserBest: boolean;
 }
 
 /** A reader notices a word that is repeated within this many characters. */
@@ -48,10 +57,14 @@ function writeFactTeasers([, ...statements]: Statement[], style: Style): Hook[] 
 }
 
 /** A title is found by search, so it names the topic wherever that fits. */
-function addTitles(teasers: Hook[], topic: string | undefined, style: Style): Hook[] {
-  if (!style.limits.titleMax || !topic) return teasers;
-  const titles = [...writeTitles(teasers, topic, style), createPlainHook(topic)];
-  return [...titles.filter(({ text }) => isHookWithinLimits(text, style.limits)), ...teasers];
+function listTitles({ topic, postType }: OpeningRequest, teasers: Hook[], style: Style): Hook[] {
+  if (!style.limits.titleMax || !topic) return [];
+  const { topicHooks } = style.pack.patterns;
+  return [
+    ...teasers.flatMap(teaser => prefixTopic(teaser, topic, style) ?? []),
+    ...renderHooks(topicHooks[postType === 'engage' ? 'story' : postType], { topic }, style),
+    ...renderHooks(topicHooks.any, { topic }, style),
+  ];
 }
 
 /** Under a tight limit, the user's statements have priority over a teaser. */
@@ -64,7 +77,7 @@ function getSpareLength(ideaText: string, { limits, layout }: Style): number {
 function selectOpening(
   { lead, body: rest }: LeadSplit,
   statements: Statement[],
-  { teasers, openers }: Record<'teasers' | 'openers', Hook[]>,
+  { teasers, openers, isTeaserBest }: Candidates,
   style: Style,
 ): Opening {
   const plainHook = createPlainHook(lead);
@@ -73,7 +86,9 @@ function selectOpening(
   const isJoinable = rest.length > 0 && countWords(lead) > MAX_LABEL_WORDS;
   const joinOpener = (hook: Hook) =>
     (isJoinable && leadHooks.find(({ id }) => id === hook.id)) || hook;
-  const hooks = orderHooksByAttempt([plainHook, ...teasers.map(joinOpener)], style);
+  const candidates = teasers.map(joinOpener);
+  candidates.splice(isTeaserBest ? 1 : 0, 0, plainHook);
+  const hooks = orderHooksByAttempt(candidates, style);
   const hasLead = (hook: Hook | undefined) =>
     hook === plainHook || leadHooks.some(other => other === hook);
   return hasLead(hooks[0])
@@ -85,7 +100,8 @@ function selectOpening(
 }
 
 /** The hook is the idea's first statement, after an opener or not, or a teaser ahead of the idea. */
-export function planOpening({ statements, topic, subject }: OpeningRequest, style: Style): Opening {
+export function planOpening(request: OpeningRequest, style: Style): Opening {
+  const { statements, subject } = request;
   const ideaText = statements.map(({ text }) => text).join('. ');
   const spareLength = getSpareLength(ideaText, style);
   const openers = moveRepetitionsLast(
@@ -97,14 +113,24 @@ export function planOpening({ statements, topic, subject }: OpeningRequest, styl
   const subjectTeasers = renderHooks(subject ? [subject.hook] : [], {}, style);
   const allTeasers = [...factTeasers, ...subjectTeasers, ...openers];
   const listFitting = (hooks: Hook[]) => hooks.filter(({ text }) => text.length <= spareLength);
-  const titles = listFitting(addTitles(allTeasers, topic, style));
+  const fittingHooks = listFitting([
+    ...listTitles(request, [...factTeasers, ...subjectTeasers], style),
+    ...allTeasers,
+  ]);
   const split =
-    selectLead(statements, style) ?? (titles.length === 0 ? forceLead(statements, style) : null);
+    selectLead(statements, style) ??
+    (fittingHooks.length === 0 ? forceLead(statements, style) : null);
   if (!split) {
-    const hooks = titles.length > 0 ? titles : allTeasers;
+    const hooks = fittingHooks.length > 0 ? fittingHooks : allTeasers;
     return { hooks: orderHooksByAttempt(hooks, style), body: statements };
   }
 
-  const teasers = split.body.length > 0 ? listFitting(allTeasers) : titles;
-  return selectOpening(split, statements, { teasers, openers }, style);
+  const teasers = split.body.length > 0 ? listFitting(allTeasers) : fittingHooks;
+  // The user's own words beat any opener. A striking fact beats them, and so does a line about the
+  // subject, or any line on a story, where they would leave the caption with a mere remark.
+  const isTeaserBest =
+    !style.limits.titleMax &&
+    (factTeasers.length > 0 ||
+      (split.body.length === 0 && (subjectTeasers.length > 0 || style.layout === 'overlay')));
+  return selectOpening(split, statements, { teasers, openers, isTeaserBest }, style);
 }

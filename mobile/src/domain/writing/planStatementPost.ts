@@ -55,7 +55,7 @@ export function planStatementPost(
     ? (topic ?? getAffirmedOpening(idea.tokens, style.pack.lexicon))
     : '';
   const subject = subjectText ? findSubject(subjectText, style) : undefined;
-  const { hooks, body } = planOpening({ statements, topic, subject }, style);
+  const { hooks, body } = planOpening({ postType, statements, topic, subject }, style);
   const closing =
     (subject &&
       writeSubjectClosing({ subject, postType, statements, hookId: hooks[0]?.id }, style)) ??

@@ -18,7 +18,7 @@ import {
   removeInitialCapital,
   renderHooks,
   writeOpeners,
-  writeTitles,
+  prefixTopic,
 } from './writeHooks';
 import { writeSubjectCaption } from './writeSubjectLines';
 import type { WritingRequest } from './writingRequest';
@@ -33,10 +33,20 @@ const FRAMINGS: Record<PostType, { hookKind: TopicHookKind; ctaCategory: Categor
 
 /** "Zeeland mussels: time for mussels" would say its topic twice. */
 function writeSubjectHooks({ hook }: Subject, topic: string, style: Style): Hook[] {
-  return writeTitles(renderHooks([hook], {}, style), topic, style).filter(({ text }) => {
-    const stems = listStems(text, style.pack.lexicon.grammar);
-    return new Set(stems).size === stems.length;
-  });
+  return renderHooks([hook], {}, style)
+    .flatMap(subjectHook => prefixTopic(subjectHook, topic, style) ?? [])
+    .filter(({ text }) => {
+      const stems = listStems(text, style.pack.lexicon.grammar);
+      return new Set(stems).size === stems.length;
+    });
+}
+
+/** A topic hook's slot takes no article: "Parlons le crochet" is wrong. "La Rochelle" is a name. */
+function removeArticle(text: string, { tokens: [first, second] }: ParsedIdea, { pack }: Style) {
+  const isCommonNoun = /^[ns]/.test(second?.entry?.tags ?? '');
+  return first && isCommonNoun && pack.lexicon.grammar.articles.includes(first.key)
+    ? text.slice(first.text.length).trimStart()
+    : text;
 }
 
 /** Writes about `topic` from its subject, or else an angle, or else the trade. May be empty. */
@@ -70,7 +80,9 @@ export function planTopicPost(
 ): PostPlan {
   const { lexicon, patterns } = style.pack;
   const topics = [
-    ...idea.statements.map(({ text }) => removeInitialCapital(text, style)),
+    ...idea.statements.map(({ text }) =>
+      removeInitialCapital(removeArticle(text, idea, style), style),
+    ),
     ...photoTopics.map(text =>
       cleanText(separateHashtags(text.replace(/^#/, '')).text, lexicon.spelling),
     ),

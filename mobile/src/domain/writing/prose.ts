@@ -3,7 +3,7 @@ import type { Spelling } from './lexicon';
 // URLs, e-mail addresses, mentions, markup and dotted abbreviations are never respelled or recased.
 const LITERAL_MARKER = /[@#{}<>_\\]|:\/\/|[a-z\d]\.[a-z]/i;
 const TERMINAL_CHARACTER =
-  /(?:[.!?…:]["'”’»)]?|[\uFE0F\u2600-\u27BF\u2B50\uDC00-\uDFFF]|[:;]-?[()]|<3)$/;
+  /(?:[.!?…:](?:["'”’)]|\s?»)?|[\uFE0F\u2600-\u27BF\u2B50\uDC00-\uDFFF]|[:;]-?[()]|<3)$/;
 
 /** Applies `transform` to each run of ordinary words in `text`. */
 export function mapProse(text: string, transform: (prose: string) => string): string {

@@ -31,7 +31,7 @@ const SEPARATORS: Partial<Record<Mark, string>> = { '-': '-', ',': ', ', '.': ''
 function allowsMark(left: Token, right: Token, mark: Mark, spelling: Spelling): boolean {
   // The period of "Jan." may also end the sentence.
   const isAfterPeriod = left.text.endsWith('.') && mark !== '.' && !spelling.hasOrdinalPeriod;
-  return !isAfterPeriod && /[a-z0-9@%€]\)?$/.test(left.key) && /^[a-z0-9@$€£¿]/.test(right.key);
+  return !isAfterPeriod && /[a-z0-9@%€]\)?$/.test(left.key) && /^[a-z0-9@$€£]/.test(right.key);
 }
 
 /** Restores the marks between `tokens`, and splits them where a period is missing. */
@@ -45,12 +45,14 @@ function splitRunOn(
   const sentences: SpacedToken[][] = [[]];
   tokens.forEach((token, index) => {
     const next = tokens[index + 1];
-    const isOpenGap = next && !isFinished && maskedText[next.start - 1] === ' ';
-    const selectedMark = isOpenGap ? selectMark(token, habits) : token.mark;
+    const separator = text.slice(token.end, next?.start);
+    const isEditableGap =
+      next && !isFinished && /^,? $/.test(maskedText.slice(token.end, next.start));
+    const selectedMark = isEditableGap ? selectMark(token, next, habits) : token.mark;
     // A list item is one line.
     const mark = listStyle && selectedMark === '.' ? ',' : selectedMark;
     if (!next || selectedMark === token.mark || !allowsMark(token, next, mark, spelling)) {
-      sentences.at(-1)?.push({ token, separator: text.slice(token.end, next?.start) });
+      sentences.at(-1)?.push({ token, separator });
       return;
     }
     sentences
@@ -61,33 +63,33 @@ function splitRunOn(
   return sentences;
 }
 
-/** Writes out one sentence. `isOpen` is false if the user's own final mark must stay. */
+/** Writes out one sentence. `mayBeQuestion` is false if it must not get a question mark. */
 function joinSentence(
   sentence: SpacedToken[],
-  isOpen: boolean,
+  mayBeQuestion: boolean,
   spelling: Spelling,
   habits: TypingHabits,
 ): Omit<Sentence, 'listStyle'> {
   const tokens = sentence.map(({ token }) => token);
-  const isAsked = sentence.at(-1)?.separator.endsWith('?');
-  const questionStart =
-    isOpen || isAsked ? (findQuestionStart(tokens) ?? (isAsked && tokens[0])) : null;
+  const hasQuestionMark = tokens.at(-1)?.mark === '?';
+  const predictedStart = mayBeQuestion || hasQuestionMark ? findQuestionStart(tokens) : undefined;
+  const questionStart = predictedStart ?? (hasQuestionMark ? tokens[0] : undefined);
   const [openingMark, closingMark] = spelling.questionMarks;
 
   let text = '';
   const correctedTokens = sentence.map(({ token, separator }, index): PredictedToken => {
     const word = restoreSpelling(token, tokens[index - 1], spelling, habits);
-    const needsOpeningMark =
-      token === questionStart && !tokens.some(other => other.text.includes(openingMark));
-    const isLast = index === tokens.length - 1;
-    text +=
-      (needsOpeningMark ? openingMark : '') +
-      word +
-      (isLast && questionStart ? closingMark : separator);
-    if (isLast) return { ...token, text: word, mark: questionStart ? '?' : '.' };
+    if (token === questionStart && !tokens.some(other => /[¿¡]/.test(other.text)))
+      text += openingMark;
+    text += word + separator;
+    if (index === tokens.length - 1)
+      return { ...token, text: word, mark: questionStart ? '?' : '.' };
     return word === token.text ? token : { ...token, text: word };
   });
-  return { text, tokens: correctedTokens };
+  return {
+    text: questionStart ? text.replace(/\s?\?$/, '') + closingMark : text,
+    tokens: correctedTokens,
+  };
 }
 
 /** Returns the sentences of `segment`, with marks, accents and capitals but no final period. */
@@ -98,7 +100,10 @@ export function restoreSentences(
   habits: TypingHabits,
 ): Sentence[] {
   return splitRunOn(segment, tokens, spelling, habits).map((sentence, index, sentences) => {
-    const isOpen = segment.mayBeQuestion || index < sentences.length - 1;
-    return { ...joinSentence(sentence, isOpen, spelling, habits), listStyle: segment.listStyle };
+    const mayBeQuestion = segment.mayBeQuestion || index < sentences.length - 1;
+    return {
+      ...joinSentence(sentence, mayBeQuestion, spelling, habits),
+      listStyle: segment.listStyle,
+    };
   });
 }

@@ -38,10 +38,10 @@ export function writeCtas(style: Style, precedingText = ''): Phrase[] {
   const namesAudience = ({ text }: Phrase) =>
     Number(audience !== undefined && text.includes(audience));
   const candidates = moveRepetitionsLast(
-    renderCtas(fullCtas).sort((a, b) => namesAudience(b) - namesAudience(a)),
+    renderCtas(fullCtas),
     precedingText,
     pack.lexicon.grammar,
-  );
+  ).sort((a, b) => namesAudience(b) - namesAudience(a));
   return [
     ...orderByFreshness(candidates, 0, target.recentPatternIds ?? []).slice(0, 1),
     ...renderCtas(shortCtas).sort((a, b) => b.text.length - a.text.length),

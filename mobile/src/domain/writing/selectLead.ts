@@ -75,7 +75,7 @@ export function selectLead([first, ...rest]: Statement[], style: Style): LeadSpl
   return style.limits.titleMax ? cutAtPunctuation(first, rest, style) : null;
 }
 
-/** For when no teaser fits. The hook may trail off before a conjunction, preposition or article. */
+/** For when no teaser fits. The hook may trail off, preferably before a conjunction, preposition or article. */
 export function forceLead([first, ...rest]: Statement[], style: Style): LeadSplit | null {
   if (!first || first.listStyle) return null;
   if (isHookWithinLimits(first.text, style.limits)) return { lead: first.text, body: rest };
@@ -85,12 +85,13 @@ export function forceLead([first, ...rest]: Statement[], style: Style): LeadSpli
   const { grammar } = style.pack.lexicon;
   const words = first.text.split(' ');
   const maxWordCount = countWords(first.text.slice(0, style.limits.hookVisibleChars));
-  const index = words
+  const phraseIndex = words
     .slice(0, maxWordCount)
     .findLastIndex(
       (word, wordIndex) =>
         isStopWord(word, grammar) && !isStopWord(words[wordIndex - 1] ?? '', grammar),
     );
+  const index = phraseIndex < MIN_LEAD_WORDS ? maxWordCount - 1 : phraseIndex;
   if (index < MIN_LEAD_WORDS) return null;
   const start = words.slice(0, index).join(' ').replace(/,$/, '');
   return cutStatement([`${start}…`, `…${words.slice(index).join(' ')}`], rest, style);

@@ -98,16 +98,15 @@ function listNicheTags({ hashtags }: Niche, seed: number): string[] {
   return hashtags.medium.flatMap((_, index) => columns.flatMap(tags => tags[index] ?? []));
 }
 
-/** Nobody uses a tag like #selfstoragelife, so a niche of several words gives its longest word. */
+/** Nobody uses a tag like #selfstoragelife, so a niche of several words gives none. */
 function deriveNicheTags(niche: string, { lexicon, patterns }: LanguagePack): string[] {
-  const phrases =
-    countWords(niche) === 1
-      ? patterns.nicheHashtags.map(template => template.replace('{niche}', () => niche.trim()))
-      : niche
-          .split(/[\s'’,/&+|]+/)
-          .sort((a, b) => b.length - a.length)
-          .slice(0, 1);
-  return phrases.flatMap(phrase => toHashtags(phrase, lexicon.grammar));
+  if (countWords(niche) !== 1) return [];
+  return patterns.nicheHashtags.flatMap(template =>
+    toHashtags(
+      template.replace('{niche}', () => niche.trim()),
+      lexicon.grammar,
+    ),
+  );
 }
 
 /** A trade such as "nail studio" is narrower than its niche, so its tags come first. */
@@ -168,6 +167,8 @@ export function suggestHashtags(request: HashtagRequest): string[] {
   );
   const nicheTags = listTradeTags(request, listedNiche, pack);
 
+  const categoryTags = categoryPatterns.flatMap(({ fallbackHashtags }) => fallbackHashtags);
+
   // A trend of the niche may still be about something other than this post.
   const isRelevant = (tag: string) =>
     nicheTags.includes(tag) || [...subjectTags, ...ownTags].some(ownTag => tag.includes(ownTag));
@@ -191,11 +192,13 @@ export function suggestHashtags(request: HashtagRequest): string[] {
       ...ownTags.slice(1),
       ...nicheTags.slice(0, 1),
       ...(categoryPatterns[0]?.hashtags ?? []),
+      // A trade's own hashtags are often too cheerful for bad news.
+      ...(request.isSerious ? categoryTags.slice(0, MAX_SERIOUS_HASHTAG_COUNT) : []),
       ...nicheTags,
       ...subjectTags.slice(MAX_SUBJECT_COUNT),
       ...minorTopics.flatMap(topic => toHashtags(topic, grammar)),
       ...(nicheTags.length > 0 ? [] : deriveNicheTags(niche, pack)),
-      ...categoryPatterns.flatMap(({ fallbackHashtags }) => fallbackHashtags),
+      ...categoryTags,
       ...pack.patterns.fallbackHashtags,
     ],
     grammar,

@@ -51,16 +51,18 @@ export function writeClosing(
     !(asksQuestion && text.includes('?')) &&
     !excludedThemes.some(cues => hasCue(toSearchText(text), cues));
 
+  const listLines = (templates: readonly Template[] = []) => renderTemplates(templates, {}, style);
   const { closings, remarks } = getCategoryPatterns(style);
-  const renderedRemarks = isRequired ? renderTemplates(remarks, {}, style) : [];
-  const shortlist =
-    [
-      renderTemplates(closings[postType] ?? [], {}, style).filter(isNew),
-      renderedRemarks.filter(isNew),
-      renderedRemarks,
-    ]
-      .find(candidates => candidates.length > 0)
-      ?.slice(0, 2) ?? [];
+  let candidates = listLines(closings[postType]).filter(isNew);
+  if (isRequired) {
+    // A broader category's remark beats one that repeats the idea.
+    for (const category of style.categories) {
+      if (candidates.length > 0) break;
+      candidates = listLines(style.pack.patterns.categories[category].remarks).filter(isNew);
+    }
+    if (candidates.length === 0) candidates = listLines(remarks);
+  }
+  const shortlist = candidates.slice(0, 2);
   if (style.voice.wordsPerSentence <= TERSE_WORDS_PER_SENTENCE || style.layout !== 'full') {
     shortlist.sort((a, b) => a.text.length - b.text.length);
   }

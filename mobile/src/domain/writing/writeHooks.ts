@@ -1,7 +1,6 @@
 import { isHookWithinLimits } from '../networks/limits';
-import { foldText } from '../text/fold';
 import { repairWord } from './cleanText';
-import { lookUpWord } from './models/vocabulary';
+import { lookUpWord, toWordKey } from './models/vocabulary';
 import type { Template } from './patterns';
 import { capitalizeText, hasTerminator, toSentence } from './prose';
 import { createPatternId, orderByFreshness, rotateItems } from './rotation';
@@ -13,17 +12,18 @@ import { toStemText } from './words';
 export type Hook = Required<Phrase>;
 
 /** Consecutive attempts go through this many hooks before the first returns. */
-const HOOK_CYCLE_LENGTH = 13;
+export const HOOK_CYCLE_LENGTH = 13;
 /** Different ideas start with different ones of a list's first, and best, hooks. */
 const FIRST_CHOICE_COUNT = 3;
 /** A longer hook reads as a paragraph, even where the network shows all of it. */
 const MAX_JOINED_LENGTH = 125;
 
-/** Removes the capital that a keyboard adds. An unknown word may be a name and keeps it. */
+/** Removes the capital that a keyboard adds. A word that may be a name keeps it. */
 export function removeInitialCapital(text: string, { pack }: Style): string {
   return text.replace(/(?<=^[¿¡]?)[A-ZÀ-Þ][a-zß-ÿ]+(?= [^A-ZÀ-Þ]|[,'’]|$)/, word => {
-    const spelling = lookUpWord(foldText(word), pack.models.vocabulary)?.spelling;
-    return spelling && spelling === spelling.toLowerCase() ? word.toLowerCase() : word;
+    const entry = lookUpWord(toWordKey(word), pack.models.vocabulary);
+    const mayBeName = !entry || /[hlb]/.test(entry.tags) || /^[A-ZÀ-Þ]/.test(entry.spelling);
+    return mayBeName ? word : word.toLowerCase();
   });
 }
 
@@ -37,17 +37,15 @@ export function toInlineCase(text: string, { pack }: Style): string {
       );
 }
 
-/** Puts `topic` before each of `hooks` that does not name it, and keeps those that fit. */
-export function writeTitles(hooks: Hook[], topic: string, style: Style): Hook[] {
+/** Puts `topic` before `hook` unless that names it. Undefined if the result does not fit. */
+export function prefixTopic({ id, text }: Hook, topic: string, style: Style): Hook | undefined {
   const { grammar, spelling } = style.pack.lexicon;
-  const topicStems = toStemText(topic, grammar);
-  const prefixTopic = (text: string) =>
-    toStemText(text, grammar).includes(topicStems)
-      ? text
-      : `${capitalizeText(topic)}${spelling.colon} ${toInlineCase(text, style)}`;
-  return hooks
-    .map(({ id, text }) => ({ id, text: prefixTopic(text) }))
-    .filter(({ text }) => isHookWithinLimits(text, style.limits) && !/:.*:/.test(text));
+  const title = toStemText(text, grammar).includes(toStemText(topic, grammar))
+    ? text
+    : `${capitalizeText(topic)}${spelling.colon} ${toInlineCase(text, style)}`;
+  return isHookWithinLimits(title, style.limits) && !/:.*:/.test(title)
+    ? { id, text: title }
+    : undefined;
 }
 
 /** Renders the `templates` that fit the network's hook limit, best first. */
@@ -100,7 +98,7 @@ export function orderHooksByAttempt(hooks: Hook[], { attemptIndex, target }: Sty
 
 /** Returns the user's statement from a `hook` that starts with an opener, otherwise `hook`. */
 export function removeOpener(hook: string, style: Style): string {
-  const [, start = '', statement] = /^(.+?\??)[.:!]? (?<=[.:!?] )(.+)$/.exec(hook) ?? [];
+  const [, start = '', statement] = /^(.+?\??)(?:\s?[.:!])? (?<=[.:!?] )(.+)$/.exec(hook) ?? [];
   const isOpener = Object.values(style.pack.patterns.categories).some(({ hooks }) =>
     fillTemplates(hooks, {}, style).some(({ text }) => text.toLowerCase() === start.toLowerCase()),
   );

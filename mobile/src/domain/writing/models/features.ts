@@ -17,7 +17,7 @@ export function listWordFeatures({ key, entry }: Pick<Token, 'key' | 'entry'>): 
   return [`word ${key}`, `ending ${key.slice(-3)}`, `ending ${key.slice(-1)}`];
 }
 
-/** Whether the vocabulary spells `token` with an accent. */
+/** Whether the vocabulary spells `token` with an accent. An apostrophe counts as one. */
 export function mayHaveAccent({ key, entry }: Pick<Token, 'key' | 'entry'>): boolean {
   return entry !== undefined && entry.spelling.toLowerCase() !== key;
 }

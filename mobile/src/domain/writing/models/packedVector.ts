@@ -67,7 +67,7 @@ export function createRectifier(length: number, shift: bigint) {
   };
 }
 
-/** As a number modulo 9 is the sum of its decimal digits. */
+/** Modulo the radix minus 1, a number equals the sum of its digits. */
 export function sumLanes(vector: PackedVector): number {
   return Number((((vector % LANE_MASK) + LANE_MASK + PACKED_OFFSET) % LANE_MASK) - PACKED_OFFSET);
 }

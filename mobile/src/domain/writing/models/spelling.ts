@@ -1,3 +1,4 @@
+import { repairWord } from '../cleanText';
 import type { Spelling } from '../lexicon';
 import { capitalizeText } from '../prose';
 import { mayHaveAccent } from './features';
@@ -5,11 +6,11 @@ import type { PredictedToken } from './predict';
 import type { TypingHabits } from './typingHabits';
 
 const MIN_ACCENT_PROBABILITY = 0.65;
-const MIN_CAPITAL_PROBABILITY = 0.65;
+const MIN_CAPITAL_PROBABILITY = 0.55;
 /** A word this short may be shorthand. */
 const MAX_SHORTHAND_LENGTH = 2;
 const MIN_SHORTHAND_CAPITAL_PROBABILITY = 0.9;
-/** Below this, a capital that `cleanText` added is removed. */
+/** Below this, a capital that `capitalizeNouns` added is removed. */
 const MIN_KEPT_CAPITAL_PROBABILITY = 0.2;
 
 function copyCase(source: string, word: string): string {
@@ -18,12 +19,12 @@ function copyCase(source: string, word: string): string {
   );
 }
 
-function restoreAccents(token: PredictedToken, { unsafeAccents }: Spelling): string {
+function restoreAccents(token: PredictedToken, rules: Spelling): string {
   const { text, key, entry, prediction } = token;
   if (!entry || prediction.accent < MIN_ACCENT_PROBABILITY || !mayHaveAccent(token)) return text;
   const isPlainWord = text.slice(1) === key.slice(1) && text.toLowerCase() === key;
-  return isPlainWord && !unsafeAccents?.test(entry.spelling)
-    ? copyCase(text, entry.spelling.toLowerCase())
+  return isPlainWord && !rules.unsafeAccents?.test(entry.spelling)
+    ? repairWord(copyCase(text, entry.spelling.toLowerCase()), rules)
     : text;
 }
 
@@ -51,6 +52,7 @@ export function restoreSpelling(
   if (!previous && token.entry?.spelling === token.entry?.spelling.toLowerCase()) return word;
   const isMisjudgedNoun =
     previous &&
+    rules.capitalizedSuffixes.length > 0 &&
     !typesCapitals &&
     token.prediction.capital < MIN_KEPT_CAPITAL_PROBABILITY &&
     /^[A-ZÀ-Þ][a-zß-ÿ]{2,}$/.test(word);

@@ -1,8 +1,7 @@
-import { foldText } from '../../text/fold';
 import type { Spelling } from '../lexicon';
 import { isAbbreviation, isLiteral } from '../prose';
 import type { Vocabulary, WordEntry } from './vocabulary';
-import { lookUpWord } from './vocabulary';
+import { lookUpWord, toWordKey } from './vocabulary';
 
 export type Mark = '' | '-' | ',' | ':' | '.' | '?';
 
@@ -11,7 +10,7 @@ export interface Token {
   text: string;
   start: number;
   end: number;
-  /** `text` in lower case without accents. Every number is `0`, and a URL or mention `@`. */
+  /** See `toWordKey`. Every number is `0`, and a URL or mention `@`. */
   key: string;
   /** Undefined for an unknown word. */
   entry: WordEntry | undefined;
@@ -34,7 +33,8 @@ const MARKS: Record<string, Mark> = { '': '', '-': '-', ',': ',', ';': ',', ':':
 function toKey(text: string): string {
   if (/^[a-z]+$/.test(text)) return text;
   if (isLiteral(text) && !/^\d/.test(text)) return '@';
-  return foldText(text)
+  return toWordKey(text)
+    .replace(/^[¿¡]+/, '')
     .replace(/\d+(?:[.,]\d+)*/g, '0')
     .replace('’', "'");
 }

@@ -13,6 +13,11 @@ export interface TopicSpan {
   probability: number;
 }
 
+/** An unknown word is usually a noun or a name. */
+function mayBeNoun({ entry }: PredictedToken): boolean {
+  return !entry || /[nsglb]/.test(entry.tags);
+}
+
 /** Returns the short noun phrases that `tokens` may be about, likeliest first. */
 export function listTopicSpans(tokens: readonly PredictedToken[], grammar: Grammar): TopicSpan[] {
   const spans: TopicSpan[] = [];
@@ -29,7 +34,8 @@ export function listTopicSpans(tokens: readonly PredictedToken[], grammar: Gramm
 
   const isWholePhrase = ({ start, end }: TopicSpan) =>
     end - start <= MAX_TOPIC_TOKEN_COUNT &&
-    tokens.slice(start, end).every(({ key }) => /^[a-zßœ']+$/.test(key)) &&
+    tokens.slice(start, end).every(({ text }) => /^[A-Za-zÀ-ž]+['’]?$/.test(text)) &&
+    tokens.slice(start, end).some(mayBeNoun) &&
     [start, end - 1].every(index => !isStopWord(tokens[index]?.key ?? '', grammar)) &&
     [start - 1, end - 1].every(index => tokens[index]?.mark !== '-');
   return spans.filter(isWholePhrase).sort((a, b) => b.probability - a.probability);

@@ -1,10 +1,10 @@
 import type { Spelling } from '../lexicon';
 import { isAbbreviation } from '../prose';
 
-/** What the writer bothers to type. One who typed a comma has probably typed all that matter. */
+/** Which marks and letters the writer types. One who typed a comma has probably typed all that matter. */
 export interface TypingHabits {
   typesCommas: boolean;
-  /** Or line breaks or dashes in their place. */
+  /** Or other marks, line breaks or dashes between sentences. */
   typesPeriods: boolean;
   typesAccents: boolean;
   typesCapitals: boolean;
@@ -12,7 +12,7 @@ export interface TypingHabits {
 
 const ACCENTED_LETTER = /[à-æè-ðò-öù-ÿ]/i;
 const INNER_CAPITAL = /[a-zß-ÿ\d,] [A-ZÀ-Þ][a-zß-ÿ]/;
-const SENTENCE_SEPARATOR = /\n| [-–—] \D/;
+const SENTENCE_SEPARATOR = /\n| [-–—] \D|[!?] +\S/;
 const WORD_BEFORE_INNER_PERIOD = /(?<!\S)\S+(?=\.\s+\S)/g;
 
 export function detectTypingHabits(text: string, spelling: Spelling): TypingHabits {

@@ -19,9 +19,14 @@ export interface WordEntry {
   glossIndex: number | undefined;
 }
 
+/** Returns `text` in lower case, without accents or inner apostrophes. */
+export function toWordKey(text: string): string {
+  return foldText(text).replace(/['’](?=[a-z])/g, '');
+}
+
 const indexVocabulary = cacheByKey(({ words, tags, glossSizes }: Vocabulary) => {
   const spellings = decodeList(words);
-  const keys = foldText(spellings.join(' ')).split(' ');
+  const keys = toWordKey(spellings.join(' ')).split(' ');
   const tagList = tags.split(' ');
   const glossIndices = glossSizes.flatMap((size, index) => new Array<number>(size).fill(index));
   const entries = new Map<string | undefined, WordEntry>();
@@ -35,7 +40,6 @@ const indexVocabulary = cacheByKey(({ words, tags, glossSizes }: Vocabulary) => 
   return entries;
 });
 
-/** `key` is in lower case, without accents. */
 export function lookUpWord(key: string, vocabulary: Vocabulary): WordEntry | undefined {
   return indexVocabulary(vocabulary).get(key);
 }

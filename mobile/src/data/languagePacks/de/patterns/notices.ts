@@ -42,6 +42,7 @@ hook: Kurzfristige Änderung
 story: Danke für [dein|Ihr|euer] Verständnis.
 remark: Danke für [dein|Ihr|euer] Verständnis.
 remark: Danke für [deine|Ihre|eure] Geduld.
+save: Am besten speichern, dann ist die Info griffbereit.
 share: Bitte weitersagen, damit alle Bescheid wissen.
 share: Bitte an alle weiterleiten, die es betrifft.`),
 
@@ -146,6 +147,7 @@ hook: Kurzer Hinweis
 hook: In eigener Sache
 hook: Für alle, die es betrifft
 remark: Danke für [dein|Ihr|euer] Verständnis.
+save: Am besten speichern, dann ist die Info griffbereit.
 share: Bitte an alle weiterleiten, die es betrifft.
 fallbackTag: info
 fallbackTag: hinweis

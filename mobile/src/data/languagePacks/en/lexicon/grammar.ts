@@ -18,6 +18,7 @@ ll, m, d, big, huge, massive, say, special, truly, many, more, most`),
 ^while, ^unless, ^once, ^due to, ^as of, ^as a, ^to celebrate, ^to say, ^whether, ^even though,
 ^instead of, ^for every, ^for the first time, ^despite, ^the more, ^1 years ago, ^1 year ago,
 ^a year ago, ^one year ago, ^1 months ago, ^this time last`),
+  articles: splitList('a, an, the'),
   andWords: ['and', '&'],
   negations: splitList(`
 no, not, never, cannot, can't, won't, isn't, aren't, wasn't, weren't, don't, doesn't, didn't,

@@ -130,6 +130,7 @@ avg, ext`),
     valentines: "Valentine's",
   },
   phraseRepairs: [
+    [/\b(left|available|each|today|tomorrow|\d+(?:[ap]m)?) (?=DM (?:to|me|us|for|if) )/g, '$1. '],
     [/\b(Fri(?:day)? ?(?:and|&|\+|\/) ?)sat\b/g, '$1Sat'],
     [/\bsun(?= \d+\/\d)/g, 'Sunday'],
     [/\bbefore n after\b/gi, 'before and after'],

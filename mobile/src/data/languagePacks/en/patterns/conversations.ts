@@ -269,5 +269,5 @@ hook: In case you missed it
 hook: Got a minute?
 hook: From <me|us> to you
 remark: Thanks for following along.
-share: Pass this on to anyone who'd want to know.`),
+share: Share this with anyone who'd want to know.`),
 };

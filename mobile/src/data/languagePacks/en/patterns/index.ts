@@ -41,7 +41,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
     save: ['Save this for later.', 'Save this post.'],
-    share: ['Send this to a friend.', 'Pass it on.'],
+    share: ['Send this to a friend.', 'Share it.'],
   },
   professionalCtas: {
     save: ['Save this for the next time it comes up.'],

@@ -9,7 +9,7 @@ hook: A bit of housekeeping
 hook: Just so you know
 remark: Questions? Just ask.
 save: Save this so you have it handy.
-share: Pass this on to anyone who needs to know.`),
+share: Share this with anyone who needs to know.`),
 
   vacation: parseCategory(`
 hook: Heads up
@@ -19,7 +19,7 @@ hook: Pressing pause
 hook: Time for a break
 remark: See you when <I'm|we're> back.
 save: Save this so you have the dates.
-share: Pass this on to anyone who needs to know.`),
+share: Share this with anyone who needs to know.`),
 
   priceRise: parseCategory(`
 hook: Pricing update
@@ -30,7 +30,7 @@ hook: To be upfront
 story: Thank you for understanding.
 remark: Thank you for your continued support.
 save: Save this so you have it handy.
-share: Pass this on to anyone who needs to know.`),
+share: Share this with anyone who needs to know.`),
 
   disruption: parseCategory(`
 hook: Change of plans
@@ -43,7 +43,7 @@ remark: Thanks for bearing with <me|us>.
 remark: Sorry for the hassle.
 save: Save this so you have the latest.
 share: Please share so nobody gets caught out.
-share: Please pass this on to anyone it affects.`),
+share: Please share this with anyone it affects.`),
 
   recall: parseCategory(`
 hook: Important safety notice
@@ -67,7 +67,7 @@ hook: <I|We> got this wrong
 hook: Setting things straight
 story: Thank you for understanding.
 remark: Thank you for understanding.
-share: Please pass this on to anyone it affects.`),
+share: Please share this with anyone it affects.`),
 
   setback: parseCategory(`
 hook: This one hurts
@@ -132,7 +132,7 @@ hook: An honest update
 hook: A bump in the road
 hook: Not ideal
 remark: It's not what <I|we> hoped for.
-share: Please pass this on to anyone who should know.`),
+share: Please share this with anyone who should know.`),
 
   sadNews: parseCategory(`
 hook: Some hard news
@@ -152,7 +152,7 @@ hook: Just so you know
 hook: In case this affects you
 remark: Questions? Just ask.
 save: Save this so you have the latest.
-share: Please pass this on to anyone who needs to know.
+share: Please share this with anyone who needs to know.
 fallbackTag: update
 fallbackTag: announcement
 fallbackTag: pleasenote`),
@@ -171,5 +171,5 @@ hook: An honest update
 hook: For everyone following along
 hook: The latest
 remark: Thank you for reading.
-share: Please pass this on to anyone who should know.`),
+share: Please share this with anyone who should know.`),
 };

@@ -38,6 +38,7 @@ recibimos, habrá, será, siendo, quedan, decir, dar, siempre, solo, dos, tres`)
 ^si, ^cuando, ^después de, ^antes de, ^porque, ^como no, ^como ya, ^aunque, ^mientras,
 ^una vez, ^debido a, ^a partir de*, ^para, ^por, ^en vez de, ^en lugar de, ^a pesar de,
 ^cuanto más, ^tras, ^ya que, ^desde que, ^con motivo`),
+  articles: splitList('el, la, los, las, un, una'),
   andWords: ['y', 'e'],
   negations: splitList('no, nunca, jamás, nadie, tampoco, ningún, ninguna, ninguno'),
   nounSuffixes: ['es', 's', 'e'],

@@ -153,7 +153,7 @@ a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
   phraseRepairs: [...SUFFIX_REPAIRS, ...HOMOGRAPH_REPAIRS, ...SHORTHAND_REPAIRS],
   capitalizedWords: properNouns,
   // "Ñ" has a key of its own, and an accent turns "llevas" into the voseo "llevás".
-  unsafeAccents: /ñ|(?<![rm])ás$|(?<!r|^est|^mam|^pap|^sof)á$/,
+  unsafeAccents: /ñ|(?<![rm])ás$|(?<!r|\best|\bmam|\bpap|\bsof)á$/,
   capitalizedSuffixes: [],
   namePatterns: [
     / (?<=\b(?:[Dd]oña|(?:^|\b(?:a|de|para|y) )[Dd]on) )(?!(?:del|para|que|por|con|una|l[oa]s|nos)\b)[a-zà-ÿ]{3,}/g,

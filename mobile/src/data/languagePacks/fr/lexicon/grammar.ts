@@ -17,6 +17,7 @@ très, trop, tout, tous, toute, toutes, aussi, grand, immense, énorme`),
 ^si, ^s'il, ^quand, ^lorsqu*, ^après, ^avant de, ^avant d, ^parce, ^puisqu*, ^comme, ^depuis,
 ^bien que, ^même si, ^dès que, ^une fois, ^en raison, ^suite à, ^suite au, ^à cause, ^pour,
 ^à partir, ^malgré, ^au lieu, ^en cas`),
+  articles: splitList("le, la, les, l', un, une"),
   andWords: ['et', '&'],
   negations: splitList(`
 ne, n, pas, jamais, aucun, aucune, rien`),

@@ -18,6 +18,7 @@ senza, fino, enorme`),
   subordinators: splitList(`
 ^se, ^quando, ^dopo, ^prima di, ^siccome, ^poiché, ^visto che, ^dato che, ^anche se, ^mentre,
 ^una volta, ^a causa, ^causa, ^per, ^a partire, ^nonostante, ^invece di, ^in caso, ^in occasione`),
+  articles: splitList("il, lo, la, i, gli, le, l', un, una"),
   andWords: ['e', 'ed', '&'],
   negations: splitList(`
 non, mai, nessuno, nessuna, niente, nulla`),

@@ -39,6 +39,7 @@ hook: Even een seintje
 story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
 remark: Sorry voor het ongemak.
+save: Bewaar dit bericht voor de zekerheid.
 share: Stuur dit naar iemand die dit moet weten.`),
   recall: parseCategory(`
 hook: Belangrijk
