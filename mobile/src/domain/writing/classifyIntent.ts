@@ -17,6 +17,7 @@ const JOKE_LOOKALIKES: readonly Category[] = [
   'appeal',
   'serious',
   'touching',
+  'goodNews',
   'moment',
   'everyday',
   'any',

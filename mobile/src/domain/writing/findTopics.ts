@@ -15,7 +15,10 @@ export interface Topics {
   minorTopics: string[];
 }
 
-const MIN_TOPIC_PROBABILITY = 0.5;
+const MIN_TOPIC_PROBABILITY = 0.55;
+/** A second topic is more often a word in passing. */
+const MIN_FURTHER_TOPIC_PROBABILITY = 0.7;
+const MIN_MINOR_TOPIC_PROBABILITY = 0.45;
 const NEGATION_DISTANCE = 2;
 /** Later words often name something only in passing: "two nights with breakfast". */
 const OPENING_TOKEN_COUNT = 8;
@@ -38,8 +41,10 @@ export function findTopics(tokens: readonly PredictedToken[], lexicon: Lexicon):
   const result: Topics = { topics: [], minorTopics: [] };
   for (const { start, end, probability } of listTopicSpans(tokens, lexicon.grammar)) {
     if (hasNegation(tokens.slice(Math.max(0, start - NEGATION_DISTANCE), start), lexicon)) continue;
-    const list = probability >= MIN_TOPIC_PROBABILITY ? result.topics : result.minorTopics;
-    list.push(joinTokens(tokens.slice(start, end)));
+    const phrase = joinTokens(tokens.slice(start, end));
+    const minProbability = result.topics.length === 0 ? MIN_TOPIC_PROBABILITY : MIN_FURTHER_TOPIC_PROBABILITY;
+    if (probability >= minProbability) result.topics.push(phrase);
+    else if (probability >= MIN_MINOR_TOPIC_PROBABILITY) result.minorTopics.push(phrase);
   }
   if (result.topics.length > 0) return result;
   const subject = findKnownSubject(getAffirmedOpening(tokens, lexicon), lexicon);

@@ -1,4 +1,3 @@
-import { isHookWithinLimits } from '../networks/limits';
 import type { PostType } from '../posts/post';
 import type { Statement } from './parseIdea';
 import type { LeadSplit } from './selectLead';

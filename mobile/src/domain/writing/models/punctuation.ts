@@ -4,8 +4,9 @@ import type { TypingHabits } from './typingHabits';
 
 const MIN_HYPHEN_PROBABILITY = 0.65;
 const MIN_COLON_PROBABILITY = 0.5;
-/** A comma in place of a period is harmless, but a period inside a sentence is not. */
-const MIN_PERIOD_PROBABILITY = 0.6;
+const MIN_PERIOD_PROBABILITY = 0.55;
+/** A comma in place of a period is harmless, but a period inside a sentence changes the meaning. */
+const MIN_SENTENCE_END_CERTAINTY = 0.88;
 /** For replacing a comma that the user typed. */
 const MIN_REPLACEMENT_PROBABILITY = 0.75;
 /** A false question mark changes the meaning, whereas a missed one only looks careless. */
@@ -14,7 +15,7 @@ const MIN_QUESTION_PROBABILITY = 0.55;
 /** A writer who types marks has probably typed all that matter. */
 function getMinBreakProbability({ typesCommas, typesPeriods }: TypingHabits): number {
   if (typesCommas && typesPeriods) return 0.85;
-  return typesCommas || typesPeriods ? 0.65 : 0.55;
+  return typesCommas || typesPeriods ? 0.75 : 0.6;
 }
 
 /** Returns the mark that belongs between a token and the `next`. Only a comma is ever replaced. */
@@ -29,10 +30,13 @@ export function selectMark(
   }
   if (typedMark !== '') return typedMark;
   if (marks.hyphen >= MIN_HYPHEN_PROBABILITY) return '-';
-  if (marks.comma + marks.colon + marks.period < getMinBreakProbability(habits)) return '';
+  const breakProbability = marks.comma + marks.colon + marks.period;
+  if (breakProbability < getMinBreakProbability(habits)) return '';
+
   const endsQuestion =
     question >= MIN_QUESTION_PROBABILITY && next.prediction.question < 1 - MIN_QUESTION_PROBABILITY;
-  if (marks.period >= MIN_PERIOD_PROBABILITY || endsQuestion) return '.';
+  const mayEndSentence = !habits.typesPeriods && breakProbability >= MIN_SENTENCE_END_CERTAINTY;
+  if (mayEndSentence && (marks.period >= MIN_PERIOD_PROBABILITY || endsQuestion)) return '.';
   return marks.colon >= MIN_COLON_PROBABILITY ? ':' : ',';
 }
 

@@ -5,8 +5,8 @@ import { mayHaveAccent } from './features';
 import type { PredictedToken } from './predict';
 import type { TypingHabits } from './typingHabits';
 
-const MIN_ACCENT_PROBABILITY = 0.65;
-const MIN_CAPITAL_PROBABILITY = 0.55;
+const MIN_ACCENT_PROBABILITY = 0.75;
+const MIN_CAPITAL_PROBABILITY = 0.65;
 /** A word this short may be shorthand. */
 const MAX_SHORTHAND_LENGTH = 2;
 const MIN_SHORTHAND_CAPITAL_PROBABILITY = 0.9;
