@@ -97,7 +97,7 @@ Un pain toasté résiste bien mieux à la sauce.
 soupe, velouté
 Le réconfort tient dans un bol
 La soupe : moulinée ou avec des morceaux ?
-Un morceau de pain à côté, et il ne manque rien.
+De quoi se réchauffer.
 Une marmite qui mijote, et toute la cuisine sent bon.
 Faire revenir les légumes avant de mouiller donne bien plus de goût.
 

@@ -124,10 +124,10 @@ Comptoir, banquette ou terrasse ?
 Toutes les places sont libres et rien ne presse. Où [t’installes-tu|vous installez-vous] ?
 Regarder passer les gens est une activité à part entière.
 
-engage: petit déjeuner, tartine, café
+engage: petit déjeuner, tartine
 Tremper sa tartine dans le café
 Petit bonheur du matin ou faute impardonnable ? <J’attends|Nous attendons> [ton|votre] verdict.
-Avec du fromage dessus, le dossier se complique.
+Le croissant a aussi ses adeptes.
 
 story: café, tasse
 « On prend un café ? » veut dire tant de choses
@@ -431,7 +431,7 @@ maquilleuse, maquilleur, makeup, conseillère beauté`),
 peau, routine visage, sérum, crème hydratante, maquillage, rouge à lèvres, pinceaux, masque,
 soin du visage, teint`),
     hashtags: {
-      large: ['soins', 'instabeaute', 'beaute', 'esthetique', 'universbeaute'],
+      large: ['soins', 'instabeaute', 'beaute', 'esthetique', 'beauty'],
       medium: ['beauteaddict', 'miseenbeaute', 'momentbeaute', 'prendresoindesoi', 'instantbeaute'],
       small: [
         'metiersdelabeaute',
@@ -568,7 +568,7 @@ personal shopper, styliste, créatrice de mode, créateur de mode, friperie, blo
 tenue du jour, robe, chemise, jean, veste, accessoires, chaussures, maille, basiques, essayage`),
     hashtags: {
       large: ['style', 'mode', 'instamode', 'modefrance', 'vetements'],
-      medium: ['look', 'universmode', 'pretaporter', 'passionmode', 'garderobe'],
+      medium: ['look', 'ootd', 'pretaporter', 'passionmode', 'garderobe'],
       small: ['styleauquotidien', 'trouversonstyle', 'modeaddict', 'bienshabiller', 'dressing'],
     },
     angles: parseAngles(`
@@ -1008,7 +1008,7 @@ toiletteur, toiletteuse, vétérinaire, clinique vétérinaire, comportementalis
     topics: splitList(`
 chien, chat, chiot, chaton, promenade, jouets, sieste, friandises, brossage, câlins`),
     hashtags: {
-      large: ['animaux', 'animauxdecompagnie', 'animal', 'nosanimaux', 'mondeanimal'],
+      large: ['animaux', 'animauxdecompagnie', 'animal', 'nosanimaux', 'instapet'],
       medium: ['instaanimaux', 'bienetreanimal', 'noscompagnons', 'bouledepoils', 'amisdesanimaux'],
       small: [
         'compagnonaquatrepattes',
@@ -1150,7 +1150,7 @@ backpacker, tour du monde, globe-trotteur, globe-trotteuse`),
     topics: splitList(`
 plage, montagne, ville, valise, road trip, panorama, marché local, hôtel, train, escapade`),
     hashtags: {
-      large: ['tourisme', 'voyager', 'voyage', 'mondeduvoyage', 'voyageurs'],
+      large: ['tourisme', 'voyager', 'voyage', 'travel', 'voyageurs'],
       medium: ['escapade', 'evasion', 'passionvoyage', 'instavoyage', 'decouverte'],
       small: [
         'enviedailleurs',
@@ -1379,7 +1379,7 @@ chroniques littéraires, littérature, blog littéraire, bibliothèque, médiath
 livres, roman, lecture en cours, bibliothèque, couverture, poésie, classiques, bande dessinée,
 pages, pile à lire`),
     hashtags: {
-      large: ['livres', 'lecture', 'mondedulivre', 'litterature', 'bookstagram'],
+      large: ['livres', 'lecture', 'bookstagramfrance', 'litterature', 'bookstagram'],
       medium: ['livrestagram', 'passionlecture', 'instalivre', 'lire', 'livreaddict'],
       small: [
         'plaisirdelire',

@@ -49,7 +49,7 @@ glaçage, glaçons, commerçant, commerçants, commençons, récupérer, génér
 export const capitalizedWords = splitList(`
 Instagram, TikTok, YouTube, LinkedIn, Facebook, Pinterest, WhatsApp, Google, Etsy, Vinted, Airbnb,
 Canva, Doctolib, Planity, Deliveroo, PayPal, iPhone, ChatGPT, Michelin, Halloween, Toussaint,
-Chandeleur, MP, DM, CV, CDI, CDD, CB, TVA, TTC, SEO, IA, PME, TPE, DPE, DIY, DJ, HIIT, SPF, PDF,
+Chandeleur, MP, DM, CV, CDI, CDD, CB, TVA, TTC, SEO, IA, PME, TPE, DPE, DIY, DJ, HIIT, SPF, UV, UVA, UVB, PEA, PDF,
 FAQ, SMS, Urssaf, XS, XL, XXL, T2, T3, T4, A3, A4, France, Belgique, Canada, Italie, Espagne,
 Portugal, Japon, Maroc, Allemagne, Islande, Colombie, Europe, Bretagne, Normandie, Provence,
 Alsace, Savoie, Alpes, Auvergne, Lyon, Marseille, Toulouse, Nantes, Lille, Strasbourg,

@@ -4,7 +4,7 @@ export const conversationPatterns = {
   reflection: parseCategory(`
 hook: Petite confidence
 hook: Avec le recul
-hook: En toute sincérité
+hook: À cœur ouvert
 hook: Ça fait réfléchir
 hook: Entre nous
 engage: Ça [te|vous] parle\u00A0?
@@ -15,14 +15,14 @@ share: [Envoie|Envoyez] ce post à quelqu’un qui a besoin de le lire.`),
 
   opinion: parseCategory(`
 hook: Parlons franchement
-hook: Avis assumé
+hook: <Je le dis|On le dit> tout haut
 hook: Quitte à lancer le débat
 hook: Disons-le
 hook: Sans langue de bois
-engage: D’accord ou pas d’accord\u00A0?
-remark: D’accord ou pas d’accord\u00A0?
-remark: Le débat est ouvert.
-save: [Enregistre|Enregistrez] ce post pour le prochain débat.
+engage: Et [toi|vous], [tu vois|vous voyez] ça comment\u00A0?
+remark: Et [toi|vous], [tu vois|vous voyez] ça comment\u00A0?
+remark: Hâte de lire [ton|votre] point de vue.
+save: [Enregistre|Enregistrez] ce post pour revenir lire les réponses.
 share: [Envoie|Envoyez] ce post à quelqu’un qui aura un avis là-dessus.`),
 
   review: parseCategory(`
@@ -40,17 +40,16 @@ fallbackTag: monavis`),
 
   tip: parseCategory(`
 hook: Petit conseil
-hook: Le bon réflexe
-hook: À retenir
+hook: Ça peut [te|vous] servir
+hook: [Tu <me|nous> remercieras|Vous <me|nous> remercierez]
 hook: L’astuce du jour
 hook: On n’y pense pas toujours
 engage: [Tu ajouterais|Vous ajouteriez] quelque chose\u00A0?
 soft_sell: Une question\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
 remark: [Tu y avais|Vous y aviez] déjà pensé\u00A0?
-remark: Ça n’a l’air de rien, mais ça change tout.
 save: [Enregistre|Enregistrez] ce conseil pour le jour où il servira.
 share: [Partage|Partagez] ce conseil avec {audience}.
-share: [Envoie|Envoyez] ce post à quelqu’un à qui ça peut servir.
+share: [Envoie|Envoyez] ce post à quelqu’un qui en aura besoin.
 fallbackTag: astuce`),
 
   fact: parseCategory(`
@@ -61,10 +60,10 @@ hook: Pour les curieux
 hook: On l’ignore souvent
 engage: C’est une découverte pour [toi|vous]\u00A0?
 remark: C’est une découverte pour [toi|vous]\u00A0?
-remark: On en apprend tous les jours.
+remark: Ça [te|vous] surprend\u00A0?
 save: [Enregistre|Enregistrez] ce post pour ressortir l’info au bon moment.
 share: [Partage|Partagez] l’info avec {audience}.
-share: [Envoie|Envoyez] ce post à quelqu’un de curieux.
+share: [Envoie|Envoyez] ce post à quelqu’un qui l’ignore encore.
 fallbackTag: lesaviezvous`),
 
   recipe: parseCategory(`
@@ -81,13 +80,13 @@ fallbackTag: recette`),
 
   warning: parseCategory(`
 hook: Attention
-hook: Mieux vaut le savoir
+hook: Ça n’arrive pas qu’aux autres
 hook: Prudence
 hook: À garder en tête
 hook: Rappel utile
 remark: Mieux vaut prévenir que guérir.
 save: [Enregistre|Enregistrez] ce post pour y penser à temps.
-share: [Partage|Partagez] ce post pour prévenir [tes|vos] proches.
+share: [Partage|Partagez] ce post pour avertir [tes|vos] proches.
 fallbackTag: prevention`),
 
   caseStudy: parseCategory(`
@@ -106,12 +105,11 @@ share: [Envoie|Envoyez] ce post à quelqu’un à qui ça peut servir.`),
   poll: parseCategory(`
 hook: Petit sondage
 hook: À [toi|vous] de trancher
-hook: On passe au vote
+hook: [Ton|Votre] cœur balance\u00A0?
 hook: Il faut choisir
 hook: Le grand dilemme
 engage: À [tes|vos] votes, en commentaire.
 remark: À [tes|vos] votes, en commentaire.
-remark: Chaque voix compte.
 save: [Enregistre|Enregistrez] ce post pour revenir voir qui l’emporte.
 share: [Envoie|Envoyez] ce post à {audience} pour avoir son avis.
 share: [Partage|Partagez] ce post pour faire voter [tes|vos] proches.
@@ -119,7 +117,7 @@ fallbackTag: sondage`),
 
   adviceRequest: parseCategory(`
 hook: Besoin de [tes|vos] lumières
-hook: Un conseil\u00A0?
+hook: Une idée\u00A0?
 hook: Appel aux connaisseurs
 hook: <Je sèche|On sèche>
 hook: Un petit coup de main\u00A0?
@@ -138,7 +136,7 @@ hook: Entre nous
 hook: À [ton|votre] tour
 engage: Hâte de [te|vous] lire en commentaire.
 remark: Hâte de [te|vous] lire en commentaire.
-remark: Hâte de [te|vous] lire.
+remark: Toutes les réponses sont permises.
 save: [Enregistre|Enregistrez] ce post pour revenir lire les réponses.
 share: [Envoie|Envoyez] cette question à {audience}.
 share: [Envoie|Envoyez] ce post à un proche pour comparer les réponses.`),
@@ -159,23 +157,23 @@ fallbackTag: quiz`),
 
   openTopic: parseCategory(`
 hook: On en parle\u00A0?
-hook: Faisons le point
-hook: Place à [tes|vos] questions
-hook: Le sujet du jour
+hook: [Tu te poses|Vous vous posez] la question\u00A0?
+hook: Voyons ça ensemble
+hook: Envie d’y voir clair\u00A0?
 hook: On ouvre la discussion
 hook: Ça [t’|vous ]intrigue\u00A0?
 remark: [Tes|Vos] questions et [tes|vos] astuces sont les bienvenues en commentaire.
 remark: Qu’[aimerais-tu|aimeriez-vous] savoir là-dessus\u00A0?
 save: [Enregistre|Enregistrez] ce post pour suivre la discussion.
 share: [Envoie|Envoyez] ce post à {audience}.
-share: [Envoie|Envoyez] ce post à quelqu’un qui se pose la question.`),
+share: [Envoie|Envoyez] ce post à quelqu’un que ça intéresse.`),
 
   topic: parseCategory(`
 hook: Ça méritait bien un post
 hook: Coup de projecteur
 engage: Ça [t’|vous ]évoque quoi\u00A0? [Dis|Dites]-le-<moi|nous> en commentaire.
 soft_sell: Envie d’en savoir plus\u00A0? [Écris|Écrivez]-<moi|nous>.
-teach: Qu’[aimerais-tu|aimeriez-vous] savoir sur le sujet\u00A0? <Je réponds|On répond> en commentaire.
+teach: Qu’[aimerais-tu|aimeriez-vous] savoir\u00A0? <Je réponds|On répond> en commentaire.
 remark: Et [toi|vous], ça [t’|vous ]évoque quoi\u00A0?
 save: [Enregistre|Enregistrez] ce post pour garder l’idée sous le coude.
 share: [Envoie|Envoyez] ce post à {audience}.
@@ -197,16 +195,16 @@ fallbackTag: pointdevue`),
 
   advice: parseCategory(`
 hook: Bon à savoir
-hook: À retenir
-hook: À garder sous le coude
-hook: Côté pratique
-hook: À noter
+hook: Ça peut [te|vous] servir
+hook: Si ça peut aider
+hook: On n’y pense pas toujours
+hook: Ça mérite d’être dit
 engage: [Tu ajouterais|Vous ajouteriez] quelque chose\u00A0?
 remark: [Tu le savais|Vous le saviez]\u00A0?
-remark: [Tes|Vos] questions sont les bienvenues.
+remark: Une question là-dessus\u00A0?
 save: [Enregistre|Enregistrez] ce post pour l’avoir sous la main.
 share: [Envoie|Envoyez] ce post à {audience}.
-share: [Envoie|Envoyez] ce post à quelqu’un à qui ça peut servir.
+share: [Envoie|Envoyez] ce post à quelqu’un qui en aura besoin.
 fallbackTag: conseils
 fallbackTag: bonasavoir
 fallbackTag: apprendre`),
@@ -228,12 +226,12 @@ fallbackTag: votreavis
 fallbackTag: discussion`),
 
   everyday: parseCategory(`
-hook: Au fait
+hook: Il faut <que je|qu’on> [te|vous] dise
 hook: Entre nous
-hook: Au passage
+hook: Ça mérite un post
 hook: [Tu sais|Vous savez] quoi\u00A0?
 hook: Pendant ce temps, par ici
-hook: Le sujet du jour
+hook: [Écoute|Écoutez] ça
 hook: Parlons-en
 hook: Quoi de neuf\u00A0?
 engage: Qu’en [dis-tu|dites-vous]\u00A0?
@@ -244,11 +242,11 @@ share: [Envoie|Envoyez] ce post à {audience}.
 share: [Envoie|Envoyez] ce post à la première personne à qui [tu as|vous avez] pensé.`),
 
   any: parseCategory(`
-hook: Quelques nouvelles
-hook: De <mon|notre> côté
-hook: En deux mots
+hook: Un mot pour [toi|vous]
+hook: <Je tenais|On tenait> à [te|vous] le dire
+hook: [Tu as|Vous avez] une minute\u00A0?
 hook: Ce qui se passe ici
-hook: Pour info
+hook: À lire par ici
 hook: En ce moment
 hook: En bref
 hook: Un petit mot
@@ -257,6 +255,6 @@ hook: Pour tout [te|vous] dire
 hook: Le point du jour
 hook: Dernières nouvelles
 remark: <Je [te|vous] lis|On [te|vous] lit> en commentaire.
-remark: [Tes|Vos] réactions sont les bienvenues.
-share: À partager autour de [toi|vous].`),
+remark: Envie d’en parler\u00A0? C’est juste en dessous.
+share: [Envoie|Envoyez] ce post à quelqu’un que ça intéresse.`),
 };

@@ -27,7 +27,7 @@ export const patterns: Patterns = {
     ],
     any: [
       '{topic}\u00A0: on en parle\u00A0?',
-      '{topic}\u00A0: tout un programme',
+      '{topic}\u00A0: on regarde de plus près\u00A0?',
       'Le sujet du jour\u00A0: {topic}',
       'Arrêt sur image\u00A0: {topic}',
       '{topic}\u00A0: vaste sujet',
@@ -49,7 +49,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'formal', professional: 'formal' },
   shortCtas: {
     save: ['[Enregistre|Enregistrez] ce post.'],
-    share: ['[Partage|Partagez] ce post.', 'À partager.'],
+    share: ['[Partage|Partagez] ce post.', '[Envoie|Envoyez] ça à un proche.'],
   },
   professionalCtas: {
     save: ['[Enregistre|Enregistrez] ce post pour y revenir au bon moment.'],
@@ -74,7 +74,7 @@ export const patterns: Patterns = {
     fashion: 'quelqu’un qui aime la mode',
     handmade: 'quelqu’un qui aime le fait main',
     art: 'un amateur d’art',
-    photography: 'un passionné de photo',
+    photography: 'quelqu’un qui aime les photos',
     travel: 'quelqu’un qui adore voyager',
     interior: 'un passionné de déco',
     plants: 'un amoureux des plantes',
@@ -85,5 +85,5 @@ export const patterns: Patterns = {
     books: 'quelqu’un qui adore lire',
   },
   nicheHashtags: [],
-  fallbackHashtags: ['quotidien', 'partage', 'communaute', 'actu', 'aujourdhui'],
+  fallbackHashtags: ['quotidien', 'instafr', 'instantdevie', 'aujourdhui', 'enfrancais'],
 };

@@ -33,8 +33,8 @@ hook: Du fond du cœur
 hook: Quelle chance
 hook: Un merci s’impose
 remark: Ça compte énormément pour <moi|nous>.
-save: À enregistrer pour les jours un peu gris.
-share: [Partage|Partagez] ce post pour faire passer le merci.
+save: [Enregistre|Enregistrez] ce post\u00A0: ce merci est aussi pour [toi|vous].
+share: [Partage|Partagez] ce post pour <m’|nous >aider à le dire bien fort.
 fallbackTag: merci`),
 
   introduction: parseCategory(`
@@ -45,14 +45,13 @@ hook: Les présentations s’imposent
 hook: Qui est qui\u00A0?
 engage: Un petit bonjour en commentaire\u00A0?
 remark: Un petit bonjour en commentaire\u00A0?
-remark: Un petit bonjour fait toujours plaisir.
 save: [Enregistre|Enregistrez] ce post pour retenir qui est qui.
 share: [Partage|Partagez] ce post pour faire les présentations.
 fallbackTag: presentation`),
 
   touching: parseCategory(`
 hook: Moment d’émotion
-hook: <J’y|On y> pense encore
+hook: Ça remue
 hook: Ça ne s’oublie pas
 hook: Droit au cœur
 hook: Une belle histoire
@@ -66,7 +65,7 @@ hook: Et voilà
 hook: Petite fierté
 hook: Le résultat
 hook: [Regarde|Regardez] un peu
-hook: Et voilà le travail
+hook: Ça valait le coup
 engage: Alors, verdict\u00A0?
 soft_sell: Ça [te|vous] donne des idées\u00A0? [Écris|Écrivez]-<moi|nous>.
 teach: Des questions sur la réalisation\u00A0? <Je réponds|On répond> en commentaire.
@@ -85,7 +84,6 @@ hook: Ce qu’on ne voit pas
 engage: [Tu imaginais|Vous imaginiez] ça comme ça\u00A0?
 teach: Des questions\u00A0? <Je réponds|On répond> en commentaire.
 remark: [Tu imaginais|Vous imaginiez] ça comme ça\u00A0?
-remark: C’est aussi ça, <mon|notre> quotidien.
 save: [Enregistre|Enregistrez] ce post si [tu aimes|vous aimez] les coulisses.
 share: [Partage|Partagez] ces coulisses avec {audience}.
 share: [Envoie|Envoyez] ce post à quelqu’un de curieux.
@@ -97,23 +95,22 @@ hook: Histoire vraie
 hook: Tout va bien
 hook: Mieux vaut en rire
 hook: Les joies du quotidien
-hook: Ici, on ne s’ennuie jamais
 engage: Qui dit mieux\u00A0?
 remark: Qui dit mieux\u00A0?
 remark: Au moins, ça fait des souvenirs.
-save: À enregistrer pour les jours où il faut rire un peu.
+save: [Enregistre|Enregistrez] ce post, l’anecdote peut resservir.
 share: [Envoie|Envoyez] ça à {audience}.
-share: [Envoie|Envoyez] ça à quelqu’un qui a besoin de rire.
+share: [Envoie|Envoyez] ça à quelqu’un qui ne va pas y croire.
 fallbackTag: humour`),
 
   diary: parseCategory(`
 hook: Tranche de vie
 hook: Carnet de bord
-hook: Quelques nouvelles
-hook: Pour le souvenir
+hook: <Je [te|vous] raconte|On [te|vous] raconte>
+hook: [Viens|Venez] avec <moi|nous>
 hook: Pendant ce temps, par ici
-engage: Et de [ton|votre] côté, quoi de neuf\u00A0?
-remark: Et de [ton|votre] côté, quoi de neuf\u00A0?
+engage: Ça [te|vous] rappelle des souvenirs\u00A0?
+remark: Ça [te|vous] rappelle des souvenirs\u00A0?
 remark: <J’avais|On avait> envie d’en garder une trace.
 save: [Enregistre|Enregistrez] ce post si ça [te|vous] donne des idées.
 share: [Partage|Partagez] ce moment avec {audience}.
@@ -125,7 +122,6 @@ hook: Une pensée pour [toi|vous]
 hook: Un petit mot pour l’occasion
 hook: Pour marquer le coup
 hook: C’est le moment de le dire
-hook: Bien chaleureusement
 remark: Et merci d’être là.
 save: À enregistrer, pour le plaisir de le relire.
 share: [Envoie|Envoyez] ce post à quelqu’un à qui [tu penses|vous pensez].`),
@@ -162,11 +158,10 @@ fallbackTag: bonnenouvelle`),
 hook: Il faut <que je|qu’on> [te|vous] raconte
 hook: Histoire vraie
 hook: Tranche de vie
-hook: Pour la petite histoire
+hook: [Imagine|Imaginez] la scène
 hook: C’est du vécu
 engage: Ça [t’|vous ]est déjà arrivé\u00A0?
 remark: Ça [t’|vous ]est déjà arrivé\u00A0?
-remark: Un souvenir de plus.
 save: [Enregistre|Enregistrez] ce post s’il [t’|vous ]a plu.
 share: [Envoie|Envoyez] ce post à {audience}.
 share: [Envoie|Envoyez] ce post à quelqu’un qui s’y reconnaîtra.

@@ -30,21 +30,21 @@ hook: Ce qui change
 hook: <Je préfère|Nous préférons> [te|vous] prévenir
 story: Merci de [ta|votre] confiance.
 remark: Merci de [ta|votre] confiance.
-save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
-share: [Partage|Partagez] l’info avec les personnes concernées.
+save: [Enregistre|Enregistrez] ce post pour retrouver les nouveaux prix.
+share: [Partage|Partagez] l’info avec les habitués.
 fallbackTag: tarifs`),
 
   disruption: parseCategory(`
 hook: Un imprévu
 hook: Changement de programme
 hook: Info importante
-hook: Contretemps
+hook: Ça tombe mal
 hook: <Je préfère|Nous préférons> [te|vous] prévenir
 story: Merci de [ta|votre] compréhension.
 remark: Merci de [ta|votre] compréhension.
 remark: Toutes <mes|nos> excuses pour ce contretemps.
 save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
-share: [Partage|Partagez] l’info pour prévenir les personnes concernées.`),
+share: [Partage|Partagez] l’info pour que personne ne soit pris de court.`),
 
   recall: parseCategory(`
 hook: Rappel produit
@@ -70,7 +70,7 @@ hook: Un mot d’explication
 hook: Autant le dire franchement
 story: Merci de [ta|votre] compréhension.
 remark: Merci de [ta|votre] compréhension.
-share: Merci de partager ce message avec les personnes concernées.`),
+share: Merci de partager ce message.`),
 
   setback: parseCategory(`
 hook: Coup dur
@@ -108,9 +108,9 @@ hook: Une nouvelle difficile
 hook: Pas facile à écrire
 hook: Une période éprouvante
 hook: En toute sincérité
-hook: Quelques nouvelles
+hook: À cœur ouvert
 remark: Merci pour [ta|votre] bienveillance.
-share: [Tu peux|Vous pouvez] partager ce message avec les personnes concernées.`),
+share: [Partage|Partagez] ce message si le cœur [t’|vous ]en dit.`),
 
   mourning: parseCategory(`
 hook: Le cœur lourd
@@ -120,7 +120,8 @@ hook: Des mots difficiles à écrire
 hook: Avec beaucoup d’émotion
 remark: Les mots <me|nous> manquent.
 share: Si [tu as|vous avez] un souvenir à partager, il sera précieux.
-tag: hommage`),
+tag: hommage
+fallbackTag: pensées`),
 
   mishap: parseCategory(`
 hook: Un imprévu
@@ -128,7 +129,7 @@ hook: Mauvaise nouvelle
 hook: Ce n’était pas prévu
 hook: Autant le dire franchement
 remark: Merci pour [ta|votre] bienveillance.
-share: [Partage|Partagez] l’info avec les personnes concernées.`),
+share: Merci de partager ce message.`),
 
   sadNews: parseCategory(`
 hook: Pas facile à écrire
@@ -136,9 +137,9 @@ hook: Le cœur serré
 hook: Une nouvelle difficile
 hook: Pas simple de trouver les mots
 remark: Merci d’être là.
-share: [Tu peux|Vous pouvez] partager ce message avec les personnes concernées.
-fallbackTag: pensées
-fallbackTag: soutien`),
+share: [Partage|Partagez] ce message si le cœur [t’|vous ]en dit.
+fallbackTag: soutien
+fallbackTag: courage`),
 
   announcement: parseCategory(`
 hook: À noter
@@ -148,20 +149,19 @@ hook: Pour éviter toute surprise
 hook: À savoir
 remark: Merci de [ta|votre] compréhension.
 save: [Enregistre|Enregistrez] ce post pour retrouver l’info.
-share: [Partage|Partagez] l’info avec les personnes concernées.
+share: [Partage|Partagez] l’info autour de [toi|vous].
 fallbackTag: infopratique
-fallbackTag: information
-fallbackTag: annonce`),
+fallbackTag: bonasavoir`),
 
   serious: parseCategory(`
-hook: Quelques nouvelles
+hook: <Je tenais|On tenait> à [te|vous] le dire
 hook: Pour [te|vous] tenir au courant
 hook: Voilà ce qui se passe
 hook: Un point sur la situation
 hook: En toute transparence
 hook: Un mot pour [te|vous] prévenir
-hook: Merci de <me|nous> lire
+hook: Un mot pour [toi|vous]
 hook: Pour que [tu le saches|vous le sachiez]
 remark: Merci d’avoir pris le temps de lire.
-share: [Partage|Partagez] ce message avec les personnes concernées.`),
+share: [Partage|Partagez] ce post autour de [toi|vous].`),
 };

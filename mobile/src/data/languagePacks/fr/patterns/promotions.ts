@@ -3,8 +3,8 @@ import { parseCategory } from '../../parseCategory';
 export const promotionPatterns = {
   offer: parseCategory(`
 hook: Bon plan
-hook: Avis aux amateurs de bons plans
-hook: [Profites|Profitez]-en
+hook: Ça vaut le coup
+hook: À saisir
 hook: Ça tombe bien
 hook: Envie de [te|vous] faire plaisir\u00A0?
 hook: ~Alerte bon plan
@@ -12,14 +12,14 @@ engage: Qui va en profiter\u00A0?
 soft_sell: Si [tu hésitais|vous hésitiez], c’est l’occasion.
 soft_sell: Une question\u00A0? [Écris|Écrivez]-<moi|nous> en message privé.
 remark: Si [tu hésitais|vous hésitiez], c’est l’occasion.
-save: [Enregistre|Enregistrez] ce post pour penser à en profiter.
+save: [Enregistre|Enregistrez] ce post pour y penser à temps.
 share: [Envoie|Envoyez] ce bon plan à {audience}.
 share: Un bon plan, ça se partage.
 tag: bonplan
 fallbackTag: promo`),
 
   launch: parseCategory(`
-hook: Du nouveau
+hook: Le voile est levé
 hook: Ça y est
 hook: C’est officiel
 hook: Grande nouvelle
@@ -30,15 +30,15 @@ story: Hâte d’avoir [tes|vos] retours.
 remark: Alors, ça [te|vous] tente\u00A0?
 remark: Hâte d’avoir [tes|vos] retours.
 save: [Enregistre|Enregistrez] ce post si ça [te|vous] fait de l’œil.
-share: [Partage|Partagez] la nouvelle avec {audience}.
-share: [Partage|Partagez] la nouvelle autour de [toi|vous].
+share: [Partage|Partagez] ce post avec {audience}.
+share: [Partage|Partagez] ce post autour de [toi|vous].
 fallbackTag: nouveauté`),
 
   restock: parseCategory(`
 hook: Bonne nouvelle
 hook: Fini d’attendre
 hook: Le grand retour
-hook: Ça va faire des heureux
+hook: Ça va faire plaisir
 hook: [Tu guettais|Vous guettiez] le moment\u00A0?
 hook: ~C’est reparti
 engage: Qui attendait ça\u00A0?
@@ -46,7 +46,7 @@ soft_sell: C’est le moment d’en profiter.
 remark: Qui attendait ça\u00A0?
 remark: C’est le moment d’en profiter.
 save: [Enregistre|Enregistrez] ce post pour ne pas passer à côté.
-share: [Partage|Partagez] la bonne nouvelle avec {audience}.
+share: [Partage|Partagez] ce post avec {audience}.
 share: [Envoie|Envoyez] ce post à quelqu’un qui attendait ça.`),
 
   lastChance: parseCategory(`
@@ -64,9 +64,9 @@ fallbackTag: dernierechance`),
 
   product: parseCategory(`
 hook: À découvrir
-hook: Avis aux amateurs
+hook: Envie de [te|vous] faire plaisir\u00A0?
 hook: Ça devrait [te|vous] plaire
-hook: Coup de projecteur
+hook: [Regarde|Regardez] un peu
 hook: Ça vaut le détour
 engage: Ça [te|vous] tente\u00A0?
 soft_sell: Ça [te|vous] tente\u00A0? [Écris|Écrivez]-<moi|nous>.
@@ -163,7 +163,7 @@ share: [Envoie|Envoyez] ce post à la personne avec qui [tu viendrais|vous viend
 fallbackTag: ideesortie`),
 
   goods: parseCategory(`
-hook: Avis aux amateurs
+hook: Rien que pour [toi|vous]
 hook: Ça devrait [te|vous] plaire
 hook: À découvrir
 hook: Ça vaut le coup d’œil
@@ -177,7 +177,7 @@ share: [Envoie|Envoyez] ce post à {audience}.
 share: [Envoie|Envoyez] ce post à quelqu’un qui va adorer.`),
 
   promotion: parseCategory(`
-hook: Avis aux amateurs
+hook: Et pourquoi pas [toi|vous]\u00A0?
 hook: Ça [te|vous] dit\u00A0?
 hook: À ne pas manquer
 hook: C’est l’occasion
