@@ -48,7 +48,7 @@ Antes de guardar un horneado hay que dejarlo enfriar, o se humedece.
 roscón, rosca de reyes, pan de muerto, panettone, torrija, buñuelo
 Hay tradiciones que se comen
 ¿Qué acompaña mejor: chocolate o café?
-Es la excusa perfecta para reunir a la familia.
+Hay que aprovechar la temporada.
 Basta el olor para saber en qué época del año estamos.
 Las masas dulces se secan rápido al aire, así que conviene taparlas.
 
@@ -700,7 +700,7 @@ Con otros zapatos, el mismo vestido sirve para otra ocasión.
 jeans, vaqueros, denim, mezclilla
 El básico que nunca falla
 ¿Jeans rectos, anchos o ajustados?
-El denim combina con casi todo.
+Unos buenos jeans nunca sobran.
 El denim se va amoldando a quien lo lleva.
 Lavado del revés y con agua fría, conserva mejor el color.
 

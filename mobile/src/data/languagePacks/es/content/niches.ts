@@ -153,7 +153,7 @@ bar de tapas, asador, marisquería, bodegón, hostelería, restaurantero, restau
     topics: splitList(`
 plato del día, entrantes, postre, pescado, carne, pasta, mesa, comedor, menú, equipo de cocina`),
     hashtags: {
-      large: ['gastronomia', 'restaurante', 'sectorgastronomico', 'hosteleria', 'cocina'],
+      large: ['gastronomia', 'restaurante', 'foodie', 'hosteleria', 'cocina'],
       medium: ['dondecomer', 'experienciagastronomica', 'buenamesa', 'comerfuera', 'buencomer'],
       small: [
         'saliracomer',
@@ -435,15 +435,9 @@ piel, rutina facial, sérum, crema hidratante, maquillaje, labios, brochas, masc
 limpieza facial, protector solar`),
     hashtags: {
       large: ['belleza', 'estetica', 'cosmetica', 'autocuidado', 'cuidadopersonal'],
-      medium: [
-        'bellezaycuidado',
-        'beautylovers',
-        'esteticaybelleza',
-        'cuidadoybelleza',
-        'bellezaybienestar',
-      ],
+      medium: ['beauty', 'beautylovers', 'esteticaybelleza', 'cuidate', 'bellezaybienestar'],
       small: [
-        'bellezareal',
+        'tipsdebelleza',
         'ritualdebelleza',
         'amantesdelabelleza',
         'bellezaconsciente',
@@ -584,7 +578,7 @@ look del día, vestido, camisa, jeans, chaqueta, accesorios, zapatos, tejidos, b
     hashtags: {
       large: ['moda', 'ropa', 'estilo', 'fashion', 'outfit'],
       medium: ['estilopersonal', 'estilismo', 'modayaccesorios', 'modayestilo', 'estilopropio'],
-      small: ['pasionporlamoda', 'vestirconestilo', 'amolamoda', 'vestirbien', 'amantesdelamoda'],
+      small: ['ootd', 'vestirconestilo', 'amolamoda', 'vestirbien', 'amantesdelamoda'],
     },
     angles: parseAngles(`
 teach: básicos, compras, prendas
@@ -959,7 +953,7 @@ jardinería urbana, plant lover, paisajismo, paisajista`),
     topics: splitList(`
 plantas de interior, macetas, hojas, esquejes, flores, suculentas, monstera, jardín, riego, sustrato`),
     hashtags: {
-      large: ['plantas', 'jardineria', 'naturaleza', 'botanica', 'mundovegetal'],
+      large: ['plantas', 'jardineria', 'naturaleza', 'botanica', 'plantlover'],
       medium: [
         'amantesdelasplantas',
         'plantasencasa',
@@ -1037,14 +1031,14 @@ peluquera canina, estética canina, tienda de animales`),
     topics: splitList(`
 perro, gato, cachorro, paseo, juguetes, siesta, premios, juego, cepillado, patitas`),
     hashtags: {
-      large: ['mascotas', 'animales', 'pets', 'cuidadoanimal', 'animalesdomesticos'],
-      medium: ['amoranimal', 'peludos', 'bienestaranimal', 'amordemascotas', 'mundoanimal'],
+      large: ['mascotas', 'animales', 'pets', 'cuidadoanimal', 'petlovers'],
+      medium: ['amoranimal', 'peludos', 'bienestaranimal', 'amordemascotas', 'mascotasfelices'],
       small: [
         'vidaconmascotas',
         'cuidadodemascotas',
         'familiapeluda',
         'amigosdecuatropatas',
-        'animalesdecompañia',
+        'instapet',
       ],
     },
     angles: parseAngles(`
@@ -1109,14 +1103,14 @@ asesora de crianza, asesor de crianza, hijos`),
 juego, cuentos, rutina, parque, familia, juguetes, hora de dormir, merienda, dibujos, abrazos`),
     hashtags: {
       large: ['crianza', 'familia', 'hijos', 'infancia', 'mapaternidad'],
-      medium: ['vidaenfamilia', 'tiempoenfamilia', 'crianzaconamor', 'mamasypapas', 'serpadres'],
-      small: [
-        'crianzareal',
-        'criarentribu',
-        'cosasdepeques',
-        'creciendoenfamilia',
-        'maternidadypaternidad',
+      medium: [
+        'vidaenfamilia',
+        'tiempoenfamilia',
+        'crianzaconamor',
+        'crianzarespetuosa',
+        'serpadres',
       ],
+      small: ['crianzareal', 'criarentribu', 'cosasdepeques', 'creciendoenfamilia', 'maternidad'],
     },
     angles: parseAngles(`
 teach: rutina, autonomía
@@ -1256,8 +1250,8 @@ vivienda, fachada, llaves, balcón, vistas, barrio, visita, plano, apartamento, 
       small: [
         'serviciosinmobiliarios',
         'mundoinmobiliario',
-        'gestioninmobiliaria',
-        'vidainmobiliaria',
+        'nuevohogar',
+        'buscocasa',
         'agentesinmobiliarios',
       ],
     },

@@ -79,7 +79,7 @@ clínica, taller, granja, hotel, escuela, academia, empresa, centro, inmobiliari
   informalGroup,
   // "Ustedes" is excluded: it is also the informal plural in Latin America.
   formal:
-    /\b(?:[Uu]sted|Ud|(?:[Rr]eserve|[Aa]gende|[Pp]ida|[Ss]olicite) su|[Cc]ontáctenos|[Ll]lámenos|[Vv]isítenos|[Cc]onsúltenos|[Dd]isculpen? las molestias|[Ll]e (?:esperamos|invitamos|atenderemos|informamos))\b/,
+    /\b(?:[Uu]sted|Ud|(?:[Rr]eserve|[Aa]gende|[Pp]ida|[Ss]olicite) su|[Pp]ermíta(?:nos|me)|[Ee]scríbanos|(?:acompañ|ayud|asesor)arle con|[Cc]ontáctenos|[Ll]lámenos|[Vv]isítenos|[Cc]onsúltenos|[Dd]isculpen? las molestias|[Ll]e (?:esperamos|invitamos|atenderemos|informamos))\b/,
   greetings: splitList(
     '^hola, ^holi*, ^buenos días, ^buen día, ^buenas tardes, ^buenas noches, ^buenas$, ^muy buenas, ^hey, ^querida comunidad, ^queridos, ^estimad*',
   ),

@@ -10,7 +10,6 @@ hook: Para pensar
 engage: ¿A alguien más le pasa?
 engage: ¿[Te|Le|Os] suena?
 remark: ¿A alguien más le pasa?
-remark: <Me dejó|Nos dejó> pensando.
 save: [Guárdalo|Guárdelo|Guardadlo] para cuando haga falta recordarlo.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien necesite leerlo hoy.`),
 
@@ -21,64 +20,58 @@ hook: Sin rodeos
 hook: Las cosas claras
 hook: <Abro|Abrimos> debate
 engage: ¿De acuerdo o para nada?
-engage: ¿Alguien lo ve de otra manera?
 remark: ¿De acuerdo o para nada?
-remark: Queda abierto el debate.
 save: [Guárdalo|Guárdelo|Guardadlo] para cuando vuelva a salir el tema.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien siempre [te|le|os] discute esto.
 fallbackTag: opinion`),
 
   review: parseCategory(`
 hook: <Mi|Nuestra> opinión sincera
-hook: Ya hay veredicto
-hook: Reseña rápida
 hook: Sin filtros
-hook: Por si [te|le|os] da curiosidad
+hook: Por experiencia propia
+hook: De primera mano
+hook: Ya hay veredicto
 engage: ¿Alguien coincide?
 remark: Se aceptan segundas opiniones.
-save: [Guárdalo|Guárdelo|Guardadlo] para cuando toque elegir.
+save: [Guárdalo|Guárdelo|Guardadlo] si lo [tienes|tiene|tenéis] en [tu|su|vuestra] lista.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien lo tenga en su lista.
 fallbackTag: reseña`),
 
   tip: parseCategory(`
-hook: [Toma|Tome|Tomad] nota
-hook: Un consejo
-hook: Por si [te|le|os] sirve
-hook: Pequeño truco
-hook: Consejo rápido
+hook: Esto [te|le|os] va a servir
+hook: Ojalá lo supiera más gente
+hook: Conviene saberlo
+hook: Un consejo de confianza
+hook: Que no se [te|le|os] escape
 engage: ¿Qué otro consejo [sumarías|sumaría|sumaríais]?
 engage: ¿Ya lo [hacías|hacía|hacíais] así?
 soft_sell: Si queda alguna duda, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 remark: ¿Ya lo [sabías|sabía|sabíais]?
-remark: Vale la pena tenerlo presente.
-save: [Guárdalo|Guárdelo|Guardadlo] para cuando [te|le|os] haga falta.
+save: [Guárdalo|Guárdelo|Guardadlo] para tener el consejo a mano.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien le venga bien el consejo.
 fallbackTag: trucos`),
 
   fact: parseCategory(`
-hook: ¿Lo [sabías|sabía|sabíais]?
-hook: Un dato
-hook: Bueno saberlo
-hook: Para mentes curiosas
 hook: No todo el mundo lo sabe
+hook: Para mentes curiosas
+hook: Ojo al dato
+hook: Quizá [te|le|os] sorprenda
+hook: Siempre se aprende algo
 engage: ¿Ya lo [sabías|sabía|sabíais]?
 remark: ¿Ya lo [sabías|sabía|sabíais]?
-remark: De esas cosas que viene bien saber.
 save: [Guárdalo|Guárdelo|Guardadlo] para tener el dato a mano.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
-share: [Pásaselo|Páseselo|Pasádselo] a quien todavía no lo sepa.
-fallbackTag: sabiasque
-fallbackTag: curiosidades`),
+share: [Pásaselo|Páseselo|Pasádselo] a alguien curioso.
+fallbackTag: sabiasque`),
 
   recipe: parseCategory(`
 hook: Para hacer en casa
-hook: Va receta
+hook: Vamos a la cocina
 hook: Esto hay que probarlo
 hook: Para el recetario
 hook: Manos a la obra
 engage: ¿Quién se anima con la receta?
-remark: ¿Quién se anima con la receta?
 remark: <Me|Nos> encantará saber qué tal [te|le|os] sale.
 save: [Guárdalo|Guárdelo|Guardadlo] en [tu|su|vuestro] recetario.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien [te|se|os] lo va a preparar.
@@ -105,7 +98,6 @@ hook: ¿Se nota la diferencia?
 engage: ¿Alguien ha probado algo parecido?
 soft_sell: Para hablar de [tu|su|vuestro] caso, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 remark: ¿Alguien ha probado algo parecido?
-remark: A veces un cambio hace mucho.
 save: [Guárdalo|Guárdelo|Guardadlo] como referencia.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien esté en las mismas.
 fallbackTag: casoreal`),
@@ -118,10 +110,8 @@ hook: Salgamos de dudas
 hook: <Necesito|Necesitamos> opiniones
 engage: [Te|Le|Os] <leo|leemos> en los comentarios.
 remark: [Te|Le|Os] <leo|leemos> en los comentarios.
-remark: A ver qué gana.
 save: [Guárdalo|Guárdelo|Guardadlo] para ver después qué gana.
-share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver qué elige.
-share: [Pásaselo|Páseselo|Pasádselo] a quien elegiría lo contrario.
+share: [Mándaselo|Envíeselo|Mandádselo] a alguien con buen ojo y que vote.
 fallbackTag: encuesta`),
 
   adviceRequest: parseCategory(`
@@ -138,14 +128,13 @@ fallbackTag: recomendaciones`),
 
   question: parseCategory(`
 hook: <Tengo|Tenemos> curiosidad
-hook: Pregunta rápida
+hook: Con sinceridad
 hook: Va una pregunta
 hook: [Te|Le|Os] toca responder
 hook: <Quiero|Queremos> saber
-hook: ~Hora de confesar
 engage: [Te|Le|Os] <leo|leemos> en los comentarios.
 remark: [Te|Le|Os] <leo|leemos> en los comentarios.
-save: [Guárdalo|Guárdelo|Guardadlo] para ver después qué dice la gente.
+save: [Guárdalo|Guárdelo|Guardadlo] y [vuelve|vuelva|volved] a ver las respuestas.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver qué dice.
 share: [Pásaselo|Páseselo|Pasádselo] a alguien, a ver qué responde.`),
 
@@ -167,7 +156,7 @@ hook: Hablemos de esto
 hook: ¿Qué [te|le|os] gustaría saber?
 hook: Se aceptan preguntas
 hook: ¿Por dónde empezamos?
-hook: ¿Alguna duda?
+hook: Que no quede en el aire
 hook: Vamos por partes
 remark: ¿Cuál es [tu|su|vuestra] mayor duda? [Te|Le|Os] <leo|leemos> en los comentarios.
 remark: [Deja|Deje|Dejad] [tu|su|vuestra] duda en los comentarios y la <respondo|respondemos>.
@@ -179,9 +168,9 @@ share: [Pásaselo|Páseselo|Pasádselo] a quien tenga la misma duda.`),
 hook: Hablemos de esto
 hook: Tema del día
 engage: ¿Qué es lo primero que se [te|le|os] viene a la cabeza?
-soft_sell: ¿[Te|Le|Os] da curiosidad? [Mánda<me|nos>|Mánde<me|nos>|Mandad<me|nos>] un mensaje y [te|le|os] <cuento|contamos> todo.
+soft_sell: Para más detalles, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 teach: ¿Qué [te|le|os] gustaría saber? <Respondo|Respondemos> en los comentarios.
-remark: <Podría|Podríamos> hablar de esto durante horas. ¿A quién más le pasa?
+remark: ¿Cuál es [tu|su|vuestra] historia con esto?
 save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien le guste el tema.`),
@@ -192,26 +181,24 @@ hook: Así lo <veo|vemos>
 hook: Con sinceridad
 hook: Sin filtros
 hook: Para pensar
-hook: Lo <dejo|dejamos> por aquí
+hook: Había que decirlo
 engage: ¿Qué [te|le|os] parece?
 remark: ¿Alguien más lo ve así?
-remark: Al menos, así lo <veo|vemos>.
 save: [Guárdalo|Guárdelo|Guardadlo] para cuando vuelva a salir el tema.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien lo vaya a entender.
 fallbackTag: reflexiones
 fallbackTag: pensamientos`),
 
   advice: parseCategory(`
-hook: Bueno saberlo
-hook: Por si [te|le|os] sirve
-hook: Para tener en cuenta
+hook: Conviene saberlo
+hook: Esto [te|le|os] va a servir
+hook: Ojalá lo supiera más gente
 hook: Ojo al dato
 hook: Que no se [te|le|os] olvide
-hook: Un apunte útil
+hook: Para tener en cuenta
 engage: ¿Qué [agregarías|agregaría|añadiríais]?
 remark: ¿Alguna duda? [Te|Le|Os] <leo|leemos> en los comentarios.
-remark: Si queda alguna duda, la <respondo|respondemos> en los comentarios.
-save: [Guárdalo|Guárdelo|Guardadlo] para cuando [te|le|os] haga falta.
+save: [Guárdalo|Guárdelo|Guardadlo] para repasarlo con calma.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien le venga bien saberlo.
 fallbackTag: consejos
@@ -219,50 +206,50 @@ fallbackTag: tips
 fallbackTag: datosutiles`),
 
   request: parseCategory(`
-hook: Pregunta rápida
 hook: <Tengo|Tenemos> curiosidad
-hook: Salgamos de dudas
 hook: <Soy|Somos> todo oídos
+hook: A ver qué [opinas|opina|opináis]
+hook: Hablemos un rato
 hook: ¿Quién rompe el hielo?
 hook: [Te|Le|Os] toca
 engage: [Te|Le|Os] <leo|leemos> en los comentarios.
 remark: [Te|Le|Os] <leo|leemos> en los comentarios.
-save: [Guárdalo|Guárdelo|Guardadlo] para ver después qué dice la gente.
+save: [Guárdalo|Guárdelo|Guardadlo] y [vuelve|vuelva|volved] a ver las respuestas.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}, a ver qué dice.
 share: [Pásaselo|Páseselo|Pasádselo] a alguien, a ver qué responde.
 fallbackTag: preguntadeldia
 fallbackTag: opiniones`),
 
   everyday: parseCategory(`
-hook: Por cierto
-hook: Mientras tanto, por aquí
+hook: <Tenía|Teníamos> que contarlo
+hook: Aquí, en confianza
+hook: Esto [te|le|os] va a gustar
+hook: No <me lo podía|nos lo podíamos> callar
 hook: Atención a esto
-hook: Lo <dejo|dejamos> por aquí
-hook: A ver qué [te|le|os] parece
-hook: Un apunte
+hook: [Te|Le|Os] <cuento|contamos>
+hook: Entre nosotros
 hook: Tal cual
-hook: Lo último por aquí
-engage: ¿Qué [te|le|os] parece?
+engage: [Te|Le|Os] <leo|leemos> en los comentarios.
 remark: ¿Qué [te|le|os] parece?
 remark: [Te|Le|Os] <leo|leemos> en los comentarios.
 save: [Guárdalo|Guárdelo|Guardadlo] para verlo después.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
-share: [Pásaselo|Páseselo|Pasádselo] a quien le pueda interesar.`),
+share: Si [te|le|os] vino alguien a la mente, [mándaselo|envíeselo|mandádselo].`),
 
   any: parseCategory(`
-hook: Por cierto
-hook: Un apunte
-hook: Lo último por aquí
-hook: Para que [lo sepas|lo sepa|lo sepáis]
 hook: [Te|Le|Os] <cuento|contamos>
-hook: Así están las cosas
-hook: Una cosa
-hook: Lo <dejo|dejamos> por aquí
-hook: Tal cual
+hook: <Tenía|Teníamos> que contarlo
+hook: Esto [te|le|os] puede interesar
+hook: Aquí, en confianza
+hook: Con sinceridad
+hook: Entre nosotros
+hook: Había que decirlo
+hook: Para que [lo sepas|lo sepa|lo sepáis]
 hook: Sin rodeos
+hook: Tal cual
 hook: De primera mano
-hook: Para estar al día
+hook: Así están las cosas
 remark: [Te|Le|Os] <leo|leemos> en los comentarios.
 save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
-share: [Pásaselo|Páseselo|Pasádselo] a quien le pueda interesar.`),
+share: Si [te|le|os] vino alguien a la mente, [mándaselo|envíeselo|mandádselo].`),
 };

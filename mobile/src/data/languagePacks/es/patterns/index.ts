@@ -17,10 +17,10 @@ export const patterns: Patterns = {
   topicHooks: {
     soft_sell: ['¿Alguien dijo {topic}?', '{topic}: ¿quién se anima?', 'Hoy toca {topic}'],
     story: ['Hoy toca {topic}', 'Hablemos de {topic}', '¿Alguien dijo {topic}?'],
-    teach: ['{topic}: un consejo rápido', 'Hablemos de {topic}', '{topic}: lo básico'],
+    teach: ['{topic}: un consejo rápido', 'Hablemos de {topic}', '{topic}: esto conviene saberlo'],
     any: [
       '{topic}, de cerca',
-      '{topic}: todo un mundo',
+      '{topic}, ¿sí o sí?',
       'Modo {topic}',
       'Momento {topic}',
       'Un poco de {topic}',
@@ -39,7 +39,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
     save: ['[Guárdalo|Guárdelo|Guardadlo] para luego.'],
-    share: ['Gracias por compartir.', '[Compártelo|Compártalo|Compartidlo].'],
+    share: ['[Pásaselo|Páseselo|Pasádselo] a alguien.', 'Gracias por compartir.'],
   },
   professionalCtas: {
     save: ['[Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.'],
@@ -56,12 +56,12 @@ export const patterns: Patterns = {
     cooking: 'quien disfrute cocinar',
     fitness: 'quien esté entrenando',
     yoga: 'quien practique yoga',
-    beauty: 'quien disfrute cuidarse',
+    beauty: 'quien ame cuidarse',
     hair: 'quien se cuide el pelo',
     fashion: 'quien ame la moda',
     handmade: 'quien valore lo hecho a mano',
     art: 'quien ame el arte',
-    photography: 'quien ame la fotografía',
+    photography: 'quien adore las buenas fotos',
     travel: 'quien vive pensando en viajar',
     interior: 'quien disfrute decorar',
     plants: 'quien adore las plantas',
@@ -73,5 +73,5 @@ export const patterns: Patterns = {
   },
   // Spanish compounds need an article or agreement, which a template cannot supply.
   nicheHashtags: [],
-  fallbackHashtags: ['comunidad', 'diaadia', 'vidareal', 'experiencias', 'historias'],
+  fallbackHashtags: ['vidareal', 'historiasreales', 'diaadia', 'experiencias', 'historias'],
 };

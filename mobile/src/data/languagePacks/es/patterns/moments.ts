@@ -7,16 +7,14 @@ hook: Todavía lo <estoy|estamos> asimilando
 hook: Hoy toca celebrar
 hook: Qué alegría contarlo
 hook: Qué orgullo
-hook: ~Que alguien <me|nos> pellizque
 engage: Gracias por acompañar<me|nos> hasta aquí.
 remark: Gracias por acompañar<me|nos> hasta aquí.
-remark: Qué alegría poder decirlo.
 save: [Guárdalo|Guárdelo|Guardadlo] para los días en que falten ánimos.
 share: [Compártelo|Compártalo|Compartidlo] y [celebra|celebre|celebrad] <conmigo|con nosotros>.
 fallbackTag: logros`),
 
   clientWin: parseCategory(`
-hook: Un aplauso, por favor
+hook: Qué alegría verlo
 hook: Qué orgullo
 hook: Esto se celebra
 hook: Por esto vale la pena
@@ -24,7 +22,6 @@ hook: Así da gusto
 hook: ~Toca presumir
 engage: Se aceptan aplausos en los comentarios.
 remark: Se aceptan aplausos en los comentarios.
-remark: No <me|nos> cabe más orgullo.
 save: [Guárdalo|Guárdelo|Guardadlo] para los días en que falten ánimos.
 share: [Mándaselo|Envíeselo|Mandádselo] a quien necesite un empujón.
 fallbackTag: superacion`),
@@ -36,7 +33,6 @@ hook: Con el corazón lleno
 hook: Toca dar las gracias
 hook: Así da gusto
 remark: De verdad, lo <valoro|valoramos> muchísimo.
-remark: Así da gusto seguir.
 save: [Guárdalo|Guárdelo|Guardadlo] de recuerdo: también es [tuyo|suyo|vuestro].
 share: [Compártelo|Compártalo|Compartidlo] con quien también fue parte de esto.
 fallbackTag: gracias`),
@@ -56,7 +52,7 @@ share: [Compártelo|Compártalo|Compartidlo] y [pasa|pase|pasad] a saludar.`),
 hook: Directo al corazón
 hook: <Me quedo|Nos quedamos> con esto
 hook: Esto no tiene precio
-hook: Para no olvidar
+hook: Todavía <me|nos> emociona
 hook: <Sigo|Seguimos> pensando en esto
 engage: ¿[Te|Le|Os] ha pasado algo así?
 remark: Hay cosas que no se olvidan.
@@ -85,11 +81,10 @@ fallbackTag: inspiracion`),
 hook: Lo que no se ve
 hook: Detrás de escena
 hook: Cosas del oficio
-hook: Mientras tanto, por aquí
+hook: [Pasa y mira|Pase y mire|Pasad y mirad]
 hook: Así es por dentro
 engage: ¿[Te|Se|Os] lo [imaginabas|imaginaba|imaginabais] así?
 remark: ¿[Te|Se|Os] lo [imaginabas|imaginaba|imaginabais] así?
-remark: Esta es la parte que casi nunca se ve.
 save: [Guárdalo|Guárdelo|Guardadlo] si [te|le|os] gusta ver lo que hay detrás.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a alguien curioso.
@@ -104,7 +99,6 @@ hook: Sí, en serio
 hook: Parece chiste, pero es anécdota
 engage: ¿Alguien lo supera?
 engage: ¿A alguien más le pasa?
-remark: Así no hay quien se aburra.
 remark: ¿Alguien lo supera?
 save: [Guárdalo|Guárdelo|Guardadlo] para cuando haga falta una risa.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
@@ -113,22 +107,21 @@ fallbackTag: humor
 fallbackTag: cosasquepasan`),
 
   diary: parseCategory(`
-hook: Mientras tanto, por aquí
+hook: <Me|Nos> encanta contar estas cosas
 hook: Para el recuerdo
-hook: Pequeños momentos
+hook: Un trocito de <mi|nuestra> vida
 hook: Así va la vida
 hook: Postal del día
 engage: ¿Qué tal va [tu|su|vuestra] semana?
 remark: ¿Qué tal va [tu|su|vuestra] semana?
-remark: <Me quedo|Nos quedamos> con estos ratos.
 save: [Guárdalo|Guárdelo|Guardadlo] para cuando haga falta un respiro.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
-share: [Pásaselo|Páseselo|Pasádselo] a quien necesite un respiro.`),
+share: [Pásaselo|Páseselo|Pasádselo] a quien se sumaría al plan.`),
 
   wishes: parseCategory(`
 hook: Con mucho cariño
 hook: De corazón
-hook: Va un abrazo
+hook: Con toda el alma
 hook: La ocasión lo merece
 hook: No podía faltar
 remark: Un abrazo enorme.
@@ -143,7 +136,6 @@ hook: Un vistazo a <mi|nuestro> trabajo
 hook: En esto se <me|nos> van las horas
 engage: ¿Qué [te|le|os] parece?
 remark: ¿Qué [te|le|os] parece?
-remark: Detrás hay mucho cariño.
 save: [Guárdalo|Guárdelo|Guardadlo] como inspiración.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien sepa apreciarlo.
@@ -152,7 +144,7 @@ fallbackTag: hechoconamor`),
 
   goodNews: parseCategory(`
 hook: Qué alegría
-hook: Un motivo para sonreír
+hook: Esto alegra el día
 hook: Así da gusto
 hook: Había que contarlo
 remark: Todavía <me|nos> dura la sonrisa.
@@ -166,14 +158,12 @@ hook: Para el recuerdo
 hook: Había que contarlo
 hook: Cosas que pasan
 hook: La vida misma
-hook: Mientras tanto, por aquí
+hook: Esto no se <me|nos> olvida
 hook: Basado en hechos reales
 engage: ¿[Te|Le|Os] ha pasado algo así?
 remark: ¿[Te|Le|Os] ha pasado algo así?
-remark: Esto va directo al álbum de recuerdos.
 save: [Guárdalo|Guárdelo|Guardadlo] si [te|le|os] sacó una sonrisa.
 share: [Mándaselo|Envíeselo|Mandádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien le vaya a sacar una sonrisa.
-fallbackTag: momentos
-fallbackTag: diaadia`),
+fallbackTag: anecdotas`),
 };

@@ -5,7 +5,7 @@ export const noticePatterns = {
 hook: Aviso
 hook: Para tener en cuenta
 hook: Por si había dudas
-hook: Un aviso rápido
+hook: Que no se [te|le|os] pase
 hook: Atención
 remark: Cualquier duda, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
@@ -16,11 +16,11 @@ hook: Toca hacer una pausa
 hook: Para organizarse
 hook: Para el calendario
 hook: Un pequeño paréntesis
-hook: <Aviso|Avisamos> con tiempo
+hook: Para que no haya sorpresas
 remark: Nos vemos a la vuelta.
 save: [Guárdalo|Guárdelo|Guardadlo] para tener las fechas a mano.
 share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.
-fallbackTag: vacaciones`),
+fallbackTag: horarios`),
 
   priceRise: parseCategory(`
 hook: Hablemos de precios
@@ -34,13 +34,12 @@ share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.`),
 
   disruption: parseCategory(`
 hook: Aviso importante
-hook: Cambio de planes
+hook: <Siento|Sentimos> dar esta noticia
 hook: Surgió un imprevisto
 hook: Atención
-hook: Aviso de última hora
-story: <Siento|Sentimos> las molestias.
-remark: <Siento|Sentimos> las molestias.
-remark: Gracias por la paciencia.
+hook: Para que [lo sepas|lo sepa|lo sepáis]
+story: Gracias por la comprensión.
+remark: Gracias por la comprensión.
 save: [Guarda|Guarde|Guardad] el aviso para tenerlo en cuenta.
 share: [Pásaselo|Páseselo|Pasádselo] a quien le pueda afectar.`),
 
@@ -61,7 +60,7 @@ fallbackTag: seguridad`),
 hook: Lo <siento|sentimos> de verdad
 hook: [Te|Le|Os] <debo|debemos> una explicación
 hook: Toca dar la cara
-hook: Sin excusas
+hook: <Me|Nos> da mucha pena
 hook: Con sinceridad
 remark: Gracias por la paciencia.
 save: [Guarda|Guarde|Guardad] el aviso por si [te|le|os] afecta.
@@ -77,14 +76,14 @@ remark: Cuesta asimilarlo.
 share: Si [te|le|os] ha pasado algo así, gracias por compartirlo.`),
 
   farewell: parseCategory(`
+hook: Cuesta decir adiós
+hook: Con un nudo en la garganta
 hook: Se cierra una etapa
-hook: Toca decir adiós
-hook: Llegó el momento
-hook: Cuesta despedirse
+hook: No es fácil contarlo
 hook: Fin de un capítulo
-story: Gracias por todo este tiempo.
-remark: Gracias por todo este tiempo.
-share: [Compártelo|Compártalo|Compartidlo] con quien fue parte de esta etapa.
+story: Gracias por tanto.
+remark: Gracias por tanto.
+share: [Compártelo|Compártalo|Compartidlo] con quien quiera despedirse.
 fallbackTag: despedida`),
 
   appeal: parseCategory(`
@@ -149,9 +148,7 @@ hook: Por si [te|le|os] afecta
 remark: Gracias por la comprensión.
 save: [Guarda|Guarde|Guardad] el aviso para tenerlo en cuenta.
 share: [Pásaselo|Páseselo|Pasádselo] a quien necesite saberlo.
-fallbackTag: aviso
-fallbackTag: informacion
-fallbackTag: comunicado`),
+fallbackTag: avisoimportante`),
 
   serious: parseCategory(`
 hook: Importante

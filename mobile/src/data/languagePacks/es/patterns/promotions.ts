@@ -10,7 +10,6 @@ hook: La excusa perfecta
 engage: ¿Quién se anima?
 soft_sell: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 remark: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
-remark: ¿Quién lo va a aprovechar?
 save: [Guárdalo|Guárdelo|Guardadlo] para no perder de vista la promo.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien no se pierde una promo.
@@ -18,16 +17,15 @@ tag: promocion
 fallbackTag: ofertas`),
 
   launch: parseCategory(`
-hook: Novedad
-hook: <Estoy|Estamos> de estreno
+hook: Se acabó la espera
+hook: Qué ilusión
 hook: Ya es oficial
-hook: Por fin <puedo|podemos> contarlo
+hook: Por fin
 hook: Va una primicia
 engage: ¿Qué [te|le|os] parece?
 soft_sell: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 story: Qué ganas <tenía|teníamos> de contarlo.
 remark: Qué ganas <tenía|teníamos> de contarlo.
-remark: ¿Qué [te|le|os] parece la novedad?
 save: [Guárdalo|Guárdelo|Guardadlo] para tenerlo a mano.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien le encante estrenar.
@@ -78,7 +76,7 @@ share: [Pásaselo|Páseselo|Pasádselo] a quien esté buscando algo así.`),
 hook: Disponible
 hook: ¿Y si este es el lugar?
 hook: Merece una visita
-hook: ¿Buscando un lugar?
+hook: Para ir haciendo planes
 hook: Atención a esta oportunidad
 engage: ¿Qué es lo que más [te|le|os] gusta?
 soft_sell: Más información y visitas, por mensaje.
@@ -90,20 +88,20 @@ fallbackTag: inmuebles`),
   booking: parseCategory(`
 hook: Agenda abierta
 hook: ¿Le ponemos fecha?
-hook: Hora de reservar
+hook: Que no se [te|le|os] pase
 hook: Así viene la agenda
 hook: ¿Lo [tenías|tenía|teníais] pendiente?
 engage: ¿Quién se anima?
 soft_sell: Para reservar, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 remark: Para reservar, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
-save: [Guárdalo|Guárdelo|Guardadlo] para que no se [te|le|os] pase reservar.
+save: [Guárdalo|Guárdelo|Guardadlo] para cuando [elijas|elija|elijáis] día.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien lo tenga pendiente.
 fallbackTag: agendaabierta`),
 
   course: parseCategory(`
 hook: Para la agenda
-hook: ¿Quién se anima?
+hook: [Date|Dese|Daos] el gusto
 hook: ¿Con ganas de aprender?
 hook: Un plan distinto
 hook: Nos vemos en clase
@@ -128,10 +126,9 @@ soft_sell: ¡[Te|Le|Os] <espero|esperamos>!
 story: Qué ganas de que llegue el día.
 remark: ¡[Te|Le|Os] <espero|esperamos>!
 remark: ¿Quién se suma?
-save: [Guárdalo|Guárdelo|Guardadlo] para que no se [te|le|os] pase la fecha.
+save: [Guárdalo|Guárdelo|Guardadlo] para tener el día a mano.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
-share: [Pásaselo|Páseselo|Pasádselo] a esa persona que se suma a todo.
-fallbackTag: eventos`),
+share: [Pásaselo|Páseselo|Pasádselo] a esa persona que se suma a todo.`),
 
   giveaway: parseCategory(`
 hook: <Estoy|Estamos> de sorteo
@@ -152,21 +149,20 @@ hook: Para la agenda
 hook: Va una invitación
 hook: Hay plan
 hook: ¿Nos vemos?
-hook: ¿Quién se suma?
+hook: Hay lugar para [ti|usted|vosotros]
 engage: ¿Quién se suma?
 soft_sell: ¡[Te|Le|Os] <espero|esperamos>!
 remark: ¡[Te|Le|Os] <espero|esperamos>!
-save: [Guárdalo|Guárdelo|Guardadlo] para que no se [te|le|os] pase la fecha.
+save: [Guárdalo|Guárdelo|Guardadlo] para tener el día a mano.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a esa persona que se suma a todo.
-fallbackTag: planes
-fallbackTag: actividades`),
+fallbackTag: quehacer`),
 
   goods: parseCategory(`
 hook: Para [tu|su|vuestra] lista
 hook: Atención a esto
 hook: Por si lo [buscabas|buscaba|buscabais]
-hook: Merece un vistazo
+hook: Esto [te|le|os] va a encantar
 engage: ¿Qué [te|le|os] parece?
 soft_sell: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 remark: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
@@ -188,13 +184,12 @@ save: [Guárdalo|Guárdelo|Guardadlo] para tener los datos a mano.
 share: [Envíaselo|Envíeselo|Enviádselo] a {audience}.
 share: [Pásaselo|Páseselo|Pasádselo] a quien esté buscando algo así.
 fallbackTag: negociolocal
-fallbackTag: apoyalolocal
 fallbackTag: pequeñosnegocios`),
 
   newContent: parseCategory(`
 hook: Recién salido del horno
 hook: <Estoy|Estamos> de estreno
-hook: Para [tu|su|vuestro] próximo rato libre
+hook: Hecho con muchas ganas
 hook: Hay contenido nuevo
 hook: Para ponerse al día
 engage: <Me|Nos> encantará saber qué [te|le|os] parece.
@@ -206,7 +201,7 @@ fallbackTag: nuevocontenido`),
 
   hiring: parseCategory(`
 hook: El equipo crece
-hook: ¿Buscando trabajo?
+hook: ¿[Buscas|Busca|Buscáis] trabajo?
 hook: Oferta de empleo
 hook: Hay lugar en el equipo
 hook: ¿Trabajamos juntos?
@@ -225,7 +220,7 @@ hook: Que corra la voz
 hook: Se busca
 hook: ¿Alguien se anima?
 hook: A ver si hay suerte
-hook: ¿Se [te|le|os] ocurre alguien?
+hook: Quizá [seas tú|sea usted|seáis vosotros]
 engage: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 soft_sell: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
 remark: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
@@ -236,7 +231,7 @@ fallbackTag: convocatoria`),
   recruitment: parseCategory(`
 hook: Se busca
 hook: Que corra la voz
-hook: ¿Se [te|le|os] ocurre alguien?
+hook: Quizá [seas tú|sea usted|seáis vosotros]
 hook: Empieza la búsqueda
 hook: ¿Quién se anima?
 remark: Si [te|le|os] interesa, [mánda<me|nos>|envíe<me|nos>|mandad<me|nos>] un mensaje.
