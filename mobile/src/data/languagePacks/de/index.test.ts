@@ -26,6 +26,8 @@ describe('German pack', () => {
     ['heute u morgen', 'heute und morgen'],
     ['dauert ca. ne woche', 'dauert ca. eine Woche'],
     ['am we geschlossen', 'am Wochenende geschlossen'],
+    ['schön dass ihr da wart', 'schön, dass ihr da wart'],
+    ['ohne dass es auffällt', 'ohne dass es auffällt'],
     ['schön, ne?', 'schön, ne?'],
     ['Frau Weiss und Herr Gross', 'Frau Weiss und Herr Gross'],
   ])('repairs %j, letter case aside', (idea, expectedText) => {

@@ -176,6 +176,13 @@ dez, abs, gem, bzgl, vgl, sog, lt, zzt, bspw, ggü, geb, dipl, med, ehem, einsch
     [/(\b(?:Post|Beitrag|Text) über (?:unser|mein|ein))en ([a-zäöüß]+)en /g, '$1 $2er '],
     [/(\b(?:Post|Beitrag|Text) über (?:unser|mein|ein))en /g, '$1 '],
     [/(\b(?:Post|Beitrag|Text) über) den (?:([a-zäöüß]+e)n )?/g, '$1 der $2 '],
+    [/^(sorry|tut (?:mir|uns) leid) (?=ich |wir |muss|müssen |heute |morgen )/gi, '$1, '],
+    [/(?<=[a-zäöüß])(?<!\b(?:die|der|zur|und|aber)) hauptsache\b/g, ', Hauptsache'],
+    // These conjunctions always take a comma, which precedes a particle such as "nur" or "ohne".
+    [
+      / (?=(?:dass|weil|obwohl|sondern) )(?<=[a-zäöüß] )(?<!\b(?:und|oder|aber|denn|doch|sondern|so|also|als|ohne|statt|anstatt|außer|nur|auch|kaum|gerade|einfach|bloß|eben|allem|allein|vielleicht|besonders|sogar|schon|dass|weil) )/gi,
+      ', ',
+    ],
     [/\bseit ihr\b(?= (?:dabei|bereit|auch|eher|schon|Team))/g, 'seid ihr'],
     [/\b([Ii]hr) seit(?= (?:die|der|einfach|super|toll))/g, '$1 seid'],
     [/\b(seid die) besten\b(?! [A-ZÄÖÜ])/g, '$1 Besten'],

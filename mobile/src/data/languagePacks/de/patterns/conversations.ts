@@ -4,12 +4,12 @@ export const conversationPatterns = {
   reflection: parseCategory(`
 hook: Ganz ehrlich
 hook: Mal persönlich
-hook: Laut gedacht
+hook: Das liegt <mir|uns> am Herzen
 hook: Unter uns
-hook: Was <mich|uns> beschäftigt
+hook: Was <mich|uns> bewegt
 engage: Wem geht es ähnlich?
 remark: Wem geht es ähnlich?
-save: [Speichere dir|Speichern Sie sich|Speichert euch] das als kleine Erinnerung.
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das für nachdenkliche Tage.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der das heute lesen sollte.`),
 
   opinion: parseCategory(`
@@ -37,13 +37,12 @@ share: [Schick|Schicken Sie|Schickt] das jemandem, der noch überlegt.
 fallbackTag: erfahrungsbericht`),
 
   tip: parseCategory(`
-hook: Kleiner Tipp
 hook: Gut zu wissen
+hook: <Mein|Unser> Rat
 hook: Zum Merken
 hook: Aus Erfahrung
 hook: Das hilft wirklich
 engage: Schon ausprobiert?
-engage: Was [würdest du|würden Sie|würdet ihr] ergänzen?
 soft_sell: Bei Fragen <helfe ich|helfen wir> gern weiter.
 remark: Schon mal ausprobiert?
 remark: Was [würdest du|würden Sie|würdet ihr] ergänzen?
@@ -58,12 +57,11 @@ hook: Gut zu wissen
 hook: Kurz erklärt
 hook: Was viele nicht wissen
 hook: Wissenswert
-engage: Wer hätte es gewusst?
-remark: Na, wer hätte es gewusst?
+engage: War [dir|Ihnen|euch] das neu?
+remark: War [dir|Ihnen|euch] das bewusst?
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das zum Nachlesen.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
-share: [Schick|Schicken Sie|Schickt] das jemandem, der das noch nicht weiß.
-fallbackTag: schongewusst`),
+share: [Schick|Schicken Sie|Schickt] das jemandem, der das noch nicht weiß.`),
 
   recipe: parseCategory(`
 hook: Zum Nachmachen
@@ -105,10 +103,10 @@ share: [Schick|Schicken Sie|Schickt] das jemandem, dem das helfen könnte.`),
   poll: parseCategory(`
 hook: Kurze Umfrage
 hook: [Deine|Ihre|Eure] Meinung ist gefragt
-hook: Jetzt wird abgestimmt
+hook: Jetzt heißt es entscheiden
 hook: Hand aufs Herz
 hook: Kleines Stimmungsbild
-engage: Einfach in den Kommentaren abstimmen.
+engage: Ab in die Kommentare damit.
 remark: <Ich bin|Wir sind> gespannt, was vorne liegt.
 save: Speichern und später nach dem Ergebnis schauen.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
@@ -136,7 +134,7 @@ hook: Reine Neugier
 hook: Jetzt <bin ich|sind wir> neugierig
 engage: [Erzähl|Erzählen Sie|Erzählt] es <mir|uns> in den Kommentaren.
 remark: <Ich bin|Wir sind> gespannt auf die Antworten.
-save: Speichern und später die Antworten nachlesen.
+save: Speichern und später mitreden.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der mitreden kann.`),
 
@@ -171,7 +169,7 @@ share: [Schick|Schicken Sie|Schickt] das jemandem, den das Thema beschäftigt.`)
 hook: Reden wir darüber
 hook: Ein Thema für sich
 engage: Was [verbindest du|verbinden Sie|verbindet ihr] damit?
-soft_sell: Neugierig geworden? Eine kurze Nachricht genügt.
+soft_sell: Wäre das etwas für [dich|Sie|euch]?
 teach: Was [möchtest du|möchten Sie|möchtet ihr] dazu wissen? <Ich antworte|Wir antworten> in den Kommentaren.
 remark: Was fällt [dir|Ihnen|euch] dazu als Erstes ein?
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das für später.
@@ -180,7 +178,7 @@ share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.`),
 
   thought: parseCategory(`
 hook: Ganz ehrlich
-hook: Laut gedacht
+hook: Mal ganz offen
 hook: Unter uns
 hook: <Meine|Unsere> Sicht
 hook: Kleiner Denkanstoß
@@ -196,10 +194,10 @@ fallbackTag: denkanstoß`),
   advice: parseCategory(`
 hook: Gut zu wissen
 hook: Zum Merken
-hook: Schon gewusst?
+hook: Falls [du es brauchst|Sie es brauchen|ihr es braucht]
 hook: Aus der Praxis
-hook: Auf den Punkt
-hook: Kurz erklärt
+hook: Aus Erfahrung
+hook: Vielleicht hilft’s
 engage: Welche Erfahrungen [hast du|haben Sie|habt ihr] damit gemacht?
 remark: Welche Erfahrungen [hast du|haben Sie|habt ihr] damit gemacht?
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das für später.
@@ -210,55 +208,54 @@ fallbackTag: wissenswertes
 fallbackTag: ratgeber`),
 
   request: parseCategory(`
-hook: Frage in die Runde
-hook: Kurze Frage
-hook: Mal nachgefragt
-hook: Reine Neugier
-hook: Jetzt <will ich|wollen wir> es wissen
+hook: Jetzt [bist du|sind Sie|seid ihr] dran
+hook: Mal ehrlich
+hook: Mal in die Runde
+hook: Hand aufs Herz
+hook: Reden wir darüber
 hook: Mitreden erwünscht
 engage: [Schreib|Schreiben Sie|Schreibt] es in die Kommentare.
 remark: <Ich bin|Wir sind> gespannt auf die Antworten.
-save: Speichern und später die Antworten nachlesen.
+save: Speichern und später mitreden.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der mitreden kann.
 fallbackTag: fragedestages
-fallbackTag: austausch
-fallbackTag: fragerunde`),
+fallbackTag: mitreden`),
 
   everyday: parseCategory(`
-hook: Übrigens
-hook: Kurz erzählt
-hook: Kleiner Einblick
+hook: Mal ehrlich
 hook: Unter uns
+hook: Das <muss ich|müssen wir> loswerden
+hook: Schon gehört?
+hook: Nur mal so
 hook: Ganz nebenbei
 hook: Mal zwischendurch
-hook: Neues von <mir|uns>
-hook: Schon gehört?
+hook: Übrigens
+hook: Kurz erzählt
 hook: Ach ja
-hook: Kleines Update
-hook: Apropos
+hook: Neues von <mir|uns>
 hook: Gerade Thema bei <mir|uns>
 engage: Was [sagst du|sagen Sie|sagt ihr] dazu?
 remark: Was [sagst du|sagen Sie|sagt ihr] dazu?
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das für später.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
-share: [Schick|Schicken Sie|Schickt] das jemandem, der das sehen sollte.`),
+share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.`),
 
   any: parseCategory(`
-hook: Kurzes Update
-hook: Neues von <mir|uns>
-hook: Kurz erzählt
-hook: So sieht’s aus
-hook: Stand der Dinge
-hook: Aktuell
-hook: Kurz gesagt
+hook: [Hast du|Haben Sie|Habt ihr] kurz Zeit?
+hook: Ganz ehrlich
+hook: Unter uns
+hook: Mal kurz
+hook: Mal ganz direkt
 hook: Gerade Thema bei <mir|uns>
 hook: Für alle, die mitlesen
-hook: In eigener Sache
+hook: Ohne Umschweife
+hook: Ganz offen
+hook: Kurz gesagt
 hook: Ein paar Worte
-hook: Damit [du es weißt|Sie es wissen|ihr es wisst]
-soft_sell: Bei Fragen einfach kurz melden.
-teach: Bei Fragen einfach kurz melden.
-remark: [Schreib|Schreiben Sie|Schreibt] <mir|uns> gern ein paar Worte dazu.
-share: [Teile|Teilen Sie|Teilt] das gern mit allen, die es wissen sollten.`),
+hook: Nur ganz kurz
+soft_sell: Fragen? [Schreib|Schreiben Sie|Schreibt] <mir|uns> einfach.
+teach: Fragen? Gern in die Kommentare.
+remark: Was [denkst du|denken Sie|denkt ihr] darüber?
+share: [Schick|Schicken Sie|Schickt] das jemandem, den das interessiert.`),
 };

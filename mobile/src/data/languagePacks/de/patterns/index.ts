@@ -45,8 +45,8 @@ export const patterns: Patterns = {
   ],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
-    save: ['Für später speichern.', 'Gleich speichern.'],
-    share: ['Gern weitersagen.', 'Gern teilen.'],
+    save: ['[Speichere dir|Speichern Sie sich|Speichert euch] das.', 'Gleich speichern.'],
+    share: ['[Schick|Schicken Sie|Schickt] es weiter.', 'Gern weitersagen.'],
   },
   professionalCtas: {
     save: ['[Speichere dir|Speichern Sie sich|Speichert euch] den Beitrag zum Nachlesen.'],
@@ -84,5 +84,5 @@ export const patterns: Patterns = {
   },
   // A derived compound would need a linking s after some nouns.
   nicheHashtags: [],
-  fallbackHashtags: ['ausdemleben', 'alltag', 'update', 'momente', 'gedanken'],
+  fallbackHashtags: ['ausdemleben', 'alltag', 'einblicke', 'momente', 'gedanken'],
 };

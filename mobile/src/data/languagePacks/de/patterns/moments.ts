@@ -11,7 +11,7 @@ engage: Wer freut sich mit?
 story: Das bedeutet <mir|uns> richtig viel.
 remark: Das bedeutet <mir|uns> richtig viel.
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das als kleinen Mutmacher.
-share: [Teile das und feiere|Teilen Sie das und feiern Sie|Teilt das und feiert] mit.
+share: [Schick|Schicken Sie|Schickt] das jemandem, der gerade Ansporn braucht.
 fallbackTag: meilenstein`),
 
   clientWin: parseCategory(`
@@ -21,9 +21,9 @@ hook: Applaus, bitte
 hook: Hut ab
 hook: Ein Grund zum Feiern
 engage: Wer freut sich mit?
-remark: <Ich könnte|Wir könnten> kaum stolzer sein.
+remark: Das freut <mich|uns> riesig.
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das als kleinen Mutmacher.
-share: [Teile das und feiere|Teilen Sie das und feiern Sie|Teilt das und feiert] mit.
+share: [Schick|Schicken Sie|Schickt] das jemandem, der gerade Ansporn braucht.
 fallbackTag: stolz`),
 
   thanks: parseCategory(`
@@ -32,7 +32,6 @@ hook: Einfach nur dankbar
 hook: Was für ein Glück
 hook: Das muss mal gesagt werden
 hook: Ein großes Dankeschön
-story: Das ist alles andere als selbstverständlich.
 remark: Das bedeutet <mir|uns> richtig viel.
 share: [Teile|Teilen Sie|Teilt] das mit allen, die dazu beigetragen haben.
 fallbackTag: danke`),
@@ -57,7 +56,7 @@ hook: Fürs Herz
 engage: Wer hat so etwas auch schon erlebt?
 remark: So etwas vergisst man nicht so schnell.
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das für graue Tage.
-share: [Schick|Schicken Sie|Schickt] das jemandem, der heute ein Lächeln braucht.`),
+share: [Schick|Schicken Sie|Schickt] das jemandem, der solche Geschichten mag.`),
 
   showcase: parseCategory(`
 hook: Das kann sich sehen lassen
@@ -91,24 +90,22 @@ fallbackTag: hinterdenkulissen`),
   funny: parseCategory(`
 hook: Kein Witz
 hook: Der ganz normale Wahnsinn
-hook: Mitten aus dem Leben
-hook: Langweilig wird es nie
+hook: Ganz großes Kino
+hook: Man muss es mit Humor nehmen
 hook: ~Kann man sich nicht ausdenken
 engage: Wer kennt so etwas auch?
-engage: Wer kann das toppen?
 remark: Wer kennt so etwas auch?
-remark: Langweilig wird es hier jedenfalls nie.
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das für graue Tage.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der das kennt.
 fallbackTag: humor`),
 
   diary: parseCategory(`
-hook: Mitten aus dem Leben
-hook: Kleiner Einblick
-hook: Fürs Tagebuch
-hook: Kurz erzählt
-hook: Momentaufnahme
+hook: Das <muss ich|müssen wir> erzählen
+hook: So war’s bei <mir|uns>
+hook: Wie das Leben so spielt
+hook: Das <will ich|wollen wir> festhalten
+hook: Aus <meinem|unserem> Alltag
 engage: Und was war bei [dir|Ihnen|euch] so los?
 remark: Und was war bei [dir|Ihnen|euch] so los?
 share: [Schick|Schicken Sie|Schickt] das {audience}.
@@ -130,7 +127,7 @@ fallbackTag: grüße`),
   work: parseCategory(`
 hook: Kleiner Einblick
 hook: Über die Schulter geschaut
-hook: Mit Herzblut
+hook: Mit viel Liebe
 engage: Na, was [sagst du|sagen Sie|sagt ihr]?
 remark: Da steckt viel Herzblut drin.
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das als Inspiration.
@@ -147,22 +144,22 @@ hook: So etwas tut gut
 hook: Ein Grund zum Lächeln
 remark: Das bedeutet <mir|uns> richtig viel.
 save: [Speichere dir|Speichern Sie sich|Speichert euch] das für graue Tage.
-share: [Schick|Schicken Sie|Schickt] das jemandem, der heute ein Lächeln braucht.
+share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.
 fallbackTag: dankbar
 fallbackTag: glücksmomente
 fallbackTag: freude`),
 
   moment: parseCategory(`
-hook: Mitten aus dem Leben
 hook: Das <muss ich|müssen wir> erzählen
-hook: Fürs Tagebuch
+hook: [Stell dir|Stellen Sie sich|Stellt euch] vor
+hook: Wie das Leben so spielt
 hook: Einer dieser Momente
-hook: Kleiner Einblick
+hook: Was man so erlebt
 engage: Wer hat so etwas auch schon erlebt?
-remark: Das <musste ich|mussten wir> einfach festhalten.
+remark: Wer hat so etwas auch schon erlebt?
+save: [Speichere dir|Speichern Sie sich|Speichert euch] das zum Weitererzählen.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gefallen würde.
-fallbackTag: momente
-fallbackTag: momentaufnahme
-fallbackTag: alltagsgeschichten`),
+fallbackTag: ausdemleben
+fallbackTag: erlebnis`),
 };

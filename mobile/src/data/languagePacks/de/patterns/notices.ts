@@ -9,7 +9,7 @@ hook: Bitte beachten
 hook: Falls die Frage aufkommt
 remark: Bei Fragen einfach kurz melden.
 save: Am besten speichern, dann ist die Info griffbereit.
-share: Bitte an alle weiterleiten, die es betrifft.`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.`),
 
   vacation: parseCategory(`
 hook: Für [deine|Ihre|eure] Planung
@@ -31,7 +31,7 @@ hook: Wichtige Info
 story: Danke für [dein|Ihr|euer] Verständnis.
 remark: Danke für [dein|Ihr|euer] Verständnis und [deine|Ihre|eure] Treue.
 save: Am besten speichern, dann ist die Info griffbereit.
-share: Bitte an alle weiterleiten, die es betrifft.`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.`),
 
   disruption: parseCategory(`
 hook: Wichtige Info
@@ -41,10 +41,9 @@ hook: Das war anders geplant
 hook: Kurzfristige Änderung
 story: Danke für [dein|Ihr|euer] Verständnis.
 remark: Danke für [dein|Ihr|euer] Verständnis.
-remark: Danke für [deine|Ihre|eure] Geduld.
 save: Am besten speichern, dann ist die Info griffbereit.
 share: Bitte weitersagen, damit alle Bescheid wissen.
-share: Bitte an alle weiterleiten, die es betrifft.`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.`),
 
   recall: parseCategory(`
 hook: Wichtiger Rückruf
@@ -65,26 +64,26 @@ hook: In eigener Sache
 hook: Das war so nicht geplant
 hook: Ganz offen
 remark: Danke für [dein|Ihr|euer] Verständnis.
-share: Bitte an alle weiterleiten, die es betrifft.`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.`),
 
   setback: parseCategory(`
 hook: Das ist bitter
 hook: Ein Rückschlag
 hook: Keine guten Nachrichten
 hook: Auch das gehört dazu
-hook: Das muss erst mal sacken
+hook: Das tut weh
 remark: Das muss erst mal sacken.
 share: [Teile|Teilen Sie|Teilt] das mit jemandem, der so etwas kennt.`),
 
   farewell: parseCategory(`
 hook: Ein Kapitel geht zu Ende
 hook: Zeit, Abschied zu nehmen
-hook: Alles hat seine Zeit
+hook: Schweren Herzens
 hook: Mit etwas Wehmut
 hook: In eigener Sache
 story: Danke für die gemeinsame Zeit.
 remark: Danke für die gemeinsame Zeit.
-share: Bitte an alle weiterleiten, die es wissen sollten.
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.
 fallbackTag: abschied`),
 
   appeal: parseCategory(`
@@ -127,7 +126,7 @@ hook: Das war anders geplant
 hook: Keine guten Nachrichten
 hook: Manchmal kommt es anders
 remark: Das <hätte ich mir|hätten wir uns> anders gewünscht.
-share: Bitte an alle weiterleiten, die es wissen sollten.`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.`),
 
   sadNews: parseCategory(`
 hook: Das fällt <mir|uns> nicht leicht
@@ -136,8 +135,6 @@ hook: Schwer in Worte zu fassen
 hook: Schweren Herzens
 remark: Danke, dass [du da bist|Sie da sind|ihr da seid].
 share: Wer möchte, darf diese Zeilen teilen.
-fallbackTag: persönlich
-fallbackTag: gedanken
 fallbackTag: schwerezeiten`),
 
   announcement: parseCategory(`
@@ -148,11 +145,9 @@ hook: In eigener Sache
 hook: Für alle, die es betrifft
 remark: Danke für [dein|Ihr|euer] Verständnis.
 save: Am besten speichern, dann ist die Info griffbereit.
-share: Bitte an alle weiterleiten, die es betrifft.
-fallbackTag: info
-fallbackTag: hinweis
-fallbackTag: wichtig
-fallbackTag: update`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.
+fallbackTag: ineigenersache
+fallbackTag: gutzuwissen`),
 
   serious: parseCategory(`
 hook: In eigener Sache
@@ -168,5 +163,5 @@ hook: Ein paar Worte
 hook: An alle, die <mich|uns> begleiten
 hook: Das [solltest du|sollten Sie|solltet ihr] wissen
 remark: Danke fürs Lesen.
-share: Bitte an alle weiterleiten, die es wissen sollten.`),
+share: [Sag|Sagen Sie|Sagt] es bitte weiter.`),
 };

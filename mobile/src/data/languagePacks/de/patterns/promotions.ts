@@ -16,15 +16,14 @@ share: [Schick|Schicken Sie|Schickt] das jemandem, der gern spart.
 tag: angebot`),
 
   launch: parseCategory(`
-hook: Ganz neu
-hook: Es gibt Neuigkeiten
+hook: Schon entdeckt?
+hook: <Ich freue mich|Wir freuen uns> so
 hook: Jetzt ist es offiziell
 hook: ~Trommelwirbel, bitte
 hook: Lust auf etwas Neues?
 engage: Na, was [sagst du|sagen Sie|sagt ihr]?
-soft_sell: <Ich bin|Wir sind> gespannt, wie es [dir|Ihnen|euch] gefällt.
-story: <Ich freue mich|Wir freuen uns> riesig darüber.
-remark: <Ich bin|Wir sind> gespannt, wie es [dir|Ihnen|euch] gefällt.
+soft_sell: <Ich bin|Wir sind> gespannt, was [du sagst|Sie sagen|ihr sagt].
+remark: <Ich bin|Wir sind> gespannt, was [du sagst|Sie sagen|ihr sagt].
 save: Gleich speichern, damit es nicht untergeht.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der gern Neues ausprobiert.
@@ -49,7 +48,6 @@ hook: Nicht verpassen
 hook: Noch am Überlegen?
 hook: Endspurt
 hook: Jetzt aber schnell
-engage: Wer will noch?
 soft_sell: Also lieber nicht zu lange warten.
 remark: Wäre doch schade, das zu verpassen.
 save: Gleich speichern, damit es nicht untergeht.
@@ -60,8 +58,8 @@ share: [Schick|Schicken Sie|Schickt] das jemandem, der noch überlegt.`),
 hook: Wie wär’s?
 hook: Schon entdeckt?
 hook: <Mein|Unser> Tipp
-hook: Für [dich|Sie|euch]
-hook: Lust darauf?
+hook: [Gönn dir|Gönnen Sie sich|Gönnt euch] was
+hook: Das lohnt sich
 engage: Wäre das etwas für [dich|Sie|euch]?
 soft_sell: Klingt gut? <Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].
 remark: Na, Lust bekommen?
@@ -88,9 +86,9 @@ hook: Noch nichts gebucht?
 hook: Schnell sein lohnt sich
 hook: Kalender zur Hand?
 hook: Wer möchte?
-engage: Wer möchte?
+engage: Wem passt das?
 soft_sell: Interesse? Eine kurze Nachricht genügt.
-remark: Wer möchte, schreibt <mir|uns> einfach kurz.
+remark: Eine kurze Nachricht genügt.
 save: Gleich speichern, damit es nicht untergeht.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, dem das gerade recht kommt.
@@ -100,7 +98,7 @@ fallbackTag: freietermine`),
 hook: Lust mitzumachen?
 hook: Zum Vormerken
 hook: [Sei|Seien Sie|Seid] dabei
-hook: Zeit für etwas Neues
+hook: [Hast du|Haben Sie|Habt ihr] Lust?
 hook: Schon länger vorgehabt?
 engage: Wer macht mit?
 soft_sell: Fragen oder Anmeldung? Einfach kurz schreiben.
@@ -109,7 +107,7 @@ remark: <Ich freue mich|Wir freuen uns> auf alle, die dabei sind.
 save: Gleich speichern, dann sind alle Infos griffbereit.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der mitmachen sollte.
-fallbackTag: kurs`),
+fallbackTag: workshop`),
 
   event: parseCategory(`
 hook: Schon was vor?
@@ -119,7 +117,6 @@ hook: [Sei|Seien Sie|Seid] dabei
 hook: ~Ab in den Kalender
 engage: Wer ist dabei?
 soft_sell: <Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].
-story: Die Vorfreude ist groß.
 remark: Na, wer ist dabei?
 save: Gleich speichern, damit der Termin nicht untergeht.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
@@ -147,19 +144,19 @@ hook: Herzliche Einladung
 hook: Schon notiert?
 hook: Sehen wir uns?
 engage: Wer ist dabei?
-soft_sell: <Ich freue mich|Wir freuen uns> auf [dich|Sie|euch].
+soft_sell: Bei Fragen einfach melden.
 remark: <Ich freue mich|Wir freuen uns> auf alle, die dabei sind.
 save: Gleich speichern, dann sind alle Infos griffbereit.
 share: [Schick|Schicken Sie|Schickt] das {audience}.
 share: [Schick|Schicken Sie|Schickt] das jemandem, der dabei sein sollte.
 fallbackTag: freizeittipp
-fallbackTag: savethedate
+fallbackTag: freizeit
 fallbackTag: seidabei`),
 
   goods: parseCategory(`
 hook: Schon gesehen?
 hook: Aufgepasst
-hook: Für [dich|Sie|euch]
+hook: Das lohnt sich
 hook: Schon entdeckt?
 engage: Wäre das etwas für [dich|Sie|euch]?
 soft_sell: Na, Lust bekommen?
@@ -186,10 +183,10 @@ fallbackTag: kleinunternehmen
 fallbackTag: kauflokal`),
 
   newContent: parseCategory(`
-hook: Ganz neu
+hook: [Schau|Schauen Sie|Schaut] mal rein
 hook: Schon entdeckt?
 hook: Für die nächste Pause
-hook: Neugierig?
+hook: Es ist so weit
 hook: Nicht verpassen
 hook: Nachschub
 hook: Schon mitbekommen?
@@ -207,7 +204,7 @@ hook: Im Team ist noch Platz
 engage: Klingt passend? Dann einfach melden.
 soft_sell: Klingt passend? Dann einfach melden.
 remark: <Ich freue mich|Wir freuen uns> aufs Kennenlernen.
-save: Interesse? Gleich für die Bewerbung speichern.
+save: Gleich speichern und bei <mir|uns> bewerben.
 share: [Schick|Schicken Sie|Schickt] das jemandem, zu dem die Stelle passt.
 tag: stellenangebot
 fallbackTag: jobsuche
@@ -218,7 +215,7 @@ hook: Jetzt [bist du|sind Sie|seid ihr] gefragt
 hook: Kleiner Aufruf
 hook: Mal in die Runde gefragt
 hook: Aufgepasst
-hook: Wer kennt jemanden?
+hook: Wer hat Lust?
 engage: <Ich freue mich|Wir freuen uns> über jede Nachricht.
 soft_sell: <Ich freue mich|Wir freuen uns> über jede Nachricht.
 remark: <Ich freue mich|Wir freuen uns> über jede Nachricht.
@@ -229,7 +226,7 @@ share: Fällt [dir|Ihnen|euch] jemand ein? Dann gleich weiterleiten.`),
 hook: Gesucht
 hook: Wer kennt jemanden?
 hook: Die Suche läuft
-hook: Fällt [dir|Ihnen|euch] jemand ein?
+hook: Vielleicht ja [du|Sie|ihr]?
 hook: Interesse?
 hook: Bitte mal umhören
 remark: <Ich freue mich|Wir freuen uns> über jede Nachricht.

@@ -5,13 +5,13 @@ import { parseTradeProfiles } from '../../parseTradeProfiles';
  * An audience is in the dative.
  */
 export const tradeProfiles = parseTradeProfiles(`
-hochzeitsfoto*: hochzeitsfotografie fotografie hochzeitsfotos hochzeitsreportage hinterderkamera hochzeit: jemandem, der bald heiratet
-babyfoto*, familienfoto*, newborn*: familienfotografie fotografie familienfotos familienbilder hinterderkamera fotografenleben: jemandem mit Kindern
+hochzeitsfoto*: hochzeitsfotografie hochzeit hochzeitsfotos heiraten brautpaar: jemandem, der bald heiratet
+babyfoto*, familienfoto*, newborn*: familienfotografie fotografie familienfotos familienbilder familienshooting: jemandem mit Kindern
 tierfoto*, hundefoto*: tierfotografie fotografie tierfotos tiere hinterderkamera: jemandem, der Tiere liebt
 naturfoto*, landschaftsfoto*: naturfotografie fotografie natur naturfotos fotografieren: jemandem, der die Natur liebt
 astrofoto*, astronomie: astronomie sternenhimmel nachthimmel sterne weltall: allen Sternguckern
 analogfoto*: analogfotografie analog filmfotografie fotografie fotografieren: allen Analogfans
-*fotograf*, foto*: fotografie fotografieren hinterderkamera fotocommunity fotografieliebe
+*fotograf*, foto*: fotografie fotografieren fotoliebe fotos fotografieliebe
 videograf*, *filmprodukt*, imagefilm*: videoproduktion videografie filmproduktion filmemachen hinterderkamera
 nagel*, nail*, maniküre: nägel nageldesign maniküre nagelpflege nails: jemandem, der schöne Nägel liebt
 wimper*, lash*: wimpern wimpernstudio lashes lashartist wimpernstyling beauty: jemandem, der schöne Wimpern liebt
@@ -25,7 +25,7 @@ curly*, locken*: locken naturlocken lockenpflege lockenkopf haare lockenliebe: e
 tattoo*, tätow*: tätowierung tattoos tattooart tattoodeutschland tattooliebe: jemandem, der Tattoos liebt
 fußpfl*, podolog*: fußpflege fußgesundheit gesundefüße füße fußpflegepraxis
 hautpflege*, skincare: hautpflege skincare haut kosmetik hautgesundheit: allen Skincare-Fans
-*kosmetik*: kosmetik hautpflege beauty pflegeroutine selfcare
+*kosmetik*: kosmetik hautpflege beauty kosmetikstudio selfcare
 *florist*, blumen, blumenladen, blumengeschäft, schnittblumen*: floristik blumen blumenliebe floristikhandwerk blumenfreude: jemandem, der Blumen liebt
 *imker*, honig*: bienen imkern imkerei honigbienen bienenhaltung imkerleben: allen Bienenfans
 weingut, weinbau, winzer*: wein weingut winzer weinbau winzerhandwerk weinkultur: jemandem, der guten Wein liebt
@@ -36,7 +36,7 @@ wein, weinhand*, weinbar, weinladen, vinothek, sommeli*: wein weinkultur weinlie
 fischzucht, fischhand*, fischbude, räucherei: fisch fischhandel fischliebe regional kauflokal: jemandem, der gern Fisch isst
 eis, eisdiele, eiscafe, eismanufaktur: eisdiele eis gelato eisliebe eiscafé: jemandem, der Eis liebt
 chocolat*, schokolade*, confiserie: chocolaterie schokolade confiserie manufaktur handwerk: einer Naschkatze
-*konditor*, patisserie, *torte*: konditorei konditorhandwerk patisserie backstube backen handwerk: einer Naschkatze
+*konditor*, patisserie, *torte*: konditorei konditorhandwerk süßes backstube lecker: einer Naschkatze
 backblog*, hobbybäcker*: backen backblog selberbacken hobbybäcker backliebe: jemandem, der gern backt
 sauerteig*: sauerteig brotbacken backen sauerteigliebe brot: jemandem, der gutes Brot liebt
 *bäcker*, *backstube: bäckerei bäckerhandwerk backstube backhandwerk bäcker handwerksbäckerei
@@ -65,7 +65,7 @@ zimmerei, zimmerer, holzbau: zimmerei holzbau handwerk zimmerer bauhandwerk: jem
 maler, malerbetrieb, malermeister*: malerhandwerk handwerk malerbetrieb maler malerarbeiten: jemandem, der baut oder renoviert
 fliesen*: fliesen handwerk fliesenleger fliesenhandwerk bauhandwerk: jemandem, der baut oder renoviert
 parkett*, bodenleger*: bodenleger handwerk bodenbelag parkettleger innenausbau: jemandem, der baut oder renoviert
-schornsteinfeg*, kaminkehr*: schornsteinfeger handwerk schornsteinfegerhandwerk kaminkehrer handwerksalltag: jemandem mit Kamin
+schornsteinfeg*, kaminkehr*: schornsteinfeger handwerk schornsteinfegerhandwerk kaminkehrer handwerksalltag: jemandem mit eigenem Haus
 metallbau, schlosser*, kunstschmied*: metallbau metallhandwerk handwerk metall werkstatt: jemandem, der gutes Handwerk liebt
 steinmetz*: steinmetz naturstein handwerk steinmetzhandwerk stein
 baumpfleg*, forst*: bäume baumpflege forst arbeitimgrünen grünebranche: jemandem, der Bäume liebt
@@ -87,7 +87,7 @@ second*, vintage*, trödel*: secondhand preloved secondhandliebe auszweiterhand 
 brautmode*: brautmode braut brautmodengeschäft hochzeitsmode brautladen: jemandem, der bald heiratet
 dirndl*, tracht*: tracht trachtenmode trachten tradition trachtenliebe: jemandem, der Tracht liebt
 *schneider*, maßatelier: schneiderei nähen schneiderhandwerk handwerk nähatelier
-nähen, schnittmuster, nähcafe: nähen handarbeit nähliebe nähcommunity nähenisttoll: jemandem, der gern näht
+nähen, schnittmuster, nähcafe: nähen handarbeit nähliebe selbstgenäht nähenisttoll: jemandem, der gern näht
 goldschmied*: goldschmiede schmuck goldschmiedehandwerk handwerk schmuckdesign: jemandem, der Schmuck liebt
 uhrmach*, uhren*: uhren uhrmacher uhrmacherhandwerk uhrenliebe handwerk: jemandem, der Uhren liebt
 *schmuck*, juwelier*: schmuck schmuckdesign schmuckliebe accessoires schmucklabel: jemandem, der Schmuck liebt
@@ -96,8 +96,8 @@ kerze*: kerzen kerzenliebe kerzenmanufaktur handgemacht manufaktur: jemandem, de
 leder*: lederhandwerk leder lederwaren handarbeit handwerk: jemandem, der gutes Handwerk liebt
 *keramik*, *töpfer*: keramik töpfern handgemacht töpferei kunsthandwerk keramikliebe: jemandem, der Keramik liebt
 *lettering, kalligra*, papeterie: lettering papeterie schriftkunst papierliebe handgemacht
-häkel*, amigurumi: häkeln handarbeit häkelliebe wolle häkelcommunity: jemandem, der Gehäkeltes liebt
-stricken, *wolle, wollladen: wolle handarbeit stricken wollliebe strickcommunity: jemandem, der gern strickt
+häkel*, amigurumi: häkeln handarbeit häkelliebe wolle gehäkelt: jemandem, der Gehäkeltes liebt
+stricken, *wolle, wollladen: wolle handarbeit stricken wollliebe gestrickt: jemandem, der Gestricktes liebt
 makramee: makramee handarbeit handgemacht makrameeliebe knüpfen
 aquarell*: aquarell aquarellmalerei kunst malen malerei
 illustrat*, comiczeich*: illustration zeichnen kunst illustratorenleben kreativarbeit
@@ -105,7 +105,7 @@ illustrat*, comiczeich*: illustration zeichnen kunst illustratorenleben kreativa
 tierarzt*, tierärzt*, tierklinik, kleintierpraxis: tiermedizin tierarztpraxis tiergesundheit tierarzt praxisalltag
 tierheim, *tierschutz*, gnadenhof, katzenhilfe, wildvogelhilfe: tierschutz tierhilfe tiere tierliebe tierwohl: jemandem mit Herz für Tiere
 hundeschule, hundetrain*: hundeschule hundetraining hund hundeerziehung lebenmithund hundetrainer: einem Hundemenschen
-reit*, pferd*, pony*, hufschmied*: pferde stallleben pferdeliebe stallalltag pferdemenschen: einem Pferdemenschen
+reit*, pferd*, pony*, huf*: pferde stallleben pferdeliebe stallalltag pferdemenschen: einem Pferdemenschen
 hund und katze, tierbetreuung, tierbedarf, tierpension: haustiere tierliebe vierbeiner tierfreunde lebenmittieren
 hund*, dackel*, gassi*: hund hunde lebenmithund hundeliebe hundemenschen hundeleben: einem Hundemenschen
 katze*: katze katzen lebenmitkatzen katzenliebe katzenmenschen katzenleben: einem Katzenmenschen
@@ -122,13 +122,13 @@ apotheke*: apotheke gesundheit apothekevorort pharmazie apothekenalltag
 hörakust*, hörgerät*: hörakustik hören hörakustiker hörgesundheit hörgeräte
 ernährung*: ernährung ernährungsberatung gesundheit bewusstessen essverhalten
 *pflegedienst, pflegeheim, seniorenbetreuung, altenpflege: pflege pflegealltag altenpflege senioren pflegeteam
-pilates*: pilates pilatestraining bewegung pilatesdeutschland pilatescommunity: jemandem, der Pilates liebt
-*yoga*: yoga yogapraxis yogadeutschland yogacommunity yogaleben yogaliebe
-laufen, laufblog*, lauftr*, laufschule, laufcoach*, marathon*, running: laufen laufcommunity laufliebe läufer laufsport: jemandem, der gern läuft
+pilates*: pilates pilatestraining bewegung pilatesdeutschland pilatesliebe: jemandem, der Pilates liebt
+*yoga*: yoga yogapraxis yogadeutschland yogaliebe yogaleben
+laufen, laufblog*, lauftr*, laufschule, laufcoach*, marathon*, running: laufen running laufliebe läufer laufsport: jemandem, der gern läuft
 kraftsport*, powerlifting, krafttraining: kraftsport krafttraining training sport trainingsalltag
 personal train*: personaltraining training sport fitnesscoaching trainingsalltag
 ballett*: ballett tanz tanzen ballettschule ballettunterricht ballettliebe: jemandem, der Ballett liebt
-tanz*: tanzen tanz tanzliebe dance tanzcommunity: jemandem, der gern tanzt
+tanz*: tanzen tanz tanzliebe dance tänzer: jemandem, der gern tanzt
 *fußball*: fußball fußballliebe sport teamgeist fußballleben: allen Fußballfans
 handball*, volleyball*, basketball*, *tennis*, sportverein, turnverein, ruderverein: sport training teamgeist sportliebe vereinssport
 kletter*, boulder*: klettern bouldern climbing klettersport kletternmachtglücklich: jemandem, der gern klettert
@@ -138,7 +138,7 @@ segeln, segelschule, segeltörn*, *surf*, kanu*, kajak*, tauch*: wassersport was
 musikschule, gitarre*, klavier*, gesang*: musik musizieren musikliebe musikmachen instrument: jemandem, der Musik liebt
 *chor: chor chormusik singen chorleben musik: jemandem, der gern singt
 dj: dj djleben musik djlife veranstaltung: jemandem, der gern feiert
-platten, plattenladen, schallplatte*, vinyl: vinyl schallplatten vinylliebe vinylcommunity musik: jemandem, der Vinyl liebt
+platten, plattenladen, schallplatte*, vinyl: vinyl schallplatten vinylliebe platten musik: jemandem, der Vinyl liebt
 *musik*, band, indieband, coverband, rockband, *sänger*, tonstudio: musik musikerleben musikliebe musikmachen musikszene: jemandem, der Musik liebt
 podcast*: podcast podcastdeutsch podcasts podcasting deutscherpodcast podcastliebe
 brettspiel*: brettspiele gesellschaftsspiele spielen brettspiel spiele brettspielliebe: jemandem, der Brettspiele liebt
@@ -152,15 +152,16 @@ hochzeitsplan*, traured*: hochzeit heiraten hochzeitsdienstleister hochzeitsbran
 steuer*: steuern steuerberatung finanzen steuerrecht steuerwissen
 buchhalt*: buchhaltung buchführung finanzen rechnungswesen büroalltag
 versicherung*: versicherung versicherungen vorsorge absicherung beratung versicherungsbranche
-finanz*, baufinanz*: finanzen geld finanzwissen finanzplanung finanzbildung
+finanz*, baufinanz*, sparen: finanzen geld finanzwissen finanzplanung finanzbildung
 *anwalt*, kanzlei, notar*: recht kanzlei rechtsberatung jura kanzleialltag
 webdesign*: webdesign website design webentwicklung kreativbranche
 grafik*: design gestaltung grafikdesign kommunikationsdesign kreativbranche
-it, software*, edv, handyreparatur: technik digitalisierung technologie tech itbranche
+technik, it, software*, edv, handyreparatur: technik digitalisierung technologie tech itbranche
 bestatt*, trauer*, hospiz*: abschied trauer trauerbegleitung erinnerung trauerkultur
 polster*, raumausstatt*: polsterei handwerk raumausstattung polsterhandwerk werkstatt: jemandem, der gutes Handwerk liebt
 schuhmach*, schuster*: schuhmacherei schuhmacherhandwerk handwerk schuhe werkstatt: jemandem, der gute Schuhe liebt
 kita, *kindergarten, tagesmutter, kindertagespflege, erzieher*: kitaalltag kinder kinderbetreuung pädagogik kindheit
+gebärden*: gebärdensprache gebärden gehörlos inklusion barrierefreiheit
 logopäd*: logopädie sprachtherapie therapie praxisalltag gesundheit
 ergother*, heilprakt*, osteopath*, chiroprakt*: therapie praxisalltag gesundheit therapiealltag praxis
 psych*: mentalegesundheit psychologie psychischegesundheit beratung praxisalltag
@@ -175,11 +176,11 @@ stadtführ*, gästeführ*: stadtführung stadtgeschichte gästeführer tourismus
 *fitness*, crossfit*: training sport bewegung trainingsalltag fitnessdeutschland
 cafe, *hofcafe, frühstückscafe, strandcafe, familiencafe, kaffee*: café kaffee kaffeepause caféliebe kaffeeliebe
 *restaurant, bistro, taverne, steakhaus, burger*: restaurant essengehen genuss gastronomie kulinarik
-zimmerpflanz*, pflanzenladen: zimmerpflanzen pflanzen pflanzenliebe urbanjungle pflanzencommunity
+zimmerpflanz*, pflanzenladen: zimmerpflanzen pflanzen pflanzenliebe urbanjungle plantlover
 schrebergarten, kleingarten, balkongarten, garten, gartenblog, *gärtner*, permakultur: garten gärtnern pflanzen gartenliebe gartenjahr gartenleben: jemandem, der gern gärtnert
 hausverwalt*: hausverwaltung immobilien immobilienverwaltung wohnen immobilienbranche
 *immobilie*, *makler*: immobilien immobilienmakler immobilie immobilienmarkt immobilienbranche wohnen
-mama*, papa*, eltern*, familienblog*: familienleben familienalltag lebenmitkindern elternsein elternalltag familie
+mama*, papa*, eltern*, familie, familienblog*: familienleben familienalltag lebenmitkindern elternsein elternalltag familie
 ordnung*: ordnung ordnungscoach aufräumen organisation zuhause: jemandem, der Ordnung liebt
 social media: socialmedia socialmediamarketing marketing onlinemarketing kommunikation
 *texter*, copywrit*: texten copywriting marketing schreiben kommunikation
@@ -191,11 +192,11 @@ modellbau, lego, tabletop*, miniatur*: modellbau miniatur hobby basteln bauen
 hausbau, eigenheim, bauherr*, bautagebuch: hausbau eigenheim bauherren bautagebuch zuhause: jemandem, der baut oder renoviert
 heimwerk*, renovier*, altbausanierung: heimwerken diy selbermachen renovieren zuhause: jemandem, der baut oder renoviert
 angeln, angler*, *fischen: angeln angler petriheil amwasser natur: jemandem, der gern angelt
-pilze, pilzesammeln, pilzberat*: pilze pilzesammeln wald pilzliebe natur: jemandem, der gern Pilze sammelt
+pilze, pilzesammeln, pilzberat*, pilzkunde: pilze pilzesammeln wald pilzliebe natur: jemandem, der gern Pilze sammelt
 kräuter*, wildkräuter*: kräuter kräuterwissen kräuterliebe pflanzen natur: jemandem, der Kräuter liebt
 grillen, bbq: grillen bbq grillliebe grill lecker: jemandem, der gern grillt
 ferment*: fermentieren fermentation selbstgemacht fermentiert lecker: jemandem, der gern fermentiert
-cosplay*: cosplay cosplayer cosplaygermany kostüm cosplaycommunity: allen Cosplay-Fans
+cosplay*: cosplay cosplayer cosplaygermany kostüm cosplayliebe: allen Cosplay-Fans
 geocach*: geocaching geocache geocacher schatzsuche draußen: jemandem, der gern cachen geht
 escape*: escaperoom escapegame rätsel teamevent freizeittipp: jemandem, der gern rätselt
 schach, schachverein: schach chess schachspielen denksport strategie: jemandem, der gern Schach spielt
@@ -204,11 +205,11 @@ bogenschieß*, bogensport: bogenschießen bogensport archery pfeilundbogen sport
 triathlon*: triathlon swimbikerun ausdauersport training triathlet: jemandem, der gern trainiert
 golf, golfen, golfclub: golf golfen golfplatz golfsport golfliebe: jemandem, der gern golft
 ski, skifahren, skischule, snowboard*: wintersport schnee berge winter piste: allen Wintersportfans
-eisbaden, winterschwimm*: eisbaden winterschwimmen kälte kaltwasser abhärtung
+eisbaden, winterschwimm*: eisbaden winterschwimmen kälte kaltwasser abhärtung: jemandem, der sich das traut
 sauna: sauna saunieren wellness entspannung aufguss: allen Saunafans
 oldtimer*, youngtimer*: oldtimer klassiker classiccars altblech oldtimerliebe: allen Oldtimerfans
 kaninchen*, meerschwein*, hamster*: kleintiere haustiere tierliebe fellnase tiere: jemandem, der Tiere liebt
-igel*, wildtierhilfe: wildtiere wildtierhilfe tierschutz naturschutz natur: jemandem mit Herz für Tiere
+igel*, wildtierhilfe, *kitzrettung: wildtiere wildtierhilfe tierschutz naturschutz natur: jemandem mit Herz für Tiere
 studium, student, studentin: studium studentenleben uni unileben studieren: jemandem, der studiert
 *feuerwehr: feuerwehr ehrenamt freiwilligefeuerwehr kameradschaft blaulicht
 *verein, ehrenamt*, tafel, nachbarschaftshilfe: ehrenamt gemeinschaft engagement zusammenhalt vereinsleben
