@@ -13,8 +13,8 @@ pie shop, bagel shop, donut shop, cookie shop, sugar cookies, macarons`),
 bread, sourdough, croissants, cake, pastries, cookies, dough, cinnamon rolls, cupcakes, pie`),
     hashtags: {
       large: ['bakery', 'baking', 'baker', 'bakers', 'bakedgoods'],
-      medium: ['bakerylife', 'bakingcommunity', 'bakerlife', 'bakinglove', 'bakerslife'],
-      small: ['bakerylove', 'bakinglife', 'lovebaking', 'bakersgonnabake', 'bakehouse'],
+      medium: ['bakerylife', 'bakingcommunity', 'bakerlife', 'freshlybaked', 'bakedfresh'],
+      small: ['bakedwithlove', 'bakinglife', 'lovebaking', 'bakersgonnabake', 'bakehouse'],
     },
     angles: parseAngles(`
 teach: bread, loaf, sourdough
@@ -356,7 +356,7 @@ stretching, yoga blocks`),
     hashtags: {
       large: ['yoga', 'yogapractice', 'yogalife', 'yogacommunity', 'yogi'],
       medium: ['yogalove', 'yogaforeveryone', 'onthemat', 'yogajourney', 'mindfulmovement'],
-      small: ['yogaliving', 'yogaforall', 'yogapeople', 'everydayyoga', 'yogapath'],
+      small: ['yogaliving', 'yogaforall', 'yogaeveryday', 'everydayyoga', 'yogainspo'],
     },
     angles: parseAngles(`
 teach: downward dog, pose
@@ -419,9 +419,9 @@ skincare and makeup`),
     topics: splitList(`
 skincare, makeup, facial, serum, lipstick, foundation, brushes, cleanser, face mask, mascara`),
     hashtags: {
-      large: ['beautycare', 'beautyindustry', 'beautylife', 'beautyworld', 'beautycommunity'],
-      medium: ['skinandbeauty', 'beautylover', 'beautylovers', 'selfcare', 'beautytalk'],
-      small: ['beautychat', 'everydaybeauty', 'realbeauty', 'beautyritual', 'beautytime'],
+      large: ['beauty', 'beautyindustry', 'beautylife', 'beautyroutine', 'beautycommunity'],
+      medium: ['metime', 'beautylover', 'beautylovers', 'selfcare', 'beautytalk'],
+      small: ['beautyblog', 'everydaybeauty', 'realbeauty', 'beautyaddict', 'glowup'],
     },
     angles: parseAngles(`
 teach: skincare, serum, sunscreen
@@ -548,7 +548,7 @@ menswear, vintage clothing, apparel, streetwear`),
     topics: splitList(`
 outfit, dress, jeans, knitwear, jacket, shoes, accessories, shirt, bag, coat`),
     hashtags: {
-      large: ['clothing', 'style', 'fashioncommunity', 'apparel', 'fashionstyle'],
+      large: ['fashion', 'style', 'fashioncommunity', 'apparel', 'fashionstyle'],
       medium: ['personalstyle', 'fashionlover', 'everydaystyle', 'fashionlife', 'styleblog'],
       small: ['stylecommunity', 'lovefashion', 'stylediary', 'wardrobe', 'wearwhatyoulove'],
     },
@@ -615,13 +615,13 @@ work in progress, materials, workbench, tools, gift, packaging, details, new pie
 custom order`),
     hashtags: {
       large: ['handmade', 'handcrafted', 'makers', 'makercommunity', 'supporthandmade'],
-      medium: ['madebyhand', 'makersgonnamake', 'shophandmade', 'makerlife', 'handmadebusiness'],
+      medium: ['madebyhand', 'makersgonnamake', 'shophandmade', 'makerlife', 'handmadewithlove'],
       small: [
         'slowmade',
         'makersmovement',
         'craftcommunity',
         'handmadecommunity',
-        'independentmaker',
+        'handmadeisbetter',
       ],
     },
     angles: parseAngles(`
@@ -837,13 +837,7 @@ living room, bedroom, kitchen, lighting, sofa, rug, shelves, curtains, paint, mo
     hashtags: {
       large: ['interiordesign', 'homedecor', 'interiors', 'homedesign', 'interiorstyling'],
       medium: ['interiorlovers', 'homestyling', 'homeinterior', 'interiordecor', 'homestyle'],
-      small: [
-        'lovewhereyoulive',
-        'homewithcharacter',
-        'interiorstyle',
-        'decorating',
-        'interiorscommunity',
-      ],
+      small: ['lovewhereyoulive', 'homewithcharacter', 'interiorstyle', 'homeinspo', 'decorinspo'],
     },
     angles: parseAngles(`
 teach: lighting, lamps, living room
@@ -907,8 +901,14 @@ urban gardening, succulents, horticulture`),
 houseplants, monstera, cuttings, succulents, repotting, garden, seedlings, new leaf, flowers, pots`),
     hashtags: {
       large: ['plants', 'plantcommunity', 'plantlover', 'plantlife', 'plantpeople'],
-      medium: ['plantlove', 'plantlovers', 'growing', 'greenery', 'plantaddict'],
-      small: ['growingthings', 'greenthumb', 'lifewithplants', 'planttalk', 'greenfingers'],
+      medium: ['plantlove', 'plantlovers', 'plantcare', 'greenery', 'plantaddict'],
+      small: [
+        'plantparent',
+        'greenthumb',
+        'lifewithplants',
+        'plantsmakepeoplehappy',
+        'greenfingers',
+      ],
     },
     angles: parseAngles(`
 teach: watering, soil, houseplants
@@ -1108,7 +1108,7 @@ beach, city break, mountains, road trip, sunset, hotel, packing, old town, local
     hashtags: {
       large: ['travel', 'traveling', 'travelcommunity', 'travelers', 'travellife'],
       medium: ['wanderlust', 'travellover', 'traveldiaries', 'travelmore', 'travelstories'],
-      small: ['traveljournal', 'travelnotes', 'lovetotravel', 'seetheworld', 'traveltalk'],
+      small: ['traveljournal', 'traveladdict', 'lovetotravel', 'seetheworld', 'travelbug'],
     },
     angles: parseAngles(`
 teach: packing, suitcase, flight
@@ -1171,15 +1171,9 @@ property sales, buyer's agent, listing agent, homes for sale`),
     topics: splitList(`
 house, apartment, new listing, viewing, keys, kitchen, garden, floor plan, front door, moving day`),
     hashtags: {
-      large: ['realestate', 'property', 'realestateagent', 'realty', 'realestatelife'],
-      medium: ['housing', 'realestateservices', 'homes', 'realestateagency', 'homeownership'],
-      small: [
-        'localrealestate',
-        'localagent',
-        'localproperty',
-        'realestatecommunity',
-        'propertyprofessionals',
-      ],
+      large: ['realestate', 'property', 'realestateagent', 'realtor', 'realestatelife'],
+      medium: ['newhome', 'househunting', 'homes', 'realtorlife', 'homeownership'],
+      small: ['localrealestate', 'localagent', 'dreamhome', 'homesweethome', 'homebuying'],
     },
     angles: parseAngles(`
 teach: viewing, house, street
@@ -1253,7 +1247,7 @@ copywriting`),
       ],
       small: [
         'marketingtalk',
-        'marketingpeople',
+        'marketingtips',
         'marketingmadesimple',
         'marketingmatters',
         'modernmarketing',
@@ -1322,7 +1316,7 @@ book cover`),
     hashtags: {
       large: ['books', 'bookcommunity', 'booklover', 'reading', 'readers'],
       medium: ['bookish', 'bookworm', 'booklovers', 'booknerd', 'readinglife'],
-      small: ['booktalk', 'readingcommunity', 'booklife', 'bookchat', 'lifeinbooks'],
+      small: ['booktalk', 'readingcommunity', 'booklife', 'bookchat', 'bibliophile'],
     },
     angles: parseAngles(`
 teach: reading slump, novel, current read

@@ -36,7 +36,7 @@ quiz night, farmers market, craft fair, christmas market, gift cards, gift ideas
 fundraiser, zero waste, handmade, diy, christmas, easter, halloween, thanksgiving, diwali,
 black friday, valentine's day, mother's day, father's day, autumn, monday motivation,
 afternoon tea, sausages, steak, gelato, strawberries, pick your own, smoothies, french tips,
-chrome nails, beard trim, tattoo flash, wedding flowers, plumbing, boiler service, radiators,
-rewire, ev charger, roofing, deep clean, end of tenancy, car detailing, bike repair,
+chrome nails, beard trim, tattoo flash, wedding flowers, plumbing, boiler service,
+rewire, ev charger, roofing, deep clean, car detailing, bike repair,
 landscaping, gcse, ballet, salsa, new music, minecraft, fortnite, twitch, board games,
 driving test`);

@@ -3,10 +3,10 @@ import { parseCategory } from '../../parseCategory';
 export const conversationPatterns = {
   reflection: parseCategory(`
 hook: Real talk
-hook: Can <I|we> be honest?
+hook: This has been on <my|our> mind
+hook: From the heart
+hook: Maybe you'll relate
 hook: Thinking out loud
-hook: Lately
-hook: Note to self
 engage: Can anyone relate?
 engage: Sound familiar?
 remark: Can anyone relate?
@@ -41,30 +41,29 @@ share: Send this to a friend who's on the fence.
 fallbackTag: honestreview`),
 
   tip: parseCategory(`
-hook: Quick tip
 hook: Pro tip
-hook: Take note
+hook: This might help
 hook: Make life easier
-hook: For next time
+hook: Steal this tip
+hook: A little advice
 engage: What would you add?
 engage: Have you tried this?
-soft_sell: Want a hand with this? Send <me|us> a message.
+soft_sell: Want a hand with this? Message <me|us>.
 remark: You'll thank yourself later.
 remark: What would you add?
-save: Save this for next time.
+save: Save this so you have it when you need it.
 share: Send this to {audience}.
 share: Send this to a friend who could use the tip.
 fallbackTag: tipsandtricks`),
 
   fact: parseCategory(`
-hook: Did you know?
-hook: Good to know
-hook: Quick fact
-hook: In case you've wondered
-hook: Here's the thing
+hook: This might surprise you
+hook: Not everyone knows this
+hook: In case you've ever wondered
+hook: For the curious
+hook: The more you know
 engage: Was this news to you?
 remark: Was this news to you?
-remark: Now you know.
 save: Save this for the next time it comes up.
 share: Send this to {audience}.
 share: Send this to a curious friend.
@@ -78,16 +77,16 @@ hook: Try this at home
 hook: Here's how
 engage: Would you make this?
 remark: Let <me|us> know how yours turns out.
-save: Save this recipe for later.
+save: Save this for the next time you're in the kitchen.
 share: Send this to someone who should make it for you.
 fallbackTag: recipe
 fallbackTag: homemade`),
 
   warning: parseCategory(`
 hook: Heads up
-hook: Important
-hook: Please read
-hook: Take note
+hook: A word of warning
+hook: Spare yourself the trouble
+hook: Careful with this one
 hook: Don't get caught out
 remark: Better safe than sorry.
 save: Save this so you don't forget.
@@ -101,7 +100,7 @@ hook: What worked
 hook: Case in point
 hook: Does it make a difference?
 engage: Have you tried anything similar?
-soft_sell: Wondering what would work for you? Send <me|us> a message.
+soft_sell: Wondering what would work for you? Message <me|us>.
 remark: Have you tried anything similar?
 save: Save this idea to try later.
 share: Share this with {audience}.
@@ -109,17 +108,17 @@ share: Send this to someone who should try it.
 fallbackTag: casestudy`),
 
   poll: parseCategory(`
-hook: Quick poll
 hook: Help <me|us> out
 hook: You decide
-hook: Time to vote
 hook: Let's settle this
+hook: What'll it be?
+hook: Make the call
 engage: Cast your vote in the comments.
 remark: Cast your vote in the comments.
 save: Save this and check back for the results.
-share: Send this to {audience} so they can vote too.
-share: Send this to a friend so they can vote too.
-fallbackTag: poll`),
+share: Send this to {audience} for a second opinion.
+share: Send this to a friend for a second opinion.
+fallbackTag: thisorthat`),
 
   adviceRequest: parseCategory(`
 hook: Help <me|us> out
@@ -137,28 +136,26 @@ fallbackTag: adviceneeded`),
   question: parseCategory(`
 hook: Just curious
 hook: ~Be honest
-hook: Quick question
-hook: Your turn
 hook: <I|We> have to know
-hook: Tell <me|us>
+hook: Okay, your turn
+hook: Let's hear it
 engage: Tell <me|us> in the comments.
 remark: Tell <me|us> in the comments.
-remark: <I'd|We'd> love to know.
 save: Save this and check back for the replies.
-share: Send this to {audience}, then compare answers.
+share: Send this to {audience} and see what they say.
 share: Send this to a friend and compare answers.`),
 
   quiz: parseCategory(`
 hook: Pop quiz
-hook: Take a guess
-hook: Think you know?
-hook: Guessing game
+hook: Let's play
+hook: Up for a challenge?
+hook: No cheating
 hook: Let's see who gets this
 engage: Drop your guess in the comments.
 remark: Drop your guess in the comments.
 save: Save this and check back for the answer.
-share: Send this to {audience}, then compare guesses.
-share: Send this to a friend and compare guesses.
+share: Send this to {audience} and see if they get it.
+share: Send this to a friend and see if they get it.
 fallbackTag: quiztime`),
 
   openTopic: parseCategory(`
@@ -179,11 +176,11 @@ share: Send this to a curious friend.`),
   topic: parseCategory(`
 hook: In the spotlight
 hook: Appreciation post
-engage: Any fans here? Tell <me|us> in the comments.
-soft_sell: Interested? Send <me|us> a message.
+engage: Love it or not your thing? Tell <me|us> below.
+soft_sell: Tempted? <I'm|We're> happy to tell you more.
 teach: What would you like to know? Ask in the comments and <I'll|we'll> answer.
 remark: What's the first thing that comes to mind?
-save: Save this for later.
+save: Save this for a little inspiration.
 share: Send this to {audience}.
 share: Send this to a friend who'd love it.`),
 
@@ -203,10 +200,10 @@ fallbackTag: foodforthought
 fallbackTag: perspective`),
 
   advice: parseCategory(`
-hook: Good to know
-hook: Take note
-hook: Keep this in mind
-hook: Here's the thing
+hook: Worth knowing
+hook: In case this helps
+hook: You might find this handy
+hook: Passing this along
 hook: Worth remembering
 hook: File under useful
 engage: What would you add?
@@ -215,59 +212,56 @@ save: Save this so it's there when you need it.
 share: Send this to {audience}.
 share: Send this to a friend who could use it.
 fallbackTag: goodtoknow
-fallbackTag: tips
+fallbackTag: tipsandtricks
 fallbackTag: learnsomethingnew`),
 
   request: parseCategory(`
-hook: Quick question
 hook: Over to you
 hook: Just curious
 hook: <I|We> have to ask
-hook: Your turn
+hook: <I'd|We'd> love your take
+hook: Help <me|us> out here
 hook: Let's hear it
 engage: Tell <me|us> in the comments.
 remark: Tell <me|us> in the comments.
-remark: <I'd|We'd> love to know.
 save: Save this and check back for the replies.
 share: Send this to {audience} for their take.
 share: Send this to a friend and see what they say.
 fallbackTag: questionoftheday
-fallbackTag: letschat
-fallbackTag: qotd`),
+fallbackTag: letschat`),
 
   everyday: parseCategory(`
-hook: Quick one
 hook: Had to share
-hook: By the way
-hook: Here's the thing
-hook: While you're here
+hook: Okay, friends
+hook: You might like this
+hook: This one's for you
+hook: Putting this out there
 hook: Meanwhile, over here
-hook: For the record
-hook: Just so you know
 hook: Before you scroll on
 hook: Got a second?
-hook: One more thing
-hook: Putting this out there
+hook: From <me|us> to you
+hook: On <my|our> mind
+hook: Look at this
+hook: Just between us
 engage: What do you think?
-remark: Thoughts? <I'm|We're> all ears.
-save: Save this for later.
+remark: <I'd|We'd> love to hear your take.
+save: Save this so you can find it again.
 share: Send this to {audience}.
-share: Send this to a friend who'll get it.
-fallbackTag: dayinthelife`),
+share: Send this to a friend who'd enjoy it.`),
 
   any: parseCategory(`
-hook: Quick update
-hook: The latest
-hook: Just so you know
-hook: A quick note
-hook: Keeping you posted
-hook: Here's what's going on
-hook: For the record
-hook: While you're here
-hook: Checking in
+hook: Hi, everyone
+hook: Wanted you to see this
 hook: In case you missed it
-hook: Got a minute?
 hook: From <me|us> to you
-remark: Thanks for following along.
-share: Share this with anyone who'd want to know.`),
+hook: Got a minute?
+hook: Before you scroll on
+hook: Hey, friends
+hook: Keeping you in the loop
+hook: Just so you know
+hook: Checking in
+hook: The latest
+hook: A note for you
+remark: <I'd|We'd> love to hear from you in the comments.
+share: Send this to a friend who should see it.`),
 };

@@ -20,12 +20,12 @@ export const patterns: Patterns = {
       'One for your list: {topic}',
     ],
     story: ["Let's talk {topic}", 'A moment for {topic}', 'Currently all about {topic}'],
-    teach: ["Let's talk {topic}", 'Wondering about {topic}?', '{topic}: good to know'],
+    teach: ["Let's talk {topic}", 'Wondering about {topic}?', '{topic}, up close'],
     any: [
       "Today it's all about {topic}",
       'Can we talk about {topic}?',
       'Spotlight on {topic}',
-      'Up close: {topic}',
+      'On <my|our> mind: {topic}',
       'A closer look: {topic}',
       "Today's topic: {topic}",
       'Speaking of {topic}',
@@ -40,8 +40,8 @@ export const patterns: Patterns = {
   ],
   defaultAddress: { social: 'informal', professional: 'formal' },
   shortCtas: {
-    save: ['Save this for later.', 'Save this post.'],
-    share: ['Send this to a friend.', 'Share it.'],
+    save: ['Save this for later.'],
+    share: ['Send this to a friend.', 'Share with a friend.', 'Share this.'],
   },
   professionalCtas: {
     save: ['Save this for the next time it comes up.'],
@@ -74,5 +74,5 @@ export const patterns: Patterns = {
     books: 'a book lover',
   },
   nicheHashtags: ['{niche}', '{niche}life'],
-  fallbackHashtags: ['community', 'reallife', 'update', 'everydaylife', 'today'],
+  fallbackHashtags: ['reallife', 'everydaylife', 'lifelately', 'dailylife', 'daybyday'],
 };

@@ -23,8 +23,8 @@ hook: ~Time to brag
 hook: This is what it's all about
 hook: Credit where it's due
 engage: Show some love in the comments.
-story: <I'm|We're> still smiling about it.
-remark: <I|We> couldn't be prouder.
+story: Moments like this are why <I|we> do it.
+remark: Moments like this are why <I|we> do it.
 save: Save this for when you need a boost.
 share: Send this to someone who could use a boost.
 fallbackTag: proudmoment`),
@@ -38,7 +38,8 @@ hook: Appreciation post
 story: <I|We> don't take it for granted.
 remark: It means more than you know.
 remark: <I|We> don't take it for granted.
-share: Share this so the thanks reach everyone.
+share: Share this with {audience}.
+share: Share this with a friend who'd like it here.
 fallbackTag: thankyou`),
 
   introduction: parseCategory(`
@@ -49,7 +50,7 @@ hook: A face to the name
 hook: A proper hello
 engage: Say hi in the comments.
 remark: Say hi in the comments.
-share: Share this so everyone can say hi.
+share: Share this with a friend who'd like it here.
 fallbackTag: introduction`),
 
   touching: parseCategory(`
@@ -73,7 +74,7 @@ hook: ~Just look at this
 hook: The end result
 engage: Which detail catches your eye?
 engage: What do you think?
-soft_sell: Like what you see? Send <me|us> a message.
+soft_sell: Like what you see? Message <me|us>.
 teach: Curious how it was done? Ask in the comments.
 remark: <I'm|We're> so happy with how it turned out.
 remark: What do you think?
@@ -100,9 +101,9 @@ hook: True story
 hook: Never a dull moment
 hook: You can't make this up
 hook: ~So that happened
-hook: Just another day
-hook: You have to laugh
 hook: ~Yes, really
+hook: You have to laugh
+hook: For your amusement
 engage: Please tell <me|us> you can relate.
 engage: Can anyone top that?
 remark: Please tell <me|us> you can relate.
@@ -110,12 +111,12 @@ remark: At least it's never boring.
 save: Save this for when you need a laugh.
 share: Send this to {audience}.
 share: Send this to someone who needs a laugh.
-fallbackTag: relatable`),
+fallbackTag: truestory`),
 
   diary: parseCategory(`
 hook: Life lately
-hook: Little moments
-hook: Snapshot
+hook: A little slice of life
+hook: Keeping this one
 hook: For the memory bank
 hook: Dear diary
 engage: What have you been up to lately?
@@ -131,12 +132,12 @@ hook: From the heart
 hook: From <me|us> to you
 hook: Just popping in to say
 hook: Warm wishes
-hook: Sending love
+hook: Thinking of you
 hook: A little note
 hook: Before the day gets away
 engage: Add your own wishes in the comments.
 remark: Sending all <my|our> best.
-share: Share this with someone you're thinking of.
+share: Share this with someone you care about.
 fallbackTag: bestwishes`),
 
   work: parseCategory(`
@@ -155,29 +156,29 @@ fallbackTag: behindthescenes
 fallbackTag: lovewhatyoudo`),
 
   goodNews: parseCategory(`
-hook: This made <my|our> day
 hook: Still smiling
-hook: Too good not to share
-hook: Happy news
-hook: The good stuff
-remark: <I'm|We're> still smiling about it.
-save: Save this for when you need a lift.
-share: Send this to someone who could use some good news.
+hook: So happy right now
+hook: Too good to keep quiet
+hook: What a feeling
+hook: One to remember
+remark: Some things just make your whole week.
+save: Save this for a day you need a smile.
+share: Share this with {audience}.
+share: Send this to someone who could use a smile.
 fallbackTag: goodnews
 fallbackTag: grateful`),
 
   moment: parseCategory(`
-hook: Story time
-hook: Had to share
+hook: Had to tell you
 hook: Life lately
 hook: Meanwhile, over here
 hook: One for the books
-hook: Real life
-remark: Anyone else have a story like this?
+hook: Welcome to <my|our> world
+hook: Picture this
+remark: Can anyone relate?
 save: Save this for when you need a smile.
 share: Send this to {audience}.
 share: Send this to a friend who'd enjoy it.
 fallbackTag: littlemoments
-fallbackTag: dayinthelife
-fallbackTag: storytime`),
+fallbackTag: dayinthelife`),
 };

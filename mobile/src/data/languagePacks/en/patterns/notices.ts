@@ -9,7 +9,7 @@ hook: A bit of housekeeping
 hook: Just so you know
 remark: Questions? Just ask.
 save: Save this so you have it handy.
-share: Share this with anyone who needs to know.`),
+share: Share this with a friend who'd want to know.`),
 
   vacation: parseCategory(`
 hook: Heads up
@@ -19,7 +19,7 @@ hook: Pressing pause
 hook: Time for a break
 remark: See you when <I'm|we're> back.
 save: Save this so you have the dates.
-share: Share this with anyone who needs to know.`),
+share: Share this with a friend who'd want to know.`),
 
   priceRise: parseCategory(`
 hook: Pricing update
@@ -33,16 +33,14 @@ save: Save this so you have it handy.
 share: Share this with anyone who needs to know.`),
 
   disruption: parseCategory(`
-hook: Change of plans
 hook: Heads up
 hook: Sorry, everyone
-hook: Quick update
-hook: A bump in the road
+hook: So you're not left wondering
+hook: Not the news <I|we> wanted
+hook: Before you make plans
 story: Thanks for bearing with <me|us>.
 remark: Thanks for bearing with <me|us>.
-remark: Sorry for the hassle.
-save: Save this so you have the latest.
-share: Please share so nobody gets caught out.
+save: Save this in case it affects your plans.
 share: Please share this with anyone it affects.`),
 
   recall: parseCategory(`
@@ -122,14 +120,16 @@ hook: There's no easy way to say this
 remark: It's hard to find the words.
 share: If you have a memory to share, <I'd|we'd> love to hear it.
 share: Please share this with anyone who'd want to know.
-fallbackTag: inlovingmemory
-fallbackTag: alwaysremembered`),
+tag: inlovingmemory
+fallbackTag: alwaysremembered
+fallbackTag: foreverinourhearts
+fallbackTag: neverforgotten`),
 
   mishap: parseCategory(`
 hook: Bad news
 hook: Not the plan
 hook: An honest update
-hook: A bump in the road
+hook: <I|We> wish it were otherwise
 hook: Not ideal
 remark: It's not what <I|we> hoped for.
 share: Please share this with anyone who should know.`),
@@ -141,8 +141,8 @@ hook: <I|We> wish <I|we> had better news
 hook: A difficult update
 remark: Thank you for being here.
 share: Please share this with anyone who'd want to know.
-fallbackTag: lifeupdate
-fallbackTag: onedayatatime`),
+fallbackTag: onedayatatime
+fallbackTag: lifeupdate`),
 
   announcement: parseCategory(`
 hook: Heads up
@@ -152,10 +152,9 @@ hook: Just so you know
 hook: In case this affects you
 remark: Questions? Just ask.
 save: Save this so you have the latest.
-share: Please share this with anyone who needs to know.
-fallbackTag: update
-fallbackTag: announcement
-fallbackTag: pleasenote`),
+share: Please share this with anyone who'd want to know.
+fallbackTag: headsup
+fallbackTag: goodtoknow`),
 
   serious: parseCategory(`
 hook: An update

@@ -39,10 +39,10 @@ fallbackTag: somethingnew`),
 
   restock: parseCategory(`
 hook: Good news
-hook: The wait is over
+hook: You'll want to see this
 hook: Guess what?
-hook: Missed out last time?
 hook: In case you've been waiting
+hook: Ready when you are
 engage: Who's been waiting for this?
 engage: Who's first in line?
 soft_sell: Come and get yours.
@@ -73,9 +73,9 @@ hook: Need an idea?
 hook: In the spotlight
 engage: Tempted?
 engage: Who's this perfect for?
-soft_sell: Interested? Send <me|us> a message.
+soft_sell: Interested? Message <me|us>.
 remark: Sound like your kind of thing?
-remark: Interested? Send <me|us> a message.
+remark: Interested? Message <me|us>.
 save: Save this so it's easy to find later.
 share: Send this to {audience}.
 share: Send this to a friend who'd love it.`),
@@ -102,7 +102,6 @@ hook: Good timing
 hook: Here's your chance
 engage: Any takers?
 soft_sell: Message <me|us> to book.
-soft_sell: Interested? Send <me|us> a message.
 remark: Message <me|us> to book.
 remark: <I'd|We'd> love to fit you in.
 save: Save this as your reminder to book.
@@ -114,7 +113,7 @@ fallbackTag: booknow`),
 hook: Come join <me|us>
 hook: Want in?
 hook: Your turn to try
-hook: Save your spot
+hook: There's a spot for you
 hook: Up for something new?
 engage: Who's joining <me|us>?
 engage: Who's up for it?
@@ -137,7 +136,7 @@ soft_sell: Hope to see you there.
 story: It's going to be a good one.
 remark: Hope to see you there.
 remark: Who's coming?
-save: Save this so you don't miss it.
+save: Save this so you have the date.
 share: Send this to your plus-one.
 share: Send this to {audience}, then make a plan.`),
 
@@ -174,8 +173,8 @@ fallbackTag: whatson`),
   goods: parseCategory(`
 hook: Take a look
 hook: One for your list
-hook: Good news
-hook: Don't miss this
+hook: This might be just your thing
+hook: You'll want to see this
 hook: Seen this yet?
 engage: Tempted?
 remark: Sound like your kind of thing?
@@ -186,15 +185,15 @@ share: Send this to a friend who'd love it.
 fallbackTag: shopsmall`),
 
   promotion: parseCategory(`
-hook: Heads up
-hook: Good news
+hook: You'll want to know about this
+hook: This could be for you
 hook: Don't miss this
 hook: Have you heard?
 hook: One for your radar
 hook: In case you missed it
 engage: Who's interested?
 soft_sell: Questions? Just ask.
-remark: Interested? Send <me|us> a message.
+remark: Interested? Message <me|us>.
 remark: Questions? Just ask.
 save: Save this so the details are handy.
 share: Send this to {audience}.
@@ -239,9 +238,9 @@ hook: Putting the word out
 hook: A quick ask
 hook: This is where you come in
 hook: Small favor
-engage: Interested? Send <me|us> a message.
-soft_sell: Interested? Send <me|us> a message.
-remark: If that's you, send <me|us> a message.
+engage: Interested? Message <me|us>.
+soft_sell: Interested? Message <me|us>.
+remark: If that's you, get in touch.
 save: Save this so the details are handy.
 share: Know just the person? Send this their way.`),
 

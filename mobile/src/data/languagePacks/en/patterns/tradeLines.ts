@@ -7,12 +7,6 @@ You see your hands all day, so treat them.
 Nail people notice every tiny detail.
 A little cuticle oil every day goes a long way.
 
-# | barber*
-What's your take on this one?
-Take a seat and leave feeling sharper.
-It's the small details that make it sharp.
-Not sure what to ask for? Bring a photo.
-
 # | tattoo*
 Where do you stand on it?
 A rough idea is all you need to begin.
@@ -24,12 +18,6 @@ What's your experience with this?
 You don't need a reason to take time out.
 It's easy to put yourself last on the list.
 Always tell your therapist how it feels.
-
-# | physio*, osteo*, chiro*
-What would you like to ask about this?
-You don't have to figure it out alone.
-No two bodies tell quite the same story.
-Note what helps and what doesn't before a visit.
 
 # | florist*, floral*, flower*
 What does this bring to mind for you?
@@ -67,12 +55,6 @@ The bees deserve most of the credit.
 You never stop learning from bees.
 To help bees, plant flowers for every season.
 
-# | butcher*, deli, cheesemonger*
-How do you like yours?
-A good meal starts at the counter.
-<I|We> could talk food all day.
-Tell <me|us> what you're cooking and <I'll|we'll> help you choose.
-
 # | wine*, vineyard, brewery, pub, cocktail*
 What's your usual order?
 Just add good company.
@@ -90,24 +72,6 @@ Has this come up at your place?
 It feels good to get it off the list.
 Every home has a surprise or two.
 Small jobs stay small when you catch them early.
-
-# | cleaning, cleaner*
-How do you tackle this at home?
-Imagine finding it already done.
-A good before and after never gets old.
-Little and often beats one big scrub.
-
-# | mechanic*, garage$, auto, car
-Have you run into this with yours?
-Look after your car and it looks after you.
-Every car has its own little quirks.
-If something seems off, get it checked early.
-
-# | bike*, bicycle*, cycl*
-What's your experience been?
-Here's to more time in the saddle.
-Bike people can talk about this for hours.
-Give your bike a quick check before every ride.
 
 # | music*, band, singer*, guitar*, piano*, dj
 Which song have you had on repeat?
@@ -138,18 +102,6 @@ What's your experience with this?
 There's only one way to find out if it's for you.
 Once you're hooked, it's hard to talk about anything else.
 Get the basics right first, and the rest comes more easily.
-
-# | life coach*, business coach*, career*
-Which part do you find hardest?
-You don't have to work it out alone.
-Things often look simpler once you say them out loud.
-Pick one small step, and decide when you'll take it.
-
-# | podcast*
-What would you like to hear about next?
-Bring your headphones.
-Some topics deserve a whole conversation.
-The best question is often the follow-up.
 
 # | accountan*, bookkeep*, tax, financ*
 What would you like to know about this?
