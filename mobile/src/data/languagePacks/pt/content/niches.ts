@@ -589,7 +589,7 @@ estilista, designer de moda, brechó, vestuário, blog de moda`),
     topics: splitList(`
 look do dia, vestido, camisa, jeans, blazer, acessórios, sapatos, tecidos, peças básicas, provador`),
     hashtags: {
-      large: ['estilo', 'vestuario', 'roupas', 'modabrasil', 'modabrasileira'],
+      large: ['estilo', 'lookdodia', 'roupas', 'modabrasil', 'modabrasileira'],
       medium: ['amomoda', 'estilopessoal', 'modaeestilo', 'mundodamoda', 'instamoda'],
       small: ['modacomestilo', 'vestirbem', 'modavidareal', 'estilonodiaadia', 'estilocomconforto'],
     },
@@ -1257,17 +1257,11 @@ negócios imobiliários, real estate`),
     topics: splitList(`
 imóvel, fachada, chaves, varanda, vista, bairro, visita, planta baixa, apartamento, mudança`),
     hashtags: {
-      large: ['imoveis', 'imobiliaria', 'corretagem', 'mercadoimobiliario', 'imovel'],
-      medium: [
-        'corretordeimoveis',
-        'negociosimobiliarios',
-        'consultoriaimobiliaria',
-        'imoveisbrasil',
-        'morarbem',
-      ],
+      large: ['imoveis', 'imobiliaria', 'casapropria', 'mercadoimobiliario', 'imovel'],
+      medium: ['corretordeimoveis', 'dicasdeimoveis', 'morarbem', 'imoveisbrasil', 'apartamento'],
       small: [
         'setorimobiliario',
-        'vidadeimobiliaria',
+        'novolar',
         'vidadecorretor',
         'procurandoimovel',
         'ramoimobiliario',

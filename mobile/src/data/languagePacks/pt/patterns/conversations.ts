@@ -6,7 +6,7 @@ hook: Pensando em voz alta
 hook: <Andei|Andamos> pensando
 hook: De coração aberto
 hook: Cá entre nós
-hook: Uma reflexão
+hook: Para ler sem pressa
 engage: Mais alguém se identifica?
 engage: Faz sentido por aí também?
 remark: Mais alguém se sente assim?
@@ -30,7 +30,7 @@ fallbackTag: opiniao`),
   review: parseCategory(`
 hook: <Minha|Nossa> opinião sincera
 hook: Saiu o veredito
-hook: Resenha rápida
+hook: Sem enrolação
 hook: O que <eu achei|a gente achou>
 hook: Para quem tinha curiosidade
 engage: Quem já conhece? O que achou?
@@ -41,37 +41,36 @@ fallbackTag: resenha`),
 
   tip: parseCategory(`
 hook: Anota essa
-hook: Dica rápida
+hook: Isso faz diferença
 hook: Dica de ouro
-hook: Fica a dica
+hook: Vai por <mim|nós>
 hook: Vale testar
 engage: Quem já faz assim?
 engage: O que [você acrescentaria|você acrescentaria|vocês acrescentariam]?
 soft_sell: Se precisar de ajuda, é só mandar mensagem.
 remark: Quem já faz assim?
-remark: Quem já sabia dessa?
 save: Salve para quando precisar.
-save: Salve a dica para não esquecer.
+save: Salve para lembrar na hora certa.
 share: Mande essa dica para {audience}.
-share: Mande para quem precisa dessa dica.`),
+share: Mande para quem vai agradecer a dica.`),
 
   fact: parseCategory(`
 hook: [Você sabia|Você sabia|Vocês sabiam]?
-hook: Pouca gente sabe
-hook: É bom saber
-hook: Sabia dessa?
-hook: Para tirar a dúvida
-engage: Quem já sabia dessa?
-remark: Quem já sabia dessa?
-save: Salve para consultar depois.
+hook: Vale a pena saber
+hook: Nem todo mundo sabe
+hook: Guarda essa
+hook: Para não restar dúvida
+engage: Essa é novidade por aí?
+remark: Essa é novidade por aí?
+save: Salve para quando bater a dúvida.
 share: Mande isso para {audience}.
-share: Mande para quem ainda não sabe.
+share: Mande para quem adora aprender.
 fallbackTag: curiosidades`),
 
   recipe: parseCategory(`
-hook: Anota a receita
+hook: Bora para a cozinha?
 hook: Para fazer em casa
-hook: Receita do dia
+hook: Já separa o avental
 hook: Direto da cozinha
 hook: Essa vai para o caderninho
 engage: Quem vai testar?
@@ -106,17 +105,16 @@ share: Mande esse exemplo para {audience}.
 share: Mande para quem pode usar essa ideia.`),
 
   poll: parseCategory(`
-hook: Enquete rápida
-hook: Hora de votar
-hook: Votação aberta
-hook: Vamos decidir no voto?
+hook: Hora de escolher
+hook: Ajuda a decidir?
+hook: Agora é com [você|você|vocês]
+hook: Vamos tirar a dúvida?
 hook: Tira-teima
 engage: [Deixe seu voto|Deixe seu voto|Votem aqui] nos comentários.
 remark: [Deixe seu voto|Deixe seu voto|Votem aqui] nos comentários.
-remark: Todo voto conta.
 save: [Salve|Salve|Salvem o post] para acompanhar a votação.
 share: Mande essa enquete para {audience}.
-share: Mande para alguém que vai querer votar.
+share: Mande para alguém e veja se concorda.
 fallbackTag: enquete`),
 
   adviceRequest: parseCategory(`
@@ -128,34 +126,33 @@ hook: Agora quem pede dica <sou eu|é a gente>
 engage: Toda sugestão é bem-vinda nos comentários.
 remark: Quem souber, conta nos comentários.
 remark: Toda sugestão é bem-vinda.
-save: [Salve|Salve|Salvem o post] para ver as respostas depois.
+save: [Salve|Salve|Salvem o post] para acompanhar a conversa.
 share: Mande isso para {audience}.
 share: Mande para quem entende do assunto.`),
 
   question: parseCategory(`
 hook: Bateu a curiosidade
-hook: <Quero|Queremos> saber
-hook: Conta aí
-hook: Pergunta do dia
-hook: Responda com sinceridade
-engage: [Conte|Conte|Contem] aqui nos comentários.
-remark: [Conte|Conte|Contem] aqui nos comentários.
-save: [Salve|Salve|Salvem o post] para ver as respostas depois.
+hook: <Preciso|Precisamos> saber
+hook: Fala a verdade
+hook: Jogando na roda
+hook: Agora é com [você|você|vocês]
+engage: <Vou|Vamos> adorar ler as respostas.
+remark: <Vou|Vamos> adorar ler as respostas.
+save: [Salve|Salve|Salvem o post] para acompanhar a conversa.
 share: Mande essa pergunta para {audience}.
 share: Mande para alguém e compare as respostas.`),
 
   quiz: parseCategory(`
 hook: Hora do desafio
 hook: Quem acerta?
-hook: Valendo
+hook: Agora <eu quero|a gente quer> ver
 hook: Quem arrisca um palpite?
 hook: Não vale colar
-engage: [Deixe seu palpite|Deixe seu palpite|Deixem os palpites] nos comentários.
-remark: [Deixe seu palpite|Deixe seu palpite|Deixem os palpites] nos comentários.
-remark: Vale chutar.
+engage: <Quero|Queremos> ver as respostas nos comentários.
+remark: <Quero|Queremos> ver as respostas nos comentários.
 save: [Salve|Salve|Salvem o post] para conferir depois.
-share: Mande esse desafio para {audience}.
-share: Mande para alguém e veja quem acerta.
+share: Mande essa para {audience}.
+share: Mande para alguém e compare as respostas.
 fallbackTag: quiz`),
 
   openTopic: parseCategory(`
@@ -176,10 +173,10 @@ share: Mande para quem gosta do assunto.`),
 hook: Em destaque
 hook: O assunto de hoje
 engage: Qual é a sua história com isso? Conte nos comentários.
-soft_sell: Para saber mais, é só mandar mensagem.
+soft_sell: Se interessou? É só chamar.
 teach: Tem alguma dúvida sobre isso? Deixe nos comentários que <eu respondo|a gente responde>.
 remark: Quem mais se interessa por isso?
-save: Salve para rever depois.
+save: Salve para voltar ao assunto.
 share: Mande isso para {audience}.
 share: Mande para quem gosta do assunto.`),
 
@@ -196,11 +193,10 @@ engage: O que [você acha|você acha|vocês acham]?
 remark: E [você, o que acha|você, o que acha|vocês, o que acham]?
 save: Salve para reler com calma.
 share: Mande para quem vai se identificar.
-fallbackTag: pensamentos
-fallbackTag: pontodevista`),
+fallbackTag: pensamentos`),
 
   advice: parseCategory(`
-hook: É bom saber
+hook: Isso faz diferença
 hook: Fica a dica
 hook: Vale anotar
 hook: Direto ao ponto
@@ -212,60 +208,59 @@ engage: Quem já sabia dessa?
 remark: Ficou alguma dúvida? É só perguntar.
 save: [Salve|Salve|Salvem o post] para quando precisar.
 share: Mande isso para {audience}.
-share: Mande para quem precisa saber disso.
+share: Mande para quem vai agradecer a dica.
 fallbackTag: dicas
 fallbackTag: ficaadica
 fallbackTag: dicadodia`),
 
   request: parseCategory(`
-hook: Pergunta rápida
-hook: <Quero|Queremos> saber
+hook: <Conto|Contamos> com [você|você|vocês]
+hook: Vamos trocar uma ideia?
 hook: Agora é com [você|você|vocês]
-hook: Conta aí
-hook: Pergunta do dia
+hook: Chega mais
+hook: <Quero|Queremos> opiniões
 hook: Jogando na roda
 hook: Quem responde primeiro?
-hook: Ficou a dúvida
-engage: [Conte|Conte|Contem] aqui nos comentários.
-remark: [Conte|Conte|Contem] aqui nos comentários.
-save: [Salve|Salve|Salvem o post] para ver as respostas depois.
-share: Mande essa pergunta para {audience}.
+hook: Vem para a conversa
+engage: <Vou|Vamos> ficar de olho nos comentários.
+remark: <Vou|Vamos> ficar de olho nos comentários.
+save: [Salve|Salve|Salvem o post] para acompanhar a conversa.
+share: Mande isso para {audience}.
 share: Mande para quem vai ter a resposta.
-fallbackTag: perguntadodia
-fallbackTag: comentaaqui`),
+fallbackTag: perguntadodia`),
 
   everyday: parseCategory(`
-hook: Olha só
+hook: Deixa <eu|a gente> contar
 hook: Cá entre nós
 hook: Enquanto isso, por aqui
-hook: É o seguinte
+hook: Gente, olha isso
 hook: Antes que <eu|a gente> esqueça
-hook: Olha essa
-hook: Direto ao ponto
-hook: Rapidinho
-hook: Só para constar
+hook: Chega mais
+hook: Vale o registro
+hook: Tem um minutinho?
+hook: <Tinha|Tínhamos> que postar
 hook: Papo do dia
 hook: Pausa no feed
 hook: Vem cá
 engage: O que [você acha|você acha|vocês acham]?
 remark: E [você, o que acha|você, o que acha|vocês, o que acham]?
-save: [Salve|Salve|Salvem o post] para rever depois.
+save: [Salve|Salve|Salvem o post] para não perder de vista.
 share: Mande isso para {audience}.
 share: Mande para quem vai gostar de ver.`),
 
   any: parseCategory(`
-hook: É o seguinte
+hook: Deixa <eu|a gente> contar
+hook: <Preciso|Precisamos> contar
+hook: Cá entre nós
+hook: Olha isso, gente
+hook: <Vim|Viemos> dividir com [você|você|vocês]
+hook: Vem cá
 hook: Passando para contar
-hook: Direto ao ponto
-hook: Em poucas palavras
-hook: Para quem <me|nos> acompanha
-hook: Por aqui
-hook: Só para contar
-hook: Resumindo
-hook: Para ficar registrado
-hook: Para quem ainda não viu
-hook: Um minutinho
-hook: Sem rodeios
+hook: Pois é, gente
+hook: Vale o registro
+hook: Chega mais
+hook: Tem um minutinho?
+hook: Então, gente
 remark: E por aí, como andam as coisas?
-share: [Mande|Mande|Mandem] para quem precisa ver isso.`),
+share: Lembrou de alguém? Mande este post.`),
 };

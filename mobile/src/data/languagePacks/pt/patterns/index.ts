@@ -19,8 +19,8 @@ export const patterns: Patterns = {
       'Em destaque: {topic}',
       '{topic}? É <comigo|com a gente> mesmo',
     ],
-    story: ['Hoje o assunto é {topic}', 'Vamos falar de {topic}?', 'Um pouco sobre {topic}'],
-    teach: ['{topic}: anota essa dica', '{topic} sem mistério', '{topic}: o que vale saber'],
+    story: ['Hoje o assunto é {topic}', 'Vamos falar de {topic}?', '{topic} sempre rende história'],
+    teach: ['Vamos falar de {topic}?', '{topic} sem mistério', '{topic}: o que vale saber'],
     any: [
       'Precisamos falar sobre {topic}',
       'O papo hoje é {topic}',
@@ -41,12 +41,12 @@ export const patterns: Patterns = {
   ],
   defaultAddress: { social: 'informal', professional: 'informal' },
   shortCtas: {
-    save: ['Salve para depois.', 'Salve este post.'],
+    save: ['Salve para não perder.', 'Salve para rever.'],
     share: ['Mande para alguém.', 'Compartilhe.'],
   },
   professionalCtas: {
     save: ['Salve esta publicação para consultar depois.'],
-    share: ['Compartilhe com quem trabalha com isso.', 'Compartilhe com a sua equipe.'],
+    share: ['Compartilhe com quem precisa ler isso.', 'Compartilhe com alguém da sua rede.'],
   },
   linkLines: ['Saiba mais: {link}', 'Todos os detalhes: {link}'],
   locationLines: ['Onde <estou|estamos>: {location}', 'Você <me|nos> encontra aqui: {location}'],
@@ -75,5 +75,5 @@ export const patterns: Patterns = {
     books: 'quem ama ler',
   },
   nicheHashtags: ['{niche}brasil'],
-  fallbackHashtags: ['vidareal', 'diaadia', 'brasil', 'cotidiano', 'comunidade'],
+  fallbackHashtags: ['vidareal', 'diaadia', 'brasil', 'cotidiano', 'instabrasil'],
 };

@@ -2,18 +2,16 @@ import { parseCategory } from '../../parseCategory';
 
 export const momentPatterns = {
   milestone: parseCategory(`
-hook: Dia de comemorar
+hook: Que sensação boa
 hook: Que orgulho
 hook: A ficha ainda está caindo
 hook: Dá para acreditar?
 hook: Essa é para celebrar
-hook: ~Alguém <me belisca|belisca a gente>
 engage: É muito bom ter com quem comemorar.
-story: Que venham os próximos capítulos.
-remark: A alegria não cabe no peito.
-remark: Que venham os próximos capítulos.
-save: Salve este post de lembrança.
-share: [Compartilhe|Compartilhe|Compartilhem] a boa notícia.
+story: Só quem viveu sabe o quanto isso vale.
+remark: Só quem viveu sabe o quanto isso vale.
+save: Salve para quando precisar de ânimo.
+share: [Mande|Mande|Mandem] para quem vai vibrar junto.
 fallbackTag: conquista`),
 
   clientWin: parseCategory(`
@@ -37,8 +35,8 @@ hook: Que sorte a <minha|nossa>
 hook: Gratidão define
 story: Isso significa muito para <mim|a gente>.
 remark: Isso significa muito para <mim|a gente>.
-remark: Esse carinho faz toda a diferença.
-save: [Salve|Salve|Salvem] este post de lembrança.
+remark: Esse apoio faz toda a diferença.
+save: [Salve|Salve|Salvem] para guardar esse carinho.
 share: [Mande|Mande|Mandem] para quem faz parte disso.`),
 
   introduction: parseCategory(`
@@ -51,8 +49,7 @@ engage: [Deixe|Deixe|Deixem] um oi nos comentários.
 story: [Deixe|Deixe|Deixem] um oi nos comentários.
 remark: [Pode|Pode|Podem] chegar e dar um oi.
 save: Salve para lembrar quem é quem.
-share: Mande para quem vai gostar de conhecer.
-fallbackTag: apresentacao`),
+share: Mande para quem vai gostar de conhecer.`),
 
   touching: parseCategory(`
 hook: Essa mexeu <comigo|com a gente>
@@ -68,17 +65,16 @@ share: Mande para quem gosta de uma boa história.`),
   showcase: parseCategory(`
 hook: Olha como ficou
 hook: Dá gosto de ver
-hook: Repara nos detalhes
-hook: Que tal?
-hook: Orgulho do resultado
+hook: <Precisava|Precisávamos> mostrar
+hook: Que orgulho
+hook: Valeu a pena
 hook: ~Não dá para parar de olhar
 engage: O que [você achou|você achou|vocês acharam]?
 engage: Qual detalhe chamou mais a atenção?
 soft_sell: [Gostou|Gostou|Gostaram]? É só mandar mensagem.
-teach: Bateu curiosidade sobre o processo? É só perguntar nos comentários.
-remark: O que [você achou|você achou|vocês acharam] do resultado?
-remark: <Adorei|Adoramos> o resultado.
-save: Salve como inspiração.
+remark: O que [você achou|você achou|vocês acharam]?
+remark: Qual detalhe chamou mais a atenção?
+save: Salve para se inspirar depois.
 share: Mande isso para {audience}.
 share: Mande para quem vai adorar ver.`),
 
@@ -103,7 +99,6 @@ hook: Parece piada
 hook: A vida como ela é
 hook: Mais um dia normal
 hook: ~É cada uma
-hook: ~<Juro|A gente jura> que é verdade
 engage: Quem tem uma história dessas para contar?
 engage: Mais alguém se identifica?
 remark: Mais alguém ou só <eu|a gente>?
@@ -121,7 +116,7 @@ hook: Para ficar registrado
 hook: A vida anda assim
 engage: E por aí, como andam os dias?
 remark: E por aí, como andam os dias?
-save: Salve para rever depois.
+save: Salve para acompanhar os próximos dias.
 share: Mande isso para {audience}.
 share: Mande para quem vai se identificar.`),
 
@@ -132,7 +127,6 @@ hook: Não podia passar em branco
 hook: Um recado especial
 hook: Fica o <meu|nosso> abraço
 hook: Dia de celebrar
-hook: Um abraço em forma de post
 remark: Que não faltem motivos para sorrir.
 save: [Salve|Salve|Salvem] para reler com carinho.
 share: Mande para alguém especial.`),
@@ -148,8 +142,8 @@ remark: O que [você achou|você achou|vocês acharam]?
 save: Salve como inspiração.
 share: Mande isso para {audience}.
 share: Mande para quem vai gostar de ver.
-fallbackTag: processo
-fallbackTag: feitocomcarinho`),
+fallbackTag: inspiracao
+fallbackTag: detalhes`),
 
   goodNews: parseCategory(`
 hook: <Ganhei|Ganhamos> o dia
@@ -159,7 +153,7 @@ hook: Motivo para sorrir
 hook: Coração quentinho
 remark: Coisas assim fazem tudo valer a pena.
 save: Salve para quando precisar de um sorriso.
-share: Mande para quem vai ficar feliz de saber.
+share: Mande para quem merece um sorriso hoje.
 fallbackTag: gratidao
 fallbackTag: alegria
 fallbackTag: coisasboas`),
@@ -172,9 +166,8 @@ hook: Vale o registro
 hook: A vida tem dessas
 hook: Mais uma para a coleção
 hook: Mais um capítulo
-hook: ~Senta que lá vem história
 remark: Quem já viveu algo parecido?
-save: Salve para rever depois.
+save: Salve para rever quando der saudade.
 share: Mande isso para {audience}.
 share: Mande para quem vai se identificar.
 fallbackTag: momentos

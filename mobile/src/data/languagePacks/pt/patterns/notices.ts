@@ -2,7 +2,7 @@ import { parseCategory } from '../../parseCategory';
 
 export const noticePatterns = {
   notice: parseCategory(`
-hook: Recado rápido
+hook: Para ninguém esquecer
 hook: Anota aí
 hook: Só para avisar
 hook: Fica o aviso
@@ -30,7 +30,7 @@ hook: Papo franco
 story: <Agradeço|Agradecemos> a compreensão.
 remark: <Agradeço|Agradecemos> a compreensão e a confiança.
 save: [Salve|Salve|Salvem o post] para consultar depois.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
+share: [Mande|Mande|Mandem] para quem também é cliente.`),
 
   disruption: parseCategory(`
 hook: Aviso importante
@@ -159,13 +159,13 @@ hook: Para quem <me|nos> acompanha
 hook: <Preciso|Precisamos> contar
 hook: Direto ao ponto
 hook: Para quem ainda não soube
-hook: É o seguinte
+hook: Com sinceridade
 hook: Falando abertamente
 hook: Um recado
-hook: Em poucas palavras
+hook: De coração aberto
 hook: Sem rodeios
 hook: Um minuto de atenção
 hook: Com transparência
 remark: Qualquer coisa, <estou|estamos> por aqui.
-share: [Compartilhe|Compartilhe|Compartilhem] com quem precisa saber.`),
+share: Se puder, compartilhe com quem gostaria de saber.`),
 };

@@ -9,10 +9,9 @@ hook: Condição especial
 hook: Vale a pena
 hook: ~A desculpa que faltava
 engage: Quem vai aproveitar?
-engage: Quem se animou?
 soft_sell: Para quem já estava de olho, a hora é boa.
 soft_sell: Qualquer dúvida, é só mandar mensagem.
-teach: Ficou alguma dúvida? É só perguntar nos comentários.
+teach: Ficou alguma dúvida? É só perguntar.
 remark: Quem vai aproveitar?
 remark: Para quem já estava de olho, a hora é boa.
 save: Salve para lembrar de aproveitar.
@@ -27,10 +26,9 @@ hook: Em primeira mão
 hook: Novidade na área
 hook: Já <posso|podemos> contar
 engage: [Gostou|Gostou|Gostaram] da novidade?
-engage: Quem se animou?
 soft_sell: Para saber mais, é só mandar mensagem.
 story: Que alegria poder contar isso.
-teach: Ficou alguma dúvida? É só perguntar nos comentários.
+teach: Ficou alguma dúvida? É só perguntar.
 remark: [Gostou|Gostou|Gostaram] da novidade?
 save: Salve para conferir a novidade.
 share: Mande essa novidade para {audience}.
@@ -40,18 +38,17 @@ fallbackTag: novidade`),
   restock: parseCategory(`
 hook: Acabou a espera
 hook: Boa notícia
-hook: Quem estava com saudade?
-hook: Para quem estava esperando
+hook: Olha o que chegou
+hook: Já tem por aqui
 hook: Pode comemorar
 engage: Quem estava esperando?
 engage: Quem vai querer?
-soft_sell: Para quem ficou na vontade, a chance é agora.
-story: Como é bom dar essa notícia.
-remark: Para quem ficou na vontade, a chance é agora.
+soft_sell: Para garantir, é só chamar.
+remark: Para garantir, é só chamar.
 remark: Quem estava esperando?
-save: Salve para lembrar de garantir.
-share: Mande essa notícia para {audience}.
-share: Mande para quem estava esperando.`),
+save: Salve para quando for pedir.
+share: Mande essa novidade para {audience}.
+share: Mande para quem ia adorar.`),
 
   lastChance: parseCategory(`
 hook: Ainda dá tempo
@@ -66,14 +63,13 @@ share: Mande isso para {audience}.
 share: Mande para quem deixa tudo para a última hora.`),
 
   product: parseCategory(`
-hook: Olha só
-hook: Fica a sugestão
-hook: Vale conhecer
-hook: Boa pedida
+hook: Difícil resistir
+hook: [Você merece|Você merece|Vocês merecem]
+hook: Olha que beleza
+hook: Já pode se apaixonar
 hook: Para quem estava procurando
-engage: Quem se interessou?
 engage: Quem vai querer?
-soft_sell: Para saber mais, é só mandar mensagem.
+soft_sell: Ficou a fim? É só chamar.
 soft_sell: Qualquer dúvida, é só mandar mensagem.
 remark: [Gostou|Gostou|Gostaram]? É só chamar.
 save: Salve para quando for pedir.
@@ -97,12 +93,12 @@ fallbackTag: imoveis`),
 hook: Agenda aberta
 hook: Vamos marcar?
 hook: Para se programar
-hook: Hora de reservar
+hook: Bora agendar?
 hook: Para quem estava esperando
 engage: Quem vai querer?
-soft_sell: Para reservar, é só mandar mensagem.
-soft_sell: É só mandar mensagem que a gente combina.
-remark: Para reservar, é só mandar mensagem.
+soft_sell: É só chamar e garantir o seu horário.
+soft_sell: É só chamar que a gente combina.
+remark: É só chamar e garantir o seu horário.
 save: Salve para lembrar de reservar.
 share: Mande isso para {audience}.
 share: Mande para quem estava esperando vaga.
@@ -111,19 +107,20 @@ fallbackTag: agendaaberta`),
   course: parseCategory(`
 hook: Vamos aprender?
 hook: Vem para a turma
-hook: Para quem sempre quis
+hook: Chegou a sua vez
 hook: O empurrãozinho que faltava
 hook: Anota na agenda
 engage: Quem topa?
-engage: Quem se animou?
 soft_sell: Para participar, é só mandar mensagem.
 soft_sell: Qualquer dúvida, é só mandar mensagem.
 story: Vai ser muito bom ter [você|você|vocês] na turma.
 remark: Vai ser muito bom ter [você|você|vocês] na turma.
 save: Salve para ter os detalhes à mão.
 share: Mande esse convite para {audience}.
-share: Mande para quem toparia ir com você.
-fallbackTag: aulas`),
+share: Mande para quem sempre quis aprender.
+fallbackTag: aulas
+fallbackTag: aprender
+fallbackTag: conhecimento`),
 
   event: parseCategory(`
 hook: Anota na agenda
@@ -139,7 +136,9 @@ remark: A gente se vê lá.
 save: Salve para não esquecer a data.
 share: Mande esse convite para {audience}.
 share: Mande para quem vai com você.
-fallbackTag: evento`),
+fallbackTag: evento
+fallbackTag: agendacultural
+fallbackTag: oquefazer`),
 
   giveaway: parseCategory(`
 hook: Tem sorteio
@@ -169,11 +168,11 @@ share: Mande esse convite para {audience}.
 share: Mande para quem iria com você.`),
 
   goods: parseCategory(`
-hook: Olha só
+hook: Olha que beleza
 hook: Vale conferir
 hook: Fica a sugestão
 hook: Já pode pôr na lista
-hook: Em destaque
+hook: Esse vale a pena
 engage: Quem vai querer?
 soft_sell: Qualquer dúvida, é só mandar mensagem.
 remark: [Gostou|Gostou|Gostaram]? É só chamar.
@@ -182,22 +181,21 @@ share: Mande isso para {audience}.
 share: Mande para quem ia adorar.`),
 
   promotion: parseCategory(`
-hook: Olha só
+hook: Aproveita
 hook: Vale conferir
 hook: Tem coisa boa
 hook: Anota aí
-hook: Para quem ainda não viu
+hook: Pode ser o que faltava
 hook: Já [ficou|ficou|ficaram] sabendo?
-hook: Boa notícia
+hook: Chega mais
 hook: Para não deixar passar
-engage: Quem se interessou?
 soft_sell: Qualquer dúvida, é só mandar mensagem.
 remark: Qualquer dúvida, é só chamar.
 save: Salve para ter os detalhes à mão.
 share: Mande isso para {audience}.
 share: Mande para quem vai gostar de saber.
 fallbackTag: pequenosnegocios
-fallbackTag: negociolocal
+fallbackTag: empreender
 fallbackTag: apoieopequeno`),
 
   newContent: parseCategory(`
@@ -217,7 +215,7 @@ share: Mande para quem gosta do assunto.`),
   hiring: parseCategory(`
 hook: Vem trabalhar <comigo|com a gente>
 hook: <Estou|Estamos> contratando
-hook: Tem vaga
+hook: Pode ser a sua chance
 hook: O time vai crescer
 hook: Procurando trabalho?
 engage: Quem tiver interesse pode mandar mensagem.
