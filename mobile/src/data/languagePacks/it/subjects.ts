@@ -109,7 +109,7 @@ La spolverata di cacao è sempre il momento più bello.
 Dopo una notte in frigo è ancora più buono.
 
 caffè, espresso, cappuccino
-Prima di tutto, un caffè
+Il rito che non si salta
 A che ora arriva il primo caffè?
 Cinque minuti che rimettono in ordine la giornata.
 Il profumo del macinato fresco fa sempre effetto.
@@ -538,7 +538,7 @@ La barba si regola da asciutta: bagnata sembra più lunga.
 manicure, unghie, smalto, nail art, semipermanente
 Stile fino alla punta delle dita
 Nude o colore acceso?
-Un piccolo piacere da guardare tutto il giorno.
+Le mani curate si notano subito.
 La scelta del colore è sempre la parte più lunga.
 Una goccia d’olio ogni sera tiene morbide le cuticole.
 
@@ -552,7 +552,7 @@ Uno scovolino pulito rimette tutto in ordine in un attimo.
 pulizia viso, trattamento viso, siero, skincare
 Un momento per la pelle
 Quanti passaggi ha la [tua|vostra] routine serale?
-Una pausa vera, a occhi chiusi.
+La pelle ringrazia.
 Ogni pelle ha la sua storia, e si parte ascoltandola.
 Meglio introdurre un solo prodotto nuovo alla volta.
 
@@ -679,7 +679,7 @@ I gioielli si indossano per ultimi, dopo crema e profumo.
 ceramica, tazza, ciotola, argilla, tornio, gres
 Terra, fuoco e due mani
 [Hai|Avete] una tazza che nessun altro può toccare?
-Un oggetto fatto a mano addolcisce ogni giorno.
+Il fatto a mano ha un altro fascino.
 Con la ceramica, l’ultima parola ce l’ha sempre il forno.
 La ceramica non ama gli sbalzi di temperatura.
 

@@ -1047,7 +1047,7 @@ cane, gatto, cucciolo, passeggiata, giochi, pisolino, premietti, coccole, spazzo
     hashtags: {
       large: ['animali', 'pets', 'amicia4zampe', 'petlovers', 'animalidomestici'],
       medium: [
-        'mondoanimale',
+        'petsitalia',
         'amiciaquattrozampe',
         'benessereanimale',
         'pelosetti',
@@ -1193,7 +1193,7 @@ tour operator, viaggi su misura, viaggi di gruppo, zaino in spalla`),
     topics: splitList(`
 mare, montagna, città, borgo, valigia, panorama, mercato locale, albergo, treno, itinerario`),
     hashtags: {
-      large: ['viaggiare', 'viaggi', 'turismo', 'viaggiatori', 'inviaggio'],
+      large: ['viaggiare', 'viaggi', 'travel', 'viaggio', 'inviaggio'],
       medium: [
         'viaggiarechepassione',
         'amoviaggiare',

@@ -68,10 +68,10 @@ falegnameria, pastificio, bistrot`),
   informal: splitList(`
 tu, ti, tuo, tua, tuoi, tue, hai, vuoi, puoi, devi, sai, se fai, stai, vai, vieni, tieni, metti,
 togli, scegli, preferisci, conosci, riesci, vedi, senti, prendi, chiedi, scrivi, bevi,
-aggiungi, pulisci, spingi, smetti, pensi, trovi, sapevi, vorresti, faresti, scrivimi, scrivici,
+aggiungi, pulisci, spingi, smetti, pensi, trovi, scendi, mangi, quando inizi, lo usi, lo fai, sapevi, vorresti, faresti, scrivimi, scrivici,
 chiamami, chiamaci, contattami, contattaci, dimmi, dicci, fammi, facci, mettil*, toglil*, tienil*,
 lascialo, lasciala, provalo, provala, usalo, usala, se sei, se usi, se cerchi, se compri,
-se prenoti, se porti, se lavori, ^prenota, controlla$, ^evita, ^usa, ^non usare, ^non mettere, ^non buttare,
+se prenoti, se porti, se lavori, ^prenota, controlla$, ^evita, ^usa, usa un, usa il, tocca il, ^non usare, ^non mettere, ^non buttare,
 ^non lavare, ^non lasciare, ^non comprare, ^non fare, ^non aspettare`),
   // The second address variant is "voi": posts do not use "Lei".
   formal: new RegExp(`(?<![a-zà-ù])(?:${VOI_FORMS.join('|')})(?![a-zà-ù])`, 'i'),

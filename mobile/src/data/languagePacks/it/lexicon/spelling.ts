@@ -8,6 +8,7 @@ const PREDICATE =
   '(?:(?:chius|apert|pront|finit|annullat|rimandat|rinviat|spostat|gratuit|fatt|perfett|unic|divers|esaurit|inclus|obbligatori|asciutt|secc|rott|mort|mancat)[oa]|disponibile|online|gratis|importante|fondamentale|normale|meglio|qui|in (?:arrivo|offerta|vendita|ritardo|ferie))\\b';
 
 const PREAMBLES = [
+  '(?:allora,? )?volevo (?:raccontar|dir)(?:e|vi) che ',
   '(?:(?:fai|fare|fammi|scrivi|scrivere|crea|vorrei|voglio) )?(?:un )?post (?:su |per (?:dire|annunciare|ricordare) (?:che )?)',
   '(?:dire|ricordare|annunciare|avvisare|comunicare) (?:(?:a|ai|alle|i|le) (?:clienti|tutti|follower) )?che ',
   '(?:annunciare|promuovere|pubblicizzare) (?=il |la |lo |i |le |gli )',

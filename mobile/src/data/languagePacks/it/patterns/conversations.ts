@@ -24,7 +24,6 @@ hook: Non tutti saranno d’accordo
 engage: [Sei|Siete] d’accordo?
 engage: [Tu|Voi] come la [vedi|vedete]?
 remark: [Tu|Voi] come la [vedi|vedete]?
-remark: Il dibattito è aperto.
 save: Da salvare per la prossima discussione.
 share: [Mandalo|Mandatelo] a chi la pensa come [te|voi].`),
 
@@ -42,30 +41,29 @@ share: [Giralo|Giratelo] a chi cercava un parere.
 fallbackTag: recensione`),
 
   tip: parseCategory(`
-hook: Una dritta
-hook: Consiglio al volo
-hook: Da segnare
-hook: Non sempre ci si pensa
+hook: Fa la differenza
+hook: Meglio saperlo
 hook: Da tenere a mente
+hook: Vale la pena ricordarlo
+hook: Una dritta
 engage: [Tu|Voi] come [fai|fate]?
 engage: Ci [avevi|avevate] già pensato?
 remark: Ci [avevi|avevate] mai pensato?
-remark: Provare per credere.
+remark: Sembra un dettaglio, ma conta.
 save: [Salva|Salvate] il consiglio per la prossima volta.
-share: [Manda|Mandate] questo post a {audience}.
-share: [Mandalo|Mandatelo] a chi ha bisogno di questa dritta.`),
+share: Da condividere con {audience}.
+share: Da condividere con chi ha bisogno di saperlo.`),
 
   fact: parseCategory(`
-hook: Lo [sapevi|sapevate]?
-hook: Curiosità
 hook: Non tutti lo sanno
+hook: Per i più curiosi
 hook: Buono a sapersi
+hook: Facciamo chiarezza
 hook: Per chi se l’è sempre chiesto
 engage: Per [te|voi] è una novità?
 remark: Per [te|voi] è una novità?
-remark: Non si finisce mai di imparare.
 save: Da salvare per non dimenticarlo.
-share: [Manda|Mandate] questo post a {audience}.
+share: Da condividere con {audience}.
 share: [Mandalo|Mandatelo] a chi ama le curiosità.
 fallbackTag: curiosita
 fallbackTag: losapevi`),
@@ -109,13 +107,13 @@ share: [Mandalo|Mandatelo] a chi ha lo stesso problema.`),
   poll: parseCategory(`
 hook: Sondaggio al volo
 hook: Mettiamola ai voti
-hook: Si vota
-hook: [Tu|Voi] da che parte [stai|state]?
+hook: Scelta difficile
+hook: Tocca a [te|voi]
 hook: <Mi|Ci> serve un parere
-engage: Si vota nei commenti.
-remark: Si vota nei commenti.
+engage: [Ti|Vi] <leggo|leggiamo> nei commenti.
+remark: [Ti|Vi] <leggo|leggiamo> nei commenti.
 save: [Salva|Salvate] il post per vedere come va a finire.
-share: [Manda|Mandate] questo post a {audience} e [senti|sentite] cosa vota.
+share: [Gira|Girate] questo sondaggio a {audience}.
 share: [Mandalo|Mandatelo] a chi voterebbe il contrario.
 fallbackTag: sondaggio`),
 
@@ -133,7 +131,7 @@ fallbackTag: consigli`),
 
   question: parseCategory(`
 hook: [Togli|Togliete]<mi|ci> una curiosità
-hook: Domanda al volo
+hook: Parliamone
 hook: Tocca a [te|voi]
 hook: Sentiamo un po’
 hook: <Me lo chiedo|Ce lo chiediamo> da un po’
@@ -143,7 +141,7 @@ remark: [Ti|Vi] <leggo|leggiamo> nei commenti.
 remark: [Racconta|Raccontate]<melo|celo> qui sotto.
 save: [Salva|Salvate] il post per leggere le altre risposte.
 share: [Gira|Girate] questa domanda a {audience}.
-share: [Mandalo|Mandatelo] a chi ha sempre la risposta pronta.`),
+share: [Gira|Girate] questa domanda a chi può dire la sua.`),
 
   quiz: parseCategory(`
 hook: Chi indovina?
@@ -179,10 +177,9 @@ hook: In primo piano
 hook: Parliamone
 hook: Oggi tocca a questo
 hook: Sotto i riflettori
-engage: Qual è la prima cosa che [ti|vi] viene in mente?
-soft_sell: Per saperne di più, [scrivi|scrivete]<mi|ci>.
+engage: Qual è la [tua|vostra] esperienza?
+soft_sell: [Ti|Vi] è venuta voglia?
 teach: Cosa [vorresti|vorreste] sapere? <Rispondo|Rispondiamo> nei commenti.
-remark: Qual è la prima cosa che [ti|vi] viene in mente?
 remark: [Racconta|Raccontate] la [tua|vostra] nei commenti.
 save: [Salva|Salvate] il post per ritrovarlo al volo.
 share: [Manda|Mandate] questo post a {audience}.
@@ -206,23 +203,23 @@ fallbackTag: puntidivista`),
 
   advice: parseCategory(`
 hook: Buono a sapersi
-hook: Da segnare
+hook: Può tornare utile
 hook: In parole semplici
-hook: Per esperienza
+hook: Fa la differenza
 hook: Da ricordare
 hook: I dettagli contano
 engage: Che ne [pensi|pensate]?
 remark: Lo [sapevi|sapevate] già?
 remark: Per dubbi e domande ci sono i commenti.
 save: [Salva|Salvate] il post per ritrovarlo quando serve.
-share: [Manda|Mandate] questo post a {audience}.
-share: [Mandalo|Mandatelo] a chi ancora non lo sa.
+share: Da condividere con {audience}.
+share: Da condividere con chi ancora non lo sa.
 fallbackTag: consigli
 fallbackTag: consigliutili
 fallbackTag: buonoasapersi`),
 
   request: parseCategory(`
-hook: Domanda al volo
+hook: Parliamone
 hook: A [te|voi] la parola
 hook: Sentiamo un po’
 hook: Lo <chiedo|chiediamo> a [te|voi]
@@ -232,45 +229,44 @@ engage: [Ti|Vi] <leggo|leggiamo> nei commenti.
 remark: [Ti|Vi] <leggo|leggiamo> nei commenti.
 save: [Salva|Salvate] il post per leggere le altre risposte.
 share: [Manda|Mandate] questo post a {audience}.
-share: [Mandalo|Mandatelo] a chi ha sempre la risposta pronta.
+share: [Gira|Girate] questa domanda a chi può dire la sua.
 fallbackTag: domande
 fallbackTag: opinioni
 fallbackTag: parliamone`),
 
   everyday: parseCategory(`
-hook: Da queste parti
-hook: Al volo
+hook: [Senti|Sentite] qua
 hook: Detto tra noi
-hook: [Senti|Sentite] questa
-hook: A proposito
-hook: Ultime da qui
-hook: Due parole al volo
-hook: Tra una cosa e l’altra
+hook: <Ci tenevo|Ci tenevamo> a dirlo
+hook: Lo <dico|diciamo> a [te|voi]
+hook: In poche parole
+hook: Meritava un post
+hook: Due parole tra noi
+hook: Per chi <mi|ci> segue
+hook: Va detto
+hook: Senza giri di parole
 hook: Per la cronaca
-hook: Già che ci siamo
-hook: Eccoci qui
-hook: Cose così
-engage: Che ne [dici|dite]?
-remark: Che ne [dici|dite]?
+hook: Ultime da qui
+engage: [Ti|Vi] <leggo|leggiamo> nei commenti.
 remark: [Ti|Vi] <leggo|leggiamo> nei commenti.
 save: [Salva|Salvate] il post per ritrovarlo al volo.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi [ti|vi] è venuto in mente.`),
 
   any: parseCategory(`
-hook: In breve
-hook: Da queste parti
-hook: Due righe
-hook: Per chi <mi|ci> segue
+hook: <Ci tenevo|Ci tenevamo> a dirlo
+hook: Detto tra noi
+hook: [Senti|Sentite] qua
+hook: Due righe per [te|voi]
+hook: Senza giri di parole
+hook: Lo <dico|diciamo> a [te|voi]
+hook: Va detto
 hook: In poche parole
-hook: A proposito
-hook: Un aggiornamento
+hook: Per chi <mi|ci> segue
 hook: Per chi passa di qui
-hook: Una cosa sola
-hook: Per la cronaca
-hook: Dunque
+hook: In breve
 hook: Ultime da qui
 remark: [Ti|Vi] <leggo|leggiamo> nei commenti.
 save: [Salva|Salvate] il post per ritrovarlo.
-share: [Mandalo|Mandatelo] a chi vorrebbe saperlo.`),
+share: [Mandalo|Mandatelo] a chi [ti|vi] è venuto in mente.`),
 };

@@ -19,11 +19,15 @@ export const patterns: Patterns = {
       'Un’idea per [te|voi]: {topic}',
       '{topic}: [ti|vi] ispira?',
     ],
-    story: ['{topic}, parliamone', '{topic}: c’è tanto da dire', '{topic}: un capitolo a parte'],
+    story: [
+      '{topic}, parliamone',
+      '{topic}: c’è tanto da dire',
+      '{topic}: quante storie da raccontare',
+    ],
     teach: [
       '{topic}: una dritta al volo',
       '{topic}: una cosa da sapere',
-      '{topic}: il consiglio da segnare',
+      '{topic}: meglio saperlo',
     ],
     any: [
       '{topic}: facciamo due chiacchiere',
@@ -46,7 +50,7 @@ export const patterns: Patterns = {
   defaultAddress: { social: 'formal', professional: 'formal' },
   shortCtas: {
     save: ['[Salva|Salvate] il post.', 'Da salvare.'],
-    share: ['[Condividi|Condividete] il post.', '[Condividi|Condividete].'],
+    share: ['[Condividi|Condividete] il post.', 'Da condividere.'],
   },
   professionalCtas: {
     save: ['Da salvare per quando servirà.'],
@@ -83,5 +87,5 @@ export const patterns: Patterns = {
     books: 'chi divora libri',
   },
   nicheHashtags: ['{niche}'],
-  fallbackHashtags: ['italia', 'vitavera', 'storie', 'quotidianita', 'community'],
+  fallbackHashtags: ['italia', 'instaitalia', 'igersitalia', 'vitavera', 'storie'],
 };

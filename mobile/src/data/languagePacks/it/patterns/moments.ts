@@ -51,14 +51,14 @@ share: [Mandalo|Mandatelo] a chi ancora non <mi|ci> conosce.
 fallbackTag: presentazioni`),
 
   touching: parseCategory(`
+hook: Che emozione
 hook: Certi momenti restano
-hook: Ci <sto|stiamo> ancora pensando
-hook: Dritto al cuore
-hook: Una piccola grande storia
+hook: Da pelle d’oca
 hook: Cose che non hanno prezzo
+hook: Una piccola grande storia
 engage: [Hai|Avete] anche [tu|voi] una storia così?
 remark: Certe cose non si dimenticano.
-save: [Salva|Salvate] il post per quando serve una bella storia.
+save: Da salvare per i giorni no.
 share: [Mandalo|Mandatelo] a chi ama le belle storie.
 fallbackTag: emozioni`),
 
@@ -74,7 +74,6 @@ engage: Che [te|ve] ne pare?
 soft_sell: [Hai|Avete] in mente qualcosa di simile? [Scrivi|Scrivete]<mi|ci>.
 teach: Curiosità su questo lavoro? <Rispondo|Rispondiamo> nei commenti.
 remark: Che [te|ve] ne pare?
-remark: Sono soddisfazioni.
 save: [Salva|Salvate] il post come ispirazione.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi cerca ispirazione.`),
@@ -89,7 +88,6 @@ engage: Che ne [pensi|pensate]?
 engage: [Ti|Vi] <leggo|leggiamo> nei commenti.
 teach: Curiosità? <Rispondo|Rispondiamo> nei commenti.
 remark: Lo [immaginavi|immaginavate] così?
-remark: Anche questo fa parte del lavoro.
 save: [Salva|Salvate] il post se [ti|vi] piacciono i retroscena.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi ama i retroscena.
@@ -115,12 +113,11 @@ fallbackTag: cosechecapitano`),
   diary: parseCategory(`
 hook: Piccole cose
 hook: Pagina di diario
-hook: Da queste parti
+hook: Un po’ di vita vera
 hook: Momenti così
 hook: Cartolina da qui
 engage: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
 remark: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
-remark: A volte basta poco.
 save: [Salva|Salvate] il post se [ti|vi] ha messo di buonumore.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi ama le piccole cose.`),
@@ -144,7 +141,6 @@ hook: [Ti|Vi] <faccio|facciamo> vedere una cosa
 hook: Ecco a cosa <mi dedico|ci dedichiamo>
 engage: Che ne [pensi|pensate]?
 remark: Che [te|ve] ne pare?
-remark: Dietro c’è tanta cura.
 save: [Salva|Salvate] il post se [ti|vi] ispira.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi ama le cose fatte bene.
@@ -165,15 +161,13 @@ fallbackTag: bellenotizie
 fallbackTag: soddisfazioni`),
 
   moment: parseCategory(`
-hook: Da queste parti
+hook: Meritava un post
 hook: Succede anche questo
 hook: Scene di vita vera
 hook: Momenti così
-hook: Questa va raccontata
-hook: Piccole cronache
+hook: Da ricordare
 engage: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
 remark: E [tu|voi] cosa <mi|ci> [racconti|raccontate]?
-remark: Meritava un post.
 save: [Salva|Salvate] il post se [ti|vi] ha strappato un sorriso.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi ha bisogno di un sorriso.

@@ -76,7 +76,7 @@ hook: Non sempre va come si spera
 hook: Giornata no
 hook: Brutto colpo
 remark: Inutile negarlo, dispiace.
-share: [Mandalo|Mandatelo] a chi ci è già passato.`),
+share: Se [ti|vi] va, [condividi|condividete] il post.`),
 
   farewell: parseCategory(`
 hook: Si chiude un capitolo
@@ -98,7 +98,9 @@ hook: Facciamo girare la voce
 remark: Grazie di cuore a chi potrà aiutare.
 share: [Condividi|Condividete]: può arrivare alla persona giusta.
 fallbackTag: appello
-fallbackTag: passaparola`),
+fallbackTag: passaparola
+fallbackTag: aiuto
+fallbackTag: condividi`),
 
   hardship: parseCategory(`
 hook: Non è facile scriverlo
@@ -128,7 +130,7 @@ hook: Non è la notizia che <volevo|volevamo> dare
 hook: Purtroppo capita anche questo
 remark: <Speravo|Speravamo> andasse diversamente.
 share: [Mandalo|Mandatelo] a chi deve saperlo.
-fallbackTag: imprevisti`),
+fallbackTag: avviso`),
 
   sadNews: parseCategory(`
 hook: Non è un post facile da scrivere
@@ -154,9 +156,8 @@ fallbackTag: informazioniutili
 fallbackTag: comunicazioni`),
 
   serious: parseCategory(`
-hook: Un aggiornamento
-hook: Come stanno le cose
-hook: Per chi <mi|ci> segue
+hook: A cuore aperto
+hook: <Ci tenevo|Ci tenevamo> a dirlo
 hook: Due righe
 hook: Per chiarezza
 hook: Da sapere
@@ -164,6 +165,7 @@ hook: Per chi ancora non lo sa
 hook: Una notizia
 hook: In poche parole
 hook: In tutta sincerità
+hook: Un aggiornamento
 remark: Grazie per aver letto.
-share: [Mandalo|Mandatelo] a chi vorrebbe saperlo.`),
+share: Se [ti|vi] va, [condividi|condividete] il post.`),
 };

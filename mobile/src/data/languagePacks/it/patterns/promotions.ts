@@ -3,7 +3,7 @@ import { parseCategory } from '../../parseCategory';
 export const promotionPatterns = {
   offer: parseCategory(`
 hook: Occasione in vista
-hook: Si risparmia
+hook: Da non perdere
 hook: Da prendere al volo
 hook: Buone notizie per il portafoglio
 hook: Questa conviene
@@ -16,9 +16,8 @@ remark: Se ci [stavi|stavate] pensando, è il momento giusto.
 save: [Salva|Salvate] il post e [approfittane|approfittatene] in tempo.
 share: [Manda|Mandate] questo post a {audience}.
 share: [Mandalo|Mandatelo] a chi non si perde un’offerta.
-tag: promozione
 fallbackTag: offerte
-fallbackTag: promo`),
+fallbackTag: promozione`),
 
   launch: parseCategory(`
 hook: Novità
@@ -26,10 +25,8 @@ hook: Ci siamo
 hook: Finalmente si può dire
 hook: Adesso è ufficiale
 hook: C’è aria di novità
-hook: Ecco cosa bolliva in pentola
 engage: Che ne [pensi|pensate]?
-soft_sell: Per saperne di più, [scrivi|scrivete]<mi|ci>.
-story: Che bello poterlo finalmente dire.
+soft_sell: [Ti|Vi] incuriosisce?
 teach: Domande? <Rispondo|Rispondiamo> nei commenti.
 remark: Non <vedo|vediamo> l’ora di sapere che ne [pensi|pensate].
 save: [Salva|Salvate] il post come promemoria.
@@ -54,18 +51,16 @@ share: [Mandalo|Mandatelo] a chi stava aspettando.`),
 
   lastChance: parseCategory(`
 hook: Ultima chiamata
-hook: Ora o mai più
+hook: Questo è il momento
 hook: Ci [stai|state] ancora pensando?
 hook: Il tempo stringe
-hook: Agli sgoccioli
-hook: ~Per chi si riduce sempre all’ultimo
+hook: Meglio non aspettare
 engage: Chi si fa avanti?
 soft_sell: Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.
-remark: Sarebbe un peccato arrivare tardi.
+remark: Per qualsiasi dubbio, [scrivi|scrivete]<mi|ci>.
 save: [Salva|Salvate] il post come promemoria.
 share: [Mandalo|Mandatelo] a chi rimanda sempre.
-share: [Manda|Mandate] questo post a {audience}.
-fallbackTag: ultimaoccasione`),
+share: [Manda|Mandate] questo post a {audience}.`),
 
   product: parseCategory(`
 hook: Da provare
@@ -88,7 +83,6 @@ hook: In cerca del posto giusto?
 hook: Nuovo annuncio
 hook: Un indirizzo da segnare
 hook: Merita una visita
-hook: La ricerca potrebbe finire qui
 engage: Potrebbe fare per [te|voi]?
 soft_sell: Per informazioni o per una visita, [scrivi|scrivete]<mi|ci>.
 remark: Per informazioni o per una visita, [scrivi|scrivete]<mi|ci>.
@@ -99,17 +93,16 @@ fallbackTag: annunci
 fallbackTag: immobiliare`),
 
   booking: parseCategory(`
-hook: Agenda aperta
-hook: C’è posto
+hook: [Ti|Vi] <aspetto|aspettiamo>
+hook: È il momento giusto
 hook: Fissiamo una data?
-hook: [Pensavi|Pensavate] di prenotare?
-hook: Agenda alla mano
+hook: Per chi ama organizzarsi
+hook: Meglio pensarci ora
 engage: Chi ne approfitta?
 soft_sell: Per prenotare basta un messaggio.
-soft_sell: [Scrivi|Scrivete]<mi|ci> e ci mettiamo d’accordo.
 remark: Per prenotare basta un messaggio.
-save: [Salva|Salvate] il post per quando [vorrai|vorrete] prenotare.
-share: [Mandalo|Mandatelo] a chi deve ancora prenotare.
+save: [Salva|Salvate] il post come promemoria.
+share: [Mandalo|Mandatelo] a chi ci stava pensando.
 fallbackTag: prenotazioni`),
 
   course: parseCategory(`
@@ -192,8 +185,7 @@ hook: Nel caso [ti|vi] fosse sfuggito
 hook: Un’idea per [te|voi]
 hook: Da non perdere
 hook: [Ti|Vi] interessa?
-hook: Una proposta al volo
-engage: Che ne [dici|dite]?
+engage: Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.
 soft_sell: Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.
 remark: Per qualsiasi domanda, [scrivi|scrivete]<mi|ci>.
 save: [Salva|Salvate] il post per ritrovarlo al volo.
@@ -209,7 +201,6 @@ hook: Ci siamo
 hook: Per la prossima pausa
 hook: Da mettere in lista
 hook: Nel caso [ti|vi] fosse sfuggito
-hook: Da gustare con calma
 engage: [Fa<mmi|cci>|Fate<mi|ci>] sapere che ne [pensi|pensate].
 remark: Poi [di<mmi|cci>|dite<mi|ci>] che ne [pensi|pensate].
 save: [Salva|Salvate] il post per quando [avrai|avrete] un momento.
