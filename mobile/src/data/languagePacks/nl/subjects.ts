@@ -53,7 +53,7 @@ Wachten tot ze zijn afgekoeld is het moeilijkste deel.
 In een goed gesloten blik blijven ze het langst lekker.
 
 kaneelbroodje, cinnamon rolls
-Één woord: kaneel
+Eén woord: kaneel
 Afrollen of meteen happen?
 Zacht, zoet en de plakvingers meer dan waard.
 De geur van kaneel is er altijd eerder dan de broodjes.
@@ -69,7 +69,7 @@ Bewaar chocolade koel en donker, maar liever niet in de koelkast.
 brownie, blondie
 Hoe smeuïger, hoe beter
 Een hoekje of een stuk uit het midden?
-Één stukje en de middag is gered.
+Eén stukje en de middag is gered.
 Precies op tijd uit de oven: daar draait alles om.
 Goed gekoeld laten ze zich het strakst snijden.
 
@@ -174,7 +174,7 @@ Een paar minuten in de oven maakt het bladerdeeg weer krokant.
 bananenbrood, boterkoek, ontbijtkoek
 Iets lekkers bij de koffie
 Een dun stukje of een flinke?
-Één stuk en de middag is gered.
+Eén stuk en de middag is gered.
 Het hele huis ruikt mee.
 Goed verpakt smaakt het een dag later minstens zo lekker.
 
@@ -210,7 +210,7 @@ chocolademelk, warme chocolademelk
 Om van op te warmen
 Met of zonder slagroom?
 De beste beloning na een frisse neus.
-Één slok en het is weer even vroeger.
+Eén slok en het is weer even vroeger.
 Een snufje zout haalt de smaak naar boven.
 
 jam, marmelade, confituur
@@ -282,7 +282,7 @@ barbecue, bbq, spareribs
 Steek de barbecue maar aan
 Wie staat er bij [jou|u|jullie] achter de barbecue?
 Goed gezelschap erbij en de avond is compleet.
-Één rookpluim en de hele straat krijgt trek.
+Eén rookpluim en de hele straat krijgt trek.
 Houd een deel van het rooster vrij van kolen om rustig na te garen.
 
 mosselen, mossel
@@ -344,7 +344,7 @@ Bak kruiden eerst kort aan, dan geven ze meer smaak.
 oester, garnalen, zeevruchten
 De zee op tafel
 Puur of met een beetje citroen?
-Één hap en het voelt als vakantie.
+Eén hap en het voelt als vakantie.
 Wat goed is, heeft weinig nodig.
 Houd ze goed koud tot het laatste moment.
 
@@ -410,7 +410,7 @@ terras, terrasweer
 Buiten smaakt alles beter
 Een plekje in de zon of in de schaduw?
 Even zitten wordt vanzelf een uurtje.
-Één zonnestraal en iedereen wil naar buiten.
+Eén zonnestraal en iedereen wil naar buiten.
 Neem een vest mee voor als het later wordt.
 
 vrijmibo, borrel
@@ -672,7 +672,7 @@ wenkbrauwen, brows, brow lift
 Wenkbrauwen maken het gezicht
 Strak in model of lekker natuurlijk?
 Een kleine behandeling die meteen opvalt.
-Één haartje kan het verschil maken.
+Eén haartje kan het verschil maken.
 Epileer bij daglicht en neem tussendoor afstand van de spiegel.
 
 gezichtsbehandeling, facial, huidverzorging, skincare, dubbel reinigen
@@ -738,7 +738,7 @@ Keramiek houdt niet van plotselinge temperatuurverschillen.
 kaars, kaarsen, geurkaars, geurkaarsen, sojakaarsen
 Kaarsje aan, wereld uit
 Wanneer gaan bij [jou|u|jullie] de kaarsen aan?
-Één vlammetje en de hele kamer voelt anders.
+Eén vlammetje en de hele kamer voelt anders.
 Gieten gaat snel, het wachten duurt het langst.
 Knip de lont voor het aansteken terug tot een halve centimeter.
 
@@ -751,7 +751,7 @@ Doe sieraden pas om na parfum en crème.
 
 haken, breien, gehaakt, gehaakte, gebreide, garen, wol, sokkenwol
 Steek voor steek
-Één project tegelijk of vijf door elkaar?
+Eén project tegelijk of vijf door elkaar?
 In elke steek zit tijd en aandacht.
 Nog één toertje, en ineens is het middernacht.
 Koop genoeg garen uit hetzelfde verfbad.
@@ -775,7 +775,7 @@ Echte post blijft het leukst
 Wie verdient er een kaartje van [jou|u|jullie]?
 Een klein gebaar dat lang op de kast staat.
 Een handgeschreven envelop gaat altijd als eerste open.
-Één persoonlijke zin zegt meer dan een lange tekst.
+Eén persoonlijke zin zegt meer dan een lange tekst.
 
 borduren, borduurwerk, macramé
 Draadje voor draadje
@@ -796,7 +796,7 @@ Zet verschillende hoogtes bij elkaar voor een levendig geheel.
 schilderij, doek, olieverf, acryl
 Het begon met een leeg doek
 Waar gaat [jouw|uw|jullie] oog als eerste naartoe?
-Één werk kan een hele kamer veranderen.
+Eén werk kan een hele kamer veranderen.
 Weten wanneer het af is, blijft het moeilijkst.
 Hang een schilderij met het midden op ooghoogte.
 
@@ -816,7 +816,7 @@ In spiegelbeeld valt meteen op wat nog niet klopt.
 
 print, poster, artprint
 Voor die ene lege muur
-Één grote blikvanger of een muur vol?
+Eén grote blikvanger of een muur vol?
 Lijstje erom en de kamer is anders.
 Op papier ziet werk er toch altijd anders uit.
 Een passe-partout geeft een print meer ruimte.
@@ -852,7 +852,7 @@ Krabbel tien minuten zonder dat het iets hoeft te worden.
 # photography | *fotogra*, video*
 
 bruiloft, trouwreportage, bruidspaar, huwelijk, trouw
-Één dag, voor altijd in beeld
+Eén dag, voor altijd in beeld
 Geposeerd of liever spontaan?
 De dag vliegt voorbij, de foto's blijven.
 De mooiste momenten staan nooit in het draaiboek.
@@ -889,7 +889,7 @@ Probeer een paar belichtingen en vergelijk ze achteraf.
 # fashion | vintage*, kleding*, *mode*, tweedehands*, stylist*, schoen*
 
 jurk, jurkje, kleedje, zomerjurk
-Één jurk en klaar
+Eén jurk en klaar
 Met sneakers of met hakken?
 Aantrekken en de outfit is af.
 Soms is één rondje voor de spiegel al genoeg.
@@ -906,7 +906,7 @@ jas, jassen, blazer, winterjas, winterjassen, regenjas
 De jas maakt de outfit
 Neutraal of een opvallende kleur?
 Van een goede jas [heb je|hebt u|hebben jullie] jaren plezier.
-Één laag erover en alles klopt ineens.
+Eén laag erover en alles klopt ineens.
 Let bij het passen eerst op de schouders.
 
 trui, vest, knitwear
@@ -1000,13 +1000,13 @@ Leer eerst de voeten, de armen komen daarna.
 boeket, boeketten, bloemen, rozen, pioenrozen, plukboeket, zonnebloemen, dahlia's, narcissen
 Zeg het met bloemen
 Wie verdient er van [jou|u|jullie] een bloemetje?
-Één bos op tafel en het hele huis fleurt op.
+Eén bos op tafel en het hele huis fleurt op.
 Geen twee bossen worden ooit hetzelfde.
 Snijd de stelen schuin af en ververs het water om de dag.
 
 tulp, tulpen
 Lente in een vaas
-Één kleur of alles door elkaar?
+Eén kleur of alles door elkaar?
 Een bos tulpen maakt elke tafel vrolijk.
 Tulpen doen in de vaas precies waar ze zin in hebben.
 Zet tulpen koel en uit de buurt van de fruitschaal.
@@ -1294,7 +1294,7 @@ konijn, konijnen, cavia
 Klein dier, groot karakter
 Welke gekke gewoonte heeft [jouw|uw|jullie] dier?
 Ook kleine huisgenoten verdienen het beste.
-Één ritselend zakje en ze staan klaar.
+Eén ritselend zakje en ze staan klaar.
 Zorg dat er altijd vers hooi ligt.
 
 klitten, ruiperiode, verharen
@@ -1308,7 +1308,7 @@ vlooien, teek, tekenbeet
 Ongewenste meelifters
 Heeft [jouw|uw|jullie] dier er weleens last van gehad?
 Voorkomen scheelt een hoop gedoe.
-Één rondje buiten kan al genoeg zijn.
+Eén rondje buiten kan al genoeg zijn.
 Vraag de dierenarts welk middel bij het dier past.
 
 # parenting | kinder*, gastouder*, onthaalouder, kraam*, doula, baby*
@@ -1440,7 +1440,7 @@ kinderboek, prentenboek, voorlezen
 Nog een keer!
 Welk boek [kende jij|kende u|kenden jullie] vroeger uit het hoofd?
 Samen lezen is het fijnste kwartier van de dag.
-Één zin overslaan wordt meteen opgemerkt.
+Eén zin overslaan wordt meteen opgemerkt.
 Laat kinderen zelf kiezen, ook als het weer hetzelfde boek is.
 
 leesdip
@@ -1451,7 +1451,7 @@ Soms wil geen enkel verhaal echt pakken.
 Pak iets duns of een oude favoriet.
 
 leesclub, boekenclub
-Één boek, veel meningen
+Eén boek, veel meningen
 Over welk boek [raak jij|raakt u|raken jullie] niet uitgepraat?
 Napraten maakt lezen nog leuker.
 Het lijkt soms of iedereen iets anders heeft gelezen.
@@ -1626,9 +1626,9 @@ Met sneeuw klinkt de hele wereld zachter.
 Vertrek wat eerder en doe rustig aan.
 
 zonsondergang, gouden uur
-Dat licht
+Wat een kleuren
 Waar [zag jij|zag u|zagen jullie] de mooiste zonsondergang?
-Hier mag alles even voor wachten.
+Hier blijf je vanzelf even voor staan.
 Dit licht verveelt nooit.
 Blijf nog even, want de mooiste kleuren komen vaak erna.
 

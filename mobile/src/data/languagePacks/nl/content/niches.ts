@@ -349,8 +349,8 @@ yogalessen, yogi, vinyasa, hatha yoga, yin yoga, ashtanga, yoga retreat, online 
 yogamat, ochtendroutine, ademhaling, meditatie, balans, zonnegroet, savasana, stretchen,
 yogablokken, ontspanning`),
     hashtags: {
-      large: ['yoga', 'yogalife', 'yogacommunity', 'yoganederland', 'mindfulness'],
-      medium: ['yogaleven', 'yogales', 'ontspanning', 'yogavooriedereen', 'yogabeoefening'],
+      large: ['yoga', 'yogalife', 'yogi', 'yoganederland', 'mindfulness'],
+      medium: ['yogaleven', 'yogales', 'ontspanning', 'yogavooriedereen', 'yogatijd'],
       small: ['opdemat', 'yogamoment', 'tijdvooryoga', 'bewustbewegen', 'yogaliefde'],
     },
     angles: parseAngles(`
@@ -551,7 +551,7 @@ kledingadvies, personal stylist, vintage kleding, streetwear`),
     topics: splitList(`
 outfit, jurk, jeans, trui, blazer, schoenen, accessoires, blouse, tas, jas`),
     hashtags: {
-      large: ['kleding', 'mode', 'stijl', 'modenederland', 'garderobe'],
+      large: ['kleding', 'mode', 'stijl', 'ootd', 'fashion'],
       medium: ['outfit', 'modeliefhebber', 'kledingstijl', 'modebewust', 'stijlvol'],
       small: ['eigenstijl', 'kledingkast', 'modeliefde', 'persoonlijkestijl', 'kledingliefde'],
     },
@@ -618,8 +618,8 @@ materiaal, werktafel, gereedschap, cadeau, verpakking, details, atelier, marktkr
 maakproces`),
     hashtags: {
       large: ['handmade', 'handgemaakt', 'handwerk', 'zelfgemaakt', 'makers'],
-      medium: ['metliefdegemaakt', 'creatiefbezig', 'ambacht', 'metdehandgemaakt', 'zelfmaken'],
-      small: ['maakproces', 'koophandgemaakt', 'uithetatelier', 'echthandwerk', 'maakplezier'],
+      medium: ['metliefdegemaakt', 'creatiefbezig', 'creatief', 'metdehandgemaakt', 'zelfmaken'],
+      small: ['maakproces', 'koophandgemaakt', 'handwerken', 'echthandwerk', 'maakplezier'],
     },
     angles: parseAngles(`
 teach: details, maakproces
@@ -1168,8 +1168,8 @@ onroerend goed, woningverkoop, real estate`),
 huis, appartement, bezichtiging, sleuteloverdracht, plattegrond, keuken, tuin, nieuwbouw, voordeur,
 verhuizing`),
     hashtags: {
-      large: ['makelaar', 'vastgoed', 'wonen', 'makelaardij', 'woningmarkt'],
-      medium: ['makelaarskantoor', 'huizen', 'onroerendgoed', 'woning', 'huizenmarkt'],
+      large: ['makelaar', 'vastgoed', 'wonen', 'huis', 'woningmarkt'],
+      medium: ['huiskopen', 'huizen', 'onroerendgoed', 'woning', 'huizenmarkt'],
       small: ['huizenjacht', 'makelaarsvak', 'makelaarsleven', 'woonwensen', 'verhuisplannen'],
     },
     angles: parseAngles(`

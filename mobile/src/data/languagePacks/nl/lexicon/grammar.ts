@@ -11,7 +11,7 @@ via, per, na, tijdens, vorige, volgende, is, ben, bent, was, waren, heb, hebt, h
 had, wordt, worden, zal, zou, kan, kun, kunt, kunnen, moet, moeten, mag, wil, willen, niet,
 geen, heel, erg, echt, ook, nog, al, even, zo, wel, wat, welke, wie, hoe, waarom, waar, wanneer,
 s, t, n, m, veel, meer, enorm, ontzettend, super, hartelijk, alvast, allemaal, iedereen,
-nogmaals, helaas, nu, benieuwd, weet, eens`),
+nogmaals, helaas, nu, benieuwd, weet, eens, ruk`),
   continuations: splitList(`
 ^en, ^of, ^maar, ^dus, ^want, ^omdat, ^die, ^dat je, ^dat we, ^dat ik, ^waar*, ^met, ^zonder,
 ^plus, ^inclusief, ^incl, ^vooral, ^niet, ^dan, ^daarna, ^anders, ^hoewel, ^tenzij, ^behalve,

@@ -235,9 +235,9 @@ Geert, Johan, Paul, Kobe, Nathalie, Charlotte, Evi, Isa, Yara, Vondelpark, Jorda
 Achterhoek, Betuwe, Terschelling, Ameland, Vlieland, Schiermonnikoog, Noordzee, Gelderland,
 Overijssel, Zandvoort, Katwijk, Purmerend, Schiedam, Harderwijk, Doetinchem, Almelo, Sneek,
 Drachten, Heerlen, Sittard, Oss, Roosendaal, Veenendaal, Woerden, Meppel, Funda, Marktplaats,
-Excel, CBR, KNMI, EHBO, HEMA, Ria, Gerda, Truus, Annie, Corrie, Petra, Sandra, Marja, Yvonne,
+Excel, CBR, KNMI, EHBO, HEMA, Ria, Annie, Corrie, Petra, Sandra, Marja, Yvonne,
 Astrid, Mirjam, Marit, Fenna, Lynn, Zoë, Nora, Liv, Levi, Liam, Noud, Jurre, Sven, Jelle,
-Martijn, Arjan, Gerrit, Piet, Theo, Willem, Frits, Harm, Sjoerd, Ahmed, Achmed, Samira,
+Martijn, Arjan, Gerrit, Piet, Theo, Willem, Frits, Harm, Ahmed, Samira,
 Yasmin, Priya, Romy, Demi, Lisanne, Rianne, Janneke, Mieke, Loes`),
   capitalizedSuffixes: [],
   namePatterns: [

@@ -19,7 +19,7 @@ export const patterns: Patterns = {
       'In de schijnwerpers: {topic}',
       'Benieuwd naar {topic}?',
     ],
-    story: ['Even over {topic}', 'Vandaag draait het om {topic}', 'Ondertussen hier: {topic}'],
+    story: ['Even over {topic}', 'Vandaag in de hoofdrol: {topic}', 'Ondertussen hier: {topic}'],
     teach: ['Een tip over {topic}', '{topic}: goed om te weten', 'Uit de praktijk: {topic}'],
     any: [
       'Tijd voor {topic}',
@@ -78,5 +78,5 @@ export const patterns: Patterns = {
     books: 'een boekenwurm',
   },
   nicheHashtags: [],
-  fallbackHashtags: ['dagelijksleven', 'vandaag', 'update', 'hetleven', 'verhalen'],
+  fallbackHashtags: ['dagelijksleven', 'vandaag', 'momentopname', 'hetleven', 'verhalen'],
 };

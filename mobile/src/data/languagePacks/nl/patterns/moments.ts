@@ -2,15 +2,15 @@ import { parseCategory } from '../../parseCategory';
 
 export const momentPatterns = {
   milestone: parseCategory(`
-hook: Mijlpaal
 hook: Dit mag gevierd worden
 hook: Best een beetje trots
 hook: Wat een gevoel
 hook: ~Knijp <me|ons> even
+hook: Wat een mijlpaal
 hook: Even bij stilstaan
 engage: Wie viert er mee?
 remark: Daar <ben ik|zijn we> best trots op.
-share: Vier het mee en deel het nieuws.
+share: Deel dit met iemand die wel wat goed nieuws kan gebruiken.
 fallbackTag: mijlpaal`),
   clientWin: parseCategory(`
 hook: Applaus graag
@@ -29,6 +29,7 @@ hook: Dit mag ook eens gezegd
 hook: Dit doet <me|ons> goed
 hook: Uit de grond van <mijn|ons> hart
 remark: Het betekent veel voor <me|ons>.
+save: Bewaar dit als mooie herinnering.
 share: Stuur dit naar iemand die ook een bedankje verdient.
 fallbackTag: bedankt`),
   introduction: parseCategory(`
@@ -44,7 +45,7 @@ fallbackTag: evenvoorstellen`),
   touching: parseCategory(`
 hook: Dit blijft <me|ons> bij
 hook: Om te koesteren
-hook: Zo mooi
+hook: Even een brok in de keel
 hook: Dit doet <me|ons> wel wat
 hook: Sommige dingen vergeet je niet
 engage: Wie heeft er ook zo'n verhaal?
@@ -54,12 +55,12 @@ share: Stuur dit naar iemand die wel iets moois kan gebruiken.`),
   showcase: parseCategory(`
 hook: Het resultaat
 hook: Kijk eens
-hook: Trots op
+hook: Best een beetje trots
 hook: Tadaa
 hook: Dit <moet ik|moeten we> even laten zien
 hook: Het mag er zijn
 engage: Wat [vind je|vindt u|vinden jullie] ervan?
-soft_sell: Ook zoiets in gedachten? Stuur <me|ons> een berichtje.
+soft_sell: Ook zoiets in gedachten? Laat het <me|ons> weten.
 teach: Benieuwd naar de aanpak? Vraag het in de reacties.
 remark: Wat [vind je|vindt u|vinden jullie] ervan?
 remark: <Ik ben|We zijn> er blij mee.
@@ -90,7 +91,6 @@ hook: Gewoon blijven lachen
 engage: Wie herkent dit?
 engage: Wie kan dit overtreffen?
 remark: Wie herkent dit?
-remark: Tja.
 save: Bewaar dit voor een baaldag.
 share: Stuur dit naar iemand die hierom kan lachen.
 share: Stuur dit naar {audience}.
@@ -104,7 +104,6 @@ hook: Zomaar een moment
 hook: Even vastgelegd
 engage: En hoe is [jouw|uw|jullie] dag?
 remark: Hoe is [jouw|uw|jullie] dag?
-remark: Het zit in de kleine dingen.
 share: Stuur dit naar iemand die dit kan waarderen.
 share: Deel dit met {audience}.`),
   wishes: parseCategory(`
@@ -113,7 +112,6 @@ hook: Recht uit het hart
 hook: Even bij stilstaan
 hook: Een warme groet
 hook: Dit <laat ik|laten we> niet voorbijgaan
-hook: Van harte gemeend
 remark: Alle goeds!
 share: Stuur dit naar iemand aan wie [je denkt|u denkt|jullie denken].`),
   work: parseCategory(`
@@ -123,7 +121,6 @@ hook: Hier gaat <mijn|onze> tijd in zitten
 hook: Dit hield <me|ons> bezig
 engage: Wat [vind je|vindt u|vinden jullie] ervan?
 remark: Wat [vind je|vindt u|vinden jullie] ervan?
-remark: Vragen zijn welkom.
 save: Bewaar dit ter inspiratie.
 share: Stuur dit naar iemand die dit moet zien.
 share: Stuur dit naar {audience}.
@@ -141,11 +138,11 @@ fallbackTag: geluksmomentje
 fallbackTag: dankbaar
 fallbackTag: trots`),
   moment: parseCategory(`
-hook: Ondertussen hier
-hook: Van die momenten
-hook: Uit het leven gegrepen
+hook: Dit <moet ik|moeten we> even vertellen
+hook: Je maakt wat mee
 hook: Geen dag is hetzelfde
-hook: Zo gaat dat hier
+hook: Nooit saai hier
+hook: Uit het leven gegrepen
 hook: Om niet te vergeten
 hook: Even bijpraten
 remark: Wie herkent dit?

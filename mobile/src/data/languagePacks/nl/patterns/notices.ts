@@ -9,7 +9,7 @@ hook: Let op
 hook: Even een seintje
 remark: Vragen? <Ik hoor|We horen> het graag.
 save: Bewaar dit bericht voor de zekerheid.
-share: Stuur dit naar iemand die dit moet weten.`),
+share: Deel dit met wie het nog niet gezien heeft.`),
   vacation: parseCategory(`
 hook: Even ertussenuit
 hook: Handig voor de planning
@@ -18,7 +18,7 @@ hook: Noteer maar vast
 hook: Goed om te weten
 remark: Graag tot daarna.
 save: Bewaar dit bericht als geheugensteuntje.
-share: Stuur dit naar iemand die dit moet weten.
+share: Deel dit met wie het nog niet gezien heeft.
 fallbackTag: vakantie`),
   priceRise: parseCategory(`
 hook: Even over de prijzen
@@ -29,7 +29,7 @@ hook: Eerlijk is eerlijk
 story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
 save: Bewaar dit bericht om het terug te lezen.
-share: Stuur dit naar iemand die dit moet weten.`),
+share: Deel dit met wie hier ook klant is.`),
   disruption: parseCategory(`
 hook: Let op
 hook: Helaas
@@ -40,7 +40,7 @@ story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
 remark: Sorry voor het ongemak.
 save: Bewaar dit bericht voor de zekerheid.
-share: Stuur dit naar iemand die dit moet weten.`),
+share: Deel dit met wie het nog niet gezien heeft.`),
   recall: parseCategory(`
 hook: Belangrijk
 hook: Let op
@@ -60,7 +60,7 @@ hook: Dit <vind ik|vinden we> erg vervelend
 hook: Een woordje uitleg
 story: Bedankt voor [je|uw|jullie] begrip.
 remark: Bedankt voor [je|uw|jullie] begrip.
-share: Stuur dit naar iemand die dit moet weten.`),
+share: Deel dit met wie het nog niet gezien heeft.`),
   setback: parseCategory(`
 hook: Even slikken
 hook: Balen
@@ -115,7 +115,7 @@ hook: Helaas
 hook: Anders dan gehoopt
 hook: Dit <had ik|hadden we> graag anders gezien
 remark: Het is helaas niet anders.
-share: Stuur dit naar iemand die dit moet weten.`),
+share: Deel dit met wie het nog niet gezien heeft.`),
   sadNews: parseCategory(`
 hook: Geen makkelijk bericht
 hook: Dit valt <me|ons> zwaar
@@ -133,10 +133,10 @@ hook: Even een seintje
 hook: Om rekening mee te houden
 remark: Vragen? <Ik hoor|We horen> het graag.
 save: Bewaar dit bericht voor de zekerheid.
-share: Stuur dit naar iemand die dit moet weten.
+share: Deel dit met wie het nog niet gezien heeft.
 fallbackTag: mededeling
 fallbackTag: goedomteweten
-fallbackTag: update`),
+fallbackTag: nieuws`),
   serious: parseCategory(`
 hook: Een update
 hook: Even dit

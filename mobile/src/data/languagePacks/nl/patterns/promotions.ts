@@ -2,19 +2,17 @@ import { parseCategory } from '../../parseCategory';
 
 export const promotionPatterns = {
   offer: parseCategory(`
-hook: Actie
 hook: Mooi meegenomen
+hook: Dit is [je|uw|jullie] kans
 hook: Goed nieuws voor de portemonnee
 hook: Zin in een voordeeltje?
 hook: Meevaller
-hook: Zonde om te laten liggen
 engage: Wie gaat ervoor?
 engage: Wie <maak ik|maken we> hier blij mee?
-soft_sell: Pak die kans.
-remark: Dat is mooi meegenomen.
+remark: Wie <maak ik|maken we> hier blij mee?
 save: Bewaar dit, zodat [je|u|jullie] de actie niet [vergeet|vergeet|vergeten].
 share: Stuur dit naar iemand die van een koopje houdt.
-share: Deel deze actie met {audience}.
+share: Deel dit met {audience}.
 tag: aanbieding`),
   launch: parseCategory(`
 hook: Nieuw
@@ -67,21 +65,19 @@ hook: Voor de liefhebbers
 hook: Iets voor [jou|u|jullie]?
 engage: Klinkt dat goed?
 engage: Wie <maak ik|maken we> hier blij mee?
-soft_sell: Iets voor [jou|u|jullie]?
 remark: Wie <maak ik|maken we> hier blij mee?
-remark: Vragen? Stuur een berichtje.
-save: Bewaar dit voor later.
+save: Bewaar dit, dan [vind je|vindt u|vinden jullie] het zo terug.
 share: Stuur dit naar iemand die hier blij van wordt.
 share: Stuur dit naar {audience}.`),
   listing: parseCategory(`
 hook: Wordt dit 'm?
 hook: Even binnenkijken?
 hook: Nog op zoek?
-hook: Een bezichtiging waard
+hook: Aan het rondkijken?
 hook: Toe aan een nieuwe plek?
 engage: Zou dit iets voor [jou|u|jullie] zijn?
-soft_sell: Interesse? Stuur <me|ons> een bericht.
-remark: Interesse? Stuur <me|ons> een bericht.
+soft_sell: Interesse? Neem contact op.
+remark: Interesse? Neem contact op.
 save: Bewaar deze post om rustig terug te kijken.
 share: Stuur dit naar iemand die nog zoekt.
 fallbackTag: wonen`),
@@ -92,8 +88,8 @@ hook: Ruimte in de agenda
 hook: Nog niets geboekt?
 hook: Wie het eerst komt, het eerst maalt
 engage: Wie <mag ik|mogen we> noteren?
-soft_sell: Stuur een berichtje, dan <regel ik|regelen we> het.
-remark: Stuur een berichtje, dan <regel ik|regelen we> het.
+soft_sell: Neem gerust contact op voor een afspraak.
+remark: Neem gerust contact op voor een afspraak.
 remark: Van harte welkom.
 save: Bewaar dit als geheugensteuntje.
 share: Stuur dit naar iemand die nog een plekje zoekt.`),
@@ -105,7 +101,7 @@ hook: Zin in iets nieuws?
 hook: Kom het zelf ervaren
 engage: Wie is erbij?
 engage: Wie heeft er zin in?
-soft_sell: Aanmelden? Stuur <me|ons> een berichtje.
+soft_sell: Meedoen? Laat het <me|ons> weten.
 story: <Ik kijk|We kijken> er nu al naar uit.
 remark: <Ik kijk|We kijken> er nu al naar uit.
 save: Bewaar dit, dan [heb je|hebt u|hebben jullie] de info bij de hand.
@@ -161,24 +157,21 @@ hook: Voor de liefhebbers
 hook: Even uitgelicht
 engage: Wat [vind je|vindt u|vinden jullie] ervan?
 remark: Wie <maak ik|maken we> hier blij mee?
-remark: Vragen? Stuur een berichtje.
-save: Bewaar dit voor later.
+save: Bewaar dit, dan [vind je|vindt u|vinden jullie] het zo terug.
 share: Stuur dit naar iemand die hier blij van wordt.
 share: Stuur dit naar {audience}.`),
   promotion: parseCategory(`
 hook: Iets voor [jou|u|jullie]?
-hook: Al gehoord?
-hook: Niet te missen
-hook: Even een seintje
 hook: Hoe klinkt dit?
+hook: Niet te missen
+hook: Het overwegen waard
+hook: Even een seintje
 hook: Zegt het voort
 hook: Goed om te weten
 hook: Voor wie het gemist heeft
 engage: Wie heeft er interesse?
-soft_sell: Vragen? Stuur even een berichtje.
-remark: Iets voor [jou|u|jullie]?
-remark: Vragen zijn welkom.
-save: Bewaar dit voor later.
+remark: Interesse? Laat het <me|ons> weten.
+save: Bewaar dit, dan [vind je|vindt u|vinden jullie] het zo terug.
 share: Stuur dit naar iemand die dit niet mag missen.
 share: Stuur dit naar {audience}.
 fallbackTag: steunlokaal
@@ -191,7 +184,6 @@ hook: Net uit
 hook: Voor in de pauze
 hook: Ga er even voor zitten
 hook: Voor wie het gemist heeft
-hook: Pak er wat te drinken bij
 engage: Benieuwd wat [je ervan vindt|u ervan vindt|jullie ervan vinden].
 remark: Benieuwd wat [je ervan vindt|u ervan vindt|jullie ervan vinden].
 save: Nu geen tijd? Bewaar dit voor later.
@@ -203,8 +195,8 @@ hook: Toe aan iets nieuws?
 hook: Vacature
 hook: Er is plek in het team
 hook: Kom bij <mij|ons> werken
-engage: Interesse? Stuur <me|ons> een bericht.
-soft_sell: Interesse? Stuur <me|ons> een bericht.
+engage: Interesse? Neem contact op.
+soft_sell: Interesse? Neem contact op.
 remark: <Ik maak|We maken> graag kennis.
 save: Interesse? Bewaar deze vacature.
 share: Iemand in gedachten? Stuur dit door.
@@ -218,9 +210,9 @@ hook: Wie o wie?
 hook: Vragen staat vrij
 hook: Wie helpt?
 hook: Zegt het voort
-engage: Stuur <me|ons> een berichtje.
-soft_sell: Stuur <me|ons> een berichtje.
-remark: Stuur <me|ons> een berichtje.
+engage: Laat het <me|ons> weten.
+soft_sell: Laat het <me|ons> weten.
+remark: Laat het <me|ons> weten.
 remark: <Ik hoor|We horen> het graag.
 save: Bewaar dit voor als [je|u|jullie] iemand [weet|weet|weten].
 share: Iemand in gedachten? Stuur dit door.`),
@@ -230,7 +222,6 @@ hook: Oproepje
 hook: Iets voor [jou|u|jullie]?
 hook: Wie kent er iemand?
 hook: Zegt het voort
-hook: Wie voelt zich geroepen?
 hook: Wie meldt zich?
 remark: <Ik hoor|We horen> het graag.
 save: Interesse? Bewaar deze post.

@@ -5,7 +5,7 @@ export const tradeProfiles = parseTradeProfiles(`
 trouwfotogra*, bruidsfotogra*: trouwfotograaf bruidsfotograaf trouwfotografie bruidsfotografie fotograaf: iemand die gaat trouwen
 natuurfotogra*: natuurfotografie natuurfotograaf natuur fotografie natuurliefhebber: een natuurliefhebber
 *fotogra*: fotografie fotograaf fotograferen foto achterdecamera: iemand die van mooie foto's houdt
-*makelaar*: makelaar makelaardij vastgoed woningmarkt wonen makelaarsleven
+*makelaar*: makelaar wonen woningmarkt vastgoed huizenjacht
 tekstschrij*, copywrit*: tekstschrijver copywriter copywriting schrijven communicatie: iemand die veel schrijft
 virtual assistant: virtualassistant virtueleassistent ondernemen zzp ondernemers: een drukke ondernemer
 kunstschilder*: kunstschilder schilderkunst kunstenaar kunst atelier: een kunstliefhebber
@@ -19,7 +19,8 @@ puzzel*: puzzelen puzzel legpuzzel puzzelfan hobby: een puzzelaar
 schaak*, schaken: schaken schaak chess denksport schaakspel: een schaker
 lego, legobouw*: lego afol legobouwen legofan bouwen: een legofan
 modelbouw*, modelspoor*, modeltrein*: modelbouw schaalmodel miniatuur hobby modelbouwer: een modelbouwer
-cosplay*, anime, manga: anime manga cosplay fandom popcultuur: een medefan
+cosplay*: cosplay cosplayer dutchcosplay kostuum fantasy: een cosplayer
+anime, manga: anime manga fandom otaku popcultuur: een animefan
 wielren*, racefiets*, mountainbik*: fietsen wielersport cycling opdefiets buitensporten: een fietsmaatje
 triatl*: triatlon triatleet zwemmen fietsen hardlopen: een trainingsmaatje
 golf, golfer, golfen, golfclub: golf golfen golfbaan golfer golfsport: een golfmaatje
@@ -45,7 +46,6 @@ koffiebrander*: koffiebranderij koffie koffiebrander koffieliefhebber ambacht: e
 lunchroom: lunchroom horeca gastvrijheid horecaleven steunlokaal indebuurt: een lunchmaatje
 pizzeria: pizzeria italiaansrestaurant horeca uiteten gastvrijheid: een pizzaliefhebber
 *restaurant, bistro, *eethuis, pannenkoek*, sushi*: restaurant horeca uiteten gastvrijheid horecaleven steunlokaal: iemand die graag uit eten gaat
-politiek*, dorpsraad: lokalepolitiek inwoners leefbaarheid gemeente indebuurt
 barbecue*, bbq: barbecue bbq buitenkoken grillen koken: een barbecuefan
 vegan*: vegan plantaardig veganistisch vegannederland plantaardigleven: iemand die graag plantaardig eet
 taart*: taarten taartenbakker bakken taartenmaken bakliefde: een zoetekauw
@@ -59,6 +59,12 @@ meditatie*, mindful*: meditatie mindfulness mediteren bewustleven welzijn: ieman
 crossfit*: crossfit crossfitnederland crossfitbox sporten training: een sportmaatje
 *voetbal*: voetbal amateurvoetbal voetbalclub clubliefde verenigingsleven: een voetbalfan
 hengelsport*, hengelaar, sportvis*, karpervis*, vliegvis*, visgids: sportvissen hengelsport vissen sportvisser waterkant: een vismaat
+botenbouw*, *werf: botenbouw boten jachtbouw vakwerk ambacht
+molen*: molen molenaar molens ambacht erfgoed: een molenliefhebber
+kalligraf*, handletter*: kalligrafie handlettering schrijven letters inkt: iemand die van letters houdt
+boekbind*: boekbinden papier handgemaakt ambacht handwerk
+alpaca*: alpaca alpacas alpacaliefde dieren boerderij: een alpacafan
+magneetvis*: magneetvissen magnetfishing vondsten schatzoeken hobby: een zoekmaatje
 zeil*, boten*, kano*, *kajak*, roei*, suppen: watersport varen ophetwater buitenleven water: iemand die graag op het water is
 motor, motoren, motorrij*, motorrei*, motorfiets*, motorclub, motorzaak: motor motorrijden motorliefde motorrijder motorleven: een motorrijder
 camper*: camper camperleven camperreizen reizen onderweg: een camperfan
@@ -68,7 +74,6 @@ bibliothe*: bibliotheek bieb lezen boeken indebuurt: een boekenwurm
 *leerkracht, juf, meester: onderwijs leerkracht basisonderwijs voordeklas basisschool: een juf of meester
 logoped*: logopedie logopedist spraak taal zorg
 escaperoom*: escaperoom escapen escaperoomnederland escapegame vrijetijd: iemand die van puzzelen houdt
-ongedierte*: ongediertebestrijding plaagdierbeheersing plaagdieren ongedierte vakwerk
 *stoffeer*: stoffeerder stofferen meubelstoffering ambacht vakwerk
 vintage*: vintage tweedehands vintageliefhebber tweedeleven hergebruik: een vintagefan
 *slager, *slagerij: slagerij slager slagersvak ambachtelijk kooplokaal steunlokaal: iemand die van lekker eten houdt
@@ -137,15 +142,15 @@ kinderopvang, kinderdagverblijf, gastouder*, onthaalouder: kinderopvang spelendl
 kraamzorg*, kraamverzorg*, doula, verloskundig*, vroedvrouw: geboortezorg zwangerschap geboorte kraamtijd ouderschap
 bijles*, huiswerk*, *docent, leraar, taal*: onderwijs leren lesgeven bijles educatie
 boekhoud*, accountan*, administrat*, belasting*: boekhouding administratie belasting ondernemen zzp boekhouder: een ondernemer
-financ*, hypothe*, verzeker*: geldzaken financieeladvies financieel advies financiën
+beleg*: beleggen investeren aandelen geldzaken vermogen: een belegger
+financ*, hypothe*, verzeker*: geldzaken geld financiën financieel geldtips
 webdesign*, webbouw*, grafisch*: ontwerp design vormgeving ontwerper designstudio: een ondernemer
 coach*, loopbaan*, lifecoach, businesscoach: coaching coach persoonlijkegroei ontwikkeling mindset
 wedding*, trouw*, evenement*, event*: evenementen eventplanning evenementenbranche eventplanner organisatie
 kampe*, caravan*: kamperen camping buitenleven eropuit vakantie: iemand die graag kampeert
 hotel, b b, bed and breakfast, camping, vakantie*: overnachten gastvrijheid eropuit toerisme vakantie: iemand die er even tussenuit wil
-kringloop*, tweedehands*, antiek*, brocante: tweedehands hergebruik vintage tweedeleven tweedehandswinkel: iemand die graag snuffelt
+kringloop*, tweedehands*, antiek*, brocante: tweedehands vintage secondhand thrifting kringloop: een tweedehandsfan
 opticien, optiek*, brillen*: bril brillen optiek oogzorg opticien: een brildrager
-audicien, hoortoestel*, hoorzorg: horen gehoor hoorzorg hoortoestel audicien
 tandarts*, tandheel*, mondhyg*, orthodont*: mondzorg gebit tandarts mondgezondheid tanden
 apothe*, drogist*, huisarts*: gezondheid zorg advies indebuurt welzijn
 ergother*, podother*, *zorg: zorg gezondheid welzijn werkenindezorg uitdepraktijk
@@ -168,8 +173,8 @@ speelgoed*, *spellen*: spelen speelgoed spelletjes speelgoedwinkel samenspelen
 architect*: architectuur ontwerp bouwen wonen vormgeving
 drukwerk, drukker, *drukkerij: drukwerk drukkerij print papier vormgeving
 wol, wolwinkel, haken, stoffen*, breien, breister, haak*, bordu*, macrame: handwerken zelfmaken creatiefbezig handgemaakt hobby: iemand die graag handwerkt
-*kleding*, *mode, modeblog*, modezaak, modewinkel, modeontwerp*, *boetiek, schoen*, lingerie*: kleding mode stijl garderobe kledingstijl
-*yoga*: yoga yoganederland ontspanning opdemat yogaleven yogacommunity: een yogamaatje
+*kleding*, *mode, modeblog*, modezaak, modewinkel, modeontwerp*, *boetiek, schoen*, lingerie*: kleding mode stijl outfit kledingstijl
+*yoga*: yoga yoganederland ontspanning opdemat yogaleven: een yogamaatje
 *fitness*, sport*: sporten training bewegen fitblijven sport: een sportmaatje
 *bakker*, *taart*: bakken bakker versgebakken ambachtelijk uitdeoven
 koffie*, *cafe: koffie horeca koffiebar gastvrijheid barista horecaleven: een koffieliefhebber
@@ -181,7 +186,7 @@ dier*: huisdieren dieren dierenliefde dierenvriend dierenwelzijn: een dierenvrie
 *kapper, *kapsalon, haarsalon, haarstud*, haarstyl*: kapper haar haarverzorging kapsalon hairstylist
 *keramiek*, keramist*, pottenbak*: keramiek pottenbakken handgemaakt klei ambacht keramist: iemand die van keramiek houdt
 *plant*, *tuin: planten plantenliefhebber groenevingers groen plantenliefde plantenleven: een plantenliefhebber
-*reis*, *reizen: reizen eropuit onderweg opreis buitenleven reisliefhebber: iemand die graag reist
+*reis*, *reizen: reizen eropuit opreis reisinspiratie reisliefhebber: iemand die graag reist
 mama*, papa, papablog*, moeder*, vader*, gezin*: ouderschap gezinsleven levenmetkinderen gezin opvoeden ouders
 *interieur*, woon*, meubel*: interieur wonen inrichting woonstijl thuisgevoel interieurliefhebber
 boek*, kinderboek*: boeken lezen boekenwurm boekenliefde bookstagram leesliefde: een boekenwurm
