@@ -1,5 +1,5 @@
 // A sample pairs what a user might have typed with the answers that the correct note gives.
-import type { PostType } from '../../src/domain/posts/post';
+import { POST_TYPES, type PostType } from '../../src/domain/posts/post';
 import type { TextRange } from '../../src/domain/text/ranges';
 import { capitalizeNouns } from '../../src/domain/writing/capitalizeNouns';
 import { repairWord } from '../../src/domain/writing/cleanText';
@@ -92,8 +92,9 @@ const LETTER_RATES = [0, 0, 0, 0.6, 0.97];
 /** It includes those that `cleanText` restores. */
 const APOSTROPHE_RATE = 0.7;
 const FINAL_MARK_RATES: Partial<Record<Mark, number>> = { '.': 0.15, '?': 0.3 };
-/** Many users keep the default post type, whatever they write. */
-const DEFAULT_POST_TYPE_RATE = 0.3;
+/** Many users keep the default post type or try another, whatever they write. */
+const RANDOM_POST_TYPE_RATE = 0.5;
+const RANDOM_POST_TYPES: PostType[] = ['engage', ...POST_TYPES];
 
 function typeInnerMark(mark: Mark, randomValue: number, style: MarkStyle): Mark {
   if (mark === '.' || mark === '?') {
@@ -142,6 +143,6 @@ export function createSample(note: LabelledNote, getRandom: Random): Sample {
     const typedText = needsRemoval ? removeAccents(casedText) : casedText;
     return { text: typedText, start, end, key, entry, mark, labels, cleanedText };
   });
-  const postType = getRandom() < DEFAULT_POST_TYPE_RATE ? 'engage' : note.postType;
-  return { intent: note.intent, postType, tokens, habits };
+  const postType = getRandom() < RANDOM_POST_TYPE_RATE ? selectItem(RANDOM_POST_TYPES) : undefined;
+  return { intent: note.intent, postType: postType ?? note.postType, tokens, habits };
 }

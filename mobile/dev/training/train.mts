@@ -8,7 +8,7 @@ import { readGlossary } from './glossary';
 import { readNotes } from './notes';
 import { trainTextModels } from './trainTextModels';
 
-const DEFAULT_EPOCH_COUNT = 18;
+const DEFAULT_EPOCH_COUNT = 13;
 
 async function writeModel(name: string, json: unknown, embeddings: Int8Array): Promise<void> {
   writeFileSync(

@@ -95,6 +95,7 @@ describe('parseIdea', () => {
     ['en', 'we sold out today…, thanks everyone', 'today…,'],
     ['en', 'rye is back; we missed it', 'back;'],
     ['en', 'I Love rye', 'Love'],
+    ['fr', 'mon livret A est plein', ' A '],
   ])('keeps what was typed in the %s idea %j', (language, idea, expectedText) => {
     expect(listTexts(idea, language).join(' ')).toContain(expectedText);
   });

@@ -48,6 +48,7 @@ const HASHTAG_COUNTS: Record<NetworkId, number> = {
 const MAX_SERIOUS_HASHTAG_COUNT = 2;
 const MAX_TAG_WORDS = 3;
 const MAX_NICHE_TAG_WORDS = 4;
+const MIN_NICHE_PART_LENGTH = 7;
 const MAX_TAG_LENGTH = 25;
 const MAX_SUBJECT_COUNT = 3;
 
@@ -73,7 +74,11 @@ function listOwnNicheTags(niche: string, grammar: Grammar): string[] {
     const phrases = part
       .replace(/\S+/g, word => (isStopWord(word, grammar) ? ',' : word))
       .split(',');
-    return phrases.flatMap(phrase => toHashtags(phrase, grammar));
+    // A short part, such as "sac" in "voyage en sac à dos", means little alone, unless it is a name.
+    return phrases
+      .map(phrase => phrase.trim())
+      .filter(phrase => phrase.length >= MIN_NICHE_PART_LENGTH || /^[A-ZÀ-Þ]/.test(phrase))
+      .flatMap(phrase => toHashtags(phrase, grammar));
   });
 }
 

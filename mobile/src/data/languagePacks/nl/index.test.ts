@@ -28,7 +28,9 @@ describe('language pack nl', () => {
     ['vandaag kwam meneer de wit langs', 'vandaag kwam meneer De Wit langs'],
     ['voor mevrouw van der berg', 'voor mevrouw Van der Berg'],
     ['een meneer van PostNL', 'een meneer van PostNL'],
-    ['435.000 k.k. open huis zaterdag', '435.000 kosten koper open huis zaterdag'],
+    ['kom vroeg want op is op', 'kom vroeg, want op is op'],
+    ['er ligt een want op de stoep', 'er ligt een want op de stoep'],
+    ['435.000 k.k. open huis zaterdag', '435.000 kosten koper. open huis zaterdag'],
     ['verse pompoen soep', 'verse pompoensoep'],
     ['een bon twv 50 eu', 'een bon ter waarde van 50 euro'],
   ])('repairs the spelling of "%s"', (idea, expected) => {

@@ -6,6 +6,8 @@ import type { PredictedToken } from './predict';
 import type { TypingHabits } from './typingHabits';
 
 const MIN_ACCENT_PROBABILITY = 0.75;
+/** A writer who typed one accent has probably typed the others. */
+const MIN_OVERSIGHT_PROBABILITY = 0.95;
 const MIN_CAPITAL_PROBABILITY = 0.65;
 /** A word this short may be shorthand. */
 const MAX_SHORTHAND_LENGTH = 2;
@@ -19,9 +21,10 @@ function copyCase(source: string, word: string): string {
   );
 }
 
-function restoreAccents(token: PredictedToken, rules: Spelling): string {
+function restoreAccents(token: PredictedToken, rules: Spelling, typesAccents: boolean): string {
+  const minProbability = typesAccents ? MIN_OVERSIGHT_PROBABILITY : MIN_ACCENT_PROBABILITY;
   const { text, key, entry, prediction } = token;
-  if (!entry || prediction.accent < MIN_ACCENT_PROBABILITY || !mayHaveAccent(token)) return text;
+  if (!entry || prediction.accent < minProbability || !mayHaveAccent(token)) return text;
   const isPlainWord = text.slice(1) === key.slice(1) && text.toLowerCase() === key;
   return isPlainWord && !rules.unsafeAccents?.test(entry.spelling)
     ? repairWord(copyCase(text, entry.spelling.toLowerCase()), rules)
@@ -45,9 +48,11 @@ export function restoreSpelling(
   token: PredictedToken,
   previous: PredictedToken | undefined,
   rules: Spelling,
-  { typesCapitals }: TypingHabits,
+  { typesAccents, typesCapitals }: TypingHabits,
 ): string {
-  const word = restoreAccents(token, rules);
+  // A single capital, as in "Livret A", is a name.
+  if (previous && /^[A-Z]$/.test(token.text)) return token.text;
+  const word = restoreAccents(token, rules, typesAccents);
   // The first word of a sentence gets its capital later, unless it is a name such as "iPhone".
   if (!previous && token.entry?.spelling === token.entry?.spelling.toLowerCase()) return word;
   const isMisjudgedNoun =

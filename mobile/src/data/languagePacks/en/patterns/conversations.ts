@@ -246,8 +246,8 @@ hook: Just between us
 engage: What do you think?
 remark: <I'd|We'd> love to hear your take.
 save: Save this so you can find it again.
-share: Send this to {audience}.
-share: Send this to a friend who'd enjoy it.`),
+share: Share this with {audience}.
+share: Share this with a friend who'd enjoy it.`),
 
   any: parseCategory(`
 hook: Hi, everyone
@@ -263,5 +263,5 @@ hook: Checking in
 hook: The latest
 hook: A note for you
 remark: <I'd|We'd> love to hear from you in the comments.
-share: Send this to a friend who should see it.`),
+share: Share this with a friend who should see it.`),
 };

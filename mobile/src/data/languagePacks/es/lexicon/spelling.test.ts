@@ -15,6 +15,7 @@ describe('Spanish spelling', () => {
     ['sigue tiñendose', 'sigue tiñéndose'],
     ['sigue recuperandose', 'sigue recuperándose'],
     ['vino doña amparo', 'vino doña Amparo'],
+    ['nadie se hizo daño pero hoy cerramos', 'nadie se hizo daño, pero hoy cerramos'],
     ['8 fotos x $1200', '8 fotos por $1200'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);

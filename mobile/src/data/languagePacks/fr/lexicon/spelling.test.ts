@@ -12,6 +12,7 @@ describe('French spelling', () => {
     ['au dessus de la porte', 'au-dessus de la porte'],
     ['merci mme perrot', 'merci mme Perrot'],
     ['selon l art. 22', 'selon l’article 22'],
+    ['tout va bien mais on ferme', 'tout va bien, mais on ferme'],
     ['pensez y', 'pensez-y'],
     ['30ml', '30\u00A0ml'],
   ])('repairs "%s"', (text, expected) => {

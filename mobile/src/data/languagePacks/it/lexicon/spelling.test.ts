@@ -9,6 +9,7 @@ describe('Italian spelling', () => {
     ['alle 15 x pulizia viso', 'alle 15 per pulizia viso'],
     ['buono pero caro', 'buono però caro'],
     ['la signora brunetti', 'la signora Brunetti'],
+    ['stiamo bene ma oggi chiudiamo', 'stiamo bene, ma oggi chiudiamo'],
   ])('repairs "%s"', (text, expected) => {
     expect(cleanText(text, spelling)).toBe(expected);
   });

@@ -250,6 +250,7 @@ loc, nr, p.zza, prof.ssa, vol, dott, dott.ssa, es, geom, ing, pag, prof, rif, si
     ],
     [/\bpero\b(?<!\b(?:il|un|del|al|dal|sul|di|in|melo,|melo e) pero)/g, 'però'],
     [/\b(com|dov) (?=era(?:no)?\b)/gi, '$1’'],
+    [/([a-zà-ù]) (?=ma (?:non|oggi|domani|purtroppo|ho|abbiamo|siamo) )/g, '$1, '],
     [/\bmezz ?ora\b/g, 'mezz’ora'],
     [/\bsi terra\b/g, 'si terrà'],
     [/\b(il|un|del|caffè o) te\b/g, '$1 tè'],

@@ -13,6 +13,7 @@ describe('Portuguese spelling', () => {
     ['vestido do p ao g', 'vestido do P ao G'],
     ['tamanhos p, m e g', 'tamanhos P, M e G'],
     ['sem olhar pra tras', 'sem olhar pra trás'],
+    ['ninguém se machucou mas hoje fechamos', 'ninguém se machucou, mas hoje fechamos'],
     ['pediu cartolina kkkk quem mais', 'pediu cartolina. quem mais'],
     ['asse por 10 min', 'asse por 10 minutos'],
     ['a dona rosa voltou', 'a dona Rosa voltou'],

@@ -97,6 +97,7 @@ const SHORTHAND_REPAIRS: Replacement[] = [
     '. ',
   ],
   [/,? \b(?:k{3,}|(?:rs){2,}|(?:ha){2,})\b/g, ''],
+  [/ mas (?<=[a-zà-ÿ\d] mas )(?<!\b(?:e|d?as|de|com|tenho|temos) mas )/g, ', mas '],
 ];
 
 export const spelling: Spelling = {
