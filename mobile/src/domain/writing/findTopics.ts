@@ -42,7 +42,8 @@ export function findTopics(tokens: readonly PredictedToken[], lexicon: Lexicon):
   for (const { start, end, probability } of listTopicSpans(tokens, lexicon.grammar)) {
     if (hasNegation(tokens.slice(Math.max(0, start - NEGATION_DISTANCE), start), lexicon)) continue;
     const phrase = joinTokens(tokens.slice(start, end));
-    const minProbability = result.topics.length === 0 ? MIN_TOPIC_PROBABILITY : MIN_FURTHER_TOPIC_PROBABILITY;
+    const minProbability =
+      result.topics.length === 0 ? MIN_TOPIC_PROBABILITY : MIN_FURTHER_TOPIC_PROBABILITY;
     if (probability >= minProbability) result.topics.push(phrase);
     else if (probability >= MIN_MINOR_TOPIC_PROBABILITY) result.minorTopics.push(phrase);
   }

@@ -147,7 +147,12 @@ a.m, p.m, máx, mín, ene, feb, abr, ago, sept, oct, nov, dic`),
     oy: 'hoy',
     aki: 'aquí',
   },
-  phraseRepairs: [...SUFFIX_REPAIRS, ...HOMOGRAPH_REPAIRS, ...SHORTHAND_REPAIRS, [/([a-zà-ÿ]) (?=pero (?:no|ya|hoy|mañana|me|nos|se|el|l[oa]s?|hay|es) )/g, '$1, ']],
+  phraseRepairs: [
+    ...SUFFIX_REPAIRS,
+    ...HOMOGRAPH_REPAIRS,
+    ...SHORTHAND_REPAIRS,
+    [/([a-zà-ÿ]) (?=pero (?:no|ya|hoy|mañana|me|nos|se|el|l[oa]s?|hay|es) )/g, '$1, '],
+  ],
   capitalizedWords: properNouns,
   // "Ñ" has a key of its own, and an accent turns "llevas" into the voseo "llevás".
   unsafeAccents: /ñ|(?<![rm])ás$|(?<!r|\best|\bmam|\bpap|\bsof)á$/,
