@@ -66,7 +66,7 @@ export function evaluateTextModels(notes: Note[], language: Language): Record<st
       ),
     );
   const categoryResults = results.map(({ note, idea }) => {
-    const [category = 'any'] = classifyIntent(idea, note.postType, lexicon).categories;
+    const [category = 'any'] = classifyIntent(idea, note.postType, pack).categories;
     return category === 'any' ? null : classifyAs(note.intent).categories.includes(category);
   });
   const categoryPrecision = getPercentage(categoryResults.filter(result => result !== null));

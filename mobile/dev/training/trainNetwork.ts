@@ -38,7 +38,7 @@ const WARM_UP_RATIO = 0.08;
 const DROPOUT_RATE = 0.1;
 /** In the loss, relative to a mark. Heavier ones cost the marks their accuracy. */
 const FLAG_WEIGHT = 0.4;
-const NOTE_WEIGHT = 1;
+const NOTE_WEIGHT = 1.5;
 
 function createParameters(rowCount: number, getRandom: Random): Parameters {
   const createLayer = (inputCount: number, outputCount: number) =>

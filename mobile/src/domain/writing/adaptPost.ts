@@ -55,7 +55,7 @@ export function adaptPost(content: PostContent, target: PostTarget): WrittenPost
   const idea = parseIdea(sliceGraphemes(text, MAX_IDEA_LENGTH), 'engage', pack);
   const style = createStyle(
     { ...target, format: resolveFormat(network, target.format) },
-    classifyIntent(idea, 'engage', lexicon),
+    classifyIntent(idea, 'engage', pack),
     text,
   );
   const finishPhrase = (phrase: { text: string }) => ({

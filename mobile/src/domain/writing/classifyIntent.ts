@@ -2,10 +2,11 @@ import type { PostType } from '../posts/post';
 import { hasCue } from './cues';
 import type { Category, Classification, Intent } from './intent';
 import { classifyAs, selectCategories, UNKNOWN_MOOD } from './intent';
-import type { Lexicon } from './lexicon';
+import type { LanguagePack } from './languagePack';
 import { joinTokens } from './models/tokens';
 import { hasNegation } from './negation';
 import type { ParsedIdea, Statement } from './parseIdea';
+import type { FactHook } from './patterns';
 
 /** Those whose patterns are tactful even if the idea is about a death. */
 const TACTFUL_CATEGORIES: readonly Category[] = ['reflection', 'warning', 'any'];
@@ -43,11 +44,20 @@ function classifyGraveIdea(getProbability: (intent: Intent) => number): Classifi
   return { categories: categories.filter(isTactful), tone: 'serious' };
 }
 
+/** A fact such as "20% off", which only an offer has. */
+function hasDiscount(statements: Statement[], factHooks: readonly FactHook[]): boolean {
+  return factHooks.some(
+    ({ categories, pattern }) =>
+      categories.every(id => id === 'offer') &&
+      statements.some(({ text, isNegated }) => !isNegated && pattern.test(text)),
+  );
+}
+
 /** Without `intents`, the post is about a photo or a hashtag. */
 export function classifyIntent(
   { statements, tokens, intents, hasLaughter }: ParsedIdea,
   postType: PostType,
-  lexicon: Lexicon,
+  { lexicon, factHooks }: LanguagePack,
 ): Classification {
   if (!intents) return classifyAs('topic');
   const [first, second] = statements;
@@ -60,6 +70,12 @@ export function classifyIntent(
 
   const { categories, tone } = selectCategories(getProbability);
   if (hasLaughter && JOKE_LOOKALIKES.some(id => id === categories[0])) return classifyAs('funny');
+  if (
+    categories[0] === 'everyday' &&
+    postType === 'soft_sell' &&
+    hasDiscount(statements, factHooks)
+  )
+    return classifyAs('offer');
   // "We are not at the market on Friday" has all the words of an invitation.
   const opening = tokens.slice(0, OPENING_TOKEN_COUNT);
   if (categories.includes('invitation') && hasNegation(opening, lexicon)) return UNKNOWN_MOOD;

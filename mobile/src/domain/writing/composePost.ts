@@ -31,7 +31,7 @@ export function analyzeRequest(request: WritingRequest) {
   }
   const pack = getLanguagePack(request.language);
   const idea = parseIdea(request.idea, request.postType, pack);
-  const classification = classifyIntent(idea, request.postType, pack.lexicon);
+  const classification = classifyIntent(idea, request.postType, pack);
   const ideaText = idea.statements.map(({ text }) => text).join('\n');
   return { idea, style: createStyle(request, classification, ideaText) };
 }

@@ -8,7 +8,7 @@ const MIN_PERIOD_PROBABILITY = 0.55;
 /** A comma in place of a period is harmless, but a period inside a sentence changes the meaning. */
 const MIN_SENTENCE_END_CERTAINTY = 0.88;
 /** For replacing a comma that the user typed. */
-const MIN_REPLACEMENT_PROBABILITY = 0.75;
+const MIN_REPLACEMENT_PROBABILITY = 0.7;
 /** A false question mark changes the meaning, whereas a missed one only looks careless. */
 const MIN_QUESTION_PROBABILITY = 0.55;
 

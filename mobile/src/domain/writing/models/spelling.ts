@@ -8,7 +8,7 @@ import type { TypingHabits } from './typingHabits';
 const MIN_ACCENT_PROBABILITY = 0.75;
 /** A writer who typed one accent has probably typed the others. */
 const MIN_OVERSIGHT_PROBABILITY = 0.95;
-const MIN_CAPITAL_PROBABILITY = 0.65;
+const MIN_CAPITAL_PROBABILITY = 0.7;
 /** A word this short may be shorthand. */
 const MAX_SHORTHAND_LENGTH = 2;
 const MIN_SHORTHAND_CAPITAL_PROBABILITY = 0.9;

@@ -14,7 +14,7 @@ soft_sell: Been waiting for a reason? This is it.
 remark: Been waiting for a reason? This is it.
 remark: Go on, treat yourself.
 save: Save this so you don't miss the deal.
-share: Send this to {audience}.
+share: Share this with {audience}.
 share: Send this to a friend who loves a deal.
 tag: specialoffer`),
 
@@ -49,7 +49,7 @@ soft_sell: Come and get yours.
 remark: Who's been waiting for this?
 remark: Now's your chance.
 save: Save this so you don't miss out.
-share: Send this to {audience}.
+share: Share this with {audience}.
 share: Send this to a friend who's been waiting.`),
 
   lastChance: parseCategory(`
@@ -77,7 +77,7 @@ soft_sell: Interested? Message <me|us>.
 remark: Sound like your kind of thing?
 remark: Interested? Message <me|us>.
 save: Save this so it's easy to find later.
-share: Send this to {audience}.
+share: Share this with {audience}.
 share: Send this to a friend who'd love it.`),
 
   listing: parseCategory(`
@@ -180,7 +180,7 @@ engage: Tempted?
 remark: Sound like your kind of thing?
 remark: Questions? Just ask.
 save: Save this so it's easy to find later.
-share: Send this to {audience}.
+share: Share this with {audience}.
 share: Send this to a friend who'd love it.
 fallbackTag: shopsmall`),
 
@@ -196,7 +196,7 @@ soft_sell: Questions? Just ask.
 remark: Interested? Message <me|us>.
 remark: Questions? Just ask.
 save: Save this so the details are handy.
-share: Send this to {audience}.
+share: Share this with {audience}.
 share: Send this to a friend who'd love it.
 fallbackTag: smallbusiness
 fallbackTag: supportlocal
@@ -214,7 +214,7 @@ hook: All caught up?
 engage: Let <me|us> know what you think.
 remark: Check it out and tell <me|us> what you think.
 save: Save this for your next break.
-share: Send this to {audience}.
+share: Share this with {audience}.
 share: Send this to a friend who'd enjoy it.`),
 
   hiring: parseCategory(`
