@@ -1,7 +1,7 @@
 /**
  * Small signed integers as the digits ("lanes") of one BigInt, the first in the lowest bits.
  * Adding two such numbers adds their lanes, and multiplying them convolves their lanes (Kronecker
- * substitution). Without a JIT, that is about 100 times as fast as a loop over the lanes.
+ * substitution). Without a JIT, that is about 50 times as fast as a loop over the lanes.
  */
 export type PackedVector = bigint;
 
