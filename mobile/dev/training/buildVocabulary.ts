@@ -1,7 +1,7 @@
 import { encodeList } from '../../src/domain/writing/models/frontCoding';
 import type { Token } from '../../src/domain/writing/models/tokens';
 import type { Vocabulary } from '../../src/domain/writing/models/vocabulary';
-import { countValues, listMostCommon } from './counts';
+import { countValues, listMostCommon } from '../../src/domain/counts';
 import type { Glossary } from './glossary';
 
 /** Set by the size limit of the language packs. */

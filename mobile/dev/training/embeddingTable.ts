@@ -7,7 +7,7 @@ import {
 } from '../../src/domain/writing/models/features';
 import type { Token } from '../../src/domain/writing/models/tokens';
 import { lookUpWord, type Vocabulary } from '../../src/domain/writing/models/vocabulary';
-import { countValues, listMostCommon } from './counts';
+import { countValues, listMostCommon } from '../../src/domain/counts';
 import type { Sample } from './createSample';
 
 /** Other words have only the embedding of their gloss or their ending. */

@@ -7,7 +7,7 @@ import {
   TAP_COUNT,
 } from '../../src/domain/writing/models/network';
 import { PREDICTED_FLAGS, PREDICTED_MARKS } from '../../src/domain/writing/models/predict';
-import { backpropagate, type Batch, type Layers } from './backpropagate';
+import { computeGradients, type Batch, type Layers } from './computeGradients';
 import type { TokenLabels } from './createSample';
 import { addRow, createMatrix, loadMatrixBackend, multiplyValues, type Matrix } from './matrix';
 import { createParameter, updateParameter, type Parameter } from './parameter';
@@ -128,7 +128,7 @@ function listGradients(samples: EncodedSample[], parameters: Parameters, getRand
   const dropout = createDropoutMask(embeddings, getRandom);
   const batch = createBatch(samples, multiplyValues(embeddings, dropout));
 
-  const gradients = backpropagate(batch, parameters);
+  const gradients = computeGradients(batch, parameters);
   const tokenGradient = multiplyValues(gradients.embeddings, dropout);
   const tableGradient = createMatrix(table.height, table.width);
   tokens.forEach(({ rows }, index) =>

@@ -6,7 +6,7 @@ import type { LanguageModel, SharedModel } from '../../src/domain/writing/models
 import { splitTokens } from '../../src/domain/writing/models/tokens';
 import type { Vocabulary } from '../../src/domain/writing/models/vocabulary';
 import { buildVocabulary } from './buildVocabulary';
-import { countValues, listMostCommon } from './counts';
+import { countValues, listMostCommon } from '../../src/domain/counts';
 import { createSample, labelNote, type LabelledNote } from './createSample';
 import { assignRows, listTokenRows, type FeatureRows } from './embeddingTable';
 import type { Glossary } from './glossary';

@@ -63,9 +63,10 @@ export function createStatement({ text, listStyle }: Segment, lexicon: Lexicon):
 
 function listTypedSegments(text: string, lexicon: Lexicon): TypedSegment[] {
   return splitIdea(text, lexicon)
-    .filter(segment => trimPunctuation(segment.text, lexicon) !== '')
+    .map(segment => ({ ...segment, trimmedText: trimPunctuation(segment.text, lexicon) }))
+    .filter(({ trimmedText }) => trimmedText !== '')
     .map((segment, index, segments) => ({
-      text: trimPunctuation(segment.text, lexicon),
+      text: segment.trimmedText,
       listStyle: segment.listStyle,
       mayBeQuestion:
         !hasTerminator(segment.text) && !(segment.listStyle ?? segments[index + 1]?.listStyle),

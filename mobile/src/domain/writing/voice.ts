@@ -2,6 +2,7 @@ import { getLanguagePack } from '../../data/languagePacks';
 import type { Language } from '../language';
 import { extractEmoji } from '../text/length';
 import { cacheByKey } from '../cacheByKey';
+import { listMostCommon } from '../counts';
 import { isUpperCaseText, separateHashtags } from './cleanText';
 import { countCues, hasCue, toSearchText } from './cues';
 import type { VoiceMarkers } from './lexicon';
@@ -48,12 +49,6 @@ const SENTENCE_BOUNDARY = /(?<=[\uFE0F.!?…\u2600-\u27BF\uDC00-\uDFFF]) +(?=[A-
 const MAX_EMOJI_COUNT = 5;
 const MAX_GREETING_WORDS = 3;
 const MAX_SIGN_OFF_WORDS = 5;
-
-function rankByFrequency(values: string[]): string[] {
-  const counts = new Map<string, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort((a, b) => b[1] - a[1]).map(([value]) => value);
-}
 
 function measureCasing(text: string, sentences: string[]): Voice['casing'] {
   if (/[A-Z]{2}/.test(text) && isUpperCaseText(text)) return 'upper';
@@ -124,10 +119,11 @@ function measureSamples(voiceSamples: readonly string[], markers: VoiceMarkers):
   const searchText = toSearchText(text);
   const sentences = text.split(SENTENCE_BOUNDARY);
   const emojis = extractEmoji(text);
+  const greetings = samples.flatMap(sample => findGreeting(sample, markers));
   return {
     sampleCount: samples.length,
     emojiRate: emojis.length / sentences.length,
-    emojis: rankByFrequency(emojis).slice(0, MAX_EMOJI_COUNT),
+    emojis: listMostCommon(emojis, MAX_EMOJI_COUNT),
     casing: measureCasing(text, sentences),
     wordsPerSentence: countWords(text) / sentences.length,
     exclamationRate: sentences.filter(sentence => sentence.includes('!')).length / sentences.length,
@@ -135,7 +131,7 @@ function measureSamples(voiceSamples: readonly string[], markers: VoiceMarkers):
     person: detectPerson(searchText, markers),
     address: detectAddress(text, searchText, markers),
     addressesGroup: hasGroupAddress(searchText, markers),
-    greeting: rankByFrequency(samples.flatMap(sample => findGreeting(sample, markers)))[0] ?? null,
+    greeting: listMostCommon(greetings, 1)[0] ?? null,
     signOff: findSignOff(samples, markers),
   };
 }

@@ -119,7 +119,7 @@ function copyColumns(matrix: Matrix, width: number): Matrix {
 }
 
 /** Returns the gradients of the batch's cross-entropy. */
-export function backpropagate(batch: Batch, layers: Layers): Layers & { embeddings: Matrix } {
+export function computeGradients(batch: Batch, layers: Layers): Layers & { embeddings: Matrix } {
   const { tokenCount, embeddings, tokenTargets, tokenWeights } = batch;
   const states = copyColumns(embeddings, embeddings.width);
   const convolveStates = (layer: Matrix) =>

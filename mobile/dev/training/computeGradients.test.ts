@@ -7,7 +7,7 @@ import {
   WEIGHT_SCALE,
 } from '../../src/domain/writing/models/network';
 import { applySoftmax, PREDICTED_MARKS } from '../../src/domain/writing/models/predict';
-import { backpropagate } from './backpropagate';
+import { computeGradients } from './computeGradients';
 import { createMatrix, loadMatrixBackend, transformMatrix } from './matrix';
 import { quantizeLayer } from './quantize';
 import { createRandom } from './random';
@@ -60,7 +60,7 @@ function getLoss() {
 
 beforeAll(loadMatrixBackend);
 
-describe('backpropagate', () => {
+describe('computeGradients', () => {
   it.each([
     ['the embeddings', items => items.embeddings, EMBEDDING_SCALE],
     ['the first layer', items => items.hiddenLayers[0], WEIGHT_SCALE],
@@ -69,7 +69,7 @@ describe('backpropagate', () => {
     ['the note layer', items => items.noteLayer, WEIGHT_SCALE],
   ])("predicts how a step in %s changes the loss of the app's network", (_, getMatrix, scale) => {
     const { values } = getMatrix({ ...layers, embeddings: batch.embeddings });
-    const steepestValues = Array.from(getMatrix(backpropagate(batch, layers)).values)
+    const steepestValues = Array.from(getMatrix(computeGradients(batch, layers)).values)
       .map((gradient, index) => ({ gradient, index }))
       .sort((a, b) => Math.abs(b.gradient) - Math.abs(a.gradient))
       .slice(0, 8);
