@@ -17,7 +17,7 @@ import { resolveVariants } from './templates';
 import { listContentWords, toStemText } from './words';
 import { getParagraphSeparator, layOutStatements } from './writeCaption';
 import { writeBusinessLines } from './writeClosing';
-import { writeLeadHooks, writeOpeners } from './writeHooks';
+import { writeAngleHooks, writeOpeners } from './writeHooks';
 import type { PostTarget, WrittenPost } from './writingRequest';
 
 /** The categories whose openers and CTAs suit an angle of each post type. */
@@ -86,7 +86,9 @@ export function composeAnglePost(angle: IdentifiedAngle, target: PostTarget): Wr
   );
   const openers = writeOpeners(style);
   const plan = {
-    hooks: lead ? [{ id: angle.id, text: lead }, ...writeLeadHooks(lead, openers, style)] : openers,
+    hooks: lead
+      ? [{ id: angle.id, text: lead }, ...writeAngleHooks(lead, openers, style)]
+      : openers,
     blocks: [
       ...overflow,
       ...layOutAngle(angle, false, style),

@@ -75,19 +75,35 @@ export function createPlainHook(lead: string): Hook {
   return { id: createPatternId(lead), text: capitalizeText(lead) };
 }
 
-/** Returns each of `openers` followed by `lead`, where that fits. It keeps the opener's id. */
-export function writeLeadHooks(lead: string, openers: Hook[], style: Style): Hook[] {
-  const { capitalizesAfterColon, colon } = style.pack.lexicon.spelling;
-  const sentence = toSentence(lead);
-  const clause = capitalizesAfterColon ? capitalizeText(lead) : removeInitialCapital(lead, style);
-  const joinLead = (opener: string) =>
-    hasTerminator(opener) || lead.includes(':')
-      ? `${toSentence(opener)} ${sentence}`
-      : `${opener}${colon} ${clause}`;
-  const maxLength = Math.min(style.limits.hookVisibleChars, MAX_JOINED_LENGTH);
+function joinHooks(
+  openers: Hook[],
+  joinLead: (opener: string) => string,
+  { limits }: Style,
+): Hook[] {
+  const maxLength = Math.min(limits.hookVisibleChars, MAX_JOINED_LENGTH);
   return openers
     .map(({ id, text }) => ({ id, text: joinLead(text) }))
     .filter(({ text }) => text.length <= maxLength);
+}
+
+function joinSentences(opener: string, lead: string): string {
+  return `${toSentence(opener)} ${toSentence(lead)}`;
+}
+
+/** Returns each of `openers` followed by `lead`, where that fits. It keeps the opener's id. */
+export function writeLeadHooks(lead: string, openers: Hook[], style: Style): Hook[] {
+  const { capitalizesAfterColon, colon } = style.pack.lexicon.spelling;
+  const clause = capitalizesAfterColon ? capitalizeText(lead) : removeInitialCapital(lead, style);
+  const joinLead = (opener: string) =>
+    hasTerminator(opener) || lead.includes(':')
+      ? joinSentences(opener, lead)
+      : `${opener}${colon} ${clause}`;
+  return joinHooks(openers, joinLead, style);
+}
+
+/** Like `writeLeadHooks`, but always as two sentences, so that the text models stay compressed. */
+export function writeAngleHooks(lead: string, openers: Hook[], style: Style): Hook[] {
+  return joinHooks(openers, opener => joinSentences(opener, lead), style);
 }
 
 /** Orders `hooks`, which are best first, so that the one for this attempt leads. */
